@@ -1,0 +1,157 @@
+import { v4 as createUuid } from 'uuid';
+import type { ScannedTrack, TrackIdentity, TrackWrite } from '../model/ScannedTrack';
+import type { SqlDatabase, SqlStatement } from '../platform/SqlDatabase';
+import { buildArtistInsert } from './albumGroupingRepository';
+import {
+  buildInsert,
+  buildPlaceholders,
+  buildUpdate,
+  splitIntoChunks,
+  type SqlRow,
+} from './sqlBuilders';
+
+async function selectIdentities(
+  database: SqlDatabase,
+  condition: string,
+  parameters: string[],
+): Promise<TrackIdentity[]> {
+  const rows = await database.query<SqlRow<TrackIdentity>>(
+    `SELECT id, path, documentId, fileSize, modifiedAt, contentHash, sidecarSignature, tagKey,
+       missing, isInLibrary
+     FROM tracks WHERE ${condition}`,
+    parameters,
+  );
+  return rows.map((row) => ({
+    ...row,
+    missing: row.missing === 1,
+    isInLibrary: row.isInLibrary === 1,
+  }));
+}
+
+export function selectDirectoryTracks(
+  database: SqlDatabase,
+  sourceId: string,
+  directoryPath: string,
+): Promise<TrackIdentity[]> {
+  return selectIdentities(database, 'sourceId = ? AND directoryPath = ?', [
+    sourceId,
+    directoryPath,
+  ]);
+}
+
+export function selectImportedTracks(database: SqlDatabase): Promise<TrackIdentity[]> {
+  return selectIdentities(database, 'sourceId IS NULL', []);
+}
+
+export function selectImportedTracksByHash(
+  database: SqlDatabase,
+  contentHash: string,
+): Promise<TrackIdentity[]> {
+  return selectIdentities(database, "contentHash = ? AND sourceType = 'imported'", [contentHash]);
+}
+
+export async function selectDirectoryPaths(
+  database: SqlDatabase,
+  sourceId: string,
+): Promise<string[]> {
+  const rows = await database.query<{ directoryPath: string }>(
+    'SELECT DISTINCT directoryPath FROM tracks WHERE sourceId = ?',
+    [sourceId],
+  );
+  return rows.map((row) => row.directoryPath);
+}
+
+/** Returns those of `contentHashes` that a track of the source already has. */
+export async function selectKnownHashes(
+  database: SqlDatabase,
+  sourceId: string,
+  contentHashes: string[],
+): Promise<Set<string>> {
+  if (contentHashes.length === 0) return new Set();
+  const rows = await database.query<{ contentHash: string }>(
+    `SELECT contentHash FROM tracks INDEXED BY tracksByContentHash
+     WHERE contentHash IN (${buildPlaceholders(contentHashes)}) AND sourceId = ?`,
+    [...contentHashes, sourceId],
+  );
+  return new Set(rows.map((row) => row.contentHash));
+}
+
+/** Maps each of `paths` that has a present track to that track's id. */
+export async function selectTrackIdsByPath(
+  database: SqlDatabase,
+  sourceId: string,
+  paths: readonly string[],
+): Promise<Map<string, string>> {
+  const chunks = await Promise.all(
+    splitIntoChunks(paths).map((chunk) =>
+      database.query<{ id: string; path: string }>(
+        `SELECT id, path FROM tracks INDEXED BY tracksByPath
+         WHERE path IN (${buildPlaceholders(chunk)}) AND sourceId = ? AND missing = 0`,
+        [...chunk, sourceId],
+      ),
+    ),
+  );
+  return new Map(chunks.flat().map((row) => [row.path, row.id]));
+}
+
+function buildLyricsInsert(
+  trackId: string,
+  { lyricsText, lyricsTimed }: Pick<ScannedTrack, 'lyricsText' | 'lyricsTimed'>,
+): SqlStatement[] {
+  return lyricsText === null
+    ? []
+    : [buildInsert('trackLyrics', { trackId, lyricsText, lyricsTimed })];
+}
+
+function buildTrackStatements({ trackId, track }: TrackWrite, addedAt: string): SqlStatement[] {
+  const { lyricsText, lyricsTimed, ...columns } = track;
+  if (trackId === null) {
+    const id = createUuid();
+    return [
+      buildInsert('tracks', { ...columns, id, addedAt }),
+      ...buildLyricsInsert(id, { lyricsText, lyricsTimed }),
+    ];
+  }
+  return [
+    buildUpdate('tracks', trackId, { ...columns, missing: false, albumId: null }),
+    { sql: 'DELETE FROM trackLyrics WHERE trackId = ?', parameters: [trackId] },
+    ...buildLyricsInsert(trackId, { lyricsText, lyricsTimed }),
+  ];
+}
+
+/** Leaves `albumId` null on each written track, which marks it for `assignAlbums`. */
+export async function writeTracks(
+  database: SqlDatabase,
+  writes: readonly TrackWrite[],
+): Promise<void> {
+  const addedAt = new Date().toISOString();
+  const artists = new Set(writes.map((write) => write.track.artist));
+  await database.executeBatch([
+    ...writes.flatMap((write) => buildTrackStatements(write, addedAt)),
+    ...[...artists].map(buildArtistInsert),
+  ]);
+}
+
+/** A track with a downloaded copy still plays, so it is never marked missing. */
+export async function updateMissing(
+  database: SqlDatabase,
+  trackIds: readonly string[],
+  missing: boolean,
+): Promise<void> {
+  await database.executeBatch(
+    splitIntoChunks(trackIds).map((ids) => ({
+      sql: `UPDATE tracks SET missing = ? WHERE localCopyPath IS NULL AND id IN (${buildPlaceholders(ids)})`,
+      parameters: [Number(missing), ...ids],
+    })),
+  );
+}
+
+/** Makes the next scan reread every track whose tags contain a non-ASCII character. */
+export async function invalidateNonAsciiTags(database: SqlDatabase): Promise<void> {
+  await database.executeBatch([
+    {
+      sql: `UPDATE tracks SET sidecarSignature = NULL
+            WHERE title || artist || albumTitle || COALESCE(albumArtist, '') GLOB '*[^ -~]*'`,
+    },
+  ]);
+}

@@ -1,0 +1,71 @@
+import type { SqlStatement, SqlValue } from '../platform/SqlDatabase';
+import { splitSearchTerms } from '../text/textKeys';
+
+/** Leaves room for other parameters under SQLite 3.28's limit of 999. */
+const MAX_LIST_PARAMETERS = 900;
+/** SQLite limits the depth of an expression, and a pasted paragraph would exceed it. */
+const MAX_SEARCH_TERMS = 32;
+
+/** `Entity` as SQLite returns it, with 0 or 1 for each boolean. */
+export type SqlRow<Entity> = {
+  [Key in keyof Entity]: Entity[Key] extends boolean ? number : Entity[Key];
+};
+
+export type ColumnValues = Record<string, SqlValue | boolean>;
+
+export interface SqlCondition {
+  sql: string;
+  parameters: SqlValue[];
+}
+
+/** Returns "?, ?, ?" for three `values`. */
+export function buildPlaceholders(values: readonly unknown[]): string {
+  return values.map(() => '?').join(', ');
+}
+
+/** By default each chunk fits in the `IN (...)` list of one statement. */
+export function splitIntoChunks<Value>(
+  values: readonly Value[],
+  chunkSize: number = MAX_LIST_PARAMETERS,
+): Value[][] {
+  const chunks: Value[][] = [];
+  for (let start = 0; start < values.length; start += chunkSize) {
+    chunks.push(values.slice(start, start + chunkSize));
+  }
+  return chunks;
+}
+
+function getParameters(values: ColumnValues): SqlValue[] {
+  return Object.values(values).map((value) => (typeof value === 'boolean' ? Number(value) : value));
+}
+
+/** The keys of `values` become column names, so they must not come from user input. */
+export function buildInsert(
+  table: string,
+  values: ColumnValues,
+  conflictClause = '',
+): SqlStatement {
+  const columns = Object.keys(values);
+  return {
+    sql: `INSERT INTO ${table} (${columns.join(', ')}) VALUES (${buildPlaceholders(columns)}) ${conflictClause}`,
+    parameters: getParameters(values),
+  };
+}
+
+/** The keys of `values` become column names, so they must not come from user input. */
+export function buildUpdate(table: string, id: string, values: ColumnValues): SqlStatement {
+  const assignments = Object.keys(values).map((column) => `${column} = ?`);
+  return {
+    sql: `UPDATE ${table} SET ${assignments.join(', ')} WHERE id = ?`,
+    parameters: [...getParameters(values), id],
+  };
+}
+
+/** Uses `instr`, which has no wildcard characters, so "100%" and "_" match literally. */
+export function buildSearchCondition(column: string, searchText: string): SqlCondition {
+  const terms = splitSearchTerms(searchText).slice(0, MAX_SEARCH_TERMS);
+  return {
+    sql: terms.map(() => `instr(${column}, ?) > 0`).join(' AND ') || '1',
+    parameters: terms,
+  };
+}

@@ -1,0 +1,24 @@
+import type { ErrorCode } from './errorCodes';
+
+export interface ErrorDetails {
+  cause?: unknown;
+  /** The presented leaf certificate's SHA-256, for a certificate failure. */
+  fingerprint?: string;
+}
+
+/** `message` is for developers. The app maps `code` to the sentence that users see. */
+export class LinnetError extends Error {
+  override readonly name = 'LinnetError';
+  readonly code: ErrorCode;
+  readonly details: ErrorDetails;
+
+  constructor(code: ErrorCode, message: string, details: ErrorDetails = {}) {
+    super(message, { cause: details.cause });
+    this.code = code;
+    this.details = details;
+  }
+}
+
+export function getErrorCode(error: unknown): ErrorCode {
+  return error instanceof LinnetError ? error.code : 'unexpected';
+}

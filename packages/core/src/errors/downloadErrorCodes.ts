@@ -1,0 +1,1 @@
+export type DownloadErrorCode = 'transfer_interrupted';

@@ -1,0 +1,18 @@
+export type LibraryErrorCode =
+  | 'unexpected'
+  | 'cancelled'
+  | 'storage_full'
+  | 'database_failed'
+  | 'database_too_new'
+  | 'file_not_found'
+  | 'file_io_failed'
+  | 'file_copy_failed'
+  | 'folder_access_revoked'
+  | 'folder_already_added'
+  | 'directory_too_deep'
+  | 'audio_unreadable'
+  | 'tags_too_large'
+  | 'artwork_unreadable'
+  | 'artwork_too_large'
+  | 'lyrics_too_large'
+  | 'playlist_name_invalid';

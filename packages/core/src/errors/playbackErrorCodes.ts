@@ -1,0 +1,1 @@
+export type PlaybackErrorCode = 'playback_failed' | 'decode_failed' | 'proxy_unavailable';

@@ -1,0 +1,6 @@
+export type PremiumErrorCode =
+  | 'premium_required'
+  | 'store_unavailable'
+  | 'purchase_cancelled'
+  | 'purchase_pending'
+  | 'purchase_refused';

@@ -1,0 +1,1 @@
+export type RadioErrorCode = 'station_unreachable';

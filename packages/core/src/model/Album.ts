@@ -1,0 +1,31 @@
+export const UNKNOWN_ALBUM = 'Unknown Album';
+export const VARIOUS_ARTISTS = 'Various Artists';
+
+export interface Album {
+  id: string;
+  title: string;
+  albumArtist: string;
+  year: number | null;
+  artworkPath: string | null;
+}
+
+/** The tracks that share one `albumKey` and one `albumDirectory`. */
+export interface AlbumPart {
+  albumKey: string;
+  albumDirectory: string;
+  title: string;
+  albumArtistTag: string | null;
+  artist: string;
+  hasVariousArtists: boolean;
+  /** One "disc.track" string per numbered track that is not missing. */
+  trackPositions: string[];
+  year: number | null;
+  addedAt: string;
+}
+
+export interface AlbumEdition extends Pick<Album, 'title' | 'albumArtist' | 'year'> {
+  albumKey: string;
+  editionIndex: number;
+  albumDirectories: string[];
+  addedAt: string;
+}

@@ -1,0 +1,15 @@
+import type { Station } from './Station';
+import type { TrackSummary } from './Track';
+
+/** An `ItemReference` together with the row that it points to. */
+export type LibraryItem =
+  | { itemType: 'track'; itemId: string; track: TrackSummary }
+  | { itemType: 'station'; itemId: string; station: Station };
+
+export function createTrackItem(track: TrackSummary): LibraryItem {
+  return { itemType: 'track', itemId: track.id, track };
+}
+
+export function createStationItem(station: Station): LibraryItem {
+  return { itemType: 'station', itemId: station.id, station };
+}

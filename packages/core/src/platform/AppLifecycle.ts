@@ -1,0 +1,4 @@
+export interface AppLifecycle {
+  /** Calls `listener` each time the app enters or leaves the foreground. */
+  subscribe: (listener: (isForeground: boolean) => void) => () => void;
+}

@@ -1,0 +1,83 @@
+export interface ProxyServer {
+  serverId: string;
+  /** `credentials` and `pinnedFingerprint` apply only to this URL's scheme, host and port. */
+  baseUrl: string;
+  credentials: { username: string; password: string } | null;
+  /** The leaf certificate's SHA-256 as 64 lowercase hexadecimal digits; null uses system trust. */
+  pinnedFingerprint: string | null;
+}
+
+export interface ProxyRequest {
+  serverId: string;
+  method: 'GET' | 'PROPFIND';
+  url: string;
+  /** Only Depth, Content-Type, Range and If-Range are forwarded. */
+  headers: Record<string, string>;
+  body: string | null;
+  /** The transfer stops after this many bytes, and `isTruncated` is set when more remained. */
+  maxBodyBytes: number;
+}
+
+export interface ProxyResponse {
+  status: number;
+  /** Names are lowercase. */
+  headers: Record<string, string>;
+  body: Uint8Array;
+  isTruncated: boolean;
+  /** The URL that answered, after redirects. */
+  finalUrl: string;
+}
+
+export interface ProxySource {
+  /** A `file://` or `content://` URI, or a URL on the server `serverId`. */
+  uri: string;
+  serverId: string | null;
+  /** The lowercase file extension without a dot. */
+  extension: string;
+  /** When set, the source is decoded and served as WAV. `durationMs` comes from the tags. */
+  decoding: { durationMs: number } | null;
+}
+
+export type ProxyFailureCode =
+  | 'server_unreachable'
+  | 'certificate_untrusted'
+  | 'certificate_changed'
+  | 'redirect_refused'
+  | 'too_many_redirects'
+  | 'auth_failed'
+  | 'access_denied'
+  | 'file_not_found'
+  | 'server_error'
+  | 'decode_failed';
+
+export interface ProxyFailure {
+  code: ProxyFailureCode;
+  /** The presented leaf certificate's SHA-256, for the two certificate codes. */
+  fingerprint: string | null;
+}
+
+/**
+ * A loopback HTTP server that adds pinned HTTPS and decoding to the OS player. Every function can
+ * reject with `proxy_unavailable`, which says nothing about the remote server.
+ */
+export interface MediaProxy {
+  /** Replaces an earlier registration of the same `serverId`. */
+  registerServer: (server: ProxyServer) => Promise<void>;
+  /** Aborts the server's transfers. Its sources fail until it is registered again. */
+  unregisterServer: (serverId: string) => Promise<void>;
+  /**
+   * Resolves for any HTTP status. Rejects with a `LinnetError` whose code is a transport failure;
+   * a certificate failure carries `details.fingerprint`.
+   */
+  sendRequest: (request: ProxyRequest) => Promise<ProxyResponse>;
+  /**
+   * Resolves with a loopback URL that serves the source and honors Range. An undecoded remote source
+   * also forwards If-Range, ETag and Last-Modified. A failure is a 502 with an empty body.
+   */
+  registerSource: (source: ProxySource) => Promise<string>;
+  unregisterSource: (sourceUrl: string) => Promise<void>;
+  /** Resolves with the cause of the last failed transfer, which the OS player does not report. */
+  getSourceFailure: (sourceUrl: string) => Promise<ProxyFailure | null>;
+  /** Restarts the listener on the same port if iOS closed it. Registrations are kept. */
+  ensureListening: () => Promise<{ wasRestarted: boolean }>;
+}
