@@ -1,0 +1,30 @@
+import type { Folder } from '../model/Folder';
+import type { DirectoryAccess } from '../platform/DirectoryAccess';
+import type { ScannableSource, SourceLocation } from '../scanner/LibrarySource';
+import { joinPath } from '../text/filePaths';
+
+export function createFolderSource(
+  directoryAccess: DirectoryAccess,
+  { id, bookmark }: Folder,
+): ScannableSource {
+  async function getDocumentId(location: SourceLocation): Promise<string> {
+    return location.documentId ?? (await directoryAccess.openDirectory(bookmark)).rootDocumentId;
+  }
+
+  return {
+    sourceType: 'folder',
+    sourceId: id,
+    async listDirectory(directory) {
+      const entries = await directoryAccess.listDirectory(bookmark, await getDocumentId(directory));
+      return entries.map(({ modifiedAtMs, ...entry }) => ({
+        ...entry,
+        path: joinPath(directory.path, entry.name),
+        modifiedAt: new Date(modifiedAtMs).toISOString(),
+      }));
+    },
+    readRange: async (file, start, end) =>
+      directoryAccess.readRange(bookmark, await getDocumentId(file), start, end),
+    getPlaybackUri: async (file) =>
+      directoryAccess.getPlaybackUri(bookmark, await getDocumentId(file)),
+  };
+}

@@ -1,0 +1,51 @@
+import type { ErrorCode } from '../errors/errorCodes';
+import type { ItemReference } from '../model/ItemReference';
+import type { LibraryItem } from '../model/LibraryItem';
+import type { PageRange } from '../model/ListQuery';
+
+export interface QueueEntry extends ItemReference {
+  /** Unique within the queue, where an item can appear twice. */
+  entryId: number;
+}
+
+export type PlaybackStatus = 'paused' | 'buffering' | 'playing' | 'reconnecting' | 'failed';
+
+export interface PlaybackState {
+  /** Null when the queue is empty. Kept up to date, for example when it becomes a favorite. */
+  currentItem: LibraryItem | null;
+  status: PlaybackStatus;
+  /** Set while `status` is 'failed'. */
+  errorCode: ErrorCode | null;
+  /** What the station says that it is playing. */
+  streamTitle: string | null;
+}
+
+export interface QueueState {
+  /** In playing order, which is the shuffled order while shuffle is on. */
+  entries: readonly QueueEntry[];
+  currentIndex: number;
+  /** The name of the list that the queue was made from. */
+  contextTitle: string;
+}
+
+/** Has its own store, so that a progress update renders only the components that show it. */
+export interface PlaybackProgress {
+  positionMs: number;
+  bufferedMs: number;
+  durationMs: number;
+}
+
+/** A list that is read in pages, so that playback can start before all of it is loaded. */
+export interface PlayableList {
+  title: string;
+  itemCount: number;
+  loadItems: (range: PageRange) => Promise<readonly ItemReference[]>;
+}
+
+export function createPlayableList(title: string, items: readonly ItemReference[]): PlayableList {
+  return {
+    title,
+    itemCount: items.length,
+    loadItems: ({ offset, limit }) => Promise.resolve(items.slice(offset, offset + limit)),
+  };
+}

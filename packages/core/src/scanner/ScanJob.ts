@@ -1,0 +1,47 @@
+import type { LimitFunction } from 'p-limit';
+import type { ScannedTrack } from '../model/ScannedTrack';
+import type { SqlDatabase } from '../platform/SqlDatabase';
+import type { TrackFiles } from './classifyEntries';
+import type { LibrarySource, SourceEntry } from './LibrarySource';
+import { recordEntryFailure, type ScanProgress, type ScanResult } from './ScanResult';
+import type { ReadTrack } from './trackReader';
+import type { TrackWriter } from './trackWriter';
+
+/** The number of requests that a scan has in flight, which is also its number of connections. */
+export const SCAN_CONCURRENCY = 6;
+
+/** The collaborators and mutable state of one scan or import. */
+export interface ScanJob<Source extends LibrarySource = LibrarySource> {
+  source: Source;
+  database: SqlDatabase;
+  trackWriter: TrackWriter;
+  readTrack: ReadTrack;
+  limitConcurrency: LimitFunction;
+  /** Aborted when the user cancels, and by `stopWithError`. */
+  signal: AbortSignal;
+  /** Stops the job, and records `error` as its interruption unless it has one. */
+  stopWithError: (error: unknown) => void;
+  result: ScanResult;
+  progress: ScanProgress;
+  reportProcessedFile: (fileName: string) => void;
+}
+
+/** Reads `trackFiles` concurrently, and omits each one that fails. */
+export async function readTracks(
+  job: ScanJob,
+  trackFiles: readonly TrackFiles<SourceEntry>[],
+): Promise<ScannedTrack[]> {
+  const tracks: (ScannedTrack | undefined)[] = [];
+  async function readTrackAt(files: TrackFiles<SourceEntry>, index: number): Promise<void> {
+    try {
+      tracks[index] = await job.readTrack(files);
+    } catch (error) {
+      recordEntryFailure(job.result, files.audio.path, error);
+    }
+    job.reportProcessedFile(files.audio.name);
+  }
+  await job.limitConcurrency.map(trackFiles, (files, index) =>
+    readTrackAt(files, index).catch(job.stopWithError),
+  );
+  return tracks.filter((track) => track !== undefined);
+}

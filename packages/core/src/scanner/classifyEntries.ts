@@ -1,0 +1,110 @@
+import { isAudioFileName } from '../tags/audioFormats';
+import { getBaseName, getExtension } from '../text/filePaths';
+
+const SYSTEM_NAMES = new Set([
+  '@eadir',
+  '@recycle',
+  '@recently-snapshot',
+  '@transcode',
+  '#recycle',
+  '#snapshot',
+  '$recycle.bin',
+  'recycler',
+  '__macosx',
+  'lost+found',
+  'lost.dir',
+  'system volume information',
+  'network trash folder',
+  'thumbs.db',
+  'ehthumbs.db',
+  'desktop.ini',
+  '.@__thumb',
+  '.appledouble',
+  '.documentrevisions-v100',
+  '.fseventsd',
+  '.git',
+  '.recycle',
+  '.snapshot',
+  '.snapshots',
+  '.spotlight-v100',
+  '.stfolder',
+  '.stversions',
+  '.sync',
+  '.temporaryitems',
+  '.thumbnails',
+  '.zfs',
+]);
+const SYSTEM_NAME_PREFIX = /^\.(?:_|trash|pending-|syncthing\.)/;
+
+/** Files that accompany music. A scan does not report them as unsupported. */
+const ACCOMPANYING_EXTENSIONS = new Set([
+  'jpg',
+  'jpeg',
+  'png',
+  'gif',
+  'bmp',
+  'webp',
+  'tif',
+  'tiff',
+  'lrc',
+  'txt',
+  'cue',
+  'log',
+  'm3u',
+  'm3u8',
+  'pls',
+  'nfo',
+  'sfv',
+  'md5',
+  'ffp',
+  'accurip',
+  'wvc',
+]);
+
+/** Both lists are in order of preference. */
+const LYRICS_EXTENSIONS = ['lrc', 'txt'];
+const COVER_NAMES = ['cover', 'folder', 'front'].flatMap((baseName) =>
+  ['jpg', 'jpeg', 'png'].map((extension) => `${baseName}.${extension}`),
+);
+
+export interface TrackFiles<File> {
+  audio: File;
+  lyrics: File | null;
+  cover: File | null;
+}
+
+/** A leading dot alone is not enough: "...And Justice for All" and ".38 Special" are music. */
+export function isSystemName(name: string): boolean {
+  const lowercaseName = name.toLowerCase();
+  return SYSTEM_NAMES.has(lowercaseName) || SYSTEM_NAME_PREFIX.test(lowercaseName);
+}
+
+export function isUnsupportedFileName(name: string): boolean {
+  return (
+    !isAudioFileName(name) &&
+    !name.startsWith('.') &&
+    !ACCOMPANYING_EXTENSIONS.has(getExtension(name))
+  );
+}
+
+/** Returns each audio file of one directory with its lyrics and cover files. */
+export function pairSidecars<File extends { name: string }>(
+  files: readonly File[],
+): TrackFiles<File>[] {
+  const getNameKey = (name: string): string => name.normalize('NFC').toLowerCase();
+  const filesByName = new Map(files.map((file) => [getNameKey(file.name), file]));
+  const findFirstFile = (names: string[]): File | null =>
+    names.map((name) => filesByName.get(getNameKey(name))).find((file) => file !== undefined) ??
+    null;
+
+  const cover = findFirstFile(COVER_NAMES);
+  return files
+    .filter((file) => isAudioFileName(file.name))
+    .map((audio) => ({
+      audio,
+      lyrics: findFirstFile(
+        LYRICS_EXTENSIONS.map((extension) => `${getBaseName(audio.name)}.${extension}`),
+      ),
+      cover,
+    }));
+}

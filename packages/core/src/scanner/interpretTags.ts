@@ -1,0 +1,86 @@
+import { UNKNOWN_ALBUM, VARIOUS_ARTISTS } from '../model/Album';
+import type { ScannedTrack } from '../model/ScannedTrack';
+import { UNKNOWN_ARTIST } from '../model/Track';
+import { getFormatName } from '../tags/audioFormats';
+import type { AudioTags } from '../tags/AudioTags';
+import { getBaseName, getFileName, getParentPath } from '../text/filePaths';
+import { createSearchKey, createSortKey, normalizeText } from '../text/textKeys';
+import type { LibrarySource, SourceEntry } from './LibrarySource';
+
+type FieldFromOtherReads =
+  'contentHash' | 'sidecarSignature' | 'artworkPath' | 'lyricsText' | 'lyricsTimed' | 'isInLibrary';
+
+/** Matches "CD1", "Disc 2" and "Disk 03 - Live". */
+const DISC_DIRECTORY = /^(?:cd|dis[ck])[\s._-]*(\d{1,2})(?!\d)/i;
+
+function joinKey(...parts: string[]): string {
+  return parts.map(normalizeText).join('\n');
+}
+
+function getAlbumGrouping(
+  source: LibrarySource,
+  tags: AudioTags,
+  albumPath: string,
+): Pick<ScannedTrack, 'albumKey' | 'albumDirectory'> {
+  const artist = tags.artist ?? UNKNOWN_ARTIST;
+  if (tags.albumTitle === null) return { albumKey: joinKey('', artist), albumDirectory: '' };
+
+  const albumArtist = tags.albumArtist ?? (tags.isCompilation ? VARIOUS_ARTISTS : null);
+  if (source.sourceId === null) {
+    return { albumKey: joinKey(tags.albumTitle, albumArtist ?? artist), albumDirectory: '' };
+  }
+  const albumDirectory = `${source.sourceId}/${albumPath}`;
+  return { albumKey: joinKey(tags.albumTitle, albumArtist ?? albumDirectory), albumDirectory };
+}
+
+/** Applies the tag fallbacks and derives the keys for grouping, sorting and search. */
+export function interpretTags(
+  source: LibrarySource,
+  file: SourceEntry,
+  tags: AudioTags,
+): Omit<ScannedTrack, FieldFromOtherReads> {
+  const title = tags.title ?? getBaseName(file.name).normalize('NFC');
+  const artist = tags.artist ?? UNKNOWN_ARTIST;
+  const directoryPath = getParentPath(file.path);
+  const discDigits = DISC_DIRECTORY.exec(getFileName(directoryPath))?.[1];
+  const albumPath = discDigits ? getParentPath(directoryPath) : directoryPath;
+
+  return {
+    sourceType: source.sourceType,
+    sourceId: source.sourceId,
+    path: file.path,
+    directoryPath,
+    documentId: file.documentId,
+    fileSize: file.size,
+    modifiedAt: file.modifiedAt,
+    title,
+    artist,
+    albumTitle: tags.albumTitle ?? UNKNOWN_ALBUM,
+    albumArtist: tags.albumTitle === null ? null : tags.albumArtist,
+    isCompilation: tags.isCompilation,
+    trackNo: tags.trackNo,
+    // Rippers often tag every disc as disc 1, so the directory name takes precedence.
+    discNo: discDigits ? Number(discDigits) : tags.discNo,
+    year: tags.year,
+    genre: tags.genre,
+    composer: tags.composer,
+    durationMs: tags.durationMs,
+    format: getFormatName(file.name, tags.codec),
+    codec: tags.codec,
+    sampleRate: tags.sampleRate,
+    bitDepth: tags.bitDepth,
+    trackGainDb: tags.trackGainDb,
+    trackPeak: tags.trackPeak,
+    albumGainDb: tags.albumGainDb,
+    albumPeak: tags.albumPeak,
+    ...getAlbumGrouping(source, tags, albumPath),
+    tagKey:
+      tags.title && tags.artist && tags.albumTitle
+        ? joinKey(tags.title, tags.artist, tags.albumTitle)
+        : null,
+    artistKey: normalizeText(artist),
+    titleSortKey: createSortKey(title),
+    artistSortKey: createSortKey(artist),
+    searchKey: createSearchKey([title, artist, tags.albumTitle, tags.albumArtist]),
+  };
+}

@@ -1,0 +1,110 @@
+import { selectDirectoryTracks, selectKnownHashes } from '../database/scanRepository';
+import { splitIntoChunks } from '../database/sqlBuilders';
+import { throwIfAborted } from '../errors/cancellation';
+import type { ScannedTrack, TrackIdentity, TrackWrite } from '../model/ScannedTrack';
+import type { TrackFiles } from './classifyEntries';
+import type { ScannableSource, SourceEntry } from './LibrarySource';
+import { readTracks, type ScanJob } from './ScanJob';
+import type { ScanResult } from './ScanResult';
+import { getSidecarSignature } from './trackReader';
+import { SAVE_BATCH_SIZE } from './trackWriter';
+
+/** Files and tracks that cannot be matched before the whole source has been listed. */
+export interface PendingMatches {
+  files: ScannedTrack[];
+  tracks: TrackIdentity[];
+}
+
+export function countWrites(result: ScanResult, writes: readonly TrackWrite[]): void {
+  const addedCount = writes.filter((write) => write.trackId === null).length;
+  result.addedCount += addedCount;
+  result.updatedCount += writes.length - addedCount;
+}
+
+export function isFileUnchanged(track: TrackIdentity, files: TrackFiles<SourceEntry>): boolean {
+  return (
+    !track.missing &&
+    track.fileSize === files.audio.size &&
+    track.modifiedAt === files.audio.modifiedAt &&
+    track.documentId === files.audio.documentId &&
+    track.sidecarSignature === getSidecarSignature(files)
+  );
+}
+
+export function groupByPath(tracks: readonly TrackIdentity[]): Map<string, TrackIdentity[]> {
+  const tracksByPath = new Map<string, TrackIdentity[]>();
+  for (const track of tracks)
+    tracksByPath.set(track.path, [...(tracksByPath.get(track.path) ?? []), track]);
+  return tracksByPath;
+}
+
+/** Saves the new and changed files of one directory whose identity is certain. */
+export async function scanDirectoryFiles(
+  job: ScanJob<ScannableSource>,
+  directoryPath: string,
+  trackFiles: readonly TrackFiles<SourceEntry>[],
+): Promise<PendingMatches> {
+  const { database, source, trackWriter } = job;
+  const knownTracks = await selectDirectoryTracks(database, source.sourceId, directoryPath);
+  const tracksByPath = groupByPath(knownTracks);
+  const pendingTracks = new Set(knownTracks);
+  const pendingFiles: ScannedTrack[] = [];
+
+  /** Finds a track at `path` that satisfies `isMatch`, and removes it from `pendingTracks`. */
+  function matchTrack(
+    path: string,
+    isMatch: (track: TrackIdentity) => boolean,
+  ): TrackIdentity | undefined {
+    const track = tracksByPath.get(path)?.find(isMatch);
+    if (track) pendingTracks.delete(track);
+    return track;
+  }
+
+  async function selectChangedFiles(): Promise<TrackFiles<SourceEntry>[]> {
+    const changedFiles: TrackFiles<SourceEntry>[] = [];
+    const restoredTrackIds: string[] = [];
+    for (const files of trackFiles) {
+      const track = matchTrack(
+        files.audio.path,
+        (known) =>
+          files.audio.isPlaceholder || (known.isInLibrary && isFileUnchanged(known, files)),
+      );
+      if (!track) changedFiles.push(files);
+      else if (track.missing) restoredTrackIds.push(track.id);
+    }
+    await trackWriter.setMissing(restoredTrackIds, false);
+    return changedFiles;
+  }
+
+  async function scanBatch(batch: TrackFiles<SourceEntry>[]): Promise<void> {
+    const tracks = await readTracks(job, batch);
+    const knownHashes = await selectKnownHashes(
+      database,
+      source.sourceId,
+      tracks.map((track) => track.contentHash),
+    );
+    const writes: TrackWrite[] = [];
+    for (const track of tracks) {
+      const sameTrack = matchTrack(track.path, (known) => known.contentHash === track.contentHash);
+      if (sameTrack) writes.push({ trackId: sameTrack.id, track });
+      else if (tracksByPath.has(track.path) || knownHashes.has(track.contentHash))
+        pendingFiles.push(track);
+      else writes.push({ trackId: null, track });
+    }
+    // A file that is listed but unreadable is not missing.
+    for (const { audio } of batch) {
+      if (!tracks.some((track) => track.path === audio.path))
+        matchTrack(audio.path, (known) => !known.missing);
+    }
+    await trackWriter.saveTracksByPath(source.sourceId, writes);
+    countWrites(job.result, writes);
+  }
+
+  const changedFiles = await selectChangedFiles();
+  job.progress.totalCount += changedFiles.length;
+  for (const batch of splitIntoChunks(changedFiles, SAVE_BATCH_SIZE)) {
+    throwIfAborted(job.signal);
+    await scanBatch(batch);
+  }
+  return { files: pendingFiles, tracks: [...pendingTracks] };
+}

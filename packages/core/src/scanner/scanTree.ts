@@ -1,0 +1,95 @@
+import pLimit from 'p-limit';
+import { selectDirectoryPaths, selectDirectoryTracks } from '../database/scanRepository';
+import { throwIfAborted } from '../errors/cancellation';
+import { LinnetError } from '../errors/LinnetError';
+import type { TrackIdentity } from '../model/ScannedTrack';
+import { isPathWithin } from '../text/filePaths';
+import type { ScannableSource, SourceLocation } from './LibrarySource';
+import { listDirectoryContents, type DirectoryContents } from './listDirectoryContents';
+import { relinkMovedTracks } from './relinkMovedTracks';
+import { countWrites, scanDirectoryFiles, type PendingMatches } from './scanDirectoryFiles';
+import { SCAN_CONCURRENCY, type ScanJob } from './ScanJob';
+import { recordEntryFailure } from './ScanResult';
+
+const MAX_DIRECTORY_DEPTH = 64;
+
+/** Scans `root` and its descendants. An interrupted scan relinks nothing and marks nothing missing. */
+export async function scanTree(job: ScanJob<ScannableSource>, root: SourceLocation): Promise<void> {
+  const { database, source, trackWriter, result } = job;
+  const limitDirectories = pLimit(SCAN_CONCURRENCY);
+  const pendingByDirectory = new Map<string, PendingMatches>();
+  const unlistedPaths: string[] = [];
+
+  async function listFiles(
+    directory: SourceLocation,
+    depth: number,
+  ): Promise<DirectoryContents | null> {
+    throwIfAborted(job.signal);
+    try {
+      if (depth > MAX_DIRECTORY_DEPTH)
+        throw new LinnetError(
+          'directory_too_deep',
+          `depth ${depth} exceeds ${MAX_DIRECTORY_DEPTH}`,
+        );
+      return await listDirectoryContents(source, directory);
+    } catch (error) {
+      if (directory === root) throw error;
+      recordEntryFailure(result, directory.path, error);
+      unlistedPaths.push(directory.path);
+      return null;
+    }
+  }
+
+  /** Resolves with the subdirectories of `directory`. */
+  async function scanDirectory(
+    directory: SourceLocation,
+    depth: number,
+  ): Promise<SourceLocation[]> {
+    const contents = await job.limitConcurrency(listFiles, directory, depth);
+    if (!contents) return [];
+    for (const file of contents.unsupportedFiles) result.unsupportedPaths.push(file.path);
+    pendingByDirectory.set(
+      directory.path,
+      await scanDirectoryFiles(job, directory.path, contents.trackFiles),
+    );
+    return contents.directories;
+  }
+
+  async function scanSubtree(directory: SourceLocation, depth: number): Promise<void> {
+    try {
+      const subdirectories = await limitDirectories(scanDirectory, directory, depth);
+      await Promise.all(subdirectories.map((subdirectory) => scanSubtree(subdirectory, depth + 1)));
+    } catch (error) {
+      job.stopWithError(error);
+    }
+  }
+
+  async function selectTracksOfDeletedDirectories(): Promise<TrackIdentity[]> {
+    const deletedPaths = (await selectDirectoryPaths(database, source.sourceId)).filter(
+      (path) =>
+        isPathWithin(path, root.path) &&
+        !pendingByDirectory.has(path) &&
+        !unlistedPaths.some((unlistedPath) => isPathWithin(path, unlistedPath)),
+    );
+    const tracks = await limitDirectories.map(deletedPaths, (path) =>
+      selectDirectoryTracks(database, source.sourceId, path),
+    );
+    return tracks.flat();
+  }
+
+  await scanSubtree(root, 0);
+  throwIfAborted(job.signal);
+
+  const pending = [...pendingByDirectory.values()];
+  const { writes, unmatchedTracks } = relinkMovedTracks(
+    pending.flatMap(({ files }) => files),
+    [...pending.flatMap(({ tracks }) => tracks), ...(await selectTracksOfDeletedDirectories())],
+  );
+  await trackWriter.saveTracks(writes);
+  countWrites(result, writes);
+
+  const missingIds = unmatchedTracks.filter((track) => !track.missing).map((track) => track.id);
+  await trackWriter.setMissing(missingIds, true);
+  const mergedIds = await trackWriter.mergeMissingTracks();
+  result.missingCount = missingIds.filter((trackId) => !mergedIds.has(trackId)).length;
+}

@@ -1,0 +1,146 @@
+import pLimit, { type LimitFunction } from 'p-limit';
+import type { CoreContext } from '../CoreContext';
+import { selectRemovalCandidates } from '../database/trackRemovalRepository';
+import { createLinkedAbortController } from '../errors/cancellation';
+import { getErrorCode } from '../errors/LinnetError';
+import type { PickedFile } from '../platform/DocumentPicker';
+import { createArtworkStorage } from './artworkStorage';
+import { createImportedSource } from './importedSource';
+import { importFiles } from './importFiles';
+import type { LibrarySource, ScannableSource, SourceLocation } from './LibrarySource';
+import { createOrphanFileCollector } from './orphanFileCollector';
+import { rescanImports } from './rescanImports';
+import { SCAN_CONCURRENCY, type ScanJob } from './ScanJob';
+import { createScanResult, type ScanOptions, type ScanResult } from './ScanResult';
+import { scanSelectedFiles, type FileSelection } from './scanSelectedFiles';
+import { scanTree } from './scanTree';
+import { createTrackReader } from './trackReader';
+import { createTrackWriter } from './trackWriter';
+
+/** The scan functions report a failure as `ScanResult.interruption`, and do not reject. */
+export interface ScannerService {
+  importFiles: (files: readonly PickedFile[], options?: ScanOptions) => Promise<ScanResult>;
+  rescanImports: () => Promise<ScanResult>;
+  /** Scans of one source run one after another. */
+  scanTree: (
+    source: ScannableSource,
+    root: SourceLocation,
+    options?: ScanOptions,
+  ) => Promise<ScanResult>;
+  /** Starts at once, even while the source is being scanned. */
+  scanSelectedFiles: (
+    source: ScannableSource,
+    selection: FileSelection,
+    options?: ScanOptions,
+  ) => Promise<ScanResult>;
+  /** Deletes the tracks with their links, and with their files in app storage. */
+  deleteTracks: (trackIds: readonly string[]) => Promise<void>;
+  /**
+   * Deletes the source's tracks within `directoryPath` once its running scan ends. Favorites and
+   * playlist tracks are kept as missing, so that they can relink, and downloaded tracks are kept.
+   */
+  removeSourceTracks: (sourceId: string, directoryPath: string) => Promise<void>;
+  /** Resolves when the source's running and queued scans have ended. */
+  waitUntilIdle: (sourceId: string) => Promise<void>;
+  /** Repairs what a terminated process left incomplete. */
+  recoverFromTermination: () => Promise<void>;
+}
+
+export function createScannerService(context: CoreContext): ScannerService {
+  const { database, services, settings } = context;
+  const importedSource = createImportedSource(services.fileStorage);
+  const artworkStorage = createArtworkStorage(services.fileStorage);
+  const trackWriter = createTrackWriter(context);
+  const orphanFiles = createOrphanFileCollector(context);
+  const sourceLocks = new Map<string | null, LimitFunction>();
+
+  function runWithSourceLock<Result>(
+    sourceId: string | null,
+    task: () => Promise<Result>,
+  ): Promise<Result> {
+    const runSerially = sourceLocks.get(sourceId) ?? pLimit(1);
+    sourceLocks.set(sourceId, runSerially);
+    return runSerially(task);
+  }
+
+  function createJob<Source extends LibrarySource>(
+    source: Source,
+    options: ScanOptions,
+  ): ScanJob<Source> {
+    const abortController = createLinkedAbortController(options.signal);
+    const { signal } = abortController;
+    const { legacyTagEncoding } = settings.store.getState();
+    const result = createScanResult();
+    const progress = { processedCount: 0, totalCount: 0, fileName: '' };
+    return {
+      source,
+      database,
+      trackWriter,
+      signal,
+      result,
+      progress,
+      readTrack: createTrackReader({ source, artworkStorage, legacyTagEncoding, result, signal }),
+      limitConcurrency: pLimit(SCAN_CONCURRENCY),
+      stopWithError(error) {
+        result.interruption ??= getErrorCode(error);
+        abortController.abort();
+      },
+      reportProcessedFile(fileName) {
+        progress.processedCount++;
+        options.onProgress?.({ ...progress, fileName });
+      },
+    };
+  }
+
+  function runJob<Source extends LibrarySource>(
+    source: Source,
+    options: ScanOptions,
+    execute: (job: ScanJob<Source>) => Promise<void>,
+  ): Promise<ScanResult> {
+    return orphanFiles.runJob(async () => {
+      const job = createJob(source, options);
+      await execute(job).catch(job.stopWithError);
+      // Both can leave a cover or a copied file without a track.
+      if (job.result.interruption !== null || job.result.updatedCount > 0)
+        await orphanFiles.requestCollection();
+      return job.result;
+    });
+  }
+
+  async function deleteTracks(trackIds: readonly string[]): Promise<void> {
+    await trackWriter.deleteTracks(trackIds);
+    await orphanFiles.requestCollection();
+  }
+
+  async function removeSourceTracks(sourceId: string, directoryPath: string): Promise<void> {
+    const tracks = await selectRemovalCandidates(database, sourceId, directoryPath);
+    await trackWriter.setMissing(
+      tracks.filter((track) => track.isProtected).map((track) => track.id),
+      true,
+    );
+    await deleteTracks(tracks.filter((track) => !track.isProtected).map((track) => track.id));
+    await trackWriter.mergeMissingTracks();
+  }
+
+  return {
+    importFiles: (files, options = {}) =>
+      runWithSourceLock(null, () =>
+        runJob(importedSource, options, (job) => importFiles(job, services.fileStorage, files)),
+      ),
+    rescanImports: () => runWithSourceLock(null, () => runJob(importedSource, {}, rescanImports)),
+    scanTree: (source, root, options = {}) =>
+      runWithSourceLock(source.sourceId, () =>
+        runJob(source, options, (job) => scanTree(job, root)),
+      ),
+    scanSelectedFiles: (source, selection, options = {}) =>
+      runJob(source, options, (job) => scanSelectedFiles(job, selection)),
+    deleteTracks,
+    removeSourceTracks: (sourceId, directoryPath) =>
+      runWithSourceLock(sourceId, () => removeSourceTracks(sourceId, directoryPath)),
+    waitUntilIdle: (sourceId) => runWithSourceLock(sourceId, () => Promise.resolve()),
+    async recoverFromTermination() {
+      await trackWriter.repairAlbums();
+      await orphanFiles.requestCollection();
+    },
+  };
+}

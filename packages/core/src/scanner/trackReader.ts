@@ -1,0 +1,163 @@
+import type { ErrorCode } from '../errors/errorCodes';
+import { throwIfAborted } from '../errors/cancellation';
+import { getErrorCode, LinnetError } from '../errors/LinnetError';
+import { hasTimestamps } from '../lyrics/parseLyrics';
+import type { ScannedTrack } from '../model/ScannedTrack';
+import type { LegacyTagEncoding } from '../settings/settingsService';
+import { EMPTY_TAGS, type AudioTags } from '../tags/AudioTags';
+import { computeContentHash, HEAD_BYTES } from '../tags/contentHash';
+import { readTags } from '../tags/readTags';
+import { decodeText } from '../text/decodeText';
+import { MAX_ARTWORK_BYTES, type ArtworkStorage } from './artworkStorage';
+import type { TrackFiles } from './classifyEntries';
+import { interpretTags } from './interpretTags';
+import type { LibrarySource, SourceEntry } from './LibrarySource';
+import { recordEntryFailure, type ScanResult } from './ScanResult';
+
+const MAX_LYRICS_BYTES = 1_000_000;
+/** Reading the same bytes again would fail in the same way. */
+const PERMANENT_FAILURE_CODES = new Set<ErrorCode>([
+  'artwork_too_large',
+  'artwork_unreadable',
+  'lyrics_too_large',
+]);
+
+/** Lyrics text or an artwork path. A track is saved even when reading one fails. */
+interface OptionalValue {
+  value: string | null;
+  needsRetry: boolean;
+}
+
+const ABSENT_VALUE: OptionalValue = { value: null, needsRetry: false };
+
+export interface TrackReaderOptions {
+  source: LibrarySource;
+  artworkStorage: ArtworkStorage;
+  legacyTagEncoding: LegacyTagEncoding;
+  /** Receives the failures of lyrics and covers. */
+  result: ScanResult;
+  signal: AbortSignal | undefined;
+}
+
+export type ReadTrack = (files: TrackFiles<SourceEntry>) => Promise<ScannedTrack>;
+
+export function getSidecarSignature({ lyrics, cover }: TrackFiles<SourceEntry>): string {
+  return [lyrics, cover]
+    .map((file) => (file ? `${file.name}:${file.size}:${file.modifiedAt}` : ''))
+    .join('/');
+}
+
+/** Creates the reader for one scan. It reads each distinct cover once. */
+export function createTrackReader({
+  source,
+  artworkStorage,
+  legacyTagEncoding,
+  result,
+  signal,
+}: TrackReaderOptions): ReadTrack {
+  const coversByKey = new Map<string, Promise<OptionalValue>>();
+
+  async function readRange(file: SourceEntry, start: number, end: number): Promise<Uint8Array> {
+    throwIfAborted(signal);
+    return end > start ? source.readRange(file, start, end) : new Uint8Array();
+  }
+
+  async function readWholeFile(
+    file: SourceEntry,
+    maxBytes: number,
+    limitCode: ErrorCode,
+  ): Promise<Uint8Array> {
+    if (file.size > maxBytes)
+      throw new LinnetError(limitCode, `size ${file.size} of ${file.path} exceeds ${maxBytes}`);
+    return readRange(file, 0, file.size);
+  }
+
+  async function readOptionalValue(
+    path: string,
+    readValue: () => Promise<string | null>,
+  ): Promise<OptionalValue> {
+    try {
+      return { value: await readValue(), needsRetry: false };
+    } catch (error) {
+      recordEntryFailure(result, path, error);
+      return { value: null, needsRetry: !PERMANENT_FAILURE_CODES.has(getErrorCode(error)) };
+    }
+  }
+
+  function saveCoverOnce(
+    key: string,
+    path: string,
+    readBytes: () => Promise<Uint8Array>,
+  ): Promise<OptionalValue> {
+    const cover =
+      coversByKey.get(key) ??
+      readOptionalValue(path, async () => artworkStorage.saveArtwork(await readBytes()));
+    coversByKey.set(key, cover);
+    return cover;
+  }
+
+  async function readArtwork(
+    { audio, cover }: TrackFiles<SourceEntry>,
+    tags: AudioTags,
+    albumKey: string,
+  ): Promise<OptionalValue> {
+    const embedded = tags.cover
+      ? await saveCoverOnce(
+          `${albumKey}\n${tags.cover.fingerprint}`,
+          audio.path,
+          tags.cover.readBytes,
+        )
+      : ABSENT_VALUE;
+    if (embedded.value !== null || embedded.needsRetry || !cover) return embedded;
+    return saveCoverOnce(cover.path, cover.path, () =>
+      readWholeFile(cover, MAX_ARTWORK_BYTES, 'artwork_too_large'),
+    );
+  }
+
+  async function readLyrics(sidecar: SourceEntry | null, tags: AudioTags): Promise<OptionalValue> {
+    if (tags.lyricsText !== null || !sidecar) return { value: tags.lyricsText, needsRetry: false };
+    return readOptionalValue(sidecar.path, async () => {
+      const text = decodeText(await readWholeFile(sidecar, MAX_LYRICS_BYTES, 'lyrics_too_large'));
+      return text.trim() === '' ? null : text;
+    });
+  }
+
+  /** A scan never downloads an iCloud file, so its tags are read once it is on the device. */
+  function describePlaceholder(audio: SourceEntry): ScannedTrack {
+    return {
+      ...interpretTags(source, audio, EMPTY_TAGS),
+      contentHash: `placeholder:${audio.path}`,
+      sidecarSignature: null,
+      artworkPath: null,
+      lyricsText: null,
+      lyricsTimed: false,
+      isInLibrary: true,
+    };
+  }
+
+  return async function readTrack(files) {
+    const { audio } = files;
+    if (audio.isPlaceholder) return describePlaceholder(audio);
+
+    const head = await readRange(audio, 0, Math.min(HEAD_BYTES, audio.size));
+    const tags = await readTags({
+      name: audio.name,
+      size: audio.size,
+      head,
+      readRange: (start, end) => readRange(audio, start, end),
+      legacyTagEncoding,
+    });
+    const fields = interpretTags(source, audio, tags);
+    const artwork = await readArtwork(files, tags, fields.albumKey);
+    const lyrics = await readLyrics(files.lyrics, tags);
+    return {
+      ...fields,
+      contentHash: computeContentHash(head, audio.size),
+      sidecarSignature: artwork.needsRetry || lyrics.needsRetry ? null : getSidecarSignature(files),
+      artworkPath: artwork.value,
+      lyricsText: lyrics.value,
+      lyricsTimed: lyrics.value !== null && hasTimestamps(lyrics.value),
+      isInLibrary: true,
+    };
+  };
+}

@@ -1,0 +1,115 @@
+import pLimit from 'p-limit';
+import type { CoreContext } from '../CoreContext';
+import {
+  deleteEmptyAlbumsAndArtists,
+  selectUngroupedAlbumParts,
+  writeAlbumEditions,
+} from '../database/albumGroupingRepository';
+import { selectTrackIdsByPath, updateMissing, writeTracks } from '../database/scanRepository';
+import { splitIntoChunks } from '../database/sqlBuilders';
+import { mergeTracks, selectMergeCandidates } from '../database/trackMergeRepository';
+import { deleteTrackRows } from '../database/trackRemovalRepository';
+import { createTrackReference } from '../model/ItemReference';
+import type { TrackWrite } from '../model/ScannedTrack';
+import { groupAlbums } from './groupAlbums';
+
+/** Small enough that tracks appear while a scan runs, and that no step blocks the UI. */
+export const SAVE_BATCH_SIZE = 48;
+
+/** The only writer of track and album rows. Each function leaves albums consistent with tracks. */
+export interface TrackWriter {
+  saveTracks: (writes: readonly TrackWrite[]) => Promise<void>;
+  /** Like `saveTracks`, but updates a track that a concurrent scan inserted at the same path. */
+  saveTracksByPath: (sourceId: string, writes: readonly TrackWrite[]) => Promise<void>;
+  setMissing: (trackIds: readonly string[], missing: boolean) => Promise<void>;
+  /** Merges each missing track with its only surviving match, and resolves with their old ids. */
+  mergeMissingTracks: () => Promise<Set<string>>;
+  deleteTracks: (trackIds: readonly string[]) => Promise<void>;
+  /** Completes the album changes of a write that was interrupted. */
+  repairAlbums: () => Promise<void>;
+}
+
+export function createTrackWriter({ database, events }: CoreContext): TrackWriter {
+  const runSerially = pLimit(1);
+
+  async function assignAlbums(): Promise<void> {
+    let parts = await selectUngroupedAlbumParts(database);
+    while (parts.length > 0) {
+      await writeAlbumEditions(database, groupAlbums(parts));
+      parts = await selectUngroupedAlbumParts(database);
+    }
+  }
+
+  async function rebuildAlbums(): Promise<void> {
+    await assignAlbums();
+    await deleteEmptyAlbumsAndArtists(database);
+  }
+
+  async function writeBatch(writes: readonly TrackWrite[]): Promise<void> {
+    await writeTracks(database, writes);
+    await assignAlbums();
+    events.emit('dataChanged', 'tracks');
+  }
+
+  async function saveTracks(writes: readonly TrackWrite[]): Promise<void> {
+    for (const batch of splitIntoChunks(writes, SAVE_BATCH_SIZE))
+      await runSerially(() => writeBatch(batch));
+  }
+
+  async function saveTracksByPath(sourceId: string, writes: readonly TrackWrite[]): Promise<void> {
+    if (writes.length === 0) return;
+    await runSerially(async () => {
+      const idsByPath = await selectTrackIdsByPath(
+        database,
+        sourceId,
+        writes.map(({ track }) => track.path),
+      );
+      await writeBatch(
+        writes.map(({ trackId, track }) => ({
+          trackId: trackId ?? idsByPath.get(track.path) ?? null,
+          track,
+        })),
+      );
+    });
+  }
+
+  async function setMissing(trackIds: readonly string[], missing: boolean): Promise<void> {
+    if (trackIds.length === 0) return;
+    await runSerially(() => updateMissing(database, trackIds, missing));
+    events.emit('dataChanged', 'tracks');
+  }
+
+  async function mergeMissingTracks(): Promise<Set<string>> {
+    const candidates = await selectMergeCandidates(database);
+    // Several missing copies can share one survivor, whose id changes with the first merge.
+    const currentIds = new Map<string, string>();
+    for (const { missingId, survivorId } of candidates) {
+      const merge = await mergeTracks(database, {
+        missingId,
+        survivorId: currentIds.get(survivorId) ?? survivorId,
+      });
+      currentIds.set(survivorId, merge.keptId);
+      events.emit('tracksMerged', merge.droppedId, merge.keptId);
+    }
+    await rebuildAlbums();
+    events.emit('dataChanged', 'tracks');
+    return new Set(candidates.map((candidate) => candidate.missingId));
+  }
+
+  async function deleteTracks(trackIds: readonly string[]): Promise<void> {
+    if (trackIds.length === 0) return;
+    await deleteTrackRows(database, trackIds);
+    events.emit('itemsDeleted', trackIds.map(createTrackReference));
+    await rebuildAlbums();
+    events.emit('dataChanged', 'tracks');
+  }
+
+  return {
+    saveTracks,
+    saveTracksByPath,
+    setMissing,
+    mergeMissingTracks: () => runSerially(mergeMissingTracks),
+    deleteTracks: (trackIds) => runSerially(deleteTracks, trackIds),
+    repairAlbums: () => runSerially(rebuildAlbums),
+  };
+}
