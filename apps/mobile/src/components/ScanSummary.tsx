@@ -1,0 +1,109 @@
+import type { ScanResult } from '@linnet/core/scanner/ScanResult';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatInteger } from '../messages/formatValues';
+import { getErrorMessage } from '../messages/getErrorMessage';
+import { getScanDetail, getScanHeadline } from '../messages/scanMessages';
+import { createThemedStyles } from '../theme/ThemeContext';
+import { radius, spacing } from '../theme/tokens';
+import { Button } from './ui/Button';
+import { IconTile } from './ui/IconTile';
+import { Notice } from './ui/Notice';
+import { Text } from './ui/Text';
+
+const INITIAL_FILE_COUNT = 4;
+const FILES_PER_EXPANSION = 50;
+
+interface FileGroupProps {
+  title: string;
+  files: { path: string; reason?: string }[];
+}
+
+function FileGroup({ title, files }: FileGroupProps): ReactNode {
+  const styles = useStyles();
+  const [visibleCount, setVisibleCount] = useState(INITIAL_FILE_COUNT);
+  if (files.length === 0) return null;
+
+  return (
+    <View role="group" aria-label={title} style={styles.group}>
+      <Text
+        variant="secondaryStrong"
+        color="textSecondary"
+      >{`${title} · ${formatInteger(files.length)}`}</Text>
+      {files.slice(0, visibleCount).map(({ path, reason }, index) => (
+        <View key={index}>
+          <Text variant="secondaryMedium" numberOfLines={1} ellipsizeMode="middle">
+            {path}
+          </Text>
+          {reason !== undefined && (
+            <Text variant="caption" color="textSecondary">
+              {reason}
+            </Text>
+          )}
+        </View>
+      ))}
+      {files.length > visibleCount && (
+        <Button
+          label="Show more"
+          size="small"
+          onPress={() => setVisibleCount(visibleCount + FILES_PER_EXPANSION)}
+        />
+      )}
+    </View>
+  );
+}
+
+interface ScanSummaryProps {
+  result: ScanResult;
+}
+
+/** What an import or scan added, and which files it left out. */
+export function ScanSummary({ result }: ScanSummaryProps): ReactNode {
+  const styles = useStyles();
+  const { addedCount, interruption } = result;
+  return (
+    <View style={styles.summary}>
+      <View aria-live="polite" style={styles.headline}>
+        <IconTile
+          icon={addedCount > 0 ? Check : Info}
+          tone={addedCount > 0 ? 'accent' : 'neutral'}
+          size={48}
+          isRound
+        />
+        <View style={styles.labels}>
+          <Text variant="bodyStrong">{getScanHeadline(result)}</Text>
+          <Text variant="secondary" color="textSecondary">
+            {getScanDetail(result)}
+          </Text>
+        </View>
+      </View>
+      {interruption !== null && interruption !== 'cancelled' && (
+        <Notice icon={CircleAlert} tone="error" message={getErrorMessage(interruption)} />
+      )}
+      <FileGroup
+        title="Already in your library"
+        files={result.duplicatePaths.map((path) => ({ path }))}
+      />
+      <FileGroup title="Unsupported" files={result.unsupportedPaths.map((path) => ({ path }))} />
+      <FileGroup
+        title="Unreadable"
+        files={result.failures.map(({ path, code }) => ({ path, reason: getErrorMessage(code) }))}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  summary: { gap: spacing.md, marginBottom: spacing.xs },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  labels: { flex: 1 },
+  group: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.md,
+    backgroundColor: palette.controlBackground,
+  },
+}));

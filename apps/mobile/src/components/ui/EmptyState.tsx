@@ -1,0 +1,44 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useContentBottomPadding } from '../../hooks/useContentBottomPadding';
+import { spacing } from '../../theme/tokens';
+import type { Tone } from '../../theme/tones';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  tone?: Tone;
+  /** Buttons. */
+  children?: ReactNode;
+}
+
+/** Fills the rest of a screen. */
+export function EmptyState({ icon, title, message, tone, children }: EmptyStateProps): ReactNode {
+  const paddingBottom = useContentBottomPadding() + spacing.xxxl;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      <IconTile icon={icon} size={80} tone={tone} isRound />
+      <Text role="heading" variant="title" isCentered style={styles.title}>
+        {title}
+      </Text>
+      <Text color="textSecondary" isCentered style={styles.message}>
+        {message}
+      </Text>
+      <View style={styles.actions}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  title: { marginTop: spacing.page },
+  message: { maxWidth: 290, marginTop: spacing.sm },
+  actions: { minWidth: 220, gap: spacing.md, marginTop: spacing.xl },
+});

@@ -1,0 +1,25 @@
+import { getErrorCode } from '@linnet/core/errors/LinnetError';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { getErrorMessage } from '../../messages/getErrorMessage';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  title: string;
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function ErrorState({ title, error, onRetry }: ErrorStateProps): ReactNode {
+  return (
+    <EmptyState
+      icon={CircleAlert}
+      tone="error"
+      title={title}
+      message={getErrorMessage(getErrorCode(error))}
+    >
+      <Button label="Retry" variant="filled" onPress={onRetry} />
+    </EmptyState>
+  );
+}

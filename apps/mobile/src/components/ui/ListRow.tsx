@@ -1,0 +1,86 @@
+import { useState, type ReactNode } from 'react';
+import { Pressable, View, type PressableProps } from 'react-native';
+import { createThemedStyles } from '../../theme/ThemeContext';
+import { DISABLED_OPACITY, sizes, spacing } from '../../theme/tokens';
+import { Text } from './Text';
+
+export interface ListRowProps extends Omit<
+  PressableProps,
+  'children' | 'style' | 'onPressIn' | 'onPressOut'
+> {
+  title: string;
+  subtitle?: string;
+  leading: ReactNode;
+  /** Content at the end of the pressable area. */
+  trailing?: ReactNode;
+  /** Controls beside the pressable area, where a screen reader can reach them. */
+  buttons?: ReactNode;
+  isHighlighted?: boolean;
+  isDimmed?: boolean;
+}
+
+/** The 64-high row of every list. */
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  buttons,
+  isHighlighted,
+  isDimmed,
+  ...pressableProps
+}: ListRowProps): ReactNode {
+  const styles = useStyles();
+  const [isPressed, setIsPressed] = useState(false);
+  return (
+    <View style={[styles.row, isHighlighted && styles.highlighted, isPressed && styles.pressed]}>
+      <Pressable
+        role="button"
+        onPressIn={() => setIsPressed(true)}
+        onPressOut={() => setIsPressed(false)}
+        style={[
+          styles.content,
+          !buttons && styles.contentWithoutButtons,
+          isDimmed && styles.dimmed,
+        ]}
+        {...pressableProps}
+      >
+        {leading}
+        <View style={styles.labels}>
+          <Text
+            variant="bodyMedium"
+            color={isHighlighted ? 'accentText' : 'textPrimary'}
+            numberOfLines={1}
+          >
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <View style={styles.trailing}>{trailing}</View>
+      </Pressable>
+      {buttons}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  row: { height: sizes.row, flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  highlighted: { backgroundColor: palette.tint },
+  pressed: { backgroundColor: palette.pressed },
+  content: {
+    flex: 1,
+    height: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.page,
+  },
+  contentWithoutButtons: { paddingRight: spacing.md },
+  dimmed: { opacity: DISABLED_OPACITY },
+  labels: { flex: 1, gap: 1 },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+}));

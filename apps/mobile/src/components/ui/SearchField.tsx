@@ -1,0 +1,67 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../theme/ThemeContext';
+import { radius, sizes, spacing } from '../../theme/tokens';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { TextInput } from './TextInput';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+/** Fills the free width of a row. */
+export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.field}>
+      <View style={styles.background} />
+      <Icon icon={Search} size={18} color="textTertiary" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChangeText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+      />
+      {value !== '' && (
+        <IconButton
+          icon={X}
+          size={18}
+          color="textSecondary"
+          label="Clear search"
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  field: {
+    flex: 1,
+    height: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+  },
+  // The field looks 40 high inside its 44-high touch target.
+  background: {
+    position: 'absolute',
+    top: 2,
+    right: 0,
+    bottom: 2,
+    left: 0,
+    zIndex: -1,
+    borderRadius: radius.md,
+    backgroundColor: palette.surface,
+  },
+}));

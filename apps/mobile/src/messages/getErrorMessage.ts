@@ -1,0 +1,21 @@
+import type { ErrorCode } from '@linnet/core/errors/errorCodes';
+import { DOWNLOAD_MESSAGES } from './downloadMessages';
+import { LIBRARY_MESSAGES } from './libraryMessages';
+import { PLAYBACK_MESSAGES } from './playbackMessages';
+import { PREMIUM_MESSAGES } from './premiumMessages';
+import { RADIO_MESSAGES } from './radioMessages';
+import { SERVER_MESSAGES } from './serverMessages';
+
+const ERROR_MESSAGES: Record<ErrorCode, string> = {
+  ...DOWNLOAD_MESSAGES,
+  ...LIBRARY_MESSAGES,
+  ...PLAYBACK_MESSAGES,
+  ...PREMIUM_MESSAGES,
+  ...RADIO_MESSAGES,
+  ...SERVER_MESSAGES,
+};
+
+/** Returns the sentence that users see for `code`. */
+export function getErrorMessage(code: ErrorCode): string {
+  return ERROR_MESSAGES[code];
+}

@@ -1,0 +1,22 @@
+import type { LibraryErrorCode } from '@linnet/core/errors/libraryErrorCodes';
+
+export const LIBRARY_MESSAGES: Record<LibraryErrorCode, string> = {
+  unexpected: 'Something went wrong. Please try again.',
+  cancelled: 'Cancelled',
+  storage_full: 'Not enough storage',
+  database_failed: 'Your library couldn’t be read or saved. Please try again.',
+  database_too_new:
+    'Your library was saved by a newer version of Linnet. Update the app to open it.',
+  file_not_found: 'This file has been moved or deleted.',
+  file_io_failed: 'This file couldn’t be opened.',
+  file_copy_failed: 'This file couldn’t be copied. Check that it is on your phone, then try again.',
+  folder_access_revoked: 'Linnet can no longer open this folder. Reconnect it under More, Folders.',
+  folder_already_added: 'That folder is already in your library.',
+  directory_too_deep: 'This folder is more than 64 levels deep.',
+  audio_unreadable: 'This file is damaged or isn’t audio.',
+  tags_too_large: 'This file’s tags are larger than 32 MB, so only part of them was read.',
+  artwork_unreadable: 'The cover is damaged, so it was left out.',
+  artwork_too_large: 'The cover is larger than 20 MB, so it was left out.',
+  lyrics_too_large: 'The lyrics are larger than 1 MB, so they were left out.',
+  playlist_name_invalid: 'Enter a name of 1 to 100 characters.',
+};

@@ -1,0 +1,7 @@
+import type { PlaybackErrorCode } from '@linnet/core/errors/playbackErrorCodes';
+
+export const PLAYBACK_MESSAGES: Record<PlaybackErrorCode, string> = {
+  playback_failed: 'This song couldn’t be played.',
+  decode_failed: 'This file is damaged, so it can’t be played.',
+  proxy_unavailable: 'Linnet’s audio engine didn’t start. Close the app and open it again.',
+};

@@ -1,0 +1,9 @@
+import type { PremiumErrorCode } from '@linnet/core/errors/premiumErrorCodes';
+
+export const PREMIUM_MESSAGES: Record<PremiumErrorCode, string> = {
+  premium_required: 'Servers and radio are part of Linnet Premium.',
+  store_unavailable: 'The store can’t be reached. Check your connection and try again.',
+  purchase_cancelled: 'Purchase cancelled. You weren’t charged.',
+  purchase_pending: 'Your purchase is waiting for approval. Premium unlocks once it goes through.',
+  purchase_refused: 'The store declined the purchase. You weren’t charged.',
+};

@@ -1,0 +1,3 @@
+import type { StackRoute } from '../../navigation/routes';
+
+export const RADIO_ROUTES: StackRoute[] = [];

@@ -1,0 +1,3 @@
+import type { StackRoute } from '../../navigation/routes';
+
+export const SERVER_ROUTES: StackRoute[] = [];

@@ -1,0 +1,25 @@
+import { createCore, type Core } from '@linnet/core/createCore';
+import type { PlatformServices } from '@linnet/core/platform/PlatformServices';
+
+export type LoadCore = () => Promise<Core>;
+
+/**
+ * The screens and the playback service call the returned function and share one core. After a
+ * failure, the next call tries again.
+ */
+export function createCoreLoader(services: PlatformServices): LoadCore {
+  let pendingCore: Promise<Core> | null = null;
+
+  async function launchCore(): Promise<Core> {
+    try {
+      const core = await createCore(services);
+      void core.runLaunchTasks();
+      return core;
+    } catch (error) {
+      pendingCore = null;
+      throw error;
+    }
+  }
+
+  return () => (pendingCore ??= launchCore());
+}

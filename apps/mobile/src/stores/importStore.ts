@@ -1,0 +1,53 @@
+import type { Core } from '@linnet/core/createCore';
+import { getErrorCode } from '@linnet/core/errors/LinnetError';
+import {
+  createScanResult,
+  type ScanOptions,
+  type ScanProgress,
+  type ScanResult,
+} from '@linnet/core/scanner/ScanResult';
+import { create } from 'zustand';
+
+type ImportState =
+  | { step: 'choosing' }
+  | { step: 'running'; progress: ScanProgress; cancelImport: () => void }
+  | { step: 'finished'; result: ScanResult };
+
+/** Outlives the import sheet, so an import continues when the sheet is closed. */
+export const useImportStore = create<ImportState>(() => ({ step: 'choosing' }));
+
+export type ImportTask = (options: ScanOptions) => Promise<ScanResult>;
+
+/** Opens the file picker. Resolves with null when the user cancels it. */
+export async function pickFileImport({ services, scanner }: Core): Promise<ImportTask | null> {
+  const files = await services.documentPicker.pickFiles({ allowMultiple: true });
+  return files.length === 0 ? null : (options) => scanner.importFiles(files, options);
+}
+
+/** Opens the directory picker. Resolves with null when the user cancels it. */
+export async function pickFolderImport({ services, folders }: Core): Promise<ImportTask | null> {
+  const directory = await services.documentPicker.pickDirectory();
+  return directory && ((options) => folders.addFolder(directory, options));
+}
+
+export async function runImport(task: ImportTask): Promise<ScanResult> {
+  const abortController = new AbortController();
+  const cancelImport = (): void => abortController.abort();
+  const onProgress = (progress: ScanProgress): void =>
+    useImportStore.setState({ step: 'running', progress, cancelImport }, true);
+
+  onProgress({ processedCount: 0, totalCount: 0, fileName: '' });
+  const result = await task({ signal: abortController.signal, onProgress }).catch(
+    (error: unknown) => ({
+      ...createScanResult(),
+      interruption: getErrorCode(error),
+    }),
+  );
+  useImportStore.setState({ step: 'finished', result }, true);
+  return result;
+}
+
+export function clearFinishedImport(): void {
+  if (useImportStore.getState().step === 'finished')
+    useImportStore.setState({ step: 'choosing' }, true);
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+
+export interface Overlay {
+  id: number;
+  content: ReactNode;
+  /** True during the closing animation. */
+  isClosing: boolean;
+  onClose: (() => void) | undefined;
+}
+
+/** Sheets, dialogs and Now Playing, from the bottom layer to the top. */
+export const useOverlayStore = create<{ overlays: Overlay[] }>(() => ({ overlays: [] }));
+
+let nextOverlayId = 1;
+
+/** `content` renders a `Sheet`, a `Dialog` or another component that calls `useOverlay`. */
+export function openOverlay(content: ReactNode, onClose?: () => void): void {
+  Keyboard.dismiss();
+  const overlay = { id: nextOverlayId++, content, isClosing: false, onClose };
+  useOverlayStore.setState(({ overlays }) => ({ overlays: [...overlays, overlay] }));
+}
+
+export function closeOverlay(overlayId: number): void {
+  const { overlays } = useOverlayStore.getState();
+  const target = overlays.find((overlay) => overlay.id === overlayId && !overlay.isClosing);
+  if (!target) return;
+  Keyboard.dismiss();
+  useOverlayStore.setState({
+    overlays: overlays.map((overlay) =>
+      overlay === target ? { ...overlay, isClosing: true } : overlay,
+    ),
+  });
+  target.onClose?.();
+}
+
+/** Call this before navigating from an overlay, which would otherwise cover the new screen. */
+export function closeAllOverlays(): void {
+  for (const overlay of useOverlayStore.getState().overlays) closeOverlay(overlay.id);
+}
+
+export function removeOverlay(overlayId: number): void {
+  useOverlayStore.setState(({ overlays }) => ({
+    overlays: overlays.filter(({ id }) => id !== overlayId),
+  }));
+}

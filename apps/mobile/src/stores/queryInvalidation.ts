@@ -1,0 +1,40 @@
+import type { CoreContext, DataTopic } from '@linnet/core/CoreContext';
+import type { Query, QueryClient } from '@tanstack/react-query';
+
+/** A scan reports a change after every batch. Later changes wait for the end of this interval. */
+const MIN_REFRESH_INTERVAL_MS = 300;
+
+/** Reloads the queries of each topic that changes, and returns a function that unsubscribes. */
+export function subscribeToDataChanges(
+  events: CoreContext['events'],
+  queryClient: QueryClient,
+): () => void {
+  const changedTopics = new Set<DataTopic>();
+  let throttleTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function refreshQueries(): void {
+    throttleTimer = undefined;
+    if (changedTopics.size === 0) return;
+    const topics = new Set(changedTopics);
+    changedTopics.clear();
+    throttleTimer = setTimeout(refreshQueries, MIN_REFRESH_INTERVAL_MS);
+
+    const predicate = (query: Query): boolean => {
+      const queryTopics = query.meta?.topics as DataTopic[] | undefined;
+      return queryTopics?.some((topic) => topics.has(topic)) ?? false;
+    };
+    // Invalidation alone would keep the result of a first load that began before the change.
+    void queryClient
+      .cancelQueries({ predicate })
+      .then(() => queryClient.invalidateQueries({ predicate }));
+  }
+
+  const unsubscribe = events.on('dataChanged', (topic) => {
+    changedTopics.add(topic);
+    if (throttleTimer === undefined) refreshQueries();
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(throttleTimer);
+  };
+}

@@ -1,0 +1,20 @@
+import type { DataTopic } from '@linnet/core/CoreContext';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+export interface CoreQuery<Data> {
+  /** Must contain every value that `load` depends on. */
+  key: readonly unknown[];
+  /** The query reloads when core reports a change to one of these. */
+  topics: DataTopic[];
+  load: () => Promise<Data>;
+}
+
+/** When `key` changes, the previous data stays on screen until the new data has loaded. */
+export function useCoreQuery<Data>({ key, topics, load }: CoreQuery<Data>): UseQueryResult<Data> {
+  return useQuery({
+    queryKey: key,
+    queryFn: load,
+    meta: { topics },
+    placeholderData: keepPreviousData,
+  });
+}

@@ -1,0 +1,55 @@
+export type ColorScheme = 'light' | 'dark';
+
+const LIGHT_PALETTE = {
+  background: '#f3f3ef',
+  surface: '#ffffff',
+  controlBackground: '#ebebe4',
+  placeholder: '#e0e0d6',
+  outline: '#e3e3d9',
+  textPrimary: '#161a16',
+  textSecondary: '#5b615a',
+  textTertiary: '#646863',
+  /** For progress only: its contrast is too low for text. */
+  accent: '#17a34a',
+  accentText: '#0d7a42',
+  tint: '#0d7a4214',
+  tintStrong: '#0d7a4226',
+  pressed: '#161a160f',
+  buttonBackground: '#0d7a42',
+  buttonText: '#ffffff',
+  errorText: '#ba3535',
+  errorBackground: '#ef44441a',
+  toastBackground: '#1b2018',
+  toastText: '#f4f7f3',
+  toastAction: '#6fe7ac',
+  scrim: '#00000073',
+};
+
+export type Palette = typeof LIGHT_PALETTE;
+export type ColorToken = keyof Palette;
+
+const DARK_PALETTE: Palette = {
+  background: '#0b0f0d',
+  surface: '#121815',
+  controlBackground: '#19211d',
+  placeholder: '#222c27',
+  outline: '#26312c',
+  textPrimary: '#f1f5f2',
+  textSecondary: '#a7b3ae',
+  textTertiary: '#8a958d',
+  accent: '#17a34a',
+  accentText: '#6fe7ac',
+  tint: '#6fe7ac14',
+  tintStrong: '#6fe7ac26',
+  pressed: '#f1f5f214',
+  buttonBackground: '#0d7a42',
+  buttonText: '#ffffff',
+  errorText: '#f05353',
+  errorBackground: '#ef44441a',
+  toastBackground: '#e8eee8',
+  toastText: '#111a15',
+  toastAction: '#0d7a42',
+  scrim: '#00000073',
+};
+
+export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, dark: DARK_PALETTE };
