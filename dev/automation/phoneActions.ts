@@ -1,0 +1,73 @@
+import { setTimeout } from 'node:timers/promises';
+import type { FileChooser, Locator, Page } from 'playwright-core';
+
+const DRAG_STEP_COUNT = 12;
+const DRAG_STEP_MS = 20;
+const LONG_PRESS_MS = 800;
+
+export async function tapButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
+  await scope.getByRole('button', { name, exact: true }).tap();
+}
+
+/** Taps the first row or cell whose label contains `text`. */
+export async function tapRow(scope: Page | Locator, text: string): Promise<void> {
+  await scope.getByRole('button', { name: text }).first().tap();
+}
+
+export async function openTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name }).tap();
+}
+
+/** Taps the button that opens a picker, and picks `files` or one directory. */
+export async function pickWithButton(
+  page: Page,
+  buttonName: string | RegExp,
+  files: Parameters<FileChooser['setFiles']>[0],
+): Promise<void> {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tapButton(page, buttonName),
+  ]);
+  await fileChooser.setFiles(files);
+}
+
+export interface TouchDrag {
+  deltaX?: number;
+  deltaY?: number;
+  holdBeforeMs?: number;
+  holdAfterMs?: number;
+}
+
+/** Drags from the center of `target` with real touch events. */
+export async function dragByTouch(
+  target: Locator,
+  { deltaX = 0, deltaY = 0, holdBeforeMs = 0, holdAfterMs = 0 }: TouchDrag,
+): Promise<void> {
+  // A trial tap waits until the target has stopped moving.
+  await target.tap({ trial: true });
+  const box = await target.boundingBox();
+  if (!box) throw new Error('target is not visible');
+  const devTools = await target.page().context().newCDPSession(target.page());
+  const getTouchPoints = (fraction: number): { x: number; y: number }[] => [
+    { x: box.x + box.width / 2 + deltaX * fraction, y: box.y + box.height / 2 + deltaY * fraction },
+  ];
+
+  await devTools.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: getTouchPoints(0),
+  });
+  await setTimeout(holdBeforeMs);
+  for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: getTouchPoints(step / DRAG_STEP_COUNT),
+    });
+    await setTimeout(DRAG_STEP_MS);
+  }
+  await setTimeout(holdAfterMs);
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+export function longPress(target: Locator): Promise<void> {
+  return dragByTouch(target, { holdBeforeMs: LONG_PRESS_MS });
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type {
+  BlurredImageProps,
+  CoverImageProps,
+  GradientProps,
+  NativeUi,
+} from '../../apps/mobile/src/hooks/useNativeUi';
+import { getBrowserUrl } from './deviceClient';
+
+function CoverImage({ uri, size, onError }: CoverImageProps): ReactNode {
+  return (
+    <img
+      alt=""
+      draggable={false}
+      src={getBrowserUrl(uri)}
+      width={size}
+      height={size}
+      style={{ objectFit: 'cover' }}
+      onError={onError}
+    />
+  );
+}
+
+function BlurredImage({ uri, blurRadius }: BlurredImageProps): ReactNode {
+  // A CSS blur fades out at the edges, which a phone's blur does not, so the image is enlarged.
+  const style = {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    objectFit: 'cover',
+    scale: 1.4,
+    filter: `blur(${blurRadius}px)`,
+  } as const;
+  return <img alt="" src={getBrowserUrl(uri)} style={style} />;
+}
+
+function LinearGradient({
+  colors,
+  locations,
+  start = { x: 0, y: 0 },
+  end = { x: 0, y: 1 },
+  style,
+  children,
+}: GradientProps): ReactNode {
+  const angle = Math.atan2(end.x - start.x, start.y - end.y);
+  const stops = colors.map(
+    (color, index) => `${color} ${(locations?.[index] ?? index / (colors.length - 1)) * 100}%`,
+  );
+  const background = `linear-gradient(${angle}rad, ${stops.join(', ')})`;
+  return (
+    <View style={style}>
+      <div
+        style={{ position: 'absolute', inset: 0, zIndex: -1, borderRadius: 'inherit', background }}
+      />
+      {children}
+    </View>
+  );
+}
+
+const backListeners = new Set<() => void>();
+
+// The Escape key acts as Android's Back button.
+window.addEventListener('keyup', (event) => {
+  if (event.key === 'Escape') [...backListeners].at(-1)?.();
+});
+
+export const BROWSER_UI: NativeUi = {
+  CoverImage,
+  BlurredImage,
+  LinearGradient,
+  triggerHaptic: () => undefined,
+  subscribeToBackButton(listener) {
+    backListeners.add(listener);
+    return () => backListeners.delete(listener);
+  },
+};

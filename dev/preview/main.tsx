@@ -1,0 +1,23 @@
+import { createRoot, type Root } from 'react-dom/client';
+import { App } from '../../apps/mobile/src/App';
+import { createCoreLoader } from '../../apps/mobile/src/stores/coreLoader';
+import { BROWSER_UI } from './browserUi';
+import { DevPanel } from './panel/DevPanel';
+import { addDemoMusic } from './panel/MusicSection';
+import { createPreviewServices } from './previewServices';
+
+function createRootById(elementId: string): Root {
+  const element = document.getElementById(elementId);
+  if (!element) throw new Error(`index.html has no element with id ${elementId}`);
+  return createRoot(element);
+}
+
+const services = await createPreviewServices();
+const loadCore = createCoreLoader(services);
+window.linnet = { services, loadCore };
+window.configureLinnet?.(services);
+
+if (new URLSearchParams(location.search).has('demo')) await addDemoMusic(await loadCore());
+
+createRootById('phone').render(<App loadCore={loadCore} nativeUi={BROWSER_UI} />);
+createRootById('panel').render(<DevPanel services={services} loadCore={loadCore} />);

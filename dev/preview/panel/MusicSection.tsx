@@ -1,0 +1,24 @@
+import type { Core } from '@linnet/core/createCore';
+import type { ReactNode } from 'react';
+import { connectToDevice } from '../deviceClient';
+import type { PreviewHandle } from '../previewServices';
+
+export async function addDemoMusic(core: Core): Promise<void> {
+  await core.folders.addFolder({ bookmark: await connectToDevice('host').copyDemoMusic() });
+}
+
+function resetDevice(): void {
+  localStorage.clear();
+  location.assign('/');
+}
+
+export function MusicSection({ loadCore }: PreviewHandle): ReactNode {
+  return (
+    <section>
+      <h2>Linnet preview</h2>
+      <p>Escape acts as Android’s Back button on sheets and dialogs.</p>
+      <button onClick={() => void loadCore().then(addDemoMusic)}>Add demo music</button>
+      <button onClick={resetDevice}>Fresh install</button>
+    </section>
+  );
+}

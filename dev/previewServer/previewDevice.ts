@@ -1,0 +1,111 @@
+import type { DownloadRequest, DownloadResponse } from '@linnet/core/platform/FileDownloader';
+import type { PlatformServices } from '@linnet/core/platform/PlatformServices';
+import type { SqlDatabase } from '@linnet/core/platform/SqlDatabase';
+import { cp, mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { clearTimeout, setTimeout } from 'node:timers';
+import { pathToFileURL } from 'node:url';
+import { DEMO_MUSIC_DIRECTORY } from '../demo/demoAlbums';
+import type { ClosableMediaProxy } from '../mediaProxy/mediaProxy.fake';
+import { createNodeServices } from '../node/createNodeServices';
+import { openSqlJsDatabase } from '../node/sqlJsDatabase';
+
+const SAVE_DELAY_MS = 500;
+
+export interface DeviceHost {
+  /** Restarts the media proxy as an app launch does, and resolves with the device's directories. */
+  launchApp: () => Promise<{ storageUri: string; pickedUri: string; pickedDirectory: string }>;
+  /** Resolves with the bookmark of the device's own copy of the demo music. */
+  copyDemoMusic: () => Promise<string>;
+  downloadFile: (
+    request: Pick<DownloadRequest, 'url' | 'headers' | 'path'>,
+  ) => Promise<DownloadResponse>;
+  abortDownload: (path: string) => Promise<void>;
+}
+
+/** The services that need a file system or sockets. The browser calls them over HTTP. */
+export interface DeviceServices extends Pick<
+  PlatformServices,
+  'directoryAccess' | 'fileStorage' | 'mediaProxy' | 'streamProbe'
+> {
+  database: SqlDatabase;
+  host: DeviceHost;
+}
+
+export interface PreviewDevice {
+  services: DeviceServices;
+  close: () => Promise<void>;
+}
+
+/** Opens the native side of one previewed phone, whose data is in `deviceDirectory`. */
+export async function openPreviewDevice(
+  deviceDirectory: string,
+  createMediaProxy: () => ClosableMediaProxy,
+): Promise<PreviewDevice> {
+  const storageDirectory = join(deviceDirectory, 'storage');
+  const pickedDirectory = join(deviceDirectory, 'picked');
+  const databasePath = join(deviceDirectory, 'library.sqlite');
+  await mkdir(storageDirectory, { recursive: true });
+  const database = await openSqlJsDatabase(databasePath);
+  const { directoryAccess, fileDownloader, fileStorage, streamProbe } = createNodeServices(
+    storageDirectory,
+    database,
+  );
+  const downloadsByPath = new Map<string, AbortController>();
+  let mediaProxy = createMediaProxy();
+  let saveTimer: NodeJS.Timeout | undefined;
+
+  const services: DeviceServices = {
+    directoryAccess,
+    fileStorage,
+    mediaProxy,
+    streamProbe,
+    database: {
+      query: database.query,
+      async executeBatch(statements) {
+        await database.executeBatch(statements);
+        clearTimeout(saveTimer);
+        saveTimer = setTimeout(() => database.saveToFile(databasePath), SAVE_DELAY_MS);
+      },
+    },
+    host: {
+      async launchApp() {
+        await mediaProxy.close();
+        mediaProxy = createMediaProxy();
+        services.mediaProxy = mediaProxy;
+        return {
+          storageUri: pathToFileURL(storageDirectory).href,
+          pickedUri: pathToFileURL(pickedDirectory).href,
+          pickedDirectory,
+        };
+      },
+      async copyDemoMusic() {
+        const targetDirectory = join(pickedDirectory, 'Demo music');
+        await cp(DEMO_MUSIC_DIRECTORY, targetDirectory, { recursive: true, force: false });
+        return targetDirectory;
+      },
+      downloadFile(request) {
+        const abortController = new AbortController();
+        downloadsByPath.set(request.path, abortController);
+        return fileDownloader.downloadFile({
+          ...request,
+          signal: abortController.signal,
+          onProgress: () => undefined,
+        });
+      },
+      abortDownload(path) {
+        downloadsByPath.get(path)?.abort();
+        return Promise.resolve();
+      },
+    },
+  };
+
+  async function close(): Promise<void> {
+    clearTimeout(saveTimer);
+    database.saveToFile(databasePath);
+    database.close();
+    await mediaProxy.close();
+  }
+
+  return { services, close };
+}

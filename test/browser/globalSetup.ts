@@ -1,0 +1,1 @@
+export { buildPreview as setup } from '../../dev/previewServer/buildPreview';

@@ -1,0 +1,25 @@
+import { afterAll, beforeAll, expect, onTestFinished } from 'vitest';
+import {
+  startPreviewSession,
+  type PhoneOptions,
+  type PreviewSession,
+} from '../../dev/automation/previewSession';
+
+let session: PreviewSession;
+
+beforeAll(async () => {
+  session = await startPreviewSession();
+});
+
+afterAll(() => session.close());
+
+/** Opens a fresh install in Chromium. An uncaught error in the page fails the test. */
+export async function openPhone(options?: PhoneOptions) {
+  const phone = await session.openPhone(options);
+  onTestFinished(async () => {
+    const pageErrors = await phone.page.pageErrors();
+    await phone.page.close();
+    expect(pageErrors).toEqual([]);
+  });
+  return phone;
+}

@@ -1,0 +1,75 @@
+const SAMPLE_RATE = 44_100;
+const BLOCK_TYPES = { streamInfo: 0, padding: 1, comments: 4, picture: 6 };
+const LAST_BLOCK_FLAG = 0x80;
+const FRONT_COVER = 3;
+
+export interface FlacOptions {
+  durationMs?: number;
+  cover?: Uint8Array;
+  /** Follows the metadata in place of audio frames. Different content is a different recording. */
+  audio?: Uint8Array | string;
+}
+
+function encodeUint32(value: number) {
+  const bytes = Buffer.alloc(4);
+  bytes.writeUInt32BE(value);
+  return bytes;
+}
+
+function encodeBlock(type: number, body: Buffer) {
+  return Buffer.concat([Buffer.of(type), encodeUint32(body.length).subarray(1), body]);
+}
+
+function encodeStreamInfo(durationMs: number) {
+  const body = Buffer.alloc(34);
+  const sampleCount = BigInt(Math.round((durationMs * SAMPLE_RATE) / 1000));
+  body.writeUInt16BE(4096, 0);
+  body.writeUInt16BE(4096, 2);
+  // 20 bits of sample rate, 3 of channel count - 1, 5 of bit depth - 1 and 36 of sample count.
+  body.writeBigUInt64BE(
+    (BigInt(SAMPLE_RATE) << 44n) | (1n << 41n) | (15n << 36n) | sampleCount,
+    10,
+  );
+  return body;
+}
+
+function encodeComments(tags: Record<string, string | number>) {
+  const encodeText = (text: string) => [
+    encodeUint32(Buffer.byteLength(text)).reverse(),
+    Buffer.from(text),
+  ];
+  const comments = Object.entries(tags).map(([name, value]) => `${name.toUpperCase()}=${value}`);
+  return Buffer.concat([
+    ...encodeText('test'),
+    encodeUint32(comments.length).reverse(),
+    ...comments.flatMap(encodeText),
+  ]);
+}
+
+function encodePicture(image: Uint8Array) {
+  const mimeType = Buffer.from('image/jpeg');
+  const emptyDescriptionAndDimensions = Buffer.alloc(20);
+  return Buffer.concat([
+    encodeUint32(FRONT_COVER),
+    encodeUint32(mimeType.length),
+    mimeType,
+    emptyDescriptionAndDimensions,
+    encodeUint32(image.length),
+    image,
+  ]);
+}
+
+/** Builds a FLAC file that has valid metadata but does not play. `tags` are Vorbis comments. */
+export function buildFlacFile(
+  tags: Record<string, string | number> = {},
+  { durationMs = 180_000, cover, audio = 'audio' }: FlacOptions = {},
+) {
+  return Buffer.concat([
+    Buffer.from('fLaC'),
+    encodeBlock(BLOCK_TYPES.streamInfo, encodeStreamInfo(durationMs)),
+    encodeBlock(BLOCK_TYPES.comments, encodeComments(tags)),
+    cover ? encodeBlock(BLOCK_TYPES.picture, encodePicture(cover)) : Buffer.alloc(0),
+    encodeBlock(BLOCK_TYPES.padding | LAST_BLOCK_FLAG, Buffer.alloc(16)),
+    Buffer.from(audio),
+  ]);
+}

@@ -1,0 +1,67 @@
+import { createCore, type Core } from '@linnet/core/createCore';
+import { DEFAULT_LIST_QUERY } from '@linnet/core/model/ListQuery';
+import type { PlatformServices } from '@linnet/core/platform/PlatformServices';
+import { onTestFinished } from 'vitest';
+import { createNodeServices } from '../dev/node/createNodeServices';
+import { openSqlJsDatabase } from '../dev/node/sqlJsDatabase';
+import { createTestDirectory, type FileTree } from './testDirectory';
+
+export interface TestCoreOptions {
+  isPremium?: boolean;
+  services?: Partial<PlatformServices>;
+}
+
+/** Runs the real core on SQLite 3.28 and a temporary directory, with fakes for the rest. */
+export async function createTestCore({
+  isPremium = false,
+  services: overrides,
+}: TestCoreOptions = {}) {
+  const storage = await createTestDirectory();
+  const database = await openSqlJsDatabase();
+  const fakes = createNodeServices(storage.rootPath, database);
+  onTestFinished(async () => {
+    await fakes.mediaProxy.close();
+    database.close();
+  });
+  const services = { ...fakes, ...overrides };
+  const core = await createCore(services);
+  if (isPremium) await core.settings.updateSettings(await fakes.billing.buy());
+
+  /** Starts a second core on the same stored data, and waits for its launch tasks. */
+  async function relaunchCore(relaunchOverrides: Partial<PlatformServices> = {}) {
+    const relaunchedCore = await createCore({ ...services, ...relaunchOverrides });
+    await relaunchedCore.runLaunchTasks();
+    return relaunchedCore;
+  }
+
+  return { core, fakes, database, storage, relaunchCore };
+}
+
+/** Like `createTestCore`, with `files` mounted as a folder and scanned. */
+export async function createTestLibrary(files: FileTree, options?: TestCoreOptions) {
+  const testCore = await createTestCore(options);
+  const directory = await createTestDirectory(files);
+  const scanResult = await testCore.core.folders.addFolder(directory);
+  const folderId = testCore.core.folders.store.getState().folders[0].id;
+  return {
+    ...testCore,
+    directory,
+    folderId,
+    scanResult,
+    rescanFolder: () => testCore.core.folders.rescanFolder(folderId),
+  };
+}
+
+/** Returns every listed track in title order. */
+export async function listTracks({ library }: Core) {
+  const limit = await library.countSongs(DEFAULT_LIST_QUERY);
+  const summaries = await library.listSongs(DEFAULT_LIST_QUERY, { offset: 0, limit });
+  const tracks = await Promise.all(summaries.map(({ id }) => library.getTrack(id)));
+  return tracks.filter((track) => track !== null);
+}
+
+export async function findTrack(core: Core, title: string) {
+  const track = (await listTracks(core)).find((candidate) => candidate.title === title);
+  if (!track) throw new Error(`no track has title ${title}`);
+  return track;
+}
