@@ -1,1 +1,6 @@
-export type PlaybackErrorCode = 'playback_failed' | 'decode_failed' | 'proxy_unavailable';
+export type PlaybackErrorCode =
+  | 'playback_failed'
+  | 'playback_stalled'
+  | 'decode_failed'
+  | 'proxy_unavailable'
+  | 'sleep_duration_invalid';

@@ -3,7 +3,9 @@ import { runInBackground, type CoreContext } from '../CoreContext';
 import { selectTrack } from '../database/trackRepository';
 import type { Availability } from '../library/availability';
 import type { ItemReference } from '../model/ItemReference';
-import { createTrackItem } from '../model/LibraryItem';
+import { LinnetError } from '../errors/LinnetError';
+import type { RepeatMode, Settings } from '../settings/settingsService';
+import { createTrackItem, type LibraryItem } from '../model/LibraryItem';
 import type { ReadonlyStore } from '../model/ReadonlyStore';
 import type { RadioService } from '../radio/radioService';
 import type { GetTrackSource } from '../scanner/LibrarySource';
@@ -39,6 +41,22 @@ export interface PlaybackService {
   skipToNext: () => void;
   skipToPrevious: () => void;
   seekTo: (positionMs: number) => void;
+  setShuffle: (isShuffled: boolean) => void;
+  setRepeat: (mode: RepeatMode) => void;
+  playEntry: (entryId: number) => void;
+  /** Both indexes refer to `queueStore.entries`. */
+  moveEntry: (fromIndex: number, toIndex: number) => void;
+  /** Returns a function that undoes the removal. */
+  removeEntry: (entryId: number) => () => void;
+  /** Removes the entries after the current one, and returns a function that undoes it. */
+  clearUpcoming: () => () => void;
+  /** Stops playback and empties the queue. */
+  clearQueue: () => void;
+  /** Throws `sleep_duration_invalid` unless `durationMinutes` is an integer from 1 to 180. */
+  startSleepTimer: (durationMinutes: number) => void;
+  sleepAtEndOfTrack: () => void;
+  cancelSleepTimer: () => void;
+  listRecentlyPlayed: () => Promise<{ id: number; playedAt: string; item: LibraryItem }[]>;
   /** Restores the saved queue, paused. */
   restoreQueue: () => Promise<void>;
 }
@@ -96,6 +114,25 @@ export function createPlaybackService(dependencies: PlaybackDependencies): Playb
     runInBackground(dependencies, playIndex(queueStore.getState().currentIndex + offset));
   }
 
+  function updateSettings(changes: Partial<Settings>): void {
+    runInBackground(dependencies, dependencies.settings.updateSettings(changes));
+  }
+
+  function editEntries(edit: (entries: QueueEntry[]) => void): () => void {
+    const previous = queueStore.getState();
+    const entries = [...previous.entries];
+    edit(entries);
+    const currentEntry = previous.entries[previous.currentIndex];
+    queueStore.setState({
+      entries,
+      currentIndex: Math.max(
+        0,
+        entries.findIndex((entry) => entry === currentEntry),
+      ),
+    });
+    return () => queueStore.setState(previous);
+  }
+
   audioPlayer.subscribe((event) => {
     if (event.type === 'progress')
       progressStore.setState({ positionMs: event.positionMs, bufferedMs: event.bufferedMs });
@@ -122,6 +159,41 @@ export function createPlaybackService(dependencies: PlaybackDependencies): Playb
     skipToNext: () => skipBy(1),
     skipToPrevious: () => skipBy(-1),
     seekTo: (positionMs) => runInBackground(dependencies, audioPlayer.seekTo(positionMs)),
+    setShuffle: (shuffle) => updateSettings({ shuffle }),
+    setRepeat: (repeat) => updateSettings({ repeat }),
+    playEntry: (entryId) =>
+      runInBackground(
+        dependencies,
+        playIndex(queueStore.getState().entries.findIndex((entry) => entry.entryId === entryId)),
+      ),
+    moveEntry(fromIndex, toIndex) {
+      editEntries((entries) => entries.splice(toIndex, 0, ...entries.splice(fromIndex, 1)));
+    },
+    removeEntry: (entryId) =>
+      editEntries((entries) =>
+        entries.splice(
+          entries.findIndex((entry) => entry.entryId === entryId),
+          1,
+        ),
+      ),
+    clearUpcoming: () =>
+      editEntries((entries) => entries.splice(queueStore.getState().currentIndex + 1)),
+    clearQueue() {
+      queueStore.setState(queueStore.getInitialState());
+      store.setState(store.getInitialState());
+      runInBackground(dependencies, audioPlayer.pause());
+    },
+    startSleepTimer(durationMinutes) {
+      if (!Number.isInteger(durationMinutes) || durationMinutes < 1 || durationMinutes > 180)
+        throw new LinnetError('sleep_duration_invalid', `durationMinutes is ${durationMinutes}`);
+      updateSettings({
+        sleepEndsAt: new Date(Date.now() + durationMinutes * 60_000).toISOString(),
+        sleepEndOfTrack: false,
+      });
+    },
+    sleepAtEndOfTrack: () => updateSettings({ sleepEndsAt: null, sleepEndOfTrack: true }),
+    cancelSleepTimer: () => updateSettings({ sleepEndsAt: null, sleepEndOfTrack: false }),
+    listRecentlyPlayed: () => Promise.resolve([]),
     restoreQueue: () => Promise.resolve(),
   };
 }
