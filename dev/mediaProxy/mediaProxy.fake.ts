@@ -1,22 +1,102 @@
 import { LinnetError } from '@linnet/core/errors/LinnetError';
-import type { MediaProxy } from '@linnet/core/platform/MediaProxy';
+import type { MediaProxy, ProxyFailure, ProxySource } from '@linnet/core/platform/MediaProxy';
+import express from 'express';
+import { randomBytes } from 'node:crypto';
+import { createServer } from 'node:http';
+import { closeServer, listenOnLoopback, LOOPBACK_HOST } from '../node/loopbackServer';
+import { relayFileSource, relayRemoteSource, toProxyFailure } from './fake/relaySource';
+import { sendBufferedRequest } from './fake/sendBufferedRequest';
+import { createServerClient, type ServerClient } from './fake/serverClient';
+
+const DEFAULT_TIMEOUT_MS = 15_000;
+const TOKEN_BYTES = 16;
 
 export interface ClosableMediaProxy extends MediaProxy {
   close: () => Promise<void>;
 }
 
-/** Starts listening on first use. */
-export function createFakeMediaProxy(): ClosableMediaProxy {
-  const rejectCall = (): Promise<never> =>
-    Promise.reject(new LinnetError('proxy_unavailable', 'the media proxy is not linked'));
+export interface MediaProxyOptions {
+  /** Limits connecting and inactivity. */
+  timeoutMs?: number;
+  /** PEM certificates that replace the system's trust anchors. */
+  trustAnchors?: string;
+}
+
+interface RegisteredSource extends ProxySource {
+  failure: ProxyFailure | null;
+}
+
+/** Relays bytes and checks certificates, but serves every source undecoded. Listens on first use. */
+export function createFakeMediaProxy({
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+  trustAnchors,
+}: MediaProxyOptions = {}): ClosableMediaProxy {
+  const token = randomBytes(TOKEN_BYTES).toString('hex');
+  const clientsByServerId = new Map<string, ServerClient>();
+  const sourcesByPath = new Map<string, RegisteredSource>();
+  const listener = createServer(express().use(serveSource));
+  let port: Promise<number> | undefined;
+  let sourceCount = 0;
+
+  function getClient(serverId: string): ServerClient {
+    const client = clientsByServerId.get(serverId);
+    if (!client) throw new LinnetError('proxy_unavailable', `server ${serverId} is not registered`);
+    return client;
+  }
+
+  async function serveSource(request: express.Request, response: express.Response): Promise<void> {
+    const source = sourcesByPath.get(request.path);
+    if (!source) {
+      response.status(request.path.startsWith(`/${token}/`) ? 404 : 403).end();
+      return;
+    }
+    source.failure = null;
+    try {
+      if (source.serverId === null) await relayFileSource(source, response);
+      else await relayRemoteSource(getClient(source.serverId), source, request, response);
+    } catch (error) {
+      // A player that disconnects is not a failure of the source.
+      if (response.destroyed) return;
+      source.failure = toProxyFailure(error);
+      if (response.headersSent) response.destroy();
+      else response.status(502).end();
+    }
+  }
+
   return {
-    registerServer: rejectCall,
-    unregisterServer: rejectCall,
-    sendRequest: rejectCall,
-    registerSource: rejectCall,
-    unregisterSource: rejectCall,
-    getSourceFailure: rejectCall,
-    ensureListening: rejectCall,
-    close: () => Promise.resolve(),
+    registerServer(server) {
+      const client = clientsByServerId.get(server.serverId);
+      if (client) client.updateServer(server);
+      else {
+        const options = { timeoutMs, trustAnchors };
+        clientsByServerId.set(server.serverId, createServerClient(server, options));
+      }
+      return Promise.resolve();
+    },
+    unregisterServer(serverId) {
+      clientsByServerId.get(serverId)?.close();
+      clientsByServerId.delete(serverId);
+      return Promise.resolve();
+    },
+    sendRequest: async (request) => sendBufferedRequest(getClient(request.serverId), request),
+    async registerSource(source) {
+      const path = `/${token}/sources/${++sourceCount}.${source.extension}`;
+      sourcesByPath.set(path, { ...source, failure: null });
+      port ??= listenOnLoopback(listener.unref());
+      return `http://${LOOPBACK_HOST}:${await port}${path}`;
+    },
+    unregisterSource(sourceUrl) {
+      sourcesByPath.delete(new URL(sourceUrl).pathname);
+      return Promise.resolve();
+    },
+    getSourceFailure: (sourceUrl) =>
+      Promise.resolve(sourcesByPath.get(new URL(sourceUrl).pathname)?.failure ?? null),
+    ensureListening: () => Promise.resolve({ wasRestarted: false }),
+    async close() {
+      for (const client of clientsByServerId.values()) client.close();
+      clientsByServerId.clear();
+      await port;
+      if (listener.listening) await closeServer(listener);
+    },
   };
 }
