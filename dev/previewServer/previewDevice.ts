@@ -3,7 +3,6 @@ import type { PlatformServices } from '@linnet/core/platform/PlatformServices';
 import type { SqlDatabase } from '@linnet/core/platform/SqlDatabase';
 import { cp, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { clearTimeout, setTimeout } from 'node:timers';
 import { pathToFileURL } from 'node:url';
 import { DEMO_MUSIC_DIRECTORY } from '../demo/demoAlbums';
 import type { ClosableMediaProxy } from '../mediaProxy/mediaProxy.fake';
@@ -53,7 +52,7 @@ export async function openPreviewDevice(
   );
   const downloadsByPath = new Map<string, AbortController>();
   let mediaProxy = createMediaProxy();
-  let saveTimer: NodeJS.Timeout | undefined;
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
 
   const services: DeviceServices = {
     directoryAccess,
