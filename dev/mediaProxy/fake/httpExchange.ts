@@ -2,7 +2,6 @@ import { LinnetError } from '@linnet/core/errors/LinnetError';
 import type { ProxyRequest } from '@linnet/core/platform/MediaProxy';
 import http, { type Agent, type IncomingMessage } from 'node:http';
 import https from 'node:https';
-import { clearTimeout, setTimeout } from 'node:timers';
 
 export type UpstreamRequest = Pick<ProxyRequest, 'method' | 'url' | 'headers' | 'body'>;
 
@@ -33,16 +32,15 @@ export async function openExchange(
   let hasTimedOut = false;
 
   async function waitForServer<Result>(operation: Promise<Result>): Promise<Result> {
-    let timer: NodeJS.Timeout | undefined;
-    let rejectOnAbort = (): void => undefined;
+    let interrupt = (): void => undefined;
     const interruption = new Promise<never>((_resolve, reject) => {
-      rejectOnAbort = () => reject(new Error('the transfer was aborted'));
-      timer = setTimeout(() => {
-        hasTimedOut = true;
-        reject(new Error(`no data arrived for ${timeoutMs} ms`));
-      }, timeoutMs);
+      interrupt = () => reject(new Error(`aborted, or no data arrived for ${timeoutMs} ms`));
     });
-    signal.addEventListener('abort', rejectOnAbort);
+    const timer = setTimeout(() => {
+      hasTimedOut = true;
+      interrupt();
+    }, timeoutMs);
+    signal.addEventListener('abort', interrupt);
     try {
       return await Promise.race([operation, interruption]);
     } catch (cause) {
@@ -52,7 +50,7 @@ export async function openExchange(
       throw new LinnetError('server_unreachable', `the ${method} transfer failed`, { cause });
     } finally {
       clearTimeout(timer);
-      signal.removeEventListener('abort', rejectOnAbort);
+      signal.removeEventListener('abort', interrupt);
     }
   }
 

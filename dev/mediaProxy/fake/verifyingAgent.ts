@@ -1,7 +1,6 @@
 import { LinnetError } from '@linnet/core/errors/LinnetError';
 import { Agent, type RequestOptions } from 'node:https';
 import type { Duplex } from 'node:stream';
-import { clearTimeout, setTimeout } from 'node:timers';
 import { connect, type TLSSocket } from 'node:tls';
 
 export interface TrustPolicy {
@@ -32,11 +31,11 @@ export function createVerifyingAgent(policy: TrustPolicy): Agent {
       ca: policy.trustAnchors,
       rejectUnauthorized: false,
     }).unref();
-    const handshakeTimer = setTimeout(() => socket.destroy(), policy.timeoutMs).unref();
+    socket.setTimeout(policy.timeoutMs, () => socket.destroy());
     const reportError = (error: Error): void => onConnection(error, socket);
     socket.once('error', reportError);
     socket.once('secureConnect', () => {
-      clearTimeout(handshakeTimer);
+      socket.setTimeout(0);
       const trustError = findTrustError(socket, policy.pinnedFingerprint);
       if (trustError) socket.destroy(trustError);
       else onConnection(null, socket.off('error', reportError).setNoDelay().ref());
