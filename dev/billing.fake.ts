@@ -1,18 +1,62 @@
-import type { Billing } from '@linnet/core/platform/Billing';
+import { LinnetError } from '@linnet/core/errors/LinnetError';
+import type { Billing, Entitlement } from '@linnet/core/platform/Billing';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface FakeBilling extends Billing {
-  state: { premium: boolean };
+export const PURCHASE_OUTCOMES = ['approved', 'cancelled', 'pending', 'refused'] as const;
+
+export interface FakeBillingState {
+  /** Whether the store account owns the product. Clearing it is a refund. */
+  premium: boolean;
+  /** Makes every call reject with `store_unavailable`. */
+  isOffline: boolean;
+  /** The time that each response takes to arrive. */
+  delayMs: number;
+  /** Returns to 'approved' after one purchase. */
+  nextPurchaseOutcome: (typeof PURCHASE_OUTCOMES)[number];
 }
 
-export function createFakeBilling(state = { premium: false }): FakeBilling {
+export interface FakeBilling extends Billing {
+  store: StoreApi<FakeBillingState>;
+}
+
+/** The phone's dev entry point also uses this fake, so it must not depend on the DOM or Node. */
+export function createFakeBilling(initialState: Partial<FakeBillingState> = {}): FakeBilling {
+  const store = createStore<FakeBillingState>(() => ({
+    premium: false,
+    isOffline: false,
+    delayMs: 0,
+    nextPurchaseOutcome: 'approved',
+    ...initialState,
+  }));
+
+  /** Resolves with the state at the time of the request, so a delayed response can be stale. */
+  async function requestState(): Promise<FakeBillingState> {
+    const state = store.getState();
+    if (state.delayMs > 0) await new Promise<void>((resolve) => setTimeout(resolve, state.delayMs));
+    if (state.isOffline) throw new LinnetError('store_unavailable', 'isOffline is true');
+    return state;
+  }
+
+  async function getEntitlement(): Promise<Entitlement> {
+    return { premium: (await requestState()).premium };
+  }
+
   return {
-    state,
-    getProduct: () => Promise.resolve('$9.99'),
-    buy() {
-      state.premium = true;
-      return Promise.resolve({ premium: true });
+    store,
+    getEntitlement,
+    restore: getEntitlement,
+    async getProduct() {
+      await requestState();
+      return '$9.99';
     },
-    restore: () => Promise.resolve({ premium: state.premium }),
-    getEntitlement: () => Promise.resolve({ premium: state.premium }),
+    async buy() {
+      const { nextPurchaseOutcome: outcome } = await requestState();
+      store.setState({ nextPurchaseOutcome: 'approved' });
+      if (outcome !== 'approved') {
+        throw new LinnetError(`purchase_${outcome}`, `nextPurchaseOutcome is ${outcome}`);
+      }
+      store.setState({ premium: true });
+      return { premium: true };
+    },
   };
 }

@@ -3,4 +3,5 @@ export type PremiumErrorCode =
   | 'store_unavailable'
   | 'purchase_cancelled'
   | 'purchase_pending'
-  | 'purchase_refused';
+  | 'purchase_refused'
+  | 'purchase_not_found';
