@@ -1,5 +1,18 @@
 import type { RadioErrorCode } from '@linnet/core/errors/radioErrorCodes';
 
 export const RADIO_MESSAGES: Record<RadioErrorCode, string> = {
+  station_url_invalid: 'Enter a full address that starts with http:// or https://',
+  station_already_added: 'Station already added',
+  station_not_found: 'This station has been deleted.',
   station_unreachable: 'This station can’t be reached right now.',
+  station_not_audio:
+    'This address is a web page, not an audio stream. Look for the stream link on the station’s site.',
+  station_list_empty: 'This file has no stations with an http:// or https:// address.',
+  station_list_unsupported: 'This file isn’t an M3U or PLS station list.',
+  station_list_is_hls:
+    'This file is part of one HLS stream, not a list of stations. Use Add station with the address it came from.',
+  station_list_is_local_files: 'This is a playlist of music files, not a list of radio stations.',
+  station_list_too_large: 'This list is larger than 20 MB. Split it into smaller files.',
+  station_list_too_long: 'This list has more than 100,000 entries. Split it into smaller files.',
+  station_list_too_deep: 'This station’s address leads through more than 3 playlists.',
 };

@@ -1,22 +1,54 @@
 import type { CoreContext } from '../CoreContext';
+import {
+  countStations,
+  selectStation,
+  selectStationIds,
+  selectStationPage,
+} from '../database/stationRepository';
+import { createStationReference, type ItemReference } from '../model/ItemReference';
+import type { PageRange } from '../model/ListQuery';
 import type { Station } from '../model/Station';
-import { assertPremium } from '../premium/assertPremium';
+import type { StationDraft } from '../model/StationDraft';
+import type { PickedFile } from '../platform/DocumentPicker';
+import { resolveStream, type StationStream } from './resolveStream';
+import { createStationEditor, type StationEditor } from './stationEditor';
+import {
+  importStations,
+  previewStationList,
+  type ImportOptions,
+  type StationListPreview,
+} from './stationImport';
 
-export interface StationStream {
-  url: string;
-  isHls: boolean;
-}
-
-export interface RadioService {
-  /** Resolves with what the OS player should open. Rejects with `station_unreachable`. */
+/** Adding, editing, importing and resolving reject with `premium_required` while locked. */
+export interface RadioService extends StationEditor {
+  /** `searchText` matches the name and the host. */
+  countStations: (searchText: string) => Promise<number>;
+  /** Lists favorites first, then by name. */
+  listStations: (searchText: string, range: PageRange) => Promise<Station[]>;
+  listStationReferences: (searchText: string, range: PageRange) => Promise<ItemReference[]>;
+  getStation: (stationId: string) => Promise<Station | null>;
+  /** Reads an M3U or PLS file without contacting any station. Rejects with `station_list_*`. */
+  previewStationList: (file: PickedFile, options?: ImportOptions) => Promise<StationListPreview>;
+  /** Saves entries of a preview, except those that are already saved. */
+  importStations: (drafts: readonly StationDraft[], options?: ImportOptions) => Promise<void>;
+  /**
+   * Resolves with what the OS player should open. Rejects with `station_unreachable`,
+   * `station_not_audio` or `station_list_too_deep`.
+   */
   resolveStream: (station: Station) => Promise<StationStream>;
 }
 
 export function createRadioService(context: CoreContext): RadioService {
+  const { database } = context;
   return {
-    resolveStream(station) {
-      assertPremium(context);
-      return Promise.resolve({ url: station.url, isHls: station.kind === 'hls' });
-    },
+    ...createStationEditor(context),
+    countStations: (searchText) => countStations(database, searchText),
+    listStations: (searchText, range) => selectStationPage(database, searchText, range),
+    listStationReferences: async (searchText, range) =>
+      (await selectStationIds(database, searchText, range)).map(createStationReference),
+    getStation: (stationId) => selectStation(database, 'id', stationId),
+    previewStationList: (file, options) => previewStationList(context, file, options),
+    importStations: (drafts, options) => importStations(context, drafts, options),
+    resolveStream: (station) => resolveStream(context, station),
   };
 }

@@ -1,0 +1,169 @@
+import type { PageRange } from '../model/ListQuery';
+import type { Station } from '../model/Station';
+import type { StationDraft, StreamFormat } from '../model/StationDraft';
+import type { SqlDatabase, SqlStatement } from '../platform/SqlDatabase';
+import { createSearchKey, createSortKey } from '../text/textKeys';
+import { buildItemDeletion, parseStation, STATION_COLUMNS } from './itemRepository';
+import {
+  buildPlaceholders,
+  buildSearchCondition,
+  buildUpdate,
+  splitIntoChunks,
+  type SqlRow,
+} from './sqlBuilders';
+
+/** Each row has 7 parameters, and a statement can have 999. */
+const ROWS_PER_INSERT = 125;
+
+/** A version 4 UUID. In JavaScript each one would cost a synchronous native call on the phone. */
+const RANDOM_UUID = `lower(
+  hex(randomblob(4)) || '-' || hex(randomblob(2)) || '-4' || substr(hex(randomblob(2)), 2) || '-' ||
+  substr('89ab', 1 + (random() & 3), 1) || substr(hex(randomblob(2)), 2) || '-' || hex(randomblob(6))
+)`;
+
+function buildTextColumns({
+  name,
+  url,
+  urlKey,
+  host,
+}: StationDraft): Record<'name' | 'url' | 'urlKey' | 'sortKey' | 'searchKey', string> {
+  return {
+    name,
+    url,
+    urlKey,
+    sortKey: createSortKey(name),
+    searchKey: createSearchKey([name, host]),
+  };
+}
+
+function selectPage<Row>(
+  database: SqlDatabase,
+  columns: string,
+  searchText: string,
+  range: PageRange,
+): Promise<Row[]> {
+  const { sql, parameters } = buildSearchCondition('searchKey', searchText);
+  return database.query<Row>(
+    `SELECT ${columns} FROM stations WHERE ${sql}
+     ORDER BY isFavorite DESC, sortKey, rowid LIMIT ? OFFSET ?`,
+    [...parameters, range.limit, range.offset],
+  );
+}
+
+export async function countStations(database: SqlDatabase, searchText: string): Promise<number> {
+  const { sql, parameters } = buildSearchCondition('searchKey', searchText);
+  const [row] = await database.query<{ rowCount: number }>(
+    `SELECT COUNT(*) AS rowCount FROM stations WHERE ${sql}`,
+    parameters,
+  );
+  return row?.rowCount ?? 0;
+}
+
+export async function selectStationPage(
+  database: SqlDatabase,
+  searchText: string,
+  range: PageRange,
+): Promise<Station[]> {
+  const rows = await selectPage<SqlRow<Station>>(database, STATION_COLUMNS, searchText, range);
+  return rows.map(parseStation);
+}
+
+export async function selectStationIds(
+  database: SqlDatabase,
+  searchText: string,
+  range: PageRange,
+): Promise<string[]> {
+  const rows = await selectPage<{ id: string }>(database, 'id', searchText, range);
+  return rows.map((row) => row.id);
+}
+
+export async function selectStation(
+  database: SqlDatabase,
+  column: 'id' | 'urlKey',
+  value: string,
+): Promise<Station | null> {
+  const [row] = await database.query<SqlRow<Station>>(
+    `SELECT ${STATION_COLUMNS} FROM stations WHERE ${column} = ?`,
+    [value],
+  );
+  return row ? parseStation(row) : null;
+}
+
+export async function selectIsPlaylist(database: SqlDatabase, stationId: string): Promise<boolean> {
+  const rows = await database.query('SELECT 1 FROM stations WHERE id = ? AND isPlaylist = 1', [
+    stationId,
+  ]);
+  return rows.length > 0;
+}
+
+/** Resolves with those of `urlKeys` that belong to a saved station. */
+export async function selectSavedUrlKeys(
+  database: SqlDatabase,
+  urlKeys: readonly string[],
+): Promise<Set<string>> {
+  const chunks = await Promise.all(
+    splitIntoChunks(urlKeys).map((keys) =>
+      database.query<{ urlKey: string }>(
+        `SELECT urlKey FROM stations WHERE urlKey IN (${buildPlaceholders(keys)})`,
+        keys,
+      ),
+    ),
+  );
+  return new Set(chunks.flat().map((row) => row.urlKey));
+}
+
+function buildStationInsert(drafts: readonly StationDraft[]): SqlStatement {
+  const rows = drafts.map((draft) => {
+    const { name, url, urlKey, sortKey, searchKey } = buildTextColumns(draft);
+    return [name, url, urlKey, sortKey, searchKey, draft.kind, Number(draft.isPlaylist)];
+  });
+  // Without a WHERE clause, SQLite would parse ON CONFLICT as the start of a join constraint.
+  return {
+    sql: `INSERT INTO stations (id, addedAt, name, url, urlKey, sortKey, searchKey, kind, isPlaylist)
+          SELECT ${RANDOM_UUID}, ?, *
+          FROM (VALUES ${rows.map((row) => `(${buildPlaceholders(row)})`).join(', ')})
+          WHERE 1 ON CONFLICT (urlKey) DO NOTHING`,
+    parameters: [new Date().toISOString(), ...rows.flat()],
+  };
+}
+
+/** Skips each draft whose `urlKey` is already saved. */
+export function insertStations(
+  database: SqlDatabase,
+  drafts: readonly StationDraft[],
+): Promise<void> {
+  return database.executeBatch(splitIntoChunks(drafts, ROWS_PER_INSERT).map(buildStationInsert));
+}
+
+/** Keeps the stored format when `format` is null. */
+export function updateStation(
+  database: SqlDatabase,
+  stationId: string,
+  draft: StationDraft,
+  format: StreamFormat | null,
+): Promise<void> {
+  return database.executeBatch([
+    buildUpdate('stations', stationId, { ...buildTextColumns(draft), ...format }),
+  ]);
+}
+
+/** Does nothing when the station's URL has been edited since `station` was read. */
+export function updateStreamFormat(
+  database: SqlDatabase,
+  station: Station,
+  { kind, isPlaylist }: StreamFormat,
+): Promise<void> {
+  return database.executeBatch([
+    {
+      sql: 'UPDATE stations SET kind = ?, isPlaylist = ? WHERE id = ? AND url = ?',
+      parameters: [kind, Number(isPlaylist), station.id, station.url],
+    },
+  ]);
+}
+
+export function deleteStations(
+  database: SqlDatabase,
+  stationIds: readonly string[],
+): Promise<void> {
+  return database.executeBatch(buildItemDeletion('station', stationIds));
+}

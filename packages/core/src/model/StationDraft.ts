@@ -1,0 +1,16 @@
+import type { StationKind } from './Station';
+
+/** A validated station that has no id yet. */
+export interface StationDraft {
+  name: string;
+  /** As entered, without surrounding spaces. */
+  url: string;
+  /** Equal for two stations that are duplicates. */
+  urlKey: string;
+  host: string;
+  kind: StationKind;
+  /** True when `url` serves an HLS, M3U or PLS playlist instead of audio. */
+  isPlaylist: boolean;
+}
+
+export type StreamFormat = Pick<StationDraft, 'kind' | 'isPlaylist'>;

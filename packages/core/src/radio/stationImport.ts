@@ -1,0 +1,133 @@
+import { v4 as createUuid } from 'uuid';
+import type { CoreContext } from '../CoreContext';
+import { insertStations, selectSavedUrlKeys } from '../database/stationRepository';
+import { LinnetError } from '../errors/LinnetError';
+import type { StationDraft } from '../model/StationDraft';
+import type { PickedFile } from '../platform/DocumentPicker';
+import { TEMPORARY_DIRECTORY, type FileStorage } from '../platform/FileStorage';
+import { assertPremium } from '../premium/assertPremium';
+import { isAudioFileName } from '../tags/audioFormats';
+import { decodeText } from '../text/decodeText';
+import { parseStationList } from './parseStationList';
+import { processInChunks } from './processInChunks';
+import { createStationDraft, type StationInput } from './stationDraft';
+
+const MAX_LIST_BYTES = 20 * 1024 * 1024;
+/** The phone decodes each read from base64 on the JavaScript thread. */
+const READ_SIZE_BYTES = 128 * 1024;
+/** Matches "rtsp://" and "mms://", but not "file://" or "C:\". */
+const NETWORK_SCHEME = /^(?!file:)[a-z]{2,}:\/\//i;
+
+export interface PreviewEntry extends StationDraft {
+  isAlreadyAdded: boolean;
+}
+
+export interface StationListPreview {
+  /** In file order. A URL that the file repeats appears once. */
+  entries: PreviewEntry[];
+  /** The number of entries that were left out because their URL is not valid http or https. */
+  unsupportedCount: number;
+}
+
+export interface ImportOptions {
+  signal?: AbortSignal;
+  onProgress?: (progress: ImportProgress) => void;
+}
+
+export interface ImportProgress {
+  doneCount: number;
+  totalCount: number;
+}
+
+function assertListSize(byteCount: number): void {
+  if (byteCount > MAX_LIST_BYTES) {
+    throw new LinnetError(
+      'station_list_too_large',
+      `the file has ${byteCount} bytes, and the limit is 20 MB`,
+    );
+  }
+}
+
+async function readPickedFile(fileStorage: FileStorage, file: PickedFile): Promise<Uint8Array> {
+  assertListSize(file.size ?? 0);
+  const path = `${TEMPORARY_DIRECTORY}/${createUuid()}`;
+  try {
+    await fileStorage.importFile(file, path);
+    // A cloud provider can report no size before the file is copied.
+    const byteCount = (await fileStorage.getFileSize(path)) ?? 0;
+    assertListSize(byteCount);
+    const bytes = new Uint8Array(byteCount);
+    for (let offset = 0; offset < byteCount; offset += READ_SIZE_BYTES) {
+      bytes.set(await fileStorage.readRange(path, offset, offset + READ_SIZE_BYTES), offset);
+    }
+    return bytes;
+  } finally {
+    await fileStorage.deleteFile(path);
+  }
+}
+
+function createNoStationsError(inputs: readonly StationInput[]): LinnetError {
+  return inputs.some(({ url }) => !NETWORK_SCHEME.test(url) && isAudioFileName(url))
+    ? new LinnetError('station_list_is_local_files', 'the file is a playlist of local files')
+    : new LinnetError('station_list_empty', 'no entry has an http or https URL');
+}
+
+export async function previewStationList(
+  context: CoreContext,
+  file: PickedFile,
+  { signal, onProgress }: ImportOptions = {},
+): Promise<StationListPreview> {
+  assertPremium(context);
+  const bytes = await readPickedFile(context.services.fileStorage, file);
+  const inputs = await parseStationList(decodeText(bytes), signal);
+  const entriesByUrlKey = new Map<string, PreviewEntry>();
+  let unsupportedCount = 0;
+  let doneCount = 0;
+
+  async function addEntries(chunk: StationInput[]): Promise<void> {
+    const drafts: StationDraft[] = [];
+    for (const input of chunk) {
+      const draft = createStationDraft(input);
+      if (draft) drafts.push(draft);
+      // A line without a name or a path separator is a heading or a note, not an entry.
+      else if (input.name !== '' || /[/\\]/.test(input.url)) unsupportedCount++;
+    }
+    const urlKeys = drafts.map((draft) => draft.urlKey);
+    const savedUrlKeys = await selectSavedUrlKeys(context.database, urlKeys);
+    for (const draft of drafts) {
+      if (entriesByUrlKey.has(draft.urlKey)) continue;
+      entriesByUrlKey.set(draft.urlKey, {
+        ...draft,
+        isAlreadyAdded: savedUrlKeys.has(draft.urlKey),
+      });
+    }
+    doneCount += chunk.length;
+    onProgress?.({ doneCount, totalCount: inputs.length });
+  }
+
+  await processInChunks(inputs, addEntries, { signal });
+  if (entriesByUrlKey.size === 0) throw createNoStationsError(inputs);
+  return { entries: [...entriesByUrlKey.values()], unsupportedCount };
+}
+
+/** Each chunk is one transaction, so an interrupted import keeps its work and can be repeated. */
+export async function importStations(
+  context: CoreContext,
+  drafts: readonly StationDraft[],
+  { signal, onProgress }: ImportOptions = {},
+): Promise<void> {
+  assertPremium(context);
+  let doneCount = 0;
+
+  async function saveChunk(chunk: StationDraft[]): Promise<void> {
+    await insertStations(context.database, chunk);
+    doneCount += chunk.length;
+    onProgress?.({ doneCount, totalCount: drafts.length });
+  }
+
+  try {
+    await processInChunks(drafts, saveChunk, { signal });
+  } finally {
+    context.events.emit('dataChanged', 'stations');
+  }
+}
