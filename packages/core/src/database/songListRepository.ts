@@ -1,59 +1,38 @@
-import type { ListQuery, PageRange, SortOrder } from '../model/ListQuery';
-import type { TrackSummary } from '../model/Track';
+import type { ListQuery, SortOrder } from '../model/ListQuery';
 import type { SqlDatabase } from '../platform/SqlDatabase';
-import { buildSearchCondition, type SqlCondition, type SqlRow } from './sqlBuilders';
-import { parseTrackSummary, TRACK_SUMMARY_COLUMNS } from './trackRepository';
+import type { OrderedList } from './orderedList';
+import { buildSearchCondition } from './sqlBuilders';
+import { buildListedTrackCondition } from './trackListRepository';
 
-const ORDER_CLAUSES: Record<SortOrder, string> = {
-  title: 'titleSortKey, rowid',
-  artist: 'artistSortKey, titleSortKey, rowid',
-  year: 'year DESC, titleSortKey, rowid',
-  dateAdded: 'addedAt DESC, rowid',
+const ALBUM_ORDER_TERMS = ['albumTitle', 'discNo', 'trackNo', 'titleSortKey'];
+
+export const NEWEST_ALBUM_FIRST = ['year DESC', ...ALBUM_ORDER_TERMS] as const;
+
+const SONG_ORDERS: Record<SortOrder, { index: string; orderTerms: OrderedList['orderTerms'] }> = {
+  title: { index: 'songsInTitleOrder', orderTerms: ['titleSortKey'] },
+  artist: { index: 'songsInArtistOrder', orderTerms: ['artistSortKey', ...NEWEST_ALBUM_FIRST] },
+  year: { index: 'songsInYearOrder', orderTerms: NEWEST_ALBUM_FIRST },
+  dateAdded: { index: 'songsInAddedOrder', orderTerms: ['addedAt DESC', ...ALBUM_ORDER_TERMS] },
 };
 
-function buildCondition(query: ListQuery): SqlCondition {
+export function defineSongList(query: ListQuery): OrderedList {
+  const { index, orderTerms } = SONG_ORDERS[query.sortOrder];
   const search = buildSearchCondition('searchKey', query.searchText);
-  const location = query.isOnDeviceOnly
-    ? "(sourceType != 'webdav' OR localCopyPath IS NOT NULL)"
-    : '1';
   return {
-    sql: `isInLibrary = 1 AND ${location} AND ${search.sql}`,
-    parameters: search.parameters,
+    // Naming the index also fixes the order of ties, so no row appears on two pages.
+    from: `tracks INDEXED BY ${index}`,
+    condition: {
+      sql: `${buildListedTrackCondition(query.isOnDeviceOnly)} AND ${search.sql}`,
+      parameters: search.parameters,
+    },
+    orderTerms,
   };
 }
 
-export async function countSongs(database: SqlDatabase, query: ListQuery): Promise<number> {
-  const { sql, parameters } = buildCondition(query);
-  const [row] = await database.query<{ rowCount: number }>(
-    `SELECT COUNT(*) AS rowCount FROM tracks WHERE ${sql}`,
-    parameters,
+export async function hasRemoteTracks(database: SqlDatabase): Promise<boolean> {
+  const rows = await database.query(
+    `SELECT 1 FROM tracks INDEXED BY remoteSongs
+     WHERE sourceType = 'webdav' AND isInLibrary = 1 LIMIT 1`,
   );
-  return row?.rowCount ?? 0;
-}
-
-export async function selectSongs(
-  database: SqlDatabase,
-  query: ListQuery,
-  range: PageRange,
-): Promise<TrackSummary[]> {
-  const { sql, parameters } = buildCondition(query);
-  const rows = await database.query<SqlRow<TrackSummary>>(
-    `SELECT ${TRACK_SUMMARY_COLUMNS} FROM tracks WHERE ${sql}
-     ORDER BY ${ORDER_CLAUSES[query.sortOrder]} LIMIT ? OFFSET ?`,
-    [...parameters, range.limit, range.offset],
-  );
-  return rows.map(parseTrackSummary);
-}
-
-export async function selectSongIds(
-  database: SqlDatabase,
-  query: ListQuery,
-  range: PageRange,
-): Promise<string[]> {
-  const { sql, parameters } = buildCondition(query);
-  const rows = await database.query<{ id: string }>(
-    `SELECT id FROM tracks WHERE ${sql} ORDER BY ${ORDER_CLAUSES[query.sortOrder]} LIMIT ? OFFSET ?`,
-    [...parameters, range.limit, range.offset],
-  );
-  return rows.map((row) => row.id);
+  return rows.length > 0;
 }

@@ -14,6 +14,6 @@ export const PLAYLIST_TABLES = [
     itemId TEXT NOT NULL,
     position INTEGER NOT NULL
   )`,
-  'CREATE INDEX playlistItemsByPosition ON playlistItems (playlistId, position)',
+  'CREATE INDEX playlistItemsByPosition ON playlistItems (playlistId, position, itemType)',
   'CREATE INDEX playlistItemsByItem ON playlistItems (itemId)',
 ];
