@@ -1,13 +1,17 @@
 import type { LibraryItem } from '@linnet/core/model/LibraryItem';
-import ListEnd from 'lucide-react-native/icons/list-end';
-import ListStart from 'lucide-react-native/icons/list-start';
+import Heart from 'lucide-react-native/icons/heart';
+import HeartOff from 'lucide-react-native/icons/heart-off';
 import type { ReactNode } from 'react';
+import { useNativeUi } from '../../hooks/useNativeUi';
 import { openOverlay } from '../../stores/overlayStore';
+import { showErrorToast, showToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import { sizes } from '../../theme/tokens';
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 import { ItemArtwork } from './ItemArtwork';
+import { ITEM_COMMANDS } from './itemCommands';
 import { getItemSubtitle, getItemTitle } from './itemLabels';
+import { useTrackActions } from './useTrackActions';
 
 interface ItemMenuProps {
   item: LibraryItem;
@@ -15,22 +19,44 @@ interface ItemMenuProps {
 }
 
 function ItemMenu({ item, extraActions }: ItemMenuProps): ReactNode {
-  const { playback } = useCore();
+  const core = useCore();
+  const { triggerHaptic } = useNativeUi();
+  const trackActions = useTrackActions(item);
+  const { isFavorite } = item.itemType === 'track' ? item.track : item.station;
+
+  async function toggleFavorite(): Promise<void> {
+    triggerHaptic();
+    await core.library.setFavorite([item], !isFavorite);
+    showToast(isFavorite ? 'Removed from Favorites' : 'Added to Favorites');
+  }
+
+  const actions: SheetAction[] = [
+    ...ITEM_COMMANDS.map(({ icon, label, run }) => ({
+      icon,
+      label,
+      onPress: () => run(core, [item]),
+    })),
+    {
+      icon: isFavorite ? HeartOff : Heart,
+      label: isFavorite ? 'Remove from Favorites' : 'Favorite',
+      onPress: () => void toggleFavorite().catch(showErrorToast),
+    },
+    ...trackActions.filter((action) => !action.isDestructive),
+    ...extraActions,
+    ...trackActions.filter((action) => action.isDestructive),
+  ];
+
   return (
     <ActionSheet
       title={getItemTitle(item)}
       subtitle={getItemSubtitle(item)}
       artwork={<ItemArtwork item={item} size={sizes.rowArtwork} />}
-      actions={[
-        { icon: ListStart, label: 'Play next', onPress: () => playback.playNext([item]) },
-        { icon: ListEnd, label: 'Add to queue', onPress: () => playback.addToQueue([item]) },
-        ...extraActions,
-      ]}
+      actions={actions}
     />
   );
 }
 
-/** `extraActions` belong to the calling screen, and are listed last. */
+/** `extraActions` belong to the calling screen. Only a track's deletion is listed after them. */
 export function openItemMenu(item: LibraryItem, extraActions: SheetAction[] = []): void {
   openOverlay(<ItemMenu item={item} extraActions={extraActions} />);
 }

@@ -1,63 +1,142 @@
 import type { LibraryItem } from '@linnet/core/model/LibraryItem';
-import AudioLines from 'lucide-react-native/icons/audio-lines';
+import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
-import { formatClockTime } from '../../messages/formatValues';
+import { Keyboard } from 'react-native';
+import { useNativeUi } from '../../hooks/useNativeUi';
 import { getErrorMessage } from '../../messages/getErrorMessage';
+import { closeAllOverlays } from '../../stores/overlayStore';
+import {
+  getSelectionKey,
+  toggleSelection,
+  useSelectionStore,
+  type SelectableItem,
+} from '../../stores/selectionStore';
 import { showToast } from '../../stores/toasts';
 import { usePlayback } from '../../stores/usePlayback';
 import { useUnavailability } from '../../stores/useUnavailability';
 import { sizes } from '../../theme/tokens';
-import { Icon } from '../ui/Icon';
+import type { SheetAction } from '../ui/ActionSheet';
+import { CheckMark } from '../ui/CheckMark';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
-import { Text } from '../ui/Text';
 import { ItemArtwork } from './ItemArtwork';
-import { getItemSubtitle, getItemTitle } from './itemLabels';
+import { getItemSubtitle, getItemTitle, joinDetails } from './itemLabels';
+import { ItemMarks } from './ItemMarks';
 import { openItemMenu } from './ItemMenu';
 
+const SELECT_ACTIONS = [{ name: 'select', label: 'Select' }];
+
 interface ItemRowProps {
-  item: LibraryItem;
-  /** Not called while the item is unavailable: the row then explains why. */
+  item: LibraryItem & SelectableItem;
+  /** Not called while the item is unavailable: the row then explains why, or opens the paywall. */
   onPlay: () => void;
+  /** Defaults to "artist · album", or to the station's host. Null shows only the title. */
+  subtitle?: string | null;
+  /** Replaces the artwork. */
+  leading?: ReactNode;
+  /** Added to the item's menu. */
+  extraActions?: SheetAction[];
+  /** Shown before the menu button. */
+  extraButton?: ReactNode;
+  /** Shown last, and takes the space of the duration. */
+  dragHandle?: ReactNode;
+  hidesMenu?: boolean;
+  /** Defaults to whether `item` is the one that plays. */
+  isCurrent?: boolean;
+  /** A long press starts selection. The screen must call `useSelectionSource`. */
+  isSelectable?: boolean;
 }
 
 /** The row of a track or station. */
-export function ItemRow({ item, onPlay }: ItemRowProps): ReactNode {
-  const isCurrent = usePlayback((state) => state.currentItem?.itemId === item.itemId);
+export function ItemRow({
+  item,
+  onPlay,
+  subtitle = joinDetails([
+    getItemSubtitle(item),
+    item.itemType === 'track' && item.track.albumTitle,
+  ]),
+  leading = <ItemArtwork item={item} size={sizes.rowArtwork} />,
+  extraActions,
+  extraButton,
+  dragHandle,
+  hidesMenu,
+  isCurrent,
+  isSelectable,
+}: ItemRowProps): ReactNode {
+  const navigation = useNavigation();
+  const { triggerHaptic } = useNativeUi();
+  const isPlaying = usePlayback((state) => isCurrent ?? state.currentItem?.itemId === item.itemId);
   const unavailability = useUnavailability(item);
+  // Undefined outside selection mode.
+  const isSelected = useSelectionStore(({ selectedItems }) =>
+    isSelectable ? selectedItems?.has(getSelectionKey(item)) : undefined,
+  );
   const title = getItemTitle(item);
-  const track = item.itemType === 'track' ? item.track : null;
+
+  function startSelection(): void {
+    triggerHaptic();
+    Keyboard.dismiss();
+    toggleSelection(item);
+  }
+
+  function playIfAvailable(): void {
+    if (unavailability === null) {
+      onPlay();
+    } else if (unavailability === 'premium_required') {
+      closeAllOverlays();
+      navigation.navigate('Paywall');
+    } else {
+      showToast(getErrorMessage(unavailability), { tone: 'info' });
+    }
+  }
+
+  const rowProps = {
+    title,
+    subtitle: subtitle ?? undefined,
+    leading,
+    isDimmed: unavailability !== null,
+    // Also set in selection mode: without it, the end of the first long press counts as a press.
+    onLongPress: isSelectable ? startSelection : undefined,
+  };
+
+  if (isSelected !== undefined) {
+    return (
+      <ListRow
+        {...rowProps}
+        role="checkbox"
+        aria-checked={isSelected}
+        trailing={<CheckMark isChecked={isSelected} />}
+        isHighlighted={isSelected}
+        onPress={() => toggleSelection(item)}
+      />
+    );
+  }
 
   return (
     <ListRow
-      title={title}
-      subtitle={track ? `${track.artist} · ${track.albumTitle}` : getItemSubtitle(item)}
-      leading={<ItemArtwork item={item} size={sizes.rowArtwork} />}
-      trailing={
+      {...rowProps}
+      trailing={<ItemMarks item={item} isCurrent={isPlaying} hidesDuration={Boolean(dragHandle)} />}
+      buttons={
         <>
-          {isCurrent && <Icon icon={AudioLines} size={16} color="accentText" />}
-          {track && (
-            <Text variant="caption" color="textTertiary" isTabular>
-              {formatClockTime(track.durationMs)}
-            </Text>
+          {extraButton}
+          {!hidesMenu && (
+            <IconButton
+              icon={EllipsisVertical}
+              size={18}
+              color="textTertiary"
+              label={`Options for ${title}`}
+              onPress={() => openItemMenu(item, extraActions)}
+            />
           )}
+          {dragHandle}
         </>
       }
-      buttons={
-        <IconButton
-          icon={EllipsisVertical}
-          size={18}
-          color="textTertiary"
-          label={`Options for ${title}`}
-          onPress={() => openItemMenu(item)}
-        />
-      }
-      isHighlighted={isCurrent}
-      isDimmed={unavailability !== null}
-      onPress={
-        unavailability ? () => showToast(getErrorMessage(unavailability), { tone: 'info' }) : onPlay
-      }
+      isHighlighted={isPlaying}
+      accessibilityHint={unavailability ? getErrorMessage(unavailability) : undefined}
+      accessibilityActions={isSelectable ? SELECT_ACTIONS : undefined}
+      onAccessibilityAction={startSelection}
+      onPress={playIfAvailable}
     />
   );
 }

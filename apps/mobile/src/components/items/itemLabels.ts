@@ -1,5 +1,8 @@
+import type { ItemCounts } from '@linnet/core/model/ItemCounts';
+import type { ItemReference } from '@linnet/core/model/ItemReference';
 import type { LibraryItem } from '@linnet/core/model/LibraryItem';
 import { getDisplayHost } from '@linnet/core/text/urls';
+import { formatCount } from '../../messages/formatValues';
 
 export function getItemTitle(item: LibraryItem): string {
   return item.itemType === 'track' ? item.track.title : item.station.name;
@@ -8,4 +11,25 @@ export function getItemTitle(item: LibraryItem): string {
 /** Returns the track's artist or the station's host. */
 export function getItemSubtitle(item: LibraryItem): string {
   return item.itemType === 'track' ? item.track.artist : getDisplayHost(item.station.url);
+}
+
+/** Joins the parts that are present: "2024 · 8 songs". */
+export function joinDetails(parts: (string | number | null | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns "8 songs", "1 station" or "8 songs · 1 station". */
+export function formatItemCounts({ itemCount, stationCount }: ItemCounts): string {
+  const trackCount = itemCount - stationCount;
+  return joinDetails([
+    (trackCount > 0 || stationCount === 0) && formatCount(trackCount, 'song'),
+    stationCount > 0 && formatCount(stationCount, 'station'),
+  ]);
+}
+
+/** Returns "8 songs", "1 station", or "9 items" for a mixed list. */
+export function describeItems(items: readonly ItemReference[]): string {
+  if (items.every((item) => item.itemType === 'track')) return formatCount(items.length, 'song');
+  const hasOnlyStations = items.every((item) => item.itemType === 'station');
+  return formatCount(items.length, hasOnlyStations ? 'station' : 'item');
 }

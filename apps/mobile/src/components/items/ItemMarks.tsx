@@ -1,0 +1,48 @@
+import type { LibraryItem } from '@linnet/core/model/LibraryItem';
+import type { TrackSummary } from '@linnet/core/model/Track';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
+import Cloud from 'lucide-react-native/icons/cloud';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatClockTime } from '../../messages/formatValues';
+import { Badge } from '../ui/Badge';
+import { Icon, type IconProps } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+function Mark({ label, ...iconProps }: IconProps & { label: string }): ReactNode {
+  return (
+    <View role="img" aria-label={label}>
+      <Icon size={14} color="textTertiary" {...iconProps} />
+    </View>
+  );
+}
+
+function LocationMark({ track }: { track: TrackSummary }): ReactNode {
+  if (track.localCopyPath !== null)
+    return <Mark label="Downloaded" icon={CircleArrowDown} color="accentText" />;
+  if (track.missing) return <Mark label="File missing" icon={TriangleAlert} />;
+  return track.sourceType === 'webdav' && <Mark label="On a server" icon={Cloud} />;
+}
+
+interface ItemMarksProps {
+  item: LibraryItem;
+  isCurrent: boolean;
+  hidesDuration: boolean;
+}
+
+/** The status icons at the end of a row, followed by the duration or a LIVE badge. */
+export function ItemMarks({ item, isCurrent, hidesDuration }: ItemMarksProps): ReactNode {
+  return (
+    <>
+      {isCurrent && <Mark label="Playing" icon={AudioLines} size={16} color="accentText" />}
+      {item.itemType === 'station' ? <Badge label="LIVE" /> : <LocationMark track={item.track} />}
+      {item.itemType === 'track' && item.track.durationMs > 0 && !hidesDuration && (
+        <Text variant="caption" color="textTertiary" isTabular>
+          {formatClockTime(item.track.durationMs)}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import type { PlayableList } from '@linnet/core/playback/PlaybackState';
+import Play from 'lucide-react-native/icons/play';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCore } from '../../stores/useCore';
+import { spacing } from '../../theme/tokens';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+
+interface PlayButtonsProps {
+  list: PlayableList;
+  /** Shown at the end of a compact row. Without it, the pills fill the width. */
+  caption?: string;
+  /** Further buttons. */
+  children?: ReactNode;
+}
+
+/** The Play and Shuffle pills above a list. */
+export function PlayButtons({ list, caption, children }: PlayButtonsProps): ReactNode {
+  const { playback } = useCore();
+  const isCompact = caption !== undefined;
+  const pillProps = {
+    size: isCompact ? 'small' : 'medium',
+    style: isCompact ? undefined : styles.widePill,
+    isDisabled: list.itemCount === 0,
+  } as const;
+
+  return (
+    <View style={styles.row}>
+      <Button
+        {...pillProps}
+        label="Play"
+        icon={Play}
+        isIconFilled
+        variant="filled"
+        accessibilityLabel="Play all"
+        onPress={() => playback.playList(list, { isShuffled: false })}
+      />
+      <Button
+        {...pillProps}
+        label="Shuffle"
+        icon={Shuffle}
+        accessibilityLabel="Shuffle all"
+        onPress={() => playback.playList(list, { isShuffled: true })}
+      />
+      {children}
+      {isCompact && (
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          isTabular
+          numberOfLines={2}
+          style={styles.caption}
+        >
+          {caption}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.xs,
+  },
+  widePill: { flexGrow: 1 },
+  caption: { flexGrow: 1, textAlign: 'right' },
+});

@@ -1,0 +1,70 @@
+import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
+import { use, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { GestureDetector, useManualGesture } from 'react-native-gesture-handler';
+import { useReorderableDrag } from 'react-native-reorderable-list';
+import { useNativeUi } from '../../hooks/useNativeUi';
+import { sizes } from '../../theme/tokens';
+import { Icon } from '../ui/Icon';
+import { RowPositionContext } from './ReorderList';
+
+const MOVE_ACTIONS = [
+  { name: 'moveUp', label: 'Move up', indexOffset: -1 },
+  { name: 'moveDown', label: 'Move down', indexOffset: 1 },
+];
+
+interface DragHandleProps {
+  /** The row's title, for screen readers. */
+  title: string;
+}
+
+/** Drags its row of a `ReorderList`. Screen readers get Move up and Move down instead. */
+export function DragHandle({ title }: DragHandleProps): ReactNode {
+  const position = use(RowPositionContext);
+  const { triggerHaptic } = useNativeUi();
+  const startDrag = useReorderableDrag();
+  function handleTouchDown(): void {
+    triggerHaptic();
+    startDrag();
+  }
+  // This gesture never activates, so the list's own pan gesture receives the movement.
+  const gesture = useManualGesture({ runOnJS: true, onTouchesDown: handleTouchDown });
+  if (!position) throw new Error('DragHandle requires a ReorderList ancestor');
+
+  const { index, rowCount, onMove } = position;
+  const actions = MOVE_ACTIONS.filter(
+    ({ indexOffset }) => index + indexOffset >= 0 && index + indexOffset < rowCount,
+  );
+
+  function runAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const action = actions.find(({ name }) => name === nativeEvent.actionName);
+    if (!action) return;
+    const toIndex = index + action.indexOffset;
+    onMove(index, toIndex);
+    AccessibilityInfo.announceForAccessibility(`Moved to position ${toIndex + 1} of ${rowCount}`);
+  }
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="button"
+        aria-label={`Reorder ${title}`}
+        accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+        onAccessibilityAction={runAction}
+        style={styles.handle}
+      >
+        <Icon icon={GripHorizontal} color="textTertiary" />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    width: sizes.touchTarget,
+    height: sizes.row,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

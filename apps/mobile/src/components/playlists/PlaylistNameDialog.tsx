@@ -1,0 +1,95 @@
+import type { Core } from '@linnet/core/createCore';
+import { getErrorCode } from '@linnet/core/errors/LinnetError';
+import type { ItemReference } from '@linnet/core/model/ItemReference';
+import type { Playlist } from '@linnet/core/model/Playlist';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { getErrorMessage } from '../../messages/getErrorMessage';
+import { openOverlay } from '../../stores/overlayStore';
+import { showToast } from '../../stores/toasts';
+import { useCore } from '../../stores/useCore';
+import { describeItems } from '../items/itemLabels';
+import { Dialog } from '../ui/Dialog';
+import { TextField } from '../ui/TextField';
+import { useOverlay } from '../ui/useOverlay';
+
+interface PlaylistNameDialogProps {
+  title: string;
+  confirmLabel: string;
+  initialName: string;
+  saveName: (core: Core, name: string) => Promise<void>;
+}
+
+function PlaylistNameDialog({
+  title,
+  confirmLabel,
+  initialName,
+  saveName,
+}: PlaylistNameDialogProps): ReactNode {
+  const core = useCore();
+  const { close } = useOverlay();
+  const [name, setName] = useState(initialName);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const save = useMutation({
+    mutationFn: () => saveName(core, name),
+    onSuccess: close,
+    onError: (error) => setErrorMessage(getErrorMessage(getErrorCode(error))),
+  });
+
+  function submitName(): void {
+    if (save.isIdle || save.isError) save.mutate();
+  }
+
+  function changeName(text: string): void {
+    setName(text);
+    setErrorMessage(null);
+  }
+
+  return (
+    <Dialog
+      title={title}
+      confirmButton={{ label: confirmLabel, isBusy: save.isPending, onPress: submitName }}
+    >
+      <TextField
+        label="Playlist name"
+        value={name}
+        errorMessage={errorMessage}
+        onChangeText={changeName}
+        onSubmitEditing={submitName}
+        autoFocus
+        selectTextOnFocus
+        enterKeyHint="done"
+        submitBehavior="submit"
+      />
+    </Dialog>
+  );
+}
+
+/** Asks for a name, then creates a playlist that contains `items`. */
+export function openNewPlaylistDialog(items: readonly ItemReference[]): void {
+  async function createPlaylist({ playlists }: Core, name: string): Promise<void> {
+    await playlists.createPlaylist(name, items);
+    showToast(
+      items.length === 0 ? 'Playlist created' : `${describeItems(items)} added to “${name.trim()}”`,
+    );
+  }
+  openOverlay(
+    <PlaylistNameDialog
+      title="New playlist"
+      confirmLabel="Create"
+      initialName=""
+      saveName={createPlaylist}
+    />,
+  );
+}
+
+export function openRenamePlaylistDialog(playlist: Playlist): void {
+  openOverlay(
+    <PlaylistNameDialog
+      title="Rename playlist"
+      confirmLabel="Save"
+      initialName={playlist.name}
+      saveName={({ playlists }, name) => playlists.renamePlaylist(playlist.id, name)}
+    />,
+  );
+}

@@ -1,0 +1,55 @@
+import type { ItemReference } from '@linnet/core/model/ItemReference';
+import type { PlayableList } from '@linnet/core/playback/PlaybackState';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { create } from 'zustand';
+import { loadAllItems } from './loadAllItems';
+
+/** A list in which an item can appear twice gives each occurrence an `entryId`. */
+export type SelectableItem = ItemReference & { entryId?: number };
+
+interface SelectionState {
+  /** The focused screen's list, from which "Select all" reads. */
+  source: PlayableList | null;
+  /** In the order of selection. Null outside selection mode. */
+  selectedItems: ReadonlyMap<string | number, SelectableItem> | null;
+}
+
+export const useSelectionStore = create<SelectionState>(() => ({
+  source: null,
+  selectedItems: null,
+}));
+
+export function getSelectionKey(item: SelectableItem): string | number {
+  return item.entryId ?? item.itemId;
+}
+
+/** Starts selection mode if it is off. */
+export function toggleSelection(item: SelectableItem): void {
+  const selectedItems = new Map(useSelectionStore.getState().selectedItems);
+  const wasSelected = selectedItems.delete(getSelectionKey(item));
+  if (!wasSelected) selectedItems.set(getSelectionKey(item), item);
+  useSelectionStore.setState({ selectedItems });
+}
+
+/** Keeps the selected items that a search now hides, after the listed ones. */
+export async function selectAll(): Promise<void> {
+  const { source } = useSelectionStore.getState();
+  const listedItems = source ? await loadAllItems(source) : [];
+  const { selectedItems } = useSelectionStore.getState();
+  if (!selectedItems) return;
+  const items: SelectableItem[] = [...listedItems, ...selectedItems.values()];
+  useSelectionStore.setState({
+    selectedItems: new Map(items.map((item) => [getSelectionKey(item), item])),
+  });
+}
+
+export function endSelection(): void {
+  useSelectionStore.setState({ selectedItems: null });
+}
+
+/** Makes `source` the list of "Select all", and ends the selection when the screen loses focus. */
+export function useSelectionSource(source: PlayableList): void {
+  useFocusEffect(useCallback(() => useSelectionStore.setState({ source }), [source]));
+  useFocusEffect(useCallback(() => endSelection, []));
+}
