@@ -31,6 +31,13 @@ describe('plain lyrics', () => {
     },
   );
 
+  it.each([
+    ['a no-break space', 'low\u00A0tide'],
+    ['a NUL terminator', 'low tide\0'],
+  ])('reads a line with %s like the clean line', (_, text) => {
+    expect(parseLines(text)).toEqual([[null, 'low tide']]);
+  });
+
   it('hides the headers of an LRC file that has no timestamps', () => {
     expect(parseLines('[ti:Tide]\none')).toEqual([[null, 'one']]);
   });

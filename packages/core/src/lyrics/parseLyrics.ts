@@ -34,7 +34,8 @@ const OFFSET_HEADER = /\[offset ?: *([+-]?\d{1,9}) *\]/i;
 
 /** A line break at the end of `text` ends the last line and does not start another. */
 function splitLines(text: string): string[] {
-  const lines = text.split(LINE_BREAK);
+  // Text exported from a tag can end in NUL. Text from a web page has spaces that never wrap.
+  const lines = text.replaceAll('\0', '').replaceAll('\u00A0', ' ').split(LINE_BREAK);
   return lines.at(-1) === '' ? lines.slice(0, -1) : lines;
 }
 
