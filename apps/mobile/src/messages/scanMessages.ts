@@ -1,5 +1,14 @@
 import type { ScanResult } from '@linnet/core/scanner/ScanResult';
 import { formatCount, formatInteger } from './formatValues';
+import { getErrorMessage } from './getErrorMessage';
+
+/** Returns "2 updated, 1 missing", or '' when every count is 0. */
+function joinCounts(countsByLabel: Record<string, number>): string {
+  return Object.entries(countsByLabel)
+    .filter(([, count]) => count > 0)
+    .map(([label, count]) => `${formatInteger(count)} ${label}`)
+    .join(', ');
+}
 
 export function getScanHeadline({ addedCount }: ScanResult): string {
   return addedCount === 0 ? 'No new songs' : `${formatCount(addedCount, 'song')} added`;
@@ -13,10 +22,26 @@ export function getScanDetail({
 }: ScanResult): string {
   if (interruption === 'cancelled') return 'Cancelled before the rest were added.';
   if (interruption !== null) return 'Stopped before the rest were added.';
-  const changes = [
-    ...(updatedCount > 0 ? [`${formatInteger(updatedCount)} updated`] : []),
-    ...(missingCount > 0 ? [`${formatInteger(missingCount)} missing`] : []),
-  ];
-  if (changes.length > 0) return changes.join(', ');
-  return addedCount > 0 ? 'Ready to play in your library.' : 'Your library is unchanged.';
+  const changes = joinCounts({ updated: updatedCount, missing: missingCount });
+  return (
+    changes || (addedCount > 0 ? 'Ready to play in your library.' : 'Your library is unchanged.')
+  );
+}
+
+export function getScanToastMessage({
+  addedCount,
+  updatedCount,
+  missingCount,
+  failures,
+  interruption,
+}: ScanResult): string {
+  if (interruption !== null) return getErrorMessage(interruption);
+  return (
+    joinCounts({
+      added: addedCount,
+      updated: updatedCount,
+      missing: missingCount,
+      unreadable: failures.length,
+    }) || 'Everything is up to date'
+  );
 }

@@ -5,6 +5,8 @@ import { create } from 'zustand';
 export interface Overlay {
   id: number;
   content: ReactNode;
+  /** True for an overlay that is always dark, and for every overlay opened above one. */
+  isDark: boolean;
   /** True during the closing animation. */
   isClosing: boolean;
   onClose: (() => void) | undefined;
@@ -15,11 +17,22 @@ export const useOverlayStore = create<{ overlays: Overlay[] }>(() => ({ overlays
 
 let nextOverlayId = 1;
 
+function pushOverlay(fields: Pick<Overlay, 'content' | 'isDark' | 'onClose'>): void {
+  Keyboard.dismiss();
+  const overlay = { ...fields, id: nextOverlayId++, isClosing: false };
+  useOverlayStore.setState(({ overlays }) => ({ overlays: [...overlays, overlay] }));
+}
+
 /** `content` renders a `Sheet`, a `Dialog` or another component that calls `useOverlay`. */
 export function openOverlay(content: ReactNode, onClose?: () => void): void {
-  Keyboard.dismiss();
-  const overlay = { id: nextOverlayId++, content, isClosing: false, onClose };
-  useOverlayStore.setState(({ overlays }) => ({ overlays: [...overlays, overlay] }));
+  const isDark = useOverlayStore
+    .getState()
+    .overlays.some((overlay) => overlay.isDark && !overlay.isClosing);
+  pushOverlay({ content, isDark, onClose });
+}
+
+export function openDarkOverlay(content: ReactNode): void {
+  pushOverlay({ content, isDark: true, onClose: undefined });
 }
 
 export function closeOverlay(overlayId: number): void {

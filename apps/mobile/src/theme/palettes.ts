@@ -53,3 +53,8 @@ const DARK_PALETTE: Palette = {
 };
 
 export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, dark: DARK_PALETTE };
+
+/** Behind the white app mark, in both color schemes. */
+export const BRAND_GRADIENT = ['#0f8548', '#08492b'];
+
+export const CHART_COLORS = { green: '#17a34a', blue: '#3b8fd9', amber: '#d9962b' };

@@ -11,7 +11,7 @@ import { Text } from './Text';
 import { useOverlay } from './useOverlay';
 
 export interface SheetAction {
-  icon: LucideIcon;
+  icon?: LucideIcon;
   label: string;
   /** Called after the sheet starts to close. */
   onPress: () => void;
@@ -40,7 +40,9 @@ function ActionRow({ icon, label, onPress, isDestructive, isSelected }: SheetAct
       onPress={runAction}
       style={styles.action}
     >
-      <IconTile icon={icon} size={34} tone={isDestructive ? 'error' : 'neutral'} isRound />
+      {icon && (
+        <IconTile icon={icon} size={34} tone={isDestructive ? 'error' : 'neutral'} isRound />
+      )}
       <Text
         variant="bodyMedium"
         color={isDestructive ? 'errorText' : 'textPrimary'}

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import type { Tone } from '../../theme/tones';
 import { Icon } from './Icon';
@@ -9,7 +9,7 @@ import { IconTile } from './IconTile';
 import { RowPressable } from './RowPressable';
 import { Text } from './Text';
 
-interface CardRowProps {
+interface CardRowProps extends Pick<ViewProps, 'role' | 'aria-checked'> {
   icon: LucideIcon;
   title: string;
   subtitle?: string;
@@ -27,9 +27,10 @@ export function CardRow({
   tone,
   trailing,
   onPress,
+  ...accessibilityProps
 }: CardRowProps): ReactNode {
   return (
-    <RowPressable onPress={() => onPress()} style={styles.row}>
+    <RowPressable onPress={() => onPress()} style={styles.row} {...accessibilityProps}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.labels}>
         <Text variant="bodyMedium">{title}</Text>

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { use, useEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import {
@@ -7,6 +7,7 @@ import {
   useOverlayStore,
   type Overlay,
 } from '../../stores/overlayStore';
+import { ThemeContext } from '../../theme/ThemeContext';
 import { durationsMs } from '../../theme/tokens';
 import { OverlayContext } from './useOverlay';
 
@@ -16,9 +17,10 @@ interface OverlayLayerProps {
 }
 
 function OverlayLayer({
-  overlay: { id, content, isClosing },
+  overlay: { id, content, isDark, isClosing },
   isTopmost,
 }: OverlayLayerProps): ReactNode {
+  const colorScheme = use(ThemeContext);
   const progress = useSharedValue(0);
   const handle = useMemo(() => ({ progress, close: () => closeOverlay(id) }), [progress, id]);
 
@@ -37,7 +39,9 @@ function OverlayLayer({
       aria-hidden={!isTopmost}
       style={[StyleSheet.absoluteFill, styles.layer, isClosing && styles.closing]}
     >
-      <OverlayContext value={handle}>{content}</OverlayContext>
+      <ThemeContext value={isDark ? 'dark' : colorScheme}>
+        <OverlayContext value={handle}>{content}</OverlayContext>
+      </ThemeContext>
     </View>
   );
 }

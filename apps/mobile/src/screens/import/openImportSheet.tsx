@@ -1,5 +1,5 @@
 import type { Core } from '@linnet/core/createCore';
-import { getScanHeadline } from '../../messages/scanMessages';
+import { showScanToast } from '../../components/showScanToast';
 import {
   clearFinishedImport,
   runImport,
@@ -7,7 +7,7 @@ import {
   type ImportTask,
 } from '../../stores/importStore';
 import { openOverlay } from '../../stores/overlayStore';
-import { showErrorToast, showToast } from '../../stores/toasts';
+import { showErrorToast } from '../../stores/toasts';
 import { ImportSheet } from './ImportSheet';
 
 type PickImport = (core: Core) => Promise<ImportTask | null>;
@@ -28,12 +28,7 @@ async function pickAndRunImport(core: Core, pickImport: PickImport): Promise<voi
   const pendingResult = runImport(task);
   showSheet(core);
   const result = await pendingResult;
-  if (!isSheetOpen) {
-    showToast(getScanHeadline(result), {
-      tone: 'info',
-      action: { label: 'Details', onPress: () => showSheet(core) },
-    });
-  }
+  if (!isSheetOpen) showScanToast(result);
 }
 
 /** Opens a picker, then shows the import's progress. Shows the running import if there is one. */
