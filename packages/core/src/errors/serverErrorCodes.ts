@@ -1,12 +1,18 @@
 export type ServerErrorCode =
   | 'offline'
+  | 'server_url_invalid'
+  | 'server_username_invalid'
+  | 'server_already_added'
   | 'server_unreachable'
+  | 'server_path_not_found'
   | 'auth_failed'
+  | 'auth_unsupported'
   | 'access_denied'
   | 'server_error'
   | 'listing_invalid'
   | 'listing_too_large'
   | 'certificate_untrusted'
   | 'certificate_changed'
+  | 'cleartext_declined'
   | 'redirect_refused'
   | 'too_many_redirects';

@@ -6,6 +6,7 @@ export const SERVER_TABLES = [
     username TEXT NOT NULL,
     passwordRef TEXT NOT NULL,
     pinnedFingerprint TEXT,
+    realm TEXT,
     status TEXT NOT NULL CHECK (status IN ('ok', 'auth_failed', 'unreachable', 'cert_changed')),
     lastCheckedAt TEXT
   )`,
@@ -13,6 +14,7 @@ export const SERVER_TABLES = [
     id TEXT PRIMARY KEY NOT NULL,
     serverId TEXT NOT NULL REFERENCES servers (id) ON DELETE CASCADE,
     path TEXT NOT NULL,
+    documentId TEXT,
     lastScanAt TEXT,
     UNIQUE (serverId, path)
   )`,

@@ -1,0 +1,34 @@
+import type { Page } from 'playwright-core';
+import type { ServerLogin } from '../demo/demoWebDavServer';
+
+export interface ConnectOptions {
+  name?: string;
+  /** The directories to add to the library. '' is the whole server. */
+  scanPaths?: string[];
+}
+
+/** Adds and trusts a server without the form, and resolves with its id. The phone needs premium. */
+export function connectToServer(
+  page: Page,
+  { url, username, password }: ServerLogin,
+  { name = 'Home NAS', scanPaths = [] }: ConnectOptions = {},
+): Promise<string> {
+  return page.evaluate(
+    async ({ draft, paths }) => {
+      const { servers } = await window.linnet.loadCore();
+      // tsx wraps a named arrow function in a helper that the page lacks, so these are methods.
+      const prompts = {
+        confirmCertificate() {
+          return Promise.resolve(true);
+        },
+        confirmCleartextPassword() {
+          return Promise.resolve(true);
+        },
+      };
+      const { id } = await servers.addServer(draft, { prompts });
+      for (const path of paths) await servers.scanRoots.addRoot(id, { path, documentId: null });
+      return id;
+    },
+    { draft: { name, url, username, password }, paths: scanPaths },
+  );
+}

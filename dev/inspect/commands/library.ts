@@ -1,0 +1,113 @@
+// Usage: inspect library DIRECTORY_OR_URL [--database FILE] [--fingerprint SHA256]
+// A URL carries its credentials. --fingerprint trusts a self-signed certificate.
+import { createCore, type Core } from '@linnet/core/createCore';
+import { selectTrack } from '@linnet/core/database/trackRepository';
+import { getErrorCode } from '@linnet/core/errors/LinnetError';
+import type { Album } from '@linnet/core/model/Album';
+import type { Track } from '@linnet/core/model/Track';
+import type { SqlDatabase } from '@linnet/core/platform/SqlDatabase';
+import { SOURCE_ROOT } from '@linnet/core/scanner/LibrarySource';
+import type { ScanResult } from '@linnet/core/scanner/ScanResult';
+import type { ConnectionPrompts } from '@linnet/core/webdav/connectionTest';
+import { parseServerAddress } from '@linnet/core/webdav/serverAddress';
+import { statSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { createNodeServices } from '../../node/createNodeServices';
+import { openSqlJsDatabase } from '../../node/sqlJsDatabase';
+
+const USAGE = 'usage: library DIRECTORY_OR_URL [--database FILE] [--fingerprint SHA256]';
+
+interface LibraryReport {
+  tracks: Track[];
+  albums: Album[];
+  unsupportedPaths: string[];
+  scanDurationMs: number;
+}
+
+type RunScan = () => Promise<ScanResult>;
+
+function prepareDirectoryScan({ folders }: Core, directory: string): RunScan {
+  if (!statSync(directory, { throwIfNoEntry: false })?.isDirectory())
+    throw new Error(`${directory} is not a directory`);
+  return () => folders.addFolder({ bookmark: resolve(directory) });
+}
+
+async function prepareServerScan(
+  { servers, settings }: Core,
+  url: string,
+  fingerprint = '',
+): Promise<RunScan> {
+  const address = parseServerAddress(url);
+  if (!address) throw new Error('URL is not a valid http or https URL');
+  await settings.updateSettings({ premium: true });
+
+  const trustedFingerprint = fingerprint.replace(/[\s:]/g, '').toLowerCase();
+  const prompts: ConnectionPrompts = {
+    confirmCertificate: (question) => Promise.resolve(question.fingerprint === trustedFingerprint),
+    confirmCleartextPassword: () => Promise.resolve(true),
+  };
+  // The name identifies the server on a second call, even when a redirect changed its `baseUrl`.
+  const draft = { name: address.baseUrl, url, username: '', password: '' };
+  const savedServer = servers.store
+    .getState()
+    .servers.find(({ name, baseUrl }) => [name, baseUrl].includes(address.baseUrl));
+  try {
+    const { id } = await (savedServer
+      ? servers.editServer(savedServer.id, draft, { prompts })
+      : servers.addServer(draft, { prompts }));
+    return () => servers.scanRoots.addRoot(id, SOURCE_ROOT);
+  } catch (cause) {
+    const code = getErrorCode(cause);
+    const hint = code === 'certificate_untrusted' ? '; pass it as --fingerprint to trust it' : '';
+    throw new Error(`${code}: ${cause instanceof Error ? cause.message : ''}${hint}`, { cause });
+  }
+}
+
+async function scanLibrary(database: SqlDatabase, runScan: RunScan): Promise<LibraryReport> {
+  const startTimeMs = performance.now();
+  const { interruption, failures, unsupportedPaths } = await runScan();
+  const scanDurationMs = Math.round(performance.now() - startTimeMs);
+  if (interruption) throw new Error(`the scan stopped with ${interruption}`);
+  for (const { path, code } of failures) console.error(`inspect: warning: ${code}: ${path}`);
+
+  const trackRows = await database.query<{ id: string }>('SELECT id FROM tracks ORDER BY path');
+  const tracks = await Promise.all(trackRows.map(({ id }) => selectTrack(database, id)));
+  return {
+    tracks: tracks.filter((track) => track !== null),
+    albums: await database.query<Album>(
+      'SELECT id, title, albumArtist, year, artworkPath FROM albums ORDER BY titleSortKey, year',
+    ),
+    unsupportedPaths: unsupportedPaths.toSorted(),
+    scanDurationMs,
+  };
+}
+
+export async function runCommand(args: string[]): Promise<LibraryReport> {
+  const { values: options, positionals } = parseArgs({
+    args,
+    allowPositionals: true,
+    options: { database: { type: 'string' }, fingerprint: { type: 'string' } },
+  });
+  const [target] = positionals;
+  if (target === undefined || positionals.length > 1) throw new Error(USAGE);
+
+  const database = await openSqlJsDatabase(options.database);
+  const storageDirectory = await mkdtemp(join(tmpdir(), 'linnet-inspect-'));
+  const services = createNodeServices(storageDirectory, database);
+  try {
+    const core = await createCore(services);
+    const runScan = target.includes('://')
+      ? await prepareServerScan(core, target, options.fingerprint)
+      : prepareDirectoryScan(core, target);
+    const report = await scanLibrary(database, runScan);
+    if (options.database) database.saveToFile(options.database);
+    return report;
+  } finally {
+    await services.mediaProxy.close();
+    database.close();
+    await rm(storageDirectory, { recursive: true, force: true });
+  }
+}

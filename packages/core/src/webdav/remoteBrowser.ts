@@ -1,0 +1,67 @@
+import type { CoreContext } from '../CoreContext';
+import { selectTrackIdsByPath } from '../database/scanRepository';
+import { selectRemoteTrackTotals, selectTracksByPath } from '../database/serverRepository';
+import { LinnetError } from '../errors/LinnetError';
+import type { RemoteTrackTotals } from '../model/ScanRoot';
+import type { TrackSummary } from '../model/Track';
+import type { ScannableSource, SourceLocation } from '../scanner/LibrarySource';
+import { listDirectoryContents, type DirectoryContents } from '../scanner/listDirectoryContents';
+import type { ScannerService } from '../scanner/scannerService';
+import type { FileSelection } from '../scanner/scanSelectedFiles';
+import { createSortKey } from '../text/textKeys';
+
+/** Works on a server's files without a scan of the server. */
+export interface RemoteBrowser {
+  /** Directories and files are each in natural name order. */
+  listDirectory: (serverId: string, directory: SourceLocation) => Promise<DirectoryContents>;
+  /** Maps the path of each file in the directory whose tags have been read to its track. */
+  getTracksByPath: (serverId: string, directoryPath: string) => Promise<Map<string, TrackSummary>>;
+  getTrackTotals: (serverId: string, directoryPath: string) => Promise<RemoteTrackTotals>;
+  /**
+   * Reads the tags of new and changed files, and resolves with the track ids in the order of
+   * `selection`. It omits an unreadable file, and rejects when that leaves none.
+   */
+  resolveTrackIds: (serverId: string, selection: FileSelection) => Promise<string[]>;
+}
+
+function sortByName<Entry>(entries: readonly Entry[], getName: (entry: Entry) => string): Entry[] {
+  return entries
+    .map((entry) => ({ entry, sortKey: createSortKey(getName(entry)) }))
+    .sort(
+      (first, second) =>
+        Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey),
+    )
+    .map(({ entry }) => entry);
+}
+
+export function createRemoteBrowser(
+  { database, scanner }: CoreContext & { scanner: ScannerService },
+  getSource: (serverId: string) => ScannableSource,
+): RemoteBrowser {
+  return {
+    async listDirectory(serverId, directory) {
+      const contents = await listDirectoryContents(getSource(serverId), directory);
+      return {
+        ...contents,
+        directories: sortByName(contents.directories, ({ name }) => name),
+        trackFiles: sortByName(contents.trackFiles, ({ audio }) => audio.name),
+      };
+    },
+    getTracksByPath: (serverId, directoryPath) =>
+      selectTracksByPath(database, serverId, directoryPath),
+    getTrackTotals: (serverId, directoryPath) =>
+      selectRemoteTrackTotals(database, serverId, directoryPath),
+    async resolveTrackIds(serverId, selection) {
+      const { interruption, failures } = await scanner.scanSelectedFiles(
+        getSource(serverId),
+        selection,
+      );
+      const paths = selection.trackFiles.map(({ audio }) => audio.path);
+      const idsByPath = await selectTrackIdsByPath(database, serverId, paths);
+      const errorCode = interruption ?? (idsByPath.size === 0 ? failures[0]?.code : undefined);
+      if (errorCode)
+        throw new LinnetError(errorCode, `reading files of "${selection.directoryPath}" failed`);
+      return paths.flatMap((path) => idsByPath.get(path) ?? []);
+    },
+  };
+}

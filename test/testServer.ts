@@ -1,0 +1,56 @@
+import { SOURCE_ROOT } from '@linnet/core/scanner/LibrarySource';
+import type { ServerDraft } from '@linnet/core/webdav/serverDraft';
+import { vi } from 'vitest';
+import { createTestCore, type TestCoreOptions } from './testCore';
+import type { FileTree } from './testDirectory';
+import { startFakeWebDavServer } from './webdav.fake';
+
+export interface TestServerOptions extends TestCoreOptions {
+  scheme?: 'http' | 'https';
+}
+
+/** Returns setup options whose prompts are mock functions that give `answer`. */
+export function answerPrompts(answer: boolean) {
+  return {
+    prompts: {
+      confirmCertificate: vi.fn(async () => answer),
+      confirmCleartextPassword: vi.fn(async () => answer),
+    },
+  };
+}
+
+/** A premium core, and a fake server with `files` that has not been added yet. */
+export async function createTestServer(
+  files: FileTree = {},
+  { scheme, ...options }: TestServerOptions = {},
+) {
+  const server = await startFakeWebDavServer(files, { scheme });
+  const testCore = await createTestCore({ isPremium: true, ...options });
+  const { username, password } = server.account;
+  const draft: ServerDraft = { name: 'Test NAS', url: server.url, username, password };
+  return { ...testCore, server, draft };
+}
+
+/** Like `createTestServer`, with the server added and trusted, and the status checks started. */
+export async function createConnectedServer(files?: FileTree, options?: TestServerOptions) {
+  const testServer = await createTestServer(files, options);
+  const { servers } = testServer.core;
+  const { id: serverId } = await servers.addServer(testServer.draft, answerPrompts(true));
+  await servers.startStatusChecks();
+  testServer.server.requests.length = 0;
+  return {
+    ...testServer,
+    serverId,
+    getServerStatus: () => servers.store.getState().servers[0].status,
+  };
+}
+
+/** Like `createConnectedServer`, with the whole server added to the library. */
+export async function createRemoteLibrary(files: FileTree, options?: TestServerOptions) {
+  const connectedServer = await createConnectedServer(files, options);
+  const { scanRoots } = connectedServer.core.servers;
+  const scanResult = await scanRoots.addRoot(connectedServer.serverId, SOURCE_ROOT);
+  const rootId = scanRoots.store.getState().roots[0].id;
+  connectedServer.server.requests.length = 0;
+  return { ...connectedServer, scanResult, rootId, rescanRoot: () => scanRoots.rescanRoot(rootId) };
+}
