@@ -1,6 +1,6 @@
 import { SOURCE_ROOT } from '@linnet/core/scanner/LibrarySource';
 import type { ServerDraft } from '@linnet/core/webdav/serverDraft';
-import { vi } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { createTestCore, type TestCoreOptions } from './testCore';
 import type { FileTree } from './testDirectory';
 import { startFakeWebDavServer } from './webdav.fake';
@@ -26,6 +26,8 @@ export async function createTestServer(
 ) {
   const server = await startFakeWebDavServer(files, { scheme });
   const testCore = await createTestCore({ isPremium: true, ...options });
+  // In the foreground, an unreachable server would be probed again after the test.
+  onTestFinished(() => testCore.fakes.appLifecycle.setForeground(false));
   const { username, password } = server.account;
   const draft: ServerDraft = { name: 'Test NAS', url: server.url, username, password };
   return { ...testCore, server, draft };

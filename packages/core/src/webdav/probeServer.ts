@@ -1,8 +1,9 @@
 import { v4 as createUuid } from 'uuid';
 import { LinnetError } from '../errors/LinnetError';
 import type { MediaProxy, ProxyServer } from '../platform/MediaProxy';
+import { HTTP_UNAUTHORIZED } from './httpStatus';
 import { isCleartextUrl } from './serverAddress';
-import { buildPropfindRequest, HTTP_UNAUTHORIZED, type SendRequest } from './webDavClient';
+import { buildPropfindRequest, type SendRequest } from './webDavClient';
 
 /** What a reverse proxy answers while the server behind it is down. */
 const GATEWAY_FAILURE_STATUSES = new Set([502, 503, 504]);

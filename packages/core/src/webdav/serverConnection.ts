@@ -46,6 +46,7 @@ export function createServerConnection(
   const client = createWebDavClient((request) => mediaProxy.sendRequest({ ...request, serverId }));
   const getServer = (): WebDavServer => serverStore.getServer(serverId);
   let authorization: Promise<void> | null = null;
+  let isRegistered = false;
   /** Changes with the network and the credentials. An older request's outcome sets no status. */
   let generation = 0;
 
@@ -59,16 +60,18 @@ export function createServerConnection(
 
   async function revoke(): Promise<void> {
     generation++;
-    if (authorization === null) return;
     authorization = null;
+    if (!isRegistered) return;
+    isRegistered = false;
     await mediaProxy.unregisterServer(serverId);
   }
 
   async function recordFailure(code: ErrorCode): Promise<void> {
     const status = FAILURE_STATUSES[code];
     if (status === undefined) return;
-    const keepsCredentials = status === 'unreachable' && !isCleartextUrl(getServer().baseUrl);
-    await Promise.all([saveStatus(status), keepsCredentials ? null : revoke()]);
+    authorization = null;
+    // One dropped connection must not abort the server's other transfers.
+    await Promise.all([saveStatus(status), status === 'unreachable' ? null : revoke()]);
   }
 
   /** A request that `revoke` aborted fails as `proxy_unavailable`, but the status has the reason. */
@@ -102,11 +105,9 @@ export function createServerConnection(
   async function verifyIdentity(): Promise<void> {
     const server = getServer();
     const { realm } = await probeServer(mediaProxy, server);
-    if (isCleartextUrl(server.baseUrl) && server.realm !== null && realm !== server.realm)
-      throw new LinnetError(
-        'server_unreachable',
-        `${server.baseUrl} has another realm than at setup`,
-      );
+    if (!isCleartextUrl(server.baseUrl) || server.realm === null || realm === server.realm) return;
+    await Promise.all([saveStatus('unreachable'), revoke()]);
+    throw new LinnetError('server_unreachable', `the realm of ${server.baseUrl} has changed`);
   }
 
   async function signIn(): Promise<void> {
@@ -119,6 +120,7 @@ export function createServerConnection(
     if (generation !== startGeneration)
       throw new LinnetError('server_unreachable', 'the network or server changed during sign-in');
 
+    isRegistered = true;
     await mediaProxy.registerServer({ serverId, baseUrl, pinnedFingerprint, credentials });
     // Every other request waits for this one, so a wrong password is sent only once.
     await client.propfind(baseUrl, 0).catch((error: unknown) => {
@@ -132,7 +134,7 @@ export function createServerConnection(
     try {
       await attempt;
     } catch (error) {
-      if (authorization === attempt) await revoke();
+      if (authorization === attempt) authorization = null;
       throw error;
     }
   }
@@ -145,7 +147,8 @@ export function createServerConnection(
 
   async function handleNetworkChange(): Promise<void> {
     generation++;
-    if (authorization === null || !isCleartextUrl(getServer().baseUrl)) return probe();
+    authorization = null;
+    if (!isRegistered || !isCleartextUrl(getServer().baseUrl)) return probe();
     // Queued streams keep their proxy sources, so the credentials return once the realm matches.
     await revoke();
     return authorize();

@@ -146,6 +146,8 @@ export function createServerSetup(
     async editServer(serverId, draft, options) {
       const settings = parseDraft(draft);
       const savedServer = serverStore.getServer(serverId);
+      const isUsernameRemoved = settings.username === '' && savedServer.username !== '';
+      if (isUsernameRemoved) settings.password ??= '';
       const isRename =
         settings.name !== savedServer.name &&
         settings.baseUrl === savedServer.baseUrl &&

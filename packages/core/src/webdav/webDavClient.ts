@@ -1,14 +1,9 @@
-import type { ErrorCode } from '../errors/errorCodes';
 import { LinnetError } from '../errors/LinnetError';
 import type { ProxyRequest, ProxyResponse } from '../platform/MediaProxy';
 import type { WebDavClient } from '../platform/WebDavClient';
+import { assertSuccessStatus, HTTP_PARTIAL_CONTENT, HTTP_UNAUTHORIZED } from './httpStatus';
 import { parseMultistatus } from './parseMultistatus';
 import { isSameOrigin } from './serverAddress';
-
-export const HTTP_UNAUTHORIZED = 401;
-const HTTP_OK = 200;
-const HTTP_PARTIAL_CONTENT = 206;
-const HTTP_MULTI_STATUS = 207;
 
 const MAX_LISTING_BYTES = 64_000_000;
 const MAX_WHOLE_FILE_BYTES = 32_000_000;
@@ -19,21 +14,8 @@ const PROPFIND_BODY =
   '<?xml version="1.0" encoding="utf-8"?><D:propfind xmlns:D="DAV:"><D:prop>' +
   '<D:resourcetype/><D:getcontentlength/><D:getlastmodified/></D:prop></D:propfind>';
 
-/** Any other status is a `server_error`. */
-type StatusErrors = Partial<Record<number, ErrorCode>>;
-const COMMON_STATUS_ERRORS: StatusErrors = {
-  401: 'auth_failed',
-  403: 'access_denied',
-  404: 'file_not_found',
-  410: 'file_not_found',
-};
-const GET_STATUS_ERRORS: StatusErrors = { ...COMMON_STATUS_ERRORS, 416: 'file_io_failed' };
-const PROPFIND_STATUS_ERRORS: StatusErrors = {
-  ...COMMON_STATUS_ERRORS,
-  400: 'listing_invalid',
-  405: 'listing_invalid',
-  501: 'listing_invalid',
-};
+/** What a web server without WebDAV answers to PROPFIND. */
+const UNSUPPORTED_METHOD_STATUSES = new Set([400, 405, 501]);
 
 export type WebDavRequest = Omit<ProxyRequest, 'serverId'>;
 export type SendRequest = (request: WebDavRequest) => Promise<ProxyResponse>;
@@ -51,25 +33,22 @@ export function buildPropfindRequest(url: string, depth: 0 | 1): WebDavRequest {
 
 /** `sendRequest` reaches one server through the media proxy, which adds credentials and the pin. */
 export function createWebDavClient(sendRequest: SendRequest): WebDavClient {
-  async function sendChecked(
-    request: WebDavRequest,
-    expectedStatus: number,
-  ): Promise<ProxyResponse> {
+  async function sendChecked(request: WebDavRequest): Promise<ProxyResponse> {
+    const { method, url } = request;
     const response = await sendRequest(request);
     const { status, finalUrl } = response;
-    if (status === expectedStatus || status === HTTP_OK) return response;
-
-    const message = `${request.method} ${request.url} gave status ${status}`;
     // Another origin never received the password, so it has not rejected it.
-    if (status === HTTP_UNAUTHORIZED && !isSameOrigin(finalUrl, request.url))
-      throw new LinnetError('access_denied', message);
-    const errors = request.method === 'GET' ? GET_STATUS_ERRORS : PROPFIND_STATUS_ERRORS;
-    throw new LinnetError(errors[status] ?? 'server_error', message);
+    if (status === HTTP_UNAUTHORIZED && !isSameOrigin(finalUrl, url))
+      throw new LinnetError('access_denied', `the redirect target of ${url} gave status ${status}`);
+    if (method === 'PROPFIND' && UNSUPPORTED_METHOD_STATUSES.has(status))
+      throw new LinnetError('listing_invalid', `PROPFIND ${url} gave status ${status}`);
+    assertSuccessStatus(status);
+    return response;
   }
 
   return {
     async propfind(url, depth) {
-      const response = await sendChecked(buildPropfindRequest(url, depth), HTTP_MULTI_STATUS);
+      const response = await sendChecked(buildPropfindRequest(url, depth));
       if (response.isTruncated)
         throw new LinnetError(
           'listing_too_large',
@@ -80,34 +59,35 @@ export function createWebDavClient(sendRequest: SendRequest): WebDavClient {
 
     async getRange(url, start, end) {
       const maxBodyBytes = end <= MAX_UNRANGED_BYTES ? end : end - start;
-      const { status, headers, body } = await sendChecked(
-        {
-          method: 'GET',
-          url,
-          headers: { Range: `bytes=${start}-${end - 1}` },
-          body: null,
-          maxBodyBytes,
-        },
-        HTTP_PARTIAL_CONTENT,
-      );
-      if (status === HTTP_OK && end > maxBodyBytes)
+      const { status, headers, body } = await sendChecked({
+        method: 'GET',
+        url,
+        headers: { Range: `bytes=${start}-${end - 1}` },
+        body: null,
+        maxBodyBytes,
+      });
+      const isRangeIgnored = status !== HTTP_PARTIAL_CONTENT;
+      if (isRangeIgnored && end > maxBodyBytes)
         throw new LinnetError(
           'tags_too_large',
           `${url} ignores Range, and end ${end} exceeds ${MAX_UNRANGED_BYTES}`,
         );
 
       const declaredStart = Number(/\d+/.exec(headers['content-range'] ?? '')?.[0] ?? start);
-      const offset = status === HTTP_OK ? start : start - declaredStart;
+      const offset = isRangeIgnored ? start : start - declaredStart;
       if (offset < 0 || body.length - offset < end - start)
         throw new LinnetError('file_io_failed', `${url} did not return bytes ${start} to ${end}`);
       return body.subarray(offset, offset + end - start);
     },
 
     async get(url) {
-      const { body, isTruncated } = await sendChecked(
-        { method: 'GET', url, headers: {}, body: null, maxBodyBytes: MAX_WHOLE_FILE_BYTES },
-        HTTP_OK,
-      );
+      const { body, isTruncated } = await sendChecked({
+        method: 'GET',
+        url,
+        headers: {},
+        body: null,
+        maxBodyBytes: MAX_WHOLE_FILE_BYTES,
+      });
       if (isTruncated)
         throw new LinnetError('file_io_failed', `${url} exceeds ${MAX_WHOLE_FILE_BYTES} bytes`);
       return body;
