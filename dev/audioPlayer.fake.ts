@@ -1,11 +1,90 @@
-import type { AudioPlayer } from '@linnet/core/platform/AudioPlayer';
+import type { AudioPlayer, PlayerEvent, PlayerItem } from '@linnet/core/platform/AudioPlayer';
+import { createNanoEvents } from 'nanoevents';
 
-export function createFakeAudioPlayer(): AudioPlayer {
-  return {
-    load: () => Promise.resolve(),
-    play: () => Promise.resolve(),
-    pause: () => Promise.resolve(),
-    seekTo: () => Promise.resolve(),
-    subscribe: () => () => undefined,
+const PROGRESS_INTERVAL_MS = 1000;
+
+interface FakePlayerState {
+  currentItem: PlayerItem | null;
+  nextItem: PlayerItem | null;
+  isPlaying: boolean;
+  positionMs: number;
+  volume: number;
+  loadCount: number;
+  /** The event that follows each `load`. */
+  loadOutcome: 'ready' | 'buffering' | 'failed';
+}
+
+export interface FakeAudioPlayer extends AudioPlayer {
+  state: FakePlayerState;
+  sendEvent: (event: PlayerEvent) => void;
+  /** Sends an event about the current item. */
+  sendItemEvent: (type: 'buffering' | 'ready' | 'activated' | 'ended' | 'failed') => void;
+  /** Sends the progress events of `durationMs` of playback. */
+  advancePosition: (durationMs: number) => void;
+  /** Ends the current item, and continues with the next one if it is set. */
+  finishItem: () => void;
+}
+
+export function createFakeAudioPlayer(): FakeAudioPlayer {
+  const events = createNanoEvents<{ event: (event: PlayerEvent) => void }>();
+  const state: FakePlayerState = {
+    currentItem: null,
+    nextItem: null,
+    isPlaying: false,
+    positionMs: 0,
+    volume: 1,
+    loadCount: 0,
+    loadOutcome: 'ready',
   };
+
+  function updateState(changes: Partial<FakePlayerState>): Promise<void> {
+    Object.assign(state, changes);
+    return Promise.resolve();
+  }
+
+  const player: FakeAudioPlayer = {
+    state,
+    async load(currentItem, positionMs) {
+      state.loadCount++;
+      await updateState({ currentItem, positionMs, nextItem: null, isPlaying: false });
+      player.sendEvent({ type: 'activated', loadId: currentItem.loadId });
+      player.sendEvent({ type: state.loadOutcome, loadId: currentItem.loadId });
+    },
+    setNextItem: (nextItem) => updateState({ nextItem }),
+    play: () => updateState({ isPlaying: true }),
+    pause: () => updateState({ isPlaying: false }),
+    stop: () => updateState({ currentItem: null, nextItem: null, isPlaying: false }),
+    seekTo: (positionMs) => updateState({ positionMs }),
+    setVolume: (volume) => updateState({ volume }),
+    updateMetadata: (loadId, metadata) =>
+      updateState(
+        state.currentItem?.loadId === loadId
+          ? { currentItem: { ...state.currentItem, metadata } }
+          : {},
+      ),
+    subscribe: (listener) => events.on('event', listener),
+    sendEvent: (event) => events.emit('event', event),
+    sendItemEvent(type) {
+      if (state.currentItem) player.sendEvent({ type, loadId: state.currentItem.loadId });
+    },
+    advancePosition(durationMs) {
+      const endPositionMs = state.positionMs + durationMs;
+      while (state.currentItem && state.isPlaying && state.positionMs < endPositionMs) {
+        state.positionMs = Math.min(endPositionMs, state.positionMs + PROGRESS_INTERVAL_MS);
+        player.sendEvent({
+          type: 'progress',
+          loadId: state.currentItem.loadId,
+          positionMs: state.positionMs,
+          bufferedMs: state.positionMs,
+          durationMs: state.currentItem.metadata.durationMs ?? 0,
+        });
+      }
+    },
+    finishItem() {
+      const { nextItem } = state;
+      if (nextItem) Object.assign(state, { currentItem: nextItem, nextItem: null, positionMs: 0 });
+      player.sendItemEvent(nextItem ? 'activated' : 'ended');
+    },
+  };
+  return player;
 }

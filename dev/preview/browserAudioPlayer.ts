@@ -1,34 +1,123 @@
-import type { AudioPlayer, PlayerEvent } from '@linnet/core/platform/AudioPlayer';
+import type {
+  AudioPlayer,
+  PlayerEvent,
+  PlayerItem,
+  PlayerMetadata,
+} from '@linnet/core/platform/AudioPlayer';
+import Hls from 'hls.js';
 import { createNanoEvents } from 'nanoevents';
+import { watchStreamTitles } from './browserStreamTitles';
 import { getBrowserUrl } from './deviceClient';
 
-export function createBrowserAudioPlayer(): AudioPlayer {
+const MS_PER_SECOND = 1000;
+
+interface BrowserAudioPlayer extends AudioPlayer {
+  /** Sends what only a phone produces, such as `{ type: 'remotePause' }`. */
+  sendEvent: (event: PlayerEvent) => void;
+  /** Returns what a phone's lock screen would show. */
+  getMetadata: () => PlayerMetadata | null;
+}
+
+function convertToMs(seconds: number): number {
+  return Number.isFinite(seconds) ? Math.round(seconds * MS_PER_SECOND) : 0;
+}
+
+function runCommand(command: () => unknown): Promise<void> {
+  command();
+  return Promise.resolve();
+}
+
+export function createBrowserAudioPlayer(): BrowserAudioPlayer {
   const audio = document.body.appendChild(new Audio());
   const events = createNanoEvents<{ event: (event: PlayerEvent) => void }>();
-  audio.addEventListener('timeupdate', () =>
-    events.emit('event', {
+  const sendEvent = (event: PlayerEvent): void => events.emit('event', event);
+  let currentItem: PlayerItem | null = null;
+  let nextItem: PlayerItem | null = null;
+  let closeStream: (() => void) | null = null;
+
+  function sendItemEvent(type: 'buffering' | 'ready' | 'activated' | 'ended' | 'failed'): void {
+    if (currentItem) sendEvent({ type, loadId: currentItem.loadId });
+  }
+
+  function openHlsStream(url: string): () => void {
+    const hls = new Hls();
+    hls.on(Hls.Events.ERROR, (_name, { fatal }) => {
+      if (fatal) sendItemEvent('failed');
+    });
+    hls.loadSource(url);
+    hls.attachMedia(audio);
+    return () => hls.destroy();
+  }
+
+  function closeItem(): void {
+    closeStream?.();
+    closeStream = currentItem = nextItem = null;
+    audio.removeAttribute('src');
+    audio.load();
+  }
+
+  function openItem(item: PlayerItem, positionMs: number): void {
+    closeItem();
+    currentItem = item;
+    if (item.isHls) {
+      closeStream = openHlsStream(item.url);
+      return;
+    }
+    audio.src = getBrowserUrl(item.url);
+    audio.currentTime = positionMs / MS_PER_SECOND;
+    if (item.metadata.durationMs === null) {
+      closeStream = watchStreamTitles(item.url, (title) =>
+        sendEvent({ type: 'streamTitle', title }),
+      );
+    }
+  }
+
+  function playAudio(): void {
+    audio.play().catch((error: unknown) => {
+      // The other rejections follow a later command or an `error` event.
+      const isAutoplayBlocked = error instanceof DOMException && error.name === 'NotAllowedError';
+      if (isAutoplayBlocked) sendEvent({ type: 'pausedBySystem' });
+    });
+  }
+
+  audio.addEventListener('waiting', () => sendItemEvent('buffering'));
+  audio.addEventListener('canplay', () => sendItemEvent('ready'));
+  audio.addEventListener('playing', () => sendItemEvent('ready'));
+  audio.addEventListener('error', () => sendItemEvent('failed'));
+  audio.addEventListener('ended', () => {
+    const item = nextItem;
+    if (item) {
+      openItem(item, 0);
+      playAudio();
+    }
+    sendItemEvent(item ? 'activated' : 'ended');
+  });
+  audio.addEventListener('timeupdate', () => {
+    const { buffered, currentTime, duration } = audio;
+    if (!currentItem || buffered.length === 0) return;
+    sendEvent({
       type: 'progress',
-      positionMs: audio.currentTime * 1000,
-      bufferedMs: audio.duration * 1000,
-    }),
-  );
-  audio.addEventListener('ended', () => events.emit('event', { type: 'ended' }));
-  audio.addEventListener('error', () => events.emit('event', { type: 'failed' }));
+      loadId: currentItem.loadId,
+      positionMs: convertToMs(currentTime),
+      bufferedMs: convertToMs(buffered.end(buffered.length - 1)),
+      durationMs: convertToMs(duration),
+    });
+  });
 
   return {
-    load(item) {
-      audio.src = getBrowserUrl(item.url);
-      return Promise.resolve();
-    },
-    play: () => audio.play(),
-    pause() {
-      audio.pause();
-      return Promise.resolve();
-    },
-    seekTo(positionMs) {
-      audio.currentTime = positionMs / 1000;
-      return Promise.resolve();
-    },
+    sendEvent,
+    getMetadata: () => currentItem?.metadata ?? null,
+    load: (item, positionMs) => runCommand(() => openItem(item, positionMs)),
+    setNextItem: (item) => runCommand(() => (nextItem = item)),
+    play: () => runCommand(playAudio),
+    pause: () => runCommand(() => audio.pause()),
+    stop: () => runCommand(closeItem),
+    seekTo: (positionMs) => runCommand(() => (audio.currentTime = positionMs / MS_PER_SECOND)),
+    setVolume: (volume) => runCommand(() => (audio.volume = volume)),
+    updateMetadata: (loadId, metadata) =>
+      runCommand(() => {
+        if (currentItem?.loadId === loadId) currentItem = { ...currentItem, metadata };
+      }),
     subscribe: (listener) => events.on('event', listener),
   };
 }

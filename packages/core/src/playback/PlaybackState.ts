@@ -49,3 +49,8 @@ export function createPlayableList(title: string, items: readonly ItemReference[
     loadItems: ({ offset, limit }) => Promise.resolve(items.slice(offset, offset + limit)),
   };
 }
+
+/** True while the user expects audio, whether or not it is audible yet. */
+export function isPlayRequested({ status }: Pick<PlaybackState, 'status'>): boolean {
+  return status !== 'paused' && status !== 'failed';
+}

@@ -1,0 +1,60 @@
+import type { RepeatMode } from '../../settings/settingsService';
+import type { QueueEntry, QueueState } from '../PlaybackState';
+
+export interface Queue extends QueueState {
+  /** The same entries in the order that turning shuffle off restores. Null while it is off. */
+  originalEntries: readonly QueueEntry[] | null;
+}
+
+export type Direction = 'forward' | 'backward';
+
+export const EMPTY_QUEUE: Queue = {
+  entries: [],
+  originalEntries: null,
+  currentIndex: 0,
+  contextTitle: '',
+};
+
+/** The number of entries read or written per database call, so that no call blocks a frame. */
+export const QUEUE_PAGE_SIZE = 1000;
+
+export function getCurrentEntry({ entries, currentIndex }: Queue): QueueEntry | undefined {
+  return entries[currentIndex];
+}
+
+export function isTrackCurrent(queue: Queue): boolean {
+  return getCurrentEntry(queue)?.itemType === 'track';
+}
+
+/** Returns -1 when the entry is not in the queue. */
+export function findEntryIndex({ entries }: Queue, entryId: number): number {
+  return entries.findIndex((entry) => entry.entryId === entryId);
+}
+
+/** Returns null at either end of the queue, unless `repeat` is 'all'. */
+export function getAdjacentIndex(
+  { entries, currentIndex }: Queue,
+  direction: Direction,
+  repeat: RepeatMode,
+): number | null {
+  const index = currentIndex + (direction === 'forward' ? 1 : -1);
+  if (index >= 0 && index < entries.length) return index;
+  return repeat === 'all' && entries.length > 0 ? (index + entries.length) % entries.length : null;
+}
+
+/**
+ * Returns the entries to try, in order, in place of the current one. A backward search that reaches
+ * the start of the queue continues forward, and so returns to the entry that the user came from.
+ */
+export function listFallbackEntries(
+  { entries, currentIndex }: Queue,
+  direction: Direction,
+  repeat: RepeatMode,
+): QueueEntry[] {
+  const earlierEntries = entries.slice(0, currentIndex);
+  const laterEntries = entries.slice(currentIndex + 1);
+  if (direction === 'forward') {
+    return repeat === 'all' ? laterEntries.concat(earlierEntries) : laterEntries;
+  }
+  return earlierEntries.reverse().concat(repeat === 'all' ? laterEntries.reverse() : laterEntries);
+}

@@ -1,0 +1,111 @@
+import { runInBackground } from '../../CoreContext';
+import { selectQueueCursor } from '../../database/queueRepository';
+import { throwIfAborted } from '../../errors/cancellation';
+import type { ItemReference } from '../../model/ItemReference';
+import type { ItemLoader } from '../itemLoader';
+import { saveSettings, type PlaybackContext } from '../PlaybackContext';
+import type { PlayableList, QueueEntry } from '../PlaybackState';
+import { EMPTY_QUEUE, findEntryIndex, QUEUE_PAGE_SIZE } from './Queue';
+import { shuffleQueue } from './queueEdits';
+import type { QueueStorage } from './queueStorage';
+
+export interface QueueLoadCommands {
+  /** Replaces the queue with `list`, starts at `startIndex`, and keeps the shuffle setting. */
+  playListFrom: (list: PlayableList, startIndex: number) => void;
+  /** Replaces the queue with `list`, and sets shuffle to `isShuffled`. */
+  playList: (list: PlayableList, options: { isShuffled: boolean }) => void;
+  /** Restores the saved queue, paused. */
+  restoreQueue: () => Promise<void>;
+}
+
+/** Each command reads the current entry first, so that it can play while the rest is read. */
+export function createQueueLoadCommands(
+  context: PlaybackContext,
+  itemLoader: ItemLoader,
+  storage: QueueStorage,
+): QueueLoadCommands {
+  const { database, settings, queueStore, queueLock, entryFactory } = context;
+
+  async function readListEntries(list: PlayableList, signal: AbortSignal): Promise<QueueEntry[]> {
+    const entries: QueueEntry[] = [];
+    for (let offset = 0; offset < list.itemCount; offset += QUEUE_PAGE_SIZE) {
+      const items = await list.loadItems({ offset, limit: QUEUE_PAGE_SIZE });
+      throwIfAborted(signal);
+      entries.push(...entryFactory.createEntries(items));
+    }
+    return entries;
+  }
+
+  async function loadList(
+    list: PlayableList,
+    startIndex: number,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const startItems = await list.loadItems({ offset: startIndex, limit: 1 });
+    throwIfAborted(signal);
+    const [startEntry] = entryFactory.createEntries(startItems);
+    if (!startEntry) return;
+    queueStore.setState({ ...EMPTY_QUEUE, entries: [startEntry], contextTitle: list.title });
+    itemLoader.startEntry(0, { shouldPlay: true });
+
+    const entries = await readListEntries(list, signal);
+    const currentIndex = placeStartEntry(entries, startEntry, startIndex);
+    const queue = { ...queueStore.getState(), entries, currentIndex };
+    queueStore.setState(settings.store.getState().shuffle ? shuffleQueue(queue) : queue);
+  }
+
+  function playListFrom(list: PlayableList, startIndex: number): void {
+    runInBackground(
+      context,
+      queueLock.runExclusively((signal) => loadList(list, startIndex, signal)),
+    );
+  }
+
+  async function loadSavedQueue(signal: AbortSignal): Promise<void> {
+    const isShuffled = settings.store.getState().shuffle;
+    const cursor = await selectQueueCursor(database);
+    throwIfAborted(signal);
+    if (!cursor) return;
+    const { entryId, itemType, itemId, positionMs, contextTitle } = cursor;
+    queueStore.setState({ entries: [{ entryId, itemType, itemId }], contextTitle });
+    itemLoader.startEntry(0, { shouldPlay: false, positionMs });
+
+    const queue = { ...queueStore.getState(), ...(await storage.readEntries(isShuffled, signal)) };
+    entryFactory.reserveIds(queue.entries);
+    const currentIndex = findEntryIndex(queue, entryId);
+    queueStore.setState({ ...queue, currentIndex: Math.max(0, currentIndex) });
+    // The launch scan can delete the current item while the other entries are read.
+    if (currentIndex === -1) itemLoader.startEntry(0, { shouldPlay: false });
+  }
+
+  return {
+    playListFrom,
+    playList(list, { isShuffled }) {
+      if (list.itemCount === 0) return;
+      saveSettings(context, { shuffle: isShuffled });
+      playListFrom(list, isShuffled ? Math.floor(Math.random() * list.itemCount) : 0);
+    },
+    async restoreQueue() {
+      const hasNewerQueue = queueLock.isLocked() || queueStore.getState().entries.length > 0;
+      if (!hasNewerQueue) await queueLock.runExclusively(loadSavedQueue);
+    },
+  };
+}
+
+/**
+ * Replaces the start item's entry in `entries` with `startEntry`, and returns its index. A running
+ * scan can have moved or removed the item since it was read at `expectedIndex`.
+ */
+function placeStartEntry(
+  entries: QueueEntry[],
+  startEntry: QueueEntry,
+  expectedIndex: number,
+): number {
+  const isStartItem = (item?: ItemReference): boolean => item?.itemId === startEntry.itemId;
+  const index = isStartItem(entries[expectedIndex])
+    ? expectedIndex
+    : entries.findIndex(isStartItem);
+  if (index === -1) entries.unshift(startEntry);
+  else entries[index] = startEntry;
+  return Math.max(0, index);
+}

@@ -1,0 +1,34 @@
+import type { Track } from '../../model/Track';
+import type { DeviceInfo } from '../../platform/PlatformServices';
+import { getExtension } from '../../text/filePaths';
+
+interface NativeFormat {
+  codec: string;
+  isSupportedOnAndroid: boolean;
+  /** iOS identifies a file by its extension, whereas Android inspects the content. */
+  iosExtensions: string[];
+}
+
+/** What the OS players decode, by `Track.format`. */
+const NATIVE_FORMATS: Partial<Record<string, NativeFormat>> = {
+  MP3: { codec: 'MP3', isSupportedOnAndroid: true, iosExtensions: ['mp3'] },
+  AAC: { codec: 'AAC', isSupportedOnAndroid: true, iosExtensions: ['aac', 'm4a', 'm4b'] },
+  FLAC: { codec: 'FLAC', isSupportedOnAndroid: true, iosExtensions: ['flac'] },
+  WAV: { codec: 'PCM', isSupportedOnAndroid: true, iosExtensions: ['wav'] },
+  ALAC: { codec: 'ALAC', isSupportedOnAndroid: false, iosExtensions: ['m4a', 'm4b'] },
+  AIFF: { codec: 'PCM', isSupportedOnAndroid: false, iosExtensions: ['aif', 'aiff', 'aifc'] },
+  'Ogg Vorbis': { codec: 'Vorbis', isSupportedOnAndroid: true, iosExtensions: [] },
+  Opus: { codec: 'Opus', isSupportedOnAndroid: true, iosExtensions: [] },
+};
+
+/** False when the media proxy must decode `track`. An unknown codec is judged by its format. */
+export function isNativelyDecodable(
+  track: Pick<Track, 'path' | 'format' | 'codec'>,
+  operatingSystem: DeviceInfo['operatingSystem'],
+): boolean {
+  const format = NATIVE_FORMATS[track.format];
+  if (!format || (track.codec !== null && track.codec !== format.codec)) return false;
+  return operatingSystem === 'android'
+    ? format.isSupportedOnAndroid
+    : format.iosExtensions.includes(getExtension(track.path));
+}
