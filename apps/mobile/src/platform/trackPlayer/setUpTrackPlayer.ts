@@ -1,0 +1,46 @@
+import type { DeviceInfo } from '@linnet/core/platform/PlatformServices';
+import TrackPlayer, {
+  AppKilledPlaybackBehavior,
+  Capability,
+  type ResourceObject,
+} from 'react-native-track-player';
+
+/** Frequent enough for timed lyrics. */
+const PROGRESS_INTERVAL_SECONDS = 0.25;
+/** Outlasts a station's longest reconnection delay and its two-minute wait for a network. */
+const FOREGROUND_GRACE_PERIOD_SECONDS = 150;
+/** The declared type allows only a bundled image, but the native module also resolves a drawable. */
+const NOTIFICATION_ICON = { uri: 'ic_notification' } as unknown as ResourceObject;
+
+function isAlreadySetUpError(error: unknown): boolean {
+  return error instanceof Object && 'code' in error && error.code === 'player_already_initialized';
+}
+
+/** Rejects on Android while the app is in the background. */
+export async function setUpTrackPlayer(
+  operatingSystem: DeviceInfo['operatingSystem'],
+): Promise<void> {
+  try {
+    // On iOS the automatic handling also resumes playback that the user had paused.
+    await TrackPlayer.setupPlayer({ autoHandleInterruptions: operatingSystem === 'android' });
+  } catch (error) {
+    // The native player outlives a reload of the JavaScript bundle.
+    if (!isAlreadySetUpError(error)) throw error;
+  }
+  const buttons = [
+    Capability.SkipToPrevious,
+    Capability.Play,
+    Capability.Pause,
+    Capability.SkipToNext,
+  ];
+  await TrackPlayer.updateOptions({
+    capabilities: [...buttons, Capability.SeekTo],
+    compactCapabilities: buttons,
+    icon: NOTIFICATION_ICON,
+    progressUpdateEventInterval: PROGRESS_INTERVAL_SECONDS,
+    android: {
+      appKilledPlaybackBehavior: AppKilledPlaybackBehavior.ContinuePlayback,
+      stopForegroundGracePeriod: FOREGROUND_GRACE_PERIOD_SECONDS,
+    },
+  });
+}

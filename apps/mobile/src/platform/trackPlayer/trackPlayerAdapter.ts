@@ -1,0 +1,113 @@
+import { LinnetError } from '@linnet/core/errors/LinnetError';
+import type { AudioPlayer, PlayerEvent, PlayerItem } from '@linnet/core/platform/AudioPlayer';
+import type { DeviceInfo } from '@linnet/core/platform/PlatformServices';
+import { createNanoEvents } from 'nanoevents';
+import pLimit from 'p-limit';
+import TrackPlayer, { Event } from 'react-native-track-player';
+import { buildNativeMetadata, buildNativeTrack, getLoadId, MS_PER_SECOND } from './nativeTracks';
+import { setUpTrackPlayer } from './setUpTrackPlayer';
+import {
+  forwardIosInterruptions,
+  forwardItemEvents,
+  forwardRemoteCommands,
+} from './trackPlayerEvents';
+
+/** The queue is never reordered or skipped: `move` corrupts it, and `skip` can pause on iOS. */
+async function removeInactiveTracks(): Promise<void> {
+  await TrackPlayer.removeUpcomingTracks();
+  const activeIndex = await TrackPlayer.getActiveTrackIndex();
+  if (activeIndex)
+    await TrackPlayer.remove(Array.from({ length: activeIndex }, (_, index) => index));
+}
+
+export function createTrackPlayerAdapter(
+  operatingSystem: DeviceInfo['operatingSystem'],
+): AudioPlayer {
+  const events = createNanoEvents<{ event: (event: PlayerEvent) => void }>();
+  const runSerially = pLimit(1);
+  /** The native player holds a wake lock, so it is set up by the first `load`. */
+  let isSetUp = false;
+  let isPlayRequested = false;
+  let pendingSeekCount = 0;
+
+  function emitEvent(event: PlayerEvent): void {
+    // Progress that was measured before a seek would move the seek bar back.
+    if (event.type !== 'progress' || pendingSeekCount === 0) events.emit('event', event);
+  }
+
+  function runCommand(command: () => Promise<void>): Promise<void> {
+    return runSerially(command).catch((cause: unknown) => {
+      throw new LinnetError('playback_failed', `track player rejected: ${String(cause)}`, {
+        cause,
+      });
+    });
+  }
+
+  function runIfSetUp(command: () => Promise<void>): Promise<void> {
+    return runCommand(async () => {
+      if (isSetUp) await command();
+    });
+  }
+
+  function pausePlayer(): Promise<void> {
+    isPlayRequested = false;
+    return TrackPlayer.pause();
+  }
+
+  async function loadItem(item: PlayerItem, positionMs: number): Promise<void> {
+    if (!isSetUp) await setUpTrackPlayer(operatingSystem);
+    isSetUp = true;
+    await pausePlayer();
+    await removeInactiveTracks();
+    await TrackPlayer.load(buildNativeTrack(item));
+    if (positionMs > 0) await TrackPlayer.seekTo(positionMs / MS_PER_SECOND);
+  }
+
+  /** The native event also follows our own `pause`, and can arrive after a later `play`. */
+  async function detectSystemPause(): Promise<void> {
+    if (isPlayRequested && !(await TrackPlayer.getPlayWhenReady()))
+      emitEvent({ type: 'pausedBySystem' });
+  }
+
+  forwardItemEvents(emitEvent);
+  forwardRemoteCommands(emitEvent);
+  if (operatingSystem === 'ios') forwardIosInterruptions(emitEvent);
+  TrackPlayer.addEventListener(Event.PlaybackPlayWhenReadyChanged, ({ playWhenReady }) => {
+    if (!playWhenReady) void runIfSetUp(detectSystemPause);
+  });
+
+  return {
+    load: (item, positionMs) => runCommand(() => loadItem(item, positionMs)),
+    setNextItem: (item) =>
+      runIfSetUp(async () => {
+        await removeInactiveTracks();
+        if (item) await TrackPlayer.add(buildNativeTrack(item));
+      }),
+    play: () =>
+      runIfSetUp(() => {
+        isPlayRequested = true;
+        return TrackPlayer.play();
+      }),
+    pause: () => runIfSetUp(pausePlayer),
+    stop: () =>
+      runIfSetUp(async () => {
+        await pausePlayer();
+        // Android clears the queue 300 ms into this call, so no other command may overlap it.
+        await TrackPlayer.reset();
+      }),
+    seekTo(positionMs) {
+      pendingSeekCount++;
+      return runIfSetUp(() => TrackPlayer.seekTo(positionMs / MS_PER_SECOND)).finally(
+        () => pendingSeekCount--,
+      );
+    },
+    setVolume: (volume) => runIfSetUp(() => TrackPlayer.setVolume(volume)),
+    updateMetadata: (loadId, metadata) =>
+      runIfSetUp(async () => {
+        const index = (await TrackPlayer.getQueue()).map(getLoadId).indexOf(loadId);
+        if (index !== -1)
+          await TrackPlayer.updateMetadataForTrack(index, buildNativeMetadata(metadata));
+      }),
+    subscribe: (listener) => events.on('event', listener),
+  };
+}
