@@ -1,0 +1,92 @@
+import { buildCues, findCurrentCue } from '@linnet/core/lyrics/lyricsCues';
+import type { Lyrics, LyricsLine } from '@linnet/core/lyrics/parseLyrics';
+import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import type { FlatList } from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useReducedMotion,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useCore } from '../../../stores/useCore';
+import { usePlaybackProgress } from '../../../stores/usePlayback';
+import { LyricsRow, TIMED_ROW_HEIGHT, UNTIMED_ROW_HEIGHT } from './LyricsRow';
+import { useFollowing } from './useFollowing';
+import { useLineLayouts } from './useLineLayouts';
+
+/** The center of the current line is held at this fraction of the viewport's height. */
+const CURRENT_LINE_POSITION = 0.42;
+/** In multiples of the viewport's height. */
+const RENDERED_WINDOW_SIZE = 9;
+
+interface LyricsListProps {
+  lyrics: Lyrics;
+  viewportHeight: number;
+}
+
+export function LyricsList({
+  lyrics: { isTimed, lines },
+  viewportHeight,
+}: LyricsListProps): ReactNode {
+  const { playback } = useCore();
+  const listRef = useRef<FlatList<LyricsLine>>(null);
+  const isMotionReduced = useReducedMotion();
+  const scrollY = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y));
+  const { isFollowing, resumeFollowing, scrollHandlers } = useFollowing();
+
+  const cues = useMemo(() => buildCues(lines), [lines]);
+  // The selector returns the same cue until the next one starts, so most updates render nothing.
+  const cue = usePlaybackProgress(({ positionMs }) => findCurrentCue(cues, positionMs));
+
+  const anchorY = viewportHeight * CURRENT_LINE_POSITION;
+  const paddingTop = isTimed ? anchorY - TIMED_ROW_HEIGHT / 2 : UNTIMED_ROW_HEIGHT;
+  const paddingBottom = isTimed ? viewportHeight - anchorY : UNTIMED_ROW_HEIGHT;
+  const { getLineLayout, recordLineHeight } = useLineLayouts({
+    lineCount: lines.length,
+    estimatedHeight: isTimed ? TIMED_ROW_HEIGHT : UNTIMED_ROW_HEIGHT,
+    paddingTop,
+  });
+  const currentLine = getLineLayout(cue?.firstLineIndex ?? 0);
+  const targetOffset = currentLine.offset + currentLine.length / 2 - anchorY;
+
+  useEffect(() => {
+    if (!isTimed || !isFollowing) return;
+    const isNear = Math.abs(targetOffset - scrollY.get()) < viewportHeight;
+    listRef.current?.scrollToOffset({ offset: targetOffset, animated: isNear && !isMotionReduced });
+  }, [isTimed, isFollowing, isMotionReduced, targetOffset, scrollY, viewportHeight]);
+
+  const seekToLine = useCallback(
+    (timeMs: number) => {
+      playback.seekTo(timeMs);
+      resumeFollowing();
+    },
+    [playback, resumeFollowing],
+  );
+
+  return (
+    <Animated.FlatList
+      ref={listRef}
+      role="region"
+      aria-label="Lyrics"
+      data={lines}
+      getItemLayout={(_, index) => getLineLayout(index)}
+      renderItem={({ item: line, index }) => (
+        <LyricsRow
+          line={line}
+          isTimed={isTimed}
+          isCurrent={cue !== null && index >= cue.firstLineIndex && index <= cue.lastLineIndex}
+          scrollY={scrollY}
+          viewportHeight={viewportHeight}
+          onHeightChange={recordLineHeight}
+          onSeek={seekToLine}
+          {...getLineLayout(index)}
+        />
+      )}
+      windowSize={RENDERED_WINDOW_SIZE}
+      showsVerticalScrollIndicator={!isTimed}
+      contentContainerStyle={{ paddingTop, paddingBottom }}
+      onScroll={onScroll}
+      {...scrollHandlers}
+    />
+  );
+}

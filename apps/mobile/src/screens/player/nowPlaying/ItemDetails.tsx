@@ -1,0 +1,91 @@
+import type { LibraryItem } from '@linnet/core/model/LibraryItem';
+import Heart from 'lucide-react-native/icons/heart';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getItemSubtitle, getItemTitle } from '../../../components/items/itemLabels';
+import { IconButton } from '../../../components/ui/IconButton';
+import { ScalePressable } from '../../../components/ui/ScalePressable';
+import { Text } from '../../../components/ui/Text';
+import { useNativeUi } from '../../../hooks/useNativeUi';
+import { useOpenDetailScreen } from '../../../hooks/useOpenDetailScreen';
+import { showErrorToast } from '../../../stores/toasts';
+import { useCore } from '../../../stores/useCore';
+import { sizes, spacing, typography } from '../../../theme/tokens';
+
+/** Extends the artist link upward to a full touch target, away from the seek bar. */
+const LINK_EXTENSION = sizes.touchTarget - typography.body.lineHeight;
+
+interface ItemProps {
+  item: LibraryItem;
+}
+
+function Subtitle({ item }: ItemProps): ReactNode {
+  const openDetailScreen = useOpenDetailScreen();
+  const label = (
+    <Text color="textSecondary" numberOfLines={1}>
+      {getItemSubtitle(item)}
+    </Text>
+  );
+  if (item.itemType === 'station' || !item.track.isInLibrary) return label;
+
+  const { artistKey } = item.track;
+  return (
+    <ScalePressable
+      role="link"
+      onPress={() => openDetailScreen('Artist', { artistKey })}
+      style={styles.link}
+    >
+      {label}
+    </ScalePressable>
+  );
+}
+
+function FavoriteButton({ item }: ItemProps): ReactNode {
+  const { library } = useCore();
+  const { triggerHaptic } = useNativeUi();
+  const { isFavorite } = item.itemType === 'track' ? item.track : item.station;
+
+  function toggleFavorite(): void {
+    triggerHaptic();
+    library.setFavorite([item], !isFavorite).catch(showErrorToast);
+  }
+  return (
+    <IconButton
+      icon={item.itemType === 'track' ? Heart : Star}
+      size={24}
+      color={isFavorite ? 'accentText' : 'textPrimary'}
+      isFilled={isFavorite}
+      label={isFavorite ? 'Remove from favorites' : 'Add to favorites'}
+      onPress={toggleFavorite}
+      style={styles.favorite}
+    />
+  );
+}
+
+export function ItemDetails({ item }: ItemProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      <View style={styles.labels}>
+        <Text role="heading" variant="hero" numberOfLines={2}>
+          {getItemTitle(item)}
+        </Text>
+        <Subtitle item={item} />
+      </View>
+      <FavoriteButton item={item} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  labels: { flex: 1, gap: 2 },
+  link: {
+    maxWidth: '100%',
+    minWidth: sizes.touchTarget,
+    alignSelf: 'flex-start',
+    marginTop: -LINK_EXTENSION,
+    paddingTop: LINK_EXTENSION,
+  },
+  favorite: { marginRight: -spacing.sm },
+});

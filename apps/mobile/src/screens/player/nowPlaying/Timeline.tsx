@@ -1,0 +1,107 @@
+import type { ErrorCode } from '@linnet/core/errors/errorCodes';
+import type { LibraryItem } from '@linnet/core/model/LibraryItem';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Radio from 'lucide-react-native/icons/radio';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../components/ui/Badge';
+import { Button } from '../../../components/ui/Button';
+import { Icon } from '../../../components/ui/Icon';
+import { Text } from '../../../components/ui/Text';
+import { getErrorMessage } from '../../../messages/getErrorMessage';
+import { useCore } from '../../../stores/useCore';
+import { usePlayback } from '../../../stores/usePlayback';
+import { radius, spacing } from '../../../theme/tokens';
+import { BACKDROP_COLORS } from '../backdropColors';
+import { useLoadingLabel } from '../useLoadingLabel';
+import { useTrack } from '../useTrack';
+import { formatAudioFormat } from './formatAudioFormat';
+import { SeekBar } from './SeekBar';
+
+function FormatChip({ trackId }: { trackId: string }): ReactNode {
+  const track = useTrack(trackId).data;
+  const loadingLabel = useLoadingLabel();
+  if (!track) return null;
+  return (
+    <View style={styles.chip}>
+      <Text variant="label">{loadingLabel ?? formatAudioFormat(track)}</Text>
+    </View>
+  );
+}
+
+function LiveStatus(): ReactNode {
+  const streamTitle = usePlayback((state) => state.streamTitle);
+  const label = useLoadingLabel() ?? streamTitle;
+  return (
+    <View style={styles.live}>
+      <View style={styles.liveRow}>
+        <View style={styles.liveLine} />
+        <Badge label="LIVE" tone="accent" icon={Radio} />
+        <View style={styles.liveLine} />
+      </View>
+      <Text aria-live="polite" variant="bodyMedium" isCentered numberOfLines={2}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function PlaybackError({ errorCode }: { errorCode: ErrorCode }): ReactNode {
+  const { playback } = useCore();
+  return (
+    <View style={styles.error}>
+      <Icon icon={CircleAlert} size={18} />
+      <Text aria-live="polite" variant="secondary" style={styles.errorMessage}>
+        {getErrorMessage(errorCode)}
+      </Text>
+      <Button label="Retry" variant="text" onPress={playback.play} />
+    </View>
+  );
+}
+
+interface TimelineProps {
+  item: LibraryItem;
+}
+
+/** The seek bar, or what replaces it at the same height for a station or after a failure. */
+export function Timeline({ item }: TimelineProps): ReactNode {
+  const errorCode = usePlayback((state) => state.errorCode);
+
+  function renderContent(): ReactNode {
+    if (errorCode) return <PlaybackError errorCode={errorCode} />;
+    if (item.itemType === 'station') return <LiveStatus />;
+    return (
+      <SeekBar>
+        <FormatChip trackId={item.itemId} />
+      </SeekBar>
+    );
+  }
+  return <View style={styles.timeline}>{renderContent()}</View>;
+}
+
+const styles = StyleSheet.create({
+  timeline: { minHeight: 64 },
+  chip: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderRadius: radius.xs,
+    backgroundColor: BACKDROP_COLORS.controlFill,
+  },
+  live: { gap: spacing.sm, paddingTop: spacing.md },
+  liveRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  liveLine: {
+    flex: 1,
+    height: 4,
+    borderRadius: radius.pill,
+    backgroundColor: BACKDROP_COLORS.seekTrack,
+  },
+  error: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: spacing.sm,
+    paddingLeft: spacing.md,
+    borderRadius: radius.lg,
+    backgroundColor: BACKDROP_COLORS.errorFill,
+  },
+  errorMessage: { flex: 1, marginLeft: spacing.md, paddingVertical: spacing.sm },
+});
