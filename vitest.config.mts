@@ -9,6 +9,7 @@ export default defineConfig({
           include: ['{packages/core,dev,bench,test}/**/*.test.ts'],
           exclude: ['test/{browser,native}/**', '**/node_modules/**'],
           testTimeout: 60_000,
+          expect: { poll: { timeout: 20_000, interval: 20 } },
         },
       },
       {
@@ -27,6 +28,7 @@ export default defineConfig({
           include: ['test/native/**/*.test.ts'],
           testTimeout: 120_000,
           hookTimeout: 120_000,
+          expect: { poll: { timeout: 20_000 } },
         },
       },
     ],

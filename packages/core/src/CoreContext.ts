@@ -17,6 +17,8 @@ export interface CoreEvents {
   itemsDeleted: (items: ItemReference[]) => void;
   /** Two tracks were merged, and every stored link to `droppedId` now points to `keptId`. */
   tracksMerged: (droppedId: string, keptId: string) => void;
+  /** A scan read the files of existing tracks again, because they had changed. */
+  tracksReread: () => void;
   /** Work that no caller awaits has failed, and the user should be told. */
   backgroundFailure: (error: unknown) => void;
 }

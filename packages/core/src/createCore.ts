@@ -1,7 +1,9 @@
 import { createNanoEvents } from 'nanoevents';
 import { createStore } from 'zustand/vanilla';
+import { createCleanupService, type CleanupService } from './cleanup/cleanupService';
 import type { CoreContext, CoreEvents } from './CoreContext';
 import { migrateDatabase } from './database/migrateDatabase';
+import { createDownloadService, type DownloadService } from './downloads/downloadService';
 import { createFolderService, type FolderService } from './folders/folderService';
 import { createAvailabilityStore, type Availability } from './library/availability';
 import { createLibraryService, type LibraryService } from './library/libraryService';
@@ -21,6 +23,8 @@ import { createServerService, type ServerService } from './webdav/serverService'
 
 export interface Core extends Omit<CoreContext, 'database'> {
   availability: ReadonlyStore<Availability>;
+  cleanup: CleanupService;
+  downloads: DownloadService;
   folders: FolderService;
   library: LibraryService;
   playback: PlaybackService;
@@ -77,6 +81,7 @@ export async function createCore(services: PlatformServices): Promise<Core> {
     servers,
     radio,
   });
+  const downloads = createDownloadService({ ...context, availability, servers });
 
   async function refreshLocalSources(): Promise<void> {
     await scanner.recoverFromTermination();
@@ -88,6 +93,7 @@ export async function createCore(services: PlatformServices): Promise<Core> {
       playback.restoreQueue(),
       premium.startEntitlementChecks(),
       servers.startStatusChecks(),
+      downloads.resumeDownloads(),
       refreshLocalSources(),
     ];
     await Promise.all(
@@ -101,6 +107,7 @@ export async function createCore(services: PlatformServices): Promise<Core> {
     settings,
     network,
     availability,
+    downloads,
     folders,
     playback,
     premium,
@@ -108,6 +115,7 @@ export async function createCore(services: PlatformServices): Promise<Core> {
     scanner,
     servers,
     runLaunchTasks,
+    cleanup: createCleanupService({ ...context, folders, scanner, servers }),
     library: createLibraryService(context),
     playlists: createPlaylistService(context),
   };

@@ -14,8 +14,9 @@ export async function selectUngroupedAlbumParts(database: SqlDatabase): Promise<
     `SELECT albumKey, albumDirectory, MIN(albumTitle) AS title, MIN(albumArtist) AS albumArtistTag,
        MIN(artist) AS artist, MAX(year) AS year, MIN(addedAt) AS addedAt,
        COUNT(DISTINCT artistKey) > 1 AS hasVariousArtists,
-       group_concat(DISTINCT CASE WHEN missing = 0 THEN COALESCE(discNo, 1) || '.' || trackNo END)
-         AS trackPositions
+       group_concat(DISTINCT CASE WHEN missing = 0 THEN
+         COALESCE(discNo, 1) || '.' || COALESCE(trackNo, replace(titleSortKey, ',', ''))
+       END) AS trackPositions
      FROM tracks
      WHERE albumKey IN (
        SELECT DISTINCT albumKey FROM tracks INDEXED BY tracksByAlbum

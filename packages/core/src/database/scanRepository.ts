@@ -17,13 +17,13 @@ async function selectIdentities(
 ): Promise<TrackIdentity[]> {
   const rows = await database.query<SqlRow<TrackIdentity>>(
     `SELECT id, path, documentId, fileSize, modifiedAt, contentHash, sidecarSignature, tagKey,
-       missing, isInLibrary
+       isAbsentFromSource, isInLibrary
      FROM tracks WHERE ${condition}`,
     parameters,
   );
   return rows.map((row) => ({
     ...row,
-    missing: row.missing === 1,
+    isAbsentFromSource: row.isAbsentFromSource === 1,
     isInLibrary: row.isInLibrary === 1,
   }));
 }
@@ -86,7 +86,7 @@ export async function selectTrackIdsByPath(
     splitIntoChunks(paths).map((chunk) =>
       database.query<{ id: string; path: string }>(
         `SELECT id, path FROM tracks INDEXED BY tracksByPath
-         WHERE path IN (${buildPlaceholders(chunk)}) AND sourceId = ? AND missing = 0`,
+         WHERE path IN (${buildPlaceholders(chunk)}) AND sourceId = ? AND isAbsentFromSource = 0`,
         [...chunk, sourceId],
       ),
     ),
@@ -113,7 +113,12 @@ function buildTrackStatements({ trackId, track }: TrackWrite, addedAt: string): 
     ];
   }
   return [
-    buildUpdate('tracks', trackId, { ...columns, missing: false, albumId: null }),
+    buildUpdate('tracks', trackId, {
+      ...columns,
+      missing: false,
+      isAbsentFromSource: false,
+      albumId: null,
+    }),
     { sql: 'DELETE FROM trackLyrics WHERE trackId = ?', parameters: [trackId] },
     ...buildLyricsInsert(trackId, { lyricsText, lyricsTimed }),
   ];
@@ -140,8 +145,9 @@ export async function updateMissing(
 ): Promise<void> {
   await database.executeBatch(
     splitIntoChunks(trackIds).map((ids) => ({
-      sql: `UPDATE tracks SET missing = ? WHERE localCopyPath IS NULL AND id IN (${buildPlaceholders(ids)})`,
-      parameters: [Number(missing), ...ids],
+      sql: `UPDATE tracks SET isAbsentFromSource = ?, missing = (? AND localCopyPath IS NULL)
+            WHERE id IN (${buildPlaceholders(ids)})`,
+      parameters: [Number(missing), Number(missing), ...ids],
     })),
   );
 }

@@ -1,1 +1,1 @@
-export type DownloadErrorCode = 'transfer_interrupted';
+export type DownloadErrorCode = 'transfer_interrupted' | 'local_copy_missing';

@@ -16,7 +16,13 @@ import type { ReadonlyStore } from '../model/ReadonlyStore';
 import type { PickedDirectory } from '../platform/DocumentPicker';
 import { SOURCE_ROOT, type ScannableSource } from '../scanner/LibrarySource';
 import type { ScannerService } from '../scanner/scannerService';
-import { createScanResult, type ScanOptions, type ScanResult } from '../scanner/ScanResult';
+import {
+  createScanResult,
+  INITIAL_SCAN_PROGRESS,
+  type ScanOptions,
+  type ScanProgress,
+  type ScanResult,
+} from '../scanner/ScanResult';
 import { isPathWithin } from '../text/filePaths';
 import { createFolderSource } from './folderSource';
 
@@ -27,12 +33,15 @@ export interface MountedFolder extends Folder {
 
 export interface FolderService {
   store: ReadonlyStore<{ folders: MountedFolder[] }>;
+  /** Has an entry for each folder that is being scanned. */
+  progressStore: ReadonlyStore<Record<string, ScanProgress | undefined>>;
   /** Mounts and scans `directory`. If a mounted folder contains it, that folder is rescanned. */
   addFolder: (directory: PickedDirectory, options?: ScanOptions) => Promise<ScanResult>;
   /** Points the folder to `directory`, keeping its id and tracks. */
   reconnectFolder: (folderId: string, directory: PickedDirectory) => Promise<ScanResult>;
   rescanFolder: (folderId: string, options?: ScanOptions) => Promise<ScanResult>;
   rescanAllFolders: () => Promise<ScanResult[]>;
+  cancelScan: (folderId: string) => void;
   removeFolder: (folderId: string) => Promise<void>;
   countTracks: (folderId: string) => Promise<number>;
   /** Throws `file_not_found` when the folder was removed. */
@@ -47,6 +56,7 @@ export async function createFolderService(
   const store = createStore<{ folders: MountedFolder[] }>(() => ({
     folders: storedFolders.map((folder) => ({ ...folder, status: 'ready' })),
   }));
+  const progressStore = createStore<Record<string, ScanProgress | undefined>>(() => ({}));
   const runningScans = new Set<{ folderId: string; abortController: AbortController }>();
 
   function getFolder(folderId: string): MountedFolder {
@@ -72,10 +82,14 @@ export async function createFolderService(
     setFolderState(folderId, changes);
   }
 
-  function unmountFolder(folderId: string): void {
+  function cancelScan(folderId: string): void {
     for (const scan of runningScans) {
       if (scan.folderId === folderId) scan.abortController.abort();
     }
+  }
+
+  function unmountFolder(folderId: string): void {
+    cancelScan(folderId);
     store.setState(({ folders }) => ({ folders: folders.filter(({ id }) => id !== folderId) }));
   }
 
@@ -112,12 +126,18 @@ export async function createFolderService(
   async function rescanFolder(folderId: string, options: ScanOptions = {}): Promise<ScanResult> {
     const scan = { folderId, abortController: createLinkedAbortController(options.signal) };
     runningScans.add(scan);
+    progressStore.setState({ [folderId]: INITIAL_SCAN_PROGRESS });
     setFolderState(folderId, { status: 'scanning' });
     const result = await scanFolder(folderId, {
       ...options,
       signal: scan.abortController.signal,
+      onProgress(progress) {
+        progressStore.setState({ [folderId]: progress });
+        options.onProgress?.(progress);
+      },
     }).catch((error: unknown) => ({ ...createScanResult(), interruption: getErrorCode(error) }));
     runningScans.delete(scan);
+    progressStore.setState({ [folderId]: undefined });
     setFolderState(folderId, {
       status: result.interruption === 'folder_access_revoked' ? 'disconnected' : 'ready',
     });
@@ -170,6 +190,8 @@ export async function createFolderService(
 
   return {
     store,
+    progressStore,
+    cancelScan,
     addFolder,
     reconnectFolder,
     rescanFolder,

@@ -28,7 +28,7 @@ export const SERVER_STATUS_ERRORS: Record<ServerStatus, ErrorCode | null> = {
   cert_changed: 'certificate_changed',
 };
 
-function getStreamingError({ isPremium, isConnected }: Availability): ErrorCode | null {
+export function getStreamingError({ isPremium, isConnected }: Availability): ErrorCode | null {
   if (!isPremium) return 'premium_required';
   return isConnected ? null : 'offline';
 }

@@ -17,7 +17,7 @@ export interface AlbumPart {
   albumArtistTag: string | null;
   artist: string;
   hasVariousArtists: boolean;
-  /** One "disc.track" string per numbered track that is not missing. */
+  /** One "disc.track" string per track that is not missing. The title replaces an absent number. */
   trackPositions: string[];
   year: number | null;
   addedAt: string;

@@ -24,18 +24,21 @@ export interface ScannedTrack extends Omit<Track, UserOrDerivedField> {
 }
 
 /** The stored fields that a scan compares with a file. */
-export type TrackIdentity = Pick<Track, 'id' | 'missing'> &
-  Pick<
-    ScannedTrack,
-    | 'path'
-    | 'documentId'
-    | 'fileSize'
-    | 'modifiedAt'
-    | 'contentHash'
-    | 'sidecarSignature'
-    | 'tagKey'
-    | 'isInLibrary'
-  >;
+export type TrackIdentity = {
+  id: string;
+  /** Like `Track.missing`, but also true for a track that has a downloaded copy. */
+  isAbsentFromSource: boolean;
+} & Pick<
+  ScannedTrack,
+  | 'path'
+  | 'documentId'
+  | 'fileSize'
+  | 'modifiedAt'
+  | 'contentHash'
+  | 'sidecarSignature'
+  | 'tagKey'
+  | 'isInLibrary'
+>;
 
 export interface TrackWrite {
   /** The track to update; null inserts a new one. */

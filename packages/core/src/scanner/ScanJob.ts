@@ -16,6 +16,7 @@ export interface ScanJob<Source extends LibrarySource = LibrarySource> {
   database: SqlDatabase;
   trackWriter: TrackWriter;
   readTrack: ReadTrack;
+  verifiesContent: boolean;
   limitConcurrency: LimitFunction;
   /** Aborted when the user cancels, and by `stopWithError`. */
   signal: AbortSignal;

@@ -8,8 +8,16 @@ export interface ScanProgress {
   fileName: string;
 }
 
+export const INITIAL_SCAN_PROGRESS: ScanProgress = {
+  processedCount: 0,
+  totalCount: 0,
+  fileName: '',
+};
+
 export interface ScanOptions {
   signal?: AbortSignal;
+  /** Also reads files whose size and time are unchanged, because some taggers preserve both. */
+  verifiesContent?: boolean;
   onProgress?: (progress: ScanProgress) => void;
 }
 

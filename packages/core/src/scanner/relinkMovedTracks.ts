@@ -40,7 +40,7 @@ export function relinkMovedTracks(
   // Of two copies, the one whose path is still occupied was retagged and the other was moved.
   const occupiedPaths = new Set(files.map((file) => file.path));
   const unmatchedTracks = new Set([
-    ...tracks.filter((track) => !occupiedPaths.has(track.path) && !track.missing),
+    ...tracks.filter((track) => !occupiedPaths.has(track.path) && !track.isAbsentFromSource),
     ...tracks,
   ]);
   const trackIdsByFile = new Map<ScannedTrack, string>();

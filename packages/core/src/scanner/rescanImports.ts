@@ -32,8 +32,14 @@ export async function rescanImports(job: ScanJob): Promise<void> {
   const absentTracks = tracks.filter((track) => !storedPaths.has(getStoragePath(track)));
   const getIds = (identities: TrackIdentity[]): string[] => identities.map((track) => track.id);
 
-  await job.trackWriter.setMissing(getIds(absentTracks.filter((track) => !track.missing)), true);
-  await job.trackWriter.setMissing(getIds(presentTracks.filter((track) => track.missing)), false);
+  await job.trackWriter.setMissing(
+    getIds(absentTracks.filter((track) => !track.isAbsentFromSource)),
+    true,
+  );
+  await job.trackWriter.setMissing(
+    getIds(presentTracks.filter((track) => track.isAbsentFromSource)),
+    false,
+  );
 
   for (const stored of presentTracks.filter((track) => track.sidecarSignature === null)) {
     const audio = createImportedEntry(stored.path, getStoragePath(stored), stored.fileSize);

@@ -21,14 +21,34 @@ export function countWrites(result: ScanResult, writes: readonly TrackWrite[]): 
   result.updatedCount += writes.length - addedCount;
 }
 
-export function isFileUnchanged(track: TrackIdentity, files: TrackFiles<SourceEntry>): boolean {
+type FileVersion = Pick<
+  ScannedTrack,
+  'fileSize' | 'modifiedAt' | 'documentId' | 'sidecarSignature'
+>;
+
+function hasSameVersion(track: TrackIdentity, file: FileVersion): boolean {
   return (
-    !track.missing &&
-    track.fileSize === files.audio.size &&
-    track.modifiedAt === files.audio.modifiedAt &&
-    track.documentId === files.audio.documentId &&
-    track.sidecarSignature === getSidecarSignature(files)
+    !track.isAbsentFromSource &&
+    track.fileSize === file.fileSize &&
+    track.modifiedAt === file.modifiedAt &&
+    track.documentId === file.documentId &&
+    track.sidecarSignature === file.sidecarSignature
   );
+}
+
+export function isFileUnchanged(track: TrackIdentity, files: TrackFiles<SourceEntry>): boolean {
+  const { size: fileSize, modifiedAt, documentId } = files.audio;
+  return hasSameVersion(track, {
+    fileSize,
+    modifiedAt,
+    documentId,
+    sidecarSignature: getSidecarSignature(files),
+  });
+}
+
+function canSkipFile(job: ScanJob, track: TrackIdentity, files: TrackFiles<SourceEntry>): boolean {
+  if (files.audio.isPlaceholder) return true;
+  return !job.verifiesContent && track.isInLibrary && isFileUnchanged(track, files);
 }
 
 export function groupByPath(tracks: readonly TrackIdentity[]): Map<string, TrackIdentity[]> {
@@ -64,13 +84,9 @@ export async function scanDirectoryFiles(
     const changedFiles: TrackFiles<SourceEntry>[] = [];
     const restoredTrackIds: string[] = [];
     for (const files of trackFiles) {
-      const track = matchTrack(
-        files.audio.path,
-        (known) =>
-          files.audio.isPlaceholder || (known.isInLibrary && isFileUnchanged(known, files)),
-      );
+      const track = matchTrack(files.audio.path, (known) => canSkipFile(job, known, files));
       if (!track) changedFiles.push(files);
-      else if (track.missing) restoredTrackIds.push(track.id);
+      else if (track.isAbsentFromSource) restoredTrackIds.push(track.id);
     }
     await trackWriter.setMissing(restoredTrackIds, false);
     return changedFiles;
@@ -86,6 +102,7 @@ export async function scanDirectoryFiles(
     const writes: TrackWrite[] = [];
     for (const track of tracks) {
       const sameTrack = matchTrack(track.path, (known) => known.contentHash === track.contentHash);
+      if (sameTrack?.isInLibrary && hasSameVersion(sameTrack, track)) continue;
       if (sameTrack) writes.push({ trackId: sameTrack.id, track });
       else if (tracksByPath.has(track.path) || knownHashes.has(track.contentHash))
         pendingFiles.push(track);
@@ -94,7 +111,7 @@ export async function scanDirectoryFiles(
     // A file that is listed but unreadable is not missing.
     for (const { audio } of batch) {
       if (!tracks.some((track) => track.path === audio.path))
-        matchTrack(audio.path, (known) => !known.missing);
+        matchTrack(audio.path, (known) => !known.isAbsentFromSource);
     }
     await trackWriter.saveTracksByPath(source.sourceId, writes);
     countWrites(job.result, writes);

@@ -26,7 +26,7 @@ export async function scanSelectedFiles(
     await selectDirectoryTracks(job.database, sourceId, selection.directoryPath),
   );
   const findTrack = (path: string): TrackIdentity | undefined =>
-    tracksByPath.get(path)?.find((track) => !track.missing);
+    tracksByPath.get(path)?.find((track) => !track.isAbsentFromSource);
 
   const changedFiles = selection.trackFiles.filter((files) => {
     const known = findTrack(files.audio.path);

@@ -88,7 +88,9 @@ export async function scanTree(job: ScanJob<ScannableSource>, root: SourceLocati
   await trackWriter.saveTracks(writes);
   countWrites(result, writes);
 
-  const missingIds = unmatchedTracks.filter((track) => !track.missing).map((track) => track.id);
+  const missingIds = unmatchedTracks
+    .filter((track) => !track.isAbsentFromSource)
+    .map((track) => track.id);
   await trackWriter.setMissing(missingIds, true);
   const mergedIds = await trackWriter.mergeMissingTracks();
   result.missingCount = missingIds.filter((trackId) => !mergedIds.has(trackId)).length;

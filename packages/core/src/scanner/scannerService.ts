@@ -1,5 +1,6 @@
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { CoreContext } from '../CoreContext';
+import { invalidateNonAsciiTags } from '../database/scanRepository';
 import { selectRemovalCandidates } from '../database/trackRemovalRepository';
 import { createLinkedAbortController } from '../errors/cancellation';
 import { getErrorCode } from '../errors/LinnetError';
@@ -11,7 +12,12 @@ import type { LibrarySource, ScannableSource, SourceLocation } from './LibrarySo
 import { createOrphanFileCollector } from './orphanFileCollector';
 import { rescanImports } from './rescanImports';
 import { SCAN_CONCURRENCY, type ScanJob } from './ScanJob';
-import { createScanResult, type ScanOptions, type ScanResult } from './ScanResult';
+import {
+  createScanResult,
+  INITIAL_SCAN_PROGRESS,
+  type ScanOptions,
+  type ScanResult,
+} from './ScanResult';
 import { scanSelectedFiles, type FileSelection } from './scanSelectedFiles';
 import { scanTree } from './scanTree';
 import { createTrackReader } from './trackReader';
@@ -40,6 +46,8 @@ export interface ScannerService {
    * playlist tracks are kept as missing, so that they can relink, and downloaded tracks are kept.
    */
   removeSourceTracks: (sourceId: string, directoryPath: string) => Promise<void>;
+  /** Makes the next scan of each source reread the tags that depend on `legacyTagEncoding`. */
+  invalidateNonAsciiTags: () => Promise<void>;
   /** Resolves when the source's running and queued scans have ended. */
   waitUntilIdle: (sourceId: string) => Promise<void>;
   /** Repairs what a terminated process left incomplete. */
@@ -71,7 +79,7 @@ export function createScannerService(context: CoreContext): ScannerService {
     const { signal } = abortController;
     const { legacyTagEncoding } = settings.store.getState();
     const result = createScanResult();
-    const progress = { processedCount: 0, totalCount: 0, fileName: '' };
+    const progress = { ...INITIAL_SCAN_PROGRESS };
     return {
       source,
       database,
@@ -79,6 +87,7 @@ export function createScannerService(context: CoreContext): ScannerService {
       signal,
       result,
       progress,
+      verifiesContent: options.verifiesContent ?? false,
       readTrack: createTrackReader({ source, artworkStorage, legacyTagEncoding, result, signal }),
       limitConcurrency: pLimit(SCAN_CONCURRENCY),
       stopWithError(error) {
@@ -103,6 +112,7 @@ export function createScannerService(context: CoreContext): ScannerService {
       // Both can leave a cover or a copied file without a track.
       if (job.result.interruption !== null || job.result.updatedCount > 0)
         await orphanFiles.requestCollection();
+      if (job.result.updatedCount > 0) context.events.emit('tracksReread');
       return job.result;
     });
   }
@@ -137,6 +147,7 @@ export function createScannerService(context: CoreContext): ScannerService {
     deleteTracks,
     removeSourceTracks: (sourceId, directoryPath) =>
       runWithSourceLock(sourceId, () => removeSourceTracks(sourceId, directoryPath)),
+    invalidateNonAsciiTags: () => invalidateNonAsciiTags(database),
     waitUntilIdle: (sourceId) => runWithSourceLock(sourceId, () => Promise.resolve()),
     async recoverFromTermination() {
       await trackWriter.repairAlbums();

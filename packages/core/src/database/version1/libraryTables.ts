@@ -26,10 +26,12 @@ export const LIBRARY_TABLES = [
     searchKey TEXT NOT NULL,
     UNIQUE (albumKey, editionIndex)
   )`,
+  // A track is `missing` when it `isAbsentFromSource` and has no downloaded copy.
   `CREATE TABLE tracks (
     id TEXT PRIMARY KEY NOT NULL,
     isInLibrary INTEGER NOT NULL,
     missing INTEGER NOT NULL DEFAULT 0,
+    isAbsentFromSource INTEGER NOT NULL DEFAULT 0,
     isFavorite INTEGER NOT NULL DEFAULT 0,
     sourceType TEXT NOT NULL CHECK (sourceType IN ('imported', 'folder', 'webdav')),
     sourceId TEXT,

@@ -1,0 +1,205 @@
+import { describe, expect, it, vi } from 'vitest';
+import { findTrack } from '../../../../test/testCore';
+import { buildDownloadFile, createDownloadLibrary } from '../../../../test/testDownloads';
+
+const TIDE = buildDownloadFile('Tide');
+const FREE_SPACE_MARGIN_BYTES = 100_000_000;
+
+async function createLibraryWithDownload() {
+  const library = await createDownloadLibrary();
+  await library.startDownloads();
+  await library.waitForStates('done');
+  return library;
+}
+
+describe('starting downloads', () => {
+  it('stores the whole file as the local copy', async () => {
+    const { readLocalCopy } = await createLibraryWithDownload();
+
+    expect((await readLocalCopy()).equals(TIDE)).toBe(true);
+  });
+
+  it('runs at most 3 at once', async () => {
+    const { startStalledDownloads, listDownloads } = await createDownloadLibrary([
+      'A',
+      'B',
+      'C',
+      'D',
+    ]);
+
+    await startStalledDownloads();
+
+    expect((await listDownloads()).map(({ state }) => state)).toEqual([
+      'queued',
+      'running',
+      'running',
+      'running',
+    ]);
+  });
+
+  it('works through a queue that is longer than 3', async () => {
+    const { core, startDownloads } = await createDownloadLibrary(['A', 'B', 'C', 'D', 'E']);
+
+    await startDownloads();
+
+    await expect.poll(core.downloads.getTotals).toMatchObject({ doneCount: 5 });
+  });
+
+  it('plans nothing for a track that is already downloaded', async () => {
+    const { core, trackIds } = await createLibraryWithDownload();
+
+    expect(await core.downloads.planDownloads(trackIds)).toMatchObject({ tracks: [] });
+  });
+
+  it.each([
+    [['A'], false],
+    [['A', 'B'], true],
+  ])(
+    'on mobile data, the plan for %j has needsConfirmation %s',
+    async (titles, needsConfirmation) => {
+      const { core, fakes, trackIds } = await createDownloadLibrary(titles);
+      fakes.networkMonitor.store.setState({ isCellular: true });
+
+      expect(await core.downloads.planDownloads(trackIds)).toMatchObject({ needsConfirmation });
+    },
+  );
+
+  it('requires premium', async () => {
+    const { core, startDownloads } = await createDownloadLibrary();
+    await core.settings.updateSettings({ premium: false });
+
+    await expect(startDownloads()).rejects.toMatchObject({ code: 'premium_required' });
+  });
+});
+
+describe('free space', () => {
+  it('fails a download that would leave less than 100 MB', async () => {
+    const { fakes, startDownloads, listDownloads } = await createDownloadLibrary();
+    vi.spyOn(fakes.fileStorage, 'getFreeBytes').mockResolvedValue(
+      FREE_SPACE_MARGIN_BYTES + TIDE.length - 1,
+    );
+
+    await startDownloads();
+
+    await expect.poll(listDownloads).toEqual([{ state: 'failed', error: 'storage_full' }]);
+  });
+
+  it('counts the bytes that running downloads still need', async () => {
+    const { fakes, startStalledDownloads, listDownloads } = await createDownloadLibrary([
+      'A',
+      'B',
+      'C',
+    ]);
+    vi.spyOn(fakes.fileStorage, 'getFreeBytes').mockResolvedValue(
+      FREE_SPACE_MARGIN_BYTES + 1.25 * TIDE.length,
+    );
+
+    await startStalledDownloads();
+
+    await expect.poll(listDownloads).toEqual([
+      { state: 'failed', error: 'storage_full' },
+      { state: 'failed', error: 'storage_full' },
+      { state: 'running', error: null },
+    ]);
+  });
+});
+
+describe('cancelDownloads', () => {
+  it('sets the state to cancelled', async () => {
+    const { core, trackIds, startStalledDownloads, listDownloads } = await createDownloadLibrary();
+    await startStalledDownloads();
+
+    await core.downloads.cancelDownloads(trackIds);
+
+    expect(await listDownloads()).toMatchObject([{ state: 'cancelled' }]);
+  });
+
+  it('deletes the partial files', async () => {
+    const { core, storage, trackIds, startStalledDownloads } = await createDownloadLibrary([
+      'A',
+      'B',
+      'C',
+      'D',
+    ]);
+    await startStalledDownloads();
+
+    await core.downloads.cancelDownloads(trackIds);
+
+    expect(storage.listNames('downloads')).toEqual([]);
+  });
+});
+
+describe('deleting', () => {
+  it('deletes a local copy after a refund', async () => {
+    const { core, storage } = await createLibraryWithDownload();
+    await core.settings.updateSettings({ premium: false });
+
+    await core.downloads.deleteDownloads('all');
+
+    expect(storage.listNames('downloads')).toEqual([]);
+    expect(await findTrack(core, 'Tide')).toMatchObject({ localCopyPath: null, missing: false });
+  });
+
+  it('deletes the partial file when the server is removed', async () => {
+    const { core, serverId, storage, startStalledDownloads } = await createDownloadLibrary();
+    await startStalledDownloads();
+
+    await core.servers.removeServer(serverId);
+
+    await expect.poll(() => storage.listNames('downloads')).toEqual([]);
+  });
+});
+
+describe('a downloaded file that left the server', () => {
+  async function createLibraryWithOnlyCopy() {
+    const library = await createLibraryWithDownload();
+    library.server.deletePath('Tide.flac');
+    await library.rescanRoot();
+    return library;
+  }
+
+  it('is not missing', async () => {
+    const { core } = await createLibraryWithOnlyCopy();
+
+    expect(await findTrack(core, 'Tide')).toMatchObject({ missing: false });
+  });
+
+  it('counts as an only copy', async () => {
+    const { core } = await createLibraryWithOnlyCopy();
+
+    expect(await core.downloads.countLocalCopies('all')).toEqual({
+      copyCount: 1,
+      onlyCopyCount: 1,
+    });
+  });
+
+  it('becomes missing when its copy is deleted', async () => {
+    const { core } = await createLibraryWithOnlyCopy();
+
+    await core.downloads.deleteDownloads('all');
+
+    expect(await findTrack(core, 'Tide')).toMatchObject({ missing: true });
+  });
+});
+
+describe('a local copy', () => {
+  it('is replaced after a rescan finds its file changed', async () => {
+    const { server, rescanRoot, readLocalCopy } = await createLibraryWithDownload();
+    const remaster = buildDownloadFile('Tide', 'remaster');
+    server.writeFile('Tide.flac', remaster);
+
+    await rescanRoot();
+
+    await expect.poll(async () => (await readLocalCopy()).equals(remaster)).toBe(true);
+  });
+
+  it('becomes a failed download when it is gone at launch', async () => {
+    const { storage, relaunchCore, listDownloads } = await createLibraryWithDownload();
+    await storage.deletePath('downloads');
+
+    const core = await relaunchCore();
+
+    expect(await listDownloads()).toEqual([{ state: 'failed', error: 'local_copy_missing' }]);
+    expect(await findTrack(core, 'Tide')).toMatchObject({ localCopyPath: null });
+  });
+});

@@ -1,0 +1,115 @@
+import type { CoreContext } from '../CoreContext';
+import { completeDownload, updateDownload } from '../database/downloadStateRepository';
+import { selectTrack } from '../database/trackRepository';
+import { throwIfAborted } from '../errors/cancellation';
+import { getErrorCode, LinnetError } from '../errors/LinnetError';
+import type { Download } from '../model/Download';
+import type { DownloadResponse } from '../platform/FileDownloader';
+import { getExtension } from '../text/filePaths';
+import type { ServerService } from '../webdav/serverService';
+import { getLocalCopyPath, getPartialPath } from './downloadPaths';
+import { planTransfer, type RemoteFile, type TransferPlan } from './planTransfer';
+
+export interface TransferDependencies extends CoreContext {
+  servers: ServerService;
+}
+
+export interface TransferControl {
+  signal: AbortSignal;
+  /** Rejects with `storage_full` when the remaining bytes do not fit. */
+  reserveSpace: (bytesDone: number, bytesTotal: number) => Promise<void>;
+  onProgress: (bytesDone: number) => void;
+}
+
+/** Appends the planned bytes to the partial file, through the media proxy. */
+async function receiveBytes(
+  { services }: CoreContext,
+  file: RemoteFile,
+  partialPath: string,
+  plan: TransferPlan,
+  control: TransferControl,
+): Promise<void> {
+  const { fileDownloader, fileStorage, mediaProxy } = services;
+  const sourceUrl = await mediaProxy.registerSource({ ...file, decoding: null });
+
+  async function assertPlannedStatus({ status }: DownloadResponse): Promise<void> {
+    if (status === plan.expectedStatus) return;
+    // The file changed after the plan was made, so a whole new file was appended to the old part.
+    if (status === 200) await fileStorage.deleteFile(partialPath);
+    throw new LinnetError(
+      'transfer_interrupted',
+      `status is ${status}, expected ${plan.expectedStatus}`,
+    );
+  }
+
+  try {
+    await assertPlannedStatus(
+      await fileDownloader.downloadFile({
+        url: sourceUrl,
+        headers: plan.headers,
+        path: partialPath,
+        signal: control.signal,
+        onProgress: (receivedBytes) => control.onProgress(plan.startOffset + receivedBytes),
+      }),
+    );
+  } catch (error) {
+    const failure =
+      getErrorCode(error) === 'transfer_interrupted'
+        ? await mediaProxy.getSourceFailure(sourceUrl)
+        : null;
+    if (!failure) throw error;
+    throw new LinnetError(failure.code, 'the server transfer failed', {
+      fingerprint: failure.fingerprint ?? undefined,
+    });
+  } finally {
+    await mediaProxy.unregisterSource(sourceUrl);
+  }
+}
+
+/** Downloads the rest of one file, verifies its length, and makes it the track's local copy. */
+export async function transferFile(
+  dependencies: TransferDependencies,
+  download: Download,
+  control: TransferControl,
+): Promise<void> {
+  const { database, services, servers } = dependencies;
+  const { fileStorage, mediaProxy } = services;
+  const track = await selectTrack(database, download.trackId);
+  if (!track?.sourceId)
+    throw new LinnetError('file_not_found', `trackId ${download.trackId} has no source`);
+
+  const partialPath = getPartialPath(download.id);
+  const getPartialSize = async (): Promise<number> =>
+    (await fileStorage.getFileSize(partialPath)) ?? 0;
+  await mediaProxy.ensureListening();
+  const uri = await servers.getSource(track.sourceId).getPlaybackUri(track);
+  const file = { uri, serverId: track.sourceId, extension: getExtension(track.path) };
+  const plan = await planTransfer(mediaProxy, file, {
+    size: await getPartialSize(),
+    validator: download.validator,
+  });
+  const bytesTotal = plan.bytesTotal ?? track.fileSize;
+  throwIfAborted(control.signal);
+
+  if (plan.startOffset === 0) await fileStorage.deleteFile(partialPath);
+  await updateDownload(database, download.id, {
+    bytesDone: plan.startOffset,
+    bytesTotal,
+    validator: plan.validator,
+  });
+  await control.reserveSpace(plan.startOffset, bytesTotal);
+  await receiveBytes(dependencies, file, partialPath, plan, control);
+
+  const receivedSize = await getPartialSize();
+  if (receivedSize !== bytesTotal) {
+    await fileStorage.deleteFile(partialPath);
+    throw new LinnetError(
+      'transfer_interrupted',
+      `received ${receivedSize} bytes, expected ${bytesTotal}`,
+    );
+  }
+  throwIfAborted(control.signal);
+  const localCopyPath = getLocalCopyPath(download.id, file.extension);
+  await fileStorage.moveFile(partialPath, localCopyPath);
+  await completeDownload(database, download.id, localCopyPath, bytesTotal);
+}

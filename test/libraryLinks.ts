@@ -1,0 +1,40 @@
+import type { Core } from '@linnet/core/createCore';
+import { createTrackReference } from '@linnet/core/model/ItemReference';
+import type { SqlDatabase } from '@linnet/core/platform/SqlDatabase';
+
+/** Makes the track a favorite, adds it to a new playlist, and records one play. */
+export async function linkTrack(
+  { core, database }: { core: Core; database: SqlDatabase },
+  trackId: string,
+) {
+  const reference = createTrackReference(trackId);
+  await core.library.setFavorite([reference], true);
+  await core.playlists.createPlaylist('Mix', [reference]);
+  await database.executeBatch([
+    {
+      sql: "INSERT INTO playEvents (itemType, itemId, playedAt) VALUES ('track', ?, '2026-01-01T00:00:00Z')",
+      parameters: [trackId],
+    },
+  ]);
+}
+
+/** Returns `column` of the track behind each link; null for a link whose track is gone. */
+export async function readLinks(database: SqlDatabase, column: string) {
+  const selectValues = async (sql: string) =>
+    (await database.query<{ value: unknown }>(sql)).map((row) => row.value);
+  const selectLinked = (table: string) =>
+    selectValues(
+      `SELECT tracks.${column} AS value FROM ${table} LEFT JOIN tracks ON tracks.id = itemId ORDER BY ${table}.rowid`,
+    );
+  return {
+    favorites: await selectValues(
+      `SELECT ${column} AS value FROM tracks WHERE isFavorite = 1 ORDER BY value`,
+    ),
+    playlistItems: await selectLinked('playlistItems'),
+    playEvents: await selectLinked('playEvents'),
+  };
+}
+
+export function buildExpectedLinks(...values: unknown[]) {
+  return { favorites: values, playlistItems: values, playEvents: values };
+}
