@@ -20,7 +20,7 @@ export type StackParams = {
   Servers: undefined;
   Server: { serverId: string };
   ServerForm: { serverId: string | null };
-  RemoteBrowser: { serverId: string; path: string };
+  RemoteBrowser: { serverId: string; path: string; documentId: string | null };
   Downloads: undefined;
   Radio: undefined;
   StationForm: { stationId: string | null };

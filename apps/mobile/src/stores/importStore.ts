@@ -2,6 +2,7 @@ import type { Core } from '@linnet/core/createCore';
 import { getErrorCode } from '@linnet/core/errors/LinnetError';
 import {
   createScanResult,
+  INITIAL_SCAN_PROGRESS,
   type ScanOptions,
   type ScanProgress,
   type ScanResult,
@@ -36,7 +37,7 @@ export async function runImport(task: ImportTask): Promise<ScanResult> {
   const onProgress = (progress: ScanProgress): void =>
     useImportStore.setState({ step: 'running', progress, cancelImport }, true);
 
-  onProgress({ processedCount: 0, totalCount: 0, fileName: '' });
+  onProgress(INITIAL_SCAN_PROGRESS);
   const result = await task({ signal: abortController.signal, onProgress }).catch(
     (error: unknown) => ({
       ...createScanResult(),

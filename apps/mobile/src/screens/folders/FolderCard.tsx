@@ -1,0 +1,111 @@
+import type { MountedFolder } from '@linnet/core/folders/folderService';
+import Folder from 'lucide-react-native/icons/folder';
+import FolderX from 'lucide-react-native/icons/folder-x';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { ScanProgressView } from '../../components/ScanProgressView';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { IconTile } from '../../components/ui/IconTile';
+import { Text } from '../../components/ui/Text';
+import { formatTimeAgo } from '../../messages/formatTimeAgo';
+import { formatCount } from '../../messages/formatValues';
+import { useCore } from '../../stores/useCore';
+import { useCoreQuery } from '../../stores/useCoreQuery';
+import { spacing } from '../../theme/tokens';
+import {
+  requestFolderReconnection,
+  requestFolderRemoval,
+  requestFolderRescan,
+} from './folderActions';
+
+interface FolderCardProps {
+  folder: MountedFolder;
+}
+
+function FolderControls({ folder }: FolderCardProps): ReactNode {
+  const core = useCore();
+  const progress = useStore(core.folders.progressStore, (state) => state[folder.id]);
+  if (progress)
+    return (
+      <ScanProgressView progress={progress} onCancel={() => core.folders.cancelScan(folder.id)} />
+    );
+
+  return (
+    <View style={styles.buttons}>
+      {folder.status === 'disconnected' ? (
+        <Button
+          label="Reconnect folder"
+          variant="filled"
+          size="small"
+          onPress={() => requestFolderReconnection(core, folder)}
+          style={styles.button}
+        />
+      ) : (
+        <Button
+          label="Rescan"
+          icon={RefreshCw}
+          size="small"
+          onPress={() => requestFolderRescan(core, folder)}
+          style={styles.button}
+        />
+      )}
+      <Button
+        label="Remove"
+        icon={Trash}
+        variant="destructive"
+        size="small"
+        onPress={() => requestFolderRemoval(core, folder)}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+export function FolderCard({ folder }: FolderCardProps): ReactNode {
+  const { folders } = useCore();
+  const { data: trackCount } = useCoreQuery({
+    key: ['folderTrackCount', folder.id],
+    topics: ['tracks'],
+    load: () => folders.countTracks(folder.id),
+  });
+  const isDisconnected = folder.status === 'disconnected';
+  const lastScan =
+    folder.lastScanAt === null
+      ? 'Not fully scanned'
+      : `Scanned ${formatTimeAgo(folder.lastScanAt)}`;
+  const summary =
+    trackCount === undefined ? lastScan : `${formatCount(trackCount, 'song')} · ${lastScan}`;
+
+  return (
+    <Card role="group" aria-label={folder.displayName} style={styles.card}>
+      <View style={styles.header}>
+        <IconTile
+          icon={isDisconnected ? FolderX : Folder}
+          tone={isDisconnected ? 'error' : 'accent'}
+          size={44}
+        />
+        <View style={styles.labels}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {folder.displayName}
+          </Text>
+          <Text variant="secondary" color={isDisconnected ? 'errorText' : 'textSecondary'}>
+            {isDisconnected ? 'Linnet can no longer open this folder.' : summary}
+          </Text>
+        </View>
+      </View>
+      <FolderControls folder={folder} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  labels: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  button: { flexGrow: 1 },
+});

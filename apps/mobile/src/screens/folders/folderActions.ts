@@ -1,0 +1,33 @@
+import type { Core } from '@linnet/core/createCore';
+import type { Folder } from '@linnet/core/model/Folder';
+import { showScanToast } from '../../components/showScanToast';
+import { requestConfirmation } from '../../components/ui/requestConfirmation';
+import { showErrorToast, showToast } from '../../stores/toasts';
+
+export function requestFolderRescan({ folders }: Core, folder: Folder): void {
+  folders.rescanFolder(folder.id, { verifiesContent: true }).then(showScanToast, showErrorToast);
+}
+
+export function requestFolderReconnection({ folders, services }: Core, folder: Folder): void {
+  async function reconnectFolder(): Promise<void> {
+    const directory = await services.documentPicker.pickDirectory();
+    if (directory) showScanToast(await folders.reconnectFolder(folder.id, directory));
+  }
+  reconnectFolder().catch(showErrorToast);
+}
+
+export function requestFolderRemoval({ folders }: Core, folder: Folder): void {
+  async function removeFolder(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Remove “${folder.displayName}”?`,
+      message:
+        'Its songs leave your library, and the files stay where they are. Favorites and playlist songs stay listed, and play again if you add the folder back.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await folders.removeFolder(folder.id);
+    showToast('Folder removed');
+  }
+  removeFolder().catch(showErrorToast);
+}
