@@ -1,0 +1,24 @@
+import { LinnetError } from '@linnet/core/errors/LinnetError';
+import type { MediaProxy } from '@linnet/core/platform/MediaProxy';
+import { createMediaProxyClient, type CommandReply } from '@linnet/media-proxy/mediaProxyClient';
+import { loadNativeMediaProxy, type Spec } from '@linnet/media-proxy/NativeMediaProxy';
+import NativeDirectoryAccess from '@linnet/platform-modules/NativeDirectoryAccess';
+
+function getNativeModule(): Spec {
+  const nativeModule = loadNativeMediaProxy();
+  if (!nativeModule) throw new LinnetError('proxy_unavailable', 'MediaProxy is not linked');
+  return nativeModule;
+}
+
+/** Loads the module on first use, so radio and ordinary local files never depend on it. */
+export function createMediaProxyAdapter(): MediaProxy {
+  return createMediaProxyClient({
+    runCommand: async (name, argumentsJson) =>
+      (await getNativeModule().runCommand(name, argumentsJson)) as CommandReply,
+    async openFileDescriptor(uri) {
+      // Without the module, nothing would close the descriptor.
+      getNativeModule();
+      return NativeDirectoryAccess.openFileDescriptor(uri);
+    },
+  });
+}

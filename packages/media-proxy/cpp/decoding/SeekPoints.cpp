@@ -1,0 +1,120 @@
+#include "decoding/SeekPoints.h"
+
+#include <functional>
+#include <string_view>
+
+namespace linnet {
+namespace {
+
+// Holds a WavPack block header or a TAK frame header.
+constexpr size_t kHeaderSize = 32;
+constexpr size_t kScanStepSize = 16 * 1024;
+constexpr size_t kMaxScanSize = 2 * 1024 * 1024;
+constexpr int kMaxProbeCount = 12;
+
+// Returns the timestamp if `header` starts a packet at which decoding can start.
+using HeaderParser = std::function<std::optional<int64_t>(std::string_view header)>;
+
+std::optional<int64_t> parseWavPackHeader(std::string_view header) {
+  constexpr size_t kVersionOffset = 8, kBlockIndexOffset = 16, kSampleCountOffset = 20,
+                   kFlagsOffset = 24;
+  constexpr int kMinVersion = 0x402, kMaxVersion = 0x410;
+  constexpr uint32_t kInitialBlockFlag = 0x800;
+  if (!header.starts_with("wvpk")) return std::nullopt;
+  const int version = AV_RL16(&header[kVersionOffset]);
+  const bool isInitialBlock = AV_RL32(&header[kFlagsOffset]) & kInitialBlockFlag;
+  const bool hasSamples = AV_RL32(&header[kSampleCountOffset]) > 0;
+  if (version < kMinVersion || version > kMaxVersion || !isInitialBlock || !hasSamples) {
+    return std::nullopt;
+  }
+  return static_cast<int64_t>(AV_RL32(&header[kBlockIndexOffset]));
+}
+
+// A key frame starts with the sync word, 3 flag bits, a 21-bit frame number and the stream info.
+std::optional<int64_t> parseTakHeader(std::string_view header, const AVCodecParameters& codec,
+                                      int64_t frameDuration) {
+  constexpr size_t kFlagsOffset = 2, kStreamInfoOffset = 5;
+  constexpr int kFlagBitCount = 3, kStreamInfoSize = 10;
+  if (!header.starts_with("\xFF\xA0") || codec.extradata_size < kStreamInfoSize)
+    return std::nullopt;
+  const std::string_view streamInfo(reinterpret_cast<const char*>(codec.extradata),
+                                    kStreamInfoSize);
+  if (!header.substr(kStreamInfoOffset).starts_with(streamInfo)) return std::nullopt;
+  return (AV_RL24(&header[kFlagsOffset]) >> kFlagBitCount) * frameDuration;
+}
+
+// Returns the first seek point that starts at or after `startOffset`, and before `endOffset`.
+std::optional<SeekPoint> scanForward(ByteSource& source, int64_t startOffset, int64_t endOffset,
+                                     const HeaderParser& parseHeader) {
+  const size_t scanSize = std::min<size_t>(endOffset - startOffset, kMaxScanSize);
+  std::string bytes;
+  for (size_t index = 0; index < scanSize; index++) {
+    while (bytes.size() < index + kHeaderSize) {
+      char chunk[kScanStepSize];
+      const size_t byteCount = source.readAt(startOffset + bytes.size(), chunk);
+      if (byteCount == 0) return std::nullopt;
+      bytes.append(chunk, byteCount);
+    }
+    if (const auto timestamp = parseHeader(std::string_view(bytes).substr(index, kHeaderSize))) {
+      return SeekPoint{startOffset + static_cast<int64_t>(index), *timestamp};
+    }
+  }
+  return std::nullopt;
+}
+
+// An interpolation search. `tolerance` is the longest expected distance between two seek points.
+SeekPoint searchSeekPoint(ByteSource& source, SeekPoint lower, SeekPoint upper, int64_t timestamp,
+                          int64_t tolerance, const HeaderParser& parseHeader) {
+  for (int probeCount = 0; probeCount < kMaxProbeCount; probeCount++) {
+    // Decoding a short distance is faster than another probe.
+    if (timestamp - lower.timestamp <= 2 * tolerance) break;
+    // The scan runs forward, so the probe aims before `timestamp`.
+    const int64_t probeOffset =
+        lower.offset + 1 +
+        av_rescale(timestamp - tolerance - lower.timestamp, upper.offset - lower.offset,
+                   upper.timestamp - lower.timestamp);
+    if (probeOffset >= upper.offset) break;
+    const auto point = scanForward(source, probeOffset, upper.offset, parseHeader);
+    if (!point) {
+      upper.offset = probeOffset;
+    } else if (point->timestamp > timestamp) {
+      upper = *point;
+    } else {
+      lower = *point;
+    }
+  }
+  return lower;
+}
+
+// One timestamp unit is one byte of each channel.
+SeekPoint computeDsdSeekPoint(int64_t dataOffset, int channelCount, int64_t timestamp) {
+  // DSF interleaves the channels in blocks of this size. DFF can start at any byte.
+  constexpr int64_t kBlockSize = 4096;
+  const int64_t blockTimestamp = timestamp - timestamp % kBlockSize;
+  return {dataOffset + blockTimestamp * channelCount, blockTimestamp};
+}
+
+}  // namespace
+
+std::optional<SeekPoint> findSeekPoint(ByteSource& source, const AVStream& stream,
+                                       const FirstPacket& firstPacket, int64_t timestamp) {
+  if (firstPacket.offset < 0 || timestamp >= stream.duration) return std::nullopt;
+  const AVCodecParameters& codec = *stream.codecpar;
+  const SeekPoint start{firstPacket.offset, 0};
+  const SeekPoint end{source.getSize(), stream.duration};
+  const int64_t oneSecond = codec.sample_rate;
+  if (isUncompressedDsd(codec.codec_id)) {
+    return computeDsdSeekPoint(firstPacket.offset, codec.ch_layout.nb_channels, timestamp);
+  }
+  if (codec.codec_id == AV_CODEC_ID_WAVPACK) {
+    return searchSeekPoint(source, start, end, timestamp, oneSecond, parseWavPackHeader);
+  }
+  if (codec.codec_id == AV_CODEC_ID_TAK) {
+    return searchSeekPoint(source, start, end, timestamp, oneSecond, [&](std::string_view header) {
+      return parseTakHeader(header, codec, firstPacket.duration);
+    });
+  }
+  return std::nullopt;
+}
+
+}  // namespace linnet

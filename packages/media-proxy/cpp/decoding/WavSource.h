@@ -1,0 +1,41 @@
+#pragma once
+
+#include <memory>
+
+#include "decoding/AudioDecoder.h"
+#include "decoding/PcmConverter.h"
+
+namespace linnet {
+
+// Presents encoded audio as a WAV file. Reading at a distant offset seeks in the encoded file.
+class WavSource : public ByteSource {
+ public:
+  // `tagDurationMs` is used if the container states no duration; 0 means unknown.
+  WavSource(std::unique_ptr<ByteSource> encoded, std::string extension, int64_t tagDurationMs,
+            CancellationCheck isCancelled);
+
+  int64_t getSize() const override { return kWavHeaderSize + format_.getDataSize(); }
+  size_t readAt(int64_t offset, std::span<char> output) override;
+
+ private:
+  int64_t measureSampleCount(int64_t tagDurationMs);
+  void openDecoder();
+  void seekTo(int64_t dataOffset);
+  void restartConversion();
+  bool convertNextChunk();
+  size_t readData(int64_t dataOffset, std::span<char> output);
+  int64_t getChunkEndOffset() const { return chunkOffset_ + std::ssize(chunk_); }
+
+  std::unique_ptr<ByteSource> encoded_;
+  std::string extension_;
+  CancellationCheck isCancelled_;
+  std::optional<AudioDecoder> decoder_;
+  WavFormat format_;
+  std::optional<PcmConverter> converter_;
+  // The samples that were converted last. Both offsets are relative to the WAV's data chunk.
+  std::vector<char> chunk_;
+  int64_t chunkOffset_ = 0;
+  int64_t nextReadOffset_ = 0;
+};
+
+}  // namespace linnet

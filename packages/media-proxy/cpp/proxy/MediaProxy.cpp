@@ -1,0 +1,143 @@
+#include "proxy/MediaProxy.h"
+
+#include <nlohmann/json.hpp>
+
+#include "decoding/Ffmpeg.h"
+
+namespace linnet {
+namespace {
+
+using Json = nlohmann::json;
+
+constexpr size_t kReadSize = 64 * 1024;
+
+std::optional<std::string> parseNullableString(const Json& value) {
+  if (value.is_null()) return std::nullopt;
+  return value.get<std::string>();
+}
+
+ServerSettings parseServerSettings(const Json& arguments) {
+  ServerSettings settings;
+  settings.origin = parseUrl(arguments.at("baseUrl")).origin;
+  settings.pinnedFingerprint = parseNullableString(arguments.at("pinnedFingerprint"));
+  if (const Json& credentials = arguments.at("credentials"); !credentials.is_null()) {
+    settings.credentials = Credentials{credentials.at("username"), credentials.at("password")};
+  }
+  return settings;
+}
+
+SourceLocation parseLocation(const Json& location, std::shared_ptr<const RemoteServers> servers) {
+  if (location.contains("descriptor")) {
+    return std::make_shared<const FileDescriptor>(location.at("descriptor").get<int>());
+  }
+  if (location.contains("path")) return FilePath{location.at("path").get<std::string>()};
+  return RemoteFile{std::move(servers), location.at("serverId"), parseUrl(location.at("url"))};
+}
+
+SourceSettings parseSourceSettings(const Json& arguments,
+                                   std::shared_ptr<const RemoteServers> servers) {
+  SourceSettings settings;
+  settings.location = parseLocation(arguments.at("location"), std::move(servers));
+  settings.extension = arguments.at("extension").get<std::string>();
+  if (const Json& decoding = arguments.at("decoding"); !decoding.is_null()) {
+    settings.decodingDurationMs = decoding.at("durationMs").get<int64_t>();
+  }
+  return settings;
+}
+
+HttpRequest parseHttpRequest(const Json& arguments) {
+  return {.method = arguments.at("method"),
+          .url = parseUrl(arguments.at("url")),
+          .headers = selectHeaders(arguments.at("headers").get<HttpHeaders>(),
+                                   {"depth", "content-type", "range", "if-range"}),
+          .body = parseNullableString(arguments.at("body"))};
+}
+
+Json serializeError(const ProxyError& error) {
+  return {{"code", error.code},
+          {"message", error.what()},
+          {"fingerprint", error.fingerprint ? Json(*error.fingerprint) : Json(nullptr)}};
+}
+
+CommandReply buildReply(const char* key, const Json& value, std::string body = {}) {
+  constexpr int kNoIndent = -1;
+  // A response header can contain bytes that are not UTF-8.
+  return {Json{{key, value}}.dump(kNoIndent, ' ', /*ensure_ascii=*/true,
+                                  Json::error_handler_t::replace),
+          std::move(body)};
+}
+
+CommandReply readResponse(HttpTransfer& transfer, size_t maxBodyBytes) {
+  std::string body;
+  while (body.size() <= maxBodyBytes) {
+    char buffer[kReadSize];
+    const size_t byteCount = transfer.readBody(buffer);
+    if (byteCount == 0) break;
+    body.append(buffer, byteCount);
+  }
+  const bool isTruncated = body.size() > maxBodyBytes;
+  if (isTruncated) body.resize(maxBodyBytes);
+  const Json response{{"status", transfer.getStatus()},
+                      {"headers", transfer.getHeaders()},
+                      {"isTruncated", isTruncated},
+                      {"finalUrl", transfer.getUrl().href}};
+  return buildReply("result", response, std::move(body));
+}
+
+}  // namespace
+
+MediaProxy::MediaProxy(NetworkOptions options)
+    : servers_(std::make_shared<RemoteServers>(std::move(options))) {
+  av_log_set_level(AV_LOG_QUIET);
+}
+
+MediaProxy::~MediaProxy() {
+  isStopping_ = true;
+}
+
+void MediaProxy::runCommand(const std::string& name, const std::string& argumentsJson,
+                            std::function<void(CommandReply)> onReply) {
+  const auto run = [=, this] { onReply(executeCommand(name, argumentsJson)); };
+  if (name != "sendRequest" && name != "ensureListening") return run();
+  runningCommands_.remove_if([](const std::future<void>& command) {
+    return command.wait_for(std::chrono::seconds(0)) == std::future_status::ready;
+  });
+  runningCommands_.push_back(std::async(std::launch::async, run));
+}
+
+CommandReply MediaProxy::executeCommand(const std::string& name, const std::string& argumentsJson) {
+  try {
+    // The message of a parse error would quote the input, which can contain a password.
+    const Json arguments = Json::parse(argumentsJson, nullptr, /*allow_exceptions=*/false);
+    if (name == "sendRequest") {
+      const auto transfer =
+          servers_->openTransfer(arguments.at("serverId"), parseHttpRequest(arguments),
+                                 [this] { return isStopping_.load(); });
+      return readResponse(*transfer, arguments.at("maxBodyBytes"));
+    }
+    Json result;
+    if (name == "registerServer") {
+      servers_->registerServer(arguments.at("serverId"), parseServerSettings(arguments));
+    } else if (name == "unregisterServer") {
+      servers_->unregisterServer(arguments.at("serverId"));
+    } else if (name == "registerSource") {
+      result = sources_.registerSource(parseSourceSettings(arguments, servers_));
+    } else if (name == "unregisterSource") {
+      sources_.unregisterSource(arguments.at("sourceUrl"));
+    } else if (name == "getSourceFailure") {
+      const auto failure = sources_.getSourceFailure(arguments.at("sourceUrl"));
+      if (failure) result = serializeError(*failure);
+    } else if (name == "ensureListening") {
+      result["wasRestarted"] = sources_.ensureListening();
+    } else {
+      throw std::invalid_argument("command " + name + " does not exist");
+    }
+    return buildReply("result", result);
+  } catch (const ProxyError& error) {
+    return buildReply("error", serializeError(error));
+  } catch (const std::exception& error) {
+    return buildReply("error", serializeError({errorCode::kProxyUnavailable, error.what()}));
+  }
+}
+
+}  // namespace linnet

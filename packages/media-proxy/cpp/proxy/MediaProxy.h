@@ -1,0 +1,41 @@
+#pragma once
+
+#include <functional>
+#include <future>
+#include <list>
+#include <string>
+
+#include "proxy/SourceServer.h"
+
+namespace linnet {
+
+struct CommandReply {
+  // {"result": ...} or {"error": {"code", "message", "fingerprint"}}
+  std::string json;
+  // The response body of `sendRequest`.
+  std::string body;
+};
+
+// The entry point for the TurboModule and the Linux executable. Each command is a function of
+// TypeScript's `MediaProxy`; src/mediaProxyClient.ts builds the arguments.
+class MediaProxy {
+ public:
+  explicit MediaProxy(NetworkOptions options);
+  ~MediaProxy();
+
+  // Call from one thread. A command that waits for the network replies on a thread of its own; the
+  // others reply before this function returns, so they apply in order.
+  void runCommand(const std::string& name, const std::string& argumentsJson,
+                  std::function<void(CommandReply)> onReply);
+
+ private:
+  CommandReply executeCommand(const std::string& name, const std::string& argumentsJson);
+
+  std::shared_ptr<RemoteServers> servers_;
+  SourceServer sources_;
+  std::atomic_bool isStopping_ = false;
+  // Declared last: destroying a future waits for its command, which uses the members above.
+  std::list<std::future<void>> runningCommands_;
+};
+
+}  // namespace linnet
