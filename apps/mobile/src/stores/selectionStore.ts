@@ -1,27 +1,31 @@
-import type { ItemReference } from '@linnet/core/model/ItemReference';
+import { loadAllItems } from '@linnet/core/library/playableLists';
 import type { PlayableList } from '@linnet/core/playback/PlaybackState';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { create } from 'zustand';
-import { loadAllItems } from './loadAllItems';
-
-/** A list in which an item can appear twice gives each occurrence an `entryId`. */
-export type SelectableItem = ItemReference & { entryId?: number };
+import type { ItemCommand, SelectableItem } from './ItemCommand';
 
 interface SelectionState {
   /** The focused screen's list, from which "Select all" reads. */
   source: PlayableList | null;
+  /** The focused screen's own commands for the selection bar. */
+  extraCommands: ItemCommand[];
   /** In the order of selection. Null outside selection mode. */
   selectedItems: ReadonlyMap<string | number, SelectableItem> | null;
 }
 
 export const useSelectionStore = create<SelectionState>(() => ({
   source: null,
+  extraCommands: [],
   selectedItems: null,
 }));
 
 export function getSelectionKey(item: SelectableItem): string | number {
   return item.entryId ?? item.itemId;
+}
+
+export function startSelection(): void {
+  useSelectionStore.setState({ selectedItems: new Map() });
 }
 
 /** Starts selection mode if it is off. */
@@ -49,7 +53,12 @@ export function endSelection(): void {
 }
 
 /** Makes `source` the list of "Select all", and ends the selection when the screen loses focus. */
-export function useSelectionSource(source: PlayableList): void {
-  useFocusEffect(useCallback(() => useSelectionStore.setState({ source }), [source]));
+export function useSelectionSource(source: PlayableList, extraCommands: ItemCommand[] = []): void {
+  useFocusEffect(
+    useCallback(
+      () => useSelectionStore.setState({ source, extraCommands }),
+      [source, extraCommands],
+    ),
+  );
   useFocusEffect(useCallback(() => endSelection, []));
 }

@@ -3,7 +3,7 @@ import type { PageRange } from '../model/ListQuery';
 import type { PlaylistEntryReference, PlaylistItem } from '../model/Playlist';
 import type { TrackTotals } from '../model/TrackTotals';
 import type { SqlDatabase, SqlStatement } from '../platform/SqlDatabase';
-import { splitIntoChunks } from './sqlBuilders';
+import { buildPlaceholders, splitIntoChunks } from './sqlBuilders';
 import { TRACK_TOTALS_COLUMNS } from './trackListRepository';
 
 /** Each item takes three of a statement's 999 parameters. */
@@ -49,15 +49,21 @@ export async function selectEntryIds(database: SqlDatabase, playlistId: string):
   return row?.entryIds?.split(',').map(Number) ?? [];
 }
 
-export async function selectPlaylistItem(
+/** Omits unknown ids, and orders the result by position. */
+export async function selectPlaylistItems(
   database: SqlDatabase,
-  entryId: number,
-): Promise<PlaylistItem | null> {
-  const [item] = await database.query<PlaylistItem>(
-    'SELECT entryId, playlistId, itemType, itemId, position FROM playlistItems WHERE entryId = ?',
-    [entryId],
+  entryIds: readonly number[],
+): Promise<PlaylistItem[]> {
+  const chunks = await Promise.all(
+    splitIntoChunks(entryIds).map((ids) =>
+      database.query<PlaylistItem>(
+        `SELECT entryId, playlistId, itemType, itemId, position FROM playlistItems
+         WHERE entryId IN (${buildPlaceholders(ids)})`,
+        ids,
+      ),
+    ),
   );
-  return item ?? null;
+  return chunks.flat().sort((first, second) => first.position - second.position);
 }
 
 export async function selectNextPosition(
@@ -118,16 +124,22 @@ export function buildItemMove(item: PlaylistItem, target: PlaylistItem): SqlStat
   ];
 }
 
-export function buildItemRemoval(entryId: number): SqlStatement {
-  return { sql: 'DELETE FROM playlistItems WHERE entryId = ?', parameters: [entryId] };
+export function buildItemRemovals(entryIds: readonly number[]): SqlStatement[] {
+  return splitIntoChunks(entryIds).map((ids) => ({
+    sql: `DELETE FROM playlistItems WHERE entryId IN (${buildPlaceholders(ids)})`,
+    parameters: ids,
+  }));
 }
 
 /** Inserts nothing when the item or its playlist no longer exists, or the entry is present. */
 export function buildItemRestoration(item: PlaylistItem): SqlStatement[] {
   return [
+    // Shifts the later entries only if another entry has taken the position since the removal.
     {
-      sql: 'UPDATE playlistItems SET position = position + 1 WHERE playlistId = ? AND position >= ?',
-      parameters: [item.playlistId, item.position],
+      sql: `UPDATE playlistItems SET position = position + 1
+            WHERE playlistId = ? AND position >= (
+              SELECT position FROM playlistItems WHERE playlistId = ? AND position = ?)`,
+      parameters: [item.playlistId, item.playlistId, item.position],
     },
     {
       sql: `INSERT OR IGNORE INTO playlistItems (entryId, itemType, position, itemId, playlistId)

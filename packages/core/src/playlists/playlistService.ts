@@ -6,13 +6,13 @@ import { countListRows } from '../database/orderedList';
 import {
   buildItemInserts,
   buildItemMove,
-  buildItemRemoval,
+  buildItemRemovals,
   buildItemRestoration,
   selectEntryIds,
   selectEntryReferences,
   selectEntryReferencesById,
   selectNextPosition,
-  selectPlaylistItem,
+  selectPlaylistItems,
   selectPlaylistTotals,
 } from '../database/playlistItemRepository';
 import {
@@ -60,9 +60,9 @@ export interface PlaylistService {
   addItems: (playlistId: string, items: readonly ItemReference[]) => Promise<void>;
   /** Moves an entry to the index that `targetEntryId` has in the same playlist. */
   moveEntry: (entryId: number, targetEntryId: number) => Promise<void>;
-  /** Resolves with the argument for `restoreEntry`, or with null when the entry did not exist. */
-  removeEntry: (entryId: number) => Promise<PlaylistItem | null>;
-  restoreEntry: (item: PlaylistItem) => Promise<void>;
+  /** Resolves with the removed items, which `restoreEntries` puts back. */
+  removeEntries: (playlistId: string, entryIds: readonly number[]) => Promise<PlaylistItem[]>;
+  restoreEntries: (playlistId: string, items: readonly PlaylistItem[]) => Promise<void>;
 }
 
 /** Counts code points, so that a character outside the Basic Multilingual Plane counts once. */
@@ -109,15 +109,18 @@ export function createPlaylistService({ database, events }: CoreContext): Playli
   }
 
   async function moveEntry(entryId: number, targetEntryId: number): Promise<void> {
-    const item = await selectPlaylistItem(database, entryId);
-    const target = await selectPlaylistItem(database, targetEntryId);
+    const [item] = await selectPlaylistItems(database, [entryId]);
+    const [target] = await selectPlaylistItems(database, [targetEntryId]);
     if (item && target) await saveEdit(item.playlistId, buildItemMove(item, target));
   }
 
-  async function removeEntry(entryId: number): Promise<PlaylistItem | null> {
-    const item = await selectPlaylistItem(database, entryId);
-    if (item) await saveEdit(item.playlistId, [buildItemRemoval(entryId)]);
-    return item;
+  async function removeEntries(
+    playlistId: string,
+    entryIds: readonly number[],
+  ): Promise<PlaylistItem[]> {
+    const items = await selectPlaylistItems(database, entryIds);
+    await saveEdit(playlistId, buildItemRemovals(entryIds));
+    return items;
   }
 
   async function listEntries(
@@ -152,7 +155,8 @@ export function createPlaylistService({ database, events }: CoreContext): Playli
       runSerially(saveEdit, playlistId, [buildPlaylistDeletion(playlistId)]),
     addItems: (playlistId, items) => runSerially(addItems, playlistId, items),
     moveEntry: (entryId, targetEntryId) => runSerially(moveEntry, entryId, targetEntryId),
-    removeEntry: (entryId) => runSerially(removeEntry, entryId),
-    restoreEntry: (item) => runSerially(saveEdit, item.playlistId, buildItemRestoration(item)),
+    removeEntries: (playlistId, entryIds) => runSerially(removeEntries, playlistId, entryIds),
+    restoreEntries: (playlistId, items) =>
+      runSerially(saveEdit, playlistId, items.flatMap(buildItemRestoration)),
   };
 }

@@ -29,16 +29,23 @@ function LocationMark({ track }: { track: TrackSummary }): ReactNode {
 interface ItemMarksProps {
   item: LibraryItem;
   isCurrent: boolean;
-  hidesDuration: boolean;
+  showsDuration: boolean;
+  showsLiveBadge: boolean;
 }
 
 /** The status icons at the end of a row, followed by the duration or a LIVE badge. */
-export function ItemMarks({ item, isCurrent, hidesDuration }: ItemMarksProps): ReactNode {
+export function ItemMarks({
+  item,
+  isCurrent,
+  showsDuration,
+  showsLiveBadge,
+}: ItemMarksProps): ReactNode {
   return (
     <>
       {isCurrent && <Mark label="Playing" icon={AudioLines} size={16} color="accentText" />}
-      {item.itemType === 'station' ? <Badge label="LIVE" /> : <LocationMark track={item.track} />}
-      {item.itemType === 'track' && item.track.durationMs > 0 && !hidesDuration && (
+      {item.itemType === 'station' && showsLiveBadge && <Badge label="LIVE" />}
+      {item.itemType === 'track' && <LocationMark track={item.track} />}
+      {item.itemType === 'track' && item.track.durationMs > 0 && showsDuration && (
         <Text variant="caption" color="textTertiary" isTabular>
           {formatClockTime(item.track.durationMs)}
         </Text>

@@ -5,14 +5,11 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useNativeUi } from '../../hooks/useNativeUi';
 import { getErrorMessage } from '../../messages/getErrorMessage';
+import type { SelectableItem } from '../../stores/ItemCommand';
 import { closeAllOverlays } from '../../stores/overlayStore';
-import {
-  getSelectionKey,
-  toggleSelection,
-  useSelectionStore,
-  type SelectableItem,
-} from '../../stores/selectionStore';
+import { getSelectionKey, toggleSelection, useSelectionStore } from '../../stores/selectionStore';
 import { showToast } from '../../stores/toasts';
+import { useCore } from '../../stores/useCore';
 import { usePlayback } from '../../stores/usePlayback';
 import { useUnavailability } from '../../stores/useUnavailability';
 import { sizes } from '../../theme/tokens';
@@ -27,7 +24,7 @@ import { openItemMenu } from './ItemMenu';
 
 const SELECT_ACTIONS = [{ name: 'select', label: 'Select' }];
 
-interface ItemRowProps {
+export interface ItemRowProps {
   item: LibraryItem & SelectableItem;
   /** Not called while the item is unavailable: the row then explains why, or opens the paywall. */
   onPlay: () => void;
@@ -42,6 +39,8 @@ interface ItemRowProps {
   /** Shown last, and takes the space of the duration. */
   dragHandle?: ReactNode;
   hidesMenu?: boolean;
+  /** For a list that contains only stations. */
+  hidesLiveBadge?: boolean;
   /** Defaults to whether `item` is the one that plays. */
   isCurrent?: boolean;
   /** A long press starts selection. The screen must call `useSelectionSource`. */
@@ -61,9 +60,11 @@ export function ItemRow({
   extraButton,
   dragHandle,
   hidesMenu,
+  hidesLiveBadge,
   isCurrent,
   isSelectable,
 }: ItemRowProps): ReactNode {
+  const { servers } = useCore();
   const navigation = useNavigation();
   const { triggerHaptic } = useNativeUi();
   const isPlaying = usePlayback((state) => isCurrent ?? state.currentItem?.itemId === item.itemId);
@@ -74,7 +75,7 @@ export function ItemRow({
   );
   const title = getItemTitle(item);
 
-  function startSelection(): void {
+  function selectItem(): void {
     triggerHaptic();
     Keyboard.dismiss();
     toggleSelection(item);
@@ -88,6 +89,9 @@ export function ItemRow({
       navigation.navigate('Paywall');
     } else {
       showToast(getErrorMessage(unavailability), { tone: 'info' });
+      const serverId =
+        item.itemType === 'track' && item.track.sourceType === 'webdav' && item.track.sourceId;
+      if (serverId && unavailability !== 'file_not_found') void servers.checkStatus(serverId);
     }
   }
 
@@ -97,7 +101,7 @@ export function ItemRow({
     leading,
     isDimmed: unavailability !== null,
     // Also set in selection mode: without it, the end of the first long press counts as a press.
-    onLongPress: isSelectable ? startSelection : undefined,
+    onLongPress: isSelectable ? selectItem : undefined,
   };
 
   if (isSelected !== undefined) {
@@ -116,7 +120,14 @@ export function ItemRow({
   return (
     <ListRow
       {...rowProps}
-      trailing={<ItemMarks item={item} isCurrent={isPlaying} hidesDuration={Boolean(dragHandle)} />}
+      trailing={
+        <ItemMarks
+          item={item}
+          isCurrent={isPlaying}
+          showsDuration={!dragHandle}
+          showsLiveBadge={!hidesLiveBadge}
+        />
+      }
       buttons={
         <>
           {extraButton}
@@ -135,7 +146,7 @@ export function ItemRow({
       isHighlighted={isPlaying}
       accessibilityHint={unavailability ? getErrorMessage(unavailability) : undefined}
       accessibilityActions={isSelectable ? SELECT_ACTIONS : undefined}
-      onAccessibilityAction={startSelection}
+      onAccessibilityAction={selectItem}
       onPress={playIfAvailable}
     />
   );

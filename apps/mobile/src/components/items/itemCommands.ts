@@ -1,19 +1,12 @@
-import type { Core } from '@linnet/core/createCore';
-import type { ItemReference } from '@linnet/core/model/ItemReference';
-import type { LucideIcon } from 'lucide-react-native';
+import Download from 'lucide-react-native/icons/download';
 import ListEnd from 'lucide-react-native/icons/list-end';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import ListStart from 'lucide-react-native/icons/list-start';
+import type { ItemCommand } from '../../stores/ItemCommand';
 import { showToast } from '../../stores/toasts';
+import { requestDownload } from '../downloads/downloadActions';
 import { openAddToPlaylistSheet } from '../playlists/AddToPlaylistSheet';
 import { describeItems } from './itemLabels';
-
-/** What a row's menu, a collection's menu and the selection bar can each do with their items. */
-export interface ItemCommand {
-  icon: LucideIcon;
-  label: string;
-  run: (core: Core, items: readonly ItemReference[]) => void;
-}
 
 const PLAY_NEXT: ItemCommand = {
   icon: ListStart,
@@ -37,6 +30,15 @@ const ADD_TO_PLAYLIST: ItemCommand = {
   icon: ListPlus,
   label: 'Add to playlist',
   run: (_core, items) => openAddToPlaylistSheet(items),
+};
+
+export const DOWNLOAD: ItemCommand = {
+  icon: Download,
+  label: 'Download',
+  run(core, items) {
+    const trackIds = items.filter((item) => item.itemType === 'track').map((item) => item.itemId);
+    requestDownload(core, trackIds);
+  },
 };
 
 export const ITEM_COMMANDS = [PLAY_NEXT, ADD_TO_QUEUE, ADD_TO_PLAYLIST];

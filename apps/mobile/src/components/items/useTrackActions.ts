@@ -2,12 +2,14 @@ import type { Core } from '@linnet/core/createCore';
 import type { LibraryItem } from '@linnet/core/model/LibraryItem';
 import type { TrackSummary } from '@linnet/core/model/Track';
 import Disc3 from 'lucide-react-native/icons/disc-3';
+import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useOpenDetailScreen } from '../../hooks/useOpenDetailScreen';
 import { showErrorToast, showToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
+import { requestDownload, requestDownloadDeletion } from '../downloads/downloadActions';
 import type { SheetAction } from '../ui/ActionSheet';
 import { requestConfirmation } from '../ui/requestConfirmation';
 import { openTrackInfoSheet } from './TrackInfoSheet';
@@ -48,6 +50,19 @@ export function useTrackActions(item: LibraryItem): SheetAction[] {
       icon: Info,
       label: 'Track info',
       onPress: () => void openTrackInfoSheet(core, track.id).catch(showErrorToast),
+    },
+    track.sourceType === 'webdav' &&
+      track.localCopyPath === null &&
+      !track.missing && {
+        icon: Download,
+        label: 'Download',
+        onPress: () => requestDownload(core, [track.id]),
+      },
+    track.localCopyPath !== null && {
+      icon: Trash,
+      label: 'Delete download',
+      isDestructive: true,
+      onPress: () => requestDownloadDeletion(core, track.id),
     },
     track.sourceType === 'imported' && {
       icon: Trash,

@@ -1,57 +1,41 @@
 import { createTrackItem } from '@linnet/core/model/LibraryItem';
-import { DEFAULT_LIST_QUERY } from '@linnet/core/model/ListQuery';
-import Plus from 'lucide-react-native/icons/plus';
+import type { PlayableList } from '@linnet/core/playback/PlaybackState';
 import type { ReactNode } from 'react';
-import { ItemRow } from '../../components/items/ItemRow';
+import { ListItemRow } from '../../components/items/ListItemRow';
+import { PlayButtons } from '../../components/items/PlayButtons';
 import { PagedList } from '../../components/lists/PagedList';
-import { IconButton } from '../../components/ui/IconButton';
-import { QueryView } from '../../components/ui/QueryView';
-import { TabScreen } from '../../components/ui/TabScreen';
+import { formatCount } from '../../messages/formatValues';
+import { useSelectionSource } from '../../stores/selectionStore';
 import { useCore } from '../../stores/useCore';
-import { usePagedRows } from '../../stores/usePagedRows';
-import { openImportSheet } from '../import/openImportSheet';
-import { NoMusicState } from './NoMusicState';
+import { useLibraryTab } from '../../stores/useLibraryTab';
+import { LibraryTabScreen } from './LibraryTabScreen';
 
 export function SongsScreen(): ReactNode {
-  const core = useCore();
-  const { library, playback } = core;
-  const query = DEFAULT_LIST_QUERY;
-  const songs = usePagedRows({
-    key: ['songs', query],
+  const { library } = useCore();
+  const songs = useLibraryTab({
+    tab: 'songs',
     topics: ['tracks'],
-    countRows: () => library.countSongs(query),
-    loadRows: (range) => library.listSongs(query, range),
+    countRows: library.countSongs,
+    loadRows: library.listSongs,
   });
-
-  function playSong(index: number, itemCount: number): void {
-    playback.playListFrom(
-      { title: 'Songs', itemCount, loadItems: (range) => library.listSongReferences(query, range) },
-      index,
-    );
-  }
+  const list: PlayableList = {
+    title: 'Songs',
+    itemCount: songs.result.data?.rowCount ?? 0,
+    loadItems: (range) => library.listSongReferences(songs.query, range),
+  };
+  useSelectionSource(list);
 
   return (
-    <TabScreen
-      title="Songs"
-      actions={<IconButton icon={Plus} label="Add music" onPress={() => openImportSheet(core)} />}
-    >
-      <QueryView query={songs}>
-        {(rows) =>
-          rows.rowCount === 0 ? (
-            <NoMusicState />
-          ) : (
-            <PagedList
-              rows={rows}
-              renderRow={(track, index) => (
-                <ItemRow
-                  item={createTrackItem(track)}
-                  onPlay={() => playSong(index, rows.rowCount)}
-                />
-              )}
-            />
-          )
-        }
-      </QueryView>
-    </TabScreen>
+    <LibraryTabScreen title="Songs" state={songs}>
+      {(listProps) => (
+        <PagedList
+          {...listProps}
+          header={<PlayButtons list={list} caption={formatCount(list.itemCount, 'song')} />}
+          renderRow={(track, index) => (
+            <ListItemRow list={list} index={index} item={createTrackItem(track)} />
+          )}
+        />
+      )}
+    </LibraryTabScreen>
   );
 }

@@ -1,0 +1,15 @@
+import type { PlayableList } from '@linnet/core/playback/PlaybackState';
+import type { ReactNode } from 'react';
+import type { SheetAction } from '../ui/ActionSheet';
+
+/** What the hero, title bar and menu need to know about an album, artist or playlist. */
+export interface Collection {
+  list: PlayableList;
+  /** Shown below the title in the menu. */
+  subtitle: string;
+  /** The image to blur behind the hero. */
+  backdropPath: string | null;
+  renderArtwork: (size: number, borderRadius: number) => ReactNode;
+  /** Added to the menu. */
+  extraActions: SheetAction[];
+}

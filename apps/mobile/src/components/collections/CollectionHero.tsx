@@ -1,0 +1,129 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCore } from '../../stores/useCore';
+import { createThemedStyles } from '../../theme/ThemeContext';
+import { radius, shadows, sizes, spacing } from '../../theme/tokens';
+import { ADD_TO_QUEUE } from '../items/itemCommands';
+import { PlayButtons } from '../items/PlayButtons';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { ScalePressable } from '../ui/ScalePressable';
+import { Text } from '../ui/Text';
+import type { Collection } from './Collection';
+import { createListAction } from './CollectionMenu';
+import { HeroBackdrop } from './HeroBackdrop';
+
+const MAX_COVER_SIZE = 148;
+const COVER_TO_SCREEN_RATIO = 0.38;
+
+function useCoverSize(): number {
+  return Math.min(MAX_COVER_SIZE, Math.round(useSafeAreaFrame().width * COVER_TO_SCREEN_RATIO));
+}
+
+interface CollectionHeroProps {
+  collection: Collection;
+  details: string;
+  link?: { label: string; onPress: () => void };
+  coverRadius?: number;
+}
+
+/** The head of an album, artist or playlist. It starts at the top edge of the screen. */
+export function CollectionHero({
+  collection: { list, backdropPath, renderArtwork },
+  details,
+  link,
+  coverRadius = radius.xl,
+}: CollectionHeroProps): ReactNode {
+  const core = useCore();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const coverSize = useCoverSize();
+
+  return (
+    <View style={[styles.hero, { paddingTop: insets.top + sizes.header }]}>
+      <HeroBackdrop artworkPath={backdropPath} name={list.title} />
+      <View style={styles.summary}>
+        <View style={[styles.cover, { borderRadius: coverRadius }]}>
+          {renderArtwork(coverSize, coverRadius)}
+        </View>
+        <View style={styles.labels}>
+          <Text role="heading" variant="hero" numberOfLines={4}>
+            {list.title}
+          </Text>
+          {link && (
+            <ScalePressable role="link" onPress={link.onPress} style={styles.link}>
+              <Text variant="bodyMedium" numberOfLines={2} style={styles.linkLabel}>
+                {link.label}
+              </Text>
+              <Icon icon={ChevronRight} size={16} />
+            </ScalePressable>
+          )}
+          <Text variant="caption">{details}</Text>
+        </View>
+      </View>
+      {list.itemCount > 0 && (
+        <PlayButtons list={list}>
+          <IconButton
+            {...createListAction(core, list, ADD_TO_QUEUE)}
+            size={20}
+            color="accentText"
+            style={styles.queueButton}
+          />
+        </PlayButtons>
+      )}
+    </View>
+  );
+}
+
+/** Has the layout of a `CollectionHero` below its title bar. */
+export function SkeletonHero(): ReactNode {
+  const styles = useStyles();
+  const coverSize = useCoverSize();
+  return (
+    <View style={styles.hero}>
+      <View style={styles.summary}>
+        <View style={[styles.skeleton, { width: coverSize, height: coverSize }]} />
+        <View style={styles.labels}>
+          <View style={[styles.skeleton, styles.skeletonTitle]} />
+          <View style={[styles.skeleton, styles.skeletonDetails]} />
+        </View>
+      </View>
+      <View style={[styles.skeleton, styles.skeletonButtons]} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  hero: { paddingBottom: spacing.sm },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    padding: spacing.page,
+    paddingTop: spacing.sm,
+  },
+  cover: { boxShadow: shadows.cover },
+  labels: { flex: 1, gap: spacing.xs },
+  // The negative margin keeps the lines close while the touch target stays 44 high.
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
+    zIndex: 1,
+  },
+  linkLabel: { flexShrink: 1 },
+  queueButton: { borderWidth: 1, borderColor: palette.outline, backgroundColor: palette.surface },
+  skeleton: { borderRadius: radius.xl, backgroundColor: palette.placeholder },
+  skeletonTitle: { width: '80%', height: 18, marginBottom: spacing.sm },
+  skeletonDetails: { width: '55%', height: 12 },
+  skeletonButtons: {
+    height: sizes.touchTarget,
+    marginHorizontal: spacing.page,
+    marginVertical: spacing.xs,
+  },
+}));

@@ -1,0 +1,44 @@
+import type { Album } from '@linnet/core/model/Album';
+import type { ReactNode } from 'react';
+import { Artwork } from '../../components/Artwork';
+import { openCollectionMenu } from '../../components/collections/CollectionMenu';
+import { CoverCell } from '../../components/lists/CoverCell';
+import { useOpenDetailScreen } from '../../hooks/useOpenDetailScreen';
+import { showErrorToast } from '../../stores/toasts';
+import { useCore } from '../../stores/useCore';
+import { radius } from '../../theme/tokens';
+import { createAlbumCollection } from './createAlbumCollection';
+
+interface AlbumCellProps {
+  album: Album;
+  size: number;
+  subtitle: string | undefined;
+}
+
+export function AlbumCell({ album, size, subtitle }: AlbumCellProps): ReactNode {
+  const core = useCore();
+  const openDetailScreen = useOpenDetailScreen();
+
+  async function openMenu(): Promise<void> {
+    const detail = await core.library.getAlbum(album.id);
+    if (detail) openCollectionMenu(core, createAlbumCollection(core, detail));
+  }
+
+  return (
+    <CoverCell
+      cover={
+        <Artwork
+          artworkPath={album.artworkPath}
+          name={album.title}
+          size={size}
+          borderRadius={radius.lg}
+        />
+      }
+      width={size}
+      title={album.title}
+      subtitle={subtitle}
+      onPress={() => openDetailScreen('Album', { albumId: album.id })}
+      onLongPress={() => void openMenu().catch(showErrorToast)}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { PagedList } from '../../components/lists/PagedList';
+import { ListRow } from '../../components/ui/ListRow';
+import { useOpenDetailScreen } from '../../hooks/useOpenDetailScreen';
+import { useCore } from '../../stores/useCore';
+import { useLibraryTab } from '../../stores/useLibraryTab';
+import { sizes } from '../../theme/tokens';
+import { ArtistArtwork } from './ArtistArtwork';
+import { formatArtistCounts } from './formatArtistCounts';
+import { LibraryTabScreen } from './LibraryTabScreen';
+
+export function ArtistsScreen(): ReactNode {
+  const { library } = useCore();
+  const openDetailScreen = useOpenDetailScreen();
+  const artists = useLibraryTab({
+    tab: 'artists',
+    topics: ['tracks'],
+    countRows: library.countArtists,
+    loadRows: library.listArtists,
+  });
+
+  return (
+    <LibraryTabScreen title="Artists" state={artists}>
+      {(listProps) => (
+        <PagedList
+          {...listProps}
+          renderRow={(artist) => (
+            <ListRow
+              title={artist.name}
+              subtitle={formatArtistCounts(artist)}
+              leading={<ArtistArtwork artist={artist} size={sizes.rowArtwork} />}
+              onPress={() => openDetailScreen('Artist', { artistKey: artist.artistKey })}
+            />
+          )}
+        />
+      )}
+    </LibraryTabScreen>
+  );
+}

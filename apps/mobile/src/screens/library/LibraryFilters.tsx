@@ -1,0 +1,114 @@
+import type { LibraryTab, ListQuery, SortOrder } from '@linnet/core/model/ListQuery';
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ClockPlus from 'lucide-react-native/icons/clock-plus';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionSheet } from '../../components/ui/ActionSheet';
+import { Chip } from '../../components/ui/Chip';
+import { IconButton } from '../../components/ui/IconButton';
+import { SearchField } from '../../components/ui/SearchField';
+import { openOverlay } from '../../stores/overlayStore';
+import { showErrorToast } from '../../stores/toasts';
+import { useCore } from '../../stores/useCore';
+import { useHasRemoteTracks } from '../../stores/useHasRemoteTracks';
+import { useLocationFilterStore } from '../../stores/useLibraryTab';
+import { spacing } from '../../theme/tokens';
+
+interface SortOption {
+  sortOrder: SortOrder;
+  label: string;
+  icon: LucideIcon;
+}
+
+const DATE_ADDED: SortOption = { sortOrder: 'dateAdded', label: 'Date added', icon: ClockPlus };
+const TAG_SORT_OPTIONS: SortOption[] = [
+  { sortOrder: 'title', label: 'Title', icon: ArrowDownAZ },
+  { sortOrder: 'artist', label: 'Artist', icon: UserRound },
+  { sortOrder: 'year', label: 'Year', icon: Calendar },
+  DATE_ADDED,
+];
+const NAME_SORT_OPTIONS: SortOption[] = [
+  { sortOrder: 'title', label: 'Name', icon: ArrowDownAZ },
+  DATE_ADDED,
+];
+const SORT_OPTIONS: Record<LibraryTab, SortOption[]> = {
+  songs: TAG_SORT_OPTIONS,
+  albums: TAG_SORT_OPTIONS,
+  artists: NAME_SORT_OPTIONS,
+  playlists: NAME_SORT_OPTIONS,
+};
+
+/** Stays visible while the filter is on, so that it can be turned off after a server is removed. */
+function LocationChips(): ReactNode {
+  const { isOnDeviceOnly } = useLocationFilterStore();
+  const hasRemoteTracks = useHasRemoteTracks();
+  if (!hasRemoteTracks && !isOnDeviceOnly) return null;
+  return (
+    <View role="radiogroup" aria-label="Location" style={styles.row}>
+      <Chip
+        label="All"
+        isSelected={!isOnDeviceOnly}
+        onPress={() => useLocationFilterStore.setState({ isOnDeviceOnly: false })}
+      />
+      <Chip
+        label="On this phone"
+        isSelected={isOnDeviceOnly}
+        onPress={() => useLocationFilterStore.setState({ isOnDeviceOnly: true })}
+      />
+    </View>
+  );
+}
+
+interface LibraryFiltersProps {
+  tab: LibraryTab;
+  query: ListQuery;
+  onSearchTextChange: (searchText: string) => void;
+}
+
+/** The search field, sort button and location chips of a library tab. */
+export function LibraryFilters({ tab, query, onSearchTextChange }: LibraryFiltersProps): ReactNode {
+  const { settings } = useCore();
+
+  function saveSortOrder(sortOrder: SortOrder): void {
+    const sortOrders = { ...settings.store.getState().sortOrders, [tab]: sortOrder };
+    settings.updateSettings({ sortOrders }).catch(showErrorToast);
+  }
+
+  function openSortSheet(): void {
+    const actions = SORT_OPTIONS[tab].map(({ sortOrder, label, icon }) => ({
+      label,
+      icon,
+      isSelected: sortOrder === query.sortOrder,
+      onPress: () => saveSortOrder(sortOrder),
+    }));
+    openOverlay(<ActionSheet title={`Sort ${tab} by`} actions={actions} />);
+  }
+
+  return (
+    <View style={styles.filters}>
+      <View style={styles.row}>
+        <SearchField
+          label={`Search ${tab}`}
+          value={query.searchText}
+          onChangeText={onSearchTextChange}
+        />
+        <IconButton icon={ArrowUpDown} size={20} label="Sort" onPress={openSortSheet} />
+      </View>
+      {tab !== 'playlists' && <LocationChips />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingBottom: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingLeft: spacing.page,
+    paddingRight: spacing.sm,
+  },
+});

@@ -1,0 +1,123 @@
+import type { PlayableList } from '@linnet/core/playback/PlaybackState';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import ListMusic from 'lucide-react-native/icons/list-music';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import type { ReactNode } from 'react';
+import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CollectionHero } from '../../components/collections/CollectionHero';
+import { CollectionQueryView } from '../../components/collections/CollectionQueryView';
+import { CollectionTitleBar } from '../../components/collections/CollectionTitleBar';
+import { getItemTitle, joinDetails } from '../../components/items/itemLabels';
+import { ListItemRow } from '../../components/items/ListItemRow';
+import { DragHandle } from '../../components/lists/DragHandle';
+import { PendingRow } from '../../components/lists/PendingRow';
+import { ReorderList } from '../../components/lists/ReorderList';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { useContentBottomPadding } from '../../hooks/useContentBottomPadding';
+import { formatTotalDuration } from '../../messages/formatValues';
+import type { RouteOf } from '../../navigation/routes';
+import { useSelectionSource } from '../../stores/selectionStore';
+import { useCore } from '../../stores/useCore';
+import {
+  useMovePlaylistEntry,
+  usePlaylistContents,
+  usePlaylistEntry,
+  usePlaylistTotals,
+  type PlaylistContents,
+} from '../../stores/usePlaylist';
+import { sizes } from '../../theme/tokens';
+import { BrowseSongsButton } from '../library/BrowseSongsButton';
+import { createPlaylistCollection } from './createPlaylistCollection';
+import { createRemoveCommand } from './createRemoveCommand';
+
+interface EntryRowProps {
+  playlistId: string;
+  entryId: number;
+  list: PlayableList;
+  index: number;
+}
+
+function EntryRow({ playlistId, entryId, list, index }: EntryRowProps): ReactNode {
+  const core = useCore();
+  const { entry, page } = usePlaylistEntry(playlistId, entryId);
+  if (!entry) return <PendingRow page={page} />;
+  const { icon, run } = createRemoveCommand(playlistId);
+  return (
+    <ListItemRow
+      list={list}
+      index={index}
+      item={entry}
+      extraActions={[{ icon, label: 'Remove from playlist', onPress: () => run(core, [entry]) }]}
+      dragHandle={<DragHandle title={getItemTitle(entry)} />}
+    />
+  );
+}
+
+function PlaylistContent({ playlist, entryIds }: PlaylistContents): ReactNode {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const bottomPadding = useContentBottomPadding();
+  const collection = createPlaylistCollection(useCore(), playlist, () => navigation.goBack());
+  const { durationMs = 0, remoteCount = 0 } = usePlaylistTotals(playlist) ?? {};
+  const moveEntry = useMovePlaylistEntry({ playlist, entryIds });
+  const scrollOffset = useSharedValue(0);
+  const trackScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
+  useSelectionSource(collection.list, [createRemoveCommand(playlist.id)]);
+
+  const header = (
+    <>
+      <CollectionHero
+        collection={collection}
+        details={joinDetails([
+          collection.subtitle,
+          durationMs > 0 && formatTotalDuration(durationMs),
+        ])}
+      />
+      {entryIds.length === 0 && (
+        <EmptyState
+          icon={ListPlus}
+          title="This playlist is empty"
+          message="Choose Add to playlist in the menu of a song or album."
+        >
+          <BrowseSongsButton />
+        </EmptyState>
+      )}
+    </>
+  );
+  return (
+    <>
+      <CollectionTitleBar
+        collection={collection}
+        remoteCount={remoteCount}
+        scrollOffset={scrollOffset}
+      />
+      <ReorderList
+        rows={entryIds}
+        getKey={String}
+        renderRow={(entryId, index) => (
+          <EntryRow
+            playlistId={playlist.id}
+            entryId={entryId}
+            list={collection.list}
+            index={index}
+          />
+        )}
+        onMove={moveEntry}
+        header={header}
+        topInset={insets.top + sizes.header}
+        bottomPadding={bottomPadding}
+        onScroll={trackScroll}
+      />
+    </>
+  );
+}
+
+export function PlaylistScreen(): ReactNode {
+  const { playlistId } = useRoute<RouteOf<'Playlist'>>().params;
+  return (
+    <CollectionQueryView query={usePlaylistContents(playlistId)} kind="Playlist" icon={ListMusic}>
+      {(contents) => <PlaylistContent {...contents} />}
+    </CollectionQueryView>
+  );
+}

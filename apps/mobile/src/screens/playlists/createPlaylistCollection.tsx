@@ -1,0 +1,51 @@
+import type { Core } from '@linnet/core/createCore';
+import type { PlaylistSummary } from '@linnet/core/model/Playlist';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { Collection } from '../../components/collections/Collection';
+import { formatItemCounts } from '../../components/items/itemLabels';
+import { PlaylistArtwork } from '../../components/playlists/PlaylistArtwork';
+import { openRenamePlaylistDialog } from '../../components/playlists/PlaylistNameDialog';
+import { requestConfirmation } from '../../components/ui/requestConfirmation';
+import { showErrorToast, showToast } from '../../stores/toasts';
+
+export function createPlaylistCollection(
+  { playlists }: Core,
+  playlist: PlaylistSummary,
+  onDeleted?: () => void,
+): Collection {
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this playlist?',
+      message: `“${playlist.name}” will be deleted. Its songs stay in your library.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await playlists.deletePlaylist(playlist.id);
+    onDeleted?.();
+    showToast('Playlist deleted');
+  }
+
+  return {
+    list: {
+      title: playlist.name,
+      itemCount: playlist.itemCount,
+      loadItems: (range) => playlists.listReferences(playlist.id, range),
+    },
+    subtitle: formatItemCounts(playlist),
+    backdropPath: playlist.artworkPaths[0] ?? null,
+    renderArtwork: (size, borderRadius) => (
+      <PlaylistArtwork playlist={playlist} size={size} borderRadius={borderRadius} />
+    ),
+    extraActions: [
+      { icon: Pencil, label: 'Rename', onPress: () => openRenamePlaylistDialog(playlist) },
+      {
+        icon: Trash,
+        label: 'Delete playlist',
+        isDestructive: true,
+        onPress: () => void requestDeletion().catch(showErrorToast),
+      },
+    ],
+  };
+}

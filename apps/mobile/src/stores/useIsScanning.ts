@@ -1,0 +1,12 @@
+import { useStore } from 'zustand';
+import { useImportStore } from './importStore';
+import { useCore } from './useCore';
+
+/** Returns whether songs may be on their way into the library. */
+export function useIsScanning(): boolean {
+  const isImporting = useImportStore((state) => state.step === 'running');
+  const isScanningFolder = useStore(useCore().folders.store, ({ folders }) =>
+    folders.some((folder) => folder.status === 'scanning'),
+  );
+  return isImporting || isScanningFolder;
+}

@@ -1,0 +1,87 @@
+import type { DataTopic } from '@linnet/core/CoreContext';
+import type { PlaylistEntry, PlaylistSummary } from '@linnet/core/model/Playlist';
+import type { TrackTotals } from '@linnet/core/model/TrackTotals';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { reorderItems } from 'react-native-reorderable-list';
+import { PAGE_SIZE } from './pageSize';
+import { showErrorToast } from './toasts';
+import { useCore } from './useCore';
+import { useCoreQuery } from './useCoreQuery';
+
+/** Deleting a track or station also deletes its playlist entries. */
+export const PLAYLIST_TOPICS: DataTopic[] = ['playlists', 'tracks', 'stations'];
+
+export interface PlaylistContents {
+  playlist: PlaylistSummary;
+  entryIds: number[];
+}
+
+function getContentsKey(playlistId: string): readonly unknown[] {
+  return ['playlist', playlistId];
+}
+
+export function usePlaylistContents(playlistId: string): UseQueryResult<PlaylistContents | null> {
+  const { playlists } = useCore();
+  return useCoreQuery({
+    key: getContentsKey(playlistId),
+    topics: PLAYLIST_TOPICS,
+    async load() {
+      const [playlist, entryIds] = await Promise.all([
+        playlists.getPlaylist(playlistId),
+        playlists.listEntryIds(playlistId),
+      ]);
+      return playlist && { playlist, entryIds };
+    },
+  });
+}
+
+export function usePlaylistTotals({ id, itemCount }: PlaylistSummary): TrackTotals | undefined {
+  const { playlists } = useCore();
+  // With `itemCount` in the key and no 'playlists' topic, a move does not recompute the totals.
+  return useCoreQuery({
+    key: ['playlistTotals', id, itemCount],
+    topics: ['tracks'],
+    load: () => playlists.getTotals(id),
+  }).data;
+}
+
+/** Pages are ranges of entry ids, not of indexes, so a moved row keeps its loaded data. */
+export function usePlaylistEntry(
+  playlistId: string,
+  entryId: number,
+): { entry: PlaylistEntry | undefined; page: UseQueryResult } {
+  const { playlists } = useCore();
+  const firstEntryId = entryId - (entryId % PAGE_SIZE);
+  const page = useCoreQuery({
+    key: ['playlistEntries', playlistId, firstEntryId],
+    topics: PLAYLIST_TOPICS,
+    load: () => playlists.listEntries(playlistId, firstEntryId, firstEntryId + PAGE_SIZE - 1),
+  });
+  return { page, entry: page.data?.find((entry) => entry.entryId === entryId) };
+}
+
+/** Returns a function that shows a move at once, then saves it. A failed move is reverted. */
+export function useMovePlaylistEntry({
+  playlist,
+  entryIds,
+}: PlaylistContents): (fromIndex: number, toIndex: number) => void {
+  const { playlists } = useCore();
+  const queryClient = useQueryClient();
+  const queryKey = getContentsKey(playlist.id);
+
+  return (fromIndex, toIndex) => {
+    const entryId = entryIds[fromIndex];
+    const targetEntryId = entryIds[toIndex];
+    if (entryId === undefined || targetEntryId === undefined) return;
+    // A reload that the previous move started would overwrite this one.
+    void queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData<PlaylistContents>(queryKey, {
+      playlist,
+      entryIds: reorderItems(entryIds, fromIndex, toIndex),
+    });
+    playlists.moveEntry(entryId, targetEntryId).catch((error: unknown) => {
+      showErrorToast(error);
+      return queryClient.invalidateQueries({ queryKey });
+    });
+  };
+}
