@@ -8,5 +8,8 @@ export function useIsScanning(): boolean {
   const isScanningFolder = useStore(useCore().folders.store, ({ folders }) =>
     folders.some((folder) => folder.status === 'scanning'),
   );
-  return isImporting || isScanningFolder;
+  const isScanningServer = useStore(useCore().servers.scanRoots.store, ({ roots }) =>
+    roots.some((root) => root.progress !== null),
+  );
+  return isImporting || isScanningFolder || isScanningServer;
 }

@@ -1,6 +1,6 @@
 import type { PageRange } from '@linnet/core/model/ListQuery';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { FIRST_PAGE, PAGE_SIZE } from './pageSize';
+import { FIRST_PAGE, loadFirstPage, PAGE_SIZE } from './paging';
 import { useCoreQuery, type CoreQuery } from './useCoreQuery';
 
 export interface PageSource<Row> extends Pick<CoreQuery<Row>, 'key' | 'topics'> {
@@ -26,13 +26,7 @@ export function usePagedRows<Row>(
   return useCoreQuery({
     key: source.key,
     topics: source.topics,
-    async load() {
-      const [rowCount, firstPage] = await Promise.all([
-        source.countRows(),
-        source.loadRows(FIRST_PAGE),
-      ]);
-      return { source, rowCount, firstPage };
-    },
+    load: async () => ({ source, ...(await loadFirstPage(source.loadRows, source.countRows)) }),
   });
 }
 

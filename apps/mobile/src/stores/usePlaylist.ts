@@ -3,7 +3,7 @@ import type { PlaylistEntry, PlaylistSummary } from '@linnet/core/model/Playlist
 import type { TrackTotals } from '@linnet/core/model/TrackTotals';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { reorderItems } from 'react-native-reorderable-list';
-import { PAGE_SIZE } from './pageSize';
+import { PAGE_SIZE } from './paging';
 import { showErrorToast } from './toasts';
 import { useCore } from './useCore';
 import { useCoreQuery } from './useCoreQuery';

@@ -10,12 +10,14 @@ import { ITEM_COMMANDS } from '../items/itemCommands';
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 import type { Collection } from './Collection';
 
+export type ListAction = Required<Pick<SheetAction, 'icon' | 'label' | 'onPress'>>;
+
 /** Returns an action that runs `command` on every item of `list`. */
 export function createListAction(
   core: Core,
   list: PlayableList,
   { icon, label, run }: ItemCommand,
-): SheetAction {
+): ListAction {
   function runOnAllItems(): void {
     loadAllItems(list)
       .then((items) => run(core, items))

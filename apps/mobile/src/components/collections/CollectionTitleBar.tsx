@@ -14,12 +14,11 @@ import { useCore } from '../../stores/useCore';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { DOWNLOAD } from '../items/itemCommands';
-import type { SheetAction } from '../ui/ActionSheet';
 import { Icon } from '../ui/Icon';
 import { ScalePressable } from '../ui/ScalePressable';
 import { Text } from '../ui/Text';
 import type { Collection } from './Collection';
-import { createListAction, openCollectionMenu } from './CollectionMenu';
+import { createListAction, openCollectionMenu, type ListAction } from './CollectionMenu';
 
 const DISC_SIZE = 36;
 /** Scroll offsets. The bar is opaque before the cover reaches the status bar. */
@@ -43,7 +42,7 @@ function FloatingButton({
   label,
   onPress,
   scrollOffset,
-}: SheetAction & { scrollOffset: SharedValue<number> }): ReactNode {
+}: ListAction & { scrollOffset: SharedValue<number> }): ReactNode {
   const styles = useStyles();
   const plainStyle = useScrollFade(scrollOffset, BAR_FADE_RANGE);
   const discStyle = useScrollFade(scrollOffset, BAR_FADE_RANGE, [1, 0]);

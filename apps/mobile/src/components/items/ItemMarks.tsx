@@ -11,7 +11,7 @@ import { Badge } from '../ui/Badge';
 import { Icon, type IconProps } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-function Mark({ label, ...iconProps }: IconProps & { label: string }): ReactNode {
+export function Mark({ label, ...iconProps }: IconProps & { label: string }): ReactNode {
   return (
     <View role="img" aria-label={label}>
       <Icon size={14} color="textTertiary" {...iconProps} />
