@@ -1,0 +1,171 @@
+import { describe, expect, it } from 'vitest';
+import { generateTags } from '../../bench/largeLibrary/generateTags';
+import { createPlaylist, findSongs, seedTracks } from '../../dev/automation/libraryData';
+import {
+  dragByTouch,
+  longPress,
+  openTab,
+  tapButton,
+  tapRow,
+} from '../../dev/automation/phoneActions';
+import { openPhone } from './openPhone';
+
+const ROW_HEIGHT = 64;
+const THREE_TRACKS = [
+  { title: 'Anchor', artist: 'Bo', albumTitle: 'Harbor', year: 1984 },
+  { title: 'Breeze', artist: 'Ana', albumTitle: 'Tide', year: 2011 },
+  { title: 'Current', artist: 'Ana', albumTitle: 'Tide', year: 2011 },
+];
+
+async function openLibrary(tags = THREE_TRACKS) {
+  const { page } = await openPhone();
+  await seedTracks(page, tags);
+  return page;
+}
+
+async function openPlaylist(tags = THREE_TRACKS) {
+  const page = await openLibrary(tags);
+  const playlistId = await createPlaylist(page, 'Mix', await findSongs(page));
+  await openTab(page, 'Playlists');
+  await tapRow(page, 'Mix');
+  const listSavedEntryIds = () =>
+    page.evaluate(
+      async (id) => (await window.linnet.loadCore()).playlists.listEntryIds(id),
+      playlistId,
+    );
+  return { page, listSavedEntryIds };
+}
+
+/** Returns the titles of the track rows that are mounted on the current screen. */
+function listRowTitles(page) {
+  return page
+    .getByRole('button', { name: /^Options for/ })
+    .evaluateAll((buttons) =>
+      buttons.map((button) => button.ariaLabel.replace('Options for ', '')),
+    );
+}
+
+describe('library tabs', () => {
+  it('filters the songs while the user types', async () => {
+    const page = await openLibrary();
+
+    await page.getByRole('searchbox').pressSequentially('ana tide');
+
+    await expect.poll(() => listRowTitles(page)).toEqual(['Breeze', 'Current']);
+  });
+
+  it('keeps the sort order after a relaunch', async () => {
+    const page = await openLibrary();
+    await tapButton(page, 'Sort');
+    await page.getByRole('radio', { name: 'Year' }).tap();
+
+    await page.reload();
+
+    await expect.poll(() => listRowTitles(page)).toEqual(['Breeze', 'Current', 'Anchor']);
+  });
+
+  it('lists a song under Favorites after Favorite in its menu', async () => {
+    const page = await openLibrary();
+
+    await tapButton(page, 'Options for Breeze');
+    await tapButton(page, 'Favorite');
+    await tapButton(page, 'Favorites');
+
+    await expect.poll(() => listRowTitles(page)).toEqual(['Breeze']);
+  });
+
+  it('mounts only the rows near a letter after an alphabet jump', async () => {
+    const page = await openLibrary(generateTags(2000));
+
+    await page.getByRole('slider', { name: 'Alphabet index' }).getByText('W').tap();
+
+    await expect.poll(() => listRowTitles(page)).toContain('Wild');
+    expect((await listRowTitles(page)).length).toBeLessThan(100);
+  });
+});
+
+describe('selection', () => {
+  it('puts the selected songs in a new playlist', async () => {
+    const page = await openLibrary();
+    await longPress(page.getByRole('button', { name: /^Current/ }));
+    await page.getByRole('checkbox', { name: /^Anchor/ }).tap();
+
+    await tapButton(page, 'Add to playlist');
+    await tapButton(page, 'New playlist');
+    await page.getByLabel('Playlist name').fill('Mix');
+    await tapButton(page, 'Create');
+    await openTab(page, 'Playlists');
+    await tapRow(page, 'Mix');
+
+    await expect.poll(() => listRowTitles(page)).toEqual(['Current', 'Anchor']);
+  });
+
+  it('ends when the user leaves the screen', async () => {
+    const page = await openLibrary();
+    await tapButton(page, 'Options for Breeze');
+    await tapButton(page, 'Go to album');
+    await page.getByRole('heading', { name: 'Tide' }).waitFor();
+    await longPress(page.getByRole('button', { name: /^Current/ }));
+    await page.getByText('1 selected').waitFor();
+
+    await tapButton(page, 'Back');
+
+    await expect.poll(() => page.getByRole('toolbar').count()).toBe(0);
+  });
+});
+
+describe('a playlist', () => {
+  it('saves the order after a drag by touch', async () => {
+    const { page, listSavedEntryIds } = await openPlaylist();
+    const [first, second, third] = await listSavedEntryIds();
+
+    await dragByTouch(page.getByLabel('Reorder Anchor'), { deltaY: 2.5 * ROW_HEIGHT });
+
+    await expect.poll(listSavedEntryIds).toEqual([second, third, first]);
+    expect(await listRowTitles(page)).toEqual(['Breeze', 'Current', 'Anchor']);
+  });
+
+  it('scrolls while a dragged row is held at the bottom edge', async () => {
+    const { page, listSavedEntryIds } = await openPlaylist(generateTags(40));
+    const [first] = await listSavedEntryIds();
+    const handle = page.getByLabel(/^Reorder/).first();
+    const { y, height } = await handle.boundingBox();
+    const deltaY = page.viewportSize().height - y - height;
+
+    await dragByTouch(handle, { deltaY, holdAfterMs: 3000 });
+
+    await expect
+      .poll(async () => (await listSavedEntryIds()).indexOf(first))
+      .toBeGreaterThan(Math.ceil(deltaY / ROW_HEIGHT));
+  });
+
+  it('scrolls when a drag starts outside a handle', async () => {
+    const { page } = await openPlaylist(generateTags(40));
+
+    await dragByTouch(page.getByRole('button', { name: /·/ }).nth(5), { deltaY: -400 });
+
+    const heading = page.getByRole('heading', { name: 'Mix' });
+    await expect.poll(async () => (await heading.boundingBox()).y).toBeLessThan(0);
+  });
+
+  it('gets a removed song back with Undo', async () => {
+    const { page } = await openPlaylist();
+    await tapButton(page, 'Options for Breeze');
+    await tapButton(page, 'Remove from playlist');
+    await page.getByLabel('Reorder Breeze').waitFor({ state: 'detached' });
+
+    await tapButton(page, 'Undo');
+
+    await expect.poll(() => listRowTitles(page)).toEqual(['Anchor', 'Breeze', 'Current']);
+  });
+
+  it('is deleted after confirmation', async () => {
+    const { page } = await openPlaylist();
+
+    await tapButton(page, 'More options');
+    await tapButton(page, 'Delete playlist');
+    await tapButton(page, 'Delete');
+
+    await expect.poll(() => page.getByText('No playlists yet').isVisible()).toBe(true);
+  });
+});
