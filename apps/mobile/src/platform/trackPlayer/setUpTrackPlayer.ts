@@ -1,16 +1,10 @@
 import type { DeviceInfo } from '@linnet/core/platform/PlatformServices';
-import TrackPlayer, {
-  AppKilledPlaybackBehavior,
-  Capability,
-  type ResourceObject,
-} from 'react-native-track-player';
+import TrackPlayer, { AppKilledPlaybackBehavior, Capability } from 'react-native-track-player';
 
 /** Frequent enough for timed lyrics. */
 const PROGRESS_INTERVAL_SECONDS = 0.25;
 /** Outlasts a station's longest reconnection delay and its two-minute wait for a network. */
 const FOREGROUND_GRACE_PERIOD_SECONDS = 150;
-/** The declared type allows only a bundled image, but the native module also resolves a drawable. */
-const NOTIFICATION_ICON = { uri: 'ic_notification' } as unknown as ResourceObject;
 
 function isAlreadySetUpError(error: unknown): boolean {
   return error instanceof Object && 'code' in error && error.code === 'player_already_initialized';
@@ -36,7 +30,6 @@ export async function setUpTrackPlayer(
   await TrackPlayer.updateOptions({
     capabilities: [...buttons, Capability.SeekTo],
     compactCapabilities: buttons,
-    icon: NOTIFICATION_ICON,
     progressUpdateEventInterval: PROGRESS_INTERVAL_SECONDS,
     android: {
       appKilledPlaybackBehavior: AppKilledPlaybackBehavior.ContinuePlayback,

@@ -1,0 +1,425 @@
+import fc from 'fast-check';
+import { describe, expect, it, vi } from 'vitest';
+import { advanceTime, createTestPlayback } from '../../../../../test/testPlayback';
+import { buildItemDeletion } from '../../database/itemRepository';
+import { LinnetError } from '../../errors/LinnetError';
+import { assignPositions } from './assignPositions';
+
+const TEN_TITLES = [...'ABCDEFGHIJ'];
+/** Spans several pages, and is long enough that a shuffle never keeps its order. */
+const LONG_LIST = Array(250).fill(TEN_TITLES).flat();
+
+describe('shuffle', () => {
+  it('keeps the current entry playing and puts it first', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(TEN_TITLES, 4);
+
+    app.playback.setShuffle(true);
+    await advanceTime();
+
+    expect(app.getQueueTitles()[0]).toBe('E');
+    expect(app.player.state.loadCount).toBe(1);
+  });
+
+  it('holds each item once, in another order', async () => {
+    const app = await createTestPlayback();
+
+    app.playback.playList(app.getList(LONG_LIST), { isShuffled: true });
+    await advanceTime();
+
+    expect(app.getQueueTitles().toSorted()).toEqual(LONG_LIST.toSorted());
+    expect(app.getQueueTitles()).not.toEqual(LONG_LIST);
+  });
+
+  it('plays in the order that the queue shows', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(TEN_TITLES);
+    app.playback.setShuffle(true);
+    const expectedTitle = app.getQueueTitles()[1];
+
+    await app.finishItem();
+
+    expect(app.getAudibleTitle()).toBe(expectedTitle);
+  });
+
+  it('plays a Play next item next', async () => {
+    const app = await createTestPlayback();
+    app.playback.setShuffle(true);
+    await app.playTitles(['A', 'B', 'C', 'D']);
+
+    app.playback.playNext(app.getItems(['J']));
+    await app.finishItem();
+
+    expect(app.getAudibleTitle()).toBe('J');
+  });
+
+  it('restores the original order with the additions when turned off', async () => {
+    const app = await createTestPlayback();
+    app.playback.setShuffle(true);
+    await app.playTitles(['A', 'B', 'C', 'D'], 1);
+    app.playback.playNext(app.getItems(['I']));
+    app.playback.addToQueue(app.getItems(['J']));
+
+    app.playback.setShuffle(false);
+
+    expect(app.getQueueTitles()).toEqual(['A', 'B', 'I', 'C', 'D', 'J']);
+    expect(app.playback.queueStore.getState().currentIndex).toBe(1);
+  });
+});
+
+describe('queue edits', () => {
+  it('makes the first item added to an empty queue current, paused', async () => {
+    const app = await createTestPlayback();
+
+    app.playback.addToQueue(app.getItems(['A', 'B']));
+    await advanceTime();
+
+    expect(app.getCurrentTitle()).toBe('A');
+    expect(app.getState().status).toBe('paused');
+  });
+
+  it.each([
+    [0, 2, ['B', 'C', 'A'], 0],
+    [2, 0, ['C', 'A', 'B'], 2],
+    [1, 2, ['A', 'C', 'B'], 2],
+    [1, 3, ['A', 'B', 'C'], 1],
+    [-1, 0, ['A', 'B', 'C'], 1],
+  ])(
+    'moves index %i to %i and keeps B current',
+    async (fromIndex, toIndex, expectedTitles, expectedIndex) => {
+      const app = await createTestPlayback();
+      await app.playTitles(['A', 'B', 'C'], 1);
+
+      app.playback.moveEntry(fromIndex, toIndex);
+
+      expect(app.getQueueTitles()).toEqual(expectedTitles);
+      expect(app.playback.queueStore.getState().currentIndex).toBe(expectedIndex);
+    },
+  );
+
+  it('removes one of two entries of the same track', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B', 'A']);
+
+    app.playback.removeEntry(app.getEntryId(2));
+
+    expect(app.getQueueTitles()).toEqual(['A', 'B']);
+  });
+
+  it.each([
+    [0, 'B'],
+    [1, null],
+  ])(
+    'after removing the current entry at index %i of two, plays %s',
+    async (index, expectedTitle) => {
+      const app = await createTestPlayback();
+      await app.playTitles(['A', 'B'], index);
+
+      app.playback.removeEntry(app.getEntryId(index));
+      await advanceTime();
+
+      expect(app.getAudibleTitle()).toBe(expectedTitle);
+    },
+  );
+
+  it('clears the upcoming entries, including the preloaded one', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B', 'C', 'D'], 1);
+
+    app.playback.clearUpcoming();
+
+    expect(app.getQueueTitles()).toEqual(['A', 'B']);
+    expect(app.player.state).toMatchObject({ isPlaying: true, nextItem: null });
+  });
+
+  it('stops when the queue is cleared', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B']);
+
+    app.playback.clearQueue();
+    await advanceTime();
+
+    expect(app.getState()).toMatchObject({ currentItem: null, status: 'paused' });
+    expect(app.player.state.currentItem).toBeNull();
+  });
+
+  it('drops the entries of a deleted item', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['Jazz', 'A', 'Jazz']);
+
+    await app.core.radio.deleteStations([app.getItemId('Jazz')]);
+    await advanceTime();
+
+    expect(app.getQueueTitles()).toEqual(['A']);
+    expect(app.getAudibleTitle()).toBe('A');
+  });
+
+  it('follows a merge of the current track without reloading', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B']);
+
+    app.core.events.emit('tracksMerged', app.getItemId('A'), app.getItemId('J'));
+    await advanceTime();
+
+    expect(app.getQueueTitles()).toEqual(['J', 'B']);
+    expect(app.player.state.loadCount).toBe(1);
+  });
+});
+
+describe('undo', () => {
+  it('puts a removed entry back once, and keeps a later addition', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B', 'C']);
+    const undoRemoval = app.playback.removeEntry(app.getEntryId(1));
+    app.playback.addToQueue(app.getItems(['D']));
+
+    undoRemoval();
+    undoRemoval();
+
+    expect(app.getQueueTitles()).toEqual(['A', 'B', 'C', 'D']);
+  });
+
+  it.each([[['A']], [['A', 'B']]])('resumes the removed current entry of %j', async (titles) => {
+    const app = await createTestPlayback();
+    await app.playTitles(titles);
+    app.player.advancePosition(7000);
+    const undoRemoval = app.playback.removeEntry(app.getEntryId(0));
+    await advanceTime();
+
+    undoRemoval();
+    await advanceTime();
+
+    expect(app.getAudibleTitle()).toBe('A');
+    expect(app.player.state.positionMs).toBe(7000);
+  });
+
+  it('restores the original order of cleared entries under shuffle', async () => {
+    const app = await createTestPlayback();
+    app.playback.setShuffle(true);
+    await app.playTitles(TEN_TITLES, 4);
+    const undoClear = app.playback.clearUpcoming();
+
+    undoClear();
+    app.playback.setShuffle(false);
+
+    expect(app.getQueueTitles()).toEqual(TEN_TITLES);
+  });
+
+  it('does nothing after another list has replaced the queue', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B']);
+    const undoClear = app.playback.clearUpcoming();
+    await app.playTitles(['C']);
+
+    undoClear();
+
+    expect(app.getQueueTitles()).toEqual(['C']);
+  });
+});
+
+describe('a list that takes a second to read', () => {
+  async function playSlowList(titles: string[], titlesAfterDelay = titles) {
+    const app = await createTestPlayback();
+    const loadItems = vi
+      .fn(async () => {
+        await new Promise((resolve) => setTimeout(resolve, 1000));
+        return app.getItems(titlesAfterDelay);
+      })
+      .mockImplementationOnce(app.getList(titles).loadItems);
+    app.playback.playListFrom({ ...app.getList(titles), loadItems }, 0);
+    await advanceTime();
+    return app;
+  }
+
+  it('starts its first item at once', async () => {
+    const app = await playSlowList(['A', 'B']);
+
+    expect(app.getAudibleTitle()).toBe('A');
+  });
+
+  it('applies an addition made meanwhile', async () => {
+    const app = await playSlowList(['A', 'B']);
+
+    app.playback.addToQueue(app.getItems(['C']));
+    await advanceTime(1000);
+
+    expect(app.getQueueTitles()).toEqual(['A', 'B', 'C']);
+  });
+
+  it('advances when the first item ends meanwhile', async () => {
+    const app = await playSlowList(['A', 'B']);
+
+    await app.finishItem();
+    await advanceTime(1000);
+
+    expect(app.getAudibleTitle()).toBe('B');
+  });
+
+  it('does not replace a list that was started meanwhile', async () => {
+    const app = await playSlowList(['A', 'B']);
+
+    await app.playTitles(['C']);
+    await advanceTime(1000);
+
+    expect(app.getQueueTitles()).toEqual(['C']);
+  });
+
+  it('keeps the tapped item current when a scan shifts it', async () => {
+    const app = await playSlowList(['B', 'C'], ['A', 'B', 'C']);
+
+    await advanceTime(1000);
+
+    expect(app.getQueueTitles()).toEqual(['A', 'B', 'C']);
+    expect(app.playback.queueStore.getState().currentIndex).toBe(1);
+  });
+});
+
+describe('after a relaunch', () => {
+  it('has the queue, index and position, paused and with the player untouched', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B', 'Jazz'], 1);
+    app.player.advancePosition(42_000);
+
+    const relaunched = await app.relaunch();
+    await relaunched.restoration;
+
+    expect(relaunched.playback.queueStore.getState()).toEqual(app.playback.queueStore.getState());
+    expect(relaunched.getPositionMs()).toBe(42_000);
+    expect(relaunched.getState().status).toBe('paused');
+    expect(relaunched.player.state.loadCount).toBe(0);
+  });
+
+  it('plays from the position of the last pause', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A']);
+    await advanceTime(100);
+    app.player.advancePosition(2500);
+    app.playback.pause();
+    const relaunched = await app.relaunch();
+    await relaunched.restoration;
+
+    relaunched.playback.play();
+    await advanceTime();
+
+    expect(relaunched.player.state).toMatchObject({ isPlaying: true, positionMs: 2500 });
+  });
+
+  it('has both orders of an edited, shuffled queue', async () => {
+    const app = await createTestPlayback();
+    app.playback.setShuffle(true);
+    await app.playTitles(LONG_LIST, 7);
+    await advanceTime(100);
+    app.playback.moveEntry(2000, 3);
+    app.playback.removeEntry(app.getEntryId(9));
+    app.playback.playNext(app.getItems(['Jazz']));
+
+    const relaunched = await app.relaunch();
+    await relaunched.restoration;
+
+    expect(relaunched.playback.queueStore.getState()).toEqual(app.playback.queueStore.getState());
+  });
+
+  it('has no queue if it was cleared', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A']);
+    await advanceTime(100);
+    app.playback.clearQueue();
+
+    const relaunched = await app.relaunch();
+    await relaunched.restoration;
+
+    expect(relaunched.getQueueTitles()).toEqual([]);
+  });
+
+  it('starts at the first entry if the current track no longer exists', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B'], 1);
+    await advanceTime(100);
+    await app.database.executeBatch(buildItemDeletion('track', [app.getItemId('B')]));
+
+    const relaunched = await app.relaunch();
+    await relaunched.restoration;
+
+    expect(relaunched.getCurrentTitle()).toBe('A');
+  });
+
+  it('prefers a song that is tapped during the restoration', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(LONG_LIST);
+    const relaunched = await app.relaunch();
+
+    await relaunched.playTitles(['C']);
+
+    expect(relaunched.getQueueTitles()).toEqual(['C']);
+  });
+
+  it('gives an entry that is added during the restoration its own id', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A']);
+    const relaunched = await app.relaunch();
+
+    relaunched.playback.addToQueue(app.getItems(['B']));
+    await relaunched.restoration;
+
+    expect(relaunched.getEntryId(1)).not.toBe(relaunched.getEntryId(0));
+  });
+});
+
+describe('saving', () => {
+  it('writes one row and the cursor for a move', async () => {
+    const app = await createTestPlayback();
+    const countChanges = async () =>
+      (await app.database.query('SELECT total_changes() AS rowCount'))[0].rowCount;
+    await app.playTitles(LONG_LIST);
+    await advanceTime(100);
+    const earlierCount = await countChanges();
+
+    app.playback.moveEntry(2000, 5);
+    await advanceTime(100);
+
+    expect((await countChanges()) - earlierCount).toBe(2);
+  });
+
+  it('reports a full disk once, however many saves fail', async () => {
+    const app = await createTestPlayback();
+    vi.spyOn(app.database, 'executeBatch').mockRejectedValue(new LinnetError('storage_full', ''));
+    await app.playTitles(['A', 'B']);
+    await advanceTime(100);
+
+    app.player.advancePosition(20_000);
+    await advanceTime(100);
+
+    expect(app.reportedCodes).toEqual(['storage_full']);
+  });
+
+  it('writes the whole queue after a failed save', async () => {
+    const app = await createTestPlayback();
+    vi.spyOn(app.database, 'executeBatch').mockRejectedValueOnce(
+      new LinnetError('storage_full', ''),
+    );
+    await app.playTitles(['A', 'B']);
+    await advanceTime(100);
+    app.playback.addToQueue(app.getItems(['C']));
+
+    const relaunched = await app.relaunch();
+    await relaunched.restoration;
+
+    expect(relaunched.getQueueTitles()).toEqual(['A', 'B', 'C']);
+  });
+
+  it('gives any order distinct, increasing positions, also where no gap is left', () => {
+    const savedPositions = fc.array(fc.option(fc.integer({ min: 1, max: 12 }), { nil: undefined }));
+    const property = fc.property(savedPositions, (values) => {
+      const entries = [...values.keys()];
+      const positions = new Map(values.entries());
+
+      assignPositions(entries, positions);
+
+      const assigned = [0, ...entries.map((entry) => positions.get(entry))];
+      expect(assigned).toEqual(
+        [...new Set(assigned)].filter(Number.isInteger).toSorted((left, right) => left - right),
+      );
+    });
+    fc.assert(property, { seed: 1, numRuns: 1000 });
+  });
+});

@@ -1,0 +1,312 @@
+import { describe, expect, it } from 'vitest';
+import { advanceTime, createTestPlayback } from '../../../../test/testPlayback';
+
+const ALL_DELAYS_MS = 2000 + 4000 + 8000;
+
+/** Plays a station whose connection then drops, and whose later loads fail. */
+async function dropStation() {
+  const app = await createTestPlayback();
+  await app.playTitles(['Jazz', 'A']);
+  app.player.state.loadOutcome = 'failed';
+  await app.failItem();
+  return { ...app, getAttemptCount: () => app.player.state.loadCount - 1 };
+}
+
+describe('a station in the queue', () => {
+  it.each([
+    ['Jazz', false],
+    ['News', true],
+  ])('%s starts after a track as a live stream with isHls %s', async (title, isHls) => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', title]);
+
+    await app.finishItem();
+
+    expect(app.getAudibleTitle()).toBe(title);
+    expect(app.player.state.currentItem).toMatchObject({ isHls, metadata: { durationMs: null } });
+  });
+
+  it.each(['off', 'all', 'one'] as const)(
+    'reconnects at the end of its stream under repeat-%s, and never advances',
+    async (mode) => {
+      const app = await createTestPlayback();
+      app.playback.setRepeat(mode);
+      await app.playTitles(['Jazz', 'A']);
+
+      await app.finishItem();
+
+      expect(app.getCurrentTitle()).toBe('Jazz');
+      expect(app.getState().status).toBe('reconnecting');
+    },
+  );
+
+  it('returns to the live position after a pause', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['Jazz']);
+    app.player.advancePosition(5000);
+    app.playback.pause();
+
+    app.playback.play();
+    await advanceTime();
+
+    expect(app.player.state).toMatchObject({ loadCount: 2, positionMs: 0, isPlaying: true });
+  });
+
+  it('ignores a seek', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['Jazz']);
+
+    app.playback.seekTo(5000);
+
+    expect(app.player.state.positionMs).toBe(0);
+  });
+
+  it('is left by Previous however long it has played', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'Jazz'], 1);
+    app.player.advancePosition(10_000);
+
+    app.playback.skipToPrevious();
+    await advanceTime();
+
+    expect(app.getAudibleTitle()).toBe('A');
+  });
+
+  it('is recorded in the history once, also across a reconnection', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['Jazz']);
+    app.player.advancePosition(30_000);
+    await app.finishItem();
+    await advanceTime(2000);
+
+    app.player.advancePosition(30_000);
+
+    expect(await app.getHistoryTitles()).toEqual(['Jazz']);
+  });
+
+  it('fails at once when its address serves no audio', async () => {
+    const app = await createTestPlayback();
+    app.streamProbe.responses['http://radio.test/news.m3u8'] = {
+      contentType: 'text/html',
+      body: '<html></html>',
+    };
+
+    await app.playTitles(['News', 'A']);
+
+    expect(app.getState()).toMatchObject({ status: 'failed', errorCode: 'station_not_audio' });
+  });
+});
+
+describe('the stream title', () => {
+  it('appears decoded in the state and on the lock screen', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['Jazz']);
+
+    app.player.sendEvent({ type: 'streamTitle', title: '&#38632; - Ana' });
+
+    expect(app.getState().streamTitle).toBe('雨 - Ana');
+    expect(app.player.state.currentItem?.metadata).toMatchObject({
+      title: '雨 - Ana',
+      artist: 'Jazz',
+    });
+  });
+
+  it('is cleared by a skip', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['Jazz', 'News']);
+    app.player.sendEvent({ type: 'streamTitle', title: 'Rain' });
+
+    app.playback.skipToNext();
+
+    expect(app.getState().streamTitle).toBeNull();
+  });
+
+  it('is ignored for a track', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A']);
+
+    app.player.sendEvent({ type: 'streamTitle', title: 'Rain' });
+
+    expect(app.getState().streamTitle).toBeNull();
+  });
+});
+
+describe('reconnection', () => {
+  it.each([
+    [1999, 0],
+    [2000, 1],
+    [5999, 1],
+    [6000, 2],
+    [13_999, 2],
+    [14_000, 3],
+    [600_000, 3],
+  ])('has after %i ms made %i attempts', async (elapsedMs, expectedCount) => {
+    const app = await dropStation();
+
+    await advanceTime(elapsedMs);
+
+    expect(app.getAttemptCount()).toBe(expectedCount);
+  });
+
+  it('leaves the station current and failed after the last attempt', async () => {
+    const app = await dropStation();
+
+    await advanceTime(ALL_DELAYS_MS);
+
+    expect(app.getCurrentTitle()).toBe('Jazz');
+    expect(app.getState()).toMatchObject({ status: 'failed', errorCode: 'station_unreachable' });
+  });
+
+  it('is retried by Play after it failed', async () => {
+    const app = await dropStation();
+    await advanceTime(ALL_DELAYS_MS);
+    app.player.state.loadOutcome = 'ready';
+
+    app.playback.play();
+    await advanceTime();
+
+    expect(app.getState()).toMatchObject({ status: 'playing', errorCode: null });
+  });
+
+  it.each([
+    [9000, 1],
+    [10_000, 2],
+  ])(
+    'after %i ms of playback and another drop, has made %i attempts 2 s later',
+    async (listenedMs, expectedCount) => {
+      const app = await dropStation();
+      app.player.state.loadOutcome = 'ready';
+      await advanceTime(2000);
+      app.player.advancePosition(listenedMs);
+
+      await app.failItem();
+      await advanceTime(2000);
+
+      expect(app.getAttemptCount()).toBe(expectedCount);
+    },
+  );
+
+  it('starts after a stall', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['Jazz']);
+
+    app.player.sendItemEvent('buffering');
+    await advanceTime(12_000);
+
+    expect(app.getState().status).toBe('reconnecting');
+  });
+
+  it('starts when the playlist of a station cannot be fetched', async () => {
+    const app = await createTestPlayback();
+    app.streamProbe.responses['http://radio.test/news.m3u8'] = { status: 503 };
+
+    await app.playTitles(['News']);
+
+    expect(app.getState().status).toBe('reconnecting');
+  });
+
+  it('is cancelled by a pause', async () => {
+    const app = await dropStation();
+
+    app.playback.pause();
+    await advanceTime(ALL_DELAYS_MS);
+
+    expect(app.getAttemptCount()).toBe(0);
+  });
+
+  it('is cancelled by a skip', async () => {
+    const app = await dropStation();
+    app.player.state.loadOutcome = 'ready';
+
+    app.playback.skipToNext();
+    await advanceTime(ALL_DELAYS_MS);
+
+    expect(app.getAudibleTitle()).toBe('A');
+    expect(app.player.state.loadCount).toBe(2);
+  });
+
+  it('is cancelled by the sleep timer', async () => {
+    const app = await dropStation();
+    app.fakes.networkMonitor.store.setState({ isConnected: false });
+    app.playback.startSleepTimer(1);
+    await advanceTime(60_000);
+
+    app.fakes.networkMonitor.store.setState({ isConnected: true });
+    await advanceTime(ALL_DELAYS_MS);
+
+    expect(app.getAttemptCount()).toBe(0);
+  });
+
+  it('waits for a network before an attempt', async () => {
+    const app = await dropStation();
+    app.fakes.networkMonitor.store.setState({ isConnected: false });
+    await advanceTime(2000 + 119_000);
+
+    app.fakes.networkMonitor.store.setState({ isConnected: true });
+    await advanceTime();
+
+    expect(app.getAttemptCount()).toBe(1);
+  });
+
+  it('fails after two minutes without a network', async () => {
+    const app = await dropStation();
+    app.fakes.networkMonitor.store.setState({ isConnected: false });
+
+    await advanceTime(2000 + 120_000);
+
+    expect(app.getState()).toMatchObject({ status: 'failed', errorCode: 'offline' });
+  });
+
+  it.each([
+    [ALL_DELAYS_MS - 1, ['playback']],
+    [ALL_DELAYS_MS, []],
+  ])('holds after %i ms the background tasks %j', async (elapsedMs, expectedNames) => {
+    const app = await dropStation();
+
+    await advanceTime(elapsedMs);
+
+    expect(app.fakes.backgroundTasks.getActiveTaskNames()).toEqual(expectedNames);
+  });
+
+  it('ends when the background task expires', async () => {
+    const app = await dropStation();
+
+    app.fakes.backgroundTasks.expireTasks();
+    await advanceTime(ALL_DELAYS_MS);
+
+    expect(app.getAttemptCount()).toBe(0);
+    expect(app.getState().status).toBe('failed');
+  });
+});
+
+describe('without premium', () => {
+  it('skips a queued station and reports why', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'Jazz', 'News', 'B']);
+    await app.core.settings.updateSettings({ premium: false });
+
+    await app.finishItem();
+
+    expect(app.getAudibleTitle()).toBe('B');
+    expect(app.reportedCodes).toEqual(['premium_required']);
+  });
+
+  it('refuses a tapped station', async () => {
+    const app = await createTestPlayback();
+    await app.core.settings.updateSettings({ premium: false });
+
+    await app.playTitles(['Jazz', 'A']);
+
+    expect(app.getState()).toMatchObject({ status: 'failed', errorCode: 'premium_required' });
+  });
+
+  it('stops the station that is playing', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['Jazz']);
+
+    await app.core.settings.updateSettings({ premium: false });
+
+    expect(app.player.state.currentItem).toBeNull();
+    expect(app.getState().errorCode).toBe('premium_required');
+  });
+});

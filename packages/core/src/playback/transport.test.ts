@@ -1,0 +1,362 @@
+import { describe, expect, it, vi } from 'vitest';
+import { advanceTime, createTestPlayback, TRACK_DURATION_MS } from '../../../../test/testPlayback';
+import { LinnetError } from '../errors/LinnetError';
+
+describe('advancing', () => {
+  it('plays the tapped song with its list as the queue', async () => {
+    const app = await createTestPlayback();
+
+    await app.playTitles(['A', 'B', 'C'], 1);
+
+    expect(app.getAudibleTitle()).toBe('B');
+    expect(app.getQueueTitles()).toEqual(['A', 'B', 'C']);
+  });
+
+  it('continues with the preloaded track without another load', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B', 'C']);
+
+    await app.finishItem();
+
+    expect(app.getCurrentTitle()).toBe('B');
+    expect(app.player.state).toMatchObject({
+      loadCount: 1,
+      nextItem: { metadata: { title: 'C' } },
+    });
+  });
+
+  it('returns to the first entry and pauses at the end of the queue', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B'], 1);
+
+    await app.finishItem();
+
+    expect(app.getCurrentTitle()).toBe('A');
+    expect(app.getAudibleTitle()).toBeNull();
+  });
+
+  it.each([
+    ['all', 'A'],
+    ['one', 'B'],
+  ] as const)('under repeat-%s, follows the last track with %s', async (mode, expectedTitle) => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B'], 1);
+    app.playback.setRepeat(mode);
+    await advanceTime();
+
+    await app.finishItem();
+
+    expect([app.getAudibleTitle(), app.getCurrentTitle()]).toEqual([expectedTitle, expectedTitle]);
+  });
+
+  it('does not keep a removed entry that the player had already reached', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B', 'C']);
+    const { loadId } = app.player.state.nextItem;
+    app.playback.removeEntry(app.getEntryId(1));
+
+    app.player.sendEvent({ type: 'activated', loadId });
+    await advanceTime();
+
+    expect(app.getAudibleTitle()).toBe('C');
+  });
+
+  it.each(['ended', 'failed'] as const)('ignores a late "%s" of a replaced track', async (type) => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A']);
+    const { loadId } = app.player.state.currentItem;
+    await app.playTitles(['B', 'C']);
+
+    app.player.sendEvent({ type, loadId });
+    await advanceTime();
+
+    expect(app.getAudibleTitle()).toBe('B');
+  });
+});
+
+describe('next, previous and seek', () => {
+  it('leaves the track on Next under repeat-one', async () => {
+    const app = await createTestPlayback();
+    app.playback.setRepeat('one');
+    await app.playTitles(['A', 'B']);
+
+    app.playback.skipToNext();
+    await advanceTime();
+
+    expect(app.getAudibleTitle()).toBe('B');
+  });
+
+  it('loads only the final track of rapid skips', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B', 'C']);
+
+    app.playback.skipToNext();
+    app.playback.skipToNext();
+    await advanceTime();
+
+    expect(app.getAudibleTitle()).toBe('C');
+    expect(app.player.state.loadCount).toBe(2);
+  });
+
+  it.each([
+    [3000, 'A'],
+    [3001, 'B'],
+  ])('on Previous at %i ms, plays %s from its start', async (positionMs, expectedTitle) => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B'], 1);
+    app.player.advancePosition(positionMs);
+
+    app.playback.skipToPrevious();
+    await advanceTime();
+
+    expect(app.getAudibleTitle()).toBe(expectedTitle);
+    expect(app.player.state.positionMs).toBe(0);
+  });
+
+  it.each([
+    [-5, 0],
+    [NaN, 0],
+    [TRACK_DURATION_MS + 1, TRACK_DURATION_MS],
+  ])('keeps a seek to %d ms within the track', async (positionMs, expectedPositionMs) => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A']);
+
+    app.playback.seekTo(positionMs);
+
+    expect(app.player.state.positionMs).toBe(expectedPositionMs);
+  });
+
+  it('stays silent when paused during a load', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B']);
+
+    app.playback.skipToNext();
+    app.playback.pause();
+    await advanceTime();
+
+    expect(app.getAudibleTitle()).toBeNull();
+  });
+
+  it.each(['play', 'skipToNext', 'skipToPrevious'] as const)(
+    'stays paused on %s with an empty queue',
+    async (command) => {
+      const app = await createTestPlayback();
+
+      app.playback[command]();
+      await advanceTime();
+
+      expect(app.getState()).toMatchObject({ status: 'paused', currentItem: null });
+    },
+  );
+});
+
+describe('unplayable tracks', () => {
+  it('are skipped in one step with one report', async () => {
+    const app = await createTestPlayback();
+    await app.updateTracks(['B', 'C', 'D'], 'missing = 1');
+    await app.playTitles(['A', 'B', 'C', 'D', 'E']);
+
+    await app.finishItem();
+
+    expect(app.getAudibleTitle()).toBe('E');
+    expect(app.player.state.loadCount).toBe(2);
+    expect(app.reportedCodes).toEqual(['file_not_found']);
+  });
+
+  it('are skipped across several query pages', async () => {
+    const app = await createTestPlayback();
+    await app.updateTracks(['A'], 'missing = 1');
+
+    await app.playTitles([...Array(2500).fill('A'), 'B']);
+
+    expect(app.getAudibleTitle()).toBe('B');
+  });
+
+  it.each([
+    [['A', 'B', 'C'], 'A'],
+    [['B', 'B', 'C'], 'C'],
+  ])('are skipped backward from the end of %j to %s', async (titles, expectedTitle) => {
+    const app = await createTestPlayback();
+    await app.updateTracks(['B'], 'missing = 1');
+    await app.playTitles(titles, 2);
+
+    app.playback.skipToPrevious();
+    await advanceTime();
+
+    expect(app.getAudibleTitle()).toBe(expectedTitle);
+  });
+
+  it.each(['off', 'all', 'one'] as const)(
+    'stop playback under repeat-%s when nothing is playable',
+    async (mode) => {
+      const app = await createTestPlayback();
+      await app.updateTracks(['A', 'B'], 'missing = 1');
+      app.playback.setRepeat(mode);
+
+      await app.playTitles(['A', 'B']);
+
+      expect(app.getState()).toMatchObject({ status: 'failed', errorCode: 'file_not_found' });
+    },
+  );
+
+  it('are each tried once under repeat-all when the player fails on all of them', async () => {
+    const app = await createTestPlayback();
+    app.player.state.loadOutcome = 'failed';
+    app.playback.setRepeat('all');
+
+    await app.playTitles(['A', 'B', 'C']);
+
+    expect(app.player.state.loadCount).toBe(3);
+    expect(app.getState().status).toBe('failed');
+    expect(app.reportedCodes).toEqual(['playback_failed']);
+  });
+
+  it('are not assumed when the player itself refuses a command', async () => {
+    const app = await createTestPlayback();
+    vi.spyOn(app.player, 'load').mockRejectedValue(new LinnetError('playback_failed', 'no setup'));
+
+    await app.playTitles(['A', 'B']);
+
+    expect(app.getCurrentTitle()).toBe('A');
+    expect(app.getState().status).toBe('failed');
+  });
+});
+
+describe('stalls', () => {
+  it('reloads at the same position after 12 s of buffering', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A']);
+    app.player.advancePosition(5000);
+
+    app.player.sendItemEvent('buffering');
+    await advanceTime(12_000);
+
+    expect(app.player.state).toMatchObject({ loadCount: 2, positionMs: 5000, isPlaying: true });
+  });
+
+  it('fails on the same track when the reload also stalls', async () => {
+    const app = await createTestPlayback();
+    app.player.state.loadOutcome = 'buffering';
+    await app.playTitles(['A', 'B']);
+
+    await advanceTime(24_000);
+
+    expect(app.getCurrentTitle()).toBe('A');
+    expect(app.getState()).toMatchObject({ status: 'failed', errorCode: 'playback_stalled' });
+  });
+
+  it('does not count buffering that progress has ended', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A']);
+
+    app.player.sendItemEvent('buffering');
+    app.player.advancePosition(1000);
+    await advanceTime(60_000);
+
+    expect(app.player.state.loadCount).toBe(1);
+  });
+});
+
+describe('history', () => {
+  it.each([
+    [29_000, []],
+    [30_000, ['A']],
+  ])('after %i ms of listening holds %j', async (listenedMs, expectedTitles) => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A']);
+
+    app.player.advancePosition(listenedMs);
+
+    expect(await app.getHistoryTitles()).toEqual(expectedTitles);
+  });
+
+  it.each([5000, 90_000])(
+    'records one event for a track that ends after %i ms',
+    async (listenedMs) => {
+      const app = await createTestPlayback();
+      await app.playTitles(['A', 'B']);
+      app.player.advancePosition(listenedMs);
+
+      await app.finishItem();
+
+      expect(await app.getHistoryTitles()).toEqual(['A']);
+    },
+  );
+
+  it('does not count a seek as listening', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A']);
+
+    app.playback.seekTo(100_000);
+    app.player.advancePosition(5000);
+
+    expect(await app.getHistoryTitles()).toEqual([]);
+  });
+
+  it('records each repetition under repeat-one', async () => {
+    const app = await createTestPlayback();
+    app.playback.setRepeat('one');
+    await app.playTitles(['A']);
+
+    await app.finishItem();
+    await app.finishItem();
+
+    expect(await app.getHistoryTitles()).toEqual(['A', 'A']);
+  });
+
+  it('holds the last 100 plays, newest first', async () => {
+    const app = await createTestPlayback();
+    const sql = "INSERT INTO playEvents (itemType, itemId, playedAt) VALUES ('track', ?, '')";
+    await app.database.executeBatch(Array(100).fill({ sql, parameters: [app.getItemId('A')] }));
+    await app.playTitles(['B']);
+
+    await app.finishItem();
+
+    expect(await app.getHistoryTitles()).toEqual(['B', ...Array(99).fill('A')]);
+  });
+
+  it('announces a recorded play', async () => {
+    const app = await createTestPlayback();
+    const onDataChanged = vi.fn();
+    app.core.events.on('dataChanged', onDataChanged);
+    await app.playTitles(['A']);
+
+    await app.finishItem();
+
+    expect(onDataChanged).toHaveBeenCalledWith('history');
+  });
+});
+
+describe('the current item', () => {
+  it('shows that it became a favorite', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A']);
+
+    await app.core.library.setFavorite(app.getItems(['A']), true);
+    await advanceTime();
+
+    expect(app.getState().currentItem).toMatchObject({ track: { isFavorite: true } });
+  });
+
+  it('shows edited tags on the lock screen', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A']);
+
+    await app.updateTracks(['A'], "title = 'Harbor'");
+
+    expect(app.getAudibleTitle()).toBe('Harbor');
+  });
+
+  it('notifies neither state nor queue subscribers of progress', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A']);
+    const listener = vi.fn();
+    app.playback.store.subscribe(listener);
+    app.playback.queueStore.subscribe(listener);
+
+    app.player.advancePosition(60_000);
+    await advanceTime();
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+});
