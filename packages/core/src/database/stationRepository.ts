@@ -2,7 +2,7 @@ import type { PageRange } from '../model/ListQuery';
 import type { Station } from '../model/Station';
 import type { StationDraft, StreamFormat } from '../model/StationDraft';
 import type { SqlDatabase, SqlStatement } from '../platform/SqlDatabase';
-import { createSearchKey, createSortKey } from '../text/textKeys';
+import { createSortKey } from '../text/textKeys';
 import { buildItemDeletion, parseStation, STATION_COLUMNS } from './itemRepository';
 import {
   buildPlaceholders,
@@ -20,21 +20,6 @@ const RANDOM_UUID = `lower(
   hex(randomblob(4)) || '-' || hex(randomblob(2)) || '-4' || substr(hex(randomblob(2)), 2) || '-' ||
   substr('89ab', 1 + (random() & 3), 1) || substr(hex(randomblob(2)), 2) || '-' || hex(randomblob(6))
 )`;
-
-function buildTextColumns({
-  name,
-  url,
-  urlKey,
-  host,
-}: StationDraft): Record<'name' | 'url' | 'urlKey' | 'sortKey' | 'searchKey', string> {
-  return {
-    name,
-    url,
-    urlKey,
-    sortKey: createSortKey(name),
-    searchKey: createSearchKey([name, host]),
-  };
-}
 
 function selectPage<Row>(
   database: SqlDatabase,
@@ -113,10 +98,15 @@ export async function selectSavedUrlKeys(
 }
 
 function buildStationInsert(drafts: readonly StationDraft[]): SqlStatement {
-  const rows = drafts.map((draft) => {
-    const { name, url, urlKey, sortKey, searchKey } = buildTextColumns(draft);
-    return [name, url, urlKey, sortKey, searchKey, draft.kind, Number(draft.isPlaylist)];
-  });
+  const rows = drafts.map(({ name, url, urlKey, searchKey, kind, isPlaylist }) => [
+    name,
+    url,
+    urlKey,
+    createSortKey(name),
+    searchKey,
+    kind,
+    Number(isPlaylist),
+  ]);
   // Without a WHERE clause, SQLite would parse ON CONFLICT as the start of a join constraint.
   return {
     sql: `INSERT INTO stations (id, addedAt, name, url, urlKey, sortKey, searchKey, kind, isPlaylist)
@@ -139,11 +129,18 @@ export function insertStations(
 export function updateStation(
   database: SqlDatabase,
   stationId: string,
-  draft: StationDraft,
+  { name, url, urlKey, searchKey }: StationDraft,
   format: StreamFormat | null,
 ): Promise<void> {
   return database.executeBatch([
-    buildUpdate('stations', stationId, { ...buildTextColumns(draft), ...format }),
+    buildUpdate('stations', stationId, {
+      name,
+      url,
+      urlKey,
+      searchKey,
+      sortKey: createSortKey(name),
+      ...format,
+    }),
   ]);
 }
 

@@ -8,6 +8,7 @@ export interface StationDraft {
   /** Equal for two stations that are duplicates. */
   urlKey: string;
   host: string;
+  searchKey: string;
   kind: StationKind;
   /** True when `url` serves an HLS, M3U or PLS playlist instead of audio. */
   isPlaylist: boolean;

@@ -5,6 +5,7 @@ import {
   selectStationIds,
   selectStationPage,
 } from '../database/stationRepository';
+import { LinnetError } from '../errors/LinnetError';
 import { createStationReference, type ItemReference } from '../model/ItemReference';
 import type { PageRange } from '../model/ListQuery';
 import type { Station } from '../model/Station';
@@ -26,7 +27,8 @@ export interface RadioService extends StationEditor {
   /** Lists favorites first, then by name. */
   listStations: (searchText: string, range: PageRange) => Promise<Station[]>;
   listStationReferences: (searchText: string, range: PageRange) => Promise<ItemReference[]>;
-  getStation: (stationId: string) => Promise<Station | null>;
+  /** Rejects with `station_not_found`. */
+  getStation: (stationId: string) => Promise<Station>;
   /** Reads an M3U or PLS file without contacting any station. Rejects with `station_list_*`. */
   previewStationList: (file: PickedFile, options?: ImportOptions) => Promise<StationListPreview>;
   /** Saves entries of a preview, except those that are already saved. */
@@ -46,7 +48,11 @@ export function createRadioService(context: CoreContext): RadioService {
     listStations: (searchText, range) => selectStationPage(database, searchText, range),
     listStationReferences: async (searchText, range) =>
       (await selectStationIds(database, searchText, range)).map(createStationReference),
-    getStation: (stationId) => selectStation(database, 'id', stationId),
+    async getStation(stationId) {
+      const station = await selectStation(database, 'id', stationId);
+      if (!station) throw new LinnetError('station_not_found', `no station has id ${stationId}`);
+      return station;
+    },
     previewStationList: (file, options) => previewStationList(context, file, options),
     importStations: (drafts, options) => importStations(context, drafts, options),
     resolveStream: (station) => resolveStream(context, station),

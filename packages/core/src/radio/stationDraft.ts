@@ -1,4 +1,5 @@
 import type { StationDraft } from '../model/StationDraft';
+import { createSearchKey } from '../text/textKeys';
 import { parseHttpUrl } from '../text/urls';
 import { getFormatFromUrl } from './streamFormat';
 
@@ -32,11 +33,13 @@ export function createStationDraft(input: StationInput): StationDraft | null {
   const root = urlRoot === undefined ? null : parseHttpUrl(`${urlRoot}/`);
   if (!root) return null;
   const host = root.hostname;
+  const name = cleanName(input.name) || host;
   return {
-    name: cleanName(input.name) || host,
+    name,
     url,
     urlKey: root.href + resource,
     host,
+    searchKey: createSearchKey([name, host]),
     ...getFormatFromUrl(url),
   };
 }

@@ -8,6 +8,7 @@ import { TEMPORARY_DIRECTORY, type FileStorage } from '../platform/FileStorage';
 import { assertPremium } from '../premium/assertPremium';
 import { isAudioFileName } from '../tags/audioFormats';
 import { decodeText } from '../text/decodeText';
+import { splitSearchTerms } from '../text/textKeys';
 import { parseStationList } from './parseStationList';
 import { processInChunks } from './processInChunks';
 import { createStationDraft, type StationInput } from './stationDraft';
@@ -108,6 +109,14 @@ export async function previewStationList(
   await processInChunks(inputs, addEntries, { signal });
   if (entriesByUrlKey.size === 0) throw createNoStationsError(inputs);
   return { entries: [...entriesByUrlKey.values()], unsupportedCount };
+}
+
+/** Matches by the same rule as the search of saved stations. */
+export function filterPreviewEntries(entries: PreviewEntry[], searchText: string): PreviewEntry[] {
+  return splitSearchTerms(searchText).reduce(
+    (matches, term) => matches.filter((entry) => entry.searchKey.includes(term)),
+    entries,
+  );
 }
 
 /** Each chunk is one transaction, so an interrupted import keeps its work and can be repeated. */
