@@ -1,0 +1,55 @@
+import { parseStreamTitle } from '@linnet/core/radio/streamTitle';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { watchStreamTitles } from '../../dev/preview/browserStreamTitles';
+import { createTestCore } from '../testCore';
+import { startHlsStream, startIcecast } from './radioServers';
+
+async function addAndResolve(url: string) {
+  const { radio } = (await createTestCore({ isPremium: true })).core;
+  const station = await radio.addStation({ name: 'Tone', url });
+  return { kind: station.kind, ...(await radio.resolveStream(station)) };
+}
+
+describe('an Icecast mount', () => {
+  it.each([
+    { format: 'mp3', contentType: 'audio/mpeg' },
+    { format: 'adts', contentType: 'audio/aac' },
+    { format: 'ogg', contentType: 'application/ogg' },
+  ])('of type $contentType is an HTTP stream', async (source) => {
+    const { url } = await startIcecast(source);
+
+    expect(await addAndResolve(url)).toEqual({ kind: 'http', url, isHls: false });
+  });
+
+  it('is found through the M3U file that Icecast generates', async () => {
+    const { url } = await startIcecast();
+
+    expect(await addAndResolve(`${url}.m3u`)).toEqual({ kind: 'http', url, isHls: false });
+  });
+
+  it('is unreachable without a source', async () => {
+    const { url } = await startIcecast();
+
+    await expect(addAndResolve(`${url}-absent`)).rejects.toMatchObject({
+      code: 'station_unreachable',
+    });
+  });
+
+  it('delivers a title outside Latin-1', async () => {
+    const { url, setStreamTitle } = await startIcecast();
+    const titles: (string | null)[] = [];
+    onTestFinished(watchStreamTitles(url, (title) => titles.push(parseStreamTitle(title))));
+
+    await setStreamTitle('雨 - Ana');
+
+    await expect.poll(() => titles, { timeout: 30_000 }).toContain('雨 - Ana');
+  });
+});
+
+describe('an HLS stream from ffmpeg', () => {
+  it.each(['live.m3u8', 'listen'])('is detected at the path %s', async (playlistName) => {
+    const url = await startHlsStream(playlistName);
+
+    expect(await addAndResolve(url)).toEqual({ kind: 'hls', url, isHls: true });
+  });
+});
