@@ -1,8 +1,6 @@
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../components/ui/EmptyState';
-import { getErrorMessage } from '../../messages/getErrorMessage';
 import { useSettings } from '../../stores/useSettings';
+import { Paywall } from './Paywall';
 
 interface PremiumGateProps {
   children: ReactNode;
@@ -11,9 +9,5 @@ interface PremiumGateProps {
 /** Replaces `children` while locked, so a purchase continues to the screen that was asked for. */
 export function PremiumGate({ children }: PremiumGateProps): ReactNode {
   const isPremium = useSettings((settings) => settings.premium);
-  return isPremium ? (
-    children
-  ) : (
-    <EmptyState icon={Lock} title="Linnet Premium" message={getErrorMessage('premium_required')} />
-  );
+  return isPremium ? children : <Paywall />;
 }

@@ -1,3 +1,6 @@
 import type { StackRoute } from '../../navigation/routes';
+import { PaywallScreen } from './PaywallScreen';
 
-export const PREMIUM_ROUTES: StackRoute[] = [];
+export const PREMIUM_ROUTES: StackRoute[] = [
+  { name: 'Paywall', component: PaywallScreen, hidesMiniPlayer: true },
+];
