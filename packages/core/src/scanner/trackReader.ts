@@ -1,25 +1,26 @@
 import type { ErrorCode } from '../errors/errorCodes';
 import { throwIfAborted } from '../errors/cancellation';
 import { getErrorCode, LinnetError } from '../errors/LinnetError';
-import { hasTimestamps } from '../lyrics/parseLyrics';
+import { hasTimestamps, MAX_LYRICS_BYTES } from '../lyrics/parseLyrics';
 import type { ScannedTrack } from '../model/ScannedTrack';
 import type { LegacyTagEncoding } from '../settings/settingsService';
 import { EMPTY_TAGS, type AudioTags } from '../tags/AudioTags';
 import { computeContentHash, HEAD_BYTES } from '../tags/contentHash';
 import { readTags } from '../tags/readTags';
+import { MAX_ARTWORK_BYTES } from '../tags/tagLimits';
 import { decodeText } from '../text/decodeText';
-import { MAX_ARTWORK_BYTES, type ArtworkStorage } from './artworkStorage';
+import type { ArtworkStorage } from './artworkStorage';
 import type { TrackFiles } from './classifyEntries';
 import { interpretTags } from './interpretTags';
 import type { LibrarySource, SourceEntry } from './LibrarySource';
 import { recordEntryFailure, type ScanResult } from './ScanResult';
 
-const MAX_LYRICS_BYTES = 1_000_000;
 /** Reading the same bytes again would fail in the same way. */
 const PERMANENT_FAILURE_CODES = new Set<ErrorCode>([
   'artwork_too_large',
   'artwork_unreadable',
   'lyrics_too_large',
+  'tags_too_large',
 ]);
 
 /** Lyrics text or an artwork path. A track is saved even when reading one fails. */
@@ -34,7 +35,7 @@ export interface TrackReaderOptions {
   source: LibrarySource;
   artworkStorage: ArtworkStorage;
   legacyTagEncoding: LegacyTagEncoding;
-  /** Receives the failures of lyrics and covers. */
+  /** Receives the failures that do not prevent saving a track. */
   result: ScanResult;
   signal: AbortSignal | undefined;
 }
@@ -147,6 +148,7 @@ export function createTrackReader({
       readRange: (start, end) => readRange(audio, start, end),
       legacyTagEncoding,
     });
+    for (const code of tags.exceededLimits) result.failures.push({ path: audio.path, code });
     const fields = interpretTags(source, audio, tags);
     const artwork = await readArtwork(files, tags, fields.albumKey);
     const lyrics = await readLyrics(files.lyrics, tags);

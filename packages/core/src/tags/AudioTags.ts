@@ -1,11 +1,24 @@
+import type { ErrorCode } from '../errors/errorCodes';
+
 export interface EmbeddedCover {
   /** Equal for equal covers, and available without reading the whole cover. */
   fingerprint: string;
   readBytes: () => Promise<Uint8Array>;
 }
 
-/** What a file says about itself, before fallbacks. A blank tag is null. */
-export interface AudioTags {
+export interface StreamInfo {
+  /** The display name, such as `Ogg Vorbis`. It comes from the content, not the extension. */
+  format: string | null;
+  codec: string | null;
+  /** 0 when unknown. */
+  durationMs: number;
+  sampleRate: number | null;
+  /** Null for a lossy codec. */
+  bitDepth: number | null;
+}
+
+/** A blank tag is null. */
+export interface TagFields {
   title: string | null;
   artist: string | null;
   albumTitle: string | null;
@@ -20,12 +33,14 @@ export interface AudioTags {
   trackPeak: number | null;
   albumGainDb: number | null;
   albumPeak: number | null;
+}
+
+/** What a file says about itself, before fallbacks. */
+export interface AudioTags extends TagFields, StreamInfo {
   lyricsText: string | null;
   cover: EmbeddedCover | null;
-  durationMs: number;
-  codec: string | null;
-  sampleRate: number | null;
-  bitDepth: number | null;
+  /** One code for each size limit that left part of the tags unread. */
+  exceededLimits: ErrorCode[];
 }
 
 export interface AudioFile {
@@ -37,7 +52,16 @@ export interface AudioFile {
   readRange: (start: number, end: number) => Promise<Uint8Array>;
 }
 
+export const UNKNOWN_STREAM: StreamInfo = {
+  format: null,
+  codec: null,
+  durationMs: 0,
+  sampleRate: null,
+  bitDepth: null,
+};
+
 export const EMPTY_TAGS: AudioTags = {
+  ...UNKNOWN_STREAM,
   title: null,
   artist: null,
   albumTitle: null,
@@ -54,8 +78,5 @@ export const EMPTY_TAGS: AudioTags = {
   albumPeak: null,
   lyricsText: null,
   cover: null,
-  durationMs: 0,
-  codec: null,
-  sampleRate: null,
-  bitDepth: null,
+  exceededLimits: [],
 };

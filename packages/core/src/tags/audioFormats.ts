@@ -30,8 +30,8 @@ export function isAudioFileName(fileName: string): boolean {
   return FORMAT_NAMES.has(getExtension(fileName));
 }
 
-export function getFormatName(fileName: string, codec: string | null): string {
+/** `detectedFormat` is null for a file whose content has not been read. */
+export function getFormatName(fileName: string, detectedFormat: string | null): string {
   const extension = getExtension(fileName);
-  if (codec === 'ALAC') return 'ALAC';
-  return FORMAT_NAMES.get(extension) ?? extension.toUpperCase();
+  return detectedFormat ?? FORMAT_NAMES.get(extension) ?? extension.toUpperCase();
 }

@@ -1,0 +1,107 @@
+import { getErrorCode, LinnetError } from '../../errors/LinnetError';
+import type { AudioFile } from '../AudioTags';
+import { HEAD_BYTES } from '../contentHash';
+import { MAX_TAG_BYTES } from '../tagLimits';
+import { concatBytes } from './byteArrays';
+import type { ByteSource } from './ByteSource';
+
+const BLOCK_BYTES = 4096;
+const MAX_BLOCK_COUNT = Math.floor(MAX_TAG_BYTES / BLOCK_BYTES);
+/** Covers the usual padding of an ID3v2 tag and the 16 KiB of audio that music-metadata inspects. */
+const MIN_READ_AHEAD_BLOCKS = 5;
+const MAX_READ_AHEAD_BLOCKS = 128;
+const READ_AHEAD_GROWTH = 3;
+
+export interface CachedSource extends ByteSource {
+  /** True once a read has resolved with no bytes because it would exceed `MAX_TAG_BYTES`. */
+  isLimitExceeded: () => boolean;
+  /** Rethrows the error of a failed read, which a parser may have taken for damaged content. */
+  throwIfReadFailed: () => void;
+}
+
+/** Serves the parsers' many small reads from a few ranged reads of `file`. */
+export function createCachedSource(file: AudioFile): CachedSource {
+  const blocks = new Map<number, Uint8Array>();
+  let fetchedBlockCount = 0;
+  let readAheadBlocks = MIN_READ_AHEAD_BLOCKS;
+  let isLimitExceeded = false;
+  let readFailure: { error: unknown } | null = null;
+
+  function throwIfReadFailed(): void {
+    if (readFailure) throw readFailure.error;
+  }
+
+  function storeRange(start: number, end: number, bytes: Uint8Array): void {
+    if (bytes.length !== end - start) {
+      throw new LinnetError(
+        'file_io_failed',
+        `range ${start}-${end} of ${file.name} has ${bytes.length} bytes, so the file has changed`,
+      );
+    }
+    for (let offset = 0; offset < bytes.length; offset += BLOCK_BYTES) {
+      blocks.set((start + offset) / BLOCK_BYTES, bytes.subarray(offset, offset + BLOCK_BYTES));
+      fetchedBlockCount += 1;
+    }
+  }
+
+  async function fetchBlocks(startIndex: number, endIndex: number): Promise<void> {
+    throwIfReadFailed();
+    const start = startIndex * BLOCK_BYTES;
+    const end = Math.min(endIndex * BLOCK_BYTES, file.size);
+    try {
+      storeRange(start, end, await file.readRange(start, end));
+    } catch (error) {
+      // A server that ignores Range has a lower limit, which its source reports with this code.
+      if (getErrorCode(error) === 'tags_too_large') isLimitExceeded = true;
+      else readFailure = { error };
+      throwIfReadFailed();
+    }
+  }
+
+  /**
+   * Reads further ahead while reads are sequential. After a seek it also reads the preceding
+   * block, which holds the end of a skipped cover or the body of a trailing tag.
+   */
+  async function fetchWithNeighbors(startIndex: number, endIndex: number): Promise<void> {
+    const isSequential = blocks.has(startIndex - 1);
+    const fetchStartIndex = isSequential ? startIndex : startIndex - 1;
+    const maxEndIndex = fetchStartIndex + MAX_BLOCK_COUNT - fetchedBlockCount;
+    if (endIndex > maxEndIndex) {
+      isLimitExceeded = true;
+      return;
+    }
+    readAheadBlocks = isSequential
+      ? Math.min(readAheadBlocks * READ_AHEAD_GROWTH, MAX_READ_AHEAD_BLOCKS)
+      : MIN_READ_AHEAD_BLOCKS;
+    const extraBlockCount = blocks.has(endIndex) ? 0 : readAheadBlocks;
+    await fetchBlocks(fetchStartIndex, Math.min(endIndex + extraBlockCount, maxEndIndex));
+  }
+
+  async function fetchMissingBlocks(startIndex: number, endIndex: number): Promise<void> {
+    let missingStart = startIndex;
+    let missingEnd = endIndex;
+    while (missingStart < missingEnd && blocks.has(missingStart)) missingStart += 1;
+    while (missingStart < missingEnd && blocks.has(missingEnd - 1)) missingEnd -= 1;
+    if (missingStart < missingEnd) await fetchWithNeighbors(missingStart, missingEnd);
+  }
+
+  async function readBytes(offset: number, length: number): Promise<Uint8Array> {
+    const end = Math.min(offset + length, file.size);
+    if (end <= offset) return new Uint8Array();
+    const startIndex = Math.floor(offset / BLOCK_BYTES);
+    const endIndex = Math.ceil(end / BLOCK_BYTES);
+    await fetchMissingBlocks(startIndex, endIndex);
+
+    const parts: Uint8Array[] = [];
+    for (let index = startIndex; index < endIndex; index++) {
+      const block = blocks.get(index);
+      if (!block) return new Uint8Array();
+      const blockStart = index * BLOCK_BYTES;
+      parts.push(block.subarray(Math.max(0, offset - blockStart), end - blockStart));
+    }
+    return concatBytes(parts);
+  }
+
+  storeRange(0, Math.min(HEAD_BYTES, file.size), file.head);
+  return { size: file.size, readBytes, isLimitExceeded: () => isLimitExceeded, throwIfReadFailed };
+}

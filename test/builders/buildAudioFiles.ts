@@ -1,0 +1,196 @@
+// Formats and layouts that no available encoder writes. The files have valid headers and no sound.
+import { joinBytes } from './buildId3Tag';
+
+export const DSD_SAMPLE_RATE = 2_822_400;
+const DSF_BLOCK_BYTES = 4096;
+
+export function encodeLittleEndian(value: number | bigint, length = 4) {
+  return Buffer.from(value.toString(16).padStart(2 * length, '0'), 'hex').reverse();
+}
+
+/** A string value is a text item, and bytes are a picture. */
+export function buildApeTag(items: Record<string, string | Uint8Array>) {
+  const binaryItemFlag = 2;
+  const itemList = joinBytes(
+    ...Object.entries(items).map(([key, content]) => {
+      const isText = typeof content === 'string';
+      const value = joinBytes(isText ? '' : 'cover.jpg\0', content);
+      const flags = isText ? 0 : binaryItemFlag;
+      return joinBytes(
+        encodeLittleEndian(value.length),
+        encodeLittleEndian(flags),
+        key,
+        [0],
+        value,
+      );
+    }),
+  );
+  const footer = {
+    version: 2000,
+    size: itemList.length + 32,
+    itemCount: Object.keys(items).length,
+  };
+  const footerFields = Object.values(footer).map((field) => encodeLittleEndian(field));
+  return joinBytes(itemList, 'APETAGEX', ...footerFields, Buffer.alloc(12));
+}
+
+export function buildId3v1Tag({
+  title = '' as string | number[],
+  artist = '',
+  album = '',
+  year = '',
+  trackNo = 0,
+  genreIndex = 255,
+}) {
+  const padField = (text: string | number[], length: number) =>
+    Buffer.concat([joinBytes(text)], length);
+  const textFields = [title, artist, album].map((text) => padField(text, 30));
+  return joinBytes('TAG', ...textFields, padField(year, 4), padField('', 29), [
+    trackNo,
+    genreIndex,
+  ]);
+}
+
+export function buildTakFile({ sampleRate = 44_100, sampleCount = 44_100, bitDepth = 16 } = {}) {
+  const streamInfo =
+    (BigInt(sampleCount) << 14n) |
+    (BigInt(sampleRate - 6000) << 52n) |
+    (BigInt(bitDepth - 8) << 70n);
+  const blockSize = 13;
+  return joinBytes(
+    'tBaK',
+    [1, blockSize, 0, 0],
+    encodeLittleEndian(streamInfo, blockSize),
+    Buffer.alloc(64),
+  );
+}
+
+/** Monkey's Audio 3.97 at 44.1 kHz. A full frame has 294,912 samples. */
+export function buildLegacyApeFile({ frameCount = 1, finalFrameSampleCount = 0 }) {
+  const shortFields = { version: 3970, compressionLevel: 2000, flags: 0, channelCount: 2 };
+  const longFields = {
+    sampleRate: 44_100,
+    headerBytes: 0,
+    trailerBytes: 0,
+    frameCount,
+    finalFrameSampleCount,
+  };
+  return joinBytes(
+    'MAC ',
+    ...Object.values(shortFields).map((field) => encodeLittleEndian(field, 2)),
+    ...Object.values(longFields).map((field) => encodeLittleEndian(field)),
+  );
+}
+
+export function buildDsfFile(durationMs: number, id3Tag: Uint8Array = Buffer.alloc(0)) {
+  const encodeChunk = (id: string, body: Buffer) =>
+    joinBytes(id, encodeLittleEndian(body.length + 12, 8), body);
+  const sampleCount = (DSD_SAMPLE_RATE * durationMs) / 1000;
+  const format = {
+    version: 1,
+    id: 0,
+    channelType: 1,
+    channelCount: 1,
+    sampleRate: DSD_SAMPLE_RATE,
+    bitDepth: 1,
+  };
+  const formatBody = joinBytes(
+    ...Object.values(format).map((field) => encodeLittleEndian(field)),
+    encodeLittleEndian(sampleCount, 8),
+    encodeLittleEndian(DSF_BLOCK_BYTES, 8),
+  );
+  const audio = Buffer.alloc(Math.ceil(sampleCount / 8 / DSF_BLOCK_BYTES) * DSF_BLOCK_BYTES);
+  const chunks = joinBytes(encodeChunk('fmt ', formatBody), encodeChunk('data', audio));
+  const tagOffset = 28 + chunks.length;
+  const fileSize = encodeLittleEndian(tagOffset + id3Tag.length, 8);
+  const tagPointer = encodeLittleEndian(id3Tag.length > 0 ? tagOffset : 0, 8);
+  return joinBytes(encodeChunk('DSD ', joinBytes(fileSize, tagPointer)), chunks, id3Tag);
+}
+
+export function buildDffFile(durationMs: number, id3Tag: Uint8Array) {
+  function encodeChunk(id: string, ...parts: Parameters<typeof joinBytes>) {
+    const body = joinBytes(...parts);
+    return joinBytes(
+      id,
+      encodeLittleEndian(body.length, 8).reverse(),
+      body,
+      Buffer.alloc(body.length % 2),
+    );
+  }
+  const properties = [
+    encodeChunk('FS  ', encodeLittleEndian(DSD_SAMPLE_RATE).reverse()),
+    encodeChunk('CHNL', [0, 1], 'C   '),
+    encodeChunk('CMPR', 'DSD ', ['not compressed'.length], 'not compressed\0'),
+  ];
+  return encodeChunk(
+    'FRM8',
+    'DSD ',
+    encodeChunk('FVER', [1, 5, 0, 0]),
+    encodeChunk('PROP', 'SND ', ...properties),
+    encodeChunk('DSD ', Buffer.alloc((DSD_SAMPLE_RATE * durationMs) / 8000)),
+    encodeChunk('ID3 ', id3Tag),
+  );
+}
+
+/** 100 ms of 16-bit mono at 8 kHz. `info` holds RIFF INFO values by chunk id. */
+export function buildWavFile(info: Record<string, string | number[]>, id3Tag?: Uint8Array) {
+  function encodeChunk(id: string, ...parts: Parameters<typeof joinBytes>) {
+    const body = joinBytes(...parts);
+    return joinBytes(id, encodeLittleEndian(body.length), body, Buffer.alloc(body.length % 2));
+  }
+  const pcmMono = [1, 0, 1, 0];
+  const blockSizeAndBitDepth = [2, 0, 16, 0];
+  return encodeChunk(
+    'RIFF',
+    'WAVE',
+    encodeChunk(
+      'fmt ',
+      pcmMono,
+      encodeLittleEndian(8000),
+      encodeLittleEndian(16_000),
+      blockSizeAndBitDepth,
+    ),
+    encodeChunk('data', Buffer.alloc(1600)),
+    encodeChunk(
+      'LIST',
+      'INFO',
+      ...Object.entries(info).map(([id, text]) => encodeChunk(id, text, [0])),
+    ),
+    id3Tag ? encodeChunk('id3 ', id3Tag) : '',
+  );
+}
+
+/** Adds a metadata library object with a front cover to the header of `wmaFile`. */
+export function addWmaCover(wmaFile: Buffer, image: Uint8Array) {
+  const encodeText = (text: string) => Buffer.from(`${text}\0`, 'utf16le');
+  const name = encodeText('WM/Picture');
+  const picture = joinBytes(
+    [3],
+    encodeLittleEndian(image.length),
+    encodeText('image/jpeg'),
+    encodeText(''),
+    image,
+  );
+  const fields = { recordCount: 1, language: 0, stream: 0, nameLength: name.length, dataType: 1 };
+  const body = joinBytes(
+    ...Object.values(fields).map((field) => encodeLittleEndian(field, 2)),
+    encodeLittleEndian(picture.length),
+    name,
+    picture,
+  );
+  const metadataLibraryGuid = Buffer.from('941c23449894d149a1411d134e457054', 'hex');
+  const object = joinBytes(metadataLibraryGuid, encodeLittleEndian(body.length + 24, 8), body);
+
+  // The object becomes the first one within the header extension.
+  const bytes = Buffer.from(wmaFile);
+  const extensionOffset = bytes.indexOf('b503bf5f2ea9cf118ee300c00c205365', 0, 'hex');
+  const sizeOffsets = {
+    header: 16,
+    extension: extensionOffset + 16,
+    objectList: extensionOffset + 42,
+  };
+  for (const offset of Object.values(sizeOffsets))
+    bytes.writeUInt32LE(bytes.readUInt32LE(offset) + object.length, offset);
+  const objectOffset = sizeOffsets.objectList + 4;
+  return joinBytes(bytes.subarray(0, objectOffset), object, bytes.subarray(objectOffset));
+}
