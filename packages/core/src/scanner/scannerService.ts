@@ -62,6 +62,9 @@ export function createScannerService(context: CoreContext): ScannerService {
   const orphanFiles = createOrphanFileCollector(context);
   const sourceLocks = new Map<string | null, LimitFunction>();
 
+  // A merge deletes the missing track's row, which can be the last one with its cover.
+  context.events.on('tracksMerged', () => void orphanFiles.requestCollection());
+
   function runWithSourceLock<Result>(
     sourceId: string | null,
     task: () => Promise<Result>,

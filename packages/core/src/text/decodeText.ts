@@ -1,7 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { detect } from 'jschardet';
+import { chardet } from 'jschardet';
 
-const detectEncodings = [
+const includeEncodings = [
   'utf-8',
   'utf-8-sig',
   'utf-16',
@@ -15,5 +15,10 @@ const detectEncodings = [
 
 /** Decodes a text file. Never use it for tags: detection corrupts short valid text. */
 export function decodeText(bytes: Uint8Array): string {
-  return legacyHookDecode(bytes, detect(bytes, { detectEncodings }).encoding ?? undefined);
+  // By default only the first 200 kB are examined, which can all be ASCII in a long station list.
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings,
+    maxBytes: Number.MAX_SAFE_INTEGER,
+  });
+  return legacyHookDecode(bytes, encoding ?? undefined);
 }
