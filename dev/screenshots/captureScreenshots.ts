@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import sharp, { type OverlayOptions } from 'sharp';
+import { findUnlabeledControls } from '../automation/findUnlabeledControls';
 import {
   REGULAR_PHONE,
   setPhoneSize,
@@ -56,6 +57,11 @@ async function captureScreen({ page }: Pick<Phone, 'page'>, name: string): Promi
     .composite(layers)
     .toFile(join(OUTPUT_DIRECTORY, `${name}.png`));
   console.log(`screenshots/${name}.png`);
+
+  for (const control of await findUnlabeledControls(page)) {
+    console.error(`${name} has a control without a label: ${control}`);
+    process.exitCode = 1;
+  }
 }
 
 async function runScenario(session: PreviewSession, scenario: Scenario): Promise<void> {

@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, expect, onTestFinished } from 'vitest';
+import { findUnlabeledControls } from '../../dev/automation/findUnlabeledControls';
 import {
   startPreviewSession,
   type PhoneOptions,
@@ -13,13 +14,14 @@ beforeAll(async () => {
 
 afterAll(() => session.close());
 
-/** Opens a fresh install in Chromium. An uncaught error in the page fails the test. */
+/** Opens a fresh install in Chromium. An uncaught error or an unlabeled control fails the test. */
 export async function openPhone(options?: PhoneOptions) {
   const phone = await session.openPhone(options);
   onTestFinished(async () => {
     const pageErrors = await phone.page.pageErrors();
+    const unlabeledControls = await findUnlabeledControls(phone.page);
     await phone.page.close();
-    expect(pageErrors).toEqual([]);
+    expect({ pageErrors, unlabeledControls }).toEqual({ pageErrors: [], unlabeledControls: [] });
   });
   return phone;
 }

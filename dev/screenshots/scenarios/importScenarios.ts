@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { pickWithButton, tapButton, tapRow } from '../../automation/phoneActions';
+import { pickWithButton, tapButton } from '../../automation/phoneActions';
 import { DEMO_MUSIC_DIRECTORY } from '../../demo/demoAlbums';
+import { stallServiceCalls } from '../../automation/serviceFaults';
 import type { ScenarioTools } from '../Scenario';
 
 export async function captureImport({ openPhone, captureScreen }: ScenarioTools): Promise<void> {
@@ -34,11 +35,17 @@ export async function captureImport({ openPhone, captureScreen }: ScenarioTools)
   await captureScreen(phone, 'import-choices');
 }
 
-export async function captureFirstPlayback({
+export async function captureImportProgress({
   openPhone,
   captureScreen,
 }: ScenarioTools): Promise<void> {
-  const phone = await openPhone({ hasDemoMusic: true });
-  await tapRow(phone.page, 'Blue Hour');
-  await captureScreen(phone, 'import-first-playback');
+  const phone = await openPhone();
+  const resumeReads = await stallServiceCalls(phone.page, 'directoryAccess/readRange', 24);
+  await pickWithButton(phone.page, 'Add folder', DEMO_MUSIC_DIRECTORY);
+  await phone.page.getByText(/of \d+ songs/).waitFor();
+  await captureScreen(phone, 'import-progress');
+  await tapButton(phone.page, 'Cancel');
+  resumeReads();
+  await phone.page.getByText('Import summary').waitFor();
+  await captureScreen(phone, 'import-cancelled');
 }

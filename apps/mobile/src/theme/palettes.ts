@@ -11,7 +11,7 @@ const LIGHT_PALETTE = {
   textTertiary: '#646863',
   /** For progress only: its contrast is too low for text. */
   accent: '#17a34a',
-  accentText: '#0d7a42',
+  accentText: '#0b703c',
   tint: '#0d7a4214',
   tintStrong: '#0d7a4226',
   pressed: '#161a160f',

@@ -59,7 +59,7 @@ export function Button({
       style={[styles.touchTarget, style]}
     >
       <View style={[styles.pill, styles[variant], styles[size]]}>
-        {isBusy && <ActivityIndicator color={palette[color]} />}
+        {isBusy && <ActivityIndicator aria-hidden color={palette[color]} />}
         {icon && !isBusy && (
           <Icon icon={icon} size={isSmall ? 15 : 18} color={color} isFilled={isIconFilled} />
         )}

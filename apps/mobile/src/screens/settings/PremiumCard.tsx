@@ -21,31 +21,31 @@ export function PremiumCard({ onPress }: PremiumCardProps): ReactNode {
         colors={BRAND_GRADIENT}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 1 }}
-        style={StyleSheet.absoluteFill}
-      />
-      <AppMark size={56} />
-      <View style={styles.labels}>
-        <Text variant="title" color="buttonText">
-          Linnet Premium
-        </Text>
-        <Text variant="secondary" color="buttonText">
-          Your whole collection, anywhere. Pay once, no subscription.
-        </Text>
-      </View>
-      <Icon icon={ChevronRight} size={18} color="buttonText" />
+        style={styles.content}
+      >
+        <AppMark size={56} />
+        <View style={styles.labels}>
+          <Text variant="title" color="buttonText">
+            Linnet Premium
+          </Text>
+          <Text variant="secondary" color="buttonText">
+            Your whole collection, anywhere. Pay once, no subscription.
+          </Text>
+        </View>
+        <Icon icon={ChevronRight} size={18} color="buttonText" />
+      </LinearGradient>
     </ScalePressable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  card: { overflow: 'hidden', borderRadius: radius.lg },
+  content: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    overflow: 'hidden',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.page,
-    borderRadius: radius.lg,
   },
   labels: { flex: 1, gap: 2 },
 });

@@ -1,0 +1,54 @@
+import { cp, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { downloadSongs } from '../../automation/downloadActions';
+import { openTab, tapButton, tapRow } from '../../automation/phoneActions';
+import { connectToServer } from '../../automation/serverActions';
+import { DEMO_MUSIC_DIRECTORY } from '../../demo/demoAlbums';
+import { startDemoWebDavServer } from '../../demo/demoWebDavServer';
+import type { ScenarioTools } from '../Scenario';
+
+const SLOW_BYTES_PER_SECOND = 8000;
+
+export async function captureDownloads({ openPhone, captureScreen }: ScenarioTools): Promise<void> {
+  const phone = await openPhone({ isPremium: true });
+  const { page } = phone;
+  const rootDirectory = join(phone.deviceDirectory, 'server');
+  await cp(DEMO_MUSIC_DIRECTORY, rootDirectory, { recursive: true });
+  const server = await startDemoWebDavServer({ rootDirectory });
+  try {
+    await connectToServer(page, server, { scanPaths: [''] });
+    await openTab(page, 'More');
+    await tapRow(page, 'Downloads');
+    await captureScreen(phone, 'downloads-empty');
+
+    await rm(join(rootDirectory, 'Ana Marlow/Low Tide/04 Blue Hour.mp3'));
+    await downloadSongs(page, 'low tide');
+    await page.getByRole('button', { name: 'Delete Salt and Cedar' }).waitFor();
+    server.setBytesPerSecond(SLOW_BYTES_PER_SECOND);
+    await downloadSongs(page, 'paper geometry');
+    await page
+      .getByText(/^\d\d kB \//)
+      .first()
+      .waitFor();
+    await captureScreen(phone, 'downloads');
+
+    await page.evaluate(() =>
+      window.linnet.services.networkMonitor.store.setState({ isCellular: true }),
+    );
+    await captureScreen(phone, 'downloads-waiting');
+    await tapButton(page, 'Delete all');
+    await captureScreen(phone, 'downloads-delete-all');
+    await tapButton(page, 'Cancel');
+    await tapButton(page, 'Back');
+    await captureScreen(phone, 'more-premium');
+
+    await page.evaluate(() =>
+      window.linnet.services.networkMonitor.store.setState({ isConnected: false }),
+    );
+    await openTab(page, 'Songs');
+    await page.getByRole('searchbox').fill('ana');
+    await captureScreen(phone, 'downloads-offline-library');
+  } finally {
+    await server.close();
+  }
+}
