@@ -1,3 +1,4 @@
+import { isPlayRequested } from '@linnet/core/playback/PlaybackState';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
@@ -21,7 +22,7 @@ interface PlayPauseButtonProps {
 export function PlayPauseButton({ size, discColor, iconColor }: PlayPauseButtonProps): ReactNode {
   const { playback } = useCore();
   const palette = usePalette();
-  const canPlay = usePlayback(({ status }) => status === 'paused' || status === 'failed');
+  const canPlay = !usePlayback(isPlayRequested);
   const isLoading = useLoadingLabel() !== null;
   const Glyph = canPlay ? Play : Pause;
 

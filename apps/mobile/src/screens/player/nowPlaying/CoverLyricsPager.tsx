@@ -1,6 +1,6 @@
 import type { LibraryItem } from '@linnet/core/model/LibraryItem';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { ItemArtwork } from '../../../components/items/ItemArtwork';
@@ -25,6 +25,7 @@ function Cover({ item, size }: { item: LibraryItem; size: number }): ReactNode {
   return (
     <Animated.View accessible role="img" aria-label="Cover" style={[styles.cover, scaleStyle]}>
       <ItemArtwork item={item} size={size} borderRadius={radius.xl} />
+      <View style={[StyleSheet.absoluteFill, styles.coverEdge]} />
     </Animated.View>
   );
 }
@@ -47,7 +48,11 @@ export function CoverLyricsPager({
   const contentHeight = height - DOTS_HEIGHT;
 
   return (
-    <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.pager}>
+    <View
+      testID="cover-lyrics-pager"
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={styles.pager}
+    >
       {contentHeight > 0 && (
         <ScrollView
           ref={scrollRef}
@@ -81,6 +86,8 @@ const useStyles = createThemedStyles((palette) => ({
   pager: { flex: 1 },
   coverPage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   cover: { borderRadius: radius.xl, boxShadow: COVER_SHADOW },
+  // Keeps a black cover distinct from its black backdrop.
+  coverEdge: { borderRadius: radius.xl, borderWidth: 1, borderColor: BACKDROP_COLORS.controlFill },
   dots: {
     position: 'absolute',
     bottom: 0,

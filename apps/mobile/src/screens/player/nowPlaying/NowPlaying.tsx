@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StatusBar, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -9,6 +9,7 @@ import { useBackButton } from '../../../hooks/useBackButton';
 import { usePlayback } from '../../../stores/usePlayback';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 import { spacing } from '../../../theme/tokens';
+import { useCloseOnEmptyQueue } from '../useCloseOnEmptyQueue';
 import { Backdrop } from './Backdrop';
 import { CoverLyricsPager } from './CoverLyricsPager';
 import { ItemDetails } from './ItemDetails';
@@ -37,9 +38,7 @@ export function NowPlaying(): ReactNode {
     return { transform: [{ translateY: dragOffsetY + (1 - progress.get()) * windowHeight }] };
   });
   useBackButton(close);
-  useEffect(() => {
-    if (!item) close();
-  }, [item, close]);
+  useCloseOnEmptyQueue();
 
   return (
     <Animated.View

@@ -15,6 +15,7 @@ import { showToast } from '../../../stores/toasts';
 import { useCore } from '../../../stores/useCore';
 import { usePlayback, useQueue } from '../../../stores/usePlayback';
 import { spacing } from '../../../theme/tokens';
+import { useCloseOnEmptyQueue } from '../useCloseOnEmptyQueue';
 import { UpcomingRow } from './UpcomingRow';
 
 function getEntryKey(entry: QueueEntry): string {
@@ -50,6 +51,7 @@ export function QueueSheet(): ReactNode {
   const entries = useQueue((state) => state.entries);
   const nextIndex = useQueue((state) => state.currentIndex + 1);
   const upcomingEntries = useMemo(() => entries.slice(nextIndex), [entries, nextIndex]);
+  useCloseOnEmptyQueue();
 
   return (
     <Sheet title="Queue" header={<QueueHeader upcomingCount={upcomingEntries.length} />} isTall>

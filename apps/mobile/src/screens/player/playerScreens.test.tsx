@@ -1,0 +1,201 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FlatList, VirtualizedList } from 'react-native';
+import {
+  advanceTime,
+  pressButton,
+  renderPlayer,
+  runAndSettle,
+  swipeToLyrics,
+} from '../../../../../test/renderPlayer';
+import * as listRowModule from '../../components/ui/ListRow';
+
+const TIMED_LYRICS = '[00:00.00]one\n[00:10.00]two\n[00:20.00]three';
+
+afterEach(() => jest.restoreAllMocks());
+
+function listUpcomingTitles() {
+  return screen
+    .queryAllByRole('button', { name: /^Reorder / })
+    .map((handle) => handle.props['aria-label'].replace('Reorder ', ''));
+}
+
+describe('a progress update', () => {
+  it('renders the seek bar again, but not the songs, the lyrics or the queue', async () => {
+    const renderList = jest.spyOn(VirtualizedList.prototype, 'render');
+    const renderRow = jest.spyOn(listRowModule, 'ListRow');
+    const { audioPlayer } = await renderPlayer({ lyricsText: TIMED_LYRICS });
+    await pressButton('Queue');
+    const getRenderCounts = () => [renderList.mock.calls.length, renderRow.mock.calls.length];
+    const initialRenderCounts = getRenderCounts();
+
+    await runAndSettle(() => audioPlayer.advancePosition(5000));
+
+    expect(screen.getByText('0:05', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(initialRenderCounts).not.toContain(0);
+    expect(getRenderCounts()).toEqual(initialRenderCounts);
+  });
+});
+
+describe('Now Playing', () => {
+  it('marks the song as a favorite', async () => {
+    await renderPlayer();
+
+    await pressButton('Add to favorites');
+
+    expect(screen.getByRole('button', { name: 'Remove from favorites' })).toBeOnTheScreen();
+  });
+
+  it('cycles through the repeat modes', async () => {
+    await renderPlayer();
+
+    await pressButton('Repeat off');
+    await pressButton('Repeat all');
+    await pressButton('Repeat one');
+
+    expect(screen.getByRole('button', { name: 'Repeat off' })).toBeOnTheScreen();
+  });
+
+  it('lets a screen reader seek in steps of 10 s', async () => {
+    const { audioPlayer } = await renderPlayer();
+    const event = { nativeEvent: { actionName: 'increment' } };
+
+    await runAndSettle(() => fireEvent(screen.getByRole('slider'), 'accessibilityAction', event));
+
+    expect(audioPlayer.state.positionMs).toBe(10_000);
+  });
+
+  it('closes when the queue becomes empty', async () => {
+    const { core } = await renderPlayer();
+
+    await runAndSettle(core.playback.clearQueue);
+
+    expect(screen.queryByLabelText('Now Playing')).not.toBeOnTheScreen();
+  });
+
+  it('replaces the seek bar with a LIVE badge for a station', async () => {
+    const { playStation } = await renderPlayer();
+
+    await playStation();
+
+    expect(screen.getByText('LIVE')).toBeOnTheScreen();
+    expect(screen.queryByRole('slider')).not.toBeOnTheScreen();
+  });
+
+  it('plays a failed song again with Retry', async () => {
+    const { audioPlayer, songs, playItems } = await renderPlayer();
+    audioPlayer.state.loadOutcome = 'failed';
+    await playItems([songs[0]]);
+    audioPlayer.state.loadOutcome = 'ready';
+
+    await pressButton('Retry');
+
+    expect(audioPlayer.state.isPlaying).toBe(true);
+  });
+});
+
+describe('the lyrics page', () => {
+  it('reads "No lyrics" for a file that has only headers', async () => {
+    await renderPlayer({ lyricsText: '[ar:Ana]\n' });
+
+    await swipeToLyrics();
+
+    expect(screen.getByText('No lyrics')).toBeOnTheScreen();
+  });
+
+  it('seeks to a tapped line', async () => {
+    const { audioPlayer } = await renderPlayer({ lyricsText: TIMED_LYRICS });
+    await swipeToLyrics();
+
+    await pressButton('three');
+
+    expect(audioPlayer.state.positionMs).toBe(20_000);
+  });
+
+  it('follows the song again 3 s after manual scrolling', async () => {
+    const { audioPlayer } = await renderPlayer({ lyricsText: TIMED_LYRICS });
+    await swipeToLyrics();
+    const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+    fireEvent(screen.getByText('one'), 'scrollBeginDrag');
+    await runAndSettle(() => audioPlayer.advancePosition(10_000));
+    fireEvent(screen.getByText('one'), 'scrollEndDrag', { nativeEvent: {} });
+
+    await advanceTime(2999);
+    const suspendedCallCount = scrollToOffset.mock.calls.length;
+    await advanceTime(1);
+
+    expect(suspendedCallCount).toBe(0);
+    expect(scrollToOffset).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('the queue sheet', () => {
+  it.each([
+    ['Remove Birch', ['Cedar']],
+    ['Clear', []],
+  ])('can undo "%s"', async (buttonName, expectedTitles) => {
+    await renderPlayer();
+    await pressButton('Queue');
+    await pressButton(buttonName);
+    const titlesBeforeUndo = listUpcomingTitles();
+
+    await pressButton('Undo');
+
+    expect(titlesBeforeUndo).toEqual(expectedTitles);
+    expect(listUpcomingTitles()).toEqual(['Birch', 'Cedar']);
+  });
+
+  it('loads only the first page of 50,000 entries', async () => {
+    const { core, songs, playItems } = await renderPlayer();
+    await playItems(Array(50_000).fill(songs[0]));
+    const getItems = jest.spyOn(core.library, 'getItems');
+
+    await pressButton('Queue');
+
+    expect(screen.getByText('49,999 items up next')).toBeOnTheScreen();
+    expect(getItems.mock.calls.flat(2)).toHaveLength(20);
+  });
+
+  it('saves every entry as a playlist', async () => {
+    const { core, songs } = await renderPlayer();
+    const createPlaylist = jest.spyOn(core.playlists, 'createPlaylist');
+    await pressButton('Queue');
+    await pressButton('Save as playlist');
+    fireEvent.changeText(screen.getByLabelText('Playlist name'), 'Trees');
+
+    await pressButton('Create');
+
+    expect(createPlaylist.mock.calls).toMatchObject([['Trees', songs]]);
+  });
+});
+
+describe('the sleep timer sheet', () => {
+  it('starts a preset, whose countdown appears in the toolbar', async () => {
+    await renderPlayer();
+    await pressButton('Sleep timer');
+
+    await pressButton('15 minutes');
+    await advanceTime(2000);
+
+    expect(screen.getByRole('button', { name: 'Sleep timer, 14:58' })).toBeOnTheScreen();
+  });
+
+  it('cancels a timer', async () => {
+    await renderPlayer();
+    await pressButton('Sleep timer');
+    await pressButton('End of current track');
+    await pressButton('Sleep timer, End of track');
+
+    await pressButton('Cancel timer');
+
+    expect(screen.getByRole('timer')).toHaveTextContent(/^Off/);
+  });
+
+  it('disables "End of current track" for a station', async () => {
+    const { playStation } = await renderPlayer();
+    await playStation();
+
+    await pressButton('Sleep timer');
+
+    expect(screen.getByRole('button', { name: 'End of current track' })).toBeDisabled();
+  });
+});

@@ -1,0 +1,155 @@
+import type { Locator, Page } from 'playwright-core';
+import { describe, expect, it } from 'vitest';
+import { dragByTouch, tapButton, tapRow } from '../../dev/automation/phoneActions';
+import {
+  findSongs,
+  openNowPlaying,
+  openPlayerSheet,
+  playItems,
+  playToEnd,
+  waitUntilPlaying,
+} from '../../dev/automation/playerActions';
+import type { PhoneOptions } from '../../dev/automation/previewSession';
+import { openPhone } from './openPhone';
+
+const QUEUE_TITLES = ['Low Tide', 'Canopy', 'Lantern', 'Wren'];
+const ROW_HEIGHT = 64;
+
+async function startPlayback(options?: PhoneOptions) {
+  const { page } = await openPhone({ hasDemoMusic: true, ...options });
+  await playItems(page, await findSongs(page, QUEUE_TITLES));
+  await waitUntilPlaying(page);
+  return page;
+}
+
+async function openPausedPlayer() {
+  const page = await startPlayback();
+  const nowPlaying = await openNowPlaying(page);
+  await tapButton(nowPlaying, 'Pause');
+  return { page, nowPlaying };
+}
+
+function getAudioState(page: Page) {
+  return page
+    .locator('audio')
+    .evaluate(({ paused, volume, currentTime, duration }: HTMLAudioElement) => ({
+      paused,
+      volume,
+      currentTime,
+      playedFraction: currentTime / duration,
+    }));
+}
+
+function listUpcomingTitles(queue: Locator) {
+  return queue
+    .getByRole('button', { name: /^Reorder / })
+    .evaluateAll((handles) => handles.map((handle) => handle.ariaLabel?.replace('Reorder ', '')));
+}
+
+describe('acceptance check 12: sleep timer', () => {
+  it('fades the audio after a custom minute, and then pauses it', async () => {
+    const page = await startPlayback({ preparePage: (newPage) => newPage.clock.install() });
+    await openNowPlaying(page);
+    const sheet = await openPlayerSheet(page, 'Sleep timer');
+    await sheet.getByLabel('Custom minutes').fill('1');
+    await tapButton(sheet, 'Start');
+    const startedAtMs = await page.evaluate(() => Date.now());
+
+    await page.clock.pauseAt(startedAtMs + 55_000);
+    const beforeFade = await getAudioState(page);
+    await page.clock.runFor(7000);
+    const earlyInFade = await getAudioState(page);
+    await page.clock.runFor(3000);
+    const laterInFade = await getAudioState(page);
+    await page.clock.runFor(6000);
+
+    expect(beforeFade.volume).toBe(1);
+    expect(earlyInFade.volume).toBeLessThan(1);
+    expect(laterInFade.volume).toBeLessThan(earlyInFade.volume);
+    expect(laterInFade.paused).toBe(false);
+    await expect.poll(() => getAudioState(page)).toMatchObject({ paused: true, volume: 1 });
+  });
+});
+
+describe('Now Playing', () => {
+  it('opens with an upward swipe on the mini player', async () => {
+    const page = await startPlayback();
+
+    await dragByTouch(page.getByRole('region', { name: 'Mini player' }), { deltaY: -120 });
+
+    await expect.poll(() => page.getByLabel('Now Playing', { exact: true }).count()).toBe(1);
+  });
+
+  it('closes with a downward drag on the cover', async () => {
+    const { nowPlaying } = await openPausedPlayer();
+
+    await dragByTouch(nowPlaying.getByRole('img', { name: 'Cover' }), { deltaY: 240 });
+
+    await expect.poll(() => nowPlaying.count()).toBe(0);
+  });
+
+  it('seeks to where a drag on the seek bar ends', async () => {
+    const { page } = await openPausedPlayer();
+    const seekBar = page.getByRole('slider');
+    const seekBarWidth = await seekBar.evaluate((element) => element.clientWidth);
+
+    await dragByTouch(seekBar, { deltaX: seekBarWidth / 4 });
+
+    await expect.poll(async () => (await getAudioState(page)).playedFraction).toBeCloseTo(0.75, 1);
+  });
+});
+
+describe('timed lyrics', () => {
+  it('hold the current line at 42% of their height', async () => {
+    const { page } = await openPausedPlayer();
+    await tapButton(page, 'Lyrics');
+
+    await page.getByRole('slider').tap();
+
+    const getLinePosition = () =>
+      page.getByRole('region', { name: 'Lyrics' }).evaluate((list) => {
+        const line = list.querySelector('[aria-selected=true]')?.getBoundingClientRect();
+        const viewport = list.getBoundingClientRect();
+        return line && (line.y + line.height / 2 - viewport.y) / viewport.height;
+      });
+    await expect.poll(getLinePosition).toBeCloseTo(0.42);
+  });
+});
+
+describe('the queue sheet', () => {
+  it('reorders an entry by dragging its handle', async () => {
+    const { page } = await openPausedPlayer();
+    const queue = await openPlayerSheet(page, 'Queue');
+
+    await dragByTouch(queue.getByLabel('Reorder Canopy'), {
+      deltaY: 2 * ROW_HEIGHT,
+      holdBeforeMs: 200,
+      holdAfterMs: 200,
+    });
+
+    await expect.poll(() => listUpcomingTitles(queue)).toEqual(['Lantern', 'Wren', 'Canopy']);
+  });
+
+  it('plays a tapped entry', async () => {
+    const { page } = await openPausedPlayer();
+    const queue = await openPlayerSheet(page, 'Queue');
+
+    await tapRow(queue, 'Lantern');
+
+    await expect.poll(() => listUpcomingTitles(queue)).toEqual(['Wren']);
+    await expect.poll(() => getAudioState(page)).toMatchObject({ paused: false });
+  });
+});
+
+describe('Recently played', () => {
+  it('lists a song that played to its end, with the time', async () => {
+    const page = await startPlayback();
+    await playToEnd(page);
+
+    await tapButton(page, 'Recently played');
+
+    await expect
+      .poll(() => page.getByRole('button', { name: 'just now' }).allTextContents())
+      .toContainEqual(expect.stringContaining('Low Tide'));
+  });
+});
