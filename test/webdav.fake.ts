@@ -1,7 +1,11 @@
 import { getParentPath, isPathWithin } from '@linnet/core/text/filePaths';
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { startControllableServer } from '../dev/webdav/controllableServer';
-import { createSelfSignedCertificate, getFingerprint } from '../dev/webdav/serverCertificate';
+import {
+  createSelfSignedCertificate,
+  getFingerprint,
+  type ServerCertificate,
+} from '../dev/webdav/serverCertificate';
 import {
   buildChallenge,
   buildWebDavReply,
@@ -52,6 +56,11 @@ export const truncateBody: Fault = async (request, getReply) => {
 
 export const ignoreRange: Fault = (request, getReply) =>
   getReply({ ...request, headers: { ...request.headers, range: undefined } });
+
+function matchesFilter(request: ServerRequest, filter: RequestFilter) {
+  const { method = request.method, path = request.path } = filter;
+  return method === request.method && path === request.path;
+}
 
 function createMemoryTree() {
   const files = new Map<string, { content: Uint8Array; modifiedAtMs: number }>();
@@ -131,10 +140,7 @@ export async function startFakeWebDavServer(
     certificate: scheme === 'https' ? certificate : null,
     async buildReply(request) {
       requests.push(request);
-      const match = [...faults].find(
-        ({ method = request.method, path = request.path }) =>
-          method === request.method && path === request.path,
-      );
+      const match = [...faults].find((filter) => matchesFilter(request, filter));
       return match ? match.fault(request, getReply) : getReply(request);
     },
   });
@@ -154,8 +160,13 @@ export async function startFakeWebDavServer(
     requests,
     addFault,
     getFingerprint: () => getFingerprint(certificate),
-    async replaceCertificate() {
-      certificate = await createSelfSignedCertificate();
+    countCredentialRequests: () => requests.filter(({ headers }) => headers.authorization).length,
+    waitForRequest: (filter: RequestFilter) =>
+      vi.waitUntil(() => requests.some((request) => matchesFilter(request, filter)), {
+        timeout: 30_000,
+      }),
+    async replaceCertificate(replacement?: ServerCertificate) {
+      certificate = replacement ?? (await createSelfSignedCertificate());
       setCertificate(certificate);
     },
     restoreCertificate() {

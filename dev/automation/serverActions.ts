@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 import type { ServerLogin } from '../demo/demoWebDavServer';
+import { openTab, tapRow } from './phoneActions';
 
 export interface ConnectOptions {
   name?: string;
@@ -31,4 +32,23 @@ export function connectToServer(
     },
     { draft: { name, url, username, password }, paths: scanPaths },
   );
+}
+
+export async function openServers(page: Page): Promise<void> {
+  await openTab(page, 'More');
+  await tapRow(page, 'Servers');
+}
+
+export async function fillServerForm(
+  page: Page,
+  { url, username, password }: ServerLogin,
+): Promise<void> {
+  const values = {
+    Name: 'Home NAS',
+    'WebDAV address': url,
+    Username: username,
+    Password: password,
+  };
+  for (const [label, value] of Object.entries(values))
+    await page.getByLabel(label, { exact: true }).fill(value);
 }

@@ -1,4 +1,5 @@
 import type { CoreContext } from '../CoreContext';
+import { throwIfAborted } from '../errors/cancellation';
 import type { ErrorCode } from '../errors/errorCodes';
 import { getErrorCode, LinnetError } from '../errors/LinnetError';
 import type { WebDavServer } from '../model/WebDavServer';
@@ -55,6 +56,8 @@ export interface ConnectionTest {
   /** The server that is being edited. What the user confirmed for its origin still holds. */
   savedServer: WebDavServer | null;
   prompts: ConnectionPrompts;
+  /** Once it is aborted, the test asks no further question and sends no credentials. */
+  signal: AbortSignal | undefined;
 }
 
 export type VerifiedConnection = Pick<WebDavServer, 'baseUrl' | 'pinnedFingerprint' | 'realm'>;
@@ -73,7 +76,7 @@ function getPresentedFingerprint(error: unknown): string {
 /** Finds the pin under which the server is trusted, and sends no credentials. */
 async function establishTrust(
   mediaProxy: MediaProxy,
-  { baseUrl, savedServer, prompts }: ConnectionTest,
+  { baseUrl, savedServer, prompts, signal }: ConnectionTest,
 ): Promise<ProbeResult & Pick<WebDavServer, 'pinnedFingerprint'>> {
   const probeWithPin = async (
     pinnedFingerprint: string | null,
@@ -85,6 +88,7 @@ async function establishTrust(
   try {
     return await probeWithPin(savedPin);
   } catch (error) {
+    throwIfAborted(signal);
     const fingerprint = getPresentedFingerprint(error);
     const previousTrust = savedServer && { pinnedFingerprint: savedPin };
     const host = getDisplayHost(baseUrl);
@@ -139,6 +143,7 @@ export async function testConnection(
   const { pinnedFingerprint, realm, challenge } = await retryAfterLocalNetworkPrompt(services, () =>
     establishTrust(services.mediaProxy, { ...test, savedServer }),
   );
+  throwIfAborted(test.signal);
 
   const credentials = selectCredentials({ baseUrl, realm, username }, password);
   const needsConfirmation = credentials && isCleartextUrl(baseUrl) && savedServer?.realm !== realm;

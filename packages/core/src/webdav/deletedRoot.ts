@@ -1,10 +1,6 @@
 import { getErrorCode } from '../errors/LinnetError';
 import type { ScannableSource, SourceEntry, SourceLocation } from '../scanner/LibrarySource';
-import { getParentPath } from '../text/filePaths';
-
-export function getParentLocation({ path, documentId }: SourceLocation): SourceLocation {
-  return { path: getParentPath(path), documentId: documentId && getParentPath(documentId) };
-}
+import { getParentLocation } from './remoteLocations';
 
 /** A 404 alone proves nothing. The directory is deleted when an ancestor's listing omits it. */
 async function listUnlessDeleted(

@@ -14,17 +14,14 @@ import type { ScanRoot } from '../model/ScanRoot';
 import { assertPremium } from '../premium/assertPremium';
 import type { ScannableSource, SourceLocation } from '../scanner/LibrarySource';
 import type { ScannerService } from '../scanner/scannerService';
-import type { ScanProgress, ScanResult } from '../scanner/ScanResult';
+import { INITIAL_SCAN_PROGRESS, type ScanProgress, type ScanResult } from '../scanner/ScanResult';
 import { isPathWithin } from '../text/filePaths';
+import { createAbortableSource } from './abortableSource';
 import { listDeletedRootAsEmpty } from './deletedRoot';
-
-const INITIAL_PROGRESS: ScanProgress = { processedCount: 0, totalCount: 0, fileName: '' };
 
 export interface ScanRootState extends ScanRoot {
   /** Null unless a scan is running or queued. */
   progress: ScanProgress | null;
-  /** The result of the latest scan since launch. */
-  lastResult: ScanResult | null;
 }
 
 /** A scan outlives the screen that started it, and is observed through `store`. */
@@ -53,7 +50,7 @@ export function findContainingRoot(
 }
 
 function createIdleState(root: ScanRoot): ScanRootState {
-  return { ...root, progress: null, lastResult: null };
+  return { ...root, progress: null };
 }
 
 export async function createScanRootService(
@@ -98,9 +95,12 @@ export async function createScanRootService(
   }
 
   async function scanRoot(root: ScanRoot, signal: AbortSignal): Promise<ScanResult> {
-    const source = listDeletedRootAsEmpty(getSource(root.serverId), root);
+    const source = listDeletedRootAsEmpty(
+      createAbortableSource(getSource(root.serverId), signal),
+      root,
+    );
     const endBackgroundTask = services.backgroundTasks.beginTask('server-scan');
-    setRootState(root.id, { progress: INITIAL_PROGRESS, lastResult: null });
+    setRootState(root.id, { progress: INITIAL_SCAN_PROGRESS });
     const result = await scanner.scanTree(source, root, {
       signal,
       onProgress: (progress) => setRootState(root.id, { progress }),
@@ -111,7 +111,7 @@ export async function createScanRootService(
     const finishedAt = new Date().toISOString();
     const isComplete = result.interruption === null;
     const lastScanAt = isComplete ? finishedAt : root.lastScanAt;
-    setRootState(root.id, { progress: null, lastResult: result, lastScanAt });
+    setRootState(root.id, { progress: null, lastScanAt });
     if (isComplete) await updateLastScanTime(database, root.id, finishedAt);
     return result;
   }

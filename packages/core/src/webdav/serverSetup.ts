@@ -103,6 +103,7 @@ export function createServerSetup(
       password,
       savedServer,
       prompts,
+      signal,
     });
     throwIfAborted(signal);
     // A redirect can lead to the address of another saved server.

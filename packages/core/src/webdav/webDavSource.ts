@@ -2,15 +2,11 @@ import type { ScannableSource, SourceEntry, SourceLocation } from '../scanner/Li
 import { isAudioFileName } from '../tags/audioFormats';
 import { joinPath } from '../text/filePaths';
 import { isCollection, selectDirectoryMembers, type DirectoryMember } from './directoryMembers';
-import { decodeSegment, encodePath } from './hrefs';
+import { decodeSegment } from './hrefs';
+import { getEncodedPath } from './remoteLocations';
 import type { ServerConnection } from './serverConnection';
 
 const UNKNOWN_MODIFICATION_TIME = new Date(0).toISOString();
-
-/** A location has a `documentId`, its encoded path, only where encoding `path` would not find it. */
-function getEncodedPath({ path, documentId }: SourceLocation): string {
-  return documentId ?? encodePath(path);
-}
 
 /** Returns no entry for a name that would resolve outside `directory`. */
 function describeMember(directory: SourceLocation, member: DirectoryMember): SourceEntry[] {

@@ -1,0 +1,88 @@
+import type { WebDavServer } from '@linnet/core/model/WebDavServer';
+import type { ScanRootState } from '@linnet/core/webdav/scanRootService';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import Folder from 'lucide-react-native/icons/folder';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '../../components/items/itemLabels';
+import { ScanProgressView } from '../../components/ScanProgressView';
+import { showScanToast } from '../../components/showScanToast';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { CardRow } from '../../components/ui/CardRow';
+import { formatTimeAgo } from '../../messages/formatTimeAgo';
+import { formatCount } from '../../messages/formatValues';
+import { showErrorToast } from '../../stores/toasts';
+import { useCore } from '../../stores/useCore';
+import { spacing } from '../../theme/tokens';
+import { requestRootRemoval } from './dialogs/removalDialogs';
+import { getDirectoryTitle } from './serverLabels';
+import { useTrackTotals } from './serverQueries';
+
+function describeScan({ progress, lastScanAt }: ScanRootState): string {
+  if (progress) return 'Scanning';
+  return lastScanAt === null ? 'Not fully scanned' : `Scanned ${formatTimeAgo(lastScanAt)}`;
+}
+
+interface ScanRootCardProps {
+  server: WebDavServer;
+  root: ScanRootState;
+}
+
+export function ScanRootCard({ server, root }: ScanRootCardProps): ReactNode {
+  const core = useCore();
+  const { scanRoots } = core.servers;
+  const navigation = useNavigation();
+  const { id, serverId, path, documentId, progress } = root;
+  const totals = useTrackTotals(serverId, path);
+  const removal = useMutation({ mutationFn: () => requestRootRemoval(core, server, root) });
+  const title = getDirectoryTitle(server, path);
+
+  return (
+    <Card role="group" aria-label={title}>
+      <CardRow
+        icon={Folder}
+        title={title}
+        subtitle={joinDetails([
+          totals && formatCount(totals.trackCount, 'song'),
+          describeScan(root),
+        ])}
+        onPress={() => navigation.navigate('RemoteBrowser', { serverId, path, documentId })}
+      />
+      <View style={styles.controls}>
+        {progress ? (
+          <ScanProgressView progress={progress} onCancel={() => scanRoots.cancelScan(id)} />
+        ) : (
+          <View style={styles.buttons}>
+            <Button
+              label="Rescan"
+              icon={RefreshCw}
+              size="small"
+              isDisabled={removal.isPending}
+              onPress={() => void scanRoots.rescanRoot(id).then(showScanToast, showErrorToast)}
+              style={styles.button}
+            />
+            <Button
+              label="Remove"
+              icon={Trash}
+              variant="destructive"
+              size="small"
+              isBusy={removal.isPending}
+              onPress={removal.mutate}
+              style={styles.button}
+            />
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,100 @@
+import type { TrackSummary } from '@linnet/core/model/Track';
+import { getBaseName, getExtension } from '@linnet/core/text/filePaths';
+import { useMutation } from '@tanstack/react-query';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Check from 'lucide-react-native/icons/check';
+import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Music from 'lucide-react-native/icons/music';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Artwork } from '../../../components/Artwork';
+import { joinDetails } from '../../../components/items/itemLabels';
+import { Mark } from '../../../components/items/ItemMarks';
+import { ActionSheet } from '../../../components/ui/ActionSheet';
+import { IconButton } from '../../../components/ui/IconButton';
+import { IconTile } from '../../../components/ui/IconTile';
+import { ListRow } from '../../../components/ui/ListRow';
+import { formatBytes } from '../../../messages/formatValues';
+import { openOverlay } from '../../../stores/overlayStore';
+import { useCore } from '../../../stores/useCore';
+import { usePlayback } from '../../../stores/usePlayback';
+import { usePalette } from '../../../theme/ThemeContext';
+import { radius, sizes } from '../../../theme/tokens';
+import type { RemoteDirectory, RemoteFile } from './RemoteDirectory';
+import { getFileActions, streamFile } from './remoteFileActions';
+
+interface RemoteFileRowProps {
+  directory: RemoteDirectory;
+  file: RemoteFile;
+  /** Undefined until the file's tags have been read. */
+  track: TrackSummary | undefined;
+}
+
+function LibraryMark({ track }: Pick<RemoteFileRowProps, 'track'>): ReactNode {
+  if (track?.localCopyPath)
+    return <Mark label="Downloaded" icon={CircleArrowDown} size={16} color="accentText" />;
+  return track?.isInLibrary && <Mark label="In your library" icon={Check} size={16} />;
+}
+
+export function RemoteFileRow({ directory, file, track }: RemoteFileRowProps): ReactNode {
+  const core = useCore();
+  const palette = usePalette();
+  const isCurrent = usePlayback(
+    ({ currentItem }) => track !== undefined && currentItem?.itemId === track.id,
+  );
+  const { mutate: startStream, isPending } = useMutation({
+    mutationFn: () => streamFile(core, directory, file),
+  });
+
+  const { name, size } = file.audio;
+  const title = getBaseName(name);
+  const subtitle = joinDetails([getExtension(name).toUpperCase(), formatBytes(size)]);
+  const artwork = track?.artworkPath ? (
+    <Artwork
+      artworkPath={track.artworkPath}
+      name={title}
+      size={sizes.rowArtwork}
+      borderRadius={radius.md}
+    />
+  ) : (
+    <IconTile icon={Music} tone="neutral" size={sizes.rowArtwork} />
+  );
+
+  function openMenu(): void {
+    const actions = [
+      { icon: Play, label: 'Play', onPress: startStream },
+      ...getFileActions(core, directory, file, track),
+    ];
+    openOverlay(
+      <ActionSheet title={title} subtitle={subtitle} artwork={artwork} actions={actions} />,
+    );
+  }
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      leading={artwork}
+      trailing={
+        <>
+          {isPending && <ActivityIndicator aria-label="Opening" color={palette.accentText} />}
+          {isCurrent && <Mark label="Playing" icon={AudioLines} size={16} color="accentText" />}
+          <LibraryMark track={track} />
+        </>
+      }
+      buttons={
+        <IconButton
+          icon={EllipsisVertical}
+          size={18}
+          color="textTertiary"
+          label={`Options for ${title}`}
+          onPress={openMenu}
+        />
+      }
+      isHighlighted={isCurrent}
+      onPress={() => startStream()}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import type { Core } from '@linnet/core/createCore';
+import { createTrackReference } from '@linnet/core/model/ItemReference';
+import type { TrackSummary } from '@linnet/core/model/Track';
+import { playRemoteFiles } from '@linnet/core/webdav/playRemoteFiles';
+import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import {
+  requestDownload,
+  requestDownloadDeletion,
+} from '../../../components/downloads/downloadActions';
+import { ITEM_COMMANDS } from '../../../components/items/itemCommands';
+import type { SheetAction } from '../../../components/ui/ActionSheet';
+import { showErrorToast, showToast } from '../../../stores/toasts';
+import { getDirectoryTitle } from '../serverLabels';
+import type { RemoteDirectory, RemoteFile } from './RemoteDirectory';
+
+/** The latest tap wins, even when an earlier file's tags arrive after its own. */
+let latestStream = new AbortController();
+
+export function streamFile(
+  core: Core,
+  { server, location, trackFiles }: RemoteDirectory,
+  file: RemoteFile,
+): Promise<void> {
+  latestStream.abort();
+  latestStream = new AbortController();
+  const title = getDirectoryTitle(server, location.path);
+  const list = { serverId: server.id, directoryPath: location.path, title, trackFiles };
+  return playRemoteFiles(core, list, trackFiles.indexOf(file), latestStream.signal);
+}
+
+function resolveTrackIds(
+  { servers }: Core,
+  { server, location }: RemoteDirectory,
+  selection: { trackFiles: RemoteFile[]; isInLibrary: boolean },
+): Promise<string[]> {
+  return servers.resolveTrackIds(server.id, { ...selection, directoryPath: location.path });
+}
+
+/** Queueing a download is what adds a file to the library, so a declined one adds nothing. */
+export async function downloadFiles(
+  core: Core,
+  directory: RemoteDirectory,
+  trackFiles: RemoteFile[],
+): Promise<void> {
+  requestDownload(core, await resolveTrackIds(core, directory, { trackFiles, isInLibrary: false }));
+}
+
+/** `track` is undefined until the file's tags have been read. */
+export function getFileActions(
+  core: Core,
+  directory: RemoteDirectory,
+  file: RemoteFile,
+  track: TrackSummary | undefined,
+): SheetAction[] {
+  function runWithTrack(isInLibrary: boolean, onResolved: (trackIds: string[]) => void): void {
+    resolveTrackIds(core, directory, { trackFiles: [file], isInLibrary }).then(
+      onResolved,
+      showErrorToast,
+    );
+  }
+
+  const queueActions = ITEM_COMMANDS.map(({ icon, label, run }) => ({
+    icon,
+    label,
+    onPress: () => runWithTrack(false, (trackIds) => run(core, trackIds.map(createTrackReference))),
+  }));
+  const libraryAction = {
+    icon: Plus,
+    label: 'Add to library',
+    onPress: () => runWithTrack(true, () => showToast('1 song added to your library')),
+  };
+  const downloadAction = track?.localCopyPath
+    ? {
+        icon: Trash,
+        label: 'Delete download',
+        isDestructive: true,
+        onPress: () => requestDownloadDeletion(core, track.id),
+      }
+    : {
+        icon: CircleArrowDown,
+        label: 'Download',
+        onPress: () => void downloadFiles(core, directory, [file]).catch(showErrorToast),
+      };
+  return [...queueActions, ...(track?.isInLibrary ? [] : [libraryAction]), downloadAction];
+}

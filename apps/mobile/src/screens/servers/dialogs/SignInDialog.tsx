@@ -1,0 +1,56 @@
+import { getErrorCode } from '@linnet/core/errors/LinnetError';
+import type { WebDavServer } from '@linnet/core/model/WebDavServer';
+import type { ConnectionPrompts } from '@linnet/core/webdav/connectionTest';
+import { useMutation } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useState, type ReactNode } from 'react';
+import { Dialog } from '../../../components/ui/Dialog';
+import { Notice } from '../../../components/ui/Notice';
+import { useOverlay } from '../../../components/ui/useOverlay';
+import { getErrorMessage } from '../../../messages/getErrorMessage';
+import { openOverlay } from '../../../stores/overlayStore';
+import { useCore } from '../../../stores/useCore';
+import { CredentialFields } from '../form/CredentialFields';
+
+interface SignInDialogProps {
+  server: WebDavServer;
+  prompts: ConnectionPrompts;
+}
+
+function SignInDialog({ server, prompts }: SignInDialogProps): ReactNode {
+  const { servers } = useCore();
+  const { close } = useOverlay();
+  const [credentials, setCredentials] = useState({ username: server.username, password: '' });
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { mutate: signIn, isPending } = useMutation({
+    mutationFn: () =>
+      servers.editServer(
+        server.id,
+        { ...credentials, name: server.name, url: server.baseUrl },
+        { prompts },
+      ),
+    onMutate: () => setErrorMessage(null),
+    onSuccess: close,
+    onError: (error) => setErrorMessage(getErrorMessage(getErrorCode(error))),
+  });
+
+  return (
+    <Dialog
+      title="Sign in again"
+      message={`“${server.name}” didn’t accept the saved password.`}
+      confirmButton={{ label: 'Sign in', isBusy: isPending, onPress: signIn }}
+    >
+      <CredentialFields
+        {...credentials}
+        onChange={(changes) => setCredentials((previous) => ({ ...previous, ...changes }))}
+        onSubmit={signIn}
+        isReadOnly={isPending}
+      />
+      {errorMessage !== null && <Notice icon={CircleAlert} tone="error" message={errorMessage} />}
+    </Dialog>
+  );
+}
+
+export function openSignInDialog(server: WebDavServer, prompts: ConnectionPrompts): void {
+  openOverlay(<SignInDialog server={server} prompts={prompts} />);
+}

@@ -1,0 +1,72 @@
+import type { Core } from '@linnet/core/createCore';
+import type { ScanRoot } from '@linnet/core/model/ScanRoot';
+import type { WebDavServer } from '@linnet/core/model/WebDavServer';
+import { requestConfirmation } from '../../../components/ui/requestConfirmation';
+import { formatBytes, formatCount } from '../../../messages/formatValues';
+import { showToast } from '../../../stores/toasts';
+import { getDirectoryTitle } from '../serverLabels';
+
+/** Closing this dialog keeps the downloads, so Android's Back button deletes nothing. */
+async function offerDownloadDeletion(
+  { downloads, servers }: Core,
+  serverId: string,
+  path: string,
+): Promise<void> {
+  const { downloadedTrackIds: trackIds, downloadedBytes } = await servers.getTrackTotals(
+    serverId,
+    path,
+  );
+  if (trackIds.length === 0) return;
+  const { onlyCopyCount } = await downloads.countLocalCopies({ trackIds });
+  const warning =
+    onlyCopyCount === 0
+      ? ''
+      : ` That includes the only copy of ${formatCount(onlyCopyCount, 'song')}.`;
+  const shouldDelete = await requestConfirmation({
+    title: 'Delete its downloads too?',
+    message: `You have ${formatCount(trackIds.length, 'download')} from it (${formatBytes(downloadedBytes)}).${warning} Songs that you keep stay in your library and play offline.`,
+    confirmLabel: 'Delete',
+    cancelLabel: 'Keep',
+    isDestructive: true,
+  });
+  if (shouldDelete) await downloads.deleteDownloads({ trackIds });
+}
+
+function describeTrackRemoval(trackCount: number): string {
+  if (trackCount === 0) return 'Nothing changes on the server.';
+  return `${formatCount(trackCount, 'song')} will leave your library. Favorites and playlist songs stay listed, and play again if you add them back. Nothing changes on the server.`;
+}
+
+/** Resolves with whether the server was removed. */
+export async function requestServerRemoval(core: Core, server: WebDavServer): Promise<boolean> {
+  const { trackCount } = await core.servers.getTrackTotals(server.id, '');
+  const isConfirmed = await requestConfirmation({
+    title: `Remove “${server.name}”?`,
+    message: `Its address and password will be deleted from this phone. ${describeTrackRemoval(trackCount)}`,
+    confirmLabel: 'Remove',
+    isDestructive: true,
+  });
+  if (!isConfirmed) return false;
+  await offerDownloadDeletion(core, server.id, '');
+  await core.servers.removeServer(server.id);
+  showToast('Server removed');
+  return true;
+}
+
+export async function requestRootRemoval(
+  core: Core,
+  server: WebDavServer,
+  root: ScanRoot,
+): Promise<void> {
+  const { trackCount } = await core.servers.getTrackTotals(server.id, root.path);
+  const isConfirmed = await requestConfirmation({
+    title: `Remove “${getDirectoryTitle(server, root.path)}” from your library?`,
+    message: describeTrackRemoval(trackCount),
+    confirmLabel: 'Remove',
+    isDestructive: true,
+  });
+  if (!isConfirmed) return;
+  await offerDownloadDeletion(core, server.id, root.path);
+  await core.servers.scanRoots.removeRoot(root.id);
+  showToast('Folder removed');
+}

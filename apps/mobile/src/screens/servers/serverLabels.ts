@@ -1,0 +1,13 @@
+import type { WebDavServer } from '@linnet/core/model/WebDavServer';
+import { getFileName } from '@linnet/core/text/filePaths';
+import { decodePath } from '@linnet/core/webdav/hrefs';
+
+/** Returns "nas.local:5006/My Music" for "https://nas.local:5006/My%20Music/". */
+export function formatServerAddress({ baseUrl }: WebDavServer): string {
+  return decodePath(baseUrl.replace(/^https?:/, ''));
+}
+
+/** The server's top directory goes by the server's name. */
+export function getDirectoryTitle(server: WebDavServer, path: string): string {
+  return getFileName(path) || server.name;
+}
