@@ -1,0 +1,88 @@
+import { fakeDisk } from '../../../../../test/libraryFakes/blobUtil.fake';
+import {
+  createPickedDocument,
+  nativePicker,
+} from '../../../../../test/libraryFakes/documentPicker.fake';
+import {
+  createNativeError,
+  setOperatingSystem,
+} from '../../../../../test/libraryFakes/nativeBridge';
+import '../../../../../test/libraryFakes/platformModules.fake';
+
+import { rmSync } from 'node:fs';
+import { createDocumentPickerAdapter } from './documentPickerAdapter';
+import { createFileStorageAdapter } from './fileStorageAdapter';
+
+const storage = createFileStorageAdapter();
+const picker = createDocumentPickerAdapter(storage);
+
+beforeEach(() => setOperatingSystem('android'));
+
+describe('pickFiles', () => {
+  it('returns the name, URI and size of an Android document', async () => {
+    const document = createPickedDocument('a.flac', 'audio');
+    nativePicker.pick.mockResolvedValue([{ ...document, type: 'audio/flac' }]);
+
+    expect(await picker.pickFiles({ allowMultiple: true })).toEqual([document]);
+  });
+
+  it('takes a missing name from the URI', async () => {
+    nativePicker.pick.mockResolvedValue([{ ...createPickedDocument('a b.flac', ''), name: null }]);
+
+    expect(await picker.pickFiles({ allowMultiple: true })).toMatchObject([{ name: 'a b.flac' }]);
+  });
+
+  it('keeps a file importable after iOS deletes its own copy', async () => {
+    setOperatingSystem('ios');
+    nativePicker.pick.mockResolvedValue([createPickedDocument('a.flac', 'audio')]);
+    const [file] = await picker.pickFiles({ allowMultiple: true });
+    rmSync(fakeDisk.cachePath, { recursive: true });
+
+    await storage.importFile(file, 'imports/a.flac');
+
+    expect(await storage.getFileSize('imports/a.flac')).toBe(5);
+  });
+
+  it.each(['OPERATION_CANCELED', 'ASYNC_OP_IN_PROGRESS'])(
+    'returns no files after %s',
+    async (code) => {
+      nativePicker.pick.mockRejectedValue(createNativeError(code));
+
+      expect(await picker.pickFiles({ allowMultiple: true })).toEqual([]);
+    },
+  );
+
+  it('rejects any other failure with file_io_failed', async () => {
+    nativePicker.pick.mockRejectedValue(createNativeError('NULL_PRESENTER'));
+
+    await expect(picker.pickFiles({ allowMultiple: true })).rejects.toMatchObject({
+      code: 'file_io_failed',
+    });
+  });
+});
+
+describe('pickDirectory', () => {
+  it('returns the bookmark', async () => {
+    nativePicker.pickDirectory.mockResolvedValue({
+      bookmarkStatus: 'success',
+      bookmark: 'Ym9vaw==',
+    });
+
+    expect(await picker.pickDirectory()).toEqual({ bookmark: 'Ym9vaw==' });
+  });
+
+  it('returns null when the user cancels', async () => {
+    nativePicker.pickDirectory.mockRejectedValue(createNativeError('OPERATION_CANCELED'));
+
+    expect(await picker.pickDirectory()).toBeNull();
+  });
+
+  it('rejects when the OS grants no persistent access', async () => {
+    nativePicker.pickDirectory.mockResolvedValue({
+      bookmarkStatus: 'error',
+      bookmarkError: 'denied',
+    });
+
+    await expect(picker.pickDirectory()).rejects.toMatchObject({ code: 'folder_access_revoked' });
+  });
+});

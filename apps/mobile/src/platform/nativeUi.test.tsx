@@ -1,0 +1,67 @@
+import { nativeHapticFeedback } from '../../../../test/libraryFakes/hapticFeedback.fake';
+
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Text } from 'react-native';
+import { NATIVE_UI } from './nativeUi';
+
+// Jest resolves the iOS file, which never emits.
+jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
+  jest.requireActual('react-native/Libraries/Utilities/BackHandler.android'),
+);
+
+const { BlurredImage, CoverImage, LinearGradient, subscribeToBackButton } = NATIVE_UI;
+const COVER_URI = 'file:///artwork/a.jpg';
+
+describe('NATIVE_UI', () => {
+  it('reports a cover that fails to load', () => {
+    const onError = jest.fn();
+    render(<CoverImage uri={COVER_URI} size={52} onError={onError} />);
+
+    fireEvent(screen.UNSAFE_getByType('FastImageView'), 'fastImageError');
+
+    expect(onError).toHaveBeenCalledTimes(1);
+  });
+
+  it('blurs an image by blurRadius', () => {
+    render(<BlurredImage uri={COVER_URI} blurRadius={30} />);
+
+    expect(screen.root.props).toMatchObject({ source: { uri: COVER_URI }, blurRadius: 30 });
+  });
+
+  it('shows the children of a gradient', () => {
+    render(
+      <LinearGradient colors={['#000000', '#ffffff']}>
+        <Text>Tide</Text>
+      </LinearGradient>,
+    );
+
+    expect(screen.getByText('Tide')).toBeVisible();
+  });
+
+  it('triggers a light haptic', () => {
+    NATIVE_UI.triggerHaptic();
+
+    expect(nativeHapticFeedback.trigger).toHaveBeenCalledWith('impactLight', expect.anything());
+  });
+
+  it('sends Back only to the newest listener', () => {
+    const calls = [];
+    subscribeToBackButton(() => calls.push('sheet'));
+    subscribeToBackButton(() => calls.push('dialog'));
+
+    DeviceEventEmitter.emit('hardwareBackPress');
+
+    expect(calls).toEqual(['dialog']);
+  });
+
+  it('sends Back to the older listener after the newest unsubscribes', () => {
+    const calls = [];
+    subscribeToBackButton(() => calls.push('sheet'));
+    const unsubscribe = subscribeToBackButton(() => calls.push('dialog'));
+    unsubscribe();
+
+    DeviceEventEmitter.emit('hardwareBackPress');
+
+    expect(calls).toEqual(['sheet']);
+  });
+});

@@ -1,0 +1,3 @@
+import { installNativeModule } from './nativeBridge';
+
+export const nativeHapticFeedback = installNativeModule('RNHapticFeedback', { trigger: jest.fn() });
