@@ -7,7 +7,7 @@
     </style>
 
     <!-- MainActivity replaces this theme with AppTheme. -->
-    <style name="LaunchTheme" parent="AppTheme">
+    <style name="LaunchTheme" parent="@style/AppTheme">
         <item name="android:windowBackground">@drawable/launch_screen</item>
     </style>
 </resources>
