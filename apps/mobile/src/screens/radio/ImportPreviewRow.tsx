@@ -1,0 +1,42 @@
+import type { PreviewEntry } from '@linnet/core/radio/stationImport';
+import Radio from 'lucide-react-native/icons/radio';
+import { memo, type ReactNode } from 'react';
+import { Artwork } from '../../components/Artwork';
+import { Badge } from '../../components/ui/Badge';
+import { CheckMark } from '../../components/ui/CheckMark';
+import { ListRow } from '../../components/ui/ListRow';
+import { sizes } from '../../theme/tokens';
+
+interface ImportPreviewRowProps {
+  entry: PreviewEntry;
+  isChecked: boolean;
+  onCheckedChange: (entries: PreviewEntry[], isChecked: boolean) => void;
+}
+
+export const ImportPreviewRow = memo(function ImportPreviewRow({
+  entry,
+  isChecked,
+  onCheckedChange,
+}: ImportPreviewRowProps): ReactNode {
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isChecked}
+      disabled={entry.isAlreadyAdded}
+      title={entry.name}
+      subtitle={entry.host}
+      leading={
+        <Artwork
+          artworkPath={null}
+          name={entry.name}
+          size={sizes.rowArtwork}
+          placeholderIcon={Radio}
+        />
+      }
+      trailing={
+        entry.isAlreadyAdded ? <Badge label="Already added" /> : <CheckMark isChecked={isChecked} />
+      }
+      onPress={() => onCheckedChange([entry], !isChecked)}
+    />
+  );
+});

@@ -1,0 +1,59 @@
+import type { Station } from '@linnet/core/model/Station';
+import type { PlayableList } from '@linnet/core/playback/PlaybackState';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { joinDetails } from '../../components/items/itemLabels';
+import { PagedList } from '../../components/lists/PagedList';
+import { formatCount } from '../../messages/formatValues';
+import { startSelection, useSelectionSource, useSelectionStore } from '../../stores/selectionStore';
+import { useCore } from '../../stores/useCore';
+import type { PagedRows } from '../../stores/usePagedRows';
+import { ListCaption } from './ListCaption';
+import { NoMatchingStations } from './NoMatchingStations';
+import { StationRow } from './StationRow';
+import { useIsDeletingStations, useStationDeletion } from './useStationDeletion';
+
+interface StationListProps {
+  rows: PagedRows<Station>;
+  searchText: string;
+}
+
+export function StationList({ rows, searchText }: StationListProps): ReactNode {
+  const { radio } = useCore();
+  const requestDeletion = useStationDeletion();
+  const isDeleting = useIsDeletingStations();
+  const isSelecting = useSelectionStore((state) => state.selectedItems !== null);
+  const list: PlayableList = {
+    title: 'Radio',
+    itemCount: rows.rowCount,
+    loadItems: (range) => radio.listStationReferences(searchText, range),
+  };
+  useSelectionSource(list, [
+    {
+      icon: Trash,
+      label: 'Delete',
+      run: (_core, items) =>
+        requestDeletion({
+          stationIds: items.map((item) => item.itemId),
+          description: formatCount(items.length, 'station'),
+        }),
+    },
+  ]);
+
+  if (rows.rowCount === 0) return <NoMatchingStations />;
+  return (
+    <>
+      <ListCaption
+        text={joinDetails([formatCount(rows.rowCount, 'station'), isDeleting && 'Deleting…'])}
+        button={isSelecting ? null : { label: 'Select', onPress: startSelection }}
+      />
+      <PagedList
+        key={searchText}
+        rows={rows}
+        renderRow={(station, index) => (
+          <StationRow key={station.id} station={station} list={list} index={index} />
+        )}
+      />
+    </>
+  );
+}
