@@ -80,7 +80,7 @@ export default defineConfig(
     },
   },
   {
-    files: [...TEST_FILES, '**/*.{js,mjs,mts}'],
+    files: [...TEST_FILES, '**/*.{js,cjs,mjs,mts}'],
     extends: [typescript.configs.disableTypeChecked],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: {

@@ -2,7 +2,6 @@ import { createRoot, type Root } from 'react-dom/client';
 import { App } from '../../apps/mobile/src/App';
 import { createCoreLoader } from '../../apps/mobile/src/stores/coreLoader';
 import { BROWSER_UI } from './browserUi';
-import { DevPanel } from './panel/DevPanel';
 import { addDemoMusic } from './panel/MusicSection';
 import { createPreviewServices } from './previewServices';
 
@@ -20,4 +19,9 @@ window.configureLinnet?.(services);
 if (new URLSearchParams(location.search).has('demo')) await addDemoMusic(await loadCore());
 
 createRootById('phone').render(<App loadCore={loadCore} nativeUi={BROWSER_UI} />);
-createRootById('panel').render(<DevPanel services={services} loadCore={loadCore} />);
+
+// Browser tests load a built bundle, and start the demo servers that they need themselves.
+if (import.meta.hot) {
+  const { DevPanel } = await import('./panel/DevPanel');
+  createRootById('panel').render(<DevPanel services={services} loadCore={loadCore} />);
+}

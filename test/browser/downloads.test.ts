@@ -1,0 +1,76 @@
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Page } from 'playwright-core';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { openTab, tapButton, tapRow } from '../../dev/automation/phoneActions';
+import { connectToServer } from '../../dev/automation/serverActions';
+import { startDemoWebDavServer } from '../../dev/demo/demoWebDavServer';
+import { openPhone } from './openPhone';
+
+async function openRemoteAlbum() {
+  const server = await startDemoWebDavServer();
+  onTestFinished(server.close);
+  const phone = await openPhone({ isPremium: true });
+  await connectToServer(phone.page, server, { scanPaths: ['Ana Marlow/Low Tide'] });
+  return { ...phone, server };
+}
+
+async function downloadBlueHour(page: Page) {
+  await tapButton(page, 'Options for Blue Hour');
+  await tapButton(page, 'Download');
+}
+
+describe('acceptance check 8: offline download', () => {
+  async function downloadThenGoOffline() {
+    const { page, server } = await openRemoteAlbum();
+    await downloadBlueHour(page);
+    await page.getByRole('img', { name: 'Downloaded' }).waitFor();
+    await server.setReachable(false);
+    await page.evaluate(() =>
+      window.linnet.services.networkMonitor.store.setState({ isConnected: false }),
+    );
+    return page;
+  }
+
+  it('plays the downloaded track in airplane mode', async () => {
+    const page = await downloadThenGoOffline();
+
+    await tapRow(page, 'Blue Hour');
+
+    await expect
+      .poll(() => page.evaluate(() => document.querySelector('audio')?.currentTime))
+      .toBeGreaterThan(0.3);
+  });
+
+  it('greys out the other remote tracks', async () => {
+    const page = await downloadThenGoOffline();
+
+    const getOpacities = () =>
+      page
+        .getByRole('button', { name: 'Ana Marlow' })
+        .evaluateAll((rows) => rows.map((row) => getComputedStyle(row).opacity));
+    await expect.poll(getOpacities).toEqual(['1', '0.42', '0.42', '0.42']);
+  });
+});
+
+describe('acceptance check 9: cancel download', () => {
+  it('leaves the state cancelled and no partial file', async () => {
+    const { page, server, deviceDirectory } = await openRemoteAlbum();
+    const listFileNames = () => readdir(join(deviceDirectory, 'storage/downloads'));
+    server.setBytesPerSecond(2000);
+    await downloadBlueHour(page);
+    await openTab(page, 'More');
+    await tapRow(page, 'Downloads');
+    await expect.poll(listFileNames).toEqual([expect.stringMatching(/\.part$/)]);
+
+    await tapButton(page, 'Cancel Blue Hour');
+
+    await page.getByText('Download cancelled').waitFor();
+    expect(
+      await page.evaluate(async () =>
+        (await window.linnet.loadCore()).downloads.listTrackIds(['cancelled']),
+      ),
+    ).toHaveLength(1);
+    expect(await listFileNames()).toEqual([]);
+  });
+});
