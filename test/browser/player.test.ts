@@ -1,6 +1,6 @@
 import type { Locator, Page } from 'playwright-core';
 import { describe, expect, it } from 'vitest';
-import { dragByTouch, tapButton, tapRow } from '../../dev/automation/phoneActions';
+import { dragByTouch, pickWithButton, tapButton, tapRow } from '../../dev/automation/phoneActions';
 import {
   findSongs,
   openNowPlaying,
@@ -10,6 +10,8 @@ import {
   waitUntilPlaying,
 } from '../../dev/automation/playerActions';
 import type { PhoneOptions } from '../../dev/automation/previewSession';
+import { DEMO_MUSIC_DIRECTORY } from '../../dev/demo/demoAlbums';
+import { createTestDirectory } from '../testDirectory';
 import { openPhone } from './openPhone';
 
 const QUEUE_TITLES = ['Low Tide', 'Canopy', 'Lantern', 'Wren'];
@@ -27,6 +29,23 @@ async function openPausedPlayer() {
   const nowPlaying = await openNowPlaying(page);
   await tapButton(nowPlaying, 'Pause');
   return { page, nowPlaying };
+}
+
+/** The lyrics have 4,000 lines, one every 10 ms, and lines of different lengths. */
+async function playSongWithLongLyrics() {
+  const lines = Array.from(
+    { length: 4000 },
+    (_, index) => `[00:${(index / 100).toFixed(2)}]${'low tide '.repeat(index % 9)}`,
+  );
+  const directory = await createTestDirectory({ '01 Low Tide.lrc': lines.join('\n') });
+  const { page } = await openPhone();
+  await pickWithButton(page, 'Import files', [
+    `${DEMO_MUSIC_DIRECTORY}/Ana Marlow/Low Tide/01 Low Tide.mp3`,
+    directory.resolvePath('01 Low Tide.lrc'),
+  ]);
+  await tapButton(page, 'Done');
+  await tapRow(page, 'Low Tide');
+  return page;
 }
 
 function getAudioState(page: Page) {
@@ -53,9 +72,12 @@ describe('acceptance check 12: sleep timer', () => {
     const sheet = await openPlayerSheet(page, 'Sleep timer');
     await sheet.getByLabel('Custom minutes').fill('1');
     await tapButton(sheet, 'Start');
-    const startedAtMs = await page.evaluate(() => Date.now());
+    const { sleepEndsAt } = await page.evaluate(async () =>
+      (await window.linnet.loadCore()).settings.store.getState(),
+    );
+    const remainingMs = Date.parse(sleepEndsAt) - (await page.evaluate(() => Date.now()));
 
-    await page.clock.pauseAt(startedAtMs + 55_000);
+    await page.clock.pauseAt(Date.parse(sleepEndsAt) - 5000);
     const beforeFade = await getAudioState(page);
     await page.clock.runFor(7000);
     const earlyInFade = await getAudioState(page);
@@ -63,6 +85,7 @@ describe('acceptance check 12: sleep timer', () => {
     const laterInFade = await getAudioState(page);
     await page.clock.runFor(6000);
 
+    expect(Math.round(remainingMs / 60_000)).toBe(1);
     expect(beforeFade.volume).toBe(1);
     expect(earlyInFade.volume).toBeLessThan(1);
     expect(laterInFade.volume).toBeLessThan(earlyInFade.volume);
@@ -88,6 +111,14 @@ describe('Now Playing', () => {
     await expect.poll(() => nowPlaying.count()).toBe(0);
   });
 
+  it('pages to the lyrics with a swipe on the cover', async () => {
+    const { nowPlaying } = await openPausedPlayer();
+
+    await dragByTouch(nowPlaying.getByRole('img', { name: 'Cover' }), { deltaX: -300 });
+
+    await expect.poll(() => nowPlaying.getByRole('region', { name: 'Lyrics' }).count()).toBe(1);
+  });
+
   it('seeks to where a drag on the seek bar ends', async () => {
     const { page } = await openPausedPlayer();
     const seekBar = page.getByRole('slider');
@@ -100,8 +131,9 @@ describe('Now Playing', () => {
 });
 
 describe('timed lyrics', () => {
-  it('hold the current line at 42% of their height', async () => {
-    const { page } = await openPausedPlayer();
+  it('hold the current line at 42% of their height after a seek across 2,000 lines', async () => {
+    const page = await playSongWithLongLyrics();
+    await tapButton(await openNowPlaying(page), 'Pause');
     await tapButton(page, 'Lyrics');
 
     await page.getByRole('slider').tap();

@@ -36,7 +36,7 @@ export function PlayPauseButton({ size, discColor, iconColor }: PlayPauseButtonP
         style={[styles.disc, { width: size, height: size, backgroundColor: palette[discColor] }]}
       >
         {isLoading ? (
-          <ActivityIndicator color={palette[iconColor]} />
+          <ActivityIndicator aria-hidden color={palette[iconColor]} />
         ) : (
           // `Icon` draws a stroke, which would nearly close the gap between the pause bars.
           <Glyph

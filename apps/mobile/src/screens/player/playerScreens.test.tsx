@@ -64,6 +64,14 @@ describe('Now Playing', () => {
     expect(audioPlayer.state.positionMs).toBe(10_000);
   });
 
+  it('opens the screen of the artist', async () => {
+    await renderPlayer();
+
+    await runAndSettle(() => fireEvent.press(screen.getByRole('link', { name: 'Ana' })));
+
+    expect(await screen.findAllByRole('heading', { name: 'Ana' })).not.toHaveLength(0);
+  });
+
   it('closes when the queue becomes empty', async () => {
     const { core } = await renderPlayer();
 
