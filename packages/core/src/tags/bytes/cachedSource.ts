@@ -9,8 +9,10 @@ const BLOCK_BYTES = 4096;
 const MAX_BLOCK_COUNT = Math.floor(MAX_TAG_BYTES / BLOCK_BYTES);
 /** Covers the usual padding of an ID3v2 tag and the 16 KiB of audio that music-metadata inspects. */
 const MIN_READ_AHEAD_BLOCKS = 5;
-const MAX_READ_AHEAD_BLOCKS = 128;
-const READ_AHEAD_GROWTH = 3;
+/** A sequential read fetches up to this fraction of the blocks fetched so far in advance. */
+const READ_AHEAD_RATIO = 0.5;
+const MAX_READ_AHEAD_BLOCKS = 256;
+const MAX_SEQUENTIAL_GAP_BLOCKS = 8;
 
 export interface CachedSource extends ByteSource {
   /** True once a read has resolved with no bytes because it would exceed `MAX_TAG_BYTES`. */
@@ -23,7 +25,7 @@ export interface CachedSource extends ByteSource {
 export function createCachedSource(file: AudioFile): CachedSource {
   const blocks = new Map<number, Uint8Array>();
   let fetchedBlockCount = 0;
-  let readAheadBlocks = MIN_READ_AHEAD_BLOCKS;
+  let previousEndIndex = HEAD_BYTES / BLOCK_BYTES;
   let isLimitExceeded = false;
   let readFailure: { error: unknown } | null = null;
 
@@ -46,6 +48,7 @@ export function createCachedSource(file: AudioFile): CachedSource {
 
   async function fetchBlocks(startIndex: number, endIndex: number): Promise<void> {
     throwIfReadFailed();
+    previousEndIndex = endIndex;
     const start = startIndex * BLOCK_BYTES;
     const end = Math.min(endIndex * BLOCK_BYTES, file.size);
     try {
@@ -63,15 +66,15 @@ export function createCachedSource(file: AudioFile): CachedSource {
    * block, which holds the end of a skipped cover or the body of a trailing tag.
    */
   async function fetchWithNeighbors(startIndex: number, endIndex: number): Promise<void> {
-    const isSequential = blocks.has(startIndex - 1);
-    const fetchStartIndex = isSequential ? startIndex : startIndex - 1;
+    const isSequential = Math.abs(startIndex - previousEndIndex) <= MAX_SEQUENTIAL_GAP_BLOCKS;
+    const fetchStartIndex = blocks.has(startIndex - 1) ? startIndex : startIndex - 1;
     const maxEndIndex = fetchStartIndex + MAX_BLOCK_COUNT - fetchedBlockCount;
     if (endIndex > maxEndIndex) {
       isLimitExceeded = true;
       return;
     }
-    readAheadBlocks = isSequential
-      ? Math.min(readAheadBlocks * READ_AHEAD_GROWTH, MAX_READ_AHEAD_BLOCKS)
+    const readAheadBlocks = isSequential
+      ? Math.min(Math.floor(fetchedBlockCount * READ_AHEAD_RATIO), MAX_READ_AHEAD_BLOCKS)
       : MIN_READ_AHEAD_BLOCKS;
     const extraBlockCount = blocks.has(endIndex) ? 0 : readAheadBlocks;
     await fetchBlocks(fetchStartIndex, Math.min(endIndex + extraBlockCount, maxEndIndex));

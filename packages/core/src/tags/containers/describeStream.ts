@@ -37,6 +37,7 @@ const LOSSY_CODECS = new Set(['MP3', 'MP2', 'AAC', 'Vorbis', 'Opus']);
 const OPUS_SAMPLE_RATE = 48_000;
 /** Values past these bounds come from a damaged header. The highest rate is that of DSD1024. */
 const MAX_SAMPLE_RATE = 49_152_000;
+const MAX_BIT_DEPTH = 64;
 const MAX_DURATION_SECONDS = 30 * 24 * 60 * 60;
 
 function getCodec(type: ContainerType, parsedName: string | undefined): string | null {
@@ -58,12 +59,13 @@ export function describeStream(
   const codec = getCodec(type, properties.codec);
   const sampleRate = codec === 'Opus' ? OPUS_SAMPLE_RATE : Math.round(properties.sampleRate ?? 0);
   const hasSampleRate = sampleRate > 0 && sampleRate <= MAX_SAMPLE_RATE;
+  const hasBitDepth = bitsPerSample > 0 && bitsPerSample <= MAX_BIT_DEPTH;
   if (!hasSampleRate) return null;
   return {
     format: getFormat(type, codec),
     codec,
     durationMs: duration > 0 && duration <= MAX_DURATION_SECONDS ? Math.round(duration * 1000) : 0,
     sampleRate,
-    bitDepth: bitsPerSample > 0 && !LOSSY_CODECS.has(codec ?? '') ? bitsPerSample : null,
+    bitDepth: hasBitDepth && !LOSSY_CODECS.has(codec ?? '') ? bitsPerSample : null,
   };
 }

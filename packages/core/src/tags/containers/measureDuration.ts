@@ -8,6 +8,7 @@ const AAC_SAMPLE_BYTES = 512 * 1024;
 const SAMPLE_BYTES_BY_FORMAT: Record<string, number> = {
   AAC: AAC_SAMPLE_BYTES,
   FLAC: MAX_TAG_BYTES / 2,
+  'Ogg FLAC': MAX_TAG_BYTES / 2,
   Matroska: MAX_TAG_BYTES / 2,
   // music-metadata takes its own samples from across the file.
   MP3: Infinity,
@@ -21,6 +22,9 @@ export async function measureDurationSeconds(
 ): Promise<number> {
   const sampleBytes = SAMPLE_BYTES_BY_FORMAT[format ?? ''];
   if (sampleBytes === undefined) return 0;
+  // music-metadata reports no duration for a part of a Matroska file.
+  if (format === 'Matroska' && audio.size > sampleBytes) return 0;
+
   const sample = sliceSource(audio, 0, sampleBytes);
   const metadata = await parseMetadata(sample, {
     duration: true,

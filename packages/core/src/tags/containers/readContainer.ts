@@ -1,4 +1,5 @@
 import type { LegacyTagEncoding } from '../../settings/settingsService';
+import { readLatin1 } from '../bytes/byteArrays';
 import { concatSources, createMemorySource, type ByteSource } from '../bytes/ByteSource';
 import { encodeId3Tag, TEXT_ENCODINGS } from '../id3/parseTextFrames';
 import type { ParsedAudio } from '../ParsedTag';
@@ -13,6 +14,7 @@ import { readFlac } from './readFlac';
 import { readApeHeader, readMusepackHeader, readTakHeader, readTtaHeader } from './streamHeaders';
 import { readWavPackHeader } from './wavPackHeader';
 
+const OGG_CODEC_SIGNATURE_END = 33;
 const HEADER_READERS = {
   ape: readApeHeader,
   musepack: readMusepackHeader,
@@ -50,8 +52,9 @@ async function readMpeg(audio: ByteSource): Promise<ParsedContainer> {
 
 /** music-metadata alone reads these containers, so their covers are read with their tags. */
 async function readWithCovers(type: ContainerType, audio: ByteSource): Promise<ParsedContainer> {
-  // An Ogg stream states its duration only in its last page.
-  const options = { duration: type === 'ogg' };
+  // With `duration`, it seeks to the last page of Vorbis and Opus, but reads all of Ogg FLAC.
+  const head = readLatin1(await audio.readBytes(0, OGG_CODEC_SIGNATURE_END));
+  const options = { duration: type === 'ogg' && !head.endsWith('FLAC') };
   const metadata = await parseMetadata(audio, options);
   if (metadata.isComplete) return { properties: metadata.format, tags: [metadata.tag] };
 
