@@ -10,6 +10,12 @@ constexpr int kInputBufferSize = 16 * 1024;
 constexpr char kAllowedFormats[] =
     "aac,aiff,ape,asf,dsf,flac,iff,matroska,mov,mp3,mpc,mpc8,ogg,tak,tta,wav,wv";
 
+// FFmpeg gives the second entry of a Musepack SV8 seek table a timestamp that is 1.7 s early.
+bool isIndexEntryWrong(AVStream& stream, int64_t timestamp) {
+  return stream.codecpar->codec_id == AV_CODEC_ID_MUSEPACK8 &&
+         av_index_search_timestamp(&stream, timestamp, AVSEEK_FLAG_BACKWARD) == 1;
+}
+
 }  // namespace
 
 Demuxer::Demuxer(ByteSource& source, const std::string& extension, CancellationCheck isCancelled)
@@ -70,6 +76,7 @@ bool Demuxer::readPacket(AVPacket& packet) {
 }
 
 bool Demuxer::seekTo(int64_t timestamp) {
+  if (isIndexEntryWrong(*stream_, timestamp)) return false;
   if (const auto point = findSeekPoint(source_, *stream_, firstPacket_.value(), timestamp)) {
     av_add_index_entry(stream_, point->offset, point->timestamp, 0, 0, AVINDEX_KEYFRAME);
     // FFmpeg reads forward from the last index entry, so the index needs one after `point`.

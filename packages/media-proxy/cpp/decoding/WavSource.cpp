@@ -77,18 +77,24 @@ void WavSource::openDecoder() {
 
 void WavSource::seekTo(int64_t dataOffset) {
   const int64_t position = dataOffset / format_.getBlockAlign() * format_.decimationFactor;
+  if (!seekDecoderBefore(position)) openDecoder();
+  restartConversion();
+}
+
+// Returns false if decoding must restart at the first packet, where only a new decoder removes the
+// encoder delay.
+bool WavSource::seekDecoderBefore(int64_t position) {
   const int prerollMs =
       isLossless(decoder_->getCodec().codec_id) ? kLosslessPrerollMs : kLossyPrerollMs;
   const int64_t minPreroll =
       av_rescale_rnd(prerollMs, decoder_->getSampleRate(), kMillisecondsPerSecond, AV_ROUND_UP);
-  // A demuxer can land after the requested position. The last resort is the start of the file.
-  int64_t preroll = minPreroll;
-  for (; preroll < position; preroll *= kPrerollGrowthFactor) {
-    const bool hasFrame = decoder_->seekTo(position - preroll);
-    if (hasFrame && decoder_->getFramePosition() <= position - minPreroll / 2) break;
+  // A demuxer can land after the requested position.
+  for (int64_t preroll = minPreroll; preroll < position; preroll *= kPrerollGrowthFactor) {
+    if (!decoder_->seekTo(position - preroll)) continue;
+    const int64_t framePosition = decoder_->getFramePosition();
+    if (framePosition <= position - minPreroll / 2) return framePosition > 0;
   }
-  if (preroll >= position) openDecoder();
-  restartConversion();
+  return false;
 }
 
 void WavSource::restartConversion() {

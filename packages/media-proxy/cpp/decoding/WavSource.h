@@ -21,6 +21,7 @@ class WavSource : public ByteSource {
   int64_t measureSampleCount(int64_t tagDurationMs);
   void openDecoder();
   void seekTo(int64_t dataOffset);
+  bool seekDecoderBefore(int64_t position);
   void restartConversion();
   bool convertNextChunk();
   size_t readData(int64_t dataOffset, std::span<char> output);
