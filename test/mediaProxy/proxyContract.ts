@@ -1,0 +1,11 @@
+import type { StartProxy } from './proxyActions';
+import { describeRequestContract } from './requestContract';
+import { describeSourceContract } from './sourceContract';
+import { describeTrustContract } from './trustContract';
+
+/** The behavior that the Node fake and the C++ proxy share. */
+export function describeProxyContract(startProxy: StartProxy) {
+  describeTrustContract(startProxy);
+  describeRequestContract(startProxy);
+  describeSourceContract(startProxy);
+}

@@ -1,0 +1,4 @@
+import { describeProxyContract } from '../mediaProxy/proxyContract';
+import { startNativeProxy } from './startNativeProxy';
+
+describeProxyContract(startNativeProxy);
