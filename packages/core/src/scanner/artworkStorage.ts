@@ -1,9 +1,9 @@
 import { LinnetError } from '../errors/LinnetError';
 import { ARTWORK_DIRECTORY, TEMPORARY_DIRECTORY, type FileStorage } from '../platform/FileStorage';
 import { computeContentHash } from '../tags/contentHash';
+import { MAX_ARTWORK_BYTES } from '../tags/tagLimits';
 import { getBaseName, getFileName } from '../text/filePaths';
 
-export const MAX_ARTWORK_BYTES = 20_000_000;
 /** Sharp enough for a cover in the two-column grid. */
 const THUMBNAIL_SIZE_PX = 420;
 const PNG_FIRST_BYTE = 0x89;

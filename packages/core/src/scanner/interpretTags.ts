@@ -65,7 +65,7 @@ export function interpretTags(
     genre: tags.genre,
     composer: tags.composer,
     durationMs: tags.durationMs,
-    format: getFormatName(file.name, tags.codec),
+    format: getFormatName(file.name, tags.format),
     codec: tags.codec,
     sampleRate: tags.sampleRate,
     bitDepth: tags.bitDepth,
