@@ -20,10 +20,11 @@ export function Screen({ title, actions, children }: ScreenProps): ReactNode {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  const sideWidth = (actions ? 2 : 1) * sizes.touchTarget;
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.header}>
-        <View style={styles.side}>
+        <View style={[styles.side, { flexBasis: sideWidth }]}>
           <IconButton
             icon={ChevronLeft}
             size={26}
@@ -34,7 +35,7 @@ export function Screen({ title, actions, children }: ScreenProps): ReactNode {
         <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
           {title}
         </Text>
-        <View style={[styles.side, styles.actions]}>{actions}</View>
+        <View style={[styles.side, styles.actions, { flexBasis: sideWidth }]}>{actions}</View>
       </View>
       {children}
     </KeyboardAvoidingView>
@@ -49,7 +50,7 @@ const useStyles = createThemedStyles((palette) => ({
     alignItems: 'center',
     paddingHorizontal: spacing.sm,
   },
-  side: { flexGrow: 1, flexBasis: 2 * sizes.touchTarget, flexDirection: 'row' },
+  side: { flexGrow: 1, flexDirection: 'row' },
   actions: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 }));
