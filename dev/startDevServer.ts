@@ -20,6 +20,8 @@ const { values: options } = parseArgs({
   options: { port: { type: 'string', default: '5173' }, 'native-proxy': { type: 'boolean' } },
 });
 const port = Number(options.port);
+if (options['native-proxy'])
+  console.log('Building the media proxy. The first build takes about a minute.');
 const nativeProxyPath = options['native-proxy'] ? await buildNativeProxy() : null;
 
 const vite = await createServer({

@@ -57,9 +57,12 @@ export async function dragByTouch(
     touchPoints: getTouchPoints(0),
   });
   await setTimeout(holdBeforeMs);
+  // On a busy machine, real timestamps are so far apart that the velocity counts as zero.
+  const startMs = Date.now();
   for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
     await devTools.send('Input.dispatchTouchEvent', {
       type: 'touchMove',
+      timestamp: (startMs + step * DRAG_STEP_MS) / 1000,
       touchPoints: getTouchPoints(step / DRAG_STEP_COUNT),
     });
     await setTimeout(DRAG_STEP_MS);

@@ -41,6 +41,11 @@ body {
   outline: none;
 }
 
+/* Gesture Handler sets touch-action: none on a reorderable list, which stops touch scrolling. */
+#phone [role='list'] {
+  touch-action: pan-y !important;
+}
+
 #panel {
   display: none;
 }
