@@ -1,0 +1,18 @@
+// Together, these reach every third-party dependency of core.
+import { createCore } from '@linnet/core/createCore';
+import type { PlatformServices } from '@linnet/core/platform/PlatformServices';
+
+export { decodeText } from '@linnet/core/text/decodeText';
+export { parseHttpUrl } from '@linnet/core/text/urls';
+export { parseMultistatus } from '@linnet/core/webdav/parseMultistatus';
+
+export async function scanDirectory(services: PlatformServices, bookmark: string): Promise<object> {
+  const core = await createCore(services);
+  const { addedCount, interruption } = await core.folders.addFolder({ bookmark });
+  if (addedCount === 0) throw new Error(`the scan of ${bookmark} added no track`);
+  const database = await services.openDatabase();
+  const tracks = await database.query(
+    `SELECT path, contentHash, title, artist, durationMs, artworkPath FROM tracks ORDER BY path`,
+  );
+  return { addedCount, interruption, tracks };
+}
