@@ -105,7 +105,7 @@ describe('selection', () => {
     await tapButton(page, 'Options for Breeze');
     await tapButton(page, 'Go to album');
     await page.getByRole('heading', { name: 'Tide' }).waitFor();
-    await longPress(page.getByRole('button', { name: /^Current/ }));
+    await longPress(page.getByRole('button', { name: 'Current Ana' }));
     await page.getByText('1 selected').waitFor();
 
     await tapButton(page, 'Back');

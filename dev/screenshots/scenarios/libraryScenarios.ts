@@ -40,7 +40,7 @@ export async function captureLibraryTabs({
   await captureScreen(phone, 'library-artists');
   await tapRow(page, 'Ana Marlow');
   await captureScreen(phone, 'library-artist');
-  await page.getByRole('button', { name: 'Options for Blue Hour' }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Options for Far Shore' }).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'library-artist-scrolled');
 }
 

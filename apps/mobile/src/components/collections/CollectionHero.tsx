@@ -17,6 +17,8 @@ import { HeroBackdrop } from './HeroBackdrop';
 
 const MAX_COVER_SIZE = 148;
 const COVER_TO_SCREEN_RATIO = 0.38;
+/** Becomes a no-break space, so that "6 min" stays on one line. */
+const SPACE_AFTER_NUMBER = /(\d) /g;
 
 function useCoverSize(): number {
   return Math.min(MAX_COVER_SIZE, Math.round(useSafeAreaFrame().width * COVER_TO_SCREEN_RATIO));
@@ -24,6 +26,7 @@ function useCoverSize(): number {
 
 interface CollectionHeroProps {
   collection: Collection;
+  /** The result of `joinDetails`. */
   details: string;
   link?: { label: string; onPress: () => void };
   coverRadius?: number;
@@ -60,7 +63,7 @@ export function CollectionHero({
               <Icon icon={ChevronRight} size={16} />
             </ScalePressable>
           )}
-          <Text variant="caption">{details}</Text>
+          <Text variant="caption">{details.replace(SPACE_AFTER_NUMBER, '$1\u00a0')}</Text>
         </View>
       </View>
       {list.itemCount > 0 && (
@@ -104,7 +107,8 @@ const useStyles = createThemedStyles((palette) => ({
     padding: spacing.page,
     paddingTop: spacing.sm,
   },
-  cover: { boxShadow: shadows.cover },
+  // The ring separates a black cover from a dark backdrop.
+  cover: { boxShadow: `${shadows.cover}, 0 0 0 1px ${palette.pressed}` },
   labels: { flex: 1, gap: spacing.xs },
   // The negative margin keeps the lines close while the touch target stays 44 high.
   link: {

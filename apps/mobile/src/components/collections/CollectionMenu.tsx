@@ -1,7 +1,6 @@
 import type { Core } from '@linnet/core/createCore';
 import { loadAllItems } from '@linnet/core/library/playableLists';
 import type { PlayableList } from '@linnet/core/playback/PlaybackState';
-import type { ReactNode } from 'react';
 import type { ItemCommand } from '../../stores/ItemCommand';
 import { openOverlay } from '../../stores/overlayStore';
 import { showErrorToast } from '../../stores/toasts';

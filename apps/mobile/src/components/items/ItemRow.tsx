@@ -28,8 +28,8 @@ export interface ItemRowProps {
   item: LibraryItem & SelectableItem;
   /** Not called while the item is unavailable: the row then explains why, or opens the paywall. */
   onPlay: () => void;
-  /** Defaults to "artist · album", or to the station's host. Null shows only the title. */
-  subtitle?: string | null;
+  /** Defaults to "artist · album", or to the station's host. */
+  subtitle?: string;
   /** Replaces the artwork. */
   leading?: ReactNode;
   /** Added to the item's menu. */
@@ -97,7 +97,7 @@ export function ItemRow({
 
   const rowProps = {
     title,
-    subtitle: subtitle ?? undefined,
+    subtitle,
     leading,
     isDimmed: unavailability !== null,
     // Also set in selection mode: without it, the end of the first long press counts as a press.

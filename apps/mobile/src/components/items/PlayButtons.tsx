@@ -4,7 +4,7 @@ import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCore } from '../../stores/useCore';
-import { spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   widePill: { flexGrow: 1 },
-  caption: { flexGrow: 1, textAlign: 'right' },
+  caption: { flex: 1, minWidth: sizes.touchTarget, textAlign: 'right' },
 });

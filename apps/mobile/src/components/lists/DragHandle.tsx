@@ -1,8 +1,14 @@
 import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
 import { use, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import { GestureDetector, useManualGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  useManualGesture,
+  type ManualGesture,
+} from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { useReorderableDrag } from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useNativeUi } from '../../hooks/useNativeUi';
 import { sizes } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
@@ -13,6 +19,32 @@ const MOVE_ACTIONS = [
   { name: 'moveDown', label: 'Move down', indexOffset: 1 },
 ];
 
+/** This gesture never activates, so the list's own pan gesture receives the movement. */
+function useDragStartGesture(): ManualGesture {
+  const { triggerHaptic } = useNativeUi();
+  const startDrag = useReorderableDrag();
+  const isTouchDown = useSharedValue(false);
+
+  // A busy JavaScript thread can get here after the touch ended, and that drag would never end.
+  function startDragIfTouched(): void {
+    if (!isTouchDown.get()) return;
+    startDrag();
+    triggerHaptic();
+  }
+
+  return useManualGesture({
+    onTouchesDown: () => {
+      'worklet';
+      isTouchDown.set(true);
+      scheduleOnRN(startDragIfTouched);
+    },
+    onTouchesUp: () => {
+      'worklet';
+      isTouchDown.set(false);
+    },
+  });
+}
+
 interface DragHandleProps {
   /** The row's title, for screen readers. */
   title: string;
@@ -21,14 +53,7 @@ interface DragHandleProps {
 /** Drags its row of a `ReorderList`. Screen readers get Move up and Move down instead. */
 export function DragHandle({ title }: DragHandleProps): ReactNode {
   const position = use(RowPositionContext);
-  const { triggerHaptic } = useNativeUi();
-  const startDrag = useReorderableDrag();
-  function handleTouchDown(): void {
-    triggerHaptic();
-    startDrag();
-  }
-  // This gesture never activates, so the list's own pan gesture receives the movement.
-  const gesture = useManualGesture({ runOnJS: true, onTouchesDown: handleTouchDown });
+  const gesture = useDragStartGesture();
   if (!position) throw new Error('DragHandle requires a ReorderList ancestor');
 
   const { index, rowCount, onMove } = position;

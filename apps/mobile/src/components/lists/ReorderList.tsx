@@ -31,7 +31,7 @@ function ReorderRow({ children, ...position }: RowPosition & { children: ReactNo
   const styles = useStyles();
   const isDragged = useIsActive();
   return (
-    <View style={isDragged && styles.draggedRow}>
+    <View role="listitem" style={isDragged && styles.draggedRow}>
       <RowPositionContext value={position}>{children}</RowPositionContext>
     </View>
   );
@@ -73,6 +73,7 @@ export function ReorderList<Row>({
   return (
     <ReorderableList
       {...LIST_WINDOW_PROPS}
+      role="list"
       // The list declares a mutable array, but only reads it.
       data={rows as Row[]}
       keyExtractor={getKey}

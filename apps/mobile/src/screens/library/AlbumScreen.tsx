@@ -41,7 +41,7 @@ function AlbumContent({
       details={joinDetails([
         album.year,
         formatCount(album.trackCount, 'song'),
-        formatTotalDuration(album.durationMs),
+        album.durationMs > 0 && formatTotalDuration(album.durationMs),
         album.format,
       ])}
     />
@@ -68,7 +68,7 @@ function AlbumContent({
             list={collection.list}
             index={index}
             item={createTrackItem(track)}
-            subtitle={track.artistKey === album.artistKey ? null : track.artist}
+            subtitle={track.artist}
             leading={
               <Text color="textTertiary" isTabular isCentered style={styles.trackNumber}>
                 {track.trackNo ?? '–'}

@@ -96,7 +96,10 @@ function ArtistContent({
       <CollectionHero
         collection={collection}
         coverRadius={radius.pill}
-        details={joinDetails([collection.subtitle, formatTotalDuration(artist.durationMs)])}
+        details={joinDetails([
+          collection.subtitle,
+          artist.durationMs > 0 && formatTotalDuration(artist.durationMs),
+        ])}
       />
       <AlbumCarousel
         title="Albums"

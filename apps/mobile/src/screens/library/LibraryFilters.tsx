@@ -5,7 +5,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactNode } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionSheet } from '../../components/ui/ActionSheet';
 import { Chip } from '../../components/ui/Chip';
@@ -72,6 +72,13 @@ interface LibraryFiltersProps {
 /** The search field, sort button and location chips of a library tab. */
 export function LibraryFilters({ tab, query, onSearchTextChange }: LibraryFiltersProps): ReactNode {
   const { settings } = useCore();
+  const [typedText, setTypedText] = useState(query.searchText);
+
+  /** The field updates first, so that typing does not wait for the rows to render. */
+  function changeSearchText(text: string): void {
+    setTypedText(text);
+    startTransition(() => onSearchTextChange(text));
+  }
 
   function saveSortOrder(sortOrder: SortOrder): void {
     const sortOrders = { ...settings.store.getState().sortOrders, [tab]: sortOrder };
@@ -91,11 +98,7 @@ export function LibraryFilters({ tab, query, onSearchTextChange }: LibraryFilter
   return (
     <View style={styles.filters}>
       <View style={styles.row}>
-        <SearchField
-          label={`Search ${tab}`}
-          value={query.searchText}
-          onChangeText={onSearchTextChange}
-        />
+        <SearchField label={`Search ${tab}`} value={typedText} onChangeText={changeSearchText} />
         <IconButton icon={ArrowUpDown} size={20} label="Sort" onPress={openSortSheet} />
       </View>
       {tab !== 'playlists' && <LocationChips />}
