@@ -17,19 +17,27 @@ interface MergeRow {
   addedAt: string;
   isFavorite: number;
   isInLibrary: number;
+  localCopyPath: string | null;
 }
 
 const DURATION_TOLERANCE_MS = 1000;
 
-/** Returns each missing track that has exactly one surviving match in any source. */
+/**
+ * Returns each track that is absent from its source and has exactly one surviving match in any
+ * source. A downloaded track matches only the same file on a server, which can take over its copy.
+ */
 export function selectMergeCandidates(database: SqlDatabase): Promise<MergeCandidate[]> {
   return database.query<MergeCandidate>(
     `SELECT missingTrack.id AS missingId, MIN(survivor.id) AS survivorId
-     FROM tracks AS missingTrack INDEXED BY missingTracks
+     FROM tracks AS missingTrack INDEXED BY absentTracks
      CROSS JOIN tracks AS survivor
-     WHERE missingTrack.missing = 1 AND survivor.missing != 1
+     WHERE missingTrack.isAbsentFromSource = 1 AND survivor.isAbsentFromSource != 1
        AND (survivor.contentHash = missingTrack.contentHash OR survivor.tagKey = missingTrack.tagKey)
        AND ABS(survivor.durationMs - missingTrack.durationMs) <= ${DURATION_TOLERANCE_MS}
+       AND (missingTrack.localCopyPath IS NULL OR (
+         survivor.sourceType = 'webdav' AND survivor.contentHash = missingTrack.contentHash
+         AND survivor.id NOT IN (SELECT trackId FROM downloads)
+       ))
      GROUP BY missingTrack.id HAVING COUNT(*) = 1`,
   );
 }
@@ -40,7 +48,8 @@ export async function mergeTracks(
   { missingId, survivorId }: MergeCandidate,
 ): Promise<TrackMerge> {
   const [older, newer] = await database.query<MergeRow>(
-    'SELECT id, addedAt, isFavorite, isInLibrary FROM tracks WHERE id IN (?, ?) ORDER BY addedAt, rowid',
+    `SELECT id, addedAt, isFavorite, isInLibrary, localCopyPath FROM tracks
+     WHERE id IN (?, ?) ORDER BY addedAt, rowid`,
     [missingId, survivorId],
   );
   if (!older || !newer)
@@ -51,12 +60,18 @@ export async function mergeTracks(
       sql: `UPDATE ${table} SET itemId = ? WHERE itemId = ?`,
       parameters: [older.id, newer.id],
     })),
+    {
+      sql: `UPDATE downloads SET trackId = ?
+            WHERE trackId = (SELECT id FROM tracks WHERE id = ? AND localCopyPath IS NOT NULL)`,
+      parameters: [survivorId, missingId],
+    },
     { sql: 'DELETE FROM tracks WHERE id = ?', parameters: [missingId] },
     buildUpdate('tracks', survivorId, {
       id: older.id,
       addedAt: older.addedAt,
       isFavorite: Math.max(older.isFavorite, newer.isFavorite),
       isInLibrary: Math.max(older.isInLibrary, newer.isInLibrary),
+      localCopyPath: older.localCopyPath ?? newer.localCopyPath,
       albumId: null,
     }),
   ]);

@@ -82,6 +82,7 @@ export const LIBRARY_TABLES = [
   'CREATE INDEX tracksByAlbum ON tracks (albumId, discNo, trackNo)',
   'CREATE INDEX tracksByArtist ON tracks (artistKey)',
   'CREATE INDEX missingTracks ON tracks (missing) WHERE missing = 1',
+  'CREATE INDEX absentTracks ON tracks (isAbsentFromSource) WHERE isAbsentFromSource = 1',
   'CREATE INDEX albumsByArtist ON albums (artistKey)',
   // Lyrics have their own table so that list queries never read them.
   `CREATE TABLE trackLyrics (
