@@ -181,7 +181,7 @@ describe('Recently played', () => {
     await tapButton(page, 'Recently played');
 
     await expect
-      .poll(() => page.getByRole('button', { name: 'just now' }).allTextContents())
+      .poll(() => page.getByRole('button', { name: 'Just now' }).allTextContents())
       .toContainEqual(expect.stringContaining('Low Tide'));
   });
 });

@@ -1,18 +1,16 @@
 // Usage: npm run -s inspect -- lyrics FILE
 // FILE is a lyrics file, or an audio file with embedded lyrics or a sidecar.
-import { createCore } from '@linnet/core/createCore';
+import type { Core } from '@linnet/core/createCore';
 import { MAX_LYRICS_BYTES, parseLyrics, type Lyrics } from '@linnet/core/lyrics/parseLyrics';
 import { DEFAULT_LIST_QUERY } from '@linnet/core/model/ListQuery';
 import type { PickedFile } from '@linnet/core/platform/DocumentPicker';
 import { pairSidecars } from '@linnet/core/scanner/classifyEntries';
 import { isAudioFileName } from '@linnet/core/tags/audioFormats';
 import { decodeText } from '@linnet/core/text/decodeText';
-import { mkdtemp, readdir, readFile, rm, stat } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readdir, readFile, stat } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { createNodeServices } from '../../node/createNodeServices';
-import { openSqlJsDatabase } from '../../node/sqlJsDatabase';
+import { runWithPremiumCore } from '../../node/runWithPremiumCore';
 
 async function pickAudioWithSidecar(audioPath: string): Promise<PickedFile[]> {
   const directoryPath = dirname(audioPath);
@@ -25,28 +23,22 @@ async function pickAudioWithSidecar(audioPath: string): Promise<PickedFile[]> {
   return pairSidecars(files).flatMap(({ audio, lyrics }) => (lyrics ? [audio, lyrics] : [audio]));
 }
 
-/** Imports the file into a temporary library, so that the scanner chooses the source. */
-async function readAudioLyrics(audioPath: string): Promise<string> {
-  const storageDirectory = await mkdtemp(join(tmpdir(), 'linnet-inspect-'));
-  try {
-    const services = createNodeServices(storageDirectory, await openSqlJsDatabase());
-    const { scanner, library } = await createCore(services);
-    const result = await scanner.importFiles(await pickAudioWithSidecar(audioPath));
-    const failure = result.failures.find(({ code }) => !code.startsWith('artwork_'));
-    if (failure) throw new Error(`reading ${failure.path} failed with ${failure.code}`);
-    const [song] = await library.listSongs(DEFAULT_LIST_QUERY, { offset: 0, limit: 1 });
-    if (!song) throw new Error(`${audioPath} was skipped: ${result.interruption ?? 'system file'}`);
-    return (await library.getTrack(song.id))?.lyricsText ?? '';
-  } finally {
-    await rm(storageDirectory, { recursive: true, force: true });
-  }
+/** Imports the file into an empty library, so that the scanner chooses the source. */
+async function readAudioLyrics({ scanner, library }: Core, audioPath: string): Promise<string> {
+  const result = await scanner.importFiles(await pickAudioWithSidecar(audioPath));
+  const failure = result.failures.find(({ code }) => !code.startsWith('artwork_'));
+  if (failure) throw new Error(`reading ${failure.path} failed with ${failure.code}`);
+  const [song] = await library.listSongs(DEFAULT_LIST_QUERY, { offset: 0, limit: 1 });
+  if (!song) throw new Error(`${audioPath} was skipped: ${result.interruption ?? 'system file'}`);
+  return (await library.getTrack(song.id))?.lyricsText ?? '';
 }
 
 export async function runCommand(args: string[]): Promise<Lyrics> {
   const [path] = args;
   if (path === undefined || args.length > 1) throw new Error('usage: inspect lyrics FILE');
   const { size } = await stat(path);
-  if (isAudioFileName(path)) return parseLyrics(await readAudioLyrics(path));
+  if (isAudioFileName(path))
+    return parseLyrics(await runWithPremiumCore((core) => readAudioLyrics(core, path)));
   if (size > MAX_LYRICS_BYTES)
     throw new Error(`${path} has ${size} bytes; the limit for lyrics is ${MAX_LYRICS_BYTES}`);
   return parseLyrics(decodeText(await readFile(path)));

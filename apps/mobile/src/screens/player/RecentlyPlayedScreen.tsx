@@ -23,6 +23,12 @@ const TITLE = 'Recently played';
 /** `entryId` tells two plays of one item apart. */
 type PlayedItem = LibraryItem & { entryId: number; playedAt: string };
 
+/** The time comes first, so that a long artist name never cuts it off. */
+function describePlay(item: PlayedItem): string {
+  const timeAgo = formatTimeAgo(item.playedAt);
+  return joinDetails([timeAgo.charAt(0).toUpperCase() + timeAgo.slice(1), getItemSubtitle(item)]);
+}
+
 function PlayedItemList({ items }: { items: PlayedItem[] }): ReactNode {
   const { playback } = useCore();
   const paddingBottom = useContentBottomPadding();
@@ -37,7 +43,7 @@ function PlayedItemList({ items }: { items: PlayedItem[] }): ReactNode {
       renderItem={({ item, index }) => (
         <ItemRow
           item={item}
-          subtitle={joinDetails([getItemSubtitle(item), formatTimeAgo(item.playedAt)])}
+          subtitle={describePlay(item)}
           isSelectable
           onPlay={() => playback.playListFrom(list, index)}
         />

@@ -1,11 +1,9 @@
 import type { LibraryItem } from '@linnet/core/model/LibraryItem';
-import { getThumbnailPath } from '@linnet/core/scanner/artworkStorage';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { BlurredArtwork } from '../../../components/BlurredArtwork';
 import { useNativeUi } from '../../../hooks/useNativeUi';
-import { useCore } from '../../../stores/useCore';
-import { getPlaceholderGradient } from '../../../theme/placeholderGradients';
 import { durationsMs } from '../../../theme/tokens';
 
 const BLUR_RADIUS = 60;
@@ -15,17 +13,6 @@ const BLUR_RADIUS = 60;
 const DIMMING_COLORS = ['rgba(0, 0, 0, 0.58)', 'rgba(0, 0, 0, 0.74)'];
 const DIMMING_LOCATIONS = [0.15, 0.55];
 const LYRICS_DIMMING_OPACITY = 0.45;
-
-function BlurredArtwork({ item }: { item: LibraryItem }): ReactNode {
-  const { BlurredImage, LinearGradient } = useNativeUi();
-  const { fileStorage } = useCore().services;
-  if (item.itemType === 'track' && item.track.artworkPath !== null) {
-    const uri = fileStorage.getUri(getThumbnailPath(item.track.artworkPath));
-    return <BlurredImage uri={uri} blurRadius={BLUR_RADIUS} />;
-  }
-  const name = item.itemType === 'track' ? item.track.albumTitle : item.station.name;
-  return <LinearGradient colors={[...getPlaceholderGradient(name)]} style={styles.layer} />;
-}
 
 interface BackdropProps {
   item: LibraryItem;
@@ -41,7 +28,11 @@ export function Backdrop({ item, isBehindLyrics }: BackdropProps): ReactNode {
   }));
   return (
     <View aria-hidden style={styles.layer}>
-      <BlurredArtwork item={item} />
+      <BlurredArtwork
+        artworkPath={item.itemType === 'track' ? item.track.artworkPath : null}
+        name={item.itemType === 'track' ? item.track.albumTitle : item.station.name}
+        blurRadius={BLUR_RADIUS}
+      />
       <LinearGradient colors={DIMMING_COLORS} locations={DIMMING_LOCATIONS} style={styles.layer} />
       <Animated.View style={[styles.layer, styles.black, lyricsStyle]} />
     </View>
