@@ -91,6 +91,8 @@ describe('createTrackReader', () => {
   it.each([
     ['song.m4a', 'tagged-alac.m4a', 'ALAC'],
     ['song.ogg', 'tagged.opus', 'Opus'],
+    ['song.ogg', 'tagged-flac.oga', 'Ogg FLAC'],
+    ['song.mp3', 'tagged.aiff', 'AIFF'],
   ])('names the format of %s with the content of %s as %s', async (name, fixtureName, format) => {
     const reader = createTestReader({ [name]: readFixture(fixtureName) });
 
