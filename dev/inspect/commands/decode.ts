@@ -1,6 +1,5 @@
 // Usage: npm run -s inspect -- decode FILE OUTPUT_WAV
 import { getErrorCode } from '@linnet/core/errors/LinnetError';
-import { DEFAULT_SETTINGS } from '@linnet/core/settings/settingsService';
 import { HEAD_BYTES } from '@linnet/core/tags/contentHash';
 import { readTags } from '@linnet/core/tags/readTags';
 import { getExtension } from '@linnet/core/text/filePaths';
@@ -22,7 +21,7 @@ async function readDurationMs(path: string): Promise<number> {
       size: file.size,
       head: await readRange(0, HEAD_BYTES),
       readRange,
-      legacyTagEncoding: DEFAULT_SETTINGS.legacyTagEncoding,
+      legacyTagEncoding: 'windows-1252',
     });
     return tags.durationMs;
   } catch (error) {
