@@ -36,7 +36,7 @@ struct LoopbackResponse {
 // Called on several threads. It must not throw.
 using RequestHandler = std::function<LoopbackResponse(const LoopbackRequest&)>;
 
-// An HTTP server on 127.0.0.1 for GET and HEAD.
+// A read-only HTTP server on 127.0.0.1.
 class LoopbackListener {
  public:
   // Chooses a free port if `preferredPort` is 0 or in use. `handleRequest` must own what it uses,

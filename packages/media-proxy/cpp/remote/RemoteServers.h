@@ -25,6 +25,7 @@ class RemoteServers {
  public:
   explicit RemoteServers(NetworkOptions options);
 
+  std::chrono::milliseconds getTimeout() const { return options_.timeout; }
   void registerServer(const std::string& serverId, ServerSettings settings);
   void unregisterServer(const std::string& serverId);
   bool isRegistered(const std::string& serverId) const;

@@ -88,19 +88,27 @@ size_t RemoteStream::readAt(int64_t offset, std::span<char> output) {
         if (readNext(output.first(discardSize)) == 0) return 0;
       }
       return readNext(output);
-    } catch (const ConnectionError&) {
+    } catch (const ProxyError& error) {
       const bool hasProgressed = offset > requestedOffset_;
-      if (!fileSize || !hasProgressed) throw;
+      if (!fileSize || !hasProgressed || !isConnectionLost(error)) throw;
       requestRange(offset, endOffset_);
     }
   }
 }
 
 size_t RemoteStream::readNext(std::span<char> output) {
+  if (Clock::now() - lastReadTime_ > file_.servers->getTimeout()) hasPaused_ = true;
   const size_t byteCount = transfer_->readBody(output);
   if (byteCount == 0 && version_.fileSize) throw ConnectionError("the response ended early");
   nextOffset_ += byteCount;
+  lastReadTime_ = Clock::now();
   return byteCount;
+}
+
+// A router can drop a paused connection silently, which shows only as a timeout.
+bool RemoteStream::isConnectionLost(const ProxyError& error) const {
+  return dynamic_cast<const ConnectionError*>(&error) ||
+         (hasPaused_ && error.code == errorCode::kServerUnreachable);
 }
 
 RemoteStream::FileVersion RemoteStream::sendRequest(const HttpHeaders& requestHeaders) {
@@ -122,6 +130,8 @@ RemoteStream::FileVersion RemoteStream::sendRequest(const HttpHeaders& requestHe
     throw ProxyError(getStatusErrorCode(status, isOwnOrigin),
                      "the server answered with status " + std::to_string(status));
   }
+  hasPaused_ = false;
+  lastReadTime_ = Clock::now();
   nextOffset_ = range.startOffset;
   endOffset_ = range.endOffset;
   // Some gateways send the current time as Last-Modified, so only the ETag is compared.

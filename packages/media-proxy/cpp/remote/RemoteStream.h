@@ -33,6 +33,8 @@ class RemoteStream {
   size_t readAt(int64_t offset, std::span<char> output);
 
  private:
+  using Clock = std::chrono::steady_clock;
+
   struct FileVersion {
     std::optional<int64_t> fileSize;
     std::string etag;
@@ -41,6 +43,7 @@ class RemoteStream {
 
   FileVersion sendRequest(const HttpHeaders& requestHeaders);
   size_t readNext(std::span<char> output);
+  bool isConnectionLost(const ProxyError& error) const;
 
   RemoteFile file_;
   CancellationCheck isCancelled_;
@@ -50,6 +53,8 @@ class RemoteStream {
   int64_t nextOffset_ = 0;
   int64_t endOffset_ = 0;
   int64_t requestedOffset_ = 0;
+  Clock::time_point lastReadTime_;
+  bool hasPaused_ = false;
 };
 
 }  // namespace linnet
