@@ -96,3 +96,19 @@ export async function selectTracksByPath(
   );
   return new Map(rows.map(({ path, ...row }) => [path, parseTrackSummary(row)]));
 }
+
+/** Returns the cover of the first track within the directory that has one. */
+export async function selectDirectoryArtwork(
+  database: SqlDatabase,
+  serverId: string,
+  directoryPath: string,
+): Promise<string | null> {
+  // "0" is the character after "/", so the range holds exactly the directory's descendants.
+  const [row] = await database.query<{ artworkPath: string }>(
+    `SELECT artworkPath FROM tracks INDEXED BY tracksByPath
+     WHERE path > ? AND path < ? AND sourceId = ? AND artworkPath IS NOT NULL
+     ORDER BY path LIMIT 1`,
+    [`${directoryPath}/`, `${directoryPath}0`, serverId],
+  );
+  return row?.artworkPath ?? null;
+}

@@ -1,12 +1,12 @@
 import { getErrorCode } from '../errors/LinnetError';
 import type { PlatformServices } from '../platform/PlatformServices';
 
-/** How long after the failure the prompt may still appear. */
-const PROMPT_DELAY_MS = 1000;
+/** Equals the connection timeout, so an absent server is reported no later than without a prompt. */
+const PROMPT_TIMEOUT_MS = 15_000;
 
 /**
  * iOS fails the app's first connection to a local address while it asks for the Local Network
- * permission. That prompt takes the foreground, so `connect` is repeated when the app regains it.
+ * permission. The app sees only its return to the foreground, after which `connect` is repeated.
  */
 export async function retryAfterLocalNetworkPrompt<Result>(
   { appLifecycle, deviceInfo }: Pick<PlatformServices, 'appLifecycle' | 'deviceInfo'>,
@@ -14,23 +14,23 @@ export async function retryAfterLocalNetworkPrompt<Result>(
 ): Promise<Result> {
   if (deviceInfo.operatingSystem !== 'ios') return connect();
 
-  const prompt = { hasAppeared: false };
-  let unsubscribe = (): void => undefined;
-  const foregroundRegained = new Promise<void>((resolve) => {
-    unsubscribe = appLifecycle.subscribe((isForeground) => {
-      prompt.hasAppeared = true;
-      if (isForeground) resolve();
+  let stopWaiting = (): void => undefined;
+  const wasPromptAnswered = new Promise<boolean>((resolve) => {
+    const timer = setTimeout(() => resolve(false), PROMPT_TIMEOUT_MS);
+    const unsubscribe = appLifecycle.subscribe((isForeground) => {
+      if (isForeground) resolve(true);
     });
+    stopWaiting = () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
   });
   try {
     return await connect();
   } catch (error) {
-    if (getErrorCode(error) !== 'server_unreachable') throw error;
-    await new Promise<void>((resolve) => setTimeout(resolve, PROMPT_DELAY_MS));
-    if (!prompt.hasAppeared) throw error;
-    await foregroundRegained;
+    if (getErrorCode(error) !== 'server_unreachable' || !(await wasPromptAnswered)) throw error;
     return await connect();
   } finally {
-    unsubscribe();
+    stopWaiting();
   }
 }

@@ -1,7 +1,11 @@
 import type { CoreContext } from '../CoreContext';
 import { selectTrackIdsByPath } from '../database/scanRepository';
-import { selectRemoteTrackTotals, selectTracksByPath } from '../database/serverRepository';
-import { LinnetError } from '../errors/LinnetError';
+import {
+  selectDirectoryArtwork,
+  selectRemoteTrackTotals,
+  selectTracksByPath,
+} from '../database/serverRepository';
+import { getErrorCode, LinnetError } from '../errors/LinnetError';
 import type { RemoteTrackTotals } from '../model/ScanRoot';
 import type { TrackSummary } from '../model/Track';
 import type { ScannableSource, SourceLocation } from '../scanner/LibrarySource';
@@ -16,6 +20,7 @@ export interface RemoteBrowser {
   listDirectory: (serverId: string, directory: SourceLocation) => Promise<DirectoryContents>;
   /** Maps the path of each file in the directory whose tags have been read to its track. */
   getTracksByPath: (serverId: string, directoryPath: string) => Promise<Map<string, TrackSummary>>;
+  getDirectoryArtwork: (serverId: string, directoryPath: string) => Promise<string | null>;
   getTrackTotals: (serverId: string, directoryPath: string) => Promise<RemoteTrackTotals>;
   /**
    * Reads the tags of new and changed files, and resolves with the track ids in the order of
@@ -40,7 +45,14 @@ export function createRemoteBrowser(
 ): RemoteBrowser {
   return {
     async listDirectory(serverId, directory) {
-      const contents = await listDirectoryContents(getSource(serverId), directory);
+      const contents = await listDirectoryContents(getSource(serverId), directory).catch(
+        (cause: unknown) => {
+          if (getErrorCode(cause) !== 'file_not_found') throw cause;
+          throw new LinnetError('server_path_not_found', `"${directory.path}" does not exist`, {
+            cause,
+          });
+        },
+      );
       return {
         ...contents,
         directories: sortByName(contents.directories, ({ name }) => name),
@@ -49,6 +61,8 @@ export function createRemoteBrowser(
     },
     getTracksByPath: (serverId, directoryPath) =>
       selectTracksByPath(database, serverId, directoryPath),
+    getDirectoryArtwork: (serverId, directoryPath) =>
+      selectDirectoryArtwork(database, serverId, directoryPath),
     getTrackTotals: (serverId, directoryPath) =>
       selectRemoteTrackTotals(database, serverId, directoryPath),
     async resolveTrackIds(serverId, selection) {

@@ -23,7 +23,7 @@ export function ServerHero({ server }: ServerHeroProps): ReactNode {
   const trackCount = totals?.trackCount ?? 0;
   const downloadCount = totals?.downloadedTrackIds.length ?? 0;
   const summary = joinDetails([
-    trackCount > 0 ? `${formatCount(trackCount, 'song')} in your library` : 'Ready to stream',
+    trackCount > 0 ? formatCount(trackCount, 'song') : 'Ready to stream',
     downloadCount > 0 && `${formatInteger(downloadCount)} downloaded`,
   ]);
 

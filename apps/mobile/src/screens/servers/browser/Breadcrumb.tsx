@@ -27,6 +27,7 @@ interface BreadcrumbProps {
 export function Breadcrumb({ server, location }: BreadcrumbProps): ReactNode {
   const openDirectory = useOpenDirectory(server.id);
   const scrollRef = useRef<ScrollView>(null);
+  const showLastSegment = (): void => scrollRef.current?.scrollToEnd({ animated: false });
   return (
     <ScrollView
       ref={scrollRef}
@@ -34,7 +35,8 @@ export function Breadcrumb({ server, location }: BreadcrumbProps): ReactNode {
       aria-label="Path"
       horizontal
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+      onLayout={showLastSegment}
+      onContentSizeChange={showLastSegment}
       style={styles.bar}
       contentContainerStyle={styles.content}
     >
@@ -72,5 +74,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.md,
   },
-  label: { maxWidth: 240, paddingHorizontal: 6 },
+  label: { maxWidth: 220, paddingHorizontal: 6 },
 });

@@ -7,10 +7,10 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Mark } from '../../../components/items/ItemMarks';
 import { Icon } from '../../../components/ui/Icon';
-import { IconTile } from '../../../components/ui/IconTile';
 import { ListRow } from '../../../components/ui/ListRow';
 import { useCore } from '../../../stores/useCore';
-import { sizes } from '../../../theme/tokens';
+import { useCoreQuery } from '../../../stores/useCoreQuery';
+import { EntryArtwork } from './EntryArtwork';
 import { useOpenDirectory } from './useOpenDirectory';
 
 interface DirectoryRowProps {
@@ -19,18 +19,25 @@ interface DirectoryRowProps {
 }
 
 export function DirectoryRow({ serverId, entry }: DirectoryRowProps): ReactNode {
+  const { servers } = useCore();
   const openDirectory = useOpenDirectory(serverId);
-  const isInLibrary = useStore(
-    useCore().servers.scanRoots.store,
-    ({ roots }) => findContainingRoot(roots, serverId, entry.path) !== undefined,
+  const lastScanAt = useStore(
+    servers.scanRoots.store,
+    ({ roots }) => findContainingRoot(roots, serverId, entry.path)?.lastScanAt,
   );
+  // A running scan changes the tracks several times a second, so only its end reloads the cover.
+  const { data: artworkPath } = useCoreQuery({
+    key: ['remoteDirectoryArtwork', serverId, entry.path, lastScanAt],
+    topics: [],
+    load: () => servers.getDirectoryArtwork(serverId, entry.path),
+  });
   return (
     <ListRow
       title={entry.name}
-      leading={<IconTile icon={Folder} size={sizes.rowArtwork} />}
+      leading={<EntryArtwork artworkPath={artworkPath} icon={Folder} tone="accent" />}
       trailing={
         <>
-          {isInLibrary && <Mark label="In your library" icon={Check} size={16} />}
+          {Boolean(lastScanAt) && <Mark label="In your library" icon={Check} size={16} />}
           <Icon icon={ChevronRight} size={18} color="textTertiary" />
         </>
       }

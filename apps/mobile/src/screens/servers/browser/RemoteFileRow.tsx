@@ -9,19 +9,17 @@ import Music from 'lucide-react-native/icons/music';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { Artwork } from '../../../components/Artwork';
 import { joinDetails } from '../../../components/items/itemLabels';
 import { Mark } from '../../../components/items/ItemMarks';
 import { ActionSheet } from '../../../components/ui/ActionSheet';
 import { IconButton } from '../../../components/ui/IconButton';
-import { IconTile } from '../../../components/ui/IconTile';
 import { ListRow } from '../../../components/ui/ListRow';
 import { formatBytes } from '../../../messages/formatValues';
 import { openOverlay } from '../../../stores/overlayStore';
 import { useCore } from '../../../stores/useCore';
 import { usePlayback } from '../../../stores/usePlayback';
 import { usePalette } from '../../../theme/ThemeContext';
-import { radius, sizes } from '../../../theme/tokens';
+import { EntryArtwork } from './EntryArtwork';
 import type { RemoteDirectory, RemoteFile } from './RemoteDirectory';
 import { getFileActions, streamFile } from './remoteFileActions';
 
@@ -51,16 +49,7 @@ export function RemoteFileRow({ directory, file, track }: RemoteFileRowProps): R
   const { name, size } = file.audio;
   const title = getBaseName(name);
   const subtitle = joinDetails([getExtension(name).toUpperCase(), formatBytes(size)]);
-  const artwork = track?.artworkPath ? (
-    <Artwork
-      artworkPath={track.artworkPath}
-      name={title}
-      size={sizes.rowArtwork}
-      borderRadius={radius.md}
-    />
-  ) : (
-    <IconTile icon={Music} tone="neutral" size={sizes.rowArtwork} />
-  );
+  const artwork = <EntryArtwork artworkPath={track?.artworkPath} icon={Music} tone="neutral" />;
 
   function openMenu(): void {
     const actions = [

@@ -11,9 +11,14 @@ import {
 } from '../../../components/downloads/downloadActions';
 import { ITEM_COMMANDS } from '../../../components/items/itemCommands';
 import type { SheetAction } from '../../../components/ui/ActionSheet';
+import { requestConfirmation } from '../../../components/ui/requestConfirmation';
+import { formatBytes, formatCount } from '../../../messages/formatValues';
 import { showErrorToast, showToast } from '../../../stores/toasts';
 import { getDirectoryTitle } from '../serverLabels';
 import type { RemoteDirectory, RemoteFile } from './RemoteDirectory';
+
+/** More than an album holds. */
+const MAX_UNCONFIRMED_DOWNLOAD_COUNT = 50;
 
 /** The latest tap wins, even when an earlier file's tags arrive after its own. */
 let latestStream = new AbortController();
@@ -38,12 +43,26 @@ function resolveTrackIds(
   return servers.resolveTrackIds(server.id, { ...selection, directoryPath: location.path });
 }
 
+function confirmLargeDownload(trackFiles: RemoteFile[]): Promise<boolean> {
+  const totalBytes = trackFiles.reduce((sum, { audio }) => sum + audio.size, 0);
+  return requestConfirmation({
+    title: `Download ${formatCount(trackFiles.length, 'song')}?`,
+    message: `They will use ${formatBytes(totalBytes)} on this phone.`,
+    confirmLabel: 'Download',
+  });
+}
+
 /** Queueing a download is what adds a file to the library, so a declined one adds nothing. */
 export async function downloadFiles(
   core: Core,
   directory: RemoteDirectory,
   trackFiles: RemoteFile[],
 ): Promise<void> {
+  if (
+    trackFiles.length > MAX_UNCONFIRMED_DOWNLOAD_COUNT &&
+    !(await confirmLargeDownload(trackFiles))
+  )
+    return;
   requestDownload(core, await resolveTrackIds(core, directory, { trackFiles, isInLibrary: false }));
 }
 

@@ -33,17 +33,26 @@ function SignInDialog({ server, prompts }: SignInDialogProps): ReactNode {
     onSuccess: close,
     onError: (error) => setErrorMessage(getErrorMessage(getErrorCode(error))),
   });
+  // An accidental empty attempt would count toward the server's lockout.
+  const hasPassword = credentials.password !== '';
 
   return (
     <Dialog
       title="Sign in again"
       message={`“${server.name}” didn’t accept the saved password.`}
-      confirmButton={{ label: 'Sign in', isBusy: isPending, onPress: signIn }}
+      confirmButton={{
+        label: 'Sign in',
+        isBusy: isPending,
+        isDisabled: !hasPassword,
+        onPress: signIn,
+      }}
     >
       <CredentialFields
         {...credentials}
         onChange={(changes) => setCredentials((previous) => ({ ...previous, ...changes }))}
-        onSubmit={signIn}
+        onSubmit={() => {
+          if (hasPassword) signIn();
+        }}
         isReadOnly={isPending}
       />
       {errorMessage !== null && <Notice icon={CircleAlert} tone="error" message={errorMessage} />}

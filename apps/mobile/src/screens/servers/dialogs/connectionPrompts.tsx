@@ -17,8 +17,9 @@ function askAboutCertificate({
   }
   return requestConfirmation({
     title: 'Certificate changed',
-    message: `If you didn’t renew the certificate of ${host}, another device may be posing as it.`,
+    message: `If you didn’t renew the certificate of ${host}, another device may be posing as your server.`,
     confirmLabel: 'Trust',
+    isDestructive: true,
     children: (
       <>
         <Fingerprint label="New SHA-256 fingerprint" fingerprint={fingerprint} />

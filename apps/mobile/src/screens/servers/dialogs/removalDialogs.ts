@@ -34,7 +34,7 @@ async function offerDownloadDeletion(
 
 function describeTrackRemoval(trackCount: number): string {
   if (trackCount === 0) return 'Nothing changes on the server.';
-  return `${formatCount(trackCount, 'song')} will leave your library. Favorites and playlist songs stay listed, and play again if you add them back. Nothing changes on the server.`;
+  return `${formatCount(trackCount, 'song')} will leave your library.\n\nFavorites and playlist songs stay listed, and play again if you add them back. Nothing changes on the server.`;
 }
 
 /** Resolves with whether the server was removed. */

@@ -15,6 +15,7 @@ import { IconTile } from '../../../components/ui/IconTile';
 import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import { getErrorMessage } from '../../../messages/getErrorMessage';
+import { useCore } from '../../../stores/useCore';
 import { spacing } from '../../../theme/tokens';
 import { TONE_COLORS } from '../../../theme/tones';
 
@@ -51,6 +52,7 @@ interface ConnectionFailureProps {
 
 /** Shows how far the connection test got, and why it stopped. */
 export function ConnectionFailure({ errorCode }: ConnectionFailureProps): ReactNode {
+  const { operatingSystem } = useCore().services.deviceInfo;
   const failedStep = getFailedStep(errorCode);
   const message = SETUP_MESSAGES[errorCode] ?? getErrorMessage(errorCode);
   return (
@@ -78,6 +80,11 @@ export function ConnectionFailure({ errorCode }: ConnectionFailureProps): ReactN
         </View>
       )}
       <Notice icon={CircleAlert} tone="error" message={message} />
+      {errorCode === 'server_unreachable' && operatingSystem === 'ios' && (
+        <Text variant="caption" color="textSecondary">
+          For a server at home, Local Network must be turned on for Linnet in the Settings app.
+        </Text>
+      )}
     </Card>
   );
 }

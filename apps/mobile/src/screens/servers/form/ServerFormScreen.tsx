@@ -31,7 +31,7 @@ export function ServerFormScreen(): ReactNode {
         <Card style={styles.card}>
           <TextField
             label="Name"
-            placeholder="Home NAS"
+            placeholder="Optional"
             value={draft.name}
             onChangeText={(name) => updateDraft({ name })}
             readOnly={isConnecting}
