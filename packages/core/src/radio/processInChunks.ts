@@ -1,6 +1,6 @@
 import { throwIfAborted } from '../errors/cancellation';
 
-/** The slowest work, parsing URLs, takes about one frame for this many without a JIT compiler. */
+/** Parsing or saving this many stations takes one to two frames without a JIT compiler. */
 const DEFAULT_CHUNK_SIZE = 250;
 
 interface ChunkOptions {

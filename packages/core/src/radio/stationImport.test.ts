@@ -153,7 +153,10 @@ describe('the preview', () => {
     expect(filterPreviewEntries(entries, 'KOLN night')).toMatchObject([NIGHT]);
   });
 
-  it.each([M3U, '<html>'])('deletes its copy of the file', async (text) => {
+  it.each([
+    ['valid', M3U],
+    ['rejected', '<html>'],
+  ])('deletes its copy of a %s file', async (_, text) => {
     const { previewList, storage } = await createTestRadio();
 
     await previewList(text).catch(getErrorCode);

@@ -1,0 +1,138 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { DEV_DEVICE_INFO } from '../../../../../dev/deviceInfo.fake';
+import { pressButton, runAndSettle } from '../../../../../test/renderPlayer';
+import { renderMoreTab, renderRadio } from '../../../../../test/renderRadio';
+
+const JAZZ = { name: 'Jazz', url: 'http://radio.test/live' };
+
+describe('the paywall', () => {
+  it.each([
+    ['ios', 1],
+    ['android', 0],
+  ] as const)('on %s mentions Family Sharing %i times', async (operatingSystem, expectedCount) => {
+    await renderRadio({}, { deviceInfo: { ...DEV_DEVICE_INFO, operatingSystem } });
+
+    expect(screen.queryAllByText(/Family Sharing/)).toHaveLength(expectedCount);
+  });
+
+  it('disables Buy until the price has loaded', async () => {
+    await renderRadio({ delayMs: 5000 });
+
+    expect(screen.getByRole('button', { name: 'Buy Premium' })).toBeDisabled();
+  });
+
+  it('loads the price with Retry once the store is back', async () => {
+    const { fakes } = await renderRadio({ isOffline: true });
+    fakes.billing.store.setState({ isOffline: false });
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('$9.99')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['cancelled', /^Purchase cancelled/],
+    ['refused', /^The store declined/],
+    ['pending', /waiting for approval/],
+  ] as const)('explains a %s purchase', async (nextPurchaseOutcome, expectedText) => {
+    await renderRadio({ nextPurchaseOutcome });
+
+    await pressButton('Buy Premium');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('continues to Radio after Restore', async () => {
+    const { fakes } = await renderRadio();
+    fakes.billing.store.setState({ premium: true });
+
+    await pressButton('Restore purchase');
+
+    expect(screen.getByText('No stations yet')).toBeOnTheScreen();
+  });
+
+  it('closes after a purchase when it was opened on its own', async () => {
+    await renderMoreTab();
+    await pressButton(/Linnet Premium/);
+
+    await pressButton('Buy Premium');
+
+    expect(screen.getByRole('heading', { name: 'More' })).toBeOnTheScreen();
+  });
+});
+
+describe('the station form', () => {
+  async function submitUrl(url: string) {
+    const { core } = await renderRadio({ premium: true });
+    await runAndSettle(() => core.radio.addStation(JAZZ, { skipsProbe: true }));
+    await pressButton('New station');
+    fireEvent.changeText(screen.getByLabelText('Stream address'), url);
+    await pressButton('Save station');
+  }
+
+  it.each([
+    ['radio.test', /starts with http/],
+    [JAZZ.url, 'Station already added'],
+    ['http://down.test/live', /can’t be reached/],
+  ])('explains why %s was not saved', async (url, expectedText) => {
+    await submitUrl(url);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('saves an unreachable station on request', async () => {
+    await submitUrl('http://down.test/live');
+
+    await pressButton('Save without checking');
+
+    expect(screen.getByLabelText('Options for down.test')).toBeOnTheScreen();
+  });
+
+  it('closes without saving after Discard', async () => {
+    await submitUrl('http://down.test/live');
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    expect(screen.getByText('1 station')).toBeOnTheScreen();
+  });
+});
+
+describe('a saved station', () => {
+  async function renderSavedStation() {
+    const { core } = await renderRadio({ premium: true });
+    await runAndSettle(() => core.radio.addStation(JAZZ, { skipsProbe: true }));
+    await screen.findByText('Jazz');
+  }
+
+  it('becomes a favorite with its star', async () => {
+    await renderSavedStation();
+
+    await pressButton('Add Jazz to Favorites');
+
+    expect(screen.getByLabelText('Remove Jazz from Favorites')).toBeOnTheScreen();
+  });
+
+  it('shows its new name when it is edited a second time', async () => {
+    await renderSavedStation();
+    await pressButton('Options for Jazz');
+    await pressButton('Edit station');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Soul');
+    await pressButton('Save station');
+
+    await pressButton('Options for Soul');
+    await pressButton('Edit station');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Soul');
+  });
+
+  it('stays when its deletion is cancelled', async () => {
+    await renderSavedStation();
+    await pressButton('Options for Jazz');
+
+    await pressButton('Delete station');
+    await pressButton('Cancel');
+
+    expect(screen.getByLabelText('Options for Jazz')).toBeOnTheScreen();
+  });
+});
