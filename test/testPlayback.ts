@@ -12,6 +12,9 @@ import { createFakeStreamProbe } from './streamProbe.fake';
 import { createTestCore, listTracks, type TestCoreOptions } from './testCore';
 
 export const TRACK_DURATION_MS = 180_000;
+export const TEN_TITLES = [...'ABCDEFGHIJ'];
+/** Spans several pages, and is long enough that a shuffle never keeps its order. */
+export const LONG_LIST = Array(250).fill(TEN_TITLES).flat();
 
 const STATION_URLS = { Jazz: 'http://radio.test/jazz', News: 'http://radio.test/news.m3u8' };
 
@@ -87,7 +90,7 @@ export async function addTestPlayback<Base extends TestCore>(testCore: Base) {
   const [tags] = generateTags(1);
   await seedLibrary(
     database,
-    [...'ABCDEFGHIJ'].map((title) => ({ ...tags, title, durationMs: TRACK_DURATION_MS })),
+    TEN_TITLES.map((title) => ({ ...tags, title, durationMs: TRACK_DURATION_MS })),
   );
   vi.useFakeTimers();
   onTestFinished(() => void vi.useRealTimers());

@@ -185,7 +185,7 @@ export default {
     Object.assign(native, { queue: [], activeIndex: 0 });
     native.emit(Event.PlaybackActiveTrackChanged, { lastPosition: native.position });
   }),
-  play: defineCommand(() => native.setPlayWhenReady(true)),
+  play: defineCommand(() => native.setPlayWhenReady(!native.isSuppressed)),
   pause: defineCommand(() => native.setPlayWhenReady(false)),
   seekTo: defineCommand((position: number) => (native.position = position)),
   setVolume: defineCommand((volume: number) => (native.volume = volume)),

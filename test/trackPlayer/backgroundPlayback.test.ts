@@ -235,6 +235,19 @@ describe('platform differences', () => {
     },
   );
 
+  it('on Android, Play during a call leaves the status paused', async () => {
+    const app = await startPhonePlayback('android');
+    await app.playTitles(['A']);
+    app.playback.pause();
+    app.native.beginCall();
+    await advanceTime();
+
+    app.playback.play();
+    await advanceTime();
+
+    expect(app.getState().status).toBe('paused');
+  });
+
   it('on Android, Play repeats a setup that was refused in the background', async () => {
     const app = await startPhonePlayback('android');
     app.native.isInBackground = true;

@@ -23,7 +23,10 @@ import {
 interface StartOptions {
   shouldPlay: boolean;
   positionMs?: number;
-  /** Set when the queue moved to the entry, and absent when the user chose it. */
+  /**
+   * Where to continue if the entry cannot play. It is absent when the user chose the entry: then
+   * its unreachable server is probed first, and a station fails instead of being skipped.
+   */
   direction?: Direction;
 }
 
@@ -144,13 +147,15 @@ export function createItemLoader(
     errorCode: ErrorCode,
     signal: AbortSignal,
   ): Promise<void> {
+    store.setState({ status: 'buffering' });
     const cause = await diagnoseSourceFailure(context, source);
     throwIfAborted(signal);
     const isStall = cause === null && errorCode === 'playback_stalled';
+    if (isStall && store.getState().status === 'playing') return;
     // Without a recorded cause, a proxied track lost its connection to the proxy itself.
     const isTransient = isStall || (cause === null && source.isProxied);
     if (isPaused()) session.unload();
-    else if (isTransient && recovery.claimTrackRetry()) await loadEntry(signal);
+    else if (isTransient && recovery.claimTrackRetry()) await loadEntry(signal, 'forward');
     else if (isStall) failEntry(errorCode);
     else await skipEntry(cause ?? errorCode, signal);
   }

@@ -57,8 +57,11 @@ export function createTransportCommands(
       settings.store.getState().repeat === 'one'
         ? queue.currentIndex
         : findAdjacentIndex('forward');
-    if (nextSource && index !== null) itemLoader.adoptPreloadedEntry(index, nextSource);
-    else changeTrack(index, 'forward', isPlayRequested(store.getState()));
+    if (nextSource && index !== null && nextSource.entryId === queue.entries[index]?.entryId) {
+      itemLoader.adoptPreloadedEntry(index, nextSource);
+    } else {
+      changeTrack(index, 'forward', isPlayRequested(store.getState()));
+    }
   }
 
   function seekTo(requestedPositionMs: number): void {

@@ -84,9 +84,11 @@ export function createTrackPlayerAdapter(
         if (item) await TrackPlayer.add(buildNativeTrack(item));
       }),
     play: () =>
-      runIfSetUp(() => {
+      runIfSetUp(async () => {
         isPlayRequested = true;
-        return TrackPlayer.play();
+        await TrackPlayer.play();
+        // During a call, Android denies the audio focus and stays paused without an event.
+        await detectSystemPause();
       }),
     pause: () => runIfSetUp(pausePlayer),
     stop: () =>

@@ -5,7 +5,7 @@ import type { ItemReference } from '../../model/ItemReference';
 import type { ItemLoader } from '../itemLoader';
 import { saveSettings, type PlaybackContext } from '../PlaybackContext';
 import type { PlayableList, QueueEntry } from '../PlaybackState';
-import { EMPTY_QUEUE, findEntryIndex, QUEUE_PAGE_SIZE } from './Queue';
+import { EMPTY_QUEUE, findEntryIndex, QUEUE_PAGE_SIZE, type Direction } from './Queue';
 import { shuffleQueue } from './queueEdits';
 import type { QueueStorage } from './queueStorage';
 
@@ -16,6 +16,11 @@ export interface QueueLoadCommands {
   playList: (list: PlayableList, options: { isShuffled: boolean }) => void;
   /** Restores the saved queue, paused. */
   restoreQueue: () => Promise<void>;
+}
+
+interface ListStart {
+  startIndex: number;
+  direction?: Direction;
 }
 
 /** Each command reads the current entry first, so that it can play while the rest is read. */
@@ -38,7 +43,7 @@ export function createQueueLoadCommands(
 
   async function loadList(
     list: PlayableList,
-    startIndex: number,
+    { startIndex, direction }: ListStart,
     signal: AbortSignal,
   ): Promise<void> {
     const startItems = await list.loadItems({ offset: startIndex, limit: 1 });
@@ -46,7 +51,7 @@ export function createQueueLoadCommands(
     const [startEntry] = entryFactory.createEntries(startItems);
     if (!startEntry) return;
     queueStore.setState({ ...EMPTY_QUEUE, entries: [startEntry], contextTitle: list.title });
-    itemLoader.startEntry(0, { shouldPlay: true });
+    itemLoader.startEntry(0, { shouldPlay: true, direction });
 
     const entries = await readListEntries(list, signal);
     const currentIndex = placeStartEntry(entries, startEntry, startIndex);
@@ -54,10 +59,10 @@ export function createQueueLoadCommands(
     queueStore.setState(settings.store.getState().shuffle ? shuffleQueue(queue) : queue);
   }
 
-  function playListFrom(list: PlayableList, startIndex: number): void {
+  function startList(list: PlayableList, start: ListStart): void {
     runInBackground(
       context,
-      queueLock.runExclusively((signal) => loadList(list, startIndex, signal)),
+      queueLock.runExclusively((signal) => loadList(list, start, signal)),
     );
   }
 
@@ -79,11 +84,12 @@ export function createQueueLoadCommands(
   }
 
   return {
-    playListFrom,
+    playListFrom: (list, startIndex) => startList(list, { startIndex }),
     playList(list, { isShuffled }) {
       if (list.itemCount === 0) return;
       saveSettings(context, { shuffle: isShuffled });
-      playListFrom(list, isShuffled ? Math.floor(Math.random() * list.itemCount) : 0);
+      const startIndex = isShuffled ? Math.floor(Math.random() * list.itemCount) : 0;
+      startList(list, { startIndex, direction: 'forward' });
     },
     async restoreQueue() {
       const hasNewerQueue = queueLock.isLocked() || queueStore.getState().entries.length > 0;

@@ -1,6 +1,6 @@
 import { selectTrackLocationGroups } from '../../database/trackLocationRepository';
 import { throwIfAborted } from '../../errors/cancellation';
-import { getTrackUnavailability } from '../../library/availability';
+import { getStreamingError, getTrackUnavailability } from '../../library/availability';
 import type { PlaybackDependencies } from '../PlaybackContext';
 import type { QueueEntry } from '../PlaybackState';
 
@@ -21,8 +21,7 @@ async function findInPage(
       .filter(({ location }) => getTrackUnavailability(location, availability.getState()) === null)
       .flatMap((group) => group.trackIds),
   );
-  const { isPremium, isConnected } = availability.getState();
-  const canPlayStations = isPremium && isConnected;
+  const canPlayStations = getStreamingError(availability.getState()) === null;
   return page.find((entry) =>
     entry.itemType === 'station' ? canPlayStations : playableTrackIds.has(entry.itemId),
   );

@@ -70,10 +70,13 @@ export function closeSource(
 
 /** Resolves with the cause that the media proxy recorded, and updates the server's status. */
 export async function diagnoseSourceFailure(
-  dependencies: PlaybackDependencies,
+  { services, servers }: PlaybackDependencies,
   { url, isProxied, serverId }: PlaybackSource,
 ): Promise<ProxyFailureCode | null> {
-  const failure = isProxied ? await dependencies.services.mediaProxy.getSourceFailure(url) : null;
-  if (failure && serverId !== null) await dependencies.servers.reportFailure(serverId, failure);
+  const failure = isProxied ? await services.mediaProxy.getSourceFailure(url) : null;
+  if (serverId !== null) {
+    // A stall is detected before the proxy's own timeout, so it has no recorded cause.
+    await (failure ? servers.reportFailure(serverId, failure) : servers.checkStatus(serverId));
+  }
   return failure?.code ?? null;
 }

@@ -247,6 +247,30 @@ describe('a remote track', () => {
     await expect.poll(app.getAudibleTitle, { timeout: 20_000 }).toBe('Tide');
   });
 
+  it('is skipped without a probe by Play on a list when its server is unreachable', async () => {
+    const app = await createRemotePlayback();
+    vi.useRealTimers();
+    await app.server.setReachable(false);
+    await app.core.servers.checkStatus(app.serverId);
+    await app.server.setReachable(true);
+
+    app.playback.playList(app.getList(['Tide', 'A']), { isShuffled: false });
+
+    await expect.poll(app.getAudibleTitle, { timeout: 20_000 }).toBe('A');
+  });
+
+  it('is skipped when it fails without a recorded cause and its server is gone', async () => {
+    const app = await createRemotePlayback();
+    await app.playTitles(['Tide', 'Wren', 'A']);
+    vi.useRealTimers();
+    await app.server.setReachable(false);
+
+    app.player.sendItemEvent('failed');
+
+    await expect.poll(app.getAudibleTitle, { timeout: 20_000 }).toBe('A');
+    expect(app.reportedCodes).toEqual(['server_unreachable']);
+  });
+
   it('stops when the certificate of its server changes', async () => {
     const app = await createRemotePlayback();
     await app.playTitles(['Tide', 'A']);

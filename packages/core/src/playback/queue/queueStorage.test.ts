@@ -1,0 +1,156 @@
+import fc from 'fast-check';
+import { describe, expect, it, vi } from 'vitest';
+import { advanceTime, createTestPlayback, LONG_LIST } from '../../../../../test/testPlayback';
+import { buildItemDeletion } from '../../database/itemRepository';
+import { LinnetError } from '../../errors/LinnetError';
+import { assignPositions } from './assignPositions';
+
+describe('after a relaunch', () => {
+  it('has the queue, index and position, paused and with the player untouched', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B', 'Jazz'], 1);
+    app.player.advancePosition(42_000);
+
+    const relaunched = await app.relaunch();
+    await relaunched.restoration;
+
+    expect(relaunched.playback.queueStore.getState()).toEqual(app.playback.queueStore.getState());
+    expect(relaunched.getPositionMs()).toBe(42_000);
+    expect(relaunched.getState().status).toBe('paused');
+    expect(relaunched.player.state.loadCount).toBe(0);
+  });
+
+  it('plays from the position of the last pause', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A']);
+    await advanceTime(100);
+    app.player.advancePosition(2500);
+    app.playback.pause();
+    const relaunched = await app.relaunch();
+    await relaunched.restoration;
+
+    relaunched.playback.play();
+    await advanceTime();
+
+    expect(relaunched.player.state).toMatchObject({ isPlaying: true, positionMs: 2500 });
+  });
+
+  it('has both orders of an edited, shuffled queue', async () => {
+    const app = await createTestPlayback();
+    app.playback.setShuffle(true);
+    await app.playTitles(LONG_LIST, 7);
+    await advanceTime(100);
+    app.playback.moveEntry(2000, 3);
+    app.playback.removeEntry(app.getEntryId(9));
+    app.playback.playNext(app.getItems(['Jazz']));
+
+    const relaunched = await app.relaunch();
+    await relaunched.restoration;
+
+    expect(relaunched.playback.queueStore.getState()).toEqual(app.playback.queueStore.getState());
+  });
+
+  it('has no queue if it was cleared', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A']);
+    await advanceTime(100);
+    app.playback.clearQueue();
+
+    const relaunched = await app.relaunch();
+    await relaunched.restoration;
+
+    expect(relaunched.getQueueTitles()).toEqual([]);
+  });
+
+  it('starts at the first entry if the current track no longer exists', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B'], 1);
+    await advanceTime(100);
+    await app.database.executeBatch(buildItemDeletion('track', [app.getItemId('B')]));
+
+    const relaunched = await app.relaunch();
+    await relaunched.restoration;
+
+    expect(relaunched.getCurrentTitle()).toBe('A');
+  });
+
+  it('prefers a song that is tapped during the restoration', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(LONG_LIST);
+    const relaunched = await app.relaunch();
+
+    await relaunched.playTitles(['C']);
+
+    expect(relaunched.getQueueTitles()).toEqual(['C']);
+  });
+
+  it('gives an entry that is added during the restoration its own id', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A']);
+    const relaunched = await app.relaunch();
+
+    relaunched.playback.addToQueue(app.getItems(['B']));
+    await relaunched.restoration;
+
+    expect(relaunched.getEntryId(1)).not.toBe(relaunched.getEntryId(0));
+  });
+});
+
+describe('saving', () => {
+  it('writes one row and the cursor for a move', async () => {
+    const app = await createTestPlayback();
+    const countChanges = async () =>
+      (await app.database.query('SELECT total_changes() AS rowCount'))[0].rowCount;
+    await app.playTitles(LONG_LIST);
+    await advanceTime(100);
+    const earlierCount = await countChanges();
+
+    app.playback.moveEntry(2000, 5);
+    await advanceTime(100);
+
+    expect((await countChanges()) - earlierCount).toBe(2);
+  });
+
+  it('reports a full disk once, however many saves fail', async () => {
+    const app = await createTestPlayback();
+    vi.spyOn(app.database, 'executeBatch').mockRejectedValue(new LinnetError('storage_full', ''));
+    await app.playTitles(['A', 'B']);
+    await advanceTime(100);
+
+    app.player.advancePosition(20_000);
+    await advanceTime(100);
+
+    expect(app.reportedCodes).toEqual(['storage_full']);
+  });
+
+  it('writes the whole queue after a failed save', async () => {
+    const app = await createTestPlayback();
+    vi.spyOn(app.database, 'executeBatch').mockRejectedValueOnce(
+      new LinnetError('storage_full', ''),
+    );
+    await app.playTitles(['A', 'B']);
+    await advanceTime(100);
+    app.playback.addToQueue(app.getItems(['C']));
+
+    const relaunched = await app.relaunch();
+    await relaunched.restoration;
+
+    expect(relaunched.getQueueTitles()).toEqual(['A', 'B', 'C']);
+  });
+
+  it('gives any order distinct, increasing positions, also where no gap is left', () => {
+    const savedPositions = fc.array(fc.option(fc.integer({ min: 1, max: 12 }), { nil: undefined }));
+    const property = fc.property(savedPositions, (values) => {
+      const entries = [...values.keys()];
+      const positions = new Map(values.entries());
+
+      assignPositions(entries, positions);
+
+      const assigned = [0, ...entries.map((entry) => positions.get(entry))];
+      expect(assigned).toEqual(
+        [...new Set(assigned)].filter(Number.isInteger).toSorted((left, right) => left - right),
+      );
+    });
+    fc.assert(property, { seed: 1, numRuns: 1000 });
+  });
+});
