@@ -15,7 +15,7 @@ describe('unplayable tracks', () => {
     expect(app.reportedCodes).toEqual(['file_not_found']);
   });
 
-  it('are skipped across several query pages', async () => {
+  it('are skipped when thousands precede a playable one', async () => {
     const app = await createTestPlayback();
     await app.updateTracks(['A'], 'missing = 1');
 
@@ -63,7 +63,7 @@ describe('unplayable tracks', () => {
     expect(app.reportedCodes).toEqual(['playback_failed']);
   });
 
-  it('are not assumed when the player itself refuses a command', async () => {
+  it('do not include a track whose load the player refused', async () => {
     const app = await createTestPlayback();
     vi.spyOn(app.player, 'load').mockRejectedValue(new LinnetError('playback_failed', 'no setup'));
 

@@ -60,7 +60,8 @@ export function createFailureRecovery(
       direction,
       settings.store.getState().repeat,
     ).filter((entry) => !failedItemIds.has(entry.itemId));
-    const entry = await findPlayableEntry(context, candidates, signal);
+    const entry = await findPlayableEntry(context, candidates);
+    throwIfAborted(signal);
     const wasEdited = queueStore.getState().entries !== queue.entries;
     if (wasEdited) return findPlayableIndex(direction, signal);
     return entry && findEntryIndex(queue, entry.entryId);

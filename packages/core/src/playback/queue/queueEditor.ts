@@ -8,7 +8,9 @@ import {
   filterEntries,
   insertAfterCurrent,
   moveEntry,
+  removeRange,
   replaceItemId,
+  replaceOrders,
   restoreEntries,
   shuffleQueue,
   unshuffleQueue,
@@ -54,32 +56,39 @@ export function createQueueEditCommands(
     });
   }
 
-  /** Call this before `removedEntries` are removed. */
-  function createUndo(removedEntries: ReadonlySet<QueueEntry>): () => void {
-    const previousQueue = queueStore.getState();
+  function createUndo(
+    previousQueue: Queue,
+    editedQueue: Queue,
+    removedEntries: QueueEntry[],
+  ): () => void {
     const previousEntry = getCurrentEntry(previousQueue);
     const { positionMs } = progressStore.getState();
     const shouldPlay = isPlayRequested(store.getState());
     const queueSignal = queueLock.getQueueSignal();
     return () => {
       if (queueSignal.aborted) return;
-      const queue = restoreEntries(queueStore.getState(), previousQueue, removedEntries);
-      setQueue(queue);
-      if (previousEntry && removedEntries.has(previousEntry)) {
-        itemLoader.startEntry(findEntryIndex(queue, previousEntry.entryId), {
-          shouldPlay,
-          positionMs,
-        });
+      const queue = queueStore.getState();
+      const restoredQueue =
+        queue.entries === editedQueue.entries
+          ? replaceOrders(queue, previousQueue.entries, previousQueue.originalEntries)
+          : restoreEntries(queue, previousQueue, new Set(removedEntries));
+      setQueue(restoredQueue);
+      if (previousEntry && removedEntries.includes(previousEntry)) {
+        const index = findEntryIndex(restoredQueue, previousEntry.entryId);
+        itemLoader.startEntry(index, { shouldPlay, positionMs });
       }
     };
   }
 
-  function removeWithUndo(selectEntries: (queue: Queue) => QueueEntry[]): () => void {
+  function removeWithUndo(
+    getRange: (queue: Queue) => [startIndex: number, endIndex: number],
+  ): () => void {
     let undoRemoval: (() => void) | null = null;
     editQueue((queue) => {
-      const removedEntries = new Set(selectEntries(queue));
-      undoRemoval = createUndo(removedEntries);
-      return filterEntries(queue, (entry) => !removedEntries.has(entry));
+      const range = getRange(queue);
+      const editedQueue = removeRange(queue, ...range);
+      undoRemoval = createUndo(queue, editedQueue, queue.entries.slice(...range));
+      return editedQueue;
     });
     return () =>
       queueLock.runWhenUnlocked(() => {
@@ -110,9 +119,11 @@ export function createQueueEditCommands(
     },
     moveEntry: (fromIndex, toIndex) => editQueue((queue) => moveEntry(queue, fromIndex, toIndex)),
     removeEntry: (entryId) =>
-      removeWithUndo(({ entries }) => entries.filter((entry) => entry.entryId === entryId)),
-    clearUpcoming: () =>
-      removeWithUndo(({ entries, currentIndex }) => entries.slice(currentIndex + 1)),
+      removeWithUndo((queue) => {
+        const index = findEntryIndex(queue, entryId);
+        return index === -1 ? [0, 0] : [index, index + 1];
+      }),
+    clearUpcoming: () => removeWithUndo((queue) => [queue.currentIndex + 1, queue.entries.length]),
     clearQueue() {
       queueLock.reset();
       setQueue(EMPTY_QUEUE);

@@ -5,7 +5,11 @@ import { getCurrentEntry, type Queue } from './Queue';
 
 type Entries = readonly QueueEntry[];
 
-function replaceOrders(queue: Queue, entries: Entries, originalEntries: Entries | null): Queue {
+export function replaceOrders(
+  queue: Queue,
+  entries: Entries,
+  originalEntries: Entries | null,
+): Queue {
   const currentEntry = getCurrentEntry(queue);
   const currentIndex = currentEntry ? entries.indexOf(currentEntry) : 0;
   return { ...queue, entries, originalEntries, currentIndex };
@@ -50,6 +54,22 @@ export function filterEntries(queue: Queue, shouldKeep: (entry: QueueEntry) => b
     entries: earlierEntries.concat(queue.entries.slice(queue.currentIndex).filter(shouldKeep)),
     originalEntries: queue.originalEntries?.filter(shouldKeep) ?? null,
     currentIndex: earlierEntries.length,
+  };
+}
+
+/** `endIndex` is exclusive. Treats the current entry as `filterEntries` does. */
+export function removeRange(queue: Queue, startIndex: number, endIndex: number): Queue {
+  if (startIndex >= endIndex) return queue;
+  const { entries, originalEntries, currentIndex } = queue;
+  const removedEntries = new Set(originalEntries && entries.slice(startIndex, endIndex));
+  return {
+    ...queue,
+    entries: entries.slice(0, startIndex).concat(entries.slice(endIndex)),
+    originalEntries: originalEntries?.filter((entry) => !removedEntries.has(entry)) ?? null,
+    currentIndex:
+      currentIndex < endIndex
+        ? Math.min(currentIndex, startIndex)
+        : currentIndex - (endIndex - startIndex),
   };
 }
 

@@ -13,6 +13,8 @@ import type { QueueEntry } from '../PlaybackState';
 import { EMPTY_QUEUE, QUEUE_PAGE_SIZE, type Queue } from './Queue';
 import { assignPositions } from './assignPositions';
 
+const ENTRIES_PER_STEP = 10_000;
+
 type QueueOrders = Pick<Queue, 'entries' | 'originalEntries'>;
 
 /** What the `queueEntries` table holds. */
@@ -35,6 +37,16 @@ function createSnapshot(): Snapshot {
 /** Lets the screen update between two passes over a large queue. */
 function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Building a set of 50,000 entries in one step would block for several frames. */
+async function buildEntrySet(entries: readonly QueueEntry[]): Promise<Set<QueueEntry>> {
+  const entrySet = new Set<QueueEntry>();
+  for (const slice of splitIntoChunks(entries, ENTRIES_PER_STEP)) {
+    for (const entry of slice) entrySet.add(entry);
+    await yieldToEventLoop();
+  }
+  return entrySet;
 }
 
 export function createQueueStorage(database: SqlDatabase): QueueStorage {
@@ -89,7 +101,7 @@ export function createQueueStorage(database: SqlDatabase): QueueStorage {
       await deleteQueue(database);
       return createSnapshot();
     }
-    const keptEntries = new Set(entries);
+    const keptEntries = await buildEntrySet(entries);
     const removedEntries = snapshot.orders.entries.filter((entry) => !keptEntries.has(entry));
     for (const page of splitIntoChunks(removedEntries)) {
       await deleteQueueRows(
@@ -117,7 +129,7 @@ export function createQueueStorage(database: SqlDatabase): QueueStorage {
     await yieldToEventLoop();
     const movedOriginalEntries = assignPositions(originalEntries ?? entries, originalPositions);
     await yieldToEventLoop();
-    const changedEntries = [...new Set(movedEntries.concat(movedOriginalEntries))];
+    const changedEntries = [...(await buildEntrySet(movedEntries.concat(movedOriginalEntries)))];
     for (const page of splitIntoChunks(changedEntries, QUEUE_PAGE_SIZE)) {
       const rows = page.map((entry) => ({
         position: positions.get(entry) ?? 0,

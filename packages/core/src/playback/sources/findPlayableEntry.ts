@@ -1,45 +1,44 @@
-import { selectTrackLocationGroups } from '../../database/trackLocationRepository';
-import { throwIfAborted } from '../../errors/cancellation';
-import { getStreamingError, getTrackUnavailability } from '../../library/availability';
+import {
+  filterTrackIdsByLocation,
+  selectTrackIdsByLocation,
+} from '../../database/trackLocationRepository';
+import {
+  getStreamingError,
+  getTrackUnavailability,
+  type TrackLocation,
+} from '../../library/availability';
 import type { PlaybackDependencies } from '../PlaybackContext';
 import type { QueueEntry } from '../PlaybackState';
 
-/** The first candidate is usually playable, so the first query is small. */
-const FIRST_PAGE_SIZE = 10;
-const PAGE_SIZE = 900;
-
-async function findInPage(
-  { database, availability }: PlaybackDependencies,
-  page: QueueEntry[],
-): Promise<QueueEntry | undefined> {
-  const groups = await selectTrackLocationGroups(
-    database,
-    page.map((entry) => entry.itemId),
-  );
-  const playableTrackIds = new Set(
-    groups
-      .filter(({ location }) => getTrackUnavailability(location, availability.getState()) === null)
-      .flatMap((group) => group.trackIds),
-  );
-  const canPlayStations = getStreamingError(availability.getState()) === null;
-  return page.find((entry) =>
-    entry.itemType === 'station' ? canPlayStations : playableTrackIds.has(entry.itemId),
-  );
-}
+/** These are looked up by id. For the others, one pass over the library is faster. */
+const NEAR_CANDIDATE_COUNT = 200;
 
 /** Resolves with the first of `candidates` that can play now. */
 export async function findPlayableEntry(
-  dependencies: PlaybackDependencies,
+  { database, availability }: PlaybackDependencies,
   candidates: readonly QueueEntry[],
-  signal: AbortSignal,
 ): Promise<QueueEntry | null> {
-  let offset = 0;
-  while (offset < candidates.length) {
-    const page = candidates.slice(offset, offset + (offset === 0 ? FIRST_PAGE_SIZE : PAGE_SIZE));
-    const entry = await findInPage(dependencies, page);
-    throwIfAborted(signal);
-    if (entry) return entry;
-    offset += page.length;
+  const canPlayStations = getStreamingError(availability.getState()) === null;
+  const isPlayable = (location: TrackLocation): boolean =>
+    getTrackUnavailability(location, availability.getState()) === null;
+
+  function findEntry(
+    entries: readonly QueueEntry[],
+    playableTrackIds: Set<string>,
+  ): QueueEntry | null {
+    return (
+      entries.find(({ itemType, itemId }) =>
+        itemType === 'station' ? canPlayStations : playableTrackIds.has(itemId),
+      ) ?? null
+    );
   }
-  return null;
+
+  const nearCandidates = candidates.slice(0, NEAR_CANDIDATE_COUNT);
+  const nearIds = nearCandidates.map((entry) => entry.itemId);
+  const nearEntry = findEntry(
+    nearCandidates,
+    await filterTrackIdsByLocation(database, nearIds, isPlayable),
+  );
+  if (nearEntry || candidates.length <= NEAR_CANDIDATE_COUNT) return nearEntry;
+  return findEntry(candidates, await selectTrackIdsByLocation(database, isPlayable));
 }
