@@ -60,6 +60,8 @@ async function createLibrary(lyricsText: string) {
     await writeFile(join(musicPath, `${title}.flac`), buildFlacFile({ title, artist: 'Ana' }));
 
   const services = createNodeServices(join(rootPath, 'storage'), await openSqlJsDatabase());
+  // The real function waits for the file system, which advancing fake timers does not.
+  services.directoryAccess.getPlaybackUri = async (_, documentId) => `file:///${documentId}`;
   const core = await createCore({
     ...services,
     streamProbe: createFakeStreamProbe({ [STATION_URL]: {} }),

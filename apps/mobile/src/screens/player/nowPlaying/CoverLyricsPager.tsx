@@ -74,10 +74,12 @@ export function CoverLyricsPager({
           </View>
         </ScrollView>
       )}
-      <View aria-hidden style={styles.dots}>
-        <View style={[styles.dot, !isLyricsVisible && styles.activeDot]} />
-        <View style={[styles.dot, isLyricsVisible && styles.activeDot]} />
-      </View>
+      {item.itemType === 'track' && (
+        <View aria-hidden style={styles.dots}>
+          <View style={[styles.dot, !isLyricsVisible && styles.activeDot]} />
+          <View style={[styles.dot, isLyricsVisible && styles.activeDot]} />
+        </View>
+      )}
     </View>
   );
 }
