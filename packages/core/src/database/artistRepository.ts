@@ -26,15 +26,18 @@ function buildArtistTrackSelect(
     WHERE albums.artistKey = ${artistKey} AND tracks.artistKey != albums.artistKey AND ${isListed}`;
 }
 
+const ARTIST_ALBUM_ORDER = 'year DESC, titleSortKey';
+
 /** The newest cover of the artist's albums, else the cover of an album that the artist is on. */
 const ARTIST_ARTWORK = `COALESCE(
   (SELECT artworkPath FROM albums
    WHERE albums.artistKey = artists.artistKey AND artworkPath IS NOT NULL
-   ORDER BY year DESC LIMIT 1),
+   ORDER BY ${ARTIST_ALBUM_ORDER} LIMIT 1),
   (SELECT artworkPath FROM albums
    WHERE id IN (SELECT albumId FROM tracks INDEXED BY songsOfArtist
                 WHERE tracks.artistKey = artists.artistKey)
-     AND artworkPath IS NOT NULL LIMIT 1))`;
+     AND artworkPath IS NOT NULL
+   ORDER BY ${ARTIST_ALBUM_ORDER} LIMIT 1))`;
 
 export function defineArtistList({
   searchText,
@@ -87,7 +90,7 @@ function selectListedAlbums(
 ): Promise<Album[]> {
   return database.query<Album>(
     `SELECT ${ALBUM_COLUMNS} FROM albums WHERE ${condition} AND ${buildListedAlbumCondition(false)}
-     ORDER BY year DESC, titleSortKey`,
+     ORDER BY ${ARTIST_ALBUM_ORDER}`,
     parameters,
   );
 }
@@ -97,12 +100,12 @@ export async function selectArtistDetail(
   database: SqlDatabase,
   artistKey: string,
 ): Promise<ArtistDetail | null> {
-  const tracks = buildArtistTrackSelect('durationMs, sourceType, localCopyPath', '?');
   const [[artist], albums, guestAlbums] = await Promise.all([
-    database.query<Omit<ArtistSummary, 'albumCount'> & TrackTotals>(
-      `SELECT artistKey, name, ${ARTIST_ARTWORK} AS artworkPath, totals.*
-       FROM artists, (SELECT ${TRACK_TOTALS_COLUMNS} FROM (${tracks})) AS totals
-       WHERE artistKey = ? AND trackCount > 0`,
+    database.query<Pick<ArtistSummary, 'artistKey' | 'name'> & TrackTotals>(
+      `SELECT artistKey, name, SUM(trackCount) AS trackCount, SUM(durationMs) AS durationMs,
+         SUM(remoteCount) AS remoteCount
+       FROM artists, (${buildArtistTrackSelect(TRACK_TOTALS_COLUMNS, '?')})
+       WHERE artistKey = ? AND trackCount > 0 GROUP BY artistKey`,
       [artistKey, artistKey, artistKey],
     ),
     selectListedAlbums(database, 'artistKey = ?', [artistKey]),
@@ -113,5 +116,8 @@ export async function selectArtistDetail(
       [artistKey, artistKey],
     ),
   ]);
-  return artist ? { ...artist, albumCount: albums.length, albums, guestAlbums } : null;
+  if (!artist) return null;
+  const artworkPath =
+    [...albums, ...guestAlbums].find((album) => album.artworkPath !== null)?.artworkPath ?? null;
+  return { ...artist, artworkPath, albumCount: albums.length, albums, guestAlbums };
 }

@@ -1,6 +1,6 @@
 import type { ListQuery, SortOrder } from '../model/ListQuery';
 import type { SqlDatabase } from '../platform/SqlDatabase';
-import type { OrderedList } from './orderedList';
+import { countListRows, type OrderedList } from './orderedList';
 import { buildSearchCondition } from './sqlBuilders';
 import { buildListedTrackCondition } from './trackListRepository';
 
@@ -29,9 +29,15 @@ export function defineSongList(query: ListQuery): OrderedList {
   };
 }
 
+/** Without a search, the count reads an index that is a fraction of the size of a sort index. */
+export function countSongs(database: SqlDatabase, query: ListQuery): Promise<number> {
+  const index = query.searchText === '' ? 'songsByLocation' : SONG_ORDERS.title.index;
+  return countListRows(database, { ...defineSongList(query), from: `tracks INDEXED BY ${index}` });
+}
+
 export async function hasRemoteTracks(database: SqlDatabase): Promise<boolean> {
   const rows = await database.query(
-    `SELECT 1 FROM tracks INDEXED BY remoteSongs
+    `SELECT 1 FROM tracks INDEXED BY songsByLocation
      WHERE sourceType = 'webdav' AND isInLibrary = 1 LIMIT 1`,
   );
   return rows.length > 0;

@@ -1,8 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createSeededCore, getItemTitles } from '../../../../test/seededCore';
 import { DEFAULT_LIST_QUERY } from '../model/ListQuery';
-import { createPlayableList } from '../playback/PlaybackState';
-import { loadAllItems, pinListItem } from './playableLists';
 
 const FIRST_PAGE = { offset: 0, limit: 60 };
 const REMOTE = "sourceType = 'webdav'";
@@ -30,11 +28,6 @@ async function listAlbumTitles({ library }, overrides = {}) {
 
 async function listArtistNames({ library }, overrides = {}) {
   return (await library.listArtists(buildQuery(overrides), FIRST_PAGE)).map(({ name }) => name);
-}
-
-async function getOnlyAlbum({ library }) {
-  const [album] = await library.listAlbums(DEFAULT_LIST_QUERY, FIRST_PAGE);
-  return library.getAlbum(album.id);
 }
 
 describe('song order', () => {
@@ -92,6 +85,31 @@ describe('song order', () => {
     const { core } = await createCoreWithTitles(['B', 'C', 'D', 'E']);
 
     expect(await listSongTitles(core, {}, { offset: 1, limit: 2 })).toEqual(['C', 'D']);
+  });
+});
+
+describe('album and artist order', () => {
+  it.each([
+    ['title', ['The Harbor', 'Tide']],
+    ['artist', ['Tide', 'The Harbor']],
+    ['year', ['Tide', 'The Harbor']],
+  ])('sorts albums by %s', async (sortOrder, expectedTitles) => {
+    const { core } = await createSeededCore([HARBOR, TIDE]);
+
+    expect(await listAlbumTitles(core, { sortOrder })).toEqual(expectedTitles);
+  });
+
+  it.each([
+    ['title', ['Ängla', 'The Birds', 'Cleo']],
+    ['dateAdded', ['The Birds', 'Ängla', 'Cleo']],
+  ])('sorts artists by %s', async (sortOrder, expectedNames) => {
+    const { core } = await createSeededCore([
+      { artist: 'Cleo' },
+      { artist: 'Ängla' },
+      { artist: 'The Birds' },
+    ]);
+
+    expect(await listArtistNames(core, { sortOrder })).toEqual(expectedNames);
   });
 });
 
@@ -226,194 +244,5 @@ describe('remote tracks', () => {
     await updateTrack('A', assignments);
 
     expect(await core.library.hasRemoteTracks()).toBe(expectedResult);
-  });
-});
-
-describe('albums', () => {
-  const TWO_DISCS = [
-    { ...TIDE, title: 'Finale', discNo: 2, trackNo: 1 },
-    { ...TIDE, title: 'Bonus', discNo: 1 },
-    { ...TIDE, title: 'Middle', trackNo: 10 },
-    { ...TIDE, title: 'Opening', discNo: 1, trackNo: 2 },
-  ];
-
-  it.each([
-    ['title', ['The Harbor', 'Tide']],
-    ['artist', ['Tide', 'The Harbor']],
-    ['year', ['Tide', 'The Harbor']],
-  ])('sorts by %s', async (sortOrder, expectedTitles) => {
-    const { core } = await createSeededCore([HARBOR, TIDE]);
-
-    expect(await listAlbumTitles(core, { sortOrder })).toEqual(expectedTitles);
-  });
-
-  it('orders tracks by disc and number, with unnumbered tracks last on their disc', async () => {
-    const { core } = await createSeededCore(TWO_DISCS);
-    const album = await getOnlyAlbum(core);
-
-    const tracks = await core.library.listAlbumTracks(album.id, FIRST_PAGE);
-
-    expect(tracks.map(({ title }) => title)).toEqual(['Opening', 'Middle', 'Bonus', 'Finale']);
-  });
-
-  it('reports where each disc starts', async () => {
-    const { core } = await createSeededCore(TWO_DISCS);
-
-    expect((await getOnlyAlbum(core)).discs).toEqual([
-      { discNo: 1, startIndex: 0 },
-      { discNo: 2, startIndex: 3 },
-    ]);
-  });
-
-  it('sums its tracks', async () => {
-    const { core, updateTrack } = await createSeededCore([
-      { ...TIDE, title: 'A', durationMs: 1000 },
-      { ...TIDE, title: 'B', durationMs: 2000 },
-    ]);
-    await updateTrack('B', REMOTE);
-
-    expect(await getOnlyAlbum(core)).toMatchObject({
-      trackCount: 2,
-      durationMs: 3000,
-      remoteCount: 1,
-      format: 'FLAC',
-    });
-  });
-
-  it('has no format when its tracks differ', async () => {
-    const { core, updateTrack } = await createSeededCore(TWO_DISCS);
-    await updateTrack('Bonus', "format = 'MP3'");
-
-    expect((await getOnlyAlbum(core)).format).toBeNull();
-  });
-
-  it('is null after its last track is deleted', async () => {
-    const { core, itemsByTitle } = await createCoreWithTitles(['A']);
-    const album = await getOnlyAlbum(core);
-
-    await core.scanner.deleteTracks([itemsByTitle.A.itemId]);
-
-    expect(await core.library.getAlbum(album.id)).toBeNull();
-  });
-});
-
-describe('artists', () => {
-  const TRACKS = [
-    { ...TIDE, title: 'Solo', trackNo: 1 },
-    { ...TIDE, title: 'Guest', trackNo: 2, artist: 'Bo' },
-    { ...TIDE, title: 'Coda', trackNo: 3 },
-    { ...HARBOR, title: 'Anchor', trackNo: 1 },
-  ];
-
-  it.each([
-    ['includes a track by Bo on an album by Ana', 'ana', ['Solo', 'Guest', 'Coda']],
-    ['excludes the other tracks of an album that Bo only appears on', 'bo', ['Guest', 'Anchor']],
-  ])('%s', async (_name, artistKey, expectedTitles) => {
-    const { core } = await createSeededCore(TRACKS);
-
-    const references = await core.library.listArtistReferences(artistKey, FIRST_PAGE);
-
-    expect(await getItemTitles(core, references)).toEqual(expectedTitles);
-  });
-
-  it('counts the albums and songs of each artist page', async () => {
-    const { core } = await createSeededCore(TRACKS);
-
-    expect(await core.library.listArtists(DEFAULT_LIST_QUERY, FIRST_PAGE)).toMatchObject([
-      { name: 'Ana', albumCount: 1, trackCount: 3 },
-      { name: 'Bo', albumCount: 1, trackCount: 2 },
-    ]);
-  });
-
-  it('separates own albums from guest appearances', async () => {
-    const { core } = await createSeededCore(TRACKS);
-
-    expect(await core.library.getArtist('bo')).toMatchObject({
-      albums: [{ title: 'The Harbor' }],
-      guestAlbums: [{ title: 'Tide' }],
-    });
-  });
-
-  it.each([
-    ['title', ['Ängla', 'The Birds', 'Cleo']],
-    ['dateAdded', ['The Birds', 'Ängla', 'Cleo']],
-  ])('sorts by %s', async (sortOrder, expectedNames) => {
-    const { core } = await createSeededCore([
-      { artist: 'Cleo' },
-      { artist: 'Ängla' },
-      { artist: 'The Birds' },
-    ]);
-
-    expect(await listArtistNames(core, { sortOrder })).toEqual(expectedNames);
-  });
-
-  it('is null for an unknown artistKey', async () => {
-    const { core } = await createSeededCore(TRACKS);
-
-    expect(await core.library.getArtist('nobody')).toBeNull();
-  });
-});
-
-describe('favorites', () => {
-  async function listFavoriteTitles(core) {
-    return getItemTitles(core, await core.library.listFavoriteReferences(FIRST_PAGE));
-  }
-
-  it('lists tracks by title, then stations', async () => {
-    const { core, itemsByTitle, addStation } = await createCoreWithTitles(['X', 'Y', 'Z']);
-
-    await core.library.setFavorite(
-      [await addStation('Jazz'), itemsByTitle.Z, itemsByTitle.X],
-      true,
-    );
-
-    expect(await listFavoriteTitles(core)).toEqual(['X', 'Z', 'Jazz']);
-  });
-
-  it('counts tracks and stations', async () => {
-    const { core, itemsByTitle, addStation } = await createCoreWithTitles(['X', 'Y']);
-
-    await core.library.setFavorite([await addStation('Jazz'), itemsByTitle.X], true);
-
-    expect(await core.library.countFavorites()).toEqual({ itemCount: 2, stationCount: 1 });
-  });
-
-  it('omits a track that is no longer a favorite', async () => {
-    const { core, itemsByTitle } = await createCoreWithTitles(['X', 'Y']);
-    await core.library.setFavorite([itemsByTitle.X, itemsByTitle.Y], true);
-
-    await core.library.setFavorite([itemsByTitle.X], false);
-
-    expect(await listFavoriteTitles(core)).toEqual(['Y']);
-  });
-
-  it('lists a track that was only streamed', async () => {
-    const { core, itemsByTitle, updateTrack } = await createCoreWithTitles(['X']);
-    await updateTrack('X', ONLY_STREAMED);
-
-    await core.library.setFavorite([itemsByTitle.X], true);
-
-    expect(await listFavoriteTitles(core)).toEqual(['X']);
-  });
-});
-
-describe('playable lists', () => {
-  const ITEMS = Array.from({ length: 4500 }, (_, index) => ({
-    itemType: 'track',
-    itemId: String(index),
-  }));
-
-  it('loads every page of a long list', async () => {
-    expect(await loadAllItems(createPlayableList('Songs', ITEMS))).toEqual(ITEMS);
-  });
-
-  it('keeps the tapped item at its index after the rows have shifted', async () => {
-    const list = pinListItem(createPlayableList('Songs', ITEMS), 11, ITEMS[40]);
-
-    expect(await list.loadItems({ offset: 10, limit: 3 })).toEqual([
-      ITEMS[10],
-      ITEMS[40],
-      ITEMS[12],
-    ]);
   });
 });

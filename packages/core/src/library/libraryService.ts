@@ -15,7 +15,7 @@ import { countFavorites, selectFavoriteReferences } from '../database/favoriteRe
 import { selectItems, updateFavorites } from '../database/itemRepository';
 import { countListRows, countListRowsBefore, type OrderedList } from '../database/orderedList';
 import { definePlaylistList } from '../database/playlistRepository';
-import { defineSongList, hasRemoteTracks } from '../database/songListRepository';
+import { countSongs, defineSongList, hasRemoteTracks } from '../database/songListRepository';
 import { selectListTrackReferences, selectListTracks } from '../database/trackListRepository';
 import { selectTrack } from '../database/trackRepository';
 import type { Album } from '../model/Album';
@@ -65,7 +65,7 @@ const TAB_LISTS: Record<LibraryTab, (query: ListQuery) => OrderedList> = {
 
 export function createLibraryService({ database, events }: CoreContext): LibraryService {
   return {
-    countSongs: (query) => countListRows(database, defineSongList(query)),
+    countSongs: (query) => countSongs(database, query),
     listSongs: (query, range) => selectListTracks(database, defineSongList(query), range),
     listSongReferences: (query, range) =>
       selectListTrackReferences(database, defineSongList(query), range),

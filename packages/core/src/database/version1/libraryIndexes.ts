@@ -18,7 +18,7 @@ export const LIBRARY_INDEXES = [
        discNo, artistKey, durationMs, format, ${LOCATION})`,
   `CREATE INDEX songsOfArtist
      ON tracks (artistKey, isInLibrary, year DESC, ${ALBUM_ORDER}, albumId, durationMs, ${LOCATION})`,
-  "CREATE INDEX remoteSongs ON tracks (isInLibrary) WHERE sourceType = 'webdav'",
+  `CREATE INDEX songsByLocation ON tracks (isInLibrary, ${LOCATION})`,
   'CREATE INDEX favoriteSongs ON tracks (isFavorite, titleSortKey, id) WHERE isFavorite = 1',
   'CREATE INDEX albumsInTitleOrder ON albums (titleSortKey, artistSortKey, id, searchKey)',
   'CREATE INDEX albumsInArtistOrder ON albums (artistSortKey, year DESC, titleSortKey, id, searchKey)',

@@ -1,0 +1,167 @@
+import { describe, expect, it } from 'vitest';
+import { createSeededCore, getItemTitles } from '../../../../test/seededCore';
+import { DEFAULT_LIST_QUERY } from '../model/ListQuery';
+
+const FIRST_PAGE = { offset: 0, limit: 60 };
+const REMOTE = "sourceType = 'webdav'";
+const ONLY_STREAMED = `${REMOTE}, isInLibrary = 0`;
+
+const TIDE = { albumTitle: 'Tide', albumArtist: 'Ana', artist: 'Ana', year: 2011 };
+const HARBOR = { albumTitle: 'The Harbor', albumArtist: 'Bo', artist: 'Bo', year: 1984 };
+
+async function getOnlyAlbum({ library }) {
+  const [album] = await library.listAlbums(DEFAULT_LIST_QUERY, FIRST_PAGE);
+  return library.getAlbum(album.id);
+}
+
+describe('albums', () => {
+  const TWO_DISCS = [
+    { ...TIDE, title: 'Finale', discNo: 2, trackNo: 1 },
+    { ...TIDE, title: 'Bonus', discNo: 1 },
+    { ...TIDE, title: 'Middle', trackNo: 10 },
+    { ...TIDE, title: 'Opening', discNo: 1, trackNo: 2 },
+  ];
+
+  it('orders tracks by disc and number, with unnumbered tracks last on their disc', async () => {
+    const { core } = await createSeededCore(TWO_DISCS);
+    const album = await getOnlyAlbum(core);
+
+    const tracks = await core.library.listAlbumTracks(album.id, FIRST_PAGE);
+
+    expect(tracks.map(({ title }) => title)).toEqual(['Opening', 'Middle', 'Bonus', 'Finale']);
+  });
+
+  it('reports where each disc starts', async () => {
+    const { core } = await createSeededCore(TWO_DISCS);
+
+    expect((await getOnlyAlbum(core)).discs).toEqual([
+      { discNo: 1, startIndex: 0 },
+      { discNo: 2, startIndex: 3 },
+    ]);
+  });
+
+  it('sums its tracks', async () => {
+    const { core, updateTrack } = await createSeededCore([
+      { ...TIDE, title: 'A', durationMs: 1000 },
+      { ...TIDE, title: 'B', durationMs: 2000 },
+    ]);
+    await updateTrack('B', REMOTE);
+
+    expect(await getOnlyAlbum(core)).toMatchObject({
+      trackCount: 2,
+      durationMs: 3000,
+      remoteCount: 1,
+      format: 'FLAC',
+    });
+  });
+
+  it('has no format when its tracks differ', async () => {
+    const { core, updateTrack } = await createSeededCore(TWO_DISCS);
+    await updateTrack('Bonus', "format = 'MP3'");
+
+    expect((await getOnlyAlbum(core)).format).toBeNull();
+  });
+
+  it('is null after its last track is deleted', async () => {
+    const { core, itemsByTitle } = await createSeededCore([{ title: 'A' }]);
+    const album = await getOnlyAlbum(core);
+
+    await core.scanner.deleteTracks([itemsByTitle.A.itemId]);
+
+    expect(await core.library.getAlbum(album.id)).toBeNull();
+  });
+});
+
+describe('artists', () => {
+  const TRACKS = [
+    { ...TIDE, title: 'Solo', trackNo: 1 },
+    { ...TIDE, title: 'Guest', trackNo: 2, artist: 'Bo' },
+    { ...TIDE, title: 'Coda', trackNo: 3 },
+    { ...HARBOR, title: 'Anchor', trackNo: 1 },
+  ];
+
+  it.each([
+    ['includes a track by Bo on an album by Ana', 'ana', ['Solo', 'Guest', 'Coda']],
+    ['excludes the other tracks of an album that Bo only appears on', 'bo', ['Guest', 'Anchor']],
+  ])('%s', async (_name, artistKey, expectedTitles) => {
+    const { core } = await createSeededCore(TRACKS);
+
+    const references = await core.library.listArtistReferences(artistKey, FIRST_PAGE);
+
+    expect(await getItemTitles(core, references)).toEqual(expectedTitles);
+  });
+
+  it('counts the albums and songs of each artist page', async () => {
+    const { core } = await createSeededCore(TRACKS);
+
+    expect(await core.library.listArtists(DEFAULT_LIST_QUERY, FIRST_PAGE)).toMatchObject([
+      { name: 'Ana', albumCount: 1, trackCount: 3 },
+      { name: 'Bo', albumCount: 1, trackCount: 2 },
+    ]);
+  });
+
+  it('separates own albums from guest appearances', async () => {
+    const { core } = await createSeededCore(TRACKS);
+
+    expect(await core.library.getArtist('bo')).toMatchObject({
+      albums: [{ title: 'The Harbor' }],
+      guestAlbums: [{ title: 'Tide' }],
+    });
+  });
+
+  it('is null for an unknown artistKey', async () => {
+    const { core } = await createSeededCore(TRACKS);
+
+    expect(await core.library.getArtist('nobody')).toBeNull();
+  });
+});
+
+describe('favorites', () => {
+  async function listFavoriteTitles(core) {
+    return getItemTitles(core, await core.library.listFavoriteReferences(FIRST_PAGE));
+  }
+
+  it('lists tracks by title, then stations', async () => {
+    const { core, itemsByTitle, addStation } = await createSeededCore([
+      { title: 'X' },
+      { title: 'Y' },
+      { title: 'Z' },
+    ]);
+
+    await core.library.setFavorite(
+      [await addStation('Jazz'), itemsByTitle.Z, itemsByTitle.X],
+      true,
+    );
+
+    expect(await listFavoriteTitles(core)).toEqual(['X', 'Z', 'Jazz']);
+  });
+
+  it('counts tracks and stations', async () => {
+    const { core, itemsByTitle, addStation } = await createSeededCore([
+      { title: 'X' },
+      { title: 'Y' },
+    ]);
+
+    await core.library.setFavorite([await addStation('Jazz'), itemsByTitle.X], true);
+
+    expect(await core.library.countFavorites()).toEqual({ itemCount: 2, stationCount: 1 });
+  });
+
+  it('omits a track that is no longer a favorite', async () => {
+    const { core, itemsByTitle } = await createSeededCore([{ title: 'X' }, { title: 'Y' }]);
+    await core.library.setFavorite([itemsByTitle.X, itemsByTitle.Y], true);
+
+    await core.library.setFavorite([itemsByTitle.X], false);
+
+    expect(await listFavoriteTitles(core)).toEqual(['Y']);
+  });
+
+  it('lists a track that was only streamed', async () => {
+    const { core, itemsByTitle, updateTrack } = await createSeededCore([{ title: 'X' }]);
+    await updateTrack('X', ONLY_STREAMED);
+
+    await core.library.setFavorite([itemsByTitle.X], true);
+
+    expect(await listFavoriteTitles(core)).toEqual(['X']);
+  });
+});
