@@ -21,12 +21,14 @@ export async function startOrigin(handleRequest: RequestHandler, certificate?: S
   const server = certificate ? https.createServer(certificate, app) : http.createServer(app);
   const port = await listenOnLoopback(server);
   const close = async () => (server.listening ? closeServer(server) : undefined);
+  const listSockets = () => [...new Set(requests.map(({ socket }) => socket))];
   onTestFinished(close);
   return {
     url: `${certificate ? 'https' : 'http'}://${LOOPBACK_HOST}:${port}/`,
     requests,
     close,
-    countConnections: () => new Set(requests.map(({ socket }) => socket)).size,
+    countConnections: () => listSockets().length,
+    countSentBytes: () => listSockets().reduce((sum, socket) => sum + socket.bytesWritten, 0),
     closeConnections: () => server.closeAllConnections(),
     /** Keeps the TLS ticket keys, so a client that resumed its session would miss the change. */
     replaceCertificate(replacement: ServerCertificate) {

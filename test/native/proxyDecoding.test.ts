@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { generateSample } from '../../dev/sampleAudio/generateSample';
@@ -51,7 +52,12 @@ describe.each([
     'dsd.dff',
   ])('%s', (name) => {
     it("equals ffmpeg's output", async () => {
-      const comparison = await decodeBothWays(await generateSample(name, SAMPLE_SECONDS));
+      const wrongTagDurationMs = 5000;
+
+      const comparison = await decodeBothWays(
+        await generateSample(name, SAMPLE_SECONDS),
+        wrongTagDurationMs,
+      );
 
       expect(comparison).toEqual({ maxSampleDifference: 0, lengthDifferenceMs: 0 });
     });
@@ -129,6 +135,19 @@ describe.each([
     });
   });
 });
+
+it.each(['dsd.dsf', 'dsd.dff', 'wavpack.wv'])(
+  'a remote seek in %s transfers less than half of the file',
+  async (name) => {
+    const path = await generateSample(name, 30);
+    const { origin, sourceUrl } = await openRemoteAudio(path);
+    const { sampleRate, blockAlign } = await fetchWavFormat(sourceUrl);
+
+    await fetchPcm(sourceUrl, 28 * sampleRate * blockAlign, blockAlign);
+
+    expect(origin.countSentBytes()).toBeLessThan(statSync(path).size / 2);
+  },
+);
 
 describe('the WAV format', () => {
   it.each([

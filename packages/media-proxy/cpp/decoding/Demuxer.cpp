@@ -1,11 +1,13 @@
 #include "decoding/Demuxer.h"
 
+#include <climits>
 #include <cstdio>
 
 namespace linnet {
 namespace {
 
 constexpr int kInputBufferSize = 16 * 1024;
+constexpr int64_t kUnreachableTimestamp = INT64_MAX / 2;
 // FFmpeg detects the format from the content, and a playlist format would open other files or URLs.
 constexpr char kAllowedFormats[] =
     "aac,aiff,ape,asf,dsf,flac,iff,matroska,mov,mp3,mpc,mpc8,ogg,tak,tta,wav,wv";
@@ -16,6 +18,20 @@ bool isIndexEntryWrong(AVStream& stream, int64_t timestamp) {
          av_index_search_timestamp(&stream, timestamp, AVSEEK_FLAG_BACKWARD) == 1;
 }
 
+// FFmpeg sets no duration for DSF or DFF. It decodes one sample from each byte of a channel.
+int64_t readDsdSampleCount(ByteSource& source, std::string_view formatName, int64_t dataOffset,
+                           int channelCount) {
+  constexpr int64_t kDsfBitCountOffset = 64;
+  const bool isDsf = formatName == "dsf";
+  // In DFF, the size of the data chunk precedes the data.
+  char field[sizeof(uint64_t)] = {};
+  const int64_t fieldOffset = isDsf ? kDsfBitCountOffset : dataOffset - sizeof(field);
+  for (size_t index = 0; index < sizeof(field); index++) {
+    source.readAt(fieldOffset + index, std::span(field).subspan(index, 1));
+  }
+  return isDsf ? AV_RL64(field) / CHAR_BIT : AV_RB64(field) / channelCount;
+}
+
 }  // namespace
 
 Demuxer::Demuxer(ByteSource& source, const std::string& extension, CancellationCheck isCancelled)
@@ -24,6 +40,7 @@ Demuxer::Demuxer(ByteSource& source, const std::string& extension, CancellationC
   input_.reset(checkAllocation(avio_alloc_context(buffer, kInputBufferSize, /*write_flag=*/0, this,
                                                   readInput, nullptr, seekInput)));
   openFormat(extension);
+  dataOffset_ = avio_tell(input_.get());
   selectAudioStream();
 }
 
@@ -57,6 +74,11 @@ void Demuxer::selectAudioStream() {
 }
 
 std::optional<int64_t> Demuxer::getSampleCount(int sampleRate) const {
+  const AVCodecParameters& codec = *stream_->codecpar;
+  if (isUncompressedDsd(codec.codec_id)) {
+    return readDsdSampleCount(source_, format_->iformat->name, dataOffset_,
+                              codec.ch_layout.nb_channels);
+  }
   if (stream_->duration > 0)
     return av_rescale_q(stream_->duration, stream_->time_base, {1, sampleRate});
   if (format_->duration > 0) return av_rescale(format_->duration, sampleRate, AV_TIME_BASE);
@@ -80,7 +102,7 @@ bool Demuxer::seekTo(int64_t timestamp) {
   if (const auto point = findSeekPoint(source_, *stream_, firstPacket_.value(), timestamp)) {
     av_add_index_entry(stream_, point->offset, point->timestamp, 0, 0, AVINDEX_KEYFRAME);
     // FFmpeg reads forward from the last index entry, so the index needs one after `point`.
-    av_add_index_entry(stream_, source_.getSize(), stream_->duration, 0, 0, AVINDEX_KEYFRAME);
+    av_add_index_entry(stream_, source_.getSize(), kUnreachableTimestamp, 0, 0, AVINDEX_KEYFRAME);
     timestamp = point->timestamp;
   }
   const int result = av_seek_frame(format_.get(), stream_->index, timestamp, AVSEEK_FLAG_BACKWARD);

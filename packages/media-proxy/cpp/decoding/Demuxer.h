@@ -41,6 +41,8 @@ class Demuxer {
   Handle<AVIOContext, freeInput> input_;
   Handle<AVFormatContext, avformat_close_input> format_;
   AVStream* stream_ = nullptr;
+  // The input's offset after the header was read.
+  int64_t dataOffset_ = 0;
   std::optional<FirstPacket> firstPacket_;
 };
 

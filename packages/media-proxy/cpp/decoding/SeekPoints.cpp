@@ -98,14 +98,15 @@ SeekPoint computeDsdSeekPoint(int64_t dataOffset, int channelCount, int64_t time
 
 std::optional<SeekPoint> findSeekPoint(ByteSource& source, const AVStream& stream,
                                        const FirstPacket& firstPacket, int64_t timestamp) {
-  if (firstPacket.offset < 0 || timestamp >= stream.duration) return std::nullopt;
+  if (firstPacket.offset < 0) return std::nullopt;
   const AVCodecParameters& codec = *stream.codecpar;
-  const SeekPoint start{firstPacket.offset, 0};
-  const SeekPoint end{source.getSize(), stream.duration};
-  const int64_t oneSecond = codec.sample_rate;
   if (isUncompressedDsd(codec.codec_id)) {
     return computeDsdSeekPoint(firstPacket.offset, codec.ch_layout.nb_channels, timestamp);
   }
+  if (timestamp >= stream.duration) return std::nullopt;
+  const SeekPoint start{firstPacket.offset, 0};
+  const SeekPoint end{source.getSize(), stream.duration};
+  const int64_t oneSecond = codec.sample_rate;
   if (codec.codec_id == AV_CODEC_ID_WAVPACK) {
     return searchSeekPoint(source, start, end, timestamp, oneSecond, parseWavPackHeader);
   }
