@@ -36,7 +36,11 @@ function compileTurboModule() {
     ...['--path', resolve(PACKAGE_DIRECTORY), '--outputPath', resolve(CODEGEN_DIRECTORY)],
   ]);
   const includeDirectories = [
-    join(CODEGEN_DIRECTORY, 'android/app/build/generated/source/codegen/jni'),
+    join(
+      CODEGEN_DIRECTORY,
+      'android/app/build/generated/source/codegen/jni',
+      'react/renderer/components/LinnetMediaProxySpec',
+    ),
     ...['.', 'jsi', 'callinvoker', 'react/nativemodule/core'].map((path) =>
       join(REACT_COMMON_DIRECTORY, path),
     ),

@@ -7,5 +7,5 @@ export interface Spec extends TurboModule {
 
 /** Creates the module on the first call. Returns null in a build that leaves it unlinked. */
 export function loadNativeMediaProxy(): Spec | null {
-  return TurboModuleRegistry.get<Spec>('MediaProxy') ?? null;
+  return TurboModuleRegistry.get<Spec>('MediaProxy');
 }
