@@ -13,12 +13,14 @@ const includeEncodings = [
   'euc-kr',
 ];
 
+/** Covers any lyrics file. Examining a whole 4 MB station list blocks the UI for half a second. */
+const MAX_EXAMINED_BYTES = 1_000_000;
+
 /** Decodes a text file. Never use it for tags: detection corrupts short valid text. */
 export function decodeText(bytes: Uint8Array): string {
-  // By default only the first 200 kB are examined, which can all be ASCII in a long station list.
   const { encoding } = chardet.detect(bytes, {
     includeEncodings,
-    maxBytes: Number.MAX_SAFE_INTEGER,
+    maxBytes: MAX_EXAMINED_BYTES,
   });
   return legacyHookDecode(bytes, encoding ?? undefined);
 }
