@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import { test } from 'node:test';
+import licenses from '../../apps/mobile/assets/licenses.json';
+import { findBundledPackages } from '../licenses/bundledPackages';
 import { buildBundle, compileToBytecode, PLATFORMS } from './mobileTools';
 
 const DEVELOPMENT_MODULE_PATTERN = /^(dev|test|bench)\/|node_modules\/react-native-web\//;
@@ -16,6 +18,13 @@ export async function checkBundles(): Promise<void> {
     await test(`the ${platform} release bundle contains no development module`, () => {
       const developmentPaths = modulePaths.filter((path) => DEVELOPMENT_MODULE_PATTERN.test(path));
       assert.deepEqual(developmentPaths, []);
+    });
+
+    await test(`the Licenses screen lists each package of the ${platform} bundle`, () => {
+      const unlistedNames = [...findBundledPackages(modulePaths).keys()].filter(
+        (name) => !licenses.some((entry) => entry.name === name),
+      );
+      assert.deepEqual(unlistedNames, [], 'run "npm run licenses"');
     });
 
     await test(`the ${platform} release bundle compiles to Hermes bytecode`, (context) => {
