@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import { createSeededCore, getItemTitles } from '../../../../test/seededCore';
+import { createSeededCore } from '../../../../test/seededCore';
 import { DEFAULT_LIST_QUERY } from '../model/ListQuery';
 
 const FIRST_PAGE = { offset: 0, limit: 60 };

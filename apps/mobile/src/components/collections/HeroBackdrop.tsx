@@ -1,10 +1,8 @@
-import { getThumbnailPath } from '@linnet/core/scanner/artworkStorage';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNativeUi } from '../../hooks/useNativeUi';
-import { useCore } from '../../stores/useCore';
-import { getPlaceholderGradient } from '../../theme/placeholderGradients';
 import { usePalette } from '../../theme/ThemeContext';
+import { BlurredArtwork } from '../BlurredArtwork';
 
 const BLUR_RADIUS = 40;
 /**
@@ -23,24 +21,13 @@ interface HeroBackdropProps {
 
 /** Fills its parent with blurred artwork. */
 export function HeroBackdrop({ artworkPath, name }: HeroBackdropProps): ReactNode {
-  const { BlurredImage, LinearGradient } = useNativeUi();
-  const { fileStorage } = useCore().services;
+  const { LinearGradient } = useNativeUi();
   const { background } = usePalette();
   const overlayColor = `${background}${OVERLAY_ALPHA_HEX}`;
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
-      {artworkPath === null ? (
-        <LinearGradient
-          colors={[...getPlaceholderGradient(name)]}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
-        <BlurredImage
-          uri={fileStorage.getUri(getThumbnailPath(artworkPath))}
-          blurRadius={BLUR_RADIUS}
-        />
-      )}
+      <BlurredArtwork artworkPath={artworkPath} name={name} blurRadius={BLUR_RADIUS} />
       <LinearGradient
         colors={[overlayColor, overlayColor, background]}
         locations={OVERLAY_STOPS}
