@@ -16,10 +16,8 @@ import {
 } from '../dev/webdav/webDavResponses';
 import type { FileTree } from './testDirectory';
 
-export type FakeWebDavServer = Awaited<ReturnType<typeof startFakeWebDavServer>>;
-
 /** An omitted field matches every request. */
-export interface RequestFilter {
+interface RequestFilter {
   method?: 'GET' | 'PROPFIND';
   path?: string;
 }

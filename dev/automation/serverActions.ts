@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 import type { ServerLogin } from '../demo/demoWebDavServer';
 import { openTab, tapRow } from './phoneActions';
 
-export interface ConnectOptions {
+interface ConnectOptions {
   name?: string;
   /** The directories to add to the library. '' is the whole server. */
   scanPaths?: string[];

@@ -24,7 +24,7 @@ const DEMO_ACCOUNT: ServerAccount = {
   password: 'songbird',
 };
 
-export interface DemoWebDavOptions {
+interface DemoWebDavOptions {
   rootDirectory?: string;
   port?: number;
   /** Keeps the certificate between runs. */

@@ -13,7 +13,7 @@ import { BASE_PATH, getServedPath, type ServerReply, type ServerRequest } from '
 
 const THROTTLED_CHUNKS_PER_SECOND = 20;
 
-export interface ControllableServerOptions {
+interface ControllableServerOptions {
   /** Null serves plain http. */
   certificate: ServerCertificate | null;
   port?: number;

@@ -13,7 +13,7 @@ export interface ServerSettings {
   password: string;
 }
 
-export interface ServerProgram {
+interface ServerProgram {
   /** Runs in the foreground, and serves `rootDirectory` at "/dav/". */
   command: [string, ...string[]];
   /** The content of each file to create in `stateDirectory`. */

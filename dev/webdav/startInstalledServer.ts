@@ -15,13 +15,13 @@ const ACCOUNT = { username: 'ana', password: 'pässword-7Kq' };
 const POLL_INTERVAL_MS = 25;
 export const WORLD_READABLE_MODE = 0o755;
 
-export interface InstalledServerOptions {
+interface InstalledServerOptions {
   /** Under root, Apache and nginx read it as the user "nobody". */
   rootDirectory: string;
   scheme?: 'http' | 'https';
 }
 
-export interface InstalledServer extends ServerLogin {
+interface InstalledServer extends ServerLogin {
   port: number;
   fingerprint: string;
   close: () => Promise<void>;

@@ -54,7 +54,7 @@ function describeEntry({ path, isDirectory, size, modifiedAtMs }: ServedEntry): 
     </D:prop><D:status>HTTP/1.1 200 OK</D:status></D:propstat></D:response>`;
 }
 
-export function buildMultistatus(entries: ServedEntry[]): string {
+function buildMultistatus(entries: ServedEntry[]): string {
   return `<?xml version="1.0" encoding="utf-8"?>
     <D:multistatus xmlns:D="DAV:">${entries.map(describeEntry).join('\n')}</D:multistatus>`;
 }

@@ -7,8 +7,7 @@ import type { PreviewHandle } from '../previewServices';
 const SLOW_BYTES_PER_SECOND = 20_000;
 
 function callDemoServer(methodName: string, ...args: unknown[]): Promise<unknown> {
-  // Browser tests and screenshots start their own server, so the panel has none there.
-  return callService('demoWebDav', methodName, args).catch(() => null);
+  return callService('demoWebDav', methodName, args);
 }
 
 interface ToggleProps {
@@ -38,7 +37,7 @@ export function ServerSection({ services: { networkMonitor } }: PreviewHandle): 
   useEffect(() => {
     // A reload ends airplane mode, which the server would otherwise remember.
     void callDemoServer('setReachable', true);
-    void callDemoServer('getLogin').then((value) => setLogin(value as ServerLogin | null));
+    void callDemoServer('getLogin').then((value) => setLogin(value as ServerLogin));
   }, []);
   useEffect(() => {
     void callDemoServer('setBytesPerSecond', isSlow ? SLOW_BYTES_PER_SECOND : null);

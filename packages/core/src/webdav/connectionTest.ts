@@ -49,7 +49,7 @@ export interface ConnectionPrompts {
   confirmCleartextPassword: (host: string) => Promise<boolean>;
 }
 
-export interface ConnectionTest {
+interface ConnectionTest {
   baseUrl: string;
   username: string;
   password: string;
@@ -60,7 +60,7 @@ export interface ConnectionTest {
   signal: AbortSignal | undefined;
 }
 
-export type VerifiedConnection = Pick<WebDavServer, 'baseUrl' | 'pinnedFingerprint' | 'realm'>;
+type VerifiedConnection = Pick<WebDavServer, 'baseUrl' | 'pinnedFingerprint' | 'realm'>;
 
 /** Returns the step at which a connection test fails with `code`; null for a failure outside it. */
 export function getFailedStep(code: ErrorCode): ConnectionStep | null {

@@ -18,7 +18,7 @@ interface Services {
   servers: ServerService;
 }
 
-export interface RemoteFileList {
+interface RemoteFileList {
   serverId: string;
   directoryPath: string;
   /** Becomes the queue's title. */

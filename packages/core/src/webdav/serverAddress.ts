@@ -5,7 +5,7 @@ const SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
 /** File managers show "davs://" or "webdavs://" for https. */
 const WEBDAV_SCHEME = /^(?:web)?dav(?=s?:\/\/)/i;
 
-export interface ServerAddress {
+interface ServerAddress {
   /** Ends with a slash, and contains no credentials. */
   baseUrl: string;
   username: string;

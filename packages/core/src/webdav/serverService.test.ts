@@ -154,6 +154,17 @@ describe('removing a server', () => {
     await expect.poll(() => fakes.audioPlayer.state.isPlaying, { timeout: 30_000 }).toBe(true);
   });
 
+  it('does not duplicate a kept download when the server is added again', async () => {
+    const { core, draft, trackId } = await removeServerWithDownload();
+
+    const addedServer = await core.servers.addServer(draft, answerPrompts(true));
+    await core.servers.scanRoots.addRoot(addedServer.id, SOURCE_ROOT);
+
+    expect(await listTracks(core)).toMatchObject([
+      { id: trackId, localCopyPath: expect.any(String) },
+    ]);
+  });
+
   it('cancels its running scan', async () => {
     const { core, server, serverId } = await createConnectedServer(FILES);
     server.stallReplies({ method: 'GET' });

@@ -16,7 +16,7 @@ import {
 } from './serverDraft';
 import type { ServerStore } from './serverStore';
 
-export interface SetupOptions {
+interface SetupOptions {
   prompts: ConnectionPrompts;
   /** Aborting it during the connection test discards the draft. */
   signal?: AbortSignal;

@@ -17,7 +17,7 @@ const PROPFIND_BODY =
 /** What a web server without WebDAV answers to PROPFIND. */
 const UNSUPPORTED_METHOD_STATUSES = new Set([400, 405, 501]);
 
-export type WebDavRequest = Omit<ProxyRequest, 'serverId'>;
+type WebDavRequest = Omit<ProxyRequest, 'serverId'>;
 export type SendRequest = (request: WebDavRequest) => Promise<ProxyResponse>;
 
 export function buildPropfindRequest(url: string, depth: 0 | 1): WebDavRequest {

@@ -18,7 +18,7 @@ export interface ServerProblem {
 }
 
 /** How a server's status is presented. */
-export interface ServerCondition {
+interface ServerCondition {
   label: string;
   icon: LucideIcon;
   tone: Tone;
