@@ -87,3 +87,19 @@ it('decodes a file whose extension names another format', async () => {
 
   expect((await fetchPcm(sourceUrl)).length).toBe(SAMPLE_SECONDS * CD_BYTES_PER_SECOND);
 });
+
+it('decodes an APE file that starts with an ID3v2 tag', async () => {
+  // The size field has 7 bits per byte, so 1 and 0 mean 128.
+  const tag = Buffer.concat([
+    Buffer.from('ID3'),
+    Buffer.of(4, 0, 0, 0, 0, 1, 0),
+    Buffer.alloc(128),
+  ]);
+
+  const { sourceUrl } = await openContent(
+    'song.ape',
+    Buffer.concat([tag, await readSample('ape.ape')]),
+  );
+
+  expect((await fetchPcm(sourceUrl)).length).toBe(SAMPLE_SECONDS * CD_BYTES_PER_SECOND);
+});

@@ -3,6 +3,8 @@
 #include <climits>
 #include <cstdio>
 
+#include "decoding/PaddedRead.h"
+
 namespace linnet {
 namespace {
 
@@ -24,12 +26,9 @@ int64_t readDsdSampleCount(ByteSource& source, std::string_view formatName, int6
   constexpr int64_t kDsfBitCountOffset = 64;
   const bool isDsf = formatName == "dsf";
   // In DFF, the size of the data chunk precedes the data.
-  char field[sizeof(uint64_t)] = {};
-  const int64_t fieldOffset = isDsf ? kDsfBitCountOffset : dataOffset - sizeof(field);
-  for (size_t index = 0; index < sizeof(field); index++) {
-    source.readAt(fieldOffset + index, std::span(field).subspan(index, 1));
-  }
-  return isDsf ? AV_RL64(field) / CHAR_BIT : AV_RB64(field) / channelCount;
+  const int64_t fieldOffset = isDsf ? kDsfBitCountOffset : dataOffset - sizeof(uint64_t);
+  const std::string field = readPaddedBytes(source, fieldOffset, sizeof(uint64_t));
+  return isDsf ? AV_RL64(field.data()) / CHAR_BIT : AV_RB64(field.data()) / channelCount;
 }
 
 }  // namespace

@@ -72,7 +72,7 @@ int64_t WavSource::measureSampleCount(int64_t tagDurationMs) {
 }
 
 void WavSource::openDecoder() {
-  decoder_.emplace(*encoded_, extension_, isCancelled_);
+  decoder_.emplace(encoded_, extension_, isCancelled_);
 }
 
 void WavSource::seekTo(int64_t dataOffset) {

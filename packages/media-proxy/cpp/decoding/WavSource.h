@@ -4,6 +4,7 @@
 
 #include "decoding/AudioDecoder.h"
 #include "decoding/PcmConverter.h"
+#include "decoding/UntaggedSource.h"
 
 namespace linnet {
 
@@ -27,7 +28,7 @@ class WavSource : public ByteSource {
   size_t readData(int64_t dataOffset, std::span<char> output);
   int64_t getChunkEndOffset() const { return chunkOffset_ + std::ssize(chunk_); }
 
-  std::unique_ptr<ByteSource> encoded_;
+  UntaggedSource encoded_;
   std::string extension_;
   CancellationCheck isCancelled_;
   std::optional<AudioDecoder> decoder_;
