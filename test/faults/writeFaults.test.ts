@@ -9,7 +9,7 @@ import { openSqlJsDatabase } from '../../dev/node/sqlJsDatabase';
 import { buildFlacFile } from '../builders/buildFlacFile';
 import { buildImage } from '../builders/buildImage';
 import { buildExpectedLinks, linkTrack, readLinks } from '../libraryLinks';
-import { createTestLibrary, findTrack, listTracks, type createTestCore } from '../testCore';
+import { createTestCore, createTestLibrary, findTrack, listTracks } from '../testCore';
 import { createTestDirectory } from '../testDirectory';
 import { createDownloadLibrary } from '../testDownloads';
 import { findInconsistencies } from './findInconsistencies';
@@ -151,5 +151,19 @@ describe('a corrupt database file', () => {
       createCore(createNodeServices(directory.rootPath, database)),
     ).rejects.toMatchObject({ code: 'database_failed' });
     expect(executeBatch).not.toHaveBeenCalled();
+  });
+});
+
+describe('stored settings that cannot be parsed', () => {
+  it('are replaced with the defaults', async () => {
+    const { fakes, relaunchCore } = await createTestCore();
+    await fakes.keyValueStore.setItem('settings', '{"theme":"da');
+
+    const core = await relaunchCore();
+
+    expect(core.settings.store.getState()).toMatchObject({
+      theme: 'system',
+      protectOnCleanup: true,
+    });
   });
 });

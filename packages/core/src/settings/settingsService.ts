@@ -44,11 +44,19 @@ const DEFAULT_SETTINGS: Settings = {
   sortOrders: { songs: 'title', albums: 'title', artists: 'title', playlists: 'title' },
 };
 
+/** Invalid `storedJson` gives the defaults, because it would otherwise fail every launch. */
+function parseSettings(storedJson: string | null): Partial<Settings> {
+  try {
+    return JSON.parse(storedJson ?? '{}') as Partial<Settings>;
+  } catch {
+    return {};
+  }
+}
+
 export async function createSettingsService(
   keyValueStore: KeyValueStore,
 ): Promise<SettingsService> {
-  const storedJson = await keyValueStore.getItem(STORAGE_KEY);
-  const storedSettings = JSON.parse(storedJson ?? '{}') as Partial<Settings>;
+  const storedSettings = parseSettings(await keyValueStore.getItem(STORAGE_KEY));
   const store = createStore<Settings>(() => ({ ...DEFAULT_SETTINGS, ...storedSettings }));
   const runSerially = pLimit(1);
 
