@@ -1,4 +1,5 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { createFakeMediaProxy } from '../../../../dev/mediaProxy/mediaProxy.fake';
 import {
   buildDownloadFile,
   createDownloadLibrary,
@@ -109,6 +110,19 @@ describe('waiting', () => {
     await expect.poll(listDownloads).toMatchObject([{ state: 'queued' }]);
   });
 
+  it('queues a download when the server stalls until the timeout', async () => {
+    const { server, trackIds, relaunchCore, listDownloads } = await createDownloadLibrary();
+    const mediaProxy = createFakeMediaProxy({ timeoutMs: 200 });
+    onTestFinished(mediaProxy.close);
+    const { downloads, servers } = await relaunchCore({ mediaProxy });
+    server.addFault({}, () => new Promise(() => undefined));
+
+    await downloads.startDownloads(await downloads.planDownloads(trackIds));
+
+    await expect.poll(() => servers.store.getState().servers[0].status).toBe('unreachable');
+    await expect.poll(listDownloads).toMatchObject([{ state: 'queued' }]);
+  });
+
   it('queues a download when the password is rejected', async () => {
     const { server, getServerStatus, startDownloads, listDownloads } =
       await createDownloadLibrary();
@@ -146,6 +160,19 @@ describe('failing', () => {
     await startDownloads();
 
     await waitForStates('failed');
+    expect(storage.listNames('downloads')).toEqual([]);
+  });
+
+  it('deletes the partial file when the disk fills up during the transfer', async () => {
+    const { fakes, storage, startDownloads, listDownloads } = await createDownloadLibrary();
+    vi.spyOn(fakes.fileDownloader, 'downloadFile').mockImplementation(async ({ path }) => {
+      await storage.writeFile(path, 'partial');
+      throw new LinnetError('storage_full', 'the write failed with ENOSPC');
+    });
+
+    await startDownloads();
+
+    await expect.poll(listDownloads).toEqual([{ state: 'failed', error: 'storage_full' }]);
     expect(storage.listNames('downloads')).toEqual([]);
   });
 

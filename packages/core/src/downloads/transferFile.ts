@@ -1,7 +1,7 @@
 import type { CoreContext } from '../CoreContext';
 import { completeDownload, updateDownload } from '../database/downloadStateRepository';
 import { selectTrack } from '../database/trackRepository';
-import { throwIfAborted } from '../errors/cancellation';
+import { throwIfAborted, waitUnlessAborted } from '../errors/cancellation';
 import { getErrorCode, LinnetError } from '../errors/LinnetError';
 import type { Download } from '../model/Download';
 import type { DownloadResponse } from '../platform/FileDownloader';
@@ -82,14 +82,14 @@ export async function transferFile(
   const getPartialSize = async (): Promise<number> =>
     (await fileStorage.getFileSize(partialPath)) ?? 0;
   await mediaProxy.ensureListening();
-  const uri = await servers.getSource(track.sourceId).getPlaybackUri(track);
+  const uri = await waitUnlessAborted(
+    servers.getSource(track.sourceId).getPlaybackUri(track),
+    control.signal,
+  );
   const file = { uri, serverId: track.sourceId, extension: getExtension(track.path) };
-  const plan = await planTransfer(mediaProxy, file, {
-    size: await getPartialSize(),
-    validator: download.validator,
-  });
+  const partial = { size: await getPartialSize(), validator: download.validator };
+  const plan = await waitUnlessAborted(planTransfer(mediaProxy, file, partial), control.signal);
   const bytesTotal = plan.bytesTotal ?? track.fileSize;
-  throwIfAborted(control.signal);
 
   if (plan.startOffset === 0) await fileStorage.deleteFile(partialPath);
   await updateDownload(database, download.id, {

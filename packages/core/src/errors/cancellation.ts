@@ -15,3 +15,19 @@ export function createLinkedAbortController(
   parentSignal?.addEventListener('abort', () => abortController.abort());
   return abortController;
 }
+
+/** Rejects as soon as `signal` is aborted. `task` itself continues, and its outcome is dropped. */
+export function waitUnlessAborted<Result>(
+  task: Promise<Result>,
+  signal: AbortSignal,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const rejectAsCancelled = (): void =>
+      reject(new LinnetError('cancelled', 'signal was aborted'));
+    signal.addEventListener('abort', rejectAsCancelled);
+    task
+      .finally(() => signal.removeEventListener('abort', rejectAsCancelled))
+      .then(resolve, reject);
+    throwIfAborted(signal);
+  });
+}
