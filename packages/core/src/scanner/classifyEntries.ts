@@ -1,5 +1,5 @@
 import { isAudioFileName } from '../tags/audioFormats';
-import { getBaseName, getExtension } from '../text/filePaths';
+import { getBaseName, getExtension, getFileName } from '../text/filePaths';
 
 const SYSTEM_NAMES = new Set([
   '@eadir',
@@ -67,6 +67,9 @@ const COVER_NAMES = ['cover', 'folder', 'front'].flatMap((baseName) =>
   ['jpg', 'jpeg', 'png'].map((extension) => `${baseName}.${extension}`),
 );
 
+/** Matches "CD1", "Disc 2" and "Disk 03 - Live". */
+const DISC_DIRECTORY = /^(?:cd|dis[ck])[\s._-]*(\d{1,2})(?!\d)/i;
+
 export interface TrackFiles<File> {
   audio: File;
   lyrics: File | null;
@@ -87,16 +90,39 @@ export function isUnsupportedFileName(name: string): boolean {
   );
 }
 
+/** Returns null unless `directoryPath` is a disc directory, which belongs to its parent's album. */
+export function getDirectoryDiscNumber(directoryPath: string): number | null {
+  const digits = DISC_DIRECTORY.exec(getFileName(directoryPath))?.[1];
+  return digits ? Number(digits) : null;
+}
+
+/** The returned function finds the first of `names` among `files`, in any letter case. */
+function createFileLookup<File extends { name: string }>(
+  files: readonly File[],
+): (names: string[]) => File | null {
+  const getNameKey = (name: string): string => name.normalize('NFC').toLowerCase();
+  const filesByName = new Map(files.map((file) => [getNameKey(file.name), file]));
+  return (names) =>
+    names.map((name) => filesByName.get(getNameKey(name))).find((file) => file !== undefined) ??
+    null;
+}
+
+export function findCover<File extends { name: string }>(files: readonly File[]): File | null {
+  return createFileLookup(files)(COVER_NAMES);
+}
+
+export function addFallbackCover<File>(
+  trackFiles: readonly TrackFiles<File>[],
+  fallbackCover: File | null,
+): TrackFiles<File>[] {
+  return trackFiles.map((files) => ({ ...files, cover: files.cover ?? fallbackCover }));
+}
+
 /** Returns each audio file of one directory with its lyrics and cover files. */
 export function pairSidecars<File extends { name: string }>(
   files: readonly File[],
 ): TrackFiles<File>[] {
-  const getNameKey = (name: string): string => name.normalize('NFC').toLowerCase();
-  const filesByName = new Map(files.map((file) => [getNameKey(file.name), file]));
-  const findFirstFile = (names: string[]): File | null =>
-    names.map((name) => filesByName.get(getNameKey(name))).find((file) => file !== undefined) ??
-    null;
-
+  const findFirstFile = createFileLookup(files);
   const cover = findFirstFile(COVER_NAMES);
   return files
     .filter((file) => isAudioFileName(file.name))

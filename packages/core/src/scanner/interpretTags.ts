@@ -3,15 +3,13 @@ import type { ScannedTrack } from '../model/ScannedTrack';
 import { UNKNOWN_ARTIST } from '../model/Track';
 import { getFormatName } from '../tags/audioFormats';
 import type { AudioTags } from '../tags/AudioTags';
-import { getBaseName, getFileName, getParentPath } from '../text/filePaths';
+import { getBaseName, getParentPath } from '../text/filePaths';
 import { createSearchKey, createSortKey, normalizeText } from '../text/textKeys';
+import { getDirectoryDiscNumber } from './classifyEntries';
 import type { LibrarySource, SourceEntry } from './LibrarySource';
 
 type FieldFromOtherReads =
   'contentHash' | 'sidecarSignature' | 'artworkPath' | 'lyricsText' | 'lyricsTimed' | 'isInLibrary';
-
-/** Matches "CD1", "Disc 2" and "Disk 03 - Live". */
-const DISC_DIRECTORY = /^(?:cd|dis[ck])[\s._-]*(\d{1,2})(?!\d)/i;
 
 function joinKey(...parts: string[]): string {
   return parts.map(normalizeText).join('\n');
@@ -42,8 +40,8 @@ export function interpretTags(
   const title = tags.title ?? getBaseName(file.name).normalize('NFC');
   const artist = tags.artist ?? UNKNOWN_ARTIST;
   const directoryPath = getParentPath(file.path);
-  const discDigits = DISC_DIRECTORY.exec(getFileName(directoryPath))?.[1];
-  const albumPath = discDigits ? getParentPath(directoryPath) : directoryPath;
+  const directoryDiscNo = getDirectoryDiscNumber(directoryPath);
+  const albumPath = directoryDiscNo === null ? directoryPath : getParentPath(directoryPath);
 
   return {
     sourceType: source.sourceType,
@@ -60,7 +58,7 @@ export function interpretTags(
     isCompilation: tags.isCompilation,
     trackNo: tags.trackNo,
     // Rippers often tag every disc as disc 1, so the directory name takes precedence.
-    discNo: discDigits ? Number(discDigits) : tags.discNo,
+    discNo: directoryDiscNo ?? tags.discNo,
     year: tags.year,
     genre: tags.genre,
     composer: tags.composer,

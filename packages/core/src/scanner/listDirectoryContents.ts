@@ -1,4 +1,5 @@
 import {
+  findCover,
   isSystemName,
   isUnsupportedFileName,
   pairSidecars,
@@ -10,6 +11,7 @@ import type { LibrarySource, SourceEntry, SourceLocation } from './LibrarySource
 export interface DirectoryContents {
   directories: SourceEntry[];
   trackFiles: TrackFiles<SourceEntry>[];
+  cover: SourceEntry | null;
   unsupportedFiles: SourceEntry[];
 }
 
@@ -22,12 +24,12 @@ export async function listDirectoryContents(
     (entry) => !isSystemName(entry.name),
   );
   const files = entries.filter((entry) => !entry.isDirectory);
+  // Reading a sidecar that is an iCloud placeholder would download it.
+  const usableFiles = files.filter((file) => !file.isPlaceholder || isAudioFileName(file.name));
   return {
     directories: entries.filter((entry) => entry.isDirectory),
-    // Reading a sidecar that is an iCloud placeholder would download it.
-    trackFiles: pairSidecars(
-      files.filter((file) => !file.isPlaceholder || isAudioFileName(file.name)),
-    ),
+    trackFiles: pairSidecars(usableFiles),
+    cover: findCover(usableFiles),
     unsupportedFiles: files.filter((file) => isUnsupportedFileName(file.name)),
   };
 }

@@ -3,8 +3,9 @@ import { selectDirectoryPaths, selectDirectoryTracks } from '../database/scanRep
 import { throwIfAborted } from '../errors/cancellation';
 import { LinnetError } from '../errors/LinnetError';
 import type { TrackIdentity } from '../model/ScannedTrack';
-import { isPathWithin } from '../text/filePaths';
-import type { ScannableSource, SourceLocation } from './LibrarySource';
+import { getParentPath, isPathWithin } from '../text/filePaths';
+import { addFallbackCover, getDirectoryDiscNumber } from './classifyEntries';
+import type { ScannableSource, SourceEntry, SourceLocation } from './LibrarySource';
 import { listDirectoryContents, type DirectoryContents } from './listDirectoryContents';
 import { relinkMovedTracks } from './relinkMovedTracks';
 import { countWrites, scanDirectoryFiles, type PendingMatches } from './scanDirectoryFiles';
@@ -18,6 +19,7 @@ export async function scanTree(job: ScanJob<ScannableSource>, root: SourceLocati
   const { database, source, trackWriter, result } = job;
   const limitDirectories = pLimit(SCAN_CONCURRENCY);
   const pendingByDirectory = new Map<string, PendingMatches>();
+  const coversByDirectory = new Map<string, SourceEntry | null>();
   const unlistedPaths: string[] = [];
 
   async function listFiles(
@@ -40,6 +42,11 @@ export async function scanTree(job: ScanJob<ScannableSource>, root: SourceLocati
     }
   }
 
+  function getParentCover(directoryPath: string): SourceEntry | null {
+    if (getDirectoryDiscNumber(directoryPath) === null) return null;
+    return coversByDirectory.get(getParentPath(directoryPath)) ?? null;
+  }
+
   /** Resolves with the subdirectories of `directory`. */
   async function scanDirectory(
     directory: SourceLocation,
@@ -48,9 +55,11 @@ export async function scanTree(job: ScanJob<ScannableSource>, root: SourceLocati
     const contents = await job.limitConcurrency(listFiles, directory, depth);
     if (!contents) return [];
     for (const file of contents.unsupportedFiles) result.unsupportedPaths.push(file.path);
+    coversByDirectory.set(directory.path, contents.cover);
+    const trackFiles = addFallbackCover(contents.trackFiles, getParentCover(directory.path));
     pendingByDirectory.set(
       directory.path,
-      await scanDirectoryFiles(job, directory.path, contents.trackFiles),
+      await scanDirectoryFiles(job, directory.path, trackFiles),
     );
     return contents.directories;
   }
