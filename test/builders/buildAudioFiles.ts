@@ -132,8 +132,12 @@ export function buildDffFile(durationMs: number, id3Tag: Uint8Array) {
   );
 }
 
-/** 100 ms of 16-bit mono at 8 kHz. `info` holds RIFF INFO values by chunk id. */
-export function buildWavFile(info: Record<string, string | number[]>, id3Tag?: Uint8Array) {
+/** 16-bit mono at 8 kHz, by default 100 ms of silence. `info` holds RIFF INFO values by chunk id. */
+export function buildWavFile(
+  info: Record<string, string | number[]>,
+  id3Tag?: Uint8Array,
+  samples: Uint8Array = Buffer.alloc(1600),
+) {
   function encodeChunk(id: string, ...parts: Parameters<typeof joinBytes>) {
     const body = joinBytes(...parts);
     return joinBytes(id, encodeLittleEndian(body.length), body, Buffer.alloc(body.length % 2));
@@ -150,7 +154,7 @@ export function buildWavFile(info: Record<string, string | number[]>, id3Tag?: U
       encodeLittleEndian(16_000),
       blockSizeAndBitDepth,
     ),
-    encodeChunk('data', Buffer.alloc(1600)),
+    encodeChunk('data', samples),
     encodeChunk(
       'LIST',
       'INFO',

@@ -121,6 +121,17 @@ describe('checkSources with a server', () => {
     expect(await findTrack(core, 'Tide')).toMatchObject({ missing: false });
   });
 
+  it('does not restore a favorite of a removed scan root', async () => {
+    const library = await createRemoteLibrary({ 'Ana/a.flac': TIDE });
+    const { core, rootId } = library;
+    await linkTrack(library, (await findTrack(core, 'Tide')).id);
+    await core.servers.scanRoots.removeRoot(rootId);
+
+    await core.cleanup.checkSources();
+
+    expect(await findTrack(core, 'Tide')).toMatchObject({ missing: true });
+  });
+
   it('warns when every file of a scan root is missing', async () => {
     const { core } = await createEmptiedRemoteLibrary();
 

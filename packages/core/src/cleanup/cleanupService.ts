@@ -4,7 +4,6 @@ import {
   selectEmptyRootNames,
   selectMissingPaths,
   selectMissingTracks,
-  selectRemovableTrackIds,
 } from '../database/cleanupRepository';
 import { getErrorCode } from '../errors/LinnetError';
 import type { FolderService } from '../folders/folderService';
@@ -98,10 +97,8 @@ export function createCleanupService({
     countMissingTracks: () => countMissingTracks(database),
     listMissingTracks: (range) => selectMissingTracks(database, range),
     async removeMissingTracks({ protectOnCleanup }) {
-      const trackIds = await selectRemovableTrackIds(database, protectOnCleanup);
-      await scanner.deleteTracks(trackIds);
       return {
-        removedCount: trackIds.length,
+        removedCount: await scanner.deleteMissingTracks(protectOnCleanup),
         keptCount: (await countMissingTracks(database)).missingCount,
       };
     },

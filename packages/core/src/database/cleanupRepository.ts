@@ -34,12 +34,15 @@ export async function selectRemovableTrackIds(
   return rows.map((row) => row.id);
 }
 
+/** Omits the tracks of a removed scan root, which stay missing although their files exist. */
 export async function selectMissingPaths(
   database: SqlDatabase,
   sourceId: string,
 ): Promise<string[]> {
   const rows = await database.query<{ path: string }>(
-    'SELECT path FROM tracks WHERE missing = 1 AND sourceId = ?',
+    `SELECT tracks.path FROM tracks JOIN scanRoots ON serverId = sourceId
+     WHERE missing = 1 AND sourceId = ?
+       AND (scanRoots.path = '' OR instr(tracks.path, scanRoots.path || '/') = 1)`,
     [sourceId],
   );
   return rows.map((row) => row.path);

@@ -10,6 +10,8 @@ import {
   type SqlRow,
 } from './sqlBuilders';
 
+const NON_ASCII_PATTERN = '*[^\t-~]*';
+
 async function selectIdentities(
   database: SqlDatabase,
   condition: string,
@@ -17,7 +19,7 @@ async function selectIdentities(
 ): Promise<TrackIdentity[]> {
   const rows = await database.query<SqlRow<TrackIdentity>>(
     `SELECT id, path, documentId, fileSize, modifiedAt, contentHash, sidecarSignature, tagKey,
-       isAbsentFromSource, isInLibrary
+       isAbsentFromSource, isInLibrary, isAbsentFromSource AND NOT missing AS isOnlyCopy
      FROM tracks WHERE ${condition}`,
     parameters,
   );
@@ -25,6 +27,7 @@ async function selectIdentities(
     ...row,
     isAbsentFromSource: row.isAbsentFromSource === 1,
     isInLibrary: row.isInLibrary === 1,
+    isOnlyCopy: row.isOnlyCopy === 1,
   }));
 }
 
@@ -94,6 +97,19 @@ export async function selectTrackIdsByPath(
   return new Map(chunks.flat().map((row) => [row.path, row.id]));
 }
 
+/** Maps each of at most 999 `trackIds` that exists to its `sourceId`. */
+export async function selectSourceIds(
+  database: SqlDatabase,
+  trackIds: string[],
+): Promise<Map<string, string | null>> {
+  if (trackIds.length === 0) return new Map();
+  const rows = await database.query<{ id: string; sourceId: string | null }>(
+    `SELECT id, sourceId FROM tracks WHERE id IN (${buildPlaceholders(trackIds)})`,
+    trackIds,
+  );
+  return new Map(rows.map((row) => [row.id, row.sourceId]));
+}
+
 function buildLyricsInsert(
   trackId: string,
   { lyricsText, lyricsTimed }: Pick<ScannedTrack, 'lyricsText' | 'lyricsTimed'>,
@@ -104,17 +120,19 @@ function buildLyricsInsert(
 }
 
 function buildTrackStatements({ trackId, track }: TrackWrite, addedAt: string): SqlStatement[] {
-  const { lyricsText, lyricsTimed, ...columns } = track;
+  const { lyricsText, lyricsTimed, isInLibrary, ...columns } = track;
   if (trackId === null) {
     const id = createUuid();
     return [
-      buildInsert('tracks', { ...columns, id, addedAt }),
+      buildInsert('tracks', { ...columns, id, isInLibrary, addedAt }),
       ...buildLyricsInsert(id, { lyricsText, lyricsTimed }),
     ];
   }
   return [
     buildUpdate('tracks', trackId, {
       ...columns,
+      // Reading a file for streaming never unlists its track.
+      ...(isInLibrary && { isInLibrary }),
       missing: false,
       isAbsentFromSource: false,
       albumId: null,
@@ -157,7 +175,9 @@ export async function invalidateNonAsciiTags(database: SqlDatabase): Promise<voi
   await database.executeBatch([
     {
       sql: `UPDATE tracks SET sidecarSignature = NULL
-            WHERE title || artist || albumTitle || COALESCE(albumArtist, '') GLOB '*[^ -~]*'`,
+            WHERE printf('%s%s%s%s%s%s', title, artist, albumTitle, albumArtist, genre, composer) GLOB ?
+              OR id IN (SELECT trackId FROM trackLyrics WHERE lyricsText GLOB ?)`,
+      parameters: [NON_ASCII_PATTERN, NON_ASCII_PATTERN],
     },
   ]);
 }

@@ -25,6 +25,7 @@ const DURATION_TOLERANCE_MS = 1000;
 /**
  * Returns each track that is absent from its source and has exactly one surviving match in any
  * source. A downloaded track matches only the same file on a server, which can take over its copy.
+ * Two recordings can share a hash, so within one source they must also share a title or a time.
  */
 export function selectMergeCandidates(database: SqlDatabase): Promise<MergeCandidate[]> {
   return database.query<MergeCandidate>(
@@ -33,6 +34,8 @@ export function selectMergeCandidates(database: SqlDatabase): Promise<MergeCandi
      CROSS JOIN tracks AS survivor
      WHERE missingTrack.isAbsentFromSource = 1 AND survivor.isAbsentFromSource != 1
        AND (survivor.contentHash = missingTrack.contentHash OR survivor.tagKey = missingTrack.tagKey)
+       AND (survivor.sourceId IS NOT missingTrack.sourceId OR survivor.tagKey = missingTrack.tagKey
+         OR survivor.title = missingTrack.title OR survivor.modifiedAt = missingTrack.modifiedAt)
        AND ABS(survivor.durationMs - missingTrack.durationMs) <= ${DURATION_TOLERANCE_MS}
        AND (missingTrack.localCopyPath IS NULL OR (
          survivor.sourceType = 'webdav' AND survivor.contentHash = missingTrack.contentHash
@@ -60,10 +63,11 @@ export async function mergeTracks(
       sql: `UPDATE ${table} SET itemId = ? WHERE itemId = ?`,
       parameters: [older.id, newer.id],
     })),
+    // A remote survivor takes over the download in any state, unless it has one.
     {
-      sql: `UPDATE downloads SET trackId = ?
-            WHERE trackId = (SELECT id FROM tracks WHERE id = ? AND localCopyPath IS NOT NULL)`,
-      parameters: [survivorId, missingId],
+      sql: `UPDATE OR IGNORE downloads SET trackId = ?
+            WHERE trackId = ? AND (SELECT sourceType FROM tracks WHERE id = ?) = 'webdav'`,
+      parameters: [survivorId, missingId, survivorId],
     },
     { sql: 'DELETE FROM tracks WHERE id = ?', parameters: [missingId] },
     buildUpdate('tracks', survivorId, {

@@ -137,6 +137,7 @@ export async function createFolderService(
       },
     }).catch((error: unknown) => ({ ...createScanResult(), interruption: getErrorCode(error) }));
     runningScans.delete(scan);
+    if ([...runningScans].some((otherScan) => otherScan.folderId === folderId)) return result;
     progressStore.setState({ [folderId]: undefined });
     setFolderState(folderId, {
       status: result.interruption === 'folder_access_revoked' ? 'disconnected' : 'ready',

@@ -28,6 +28,8 @@ export type TrackIdentity = {
   id: string;
   /** Like `Track.missing`, but also true for a track that has a downloaded copy. */
   isAbsentFromSource: boolean;
+  /** True for a download whose file left the server. Another file at its path must not replace it. */
+  isOnlyCopy: boolean;
 } & Pick<
   ScannedTrack,
   | 'path'

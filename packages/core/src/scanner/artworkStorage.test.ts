@@ -6,6 +6,7 @@ import { buildFlacFile } from '../../../../test/builders/buildFlacFile';
 import { buildImage } from '../../../../test/builders/buildImage';
 import { createTestCore, createTestLibrary, listTracks } from '../../../../test/testCore';
 import { createTestDirectory } from '../../../../test/testDirectory';
+import { createRemoteLibrary } from '../../../../test/testServer';
 import type { Core } from '../createCore';
 import { getThumbnailPath } from './artworkStorage';
 import { createImportedSource } from './importedSource';
@@ -40,6 +41,51 @@ it('uses the cover file when the embedded cover is damaged', async () => {
   const { core } = await createTestLibrary({
     'a.flac': buildFlacFile({}, { cover: Buffer.from('damaged') }),
     'cover.jpg': BLUE,
+  });
+
+  expect(await readFirstCover(core)).toEqual(BLUE);
+});
+
+it('uses the cover file above a disc directory', async () => {
+  const { core } = await createTestLibrary({
+    'Suites/CD1/a.flac': buildFlacFile(),
+    'Suites/cover.jpg': BLUE,
+  });
+
+  expect(await readFirstCover(core)).toEqual(BLUE);
+});
+
+it('prefers the cover file within a disc directory', async () => {
+  const { core } = await createTestLibrary({
+    'Suites/CD1/a.flac': buildFlacFile(),
+    'Suites/CD1/cover.jpg': BLUE,
+    'Suites/cover.jpg': RED,
+  });
+
+  expect(await readFirstCover(core)).toEqual(BLUE);
+});
+
+it('ignores the cover file above an album directory', async () => {
+  const { core } = await createTestLibrary({
+    'Ana/Suites/a.flac': buildFlacFile(),
+    'Ana/folder.jpg': BLUE,
+  });
+
+  expect(await listTracks(core)).toMatchObject([{ artworkPath: null }]);
+});
+
+it('keeps the cover above a disc directory when the remote browser plays a file', async () => {
+  const { core, serverId } = await createRemoteLibrary({
+    'Suites/CD1/a.flac': buildFlacFile(),
+    'Suites/cover.jpg': BLUE,
+  });
+  const directory = { path: 'Suites/CD1', documentId: null };
+  const { trackFiles } = await core.servers.listDirectory(serverId, directory);
+
+  await core.servers.resolveTrackIds(serverId, {
+    directoryPath: directory.path,
+    trackFiles,
+    isInLibrary: false,
   });
 
   expect(await readFirstCover(core)).toEqual(BLUE);

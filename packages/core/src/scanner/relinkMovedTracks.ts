@@ -1,14 +1,19 @@
 import type { ScannedTrack, TrackIdentity, TrackWrite } from '../model/ScannedTrack';
 import { getFileName } from '../text/filePaths';
 
-type GetMatchKey = (file: Pick<ScannedTrack, 'path' | 'contentHash' | 'tagKey'>) => string | null;
+type GetMatchKey = (
+  file: Pick<ScannedTrack, 'path' | 'contentHash' | 'tagKey' | 'modifiedAt'> & {
+    isOnlyCopy?: boolean;
+  },
+) => string | null;
 
-/** In order of precedence. Copies share a hash, so the name and the tags break ties first. */
+/** In order of precedence. Files can share a hash, so the name, tags and time break ties first. */
 const MATCH_RULES: GetMatchKey[] = [
   (file) => `${file.contentHash}/${getFileName(file.path)}`,
   (file) => (file.tagKey === null ? null : `${file.contentHash}/${file.tagKey}`),
+  (file) => `${file.contentHash}/${file.modifiedAt}`,
   (file) => file.contentHash,
-  (file) => file.path,
+  (file) => (file.isOnlyCopy ? null : file.path),
 ];
 
 export interface RelinkResult {

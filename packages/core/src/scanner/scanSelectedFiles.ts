@@ -2,10 +2,13 @@ import { selectDirectoryTracks } from '../database/scanRepository';
 import { splitIntoChunks } from '../database/sqlBuilders';
 import { throwIfAborted } from '../errors/cancellation';
 import type { TrackIdentity } from '../model/ScannedTrack';
-import type { TrackFiles } from './classifyEntries';
+import { getParentPath } from '../text/filePaths';
+import { addFallbackCover, getDirectoryDiscNumber, type TrackFiles } from './classifyEntries';
 import type { ScannableSource, SourceEntry } from './LibrarySource';
+import { listDirectoryContents } from './listDirectoryContents';
 import { countWrites, groupByPath, isFileUnchanged } from './scanDirectoryFiles';
 import { readTracks, type ScanJob } from './ScanJob';
+import { recordEntryFailure } from './ScanResult';
 import { SAVE_BATCH_SIZE } from './trackWriter';
 
 export interface FileSelection {
@@ -16,31 +19,50 @@ export interface FileSelection {
   isInLibrary: boolean;
 }
 
+/** Resolves with the cover above a disc directory that has none of its own. */
+async function findParentCover(
+  job: ScanJob,
+  { directoryPath, trackFiles }: FileSelection,
+): Promise<SourceEntry | null> {
+  if (getDirectoryDiscNumber(directoryPath) === null || trackFiles.every(({ cover }) => cover))
+    return null;
+  const path = getParentPath(directoryPath);
+  try {
+    return (await listDirectoryContents(job.source, { path, documentId: null })).cover;
+  } catch (error) {
+    recordEntryFailure(job.result, path, error);
+    return null;
+  }
+}
+
 /** Saves a track for each selected file, and concludes nothing about other files. */
 export async function scanSelectedFiles(
   job: ScanJob<ScannableSource>,
   selection: FileSelection,
 ): Promise<void> {
   const { sourceId } = job.source;
+  const { directoryPath, isInLibrary } = selection;
   const tracksByPath = groupByPath(
-    await selectDirectoryTracks(job.database, sourceId, selection.directoryPath),
+    await selectDirectoryTracks(job.database, sourceId, directoryPath),
   );
   const findTrack = (path: string): TrackIdentity | undefined =>
     tracksByPath.get(path)?.find((track) => !track.isAbsentFromSource);
 
-  const changedFiles = selection.trackFiles.filter((files) => {
+  const trackFiles = addFallbackCover(selection.trackFiles, await findParentCover(job, selection));
+  const changedFiles = trackFiles.filter((files) => {
     const known = findTrack(files.audio.path);
-    return (
-      !known || !isFileUnchanged(known, files) || (selection.isInLibrary && !known.isInLibrary)
-    );
+    return !known || !isFileUnchanged(known, files) || (isInLibrary && !known.isInLibrary);
   });
   job.progress.totalCount = changedFiles.length;
 
   for (const batch of splitIntoChunks(changedFiles, SAVE_BATCH_SIZE)) {
     throwIfAborted(job.signal);
     const writes = (await readTracks(job, batch)).map((track) => {
-      const known = findTrack(track.path) ?? tracksByPath.get(track.path)?.[0];
-      const isInLibrary = selection.isInLibrary || (known?.isInLibrary ?? false);
+      const known =
+        findTrack(track.path) ??
+        tracksByPath
+          .get(track.path)
+          ?.find((absent) => !absent.isOnlyCopy || absent.contentHash === track.contentHash);
       return { trackId: known?.id ?? null, track: { ...track, isInLibrary } };
     });
     await job.trackWriter.saveTracksByPath(sourceId, writes);

@@ -41,6 +41,8 @@ export interface ScannerService {
   ) => Promise<ScanResult>;
   /** Deletes the tracks with their links, and with their files in app storage. */
   deleteTracks: (trackIds: readonly string[]) => Promise<void>;
+  /** Like `deleteTracks` for the missing tracks, and resolves with their number. */
+  deleteMissingTracks: (protectOnCleanup: boolean) => Promise<number>;
   /**
    * Deletes the source's tracks within `directoryPath` once its running scan ends. Favorites and
    * playlist tracks are kept as missing, so that they can relink, and downloaded tracks are kept.
@@ -72,6 +74,10 @@ export function createScannerService(context: CoreContext): ScannerService {
     const runSerially = sourceLocks.get(sourceId) ?? pLimit(1);
     sourceLocks.set(sourceId, runSerially);
     return runSerially(task);
+  }
+
+  function waitUntilIdle(sourceId: string | null): Promise<void> {
+    return runWithSourceLock(sourceId, () => Promise.resolve());
   }
 
   function createJob<Source extends LibrarySource>(
@@ -148,10 +154,22 @@ export function createScannerService(context: CoreContext): ScannerService {
     scanSelectedFiles: (source, selection, options = {}) =>
       runJob(source, options, (job) => scanSelectedFiles(job, selection)),
     deleteTracks,
+    async deleteMissingTracks(protectOnCleanup) {
+      const deletedCount = await trackWriter.deleteMissingTracks(protectOnCleanup);
+      await orphanFiles.requestCollection();
+      return deletedCount;
+    },
     removeSourceTracks: (sourceId, directoryPath) =>
-      runWithSourceLock(sourceId, () => removeSourceTracks(sourceId, directoryPath)),
-    invalidateNonAsciiTags: () => invalidateNonAsciiTags(database),
-    waitUntilIdle: (sourceId) => runWithSourceLock(sourceId, () => Promise.resolve()),
+      runWithSourceLock(sourceId, () =>
+        orphanFiles.runJob(() => removeSourceTracks(sourceId, directoryPath)),
+      ),
+    async invalidateNonAsciiTags() {
+      await invalidateNonAsciiTags(database);
+      // A running scan keeps the previous encoding, so its tracks are invalidated when it ends.
+      await Promise.all([...sourceLocks.keys()].map(waitUntilIdle));
+      await invalidateNonAsciiTags(database);
+    },
+    waitUntilIdle,
     async recoverFromTermination() {
       await trackWriter.repairAlbums();
       await orphanFiles.requestCollection();

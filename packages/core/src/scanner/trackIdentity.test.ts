@@ -1,9 +1,17 @@
 import { utimes } from 'node:fs/promises';
 import { describe, expect, it, vi } from 'vitest';
+import { buildWavFile } from '../../../../test/builders/buildAudioFiles';
 import { buildFlacFile } from '../../../../test/builders/buildFlacFile';
+import { joinBytes } from '../../../../test/builders/buildId3Tag';
 import { buildExpectedLinks, linkTrack, readLinks } from '../../../../test/libraryLinks';
-import { createTestLibrary, findTrack, listTracks } from '../../../../test/testCore';
+import {
+  createTestCore,
+  createTestLibrary,
+  findTrack,
+  listTracks,
+} from '../../../../test/testCore';
 import { createTestDirectory, type FileTree } from '../../../../test/testDirectory';
+import { HEAD_BYTES } from '../tags/contentHash';
 
 const TIDE_TAGS = { title: 'Tide', artist: 'Ana', album: 'Harbor' };
 const TIDE = buildFlacFile(TIDE_TAGS);
@@ -217,5 +225,42 @@ describe('merging a missing track', () => {
     await rescanFolder();
 
     expect(await core.library.getTrack(trackId)).toMatchObject({ missing: true });
+  });
+});
+
+describe('two WAV files of equal size that start with silence', () => {
+  const buildRecording = (sound: string) =>
+    buildWavFile({}, undefined, joinBytes(Buffer.alloc(HEAD_BYTES), sound));
+  const FILES = { 'Tide.wav': buildRecording('tide'), 'Wren.wav': buildRecording('wren') };
+
+  it('are imported as two tracks', async () => {
+    const { core } = await createTestCore();
+    const directory = await createTestDirectory(FILES);
+
+    const result = await core.scanner.importFiles(Object.keys(FILES).map(directory.pickFile));
+
+    expect(result).toMatchObject({ addedCount: 2, duplicatePaths: [] });
+  });
+
+  it('are not merged when one is deleted', async () => {
+    const { core, directory, rescanFolder } = await createLinkedLibrary(FILES);
+    await directory.deletePath('Tide.wav');
+
+    await rescanFolder();
+
+    expect(await listTracks(core)).toMatchObject([
+      { title: 'Tide', isFavorite: true, missing: true },
+      { title: 'Wren', isFavorite: false, missing: false },
+    ]);
+  });
+
+  it('keep their own links when both are renamed', async () => {
+    const { database, directory, rescanFolder } = await createLinkedLibrary(FILES);
+    await directory.movePath('Tide.wav', '2.wav');
+    await directory.movePath('Wren.wav', '1.wav');
+
+    await rescanFolder();
+
+    expect(await readLinks(database, 'path')).toEqual(buildExpectedLinks('2.wav'));
   });
 });

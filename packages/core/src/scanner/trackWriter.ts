@@ -5,7 +5,13 @@ import {
   selectUngroupedAlbumParts,
   writeAlbumEditions,
 } from '../database/albumGroupingRepository';
-import { selectTrackIdsByPath, updateMissing, writeTracks } from '../database/scanRepository';
+import { selectRemovableTrackIds } from '../database/cleanupRepository';
+import {
+  selectSourceIds,
+  selectTrackIdsByPath,
+  updateMissing,
+  writeTracks,
+} from '../database/scanRepository';
 import { splitIntoChunks } from '../database/sqlBuilders';
 import { mergeTracks, selectMergeCandidates } from '../database/trackMergeRepository';
 import { deleteTrackRows } from '../database/trackRemovalRepository';
@@ -25,12 +31,30 @@ export interface TrackWriter {
   /** Merges each missing track with its only surviving match, and resolves with their old ids. */
   mergeMissingTracks: () => Promise<Set<string>>;
   deleteTracks: (trackIds: readonly string[]) => Promise<void>;
+  /** Resolves with the number of deleted tracks. */
+  deleteMissingTracks: (protectOnCleanup: boolean) => Promise<number>;
   /** Completes the album changes of a write that was interrupted. */
   repairAlbums: () => Promise<void>;
 }
 
 export function createTrackWriter({ database, events }: CoreContext): TrackWriter {
   const runSerially = pLimit(1);
+  const keptIdsBySurvivorId = new Map<string, string>();
+  const getCurrentId = (trackId: string): string => keptIdsBySurvivorId.get(trackId) ?? trackId;
+
+  /**
+   * While a scan reads files, a merge can change a track's id or give it to another source's file,
+   * and a cleanup can delete it. A write whose track has left the source becomes an insert.
+   */
+  async function refreshTrackIds(writes: readonly TrackWrite[]): Promise<TrackWrite[]> {
+    const trackIds = writes.flatMap(({ trackId }) => trackId ?? []).map(getCurrentId);
+    const sourceIds = await selectSourceIds(database, trackIds);
+    return writes.map(({ trackId, track }) => {
+      const currentId = trackId && getCurrentId(trackId);
+      const isInSource = currentId !== null && sourceIds.get(currentId) === track.sourceId;
+      return { trackId: isInSource ? currentId : null, track };
+    });
+  }
 
   async function assignAlbums(): Promise<void> {
     let parts = await selectUngroupedAlbumParts(database);
@@ -46,7 +70,7 @@ export function createTrackWriter({ database, events }: CoreContext): TrackWrite
   }
 
   async function writeBatch(writes: readonly TrackWrite[]): Promise<void> {
-    await writeTracks(database, writes);
+    await writeTracks(database, await refreshTrackIds(writes));
     await assignAlbums();
     events.emit('dataChanged', 'tracks');
   }
@@ -82,13 +106,12 @@ export function createTrackWriter({ database, events }: CoreContext): TrackWrite
   async function mergeMissingTracks(): Promise<Set<string>> {
     const candidates = await selectMergeCandidates(database);
     // Several missing copies can share one survivor, whose id changes with the first merge.
-    const currentIds = new Map<string, string>();
     for (const { missingId, survivorId } of candidates) {
       const merge = await mergeTracks(database, {
         missingId,
-        survivorId: currentIds.get(survivorId) ?? survivorId,
+        survivorId: getCurrentId(survivorId),
       });
-      currentIds.set(survivorId, merge.keptId);
+      keptIdsBySurvivorId.set(survivorId, merge.keptId);
       events.emit('tracksMerged', merge.droppedId, merge.keptId);
     }
     await rebuildAlbums();
@@ -104,12 +127,19 @@ export function createTrackWriter({ database, events }: CoreContext): TrackWrite
     events.emit('dataChanged', 'tracks');
   }
 
+  async function deleteMissingTracks(protectOnCleanup: boolean): Promise<number> {
+    const trackIds = await selectRemovableTrackIds(database, protectOnCleanup);
+    await deleteTracks(trackIds);
+    return trackIds.length;
+  }
+
   return {
     saveTracks,
     saveTracksByPath,
     setMissing,
     mergeMissingTracks: () => runSerially(mergeMissingTracks),
     deleteTracks: (trackIds) => runSerially(deleteTracks, trackIds),
+    deleteMissingTracks: (protectOnCleanup) => runSerially(deleteMissingTracks, protectOnCleanup),
     repairAlbums: () => runSerially(rebuildAlbums),
   };
 }
