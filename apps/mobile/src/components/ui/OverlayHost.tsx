@@ -59,7 +59,8 @@ export function OverlayHost({ children }: OverlayHostProps): ReactNode {
   const topmostOverlay = overlays.filter((overlay) => !overlay.isClosing).at(-1);
   return (
     <>
-      <View aria-hidden={topmostOverlay !== undefined} style={styles.content}>
+      {/* A collapsable view would reattach every native screen when `aria-hidden` changes. */}
+      <View collapsable={false} aria-hidden={topmostOverlay !== undefined} style={styles.content}>
         {children}
       </View>
       {overlays.map((overlay) => (

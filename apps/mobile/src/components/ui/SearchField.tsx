@@ -52,6 +52,8 @@ const useStyles = createThemedStyles((palette) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingLeft: spacing.md,
+    // Creates a stacking context. Without one, `background` is drawn behind the screen's color.
+    zIndex: 0,
   },
   // The field looks 40 high inside its 44-high touch target.
   background: {

@@ -62,14 +62,23 @@ export function CoverLyricsPager({
           scrollEventThrottle={16}
           onScroll={onScroll}
         >
-          <View aria-hidden={isLyricsVisible} style={{ width, height: contentHeight }}>
+          {/* A collapsable page would reattach its content when `aria-hidden` changes mid-swipe. */}
+          <View
+            collapsable={false}
+            aria-hidden={isLyricsVisible}
+            style={{ width, height: contentHeight }}
+          >
             <GestureDetector gesture={coverGesture} touchAction="pan-x">
               <View style={styles.coverPage}>
                 <Cover item={item} size={Math.min(width - 2 * spacing.page, contentHeight)} />
               </View>
             </GestureDetector>
           </View>
-          <View aria-hidden={!isLyricsVisible} style={{ width, height: contentHeight }}>
+          <View
+            collapsable={false}
+            aria-hidden={!isLyricsVisible}
+            style={{ width, height: contentHeight }}
+          >
             <LyricsPage key={item.itemId} item={item} height={contentHeight} />
           </View>
         </ScrollView>
