@@ -3,6 +3,7 @@ import { use, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import {
   GestureDetector,
+  GestureStateManager,
   useManualGesture,
   type ManualGesture,
 } from 'react-native-gesture-handler';
@@ -38,9 +39,11 @@ function useDragStartGesture(): ManualGesture {
       isTouchDown.set(true);
       scheduleOnRN(startDragIfTouched);
     },
-    onTouchesUp: () => {
+    onTouchesUp: (event) => {
       'worklet';
       isTouchDown.set(false);
+      // A manual gesture does not end with its touch.
+      GestureStateManager.fail(event.handlerTag);
     },
   });
 }
