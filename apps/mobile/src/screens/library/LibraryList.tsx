@@ -2,7 +2,7 @@ import type { LibraryTab, ListQuery } from '@linnet/core/model/ListQuery';
 import type { ScanResult } from '@linnet/core/scanner/ScanResult';
 import { useScrollToTop } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { AlphabetIndex } from '../../components/lists/AlphabetIndex';
 import type { ListHandle, ListOptions } from '../../components/lists/FixedHeightList';
@@ -45,9 +45,12 @@ export function LibraryList<Row>({
   const { folders, library } = useCore();
   const palette = usePalette();
   const listRef = useRef<ListHandle>(null);
+  // `rescan.isPending` is set one render late, which stops and restarts the native spinner.
+  const [isRefreshing, setIsRefreshing] = useState(false);
   const rescan = useMutation({
     mutationFn: () => folders.rescanAllFolders(),
     onSuccess: reportRescan,
+    onSettled: () => setIsRefreshing(false),
   });
   const isAlphabetical = query.sortOrder === 'title' || query.sortOrder === 'artist';
   const hasIndex = isAlphabetical && rows.rowCount >= MIN_INDEXED_ROW_COUNT;
@@ -65,10 +68,15 @@ export function LibraryList<Row>({
       .catch(showErrorToast);
   }
 
+  function startRescan(): void {
+    setIsRefreshing(true);
+    rescan.mutate();
+  }
+
   const refreshControl = (
     <RefreshControl
-      refreshing={rescan.isPending}
-      onRefresh={rescan.mutate}
+      refreshing={isRefreshing}
+      onRefresh={startRescan}
       tintColor={palette.textTertiary}
       colors={[palette.accent]}
       progressBackgroundColor={palette.surface}
