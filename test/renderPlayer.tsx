@@ -21,6 +21,7 @@ const NATIVE_UI = {
   BlurredImage: View,
   LinearGradient: View,
   triggerHaptic: () => undefined,
+  setNativeTheme: () => undefined,
   subscribeToBackButton: () => () => undefined,
 };
 /** Long enough for a query to reload and for an overlay to close. */

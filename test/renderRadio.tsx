@@ -17,6 +17,7 @@ const NATIVE_UI = {
   BlurredImage: View,
   LinearGradient: View,
   triggerHaptic: jest.fn(),
+  setNativeTheme: jest.fn(),
   subscribeToBackButton: () => jest.fn(),
 };
 

@@ -70,6 +70,7 @@ export const BROWSER_UI: NativeUi = {
   BlurredImage,
   LinearGradient,
   triggerHaptic: () => undefined,
+  setNativeTheme: () => undefined,
   subscribeToBackButton(listener) {
     backListeners.add(listener);
     return () => backListeners.delete(listener);

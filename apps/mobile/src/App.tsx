@@ -7,7 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ErrorState } from './components/ui/ErrorState';
 import { ToastHost } from './components/ui/ToastHost';
-import { NativeUiContext, type NativeUi } from './hooks/useNativeUi';
+import { NativeUiContext, useNativeUi, type NativeUi } from './hooks/useNativeUi';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { LoadCore } from './stores/coreLoader';
 import { CoreProvider } from './stores/CoreProvider';
@@ -34,8 +34,11 @@ function ThemedRoot({ theme, children }: ThemedRootProps): ReactNode {
 }
 
 function LoadedApp(): ReactNode {
+  const theme = useSettings((settings) => settings.theme);
+  const { setNativeTheme } = useNativeUi();
+  useEffect(() => setNativeTheme(theme), [setNativeTheme, theme]);
   return (
-    <ThemedRoot theme={useSettings((settings) => settings.theme)}>
+    <ThemedRoot theme={theme}>
       <ErrorBoundary>
         <RootNavigator />
       </ErrorBoundary>

@@ -1,3 +1,4 @@
+import type { Settings } from '@linnet/core/settings/settingsService';
 import { createContext, use, type ComponentType, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -29,6 +30,8 @@ export interface NativeUi {
   BlurredImage: ComponentType<BlurredImageProps>;
   LinearGradient: ComponentType<GradientProps>;
   triggerHaptic: () => void;
+  /** Applies `theme` to what the OS draws, such as pickers, text menus and the navigation bar. */
+  setNativeTheme: (theme: Settings['theme']) => void;
   /** The newest listener receives Android's Back button. Returns a function that unsubscribes. */
   subscribeToBackButton: (listener: () => void) => () => void;
 }

@@ -1,7 +1,7 @@
 import { nativeHapticFeedback } from '../../../../test/libraryFakes/hapticFeedback.fake';
 
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Text } from 'react-native';
+import { Appearance, DeviceEventEmitter, Text } from 'react-native';
 import { NATIVE_UI } from './nativeUi';
 
 // Jest resolves the iOS file, which never emits.
@@ -36,6 +36,24 @@ describe('NATIVE_UI', () => {
     );
 
     expect(screen.getByText('Tide')).toBeVisible();
+  });
+
+  it('gives the native gradient no padding', () => {
+    render(<LinearGradient colors={['#000000', '#ffffff']} style={{ padding: 16 }} />);
+
+    expect(screen.UNSAFE_getByType('BVLinearGradient').props.style).not.toHaveProperty('padding');
+  });
+
+  it.each([
+    ['dark', 'dark'],
+    ['light', 'light'],
+    ['system', 'unspecified'],
+  ])('maps the theme %s to the native color scheme %s', (theme, expectedColorScheme) => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+    NATIVE_UI.setNativeTheme(theme);
+
+    expect(setColorScheme).toHaveBeenLastCalledWith(expectedColorScheme);
   });
 
   it('triggers a light haptic', () => {

@@ -1,6 +1,6 @@
 import FastImage from '@d11/react-native-fast-image';
 import type { ReactNode } from 'react';
-import { BackHandler, Image, StyleSheet } from 'react-native';
+import { Appearance, BackHandler, Image, StyleSheet, View } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 import NativeLinearGradient from 'react-native-linear-gradient';
 import type {
@@ -18,8 +18,14 @@ function BlurredImage({ uri, blurRadius }: BlurredImageProps): ReactNode {
   return <Image source={{ uri }} blurRadius={blurRadius} style={StyleSheet.absoluteFill} />;
 }
 
-function LinearGradient(props: GradientProps): ReactNode {
-  return <NativeLinearGradient {...props} />;
+/** On iOS, the library leaves its padding unpainted and offsets its children by it twice. */
+function LinearGradient({ style, children, ...gradientProps }: GradientProps): ReactNode {
+  return (
+    <View style={[styles.gradientFrame, style]}>
+      <NativeLinearGradient {...gradientProps} style={StyleSheet.absoluteFill} />
+      {children}
+    </View>
+  );
 }
 
 export const NATIVE_UI: NativeUi = {
@@ -27,6 +33,7 @@ export const NATIVE_UI: NativeUi = {
   BlurredImage,
   LinearGradient,
   triggerHaptic: () => HapticFeedback.trigger('impactLight'),
+  setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   subscribeToBackButton(listener) {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       listener();
@@ -36,3 +43,7 @@ export const NATIVE_UI: NativeUi = {
     return () => subscription.remove();
   },
 };
+
+const styles = StyleSheet.create({
+  gradientFrame: { overflow: 'hidden' },
+});
