@@ -62,7 +62,8 @@ export function AlphabetIndex({ onSelect }: AlphabetIndexProps): ReactNode {
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // VoiceOver cannot adjust a view whose `role` is "slider".
+          accessibilityRole="adjustable"
           aria-label="Alphabet index"
           aria-valuetext={currentLabel}
           accessibilityActions={ADJUST_ACTIONS}

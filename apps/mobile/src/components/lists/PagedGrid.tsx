@@ -40,7 +40,7 @@ function SkeletonCell(): ReactNode {
 export function SkeletonGrid(): ReactNode {
   const styles = useStyles();
   return (
-    <View role="progressbar" aria-label="Loading" style={styles.skeletonGrid}>
+    <View accessible role="progressbar" aria-label="Loading" style={styles.skeletonGrid}>
       {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
         <GridRow key={rowIndex} renderColumn={() => <SkeletonCell />} />
       ))}

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePalette } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { TONE_COLORS, type Tone } from '../../theme/tones';
@@ -17,8 +18,9 @@ interface NoticeProps {
 export function Notice({ icon, message, tone = 'neutral' }: NoticeProps): ReactNode {
   const palette = usePalette();
   const { background, content } = TONE_COLORS[tone];
+  useAnnouncement(message);
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: palette[background] }]}>
+    <View style={[styles.notice, { backgroundColor: palette[background] }]}>
       <Icon icon={icon} size={18} color={content} />
       <Text variant="secondary" style={styles.message}>
         {message}

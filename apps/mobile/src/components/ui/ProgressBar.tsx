@@ -16,6 +16,7 @@ export function ProgressBar({ label, value, maxValue, height = 4 }: ProgressBarP
   const percent = maxValue > 0 ? Math.min(100, (value / maxValue) * 100) : 0;
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

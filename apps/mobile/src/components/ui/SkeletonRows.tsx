@@ -21,7 +21,7 @@ export function SkeletonRow(): ReactNode {
 export function SkeletonRows(): ReactNode {
   const styles = useStyles();
   return (
-    <View role="progressbar" aria-label="Loading" style={styles.list}>
+    <View accessible role="progressbar" aria-label="Loading" style={styles.list}>
       {Array.from({ length: ROW_COUNT }, (_, index) => (
         <SkeletonRow key={index} />
       ))}

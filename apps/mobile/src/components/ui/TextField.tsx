@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { Text } from './Text';
@@ -24,6 +25,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const isInvalid = Boolean(errorMessage);
   const footnote = errorMessage ?? hint;
+  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.field}>
@@ -47,11 +49,7 @@ export function TextField({
         {trailing}
       </View>
       {footnote !== undefined && (
-        <Text
-          aria-live="polite"
-          variant="caption"
-          color={isInvalid ? 'errorText' : 'textSecondary'}
-        >
+        <Text variant="caption" color={isInvalid ? 'errorText' : 'textSecondary'}>
           {footnote}
         </Text>
       )}

@@ -59,7 +59,9 @@ describe('Now Playing', () => {
     const { audioPlayer } = await renderPlayer();
     const event = { nativeEvent: { actionName: 'increment' } };
 
-    await runAndSettle(() => fireEvent(screen.getByRole('slider'), 'accessibilityAction', event));
+    await runAndSettle(() =>
+      fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', event),
+    );
 
     expect(audioPlayer.state.positionMs).toBe(10_000);
   });
@@ -86,7 +88,7 @@ describe('Now Playing', () => {
     await playStation();
 
     expect(screen.getByText('LIVE')).toBeOnTheScreen();
-    expect(screen.queryByRole('slider')).not.toBeOnTheScreen();
+    expect(screen.queryByRole('adjustable')).not.toBeOnTheScreen();
   });
 
   it('plays a failed song again with Retry', async () => {

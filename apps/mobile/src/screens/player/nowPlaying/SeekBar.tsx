@@ -64,7 +64,8 @@ export function SeekBar({ children }: SeekBarProps): ReactNode {
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // VoiceOver cannot adjust a view whose `role` is "slider".
+          accessibilityRole="adjustable"
           aria-label="Position"
           aria-valuetext={`${formatClockTime(shownPositionMs)} of ${formatClockTime(durationMs)}`}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
