@@ -4,7 +4,7 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { closeSync, existsSync, openSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { get, type IncomingMessage } from 'node:http';
+import { Agent, get, type IncomingMessage } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { setTimeout } from 'node:timers/promises';
 import { describe, expect, it, onTestFinished } from 'vitest';
@@ -109,6 +109,21 @@ describe('a reader that disconnects', () => {
     await once(origin.requests[0].res, 'close');
 
     expect(await proxy.getSourceFailure(sourceUrl)).toBeNull();
+  });
+
+  it('does not cancel a later request that uses its decoder', async () => {
+    const { sourceUrl } = await openLocalAudio(await generateSample('dsd.dsf', 30));
+    const agent = new Agent({ keepAlive: true });
+    const [probe] = await once(
+      get(sourceUrl, { agent, headers: { Range: 'bytes=0-1' } }),
+      'response',
+    );
+    await buffer(probe);
+    const stream = await openPausedStream(sourceUrl);
+
+    agent.destroy();
+
+    expect((await buffer(stream)).length).toBe(Number(stream.headers['content-length']));
   });
 
   it('leaves the decoder correct for the next request', async () => {

@@ -121,7 +121,9 @@ std::shared_ptr<ByteSource> RegisteredSource::acquireDecoder(const CancellationC
   }
   decoder->isRequestCancelled = isCancelled;
   if (!decoder->wav) {
-    const CancellationCheck isCurrentRequestCancelled = std::ref(decoder->isRequestCancelled);
+    const auto isCurrentRequestCancelled = [owner = decoder.get()] {
+      return owner->isRequestCancelled();
+    };
     decoder->wav = std::make_unique<WavSource>(openEncodedSource(isCurrentRequestCancelled),
                                                settings_.extension, *settings_.decodingDurationMs,
                                                isCurrentRequestCancelled);
