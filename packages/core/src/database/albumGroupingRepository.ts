@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import type { AlbumEdition, AlbumPart } from '../model/Album';
+import { UNKNOWN_ALBUM, type AlbumEdition, type AlbumPart } from '../model/Album';
 import type { SqlDatabase, SqlStatement } from '../platform/SqlDatabase';
 import { createSearchKey, createSortKey, normalizeText } from '../text/textKeys';
 import { buildInsert, type SqlRow } from './sqlBuilders';
@@ -7,6 +7,7 @@ import { buildInsert, type SqlRow } from './sqlBuilders';
 type AlbumPartRow = SqlRow<Omit<AlbumPart, 'trackPositions'>> & { trackPositions: string | null };
 
 const ALBUM_KEYS_PER_QUERY = 50;
+const EDITION_ID = '(SELECT id FROM albums WHERE albumKey = ? AND editionIndex = ?)';
 
 /** Returns all parts of some album keys that have a track without an album. */
 export async function selectUngroupedAlbumParts(database: SqlDatabase): Promise<AlbumPart[]> {
@@ -40,6 +41,22 @@ export function buildArtistInsert(name: string): SqlStatement {
   );
 }
 
+/**
+ * Adds the tracks inserted at `addedAt` to their artist's Unknown Album, unless they change its year
+ * or give it a cover. It can hold a whole library, so regrouping it per batch takes quadratic time.
+ */
+export function buildUnknownAlbumAssignment(addedAt: string): SqlStatement {
+  return {
+    sql: `UPDATE tracks INDEXED BY tracksByAlbum SET albumId = (
+            SELECT id FROM albums WHERE albumKey = tracks.albumKey
+              AND (tracks.year IS NULL OR tracks.year <= albums.year)
+              AND (tracks.artworkPath IS NULL OR albums.artworkPath IS NOT NULL)
+          )
+          WHERE albumId IS NULL AND addedAt = ? AND albumTitle = ? AND albumDirectory = ''`,
+    parameters: [addedAt, UNKNOWN_ALBUM],
+  };
+}
+
 function buildEditionStatements(edition: AlbumEdition): SqlStatement[] {
   const { albumKey, editionIndex, title, albumArtist, year, addedAt } = edition;
   const columns = {
@@ -61,9 +78,9 @@ function buildEditionStatements(edition: AlbumEdition): SqlStatement[] {
       `ON CONFLICT (albumKey, editionIndex) DO UPDATE SET ${assignments.join(', ')}`,
     ),
     ...edition.albumDirectories.map((albumDirectory) => ({
-      sql: `UPDATE tracks SET albumId = (SELECT id FROM albums WHERE albumKey = ? AND editionIndex = ?)
-            WHERE albumKey = ? AND albumDirectory = ?`,
-      parameters: [albumKey, editionIndex, albumKey, albumDirectory],
+      sql: `UPDATE tracks SET albumId = ${EDITION_ID}
+            WHERE albumKey = ? AND albumDirectory = ? AND albumId IS NOT ${EDITION_ID}`,
+      parameters: [albumKey, editionIndex, albumKey, albumDirectory, albumKey, editionIndex],
     })),
   ];
 }

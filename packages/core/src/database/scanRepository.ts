@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import type { ScannedTrack, TrackIdentity, TrackWrite } from '../model/ScannedTrack';
 import type { SqlDatabase, SqlStatement } from '../platform/SqlDatabase';
-import { buildArtistInsert } from './albumGroupingRepository';
+import { buildArtistInsert, buildUnknownAlbumAssignment } from './albumGroupingRepository';
 import {
   buildInsert,
   buildPlaceholders,
@@ -142,7 +142,7 @@ function buildTrackStatements({ trackId, track }: TrackWrite, addedAt: string): 
   ];
 }
 
-/** Leaves `albumId` null on each written track, which marks it for `assignAlbums`. */
+/** Leaves `albumId` null on each written track whose album `assignAlbums` must rebuild. */
 export async function writeTracks(
   database: SqlDatabase,
   writes: readonly TrackWrite[],
@@ -152,6 +152,7 @@ export async function writeTracks(
   await database.executeBatch([
     ...writes.flatMap((write) => buildTrackStatements(write, addedAt)),
     ...[...artists].map(buildArtistInsert),
+    buildUnknownAlbumAssignment(addedAt),
   ]);
 }
 

@@ -1,6 +1,7 @@
 import type { Folder } from '../model/Folder';
 import type { DirectoryAccess } from '../platform/DirectoryAccess';
 import type { ScannableSource, SourceLocation } from '../scanner/LibrarySource';
+import { mapInChunks } from '../scheduling/processInChunks';
 import { joinPath } from '../text/filePaths';
 
 export function createFolderSource(
@@ -16,7 +17,7 @@ export function createFolderSource(
     sourceId: id,
     async listDirectory(directory) {
       const entries = await directoryAccess.listDirectory(bookmark, await getDocumentId(directory));
-      return entries.map(({ modifiedAtMs, ...entry }) => ({
+      return mapInChunks(entries, ({ modifiedAtMs, ...entry }) => ({
         ...entry,
         path: joinPath(directory.path, entry.name),
         modifiedAt: new Date(modifiedAtMs).toISOString(),

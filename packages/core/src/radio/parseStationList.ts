@@ -1,5 +1,5 @@
 import { LinnetError } from '../errors/LinnetError';
-import { processInChunks } from './processInChunks';
+import { processInChunks } from '../scheduling/processInChunks';
 import type { StationInput } from './stationDraft';
 
 const MAX_ENTRY_COUNT = 100_000;

@@ -12,8 +12,8 @@ import { createStationReference, type ItemReference } from '../model/ItemReferen
 import type { Station } from '../model/Station';
 import type { StationDraft, StreamFormat } from '../model/StationDraft';
 import { assertPremium } from '../premium/assertPremium';
+import { processInChunks } from '../scheduling/processInChunks';
 import { probeStream } from './probeStream';
-import { processInChunks } from './processInChunks';
 import { createStationDraft, encodeStationUrl, type StationInput } from './stationDraft';
 import { getFormatFromUrl } from './streamFormat';
 

@@ -6,11 +6,11 @@ import type { StationDraft } from '../model/StationDraft';
 import type { PickedFile } from '../platform/DocumentPicker';
 import { TEMPORARY_DIRECTORY, type FileStorage } from '../platform/FileStorage';
 import { assertPremium } from '../premium/assertPremium';
+import { processInChunks } from '../scheduling/processInChunks';
 import { isAudioFileName } from '../tags/audioFormats';
 import { decodeText } from '../text/decodeText';
 import { splitSearchTerms } from '../text/textKeys';
 import { parseStationList } from './parseStationList';
-import { processInChunks } from './processInChunks';
 import { createStationDraft, type StationInput } from './stationDraft';
 
 const MAX_LIST_BYTES = 20 * 1024 * 1024;

@@ -118,19 +118,22 @@ export function addFallbackCover<File>(
   return trackFiles.map((files) => ({ ...files, cover: files.cover ?? fallbackCover }));
 }
 
+/** The returned function finds the lyrics and cover of an audio file among `files`. */
+export function createSidecarLookup<File extends { name: string }>(
+  files: readonly File[],
+): (audio: File) => TrackFiles<File> {
+  const findFirstFile = createFileLookup(files);
+  const cover = findFirstFile(COVER_NAMES);
+  return (audio) => {
+    const baseName = getBaseName(audio.name);
+    const lyrics = findFirstFile(LYRICS_EXTENSIONS.map((extension) => `${baseName}.${extension}`));
+    return { audio, lyrics, cover };
+  };
+}
+
 /** Returns each audio file of one directory with its lyrics and cover files. */
 export function pairSidecars<File extends { name: string }>(
   files: readonly File[],
 ): TrackFiles<File>[] {
-  const findFirstFile = createFileLookup(files);
-  const cover = findFirstFile(COVER_NAMES);
-  return files
-    .filter((file) => isAudioFileName(file.name))
-    .map((audio) => ({
-      audio,
-      lyrics: findFirstFile(
-        LYRICS_EXTENSIONS.map((extension) => `${getBaseName(audio.name)}.${extension}`),
-      ),
-      cover,
-    }));
+  return files.filter((file) => isAudioFileName(file.name)).map(createSidecarLookup(files));
 }

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildFlacFile } from '../../../../test/builders/buildFlacFile';
+import { buildImage } from '../../../../test/builders/buildImage';
 import { createTestCore, createTestLibrary, listTracks } from '../../../../test/testCore';
 import { createTestDirectory } from '../../../../test/testDirectory';
 import type { SqlDatabase } from '../platform/SqlDatabase';
@@ -120,6 +121,37 @@ describe('albums of a folder', () => {
     await rescanFolder();
 
     expect(await listTracks(core)).toMatchObject([{ albumId }]);
+  });
+});
+
+describe('a track that joins an existing Unknown Album', () => {
+  async function addSecondTrack(file: Buffer) {
+    const library = await createTestLibrary(buildFiles({ 'a.flac': { artist: 'Ana' } }));
+    await library.directory.writeFile('b.flac', file);
+    await library.rescanFolder();
+    return library.database;
+  }
+
+  it('is counted in it', async () => {
+    const database = await addSecondTrack(buildFlacFile({ artist: 'Ana' }));
+
+    expect(await describeAlbums(database)).toEqual(['Unknown Album / Ana / 2']);
+  });
+
+  it('gives it its first year', async () => {
+    const database = await addSecondTrack(buildFlacFile({ artist: 'Ana', date: 1999 }));
+
+    expect(await database.query('SELECT year FROM albums')).toEqual([{ year: 1999 }]);
+  });
+
+  it('gives it its first cover', async () => {
+    const cover = await buildImage('red');
+
+    const database = await addSecondTrack(buildFlacFile({ artist: 'Ana' }, { cover }));
+
+    expect(await database.query('SELECT artworkPath FROM albums')).toEqual([
+      { artworkPath: expect.any(String) },
+    ]);
   });
 });
 

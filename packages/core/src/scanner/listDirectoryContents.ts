@@ -1,11 +1,12 @@
+import { forEachInChunks, mapInChunks } from '../scheduling/processInChunks';
+import { isAudioFileName } from '../tags/audioFormats';
 import {
+  createSidecarLookup,
   findCover,
   isSystemName,
   isUnsupportedFileName,
-  pairSidecars,
   type TrackFiles,
 } from './classifyEntries';
-import { isAudioFileName } from '../tags/audioFormats';
 import type { LibrarySource, SourceEntry, SourceLocation } from './LibrarySource';
 
 export interface DirectoryContents {
@@ -20,16 +21,21 @@ export async function listDirectoryContents(
   source: LibrarySource,
   directory: SourceLocation,
 ): Promise<DirectoryContents> {
-  const entries = (await source.listDirectory(directory)).filter(
-    (entry) => !isSystemName(entry.name),
-  );
-  const files = entries.filter((entry) => !entry.isDirectory);
+  const directories: SourceEntry[] = [];
+  const audioFiles: SourceEntry[] = [];
+  const otherFiles: SourceEntry[] = [];
+  await forEachInChunks(await source.listDirectory(directory), (entry) => {
+    if (isSystemName(entry.name)) return;
+    if (entry.isDirectory) directories.push(entry);
+    else if (isAudioFileName(entry.name)) audioFiles.push(entry);
+    else otherFiles.push(entry);
+  });
   // Reading a sidecar that is an iCloud placeholder would download it.
-  const usableFiles = files.filter((file) => !file.isPlaceholder || isAudioFileName(file.name));
+  const sidecars = otherFiles.filter((file) => !file.isPlaceholder);
   return {
-    directories: entries.filter((entry) => entry.isDirectory),
-    trackFiles: pairSidecars(usableFiles),
-    cover: findCover(usableFiles),
-    unsupportedFiles: files.filter((file) => isUnsupportedFileName(file.name)),
+    directories,
+    trackFiles: await mapInChunks(audioFiles, createSidecarLookup(sidecars)),
+    cover: findCover(sidecars),
+    unsupportedFiles: otherFiles.filter((file) => isUnsupportedFileName(file.name)),
   };
 }

@@ -1,4 +1,5 @@
 import type { ScannedTrack, TrackIdentity, TrackWrite } from '../model/ScannedTrack';
+import { forEachInChunks, mapInChunks } from '../scheduling/processInChunks';
 import { getFileName } from '../text/filePaths';
 
 type GetMatchKey = (
@@ -22,47 +23,59 @@ export interface RelinkResult {
   unmatchedTracks: TrackIdentity[];
 }
 
-function groupTracks(
+async function groupTracks(
   tracks: Iterable<TrackIdentity>,
   getMatchKey: GetMatchKey,
-): Map<string | null, TrackIdentity[]> {
+): Promise<Map<string | null, TrackIdentity[]>> {
   const tracksByKey = new Map<string | null, TrackIdentity[]>();
-  for (const track of tracks) {
+  await forEachInChunks(tracks, (track) => {
     const key = getMatchKey(track);
-    if (key === null) continue;
+    if (key === null) return;
     const group = tracksByKey.get(key) ?? [];
     group.push(track);
     tracksByKey.set(key, group);
-  }
+  });
   return tracksByKey;
 }
 
-/** Matches new or changed `files` one to one with `tracks` whose path no longer holds their hash. */
-export function relinkMovedTracks(
+/** Of two copies, the one whose path is still occupied was retagged and the other was moved. */
+async function orderMovedTracksFirst(
   files: readonly ScannedTrack[],
   tracks: readonly TrackIdentity[],
-): RelinkResult {
-  // Of two copies, the one whose path is still occupied was retagged and the other was moved.
-  const occupiedPaths = new Set(files.map((file) => file.path));
-  const unmatchedTracks = new Set([
-    ...tracks.filter((track) => !occupiedPaths.has(track.path) && !track.isAbsentFromSource),
-    ...tracks,
-  ]);
+): Promise<Set<TrackIdentity>> {
+  const occupiedPaths = new Set<string>();
+  await forEachInChunks(files, (file) => occupiedPaths.add(file.path));
+  const orderedTracks = new Set<TrackIdentity>();
+  await forEachInChunks(tracks, (track) => {
+    if (!occupiedPaths.has(track.path) && !track.isAbsentFromSource) orderedTracks.add(track);
+  });
+  await forEachInChunks(tracks, (track) => orderedTracks.add(track));
+  return orderedTracks;
+}
+
+/** Matches new or changed `files` one to one with `tracks` whose path no longer holds their hash. */
+export async function relinkMovedTracks(
+  files: readonly ScannedTrack[],
+  tracks: readonly TrackIdentity[],
+): Promise<RelinkResult> {
+  const unmatchedTracks = await orderMovedTracksFirst(files, tracks);
   const trackIdsByFile = new Map<ScannedTrack, string>();
 
   for (const getMatchKey of MATCH_RULES) {
-    const tracksByKey = groupTracks(unmatchedTracks, getMatchKey);
-    for (const file of files) {
-      if (trackIdsByFile.has(file)) continue;
+    if (trackIdsByFile.size === files.length) break;
+    const tracksByKey = await groupTracks(unmatchedTracks, getMatchKey);
+    await forEachInChunks(files, (file) => {
+      if (trackIdsByFile.has(file)) return;
       const track = tracksByKey.get(getMatchKey(file))?.shift();
-      if (!track) continue;
+      if (!track) return;
       trackIdsByFile.set(file, track.id);
       unmatchedTracks.delete(track);
-    }
+    });
   }
 
-  return {
-    writes: files.map((file) => ({ trackId: trackIdsByFile.get(file) ?? null, track: file })),
-    unmatchedTracks: [...unmatchedTracks],
-  };
+  const writes = await mapInChunks(files, (file) => ({
+    trackId: trackIdsByFile.get(file) ?? null,
+    track: file,
+  }));
+  return { writes, unmatchedTracks: [...unmatchedTracks] };
 }

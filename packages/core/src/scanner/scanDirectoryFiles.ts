@@ -2,6 +2,7 @@ import { selectDirectoryTracks, selectKnownHashes } from '../database/scanReposi
 import { splitIntoChunks } from '../database/sqlBuilders';
 import { throwIfAborted } from '../errors/cancellation';
 import type { ScannedTrack, TrackIdentity, TrackWrite } from '../model/ScannedTrack';
+import { forEachInChunks } from '../scheduling/processInChunks';
 import type { TrackFiles } from './classifyEntries';
 import type { ScannableSource, SourceEntry } from './LibrarySource';
 import { readTracks, type ScanJob } from './ScanJob';
@@ -83,11 +84,11 @@ export async function scanDirectoryFiles(
   async function selectChangedFiles(): Promise<TrackFiles<SourceEntry>[]> {
     const changedFiles: TrackFiles<SourceEntry>[] = [];
     const restoredTrackIds: string[] = [];
-    for (const files of trackFiles) {
+    await forEachInChunks(trackFiles, (files) => {
       const track = matchTrack(files.audio.path, (known) => canSkipFile(job, known, files));
       if (!track) changedFiles.push(files);
       else if (track.isAbsentFromSource) restoredTrackIds.push(track.id);
-    }
+    });
     await trackWriter.setMissing(restoredTrackIds, false);
     return changedFiles;
   }

@@ -80,17 +80,19 @@ export async function scanTree(job: ScanJob<ScannableSource>, root: SourceLocati
         !pendingByDirectory.has(path) &&
         !unlistedPaths.some((unlistedPath) => isPathWithin(path, unlistedPath)),
     );
-    const tracks = await limitDirectories.map(deletedPaths, (path) =>
-      selectDirectoryTracks(database, source.sourceId, path),
-    );
-    return tracks.flat();
+    const tracks: TrackIdentity[] = [];
+    for (const path of deletedPaths) {
+      for (const track of await selectDirectoryTracks(database, source.sourceId, path))
+        tracks.push(track);
+    }
+    return tracks;
   }
 
   await scanSubtree(root, 0);
   throwIfAborted(job.signal);
 
   const pending = [...pendingByDirectory.values()];
-  const { writes, unmatchedTracks } = relinkMovedTracks(
+  const { writes, unmatchedTracks } = await relinkMovedTracks(
     pending.flatMap(({ files }) => files),
     [...pending.flatMap(({ tracks }) => tracks), ...(await selectTracksOfDeletedDirectories())],
   );

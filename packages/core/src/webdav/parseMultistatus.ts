@@ -2,6 +2,7 @@ import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { SaxesParser } from 'saxes';
 import { LinnetError } from '../errors/LinnetError';
 import type { WebDavProperties, WebDavResource } from '../platform/WebDavClient';
+import { yieldToEventLoop } from '../scheduling/yieldToEventLoop';
 
 /** About 150 resources. The UI gets a turn between chunks. */
 const CHUNK_LENGTH = 64_000;
@@ -90,7 +91,7 @@ export async function parseMultistatus(body: Uint8Array): Promise<WebDavResource
   const parser = createParser((resource) => resources.push(resource));
   try {
     for (let start = 0; start < xml.length; start += CHUNK_LENGTH) {
-      if (start > 0) await new Promise<void>((resolve) => setTimeout(resolve, 0));
+      if (start > 0) await yieldToEventLoop();
       parser.write(xml.slice(start, start + CHUNK_LENGTH));
     }
     parser.close();

@@ -1,4 +1,5 @@
 import type { ScannableSource, SourceEntry, SourceLocation } from '../scanner/LibrarySource';
+import { mapInChunks } from '../scheduling/processInChunks';
 import { isAudioFileName } from '../tags/audioFormats';
 import { joinPath } from '../text/filePaths';
 import { isCollection, selectDirectoryMembers, type DirectoryMember } from './directoryMembers';
@@ -45,11 +46,11 @@ export function createWebDavSource(
       // Apache redirects a directory URL that lacks its trailing slash.
       const url = directory.path === '' ? getUrl(directory) : `${getUrl(directory)}/`;
       const listing = await connection.runRequest((client) => client.propfind(url, 1));
-      const entries = selectDirectoryMembers(listing).flatMap((member) =>
+      const entries = await mapInChunks(selectDirectoryMembers(listing), (member) =>
         describeMember(directory, member),
       );
       // A server that fronts cloud storage can list one name twice.
-      return [...new Map(entries.map((entry) => [entry.name, entry])).values()];
+      return [...new Map(entries.flat().map((entry) => [entry.name, entry])).values()];
     },
     readRange: (file, start, end) =>
       connection.runRequest((client) => client.getRange(getUrl(file), start, end)),

@@ -9,6 +9,7 @@ import {
 import { splitIntoChunks } from '../../database/sqlBuilders';
 import { throwIfAborted } from '../../errors/cancellation';
 import type { SqlDatabase } from '../../platform/SqlDatabase';
+import { yieldToEventLoop } from '../../scheduling/yieldToEventLoop';
 import type { QueueEntry } from '../PlaybackState';
 import { EMPTY_QUEUE, QUEUE_PAGE_SIZE, type Queue } from './Queue';
 import { assignPositions } from './assignPositions';
@@ -32,11 +33,6 @@ export interface QueueStorage {
 
 function createSnapshot(): Snapshot {
   return { orders: EMPTY_QUEUE, positions: new Map(), originalPositions: new Map() };
-}
-
-/** Lets the screen update between two passes over a large queue. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 /** Building a set of 50,000 entries in one step would block for several frames. */
