@@ -29,8 +29,18 @@ export function defineSongList(query: ListQuery): OrderedList {
   };
 }
 
-/** Without a search, the count reads an index that is a fraction of the size of a sort index. */
+/** SQLite counts a whole table page by page, but the rows that meet a condition one by one. */
+async function countAllSongs(database: SqlDatabase): Promise<number> {
+  const [row] = await database.query<{ songCount: number }>(
+    `SELECT (SELECT COUNT(*) FROM tracks) - (SELECT COUNT(*) FROM tracks WHERE isInLibrary = 0)
+       AS songCount`,
+  );
+  return row?.songCount ?? 0;
+}
+
 export function countSongs(database: SqlDatabase, query: ListQuery): Promise<number> {
+  if (query.searchText === '' && !query.isOnDeviceOnly) return countAllSongs(database);
+  // Without a search, the count reads an index that is a fraction of the size of a sort index.
   const index = query.searchText === '' ? 'songsByLocation' : SONG_ORDERS.title.index;
   return countListRows(database, { ...defineSongList(query), from: `tracks INDEXED BY ${index}` });
 }

@@ -54,7 +54,7 @@ export function createQueueLoadCommands(
     itemLoader.startEntry(0, { shouldPlay: true, direction });
 
     const entries = await readListEntries(list, signal);
-    const currentIndex = placeStartEntry(entries, startEntry, startIndex);
+    const currentIndex = insertStartEntry(entries, startEntry, startIndex);
     const queue = { ...queueStore.getState(), entries, currentIndex };
     queueStore.setState(settings.store.getState().shuffle ? shuffleQueue(queue) : queue);
   }
@@ -102,7 +102,7 @@ export function createQueueLoadCommands(
  * Replaces the start item's entry in `entries` with `startEntry`, and returns its index. A running
  * scan can have moved or removed the item since it was read at `expectedIndex`.
  */
-function placeStartEntry(
+function insertStartEntry(
   entries: QueueEntry[],
   startEntry: QueueEntry,
   expectedIndex: number,
