@@ -7,8 +7,7 @@ import type { SqlDatabase } from './platform/SqlDatabase';
 import type { SettingsService } from './settings/settingsService';
 
 /** 'tracks' also covers albums, artists and favorite tracks. */
-export type DataTopic =
-  'tracks' | 'playlists' | 'history' | 'folders' | 'servers' | 'downloads' | 'stations';
+export type DataTopic = 'tracks' | 'playlists' | 'history' | 'downloads' | 'stations';
 
 export interface CoreEvents {
   /** Rows changed, so query results that depend on `topic` are stale. */

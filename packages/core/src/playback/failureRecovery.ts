@@ -12,14 +12,14 @@ import {
 import { waitForReconnectAttempt } from './reconnectDelay';
 import { findPlayableEntry } from './sources/findPlayableEntry';
 
-/** After this much playback, an item has all of its attempts again. */
+/** This much playback resets the attempt count. */
 const STABLE_PLAYBACK_MS = 10_000;
-/** Bounds the loads when a fault that availability cannot see affects the whole queue. */
+/** Bounds the loads when a fault that `Availability` does not cover affects the whole queue. */
 const MAX_CONSECUTIVE_FAILURES = 25;
 
 /** Decides what follows a failure. A rejection means that playback stops with that error. */
 export interface FailureRecovery {
-  /** Forgets earlier failures, after a track played to its end or the user gave a command. */
+  /** Clears the recorded failures, after a track played to its end or the user gave a command. */
   reset: () => void;
   /** Returns true if the current track may be loaded once more. */
   claimTrackRetry: () => boolean;

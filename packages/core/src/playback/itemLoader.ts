@@ -30,7 +30,7 @@ interface StartOptions {
   direction?: Direction;
 }
 
-/** Gets the queue's current entry into the player, and recovers when that fails. */
+/** Loads the queue's current entry into the player, and recovers when that fails. */
 export interface ItemLoader {
   /** Makes the entry at `index` current, as a new play. Stops the player if there is none. */
   startEntry: (index: number, options: StartOptions) => void;

@@ -17,7 +17,7 @@ import { closeSource, openSource } from './sources/playbackSource';
  */
 export function startPreloader(context: PlaybackContext, session: PlayerSession): () => void {
   const { database, events, settings, availability, queueStore, queueLock } = context;
-  // A track that cannot be opened now is tried again, and reported, when its turn comes.
+  // A track that cannot be opened now is tried again, and reported, when it becomes current.
   const { runTask } = createLatestTaskRunner(() => session.setNextSource(null));
 
   function getFollowingEntry(): QueueEntry | undefined {

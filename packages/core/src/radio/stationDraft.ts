@@ -16,7 +16,7 @@ export interface StationInput {
   url: string;
 }
 
-function cleanName(name: string): string {
+function normalizeName(name: string): string {
   return name
     .trim()
     .slice(0, MAX_STATION_NAME_LENGTH)
@@ -33,7 +33,7 @@ export function createStationDraft(input: StationInput): StationDraft | null {
   const root = urlRoot === undefined ? null : parseHttpUrl(`${urlRoot}/`);
   if (!root) return null;
   const host = root.hostname;
-  const name = cleanName(input.name) || host;
+  const name = normalizeName(input.name) || host;
   return {
     name,
     url,

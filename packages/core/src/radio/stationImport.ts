@@ -44,7 +44,7 @@ function assertListSize(byteCount: number): void {
   if (byteCount > MAX_LIST_BYTES) {
     throw new LinnetError(
       'station_list_too_large',
-      `the file has ${byteCount} bytes, and the limit is 20 MB`,
+      `byteCount ${byteCount} exceeds ${MAX_LIST_BYTES}`,
     );
   }
 }

@@ -1,5 +1,4 @@
-import { throwIfAborted } from '../errors/cancellation';
-import { LinnetError } from '../errors/LinnetError';
+import { throwIfAborted, waitUnlessAborted } from '../errors/cancellation';
 import type { ScannableSource } from '../scanner/LibrarySource';
 
 /**
@@ -10,20 +9,9 @@ export function createAbortableSource(
   source: ScannableSource,
   signal: AbortSignal,
 ): ScannableSource {
-  const pendingRejections = new Set<(error: LinnetError) => void>();
-  signal.addEventListener('abort', () => {
-    for (const reject of pendingRejections)
-      reject(new LinnetError('cancelled', 'signal was aborted'));
-  });
-
-  function runUntilAborted<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
-    return new Promise((resolve, reject) => {
-      throwIfAborted(signal);
-      pendingRejections.add(reject);
-      sendRequest()
-        .finally(() => pendingRejections.delete(reject))
-        .then(resolve, reject);
-    });
+  async function runUntilAborted<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
+    throwIfAborted(signal);
+    return waitUnlessAborted(sendRequest(), signal);
   }
 
   return {

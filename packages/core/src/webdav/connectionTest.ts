@@ -5,6 +5,7 @@ import { getErrorCode, LinnetError } from '../errors/LinnetError';
 import type { WebDavServer } from '../model/WebDavServer';
 import type { MediaProxy, ProxyServer } from '../platform/MediaProxy';
 import { getDisplayHost } from '../text/urls';
+import { assertOnline } from './assertOnline';
 import { selectDirectoryMembers } from './directoryMembers';
 import { retryAfterLocalNetworkPrompt } from './localNetworkPrompt';
 import {
@@ -131,11 +132,11 @@ async function listBaseDirectory(
 
 /** Runs `CONNECTION_STEPS` in order. `getFailedStep` names the step of a rejection. */
 export async function testConnection(
-  { services, network }: CoreContext,
+  context: CoreContext,
   test: ConnectionTest,
 ): Promise<VerifiedConnection> {
-  if (!network.getState().isConnected)
-    throw new LinnetError('offline', 'network.isConnected is false');
+  assertOnline(context);
+  const { services } = context;
   const { baseUrl, username, password, prompts } = test;
   const savedServer =
     test.savedServer && isSameOrigin(test.savedServer.baseUrl, baseUrl) ? test.savedServer : null;

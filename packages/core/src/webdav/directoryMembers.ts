@@ -7,7 +7,7 @@ export interface DirectoryMember extends HrefParts {
   properties: WebDavProperties | null;
 }
 
-function memoize<Value>(compute: (key: string) => Value): (key: string) => Value {
+function memoizeByKey<Value>(compute: (key: string) => Value): (key: string) => Value {
   const values = new Map<string, Value>();
   return (key) => {
     const value = values.get(key) ?? compute(key);
@@ -31,7 +31,7 @@ export function isCollection({ properties, hasTrailingSlash }: DirectoryMember):
  * as if all its files had been deleted.
  */
 export function selectDirectoryMembers({ url, resources }: PropfindResult): DirectoryMember[] {
-  const getPathKey = memoize(computePathKey);
+  const getPathKey = memoizeByKey(computePathKey);
   const requested = splitHref(url);
   const directoryKey = getPathKey(requested.parentPath + requested.lastSegment);
 
@@ -51,7 +51,7 @@ export function selectDirectoryMembers({ url, resources }: PropfindResult): Dire
   if (!isListed) throw new LinnetError('listing_invalid', `${url} is not listed as a collection`);
 
   // Behind a reverse proxy, a server names the directory and its members by its internal origin.
-  const isOwnOrigin = memoize(
+  const isOwnOrigin = memoizeByKey(
     (origin) => origin === '' || origin === directory?.origin || isSameOrigin(origin, url),
   );
   return members.filter((member) => isOwnOrigin(member.origin));

@@ -39,7 +39,7 @@ function createSource(body: string | Uint8Array, { isTruncated = false } = {}) {
   }));
   return createWebDavSource('server', {
     getServer: () => ({ baseUrl: BASE_URL }),
-    authorize: async () => undefined,
+    ensureAuthorized: async () => undefined,
     runRequest: (send) => send(client),
   } as ServerConnection);
 }

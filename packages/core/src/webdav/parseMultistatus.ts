@@ -4,7 +4,7 @@ import { LinnetError } from '../errors/LinnetError';
 import type { WebDavProperties, WebDavResource } from '../platform/WebDavClient';
 import { yieldToEventLoop } from '../scheduling/yieldToEventLoop';
 
-/** About 150 resources. The UI gets a turn between chunks. */
+/** The characters parsed per turn of the event loop: about 150 resources. */
 const CHUNK_LENGTH = 64_000;
 const SUCCESS_STATUS_LINE = /\s2\d\d\b/;
 const NOT_FOUND_STATUS_LINE = /\s404\b/;

@@ -5,6 +5,7 @@ import { SERVER_STATUS_ERRORS } from '../library/availability';
 import type { ServerStatus, WebDavServer } from '../model/WebDavServer';
 import type { WebDavClient } from '../platform/WebDavClient';
 import { assertPremium } from '../premium/assertPremium';
+import { assertOnline } from './assertOnline';
 import { probeServer, selectCredentials } from './probeServer';
 import { isCleartextUrl } from './serverAddress';
 import type { ServerStore } from './serverStore';
@@ -27,14 +28,14 @@ function isConnectionFailure(error: unknown): error is LinnetError {
 export interface ServerConnection {
   getServer: () => WebDavServer;
   /** Resolves once the media proxy holds credentials that the server has accepted. */
-  authorize: () => Promise<void>;
+  ensureAuthorized: () => Promise<void>;
   runRequest: <Result>(send: (client: WebDavClient) => Promise<Result>) => Promise<Result>;
   /** Probes without credentials, and rejects with the reason when the server is not usable. */
-  probe: () => Promise<void>;
+  probeStatus: () => Promise<void>;
   recordFailure: (code: ErrorCode) => Promise<void>;
   handleNetworkChange: () => Promise<void>;
   /** Withdraws the credentials from the media proxy, which stops the server's transfers. */
-  revoke: () => Promise<void>;
+  revokeCredentials: () => Promise<void>;
 }
 
 export function createServerConnection(
@@ -58,7 +59,7 @@ export function createServerConnection(
     });
   }
 
-  async function revoke(): Promise<void> {
+  async function revokeCredentials(): Promise<void> {
     generation++;
     authorization = null;
     if (!isRegistered) return;
@@ -71,10 +72,10 @@ export function createServerConnection(
     if (status === undefined) return;
     authorization = null;
     // One dropped connection must not abort the server's other transfers.
-    await Promise.all([saveStatus(status), status === 'unreachable' ? null : revoke()]);
+    await Promise.all([saveStatus(status), status === 'unreachable' ? null : revokeCredentials()]);
   }
 
-  /** A request that `revoke` aborted fails as `proxy_unavailable`, but the status has the reason. */
+  /** A request that `revokeCredentials` aborted fails as `proxy_unavailable`, but the status has the reason. */
   function explainFailure(cause: unknown): unknown {
     if (!isConnectionFailure(cause)) return cause;
     const code = SERVER_STATUS_ERRORS[getServer().status];
@@ -95,8 +96,7 @@ export function createServerConnection(
 
   function assertUsable(): void {
     assertPremium(context);
-    if (!context.network.getState().isConnected)
-      throw new LinnetError('offline', 'network.isConnected is false');
+    assertOnline(context);
     if (getServer().status === 'auth_failed')
       throw new LinnetError('auth_failed', `server ${serverId} has rejected its password`);
   }
@@ -106,7 +106,7 @@ export function createServerConnection(
     const server = getServer();
     const { realm } = await probeServer(mediaProxy, server);
     if (!isCleartextUrl(server.baseUrl) || server.realm === null || realm === server.realm) return;
-    await Promise.all([saveStatus('unreachable'), revoke()]);
+    await Promise.all([saveStatus('unreachable'), revokeCredentials()]);
     throw new LinnetError('server_unreachable', `the realm of ${server.baseUrl} has changed`);
   }
 
@@ -128,7 +128,7 @@ export function createServerConnection(
     });
   }
 
-  async function authorize(): Promise<void> {
+  async function ensureAuthorized(): Promise<void> {
     assertUsable();
     const attempt = (authorization ??= trackStatus(signIn));
     try {
@@ -139,7 +139,7 @@ export function createServerConnection(
     }
   }
 
-  async function probe(): Promise<void> {
+  async function probeStatus(): Promise<void> {
     assertUsable();
     await trackStatus(verifyIdentity);
     await saveStatus(getServer().status);
@@ -148,21 +148,21 @@ export function createServerConnection(
   async function handleNetworkChange(): Promise<void> {
     generation++;
     authorization = null;
-    if (!isRegistered || !isCleartextUrl(getServer().baseUrl)) return probe();
+    if (!isRegistered || !isCleartextUrl(getServer().baseUrl)) return probeStatus();
     // Queued streams keep their proxy sources, so the credentials return once the realm matches.
-    await revoke();
-    return authorize();
+    await revokeCredentials();
+    return ensureAuthorized();
   }
 
   return {
     getServer,
-    authorize,
-    probe,
+    ensureAuthorized,
+    probeStatus,
     recordFailure,
     handleNetworkChange,
-    revoke,
+    revokeCredentials,
     async runRequest(send) {
-      await authorize();
+      await ensureAuthorized();
       return trackStatus(() => send(client));
     },
   };

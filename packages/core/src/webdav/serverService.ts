@@ -54,12 +54,15 @@ export async function createServerService(
       const connection = getConnection(serverId);
       const { passwordRef } = connection.getServer();
       scanRoots.discardServerRoots(serverId);
-      await connection.revoke();
+      await connection.revokeCredentials();
       await scanner.removeSourceTracks(serverId, SOURCE_ROOT.path);
       await serverStore.removeServer(serverId);
       connections.delete(serverId);
       // Playback can have signed in again while the tracks were being deleted.
-      await Promise.all([connection.revoke(), services.secretStore.deleteSecret(passwordRef)]);
+      await Promise.all([
+        connection.revokeCredentials(),
+        services.secretStore.deleteSecret(passwordRef),
+      ]);
     },
   };
 }

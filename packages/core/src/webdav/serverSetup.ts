@@ -121,7 +121,7 @@ export function createServerSetup(
     const passwordRef = settings.password === null ? savedServer.passwordRef : createUuid();
     if (settings.password !== null) await savePassword(passwordRef, settings.password);
     await Promise.all([
-      getConnection(savedServer.id).revoke(),
+      getConnection(savedServer.id).revokeCredentials(),
       serverStore.updateServer(savedServer.id, { ...fields, passwordRef }),
     ]);
     if (passwordRef !== savedServer.passwordRef)

@@ -31,7 +31,7 @@ export function createStatusChecks(
 
   /** The outcome of a probe is the server's status, so its rejection is not reported again. */
   async function probeServers(servers: readonly WebDavServer[]): Promise<void> {
-    await Promise.allSettled(servers.map(({ id }) => getConnection(id).probe()));
+    await Promise.allSettled(servers.map(({ id }) => getConnection(id).probeStatus()));
   }
 
   /** Each probe updates its server's `lastCheckedAt`, which schedules the next retry. */

@@ -33,7 +33,7 @@ export function buildPropfindRequest(url: string, depth: 0 | 1): WebDavRequest {
 
 /** `sendRequest` reaches one server through the media proxy, which adds credentials and the pin. */
 export function createWebDavClient(sendRequest: SendRequest): WebDavClient {
-  async function sendChecked(request: WebDavRequest): Promise<ProxyResponse> {
+  async function sendAndCheckStatus(request: WebDavRequest): Promise<ProxyResponse> {
     const { method, url } = request;
     const response = await sendRequest(request);
     const { status, finalUrl } = response;
@@ -48,7 +48,7 @@ export function createWebDavClient(sendRequest: SendRequest): WebDavClient {
 
   return {
     async propfind(url, depth) {
-      const response = await sendChecked(buildPropfindRequest(url, depth));
+      const response = await sendAndCheckStatus(buildPropfindRequest(url, depth));
       if (response.isTruncated)
         throw new LinnetError(
           'listing_too_large',
@@ -59,7 +59,7 @@ export function createWebDavClient(sendRequest: SendRequest): WebDavClient {
 
     async getRange(url, start, end) {
       const maxBodyBytes = end <= MAX_UNRANGED_BYTES ? end : end - start;
-      const { status, headers, body } = await sendChecked({
+      const { status, headers, body } = await sendAndCheckStatus({
         method: 'GET',
         url,
         headers: { Range: `bytes=${start}-${end - 1}` },
@@ -81,7 +81,7 @@ export function createWebDavClient(sendRequest: SendRequest): WebDavClient {
     },
 
     async get(url) {
-      const { body, isTruncated } = await sendChecked({
+      const { body, isTruncated } = await sendAndCheckStatus({
         method: 'GET',
         url,
         headers: {},

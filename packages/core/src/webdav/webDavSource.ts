@@ -55,7 +55,7 @@ export function createWebDavSource(
     readRange: (file, start, end) =>
       connection.runRequest((client) => client.getRange(getUrl(file), start, end)),
     async getPlaybackUri(file) {
-      await connection.authorize();
+      await connection.ensureAuthorized();
       return getUrl(file);
     },
   };
