@@ -4,6 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
+import { getCoverArguments, getMetadataArguments } from '../../test/fixtures/audioTools';
 import { DEMO_ALBUMS, DEMO_LYRICS, DEMO_MUSIC_DIRECTORY, type DemoAlbum } from './demoAlbums';
 import { drawCover } from './drawCovers';
 import { SAMPLE_RATE, synthesizeTrack } from './synthesizeTrack';
@@ -24,30 +25,23 @@ const ENCODINGS = {
   ogg: { options: '-c:a libvorbis -ar 22050 -q:a 0', minSeconds: 34, embedsCover: false },
 };
 
-function encodeTrack(
+async function encodeTrack(
   album: DemoAlbum,
   tags: Record<string, string | number>,
   seed: number,
   coverPath: string,
   outputPath: string,
-): void {
+): Promise<void> {
   const { options, minSeconds, embedsCover } = ENCODINGS[album.extension];
   const durationSeconds = minSeconds + ((seed * 4) % DURATION_SPREAD_SECONDS);
   const ffmpegArguments = [
     `-v error -f f32le -ar ${SAMPLE_RATE} -ac 1 -i -`.split(' '),
-    embedsCover
-      ? [
-          '-i',
-          coverPath,
-          ...'-map 0 -map 1 -c:v copy -disposition:v attached_pic -metadata:s:v'.split(' '),
-          'comment=Cover (front)',
-        ]
-      : [],
+    embedsCover ? await getCoverArguments(album.extension, coverPath) : [],
     [
       '-af',
       `aecho=0.9:0.8:190|370:0.25|0.15,afade=t=out:st=${durationSeconds - FADE_SECONDS}:d=${FADE_SECONDS}`,
     ],
-    Object.entries(tags).flatMap(([key, value]) => ['-metadata', `${key}=${value}`]),
+    getMetadataArguments(tags),
     [...options.split(' '), '-fflags', '+bitexact', outputPath],
   ];
   execFileSync('ffmpeg', ffmpegArguments.flat(), { input: synthesizeTrack(seed, durationSeconds) });
@@ -83,7 +77,7 @@ async function writeAlbum(album: DemoAlbum, firstSeed: number): Promise<void> {
       track: index + 1,
     };
     const basePath = join(albumDirectory, `0${tags.track} ${title}`);
-    encodeTrack(album, tags, firstSeed + index, coverPath, `${basePath}.${album.extension}`);
+    await encodeTrack(album, tags, firstSeed + index, coverPath, `${basePath}.${album.extension}`);
     await writeLyrics(title, basePath);
   }
 }

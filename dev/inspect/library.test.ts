@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { buildFlacFile } from '../../test/builders/buildFlacFile';
 import { createTestDirectory } from '../../test/testDirectory';
 import { startFakeWebDavServer } from '../../test/webdav.fake';
@@ -55,6 +55,7 @@ describe('inspect library DIRECTORY', () => {
   it('names an unreadable file on standard error', async () => {
     const { rootPath } = await createTestDirectory({ 'a.mp3': '' });
     const printError = vi.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+    onTestFinished(() => printError.mockRestore());
 
     await runCommand([rootPath]);
 

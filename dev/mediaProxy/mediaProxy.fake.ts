@@ -4,7 +4,7 @@ import express from 'express';
 import { randomBytes } from 'node:crypto';
 import { createServer } from 'node:http';
 import { closeServer, listenOnLoopback, LOOPBACK_HOST } from '../node/loopbackServer';
-import { relayFileSource, relayRemoteSource, toProxyFailure } from './fake/relaySource';
+import { relayFileSource, relayRemoteSource, convertToProxyFailure } from './fake/relaySource';
 import { sendBufferedRequest } from './fake/sendBufferedRequest';
 import { createServerClient, type ServerClient } from './fake/serverClient';
 
@@ -57,7 +57,7 @@ export function createFakeMediaProxy({
     } catch (error) {
       // A player that disconnects is not a failure of the source.
       if (response.destroyed) return;
-      source.failure = toProxyFailure(error);
+      source.failure = convertToProxyFailure(error);
       if (response.headersSent) response.destroy();
       else response.status(502).end();
     }

@@ -1,22 +1,14 @@
-import { createCore, type Core } from '@linnet/core/createCore';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { createNodeServices } from './createNodeServices';
+import type { Core } from '@linnet/core/createCore';
 import { openSqlJsDatabase } from './sqlJsDatabase';
+import { runWithTemporaryCore } from './temporaryCore';
 
 /** Runs `task` on a fresh install with premium unlocked, and deletes that install afterwards. */
 export async function runWithPremiumCore<Result>(
   task: (core: Core) => Promise<Result>,
 ): Promise<Result> {
-  const storageDirectory = await mkdtemp(join(tmpdir(), 'linnet-core-'));
   const database = await openSqlJsDatabase();
-  try {
-    const core = await createCore(createNodeServices(storageDirectory, database));
+  return runWithTemporaryCore(database, async (core) => {
     await core.premium.buyPremium();
-    return await task(core);
-  } finally {
-    database.close();
-    await rm(storageDirectory, { recursive: true, force: true });
-  }
+    return task(core);
+  }).finally(database.close);
 }

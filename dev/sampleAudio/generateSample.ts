@@ -1,17 +1,13 @@
-import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
-import { buildDffFile, buildDsfFile } from './dsdFiles';
+import { convertWavToApe, convertWavToMusepack, runFfmpeg } from '../../test/fixtures/audioTools';
+import { synthesizeDffFile, synthesizeDsfFile } from './dsdFiles';
 
 export const SAMPLE_DIRECTORY = fileURLToPath(
   new URL('../../.cache/sample-audio', import.meta.url),
 );
-const JMAC_JAR_PATH = '/usr/share/java/jmac.jar';
-
-const runProgram = promisify(execFile);
 
 type Encoder = (outputPath: string, durationSeconds: number) => Promise<unknown>;
 
@@ -21,14 +17,7 @@ function createFfmpegEncoder(outputOptions: string): Encoder {
     const noise = `anoisesrc=duration=${durationSeconds}:color=brown:sample_rate=44100`;
     const level = "volume='0.4+0.3*sin(t/7)':eval=frame";
     const graph = `${noise}:seed=1[left];${noise}:seed=2[right];[left][right]join,${level}`;
-    return runProgram('ffmpeg', [
-      '-v',
-      'error',
-      '-filter_complex',
-      graph,
-      ...outputOptions.split(' '),
-      outputPath,
-    ]);
+    return runFfmpeg('-filter_complex', graph, outputOptions.split(' '), outputPath);
   };
 }
 
@@ -53,24 +42,20 @@ const ENCODERS = {
   'live.mka': createFfmpegEncoder('-c flac -sample_fmt s16 -live 1'),
   'ape.ape': encodeApe,
   'musepack.mpc': encodeMusepack,
-  'dsd.dsf': (outputPath, durationSeconds) => writeFile(outputPath, buildDsfFile(durationSeconds)),
-  'dsd.dff': (outputPath, durationSeconds) => writeFile(outputPath, buildDffFile(durationSeconds)),
+  'dsd.dsf': (outputPath, durationSeconds) =>
+    writeFile(outputPath, synthesizeDsfFile(durationSeconds)),
+  'dsd.dff': (outputPath, durationSeconds) =>
+    writeFile(outputPath, synthesizeDffFile(durationSeconds)),
 } satisfies Record<string, Encoder>;
 
 export type SampleName = keyof typeof ENCODERS;
 
 async function encodeApe(outputPath: string, durationSeconds: number): Promise<void> {
-  const wavPath = await generateSample('pcm.wav', durationSeconds);
-  const normalCompression = 'c2';
-  await runProgram('java', ['-jar', JMAC_JAR_PATH, normalCompression, wavPath, outputPath]);
+  await convertWavToApe(await generateSample('pcm.wav', durationSeconds), outputPath);
 }
 
 async function encodeMusepack(outputPath: string, durationSeconds: number): Promise<void> {
-  await runProgram('mpcenc', [
-    '--silent',
-    await generateSample('pcm.wav', durationSeconds),
-    outputPath,
-  ]);
+  await convertWavToMusepack(await generateSample('pcm.wav', durationSeconds), outputPath);
 }
 
 /** Encodes a test signal unless it is cached, and resolves with the file's path. */

@@ -1,13 +1,12 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { chmod, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:http';
 import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import type { ServerLogin } from '../demo/demoWebDavServer';
-import { closeServer, listenOnLoopback, LOOPBACK_HOST } from '../node/loopbackServer';
+import { findFreePort, LOOPBACK_HOST } from '../node/loopbackServer';
 import { createSelfSignedCertificate, getFingerprint } from './serverCertificate';
 import { SERVER_PROGRAMS } from './serverPrograms';
 
@@ -25,13 +24,6 @@ interface InstalledServer extends ServerLogin {
   port: number;
   fingerprint: string;
   close: () => Promise<void>;
-}
-
-async function findFreePort(): Promise<number> {
-  const server = createServer();
-  const port = await listenOnLoopback(server);
-  await closeServer(server);
-  return port;
 }
 
 function isListening(port: number): Promise<boolean> {

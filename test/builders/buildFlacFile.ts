@@ -1,19 +1,14 @@
+import { encodeUint32, FRONT_COVER } from './buildId3Tag';
+
 const SAMPLE_RATE = 44_100;
 const BLOCK_TYPES = { streamInfo: 0, padding: 1, comments: 4, picture: 6 };
 const LAST_BLOCK_FLAG = 0x80;
-const FRONT_COVER = 3;
 
 export interface FlacOptions {
   durationMs?: number;
   cover?: Uint8Array;
   /** Follows the metadata in place of audio frames. Different content is a different recording. */
   audio?: Uint8Array | string;
-}
-
-function encodeUint32(value: number) {
-  const bytes = Buffer.alloc(4);
-  bytes.writeUInt32BE(value);
-  return bytes;
 }
 
 function encodeBlock(type: number, body: Buffer) {
@@ -46,7 +41,7 @@ function encodeComments(tags: Record<string, string | number>) {
   ]);
 }
 
-function encodePicture(image: Uint8Array) {
+export function encodeFlacPicture(image: Uint8Array) {
   const mimeType = Buffer.from('image/jpeg');
   const emptyDescriptionAndDimensions = Buffer.alloc(20);
   return Buffer.concat([
@@ -68,7 +63,7 @@ export function buildFlacFile(
     Buffer.from('fLaC'),
     encodeBlock(BLOCK_TYPES.streamInfo, encodeStreamInfo(durationMs)),
     encodeBlock(BLOCK_TYPES.comments, encodeComments(tags)),
-    cover ? encodeBlock(BLOCK_TYPES.picture, encodePicture(cover)) : Buffer.alloc(0),
+    cover ? encodeBlock(BLOCK_TYPES.picture, encodeFlacPicture(cover)) : Buffer.alloc(0),
     encodeBlock(BLOCK_TYPES.padding | LAST_BLOCK_FLAG, Buffer.alloc(16)),
     Buffer.from(audio),
   ]);

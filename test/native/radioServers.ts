@@ -4,7 +4,12 @@ import { once } from 'node:events';
 import { chmod } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { expect, onTestFinished, vi } from 'vitest';
-import { closeServer, listenOnLoopback, LOOPBACK_HOST } from '../../dev/node/loopbackServer';
+import {
+  closeServer,
+  findFreePort,
+  listenOnLoopback,
+  LOOPBACK_HOST,
+} from '../../dev/node/loopbackServer';
 import { createTestDirectory } from '../testDirectory';
 
 const SOURCE_PASSWORD = 'test-source';
@@ -20,13 +25,6 @@ async function startProcess(command: string, args: string[]) {
     child.kill('SIGKILL');
     await exit;
   });
-}
-
-async function findFreePort() {
-  const server = createServer();
-  const port = await listenOnLoopback(server);
-  await closeServer(server);
-  return port;
 }
 
 function waitForStatus(url: string, expectedStatus: number) {

@@ -1,6 +1,6 @@
 // Usage: inspect library DIRECTORY_OR_URL [--database FILE] [--fingerprint SHA256]
 // A URL carries its credentials. --fingerprint trusts a self-signed certificate.
-import { createCore, type Core } from '@linnet/core/createCore';
+import type { Core } from '@linnet/core/createCore';
 import { selectTrack } from '@linnet/core/database/trackRepository';
 import { getErrorCode } from '@linnet/core/errors/LinnetError';
 import type { Album } from '@linnet/core/model/Album';
@@ -11,12 +11,10 @@ import type { ScanResult } from '@linnet/core/scanner/ScanResult';
 import type { ConnectionPrompts } from '@linnet/core/webdav/connectionTest';
 import { parseServerAddress } from '@linnet/core/webdav/serverAddress';
 import { statSync } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { createNodeServices } from '../../node/createNodeServices';
 import { openSqlJsDatabase } from '../../node/sqlJsDatabase';
+import { runWithTemporaryCore } from '../../node/temporaryCore';
 
 const USAGE = 'usage: library DIRECTORY_OR_URL [--database FILE] [--fingerprint SHA256]';
 
@@ -95,19 +93,12 @@ export async function runCommand(args: string[]): Promise<LibraryReport> {
   if (target === undefined || positionals.length > 1) throw new Error(USAGE);
 
   const database = await openSqlJsDatabase(options.database);
-  const storageDirectory = await mkdtemp(join(tmpdir(), 'linnet-inspect-'));
-  const services = createNodeServices(storageDirectory, database);
-  try {
-    const core = await createCore(services);
+  return runWithTemporaryCore(database, async (core) => {
     const runScan = target.includes('://')
       ? await prepareServerScan(core, target, options.fingerprint)
       : prepareDirectoryScan(core, target);
     const report = await scanLibrary(database, runScan);
     if (options.database) database.saveToFile(options.database);
     return report;
-  } finally {
-    await services.mediaProxy.close();
-    database.close();
-    await rm(storageDirectory, { recursive: true, force: true });
-  }
+  }).finally(database.close);
 }

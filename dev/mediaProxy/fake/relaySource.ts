@@ -26,7 +26,7 @@ function getStatusFailureCode(status: number, isOwnOrigin: boolean): ProxyFailur
 }
 
 /** Returns null for a failure of the proxy itself, which says nothing about the source. */
-export function toProxyFailure(error: unknown): ProxyFailure | null {
+export function convertToProxyFailure(error: unknown): ProxyFailure | null {
   if (!(error instanceof LinnetError) || error.code === 'proxy_unavailable') return null;
   return { code: error.code as ProxyFailureCode, fingerprint: error.details.fingerprint ?? null };
 }
