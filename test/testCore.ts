@@ -1,6 +1,7 @@
 import { createCore, type Core } from '@linnet/core/createCore';
 import { DEFAULT_LIST_QUERY } from '@linnet/core/model/ListQuery';
 import type { PlatformServices } from '@linnet/core/platform/PlatformServices';
+import type { SqlDatabase } from '@linnet/core/platform/SqlDatabase';
 import { onTestFinished } from 'vitest';
 import { createNodeServices } from '../dev/node/createNodeServices';
 import { openSqlJsDatabase } from '../dev/node/sqlJsDatabase';
@@ -58,6 +59,17 @@ export async function listTracks({ library }: Core) {
   const summaries = await library.listSongs(DEFAULT_LIST_QUERY, { offset: 0, limit });
   const tracks = await Promise.all(summaries.map(({ id }) => library.getTrack(id)));
   return tracks.filter((track) => track !== null);
+}
+
+export async function listTitles(core: Core) {
+  return (await listTracks(core)).map(({ title }) => title);
+}
+
+export async function listMissingPaths({ database }: { database: SqlDatabase }) {
+  const rows = await database.query<{ path: string }>(
+    'SELECT path FROM tracks WHERE missing = 1 ORDER BY path',
+  );
+  return rows.map(({ path }) => path);
 }
 
 export async function findTrack(core: Core, title: string) {

@@ -1,12 +1,23 @@
 import { SOURCE_ROOT } from '@linnet/core/scanner/LibrarySource';
 import type { ServerDraft } from '@linnet/core/webdav/serverDraft';
 import { onTestFinished, vi } from 'vitest';
+import { buildFlacFile } from './builders/buildFlacFile';
 import { createTestCore, type TestCoreOptions } from './testCore';
 import type { FileTree } from './testDirectory';
 import { startFakeWebDavServer } from './webdav.fake';
 
 export interface TestServerOptions extends TestCoreOptions {
   scheme?: 'http' | 'https';
+}
+
+export function createLocation(path: string) {
+  return { path, documentId: null };
+}
+
+/** Returns "1.flac", "2.flac" and so on, each with its number as its title. */
+export function buildNumberedFiles(fileCount: number): FileTree {
+  const titles = Array.from({ length: fileCount }, (_, index) => `${index + 1}`);
+  return Object.fromEntries(titles.map((title) => [`${title}.flac`, buildFlacFile({ title })]));
 }
 
 /** Returns setup options whose prompts are mock functions that give `answer`. */

@@ -96,7 +96,7 @@ export function describeRequestContract(startProxy: StartProxy) {
       const origin = await startOrigin(sendNothing);
       const { proxy, sendRequest } = await connectOrigin(startProxy(), origin);
       const outcome = sendRequest().catch((error) => error);
-      await expect.poll(() => origin.requests.length, { timeout: 10_000 }).toBe(1);
+      await expect.poll(() => origin.requests.length).toBe(1);
 
       await proxy.unregisterServer(SERVER_ID);
 

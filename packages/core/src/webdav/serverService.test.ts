@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { buildFlacFile } from '../../../../test/builders/buildFlacFile';
 import { findTrack, listTracks } from '../../../../test/testCore';
 import {
@@ -141,7 +141,7 @@ describe('removing a server', () => {
     const { downloads, servers } = library.core;
     const { id: trackId } = await findTrack(library.core, 'Tide');
     await downloads.startDownloads(await downloads.planDownloads([trackId]));
-    await vi.waitUntil(async () => (await downloads.getTotals()).doneCount === 1, 30_000);
+    await expect.poll(downloads.getTotals).toMatchObject({ doneCount: 1 });
     await servers.removeServer(library.serverId);
     return { ...library, trackId };
   }
@@ -151,7 +151,7 @@ describe('removing a server', () => {
 
     core.playback.playListFrom(createPlayableList('Songs', [createTrackReference(trackId)]), 0);
 
-    await expect.poll(() => fakes.audioPlayer.state.isPlaying, { timeout: 30_000 }).toBe(true);
+    await expect.poll(() => fakes.audioPlayer.state.isPlaying).toBe(true);
   });
 
   it('does not duplicate a kept download when the server is added again', async () => {

@@ -252,7 +252,7 @@ describe('the connection test', () => {
     server.setReachable(false);
 
     const addition = core.servers.addServer(draft, answerPrompts(true));
-    await vi.waitUntil(() => sendRequest.mock.settledResults[0]?.type === 'rejected', 30_000);
+    await expect.poll(() => sendRequest.mock.settledResults[0]?.type).toBe('rejected');
     server.setReachable(true);
     fakes.appLifecycle.setForeground(true);
 

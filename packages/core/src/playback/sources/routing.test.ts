@@ -238,36 +238,36 @@ describe('a remote track', () => {
   it('probes its unreachable server when the user plays it', async () => {
     const app = await createRemotePlayback();
     vi.useRealTimers();
-    await app.server.setReachable(false);
+    app.server.setReachable(false);
     await app.core.servers.checkStatus(app.serverId);
-    await app.server.setReachable(true);
+    app.server.setReachable(true);
 
     app.playback.playListFrom(app.getList(['Tide']), 0);
 
-    await expect.poll(app.getAudibleTitle, { timeout: 20_000 }).toBe('Tide');
+    await expect.poll(app.getAudibleTitle).toBe('Tide');
   });
 
   it('is skipped without a probe by Play on a list when its server is unreachable', async () => {
     const app = await createRemotePlayback();
     vi.useRealTimers();
-    await app.server.setReachable(false);
+    app.server.setReachable(false);
     await app.core.servers.checkStatus(app.serverId);
-    await app.server.setReachable(true);
+    app.server.setReachable(true);
 
     app.playback.playList(app.getList(['Tide', 'A']), { isShuffled: false });
 
-    await expect.poll(app.getAudibleTitle, { timeout: 20_000 }).toBe('A');
+    await expect.poll(app.getAudibleTitle).toBe('A');
   });
 
   it('is skipped when it fails without a recorded cause and its server is gone', async () => {
     const app = await createRemotePlayback();
     await app.playTitles(['Tide', 'Wren', 'A']);
     vi.useRealTimers();
-    await app.server.setReachable(false);
+    app.server.setReachable(false);
 
     app.player.sendItemEvent('failed');
 
-    await expect.poll(app.getAudibleTitle, { timeout: 20_000 }).toBe('A');
+    await expect.poll(app.getAudibleTitle).toBe('A');
     expect(app.reportedCodes).toEqual(['server_unreachable']);
   });
 
