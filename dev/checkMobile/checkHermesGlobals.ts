@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
-import { mkdtempSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { createContext, runInContext } from 'node:vm';
-import { createNodeServices } from '../node/createNodeServices';
+import { runWithServices } from '../node/runWithServices';
 import { openSqlJsDatabase } from '../node/sqlJsDatabase';
 import * as nodeOperations from './coreOperations';
-import { buildBundle, OUTPUT_DIRECTORY, ROOT_DIRECTORY } from './mobileTools';
+import { buildBundle, ROOT_DIRECTORY } from './mobileTools';
 
 type CoreOperations = typeof nodeOperations;
 
@@ -29,9 +29,9 @@ const WINDOWS_1251_HEX = 'c7e8ece020e220eff3f1f2fbede52c20e820f1ede5e320ede020ef
 const MULTISTATUS_XML = `<multistatus xmlns="DAV:"><response><href>/R&amp;B/Café.mp3</href></response></multistatus>`;
 
 async function scanMusic(operations: CoreOperations, directory: string): Promise<object> {
-  const storageDirectory = mkdtempSync(join(OUTPUT_DIRECTORY, 'storage-'));
-  const services = createNodeServices(storageDirectory, await openSqlJsDatabase());
-  return operations.scanDirectory(services, join(ROOT_DIRECTORY, directory));
+  return runWithServices(await openSqlJsDatabase(), (services) =>
+    operations.scanDirectory(services, join(ROOT_DIRECTORY, directory)),
+  );
 }
 
 const SCENARIOS: Record<string, (operations: CoreOperations) => unknown> = {

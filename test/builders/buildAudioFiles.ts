@@ -1,12 +1,8 @@
 // Formats and layouts that no available encoder writes. The files have valid headers and no sound.
-import { joinBytes } from './buildId3Tag';
+import { encodeLittleEndian, joinBytes } from './buildId3Tag';
+import { DSD_SAMPLE_RATE, DSF_BLOCK_BYTES, encodeDffFile, encodeDsfFile } from './dsdContainers';
 
-export const DSD_SAMPLE_RATE = 2_822_400;
-const DSF_BLOCK_BYTES = 4096;
-
-export function encodeLittleEndian(value: number | bigint, length = 4) {
-  return Buffer.from(value.toString(16).padStart(2 * length, '0'), 'hex').reverse();
-}
+export { DSD_SAMPLE_RATE };
 
 /** A string value is a text item, and bytes are a picture. */
 export function buildApeTag(items: Record<string, string | Uint8Array>) {
@@ -82,54 +78,15 @@ export function buildLegacyApeFile({ frameCount = 1, finalFrameSampleCount = 0 }
   );
 }
 
-export function buildDsfFile(durationMs: number, id3Tag: Uint8Array = Buffer.alloc(0)) {
-  const encodeChunk = (id: string, body: Buffer) =>
-    joinBytes(id, encodeLittleEndian(body.length + 12, 8), body);
+export function buildDsfFile(durationMs: number, id3Tag?: Uint8Array) {
   const sampleCount = (DSD_SAMPLE_RATE * durationMs) / 1000;
-  const format = {
-    version: 1,
-    id: 0,
-    channelType: 1,
-    channelCount: 1,
-    sampleRate: DSD_SAMPLE_RATE,
-    bitDepth: 1,
-  };
-  const formatBody = joinBytes(
-    ...Object.values(format).map((field) => encodeLittleEndian(field)),
-    encodeLittleEndian(sampleCount, 8),
-    encodeLittleEndian(DSF_BLOCK_BYTES, 8),
-  );
   const audio = Buffer.alloc(Math.ceil(sampleCount / 8 / DSF_BLOCK_BYTES) * DSF_BLOCK_BYTES);
-  const chunks = joinBytes(encodeChunk('fmt ', formatBody), encodeChunk('data', audio));
-  const tagOffset = 28 + chunks.length;
-  const fileSize = encodeLittleEndian(tagOffset + id3Tag.length, 8);
-  const tagPointer = encodeLittleEndian(id3Tag.length > 0 ? tagOffset : 0, 8);
-  return joinBytes(encodeChunk('DSD ', joinBytes(fileSize, tagPointer)), chunks, id3Tag);
+  return encodeDsfFile({ channelCount: 1, audio, id3Tag }, sampleCount);
 }
 
 export function buildDffFile(durationMs: number, id3Tag: Uint8Array) {
-  function encodeChunk(id: string, ...parts: Parameters<typeof joinBytes>) {
-    const body = joinBytes(...parts);
-    return joinBytes(
-      id,
-      encodeLittleEndian(body.length, 8).reverse(),
-      body,
-      Buffer.alloc(body.length % 2),
-    );
-  }
-  const properties = [
-    encodeChunk('FS  ', encodeLittleEndian(DSD_SAMPLE_RATE).reverse()),
-    encodeChunk('CHNL', [0, 1], 'C   '),
-    encodeChunk('CMPR', 'DSD ', ['not compressed'.length], 'not compressed\0'),
-  ];
-  return encodeChunk(
-    'FRM8',
-    'DSD ',
-    encodeChunk('FVER', [1, 5, 0, 0]),
-    encodeChunk('PROP', 'SND ', ...properties),
-    encodeChunk('DSD ', Buffer.alloc((DSD_SAMPLE_RATE * durationMs) / 8000)),
-    encodeChunk('ID3 ', id3Tag),
-  );
+  const sampleCount = (DSD_SAMPLE_RATE * durationMs) / 1000;
+  return encodeDffFile({ channelCount: 1, audio: Buffer.alloc(sampleCount / 8), id3Tag });
 }
 
 /** 16-bit mono at 8 kHz, by default 100 ms of silence. `info` holds RIFF INFO values by chunk id. */

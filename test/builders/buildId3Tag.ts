@@ -28,6 +28,10 @@ export function encodeUint32(value: number): Buffer {
   return bytes;
 }
 
+export function encodeLittleEndian(value: number | bigint, length = 4) {
+  return Buffer.from(value.toString(16).padStart(2 * length, '0'), 'hex').reverse();
+}
+
 export function encodeSyncsafe(value: number): number[] {
   return [21, 14, 7, 0].map((shift) => (value >> shift) & 0x7f);
 }

@@ -1,6 +1,6 @@
 // Usage: inspect library DIRECTORY_OR_URL [--database FILE] [--fingerprint SHA256]
 // A URL carries its credentials. --fingerprint trusts a self-signed certificate.
-import type { Core } from '@linnet/core/createCore';
+import { createCore, type Core } from '@linnet/core/createCore';
 import { selectTrack } from '@linnet/core/database/trackRepository';
 import { getErrorCode } from '@linnet/core/errors/LinnetError';
 import type { Album } from '@linnet/core/model/Album';
@@ -13,8 +13,8 @@ import { parseServerAddress } from '@linnet/core/webdav/serverAddress';
 import { statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { runWithServices } from '../../node/runWithServices';
 import { openSqlJsDatabase } from '../../node/sqlJsDatabase';
-import { runWithTemporaryCore } from '../../node/temporaryCore';
 
 const USAGE = 'usage: library DIRECTORY_OR_URL [--database FILE] [--fingerprint SHA256]';
 
@@ -93,7 +93,8 @@ export async function runCommand(args: string[]): Promise<LibraryReport> {
   if (target === undefined || positionals.length > 1) throw new Error(USAGE);
 
   const database = await openSqlJsDatabase(options.database);
-  return runWithTemporaryCore(database, async (core) => {
+  return runWithServices(database, async (services) => {
+    const core = await createCore(services);
     const runScan = target.includes('://')
       ? await prepareServerScan(core, target, options.fingerprint)
       : prepareDirectoryScan(core, target);
