@@ -1,17 +1,17 @@
 import type { Folder } from '../model/Folder';
 import type { SqlDatabase } from '../platform/SqlDatabase';
 import { buildInsert, buildUpdate } from './sqlBuilders';
+import { countRows } from './sqlQueries';
 
 export function selectFolders(database: SqlDatabase): Promise<Folder[]> {
   return database.query<Folder>('SELECT * FROM folders ORDER BY displayName COLLATE NOCASE');
 }
 
-export async function countSourceTracks(database: SqlDatabase, sourceId: string): Promise<number> {
-  const [row] = await database.query<{ trackCount: number }>(
-    'SELECT COUNT(*) AS trackCount FROM tracks WHERE sourceId = ? AND missing = 0',
-    [sourceId],
-  );
-  return row?.trackCount ?? 0;
+export function countSourceTracks(database: SqlDatabase, sourceId: string): Promise<number> {
+  return countRows(database, 'tracks', {
+    sql: 'sourceId = ? AND missing = 0',
+    parameters: [sourceId],
+  });
 }
 
 export async function insertFolder(database: SqlDatabase, folder: Folder): Promise<void> {

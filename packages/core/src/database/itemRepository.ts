@@ -3,6 +3,7 @@ import { createStationItem, createTrackItem, type LibraryItem } from '../model/L
 import type { Station } from '../model/Station';
 import type { SqlDatabase, SqlStatement } from '../platform/SqlDatabase';
 import { buildPlaceholders, splitIntoChunks, type SqlRow } from './sqlBuilders';
+import { queryInChunks } from './sqlQueries';
 import { selectTrackSummaries } from './trackRepository';
 
 const ITEM_TABLES: Record<ItemType, string> = { track: 'tracks', station: 'stations' };
@@ -22,15 +23,11 @@ function getItemIds(references: readonly ItemReference[], itemType: ItemType): s
 }
 
 async function selectStations(database: SqlDatabase, stationIds: string[]): Promise<Station[]> {
-  const chunks = await Promise.all(
-    splitIntoChunks(stationIds).map((ids) =>
-      database.query<SqlRow<Station>>(
-        `SELECT ${STATION_COLUMNS} FROM stations WHERE id IN (${buildPlaceholders(ids)})`,
-        ids,
-      ),
-    ),
-  );
-  return chunks.flat().map(parseStation);
+  const rows = await queryInChunks<SqlRow<Station>>(database, stationIds, (ids) => ({
+    sql: `SELECT ${STATION_COLUMNS} FROM stations WHERE id IN (${buildPlaceholders(ids)})`,
+    parameters: ids,
+  }));
+  return rows.map(parseStation);
 }
 
 /** Returns one element per reference, in the same order; null where the item no longer exists. */

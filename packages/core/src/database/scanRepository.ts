@@ -9,6 +9,7 @@ import {
   splitIntoChunks,
   type SqlRow,
 } from './sqlBuilders';
+import { queryInChunks } from './sqlQueries';
 
 const NON_ASCII_PATTERN = '*[^\t-~]*';
 
@@ -85,16 +86,12 @@ export async function selectTrackIdsByPath(
   sourceId: string,
   paths: readonly string[],
 ): Promise<Map<string, string>> {
-  const chunks = await Promise.all(
-    splitIntoChunks(paths).map((chunk) =>
-      database.query<{ id: string; path: string }>(
-        `SELECT id, path FROM tracks INDEXED BY tracksByPath
-         WHERE path IN (${buildPlaceholders(chunk)}) AND sourceId = ? AND isAbsentFromSource = 0`,
-        [...chunk, sourceId],
-      ),
-    ),
-  );
-  return new Map(chunks.flat().map((row) => [row.path, row.id]));
+  const rows = await queryInChunks<{ id: string; path: string }>(database, paths, (chunk) => ({
+    sql: `SELECT id, path FROM tracks INDEXED BY tracksByPath
+          WHERE path IN (${buildPlaceholders(chunk)}) AND sourceId = ? AND isAbsentFromSource = 0`,
+    parameters: [...chunk, sourceId],
+  }));
+  return new Map(rows.map((row) => [row.path, row.id]));
 }
 
 /** Maps each of at most 999 `trackIds` that exists to its `sourceId`. */

@@ -3,7 +3,8 @@ import type { TrackSummary } from '../model/Track';
 import type { WebDavServer } from '../model/WebDavServer';
 import type { SqlDatabase, SqlStatement } from '../platform/SqlDatabase';
 import { buildInsert, buildUpdate, type SqlRow } from './sqlBuilders';
-import { parseTrackSummary, TRACK_SUMMARY_COLUMNS } from './trackRepository';
+import { countRows } from './sqlQueries';
+import { buildSubtreeCondition, parseTrackSummary, TRACK_SUMMARY_COLUMNS } from './trackRepository';
 
 export function selectServers(database: SqlDatabase): Promise<WebDavServer[]> {
   return database.query<WebDavServer>('SELECT * FROM servers ORDER BY rowid');
@@ -65,19 +66,17 @@ export async function selectRemoteTrackTotals(
   serverId: string,
   directoryPath: string,
 ): Promise<RemoteTrackTotals> {
-  const pathPrefix = directoryPath === '' ? '' : `${directoryPath}/`;
-  const condition = 'sourceId = ? AND substr(path, 1, length(?)) = ?';
-  const parameters = [serverId, pathPrefix, pathPrefix];
-  const [row] = await database.query<{ trackCount: number }>(
-    `SELECT COUNT(*) AS trackCount FROM tracks WHERE ${condition} AND isInLibrary = 1 AND missing = 0`,
+  const { sql, parameters } = buildSubtreeCondition(serverId, directoryPath);
+  const trackCount = await countRows(database, 'tracks', {
+    sql: `${sql} AND isInLibrary = 1 AND missing = 0`,
     parameters,
-  );
+  });
   const downloads = await database.query<{ id: string; fileSize: number }>(
-    `SELECT id, fileSize FROM tracks WHERE ${condition} AND localCopyPath IS NOT NULL`,
+    `SELECT id, fileSize FROM tracks WHERE ${sql} AND localCopyPath IS NOT NULL`,
     parameters,
   );
   return {
-    trackCount: row?.trackCount ?? 0,
+    trackCount,
     downloadedTrackIds: downloads.map(({ id }) => id),
     downloadedBytes: downloads.reduce((sum, { fileSize }) => sum + fileSize, 0),
   };

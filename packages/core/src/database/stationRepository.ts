@@ -11,6 +11,7 @@ import {
   splitIntoChunks,
   type SqlRow,
 } from './sqlBuilders';
+import { countRows, queryInChunks } from './sqlQueries';
 
 /** Each row has 7 parameters, and a statement can have 999. */
 const ROWS_PER_INSERT = 125;
@@ -35,13 +36,8 @@ function selectPage<Row>(
   );
 }
 
-export async function countStations(database: SqlDatabase, searchText: string): Promise<number> {
-  const { sql, parameters } = buildSearchCondition('searchKey', searchText);
-  const [row] = await database.query<{ rowCount: number }>(
-    `SELECT COUNT(*) AS rowCount FROM stations WHERE ${sql}`,
-    parameters,
-  );
-  return row?.rowCount ?? 0;
+export function countStations(database: SqlDatabase, searchText: string): Promise<number> {
+  return countRows(database, 'stations', buildSearchCondition('searchKey', searchText));
 }
 
 export async function selectStationPage(
@@ -86,15 +82,11 @@ export async function selectSavedUrlKeys(
   database: SqlDatabase,
   urlKeys: readonly string[],
 ): Promise<Set<string>> {
-  const chunks = await Promise.all(
-    splitIntoChunks(urlKeys).map((keys) =>
-      database.query<{ urlKey: string }>(
-        `SELECT urlKey FROM stations WHERE urlKey IN (${buildPlaceholders(keys)})`,
-        keys,
-      ),
-    ),
-  );
-  return new Set(chunks.flat().map((row) => row.urlKey));
+  const rows = await queryInChunks<{ urlKey: string }>(database, urlKeys, (keys) => ({
+    sql: `SELECT urlKey FROM stations WHERE urlKey IN (${buildPlaceholders(keys)})`,
+    parameters: keys,
+  }));
+  return new Set(rows.map((row) => row.urlKey));
 }
 
 function buildStationInsert(drafts: readonly StationDraft[]): SqlStatement {

@@ -1,6 +1,7 @@
 import type { SqlDatabase } from '../platform/SqlDatabase';
 import { buildItemDeletion } from './itemRepository';
 import { buildPlaceholders, splitIntoChunks } from './sqlBuilders';
+import { buildSubtreeCondition } from './trackRepository';
 
 export interface RemovalCandidate {
   id: string;
@@ -17,11 +18,10 @@ export async function selectRemovalCandidates(
   sourceId: string,
   directoryPath: string,
 ): Promise<RemovalCandidate[]> {
-  const pathPrefix = directoryPath === '' ? '' : `${directoryPath}/`;
+  const { sql, parameters } = buildSubtreeCondition(sourceId, directoryPath);
   const rows = await database.query<{ id: string; isProtected: number }>(
-    `SELECT id, ${IS_PROTECTED} AS isProtected FROM tracks
-     WHERE sourceId = ? AND substr(path, 1, length(?)) = ?`,
-    [sourceId, pathPrefix, pathPrefix],
+    `SELECT id, ${IS_PROTECTED} AS isProtected FROM tracks WHERE ${sql}`,
+    parameters,
   );
   return rows.map((row) => ({ id: row.id, isProtected: row.isProtected === 1 }));
 }

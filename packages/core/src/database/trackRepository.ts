@@ -1,12 +1,22 @@
 import type { Track, TrackSummary } from '../model/Track';
 import type { SqlDatabase } from '../platform/SqlDatabase';
-import { buildPlaceholders, splitIntoChunks, type SqlRow } from './sqlBuilders';
+import { buildPlaceholders, type SqlCondition, type SqlRow } from './sqlBuilders';
+import { queryInChunks } from './sqlQueries';
 
 export const TRACK_SUMMARY_COLUMNS = `
   tracks.id, tracks.sourceType, tracks.sourceId, tracks.title, tracks.artist, tracks.artistKey,
   tracks.albumId, tracks.albumTitle, tracks.trackNo, tracks.discNo, tracks.durationMs,
   tracks.format, tracks.fileSize, tracks.artworkPath, tracks.localCopyPath, tracks.missing,
   tracks.isFavorite, tracks.isInLibrary`;
+
+/** Matches the source's tracks in `directoryPath` and its descendants. */
+export function buildSubtreeCondition(sourceId: string, directoryPath: string): SqlCondition {
+  const pathPrefix = directoryPath === '' ? '' : `${directoryPath}/`;
+  return {
+    sql: 'sourceId = ? AND substr(path, 1, length(?)) = ?',
+    parameters: [sourceId, pathPrefix, pathPrefix],
+  };
+}
 
 export function parseTrackSummary(row: SqlRow<TrackSummary>): TrackSummary {
   return {
@@ -33,13 +43,9 @@ export async function selectTrackSummaries(
   database: SqlDatabase,
   trackIds: readonly string[],
 ): Promise<TrackSummary[]> {
-  const chunks = await Promise.all(
-    splitIntoChunks(trackIds).map((ids) =>
-      database.query<SqlRow<TrackSummary>>(
-        `SELECT ${TRACK_SUMMARY_COLUMNS} FROM tracks WHERE id IN (${buildPlaceholders(ids)})`,
-        ids,
-      ),
-    ),
-  );
-  return chunks.flat().map(parseTrackSummary);
+  const rows = await queryInChunks<SqlRow<TrackSummary>>(database, trackIds, (ids) => ({
+    sql: `SELECT ${TRACK_SUMMARY_COLUMNS} FROM tracks WHERE id IN (${buildPlaceholders(ids)})`,
+    parameters: ids,
+  }));
+  return rows.map(parseTrackSummary);
 }

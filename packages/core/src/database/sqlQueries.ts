@@ -1,0 +1,28 @@
+import type { SqlDatabase, SqlStatement } from '../platform/SqlDatabase';
+import { splitIntoChunks, type SqlCondition } from './sqlBuilders';
+
+/** `from` is the FROM clause. */
+export async function countRows(
+  database: SqlDatabase,
+  from: string,
+  condition: SqlCondition,
+): Promise<number> {
+  const [row] = await database.query<{ rowCount: number }>(
+    `SELECT COUNT(*) AS rowCount FROM ${from} WHERE ${condition.sql}`,
+    condition.parameters,
+  );
+  return row?.rowCount ?? 0;
+}
+
+/** Runs one query per chunk of `values` that fits in an `IN (...)` list, and joins their rows. */
+export async function queryInChunks<Row, Value = string>(
+  database: SqlDatabase,
+  values: readonly Value[],
+  buildQuery: (chunk: Value[]) => SqlStatement,
+): Promise<Row[]> {
+  const queries = splitIntoChunks(values).map(buildQuery);
+  const results = await Promise.all(
+    queries.map(({ sql, parameters }) => database.query<Row>(sql, parameters)),
+  );
+  return results.flat();
+}
