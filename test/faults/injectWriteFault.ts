@@ -14,7 +14,7 @@ const WRITE_METHODS = new Set([
 ]);
 
 /**
- * Wraps `services` so that `fault` strikes at the write with `writeIndex`. After a termination no
+ * Wraps `services` so that `fault` occurs at the write with `writeIndex`. After a termination no
  * storage call ever returns. On a full disk, every later write except a deletion rejects.
  */
 export async function injectWriteFault(

@@ -8,7 +8,7 @@ const FREE_SPACE_MARGIN_BYTES = 100_000_000;
 
 export type ProgressByDownloadId = ReadonlyMap<string, { bytesDone: number; bytesTotal: number }>;
 
-/** Tracks the running transfers' bytes, which are also their claims on the free space. */
+/** Tracks the bytes of the running transfers, and reserves free space for their remaining bytes. */
 export interface DownloadProgress {
   store: ReadonlyStore<ProgressByDownloadId>;
   reserveSpace: (downloadId: string, bytesDone: number, bytesTotal: number) => Promise<void>;

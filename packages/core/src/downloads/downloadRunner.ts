@@ -33,7 +33,7 @@ export function createDownloadRunner(
   mustWait: (download: ListedDownload) => boolean,
 ): RunDownload {
   const { database, services, servers } = dependencies;
-  const attemptsById = new Map<string, { mostBytesDone: number; attemptCount: number }>();
+  const attemptsById = new Map<string, { maxBytesDone: number; attemptCount: number }>();
 
   async function reportServerFailure({ sourceId }: ListedDownload, error: unknown): Promise<void> {
     if (!(error instanceof LinnetError) || sourceId === null) return;
@@ -47,10 +47,10 @@ export function createDownloadRunner(
 
   /** Returns the number of consecutive attempts that got no further than an earlier one. */
   function countAttempt(downloadId: string, bytesDone: number): number {
-    const previous = attemptsById.get(downloadId) ?? { mostBytesDone: 0, attemptCount: 0 };
-    const attemptCount = bytesDone > previous.mostBytesDone ? 0 : previous.attemptCount + 1;
+    const previous = attemptsById.get(downloadId) ?? { maxBytesDone: 0, attemptCount: 0 };
+    const attemptCount = bytesDone > previous.maxBytesDone ? 0 : previous.attemptCount + 1;
     attemptsById.set(downloadId, {
-      mostBytesDone: Math.max(bytesDone, previous.mostBytesDone),
+      maxBytesDone: Math.max(bytesDone, previous.maxBytesDone),
       attemptCount,
     });
     return attemptCount;

@@ -1,6 +1,11 @@
 import { LinnetError } from '../errors/LinnetError';
 import type { MediaProxy, ProxyResponse } from '../platform/MediaProxy';
-import { assertSuccessStatus } from '../webdav/httpStatus';
+import {
+  assertSuccessStatus,
+  HTTP_OK,
+  HTTP_PARTIAL_CONTENT,
+  HTTP_RANGE_NOT_SATISFIABLE,
+} from '../webdav/httpStatus';
 
 export interface RemoteFile {
   uri: string;
@@ -12,7 +17,7 @@ export interface TransferPlan {
   /** 0 when the partial file cannot be continued. */
   startOffset: number;
   headers: Record<string, string>;
-  expectedStatus: 200 | 206;
+  expectedStatus: typeof HTTP_OK | typeof HTTP_PARTIAL_CONTENT;
   /** Null when the server does not state a length. */
   bytesTotal: number | null;
   validator: string | null;
@@ -55,17 +60,21 @@ export async function planTransfer(
       : {};
   let response = await requestHeaders(headers);
   // The validator is compared here too, because some servers ignore If-Range.
-  if (response.status === 206 && getValidator(response.headers) === partial.validator) {
+  if (
+    response.status === HTTP_PARTIAL_CONTENT &&
+    getValidator(response.headers) === partial.validator
+  ) {
     const bytesTotal = parseByteCount(response.headers['content-range']?.split('/')[1]);
     return {
       startOffset: partial.size,
       headers,
-      expectedStatus: 206,
+      expectedStatus: HTTP_PARTIAL_CONTENT,
       bytesTotal,
       validator: partial.validator,
     };
   }
-  if (response.status === 206 || response.status === 416) response = await requestHeaders({});
+  if (response.status === HTTP_PARTIAL_CONTENT || response.status === HTTP_RANGE_NOT_SATISFIABLE)
+    response = await requestHeaders({});
 
   assertSuccessStatus(response.status);
   // A sign-in portal or an error page can answer with status 200.
@@ -76,7 +85,7 @@ export async function planTransfer(
   return {
     startOffset: 0,
     headers: {},
-    expectedStatus: 200,
+    expectedStatus: HTTP_OK,
     bytesTotal,
     validator: getValidator(response.headers),
   };

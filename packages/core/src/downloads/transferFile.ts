@@ -6,6 +6,7 @@ import { getErrorCode, LinnetError } from '../errors/LinnetError';
 import type { Download } from '../model/Download';
 import type { DownloadResponse } from '../platform/FileDownloader';
 import { getExtension } from '../text/filePaths';
+import { HTTP_OK } from '../webdav/httpStatus';
 import type { ServerService } from '../webdav/serverService';
 import { getLocalCopyPath, getPartialPath } from './downloadPaths';
 import { planTransfer, type RemoteFile, type TransferPlan } from './planTransfer';
@@ -35,7 +36,7 @@ async function receiveBytes(
   async function assertPlannedStatus({ status }: DownloadResponse): Promise<void> {
     if (status === plan.expectedStatus) return;
     // The file changed after the plan was made, so a whole new file was appended to the old part.
-    if (status === 200) await fileStorage.deleteFile(partialPath);
+    if (status === HTTP_OK) await fileStorage.deleteFile(partialPath);
     throw new LinnetError(
       'transfer_interrupted',
       `status is ${status}, expected ${plan.expectedStatus}`,

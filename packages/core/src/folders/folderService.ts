@@ -10,14 +10,14 @@ import {
   updateFolder,
 } from '../database/folderRepository';
 import { createLinkedAbortController } from '../errors/cancellation';
-import { getErrorCode, LinnetError } from '../errors/LinnetError';
+import { LinnetError } from '../errors/LinnetError';
 import type { Folder } from '../model/Folder';
 import type { ReadonlyStore } from '../model/ReadonlyStore';
 import type { PickedDirectory } from '../platform/DocumentPicker';
 import { SOURCE_ROOT, type ScannableSource } from '../scanner/LibrarySource';
 import type { ScannerService } from '../scanner/scannerService';
 import {
-  createScanResult,
+  createInterruptedResult,
   INITIAL_SCAN_PROGRESS,
   type ScanOptions,
   type ScanProgress,
@@ -135,7 +135,7 @@ export async function createFolderService(
         progressStore.setState({ [folderId]: progress });
         options.onProgress?.(progress);
       },
-    }).catch((error: unknown) => ({ ...createScanResult(), interruption: getErrorCode(error) }));
+    }).catch(createInterruptedResult);
     runningScans.delete(scan);
     if ([...runningScans].some((otherScan) => otherScan.folderId === folderId)) return result;
     progressStore.setState({ [folderId]: undefined });

@@ -70,6 +70,11 @@ export function createScanResult(): ScanResult {
   };
 }
 
+/** The result of a scan that `error` prevented from starting. */
+export function createInterruptedResult(error: unknown): ScanResult {
+  return { ...createScanResult(), interruption: getErrorCode(error) };
+}
+
 /** Adds `error` to `result.failures` if it concerns only `path`, and otherwise rethrows it. */
 export function recordEntryFailure(result: ScanResult, path: string, error: unknown): void {
   const code = getErrorCode(error);

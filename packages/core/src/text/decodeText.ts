@@ -1,7 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { chardet } from 'jschardet';
 
-const includeEncodings = [
+const CANDIDATE_ENCODINGS = [
   'utf-8',
   'utf-8-sig',
   'utf-16',
@@ -19,7 +19,7 @@ const MAX_EXAMINED_BYTES = 1_000_000;
 /** Decodes a text file. Never use it for tags: detection corrupts short valid text. */
 export function decodeText(bytes: Uint8Array): string {
   const { encoding } = chardet.detect(bytes, {
-    includeEncodings,
+    includeEncodings: CANDIDATE_ENCODINGS,
     maxBytes: MAX_EXAMINED_BYTES,
   });
   return legacyHookDecode(bytes, encoding ?? undefined);

@@ -1,10 +1,11 @@
 import type { ErrorCode } from '../errors/errorCodes';
 import { LinnetError } from '../errors/LinnetError';
 
-const HTTP_OK = 200;
+export const HTTP_OK = 200;
 export const HTTP_PARTIAL_CONTENT = 206;
 const HTTP_MULTI_STATUS = 207;
 export const HTTP_UNAUTHORIZED = 401;
+export const HTTP_RANGE_NOT_SATISFIABLE = 416;
 
 const SUCCESS_STATUSES = new Set([HTTP_OK, HTTP_PARTIAL_CONTENT, HTTP_MULTI_STATUS]);
 const STATUS_ERRORS: Partial<Record<number, ErrorCode>> = {

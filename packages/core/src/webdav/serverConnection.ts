@@ -75,7 +75,7 @@ export function createServerConnection(
     await Promise.all([saveStatus(status), status === 'unreachable' ? null : revokeCredentials()]);
   }
 
-  /** A request that `revokeCredentials` aborted fails as `proxy_unavailable`, but the status has the reason. */
+  /** A request aborted by a revocation fails as `proxy_unavailable`. The status has the cause. */
   function explainFailure(cause: unknown): unknown {
     if (!isConnectionFailure(cause)) return cause;
     const code = SERVER_STATUS_ERRORS[getServer().status];

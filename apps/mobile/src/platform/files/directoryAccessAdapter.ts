@@ -3,7 +3,7 @@ import type { DirectoryAccess } from '@linnet/core/platform/DirectoryAccess';
 import NativeDirectoryAccess from '@linnet/platform-modules/NativeDirectoryAccess';
 import { createErrorConverter } from '../nativeErrors';
 
-const throwAccessError = createErrorConverter(
+export const throwAccessError = createErrorConverter(
   ['folder_access_revoked', 'file_not_found'],
   'file_io_failed',
 );

@@ -3,7 +3,7 @@ import type { MediaProxy } from '@linnet/core/platform/MediaProxy';
 import { createMediaProxyClient, type CommandReply } from '@linnet/media-proxy/mediaProxyClient';
 import { loadNativeMediaProxy, type Spec } from '@linnet/media-proxy/NativeMediaProxy';
 import NativeDirectoryAccess from '@linnet/platform-modules/NativeDirectoryAccess';
-import { createErrorConverter } from '../nativeErrors';
+import { throwAccessError } from '../files/directoryAccessAdapter';
 
 function getNativeModule(): Spec {
   const nativeModule = loadNativeMediaProxy();
@@ -19,9 +19,7 @@ export function createMediaProxyAdapter(): MediaProxy {
     async openFileDescriptor(uri) {
       // Without the module, nothing would close the descriptor.
       getNativeModule();
-      return NativeDirectoryAccess.openFileDescriptor(uri).catch(
-        createErrorConverter(['folder_access_revoked', 'file_not_found'], 'file_io_failed'),
-      );
+      return NativeDirectoryAccess.openFileDescriptor(uri).catch(throwAccessError);
     },
   });
 }

@@ -1,14 +1,11 @@
 import type { DeviceInfo } from '@linnet/core/platform/PlatformServices';
 import TrackPlayer, { AppKilledPlaybackBehavior, Capability } from 'react-native-track-player';
+import { getErrorField } from '../nativeErrors';
 
 /** Frequent enough for timed lyrics. */
 const PROGRESS_INTERVAL_SECONDS = 0.25;
 /** Outlasts a station's longest reconnection delay and its two-minute wait for a network. */
 const FOREGROUND_GRACE_PERIOD_SECONDS = 150;
-
-function isAlreadySetUpError(error: unknown): boolean {
-  return error instanceof Object && 'code' in error && error.code === 'player_already_initialized';
-}
 
 /** Rejects on Android while the app is in the background. */
 export async function setUpTrackPlayer(
@@ -19,7 +16,7 @@ export async function setUpTrackPlayer(
     await TrackPlayer.setupPlayer({ autoHandleInterruptions: operatingSystem === 'android' });
   } catch (error) {
     // The native player outlives a reload of the JavaScript bundle.
-    if (!isAlreadySetUpError(error)) throw error;
+    if (getErrorField(error, 'code') !== 'player_already_initialized') throw error;
   }
   const buttons = [
     Capability.SkipToPrevious,
