@@ -48,3 +48,10 @@ export async function createDownloadLibrary(titles = ['Tide']) {
       readFile(storage.resolvePath((await findTrack(owner, titles[0])).localCopyPath ?? '')),
   };
 }
+
+export async function createLibraryWithDownload() {
+  const library = await createDownloadLibrary();
+  await library.startDownloads();
+  await library.waitForStates('done');
+  return library;
+}

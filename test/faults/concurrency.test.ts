@@ -86,7 +86,7 @@ describe('a merge', () => {
   it('lets the playing track continue under its new id', async () => {
     const { core, fakes, olderId, newerId, rescanFolder } = await createLibraryWithNewerCopy();
     core.playback.playListFrom(createPlayableList('Songs', [createTrackReference(newerId)]), 0);
-    await vi.waitUntil(() => fakes.audioPlayer.state.isPlaying);
+    await expect.poll(() => fakes.audioPlayer.state.isPlaying).toBe(true);
 
     await rescanFolder();
 

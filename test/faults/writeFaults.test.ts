@@ -9,7 +9,7 @@ import { openSqlJsDatabase } from '../../dev/node/sqlJsDatabase';
 import { buildFlacFile } from '../builders/buildFlacFile';
 import { buildImage } from '../builders/buildImage';
 import { buildExpectedLinks, linkTrack, readLinks } from '../libraryLinks';
-import { createTestCore, createTestLibrary, findTrack, listTracks } from '../testCore';
+import { createTestCore, createTestLibrary, findTrack, listTitles } from '../testCore';
 import { createTestDirectory } from '../testDirectory';
 import { createDownloadLibrary } from '../testDownloads';
 import { findInconsistencies } from './findInconsistencies';
@@ -100,14 +100,14 @@ async function findProblemsAtEachWrite(prepareOperation: PrepareOperation, fault
 
     const core = await library.relaunchCore();
     await expect.poll(core.downloads.getTotals).toMatchObject({ activeCount: 0, failedCount: 0 });
-    const found = await findInconsistencies(database, storage);
+    const newProblems = await findInconsistencies(database, storage);
     if (!isDeepStrictEqual(await readLinks(database, 'title'), buildExpectedLinks('Tide')))
-      found.push('lost link');
+      newProblems.push('lost link');
     await runOperation(core);
-    const titles = (await listTracks(core)).map((track) => track.title);
+    const titles = await listTitles(core);
     if (!isDeepStrictEqual(titles, library.expectedTitles))
-      found.push(`repeating gave ${titles.join()}`);
-    problems.push(...found.map((problem) => `write ${writeIndex}: ${problem}`));
+      newProblems.push(`repeating gave ${titles.join()}`);
+    problems.push(...newProblems.map((problem) => `write ${writeIndex}: ${problem}`));
   }
 }
 

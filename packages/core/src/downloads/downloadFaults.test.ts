@@ -104,7 +104,7 @@ describe('waiting', () => {
       await createDownloadLibrary();
     await startStalledDownloads();
 
-    await server.setReachable(false);
+    server.setReachable(false);
 
     await expect.poll(getServerStatus).toBe('unreachable');
     await expect.poll(listDownloads).toMatchObject([{ state: 'queued' }]);
