@@ -1,8 +1,22 @@
 import type { Core } from '@linnet/core/createCore';
 import type { ItemReference } from '@linnet/core/model/ItemReference';
+import type { LibraryItem } from '@linnet/core/model/LibraryItem';
+import type { SqlDatabase } from '@linnet/core/platform/SqlDatabase';
 import { EMPTY_TAGS, type AudioTags } from '@linnet/core/tags/AudioTags';
 import { seedLibrary } from '../bench/largeLibrary/seedLibrary';
 import { createTestCore, listTracks } from './testCore';
+
+export const FIRST_PAGE = { offset: 0, limit: 60 };
+
+/** `assignments` is the SET clause of an UPDATE statement. */
+export function updateTracksByTitle(database: SqlDatabase, titles: string[], assignments: string) {
+  const sql = `UPDATE tracks SET ${assignments} WHERE title = ?`;
+  return database.executeBatch(titles.map((title) => ({ sql, parameters: [title] })));
+}
+
+export function getItemTitle(item: LibraryItem | null) {
+  return item?.itemType === 'track' ? item.track.title : item?.station.name;
+}
 
 /** A premium core with one track per element of `tags`, saved without audio files. */
 export async function createSeededCore(tags: Partial<AudioTags>[]) {
@@ -15,11 +29,8 @@ export async function createSeededCore(tags: Partial<AudioTags>[]) {
     (await listTracks(core)).map(({ id, title }) => [title, { itemType: 'track', itemId: id }]),
   );
 
-  /** `assignments` is the SET clause of an UPDATE statement. */
   function updateTrack(title: string, assignments: string) {
-    return database.executeBatch([
-      { sql: `UPDATE tracks SET ${assignments} WHERE title = ?`, parameters: [title] },
-    ]);
+    return updateTracksByTitle(database, [title], assignments);
   }
 
   async function addStation(name: string): Promise<ItemReference> {
@@ -33,6 +44,5 @@ export async function createSeededCore(tags: Partial<AudioTags>[]) {
 
 /** Returns the title of each track and the name of each station. */
 export async function getItemTitles({ library }: Core, references: readonly ItemReference[]) {
-  const items = await library.getItems(references);
-  return items.map((item) => (item?.itemType === 'track' ? item.track.title : item?.station.name));
+  return (await library.getItems(references)).map(getItemTitle);
 }

@@ -1,13 +1,13 @@
 import { createCore, type Core } from '@linnet/core/createCore';
 import { getErrorCode } from '@linnet/core/errors/LinnetError';
 import { createStationReference, createTrackReference } from '@linnet/core/model/ItemReference';
-import type { LibraryItem } from '@linnet/core/model/LibraryItem';
 import type { MediaProxy, ProxySource } from '@linnet/core/platform/MediaProxy';
 import { createPlayableList } from '@linnet/core/playback/PlaybackState';
 import { onTestFinished, vi } from 'vitest';
 import { generateTags } from '../bench/largeLibrary/generateTags';
 import { seedLibrary } from '../bench/largeLibrary/seedLibrary';
 import { createFakeAudioPlayer } from '../dev/audioPlayer.fake';
+import { getItemTitle, updateTracksByTitle } from './seededCore';
 import { createFakeStreamProbe } from './streamProbe.fake';
 import { createTestCore, listTracks, type TestCoreOptions } from './testCore';
 
@@ -23,10 +23,6 @@ type TestCore = Awaited<ReturnType<typeof createTestCore>>;
 /** Advances the fake clock. Without `durationMs`, it only lets pending promises settle. */
 export async function advanceTime(durationMs = 0) {
   await vi.advanceTimersByTimeAsync(durationMs);
-}
-
-function getItemTitle(item: LibraryItem | null) {
-  return item?.itemType === 'track' ? item.track.title : item?.station.name;
 }
 
 /** Records the proxy's registered sources by URL, without opening its listener. */
@@ -115,8 +111,7 @@ export async function addTestPlayback<Base extends TestCore>(testCore: Base) {
     },
     /** `assignments` is the SET clause of an UPDATE statement. */
     async updateTracks(titles: string[], assignments: string) {
-      const sql = `UPDATE tracks SET ${assignments} WHERE title = ?`;
-      await database.executeBatch(titles.map((title) => ({ sql, parameters: [title] })));
+      await updateTracksByTitle(database, titles, assignments);
       core.events.emit('dataChanged', 'tracks');
       await advanceTime();
     },

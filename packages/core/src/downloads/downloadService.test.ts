@@ -34,7 +34,7 @@ describe('starting downloads', () => {
     ]);
   });
 
-  it('works through a queue that is longer than 3', async () => {
+  it('completes a queue that is longer than 3', async () => {
     const { core, startDownloads } = await createDownloadLibrary(['A', 'B', 'C', 'D', 'E']);
 
     await startDownloads();

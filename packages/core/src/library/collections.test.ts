@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { createSeededCore, getItemTitles } from '../../../../test/seededCore';
+import { createSeededCore, FIRST_PAGE, getItemTitles } from '../../../../test/seededCore';
 import { DEFAULT_LIST_QUERY } from '../model/ListQuery';
 
-const FIRST_PAGE = { offset: 0, limit: 60 };
 const REMOTE = "sourceType = 'webdav'";
 const ONLY_STREAMED = `${REMOTE}, isInLibrary = 0`;
 

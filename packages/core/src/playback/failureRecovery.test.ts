@@ -3,15 +3,24 @@ import { advanceTime, createTestPlayback } from '../../../../test/testPlayback';
 import { LinnetError } from '../errors/LinnetError';
 
 describe('unplayable tracks', () => {
-  it('are skipped in one step with one report', async () => {
+  async function advancePastMissingTracks() {
     const app = await createTestPlayback();
     await app.updateTracks(['B', 'C', 'D'], 'missing = 1');
     await app.playTitles(['A', 'B', 'C', 'D', 'E']);
-
     await app.finishItem();
+    return app;
+  }
+
+  it('are skipped in one step', async () => {
+    const app = await advancePastMissingTracks();
 
     expect(app.getAudibleTitle()).toBe('E');
     expect(app.player.state.loadCount).toBe(2);
+  });
+
+  it('are reported once', async () => {
+    const app = await advancePastMissingTracks();
+
     expect(app.reportedCodes).toEqual(['file_not_found']);
   });
 

@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { createSeededCore, getItemTitles } from '../../../../test/seededCore';
+import { createSeededCore, FIRST_PAGE, getItemTitles } from '../../../../test/seededCore';
 import { DEFAULT_LIST_QUERY } from '../model/ListQuery';
 
-const FIRST_PAGE = { offset: 0, limit: 60 };
 const INVALID_NAMES = [
   ['an empty name', ''],
   ['a blank name', '   '],
@@ -78,7 +77,7 @@ describe('the list of playlists', () => {
     expect(summaries.map(({ name }) => name)).toEqual(expectedNames);
   });
 
-  it('loses a deleted playlist', async () => {
+  it('omits a deleted playlist', async () => {
     const { playlists, playlistId } = await createTestPlaylist('AB');
 
     await playlists.deletePlaylist(playlistId);
