@@ -10,7 +10,10 @@ import { SourceTokenizer } from './bytes/SourceTokenizer';
 import type { ParsedTag, Picture } from './ParsedTag';
 import { MAX_TAG_BYTES } from './tagLimits';
 
-export type StreamProperties = Pick<IFormat, 'codec' | 'duration' | 'sampleRate' | 'bitsPerSample'>;
+export type StreamProperties = Pick<
+  IFormat,
+  'codec' | 'duration' | 'numberOfSamples' | 'sampleRate' | 'bitsPerSample'
+>;
 
 interface Metadata {
   format: StreamProperties;

@@ -12,6 +12,7 @@ import { encodeId3Tag } from '../id3/parseTextFrames';
 import { readId3v2Tag } from '../id3/readId3v2Tag';
 import type { ParsedTag } from '../ParsedTag';
 import { parseMetadata } from '../parseMetadata';
+import { addAiffSampleRate } from './aiffSampleRate';
 import { CHUNK_LAYOUTS, listChunks, type Chunk } from './chunks';
 import type { ParsedContainer } from './ParsedContainer';
 
@@ -87,5 +88,6 @@ export async function readChunkedContainer(
     type === 'aiff'
       ? await decodeAiffText(tag, chunks)
       : await decodeRiffInfo(tag, chunks, encoding);
-  return { properties: format, tags: id3 ? [id3.tag, containerTag] : [containerTag] };
+  const properties = type === 'aiff' ? await addAiffSampleRate(format, chunks) : format;
+  return { properties, tags: id3 ? [id3.tag, containerTag] : [containerTag] };
 }
