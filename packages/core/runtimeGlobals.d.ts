@@ -16,3 +16,9 @@ declare class AbortController {
   readonly signal: AbortSignal;
   abort(): void;
 }
+
+/** The phone's entry point installs it from `@exodus/bytes`, whose export has this global's type. */
+// eslint-disable-next-line no-var -- Only `var` declares a property of `globalThis`.
+declare var TextDecoder: new () => {
+  decode(bytes: Uint8Array, options: { stream: boolean }): string;
+};

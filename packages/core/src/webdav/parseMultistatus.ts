@@ -1,11 +1,11 @@
-import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { SaxesParser } from 'saxes';
 import { LinnetError } from '../errors/LinnetError';
 import type { WebDavProperties, WebDavResource } from '../platform/WebDavClient';
 import { yieldToEventLoop } from '../scheduling/yieldToEventLoop';
 
-/** The characters parsed per turn of the event loop: about 150 resources. */
-const CHUNK_LENGTH = 64_000;
+/** The bytes parsed per turn of the event loop: about 75 resources. */
+const CHUNK_BYTES = 32_000;
 const SUCCESS_STATUS_LINE = /\s2\d\d\b/;
 const NOT_FOUND_STATUS_LINE = /\s404\b/;
 const DEFAULT_PROPERTIES: WebDavProperties = {
@@ -85,14 +85,15 @@ function createParser(onResource: (resource: WebDavResource) => void): SaxesPars
 
 /** Rejects with `listing_invalid` unless `body` is a complete multistatus document. */
 export async function parseMultistatus(body: Uint8Array): Promise<WebDavResource[]> {
-  // PHP servers can print a blank line before the XML declaration.
-  const xml = utf8toStringLoose(body).trimStart();
+  const decoder = new TextDecoder();
   const resources: WebDavResource[] = [];
   const parser = createParser((resource) => resources.push(resource));
   try {
-    for (let start = 0; start < xml.length; start += CHUNK_LENGTH) {
+    for (let start = 0; start < body.length; start += CHUNK_BYTES) {
       if (start > 0) await yieldToEventLoop();
-      parser.write(xml.slice(start, start + CHUNK_LENGTH));
+      const xml = decoder.decode(body.subarray(start, start + CHUNK_BYTES), { stream: true });
+      // PHP servers can print a blank line before the XML declaration.
+      parser.write(start === 0 ? xml.trimStart() : xml);
     }
     parser.close();
   } catch (cause) {
