@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppMark } from '../../components/AppMark';
 import { Text } from '../../components/ui/Text';
 import { useNativeUi } from '../../hooks/useNativeUi';
@@ -12,7 +13,7 @@ const MIN_TALL_WINDOW_HEIGHT = 740;
 
 export function PaywallHero(): ReactNode {
   const { LinearGradient } = useNativeUi();
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isTall = useSafeAreaFrame().height >= MIN_TALL_WINDOW_HEIGHT;
   // Google Play's Family Library does not share in-app purchases.
   const hasFamilySharing = useCore().services.deviceInfo.operatingSystem === 'ios';
 

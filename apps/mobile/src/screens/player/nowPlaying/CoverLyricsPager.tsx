@@ -1,8 +1,9 @@
 import type { LibraryItem } from '@linnet/core/model/LibraryItem';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ItemArtwork } from '../../../components/items/ItemArtwork';
 import { usePlayback } from '../../../stores/usePlayback';
 import { createThemedStyles } from '../../../theme/ThemeContext';
@@ -43,7 +44,7 @@ export function CoverLyricsPager({
   onScroll,
 }: CoverLyricsPagerProps): ReactNode {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const { width } = useSafeAreaFrame();
   const [height, setHeight] = useState(0);
   const contentHeight = height - DOTS_HEIGHT;
 

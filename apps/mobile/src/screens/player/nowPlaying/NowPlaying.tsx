@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StatusBar, useWindowDimensions, View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDragToClose } from '../../../components/ui/useDragToClose';
 import { useOverlay } from '../../../components/ui/useOverlay';
 import { useBackButton } from '../../../hooks/useBackButton';
@@ -26,7 +26,7 @@ const MIN_REGULAR_HEIGHT = 700;
 export function NowPlaying(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
+  const windowHeight = useSafeAreaFrame().height;
   const item = usePlayback((state) => state.currentItem);
   const pager = useLyricsPager();
   const { progress, close } = useOverlay();
