@@ -1,12 +1,31 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SelectionBar } from '../components/items/SelectionBar';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { useNativeUi } from '../hooks/useNativeUi';
 import { MiniPlayer } from '../screens/player/MiniPlayer';
 import { useSelectionStore } from '../stores/selectionStore';
+import { usePlayback } from '../stores/usePlayback';
+import { usePalette } from '../theme/ThemeContext';
 import { durationsMs, sizes, spacing } from '../theme/tokens';
+
+const FADE_HEIGHT = 56;
+
+/** Fades the screen out behind the bars, so that no cut-off row shows in the gaps around them. */
+function BarsBackdrop({ bottom }: { bottom: number }): ReactNode {
+  const { LinearGradient } = useNativeUi();
+  const { background } = usePalette();
+  return (
+    <View aria-hidden style={[styles.backdrop, { bottom }]}>
+      <View style={styles.fade}>
+        <LinearGradient colors={[`${background}00`, background]} style={StyleSheet.absoluteFill} />
+      </View>
+      <View style={[styles.fill, { backgroundColor: background }]} />
+    </View>
+  );
+}
 
 interface FloatingBarsProps {
   isAboveTabBar: boolean;
@@ -23,6 +42,8 @@ export function FloatingBars({
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isSelecting = useSelectionStore((state) => state.selectedItems !== null);
+  const hasCurrentItem = usePlayback((state) => state.currentItem !== null);
+  const showsMiniPlayer = hasCurrentItem && !hidesMiniPlayer && !isKeyboardVisible;
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [
       { translateY: withTiming(isAboveTabBar ? -sizes.tabBar : 0, { duration: durationsMs.open }) },
@@ -34,12 +55,24 @@ export function FloatingBars({
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       style={[styles.bars, { bottom: insets.bottom }, offsetStyle]}
     >
+      {(isSelecting || showsMiniPlayer) && (
+        <BarsBackdrop bottom={isAboveTabBar ? 0 : -insets.bottom} />
+      )}
       {isSelecting && <SelectionBar />}
-      {!hidesMiniPlayer && !isKeyboardVisible && <MiniPlayer />}
+      {showsMiniPlayer && <MiniPlayer />}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   bars: { position: 'absolute', left: spacing.md, right: spacing.md },
+  backdrop: {
+    position: 'absolute',
+    top: -spacing.lg,
+    right: -spacing.md,
+    left: -spacing.md,
+    pointerEvents: 'box-none',
+  },
+  fade: { height: FADE_HEIGHT, pointerEvents: 'none' },
+  fill: { flex: 1 },
 });
