@@ -69,6 +69,9 @@ describe('library tabs', () => {
 
     await tapButton(page, 'Options for Breeze');
     await tapButton(page, 'Favorite');
+    // The toast slides over the Favorites button.
+    await page.getByText('Added to Favorites').waitFor();
+    await page.getByRole('alert').waitFor({ state: 'hidden' });
     await tapButton(page, 'Favorites');
 
     await expect.poll(() => listRowTitles(page)).toEqual(['Breeze']);

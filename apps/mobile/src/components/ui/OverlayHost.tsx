@@ -1,4 +1,4 @@
-import { use, useEffect, useMemo, type ReactNode } from 'react';
+import { use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import {
@@ -22,12 +22,14 @@ function OverlayLayer({
 }: OverlayLayerProps): ReactNode {
   const colorScheme = use(ThemeContext);
   const progress = useSharedValue(0);
+  const [isOpening, setIsOpening] = useState(true);
   const handle = useMemo(() => ({ progress, close: () => closeOverlay(id) }), [progress, id]);
 
   useEffect(() => {
     if (!isClosing) {
       progress.set(withTiming(1, { duration: durationsMs.open, easing: Easing.out(Easing.cubic) }));
-      return;
+      const openingTimer = setTimeout(() => setIsOpening(false), durationsMs.open);
+      return () => clearTimeout(openingTimer);
     }
     progress.set(withTiming(0, { duration: durationsMs.close, easing: Easing.in(Easing.quad) }));
     const removalTimer = setTimeout(() => removeOverlay(id), durationsMs.close);
@@ -37,7 +39,7 @@ function OverlayLayer({
   return (
     <View
       aria-hidden={!isTopmost}
-      style={[StyleSheet.absoluteFill, styles.layer, isClosing && styles.closing]}
+      style={[StyleSheet.absoluteFill, styles.layer, (isOpening || isClosing) && styles.animating]}
     >
       <ThemeContext value={isDark ? 'dark' : colorScheme}>
         <OverlayContext value={handle}>{content}</OverlayContext>
@@ -73,5 +75,6 @@ export function OverlayHost({ children }: OverlayHostProps): ReactNode {
 const styles = StyleSheet.create({
   content: { flex: 1 },
   layer: { overflow: 'hidden' },
-  closing: { pointerEvents: 'none' },
+  // Absorbs the second tap of a double tap, which would press a control that the user has not seen.
+  animating: { pointerEvents: 'box-only' },
 });
