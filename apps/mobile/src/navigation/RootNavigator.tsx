@@ -1,6 +1,11 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { use, useState, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { OverlayHost } from '../components/ui/OverlayHost';
 import { FloatingBarsHeightContext } from '../hooks/useContentBottomPadding';
 import { PLAYER_ROUTES } from '../screens/player/playerRoutes';
@@ -10,9 +15,12 @@ import { RADIO_ROUTES } from '../screens/radio/radioRoutes';
 import { LIBRARY_ROUTES } from '../screens/library/libraryRoutes';
 import { SERVER_ROUTES } from '../screens/servers/serverRoutes';
 import { SETTINGS_ROUTES } from '../screens/settings/settingsRoutes';
+import { closeAllOverlays } from '../stores/overlayStore';
+import { useSettings } from '../stores/useSettings';
 import { PALETTES, type ColorScheme } from '../theme/palettes';
 import { ThemeContext } from '../theme/ThemeContext';
 import { FloatingBars } from './FloatingBars';
+import { navigationRef } from './openScreen';
 import type { StackParams, StackRoute } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -49,13 +57,32 @@ const NAVIGATION_THEMES = {
   dark: createNavigationTheme('dark'),
 };
 
+function findRoute(routeName: string | undefined): StackRoute | undefined {
+  return ROUTES.find(({ name }) => name === routeName);
+}
+
+/** After a refund, every open premium screen shows the paywall. This leaves only one of them. */
+function popRepeatedPaywalls(): void {
+  const routes = navigationRef.current?.getRootState()?.routes ?? [];
+  const paywallCount = [...routes].reverse().findIndex(({ name }) => !findRoute(name)?.isPremium);
+  if (paywallCount > 0) closeAllOverlays();
+  if (paywallCount > 1) navigationRef.dispatch(StackActions.pop(paywallCount - 1));
+}
+
 export function RootNavigator(): ReactNode {
   const [routeName, setRouteName] = useState<string | undefined>('Tabs');
   const [floatingBarsHeight, setFloatingBarsHeight] = useState(0);
-  const route = ROUTES.find(({ name }) => name === routeName);
+  const isLocked = useSettings((settings) => !settings.premium);
+  const route = findRoute(routeName);
+  const showsPaywall = isLocked && route?.isPremium === true;
+
+  useEffect(() => {
+    if (isLocked) popRepeatedPaywalls();
+  }, [isLocked]);
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={NAVIGATION_THEMES[use(ThemeContext)]}
       onStateChange={(state) => setRouteName(state?.routes[state.index]?.name)}
     >
@@ -76,7 +103,7 @@ export function RootNavigator(): ReactNode {
         </FloatingBarsHeightContext>
         <FloatingBars
           isAboveTabBar={routeName === 'Tabs'}
-          hidesMiniPlayer={route?.hidesMiniPlayer ?? false}
+          hidesMiniPlayer={showsPaywall || route?.hidesMiniPlayer === true}
           onHeightChange={setFloatingBarsHeight}
         />
       </OverlayHost>

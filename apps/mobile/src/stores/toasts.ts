@@ -2,6 +2,7 @@ import { getErrorCode } from '@linnet/core/errors/LinnetError';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { getErrorMessage } from '../messages/getErrorMessage';
+import { getRecoveryAction, type LabeledAction } from '../navigation/screenActions';
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 5000;
@@ -10,7 +11,7 @@ export type ToastTone = 'success' | 'info' | 'error';
 
 export interface ToastOptions {
   tone?: ToastTone;
-  action?: { label: string; onPress: () => void };
+  action?: LabeledAction;
 }
 
 export function showToast(message: string, { tone = 'success', action }: ToastOptions = {}): void {
@@ -23,5 +24,6 @@ export function showToast(message: string, { tone = 'success', action }: ToastOp
 export function showErrorToast(error: unknown): void {
   const code = getErrorCode(error);
   if (code === 'unexpected') console.error(error);
-  if (code !== 'cancelled') showToast(getErrorMessage(code), { tone: 'error' });
+  if (code === 'cancelled') return;
+  showToast(getErrorMessage(code), { tone: 'error', action: getRecoveryAction(code) });
 }

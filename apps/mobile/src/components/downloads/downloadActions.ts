@@ -1,5 +1,7 @@
 import type { Core } from '@linnet/core/createCore';
 import { formatBytes, formatCount } from '../../messages/formatValues';
+import { openScreen } from '../../navigation/openScreen';
+import { createScreenAction } from '../../navigation/screenActions';
 import { showErrorToast, showToast } from '../../stores/toasts';
 import { requestConfirmation } from '../ui/requestConfirmation';
 
@@ -19,7 +21,7 @@ async function startDownloads({ downloads }: Core, trackIds: readonly string[]):
     }));
   if (!isConfirmed) return;
   await downloads.startDownloads(plan);
-  showToast(`${songs} added to Downloads`);
+  showToast(`Downloading ${songs}`, { action: createScreenAction('View', 'Downloads') });
 }
 
 async function deleteDownload({ downloads }: Core, trackId: string): Promise<void> {
@@ -57,7 +59,15 @@ async function deleteAllDownloads({ downloads }: Core): Promise<void> {
 
 /** Downloads those of `trackIds` that are remote, after asking when that needs mobile data. */
 export function requestDownload(core: Core, trackIds: readonly string[]): void {
-  startDownloads(core, trackIds).catch(showErrorToast);
+  if (core.settings.store.getState().premium) startDownloads(core, trackIds).catch(showErrorToast);
+  else openScreen('Paywall');
+}
+
+/** Requests every download that is in `state` again, on the current network. */
+export function restartDownloads(core: Core, state: 'queued' | 'failed'): void {
+  core.downloads
+    .listTrackIds([state])
+    .then((trackIds) => requestDownload(core, trackIds), showErrorToast);
 }
 
 export function requestDownloadDeletion(core: Core, trackId: string): void {

@@ -1,12 +1,12 @@
 import type { LibraryItem } from '@linnet/core/model/LibraryItem';
-import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useNativeUi } from '../../hooks/useNativeUi';
 import { getErrorMessage } from '../../messages/getErrorMessage';
+import { openScreen } from '../../navigation/openScreen';
+import { getRecoveryAction } from '../../navigation/screenActions';
 import type { SelectableItem } from '../../stores/ItemCommand';
-import { closeAllOverlays } from '../../stores/overlayStore';
 import { getSelectionKey, toggleSelection, useSelectionStore } from '../../stores/selectionStore';
 import { showToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
@@ -65,7 +65,6 @@ export function ItemRow({
   isSelectable,
 }: ItemRowProps): ReactNode {
   const { servers } = useCore();
-  const navigation = useNavigation();
   const { triggerHaptic } = useNativeUi();
   const isPlaying = usePlayback((state) => isCurrent ?? state.currentItem?.itemId === item.itemId);
   const unavailability = useUnavailability(item);
@@ -85,10 +84,12 @@ export function ItemRow({
     if (unavailability === null) {
       onPlay();
     } else if (unavailability === 'premium_required') {
-      closeAllOverlays();
-      navigation.navigate('Paywall');
+      openScreen('Paywall');
     } else {
-      showToast(getErrorMessage(unavailability), { tone: 'info' });
+      showToast(getErrorMessage(unavailability), {
+        tone: 'info',
+        action: getRecoveryAction(unavailability),
+      });
       const serverId =
         item.itemType === 'track' && item.track.sourceType === 'webdav' && item.track.sourceId;
       if (serverId && unavailability !== 'file_not_found') void servers.checkStatus(serverId);

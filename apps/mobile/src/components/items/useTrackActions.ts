@@ -6,7 +6,7 @@ import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useOpenDetailScreen } from '../../hooks/useOpenDetailScreen';
+import { openScreen } from '../../navigation/openScreen';
 import { showErrorToast, showToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import { requestDownload, requestDownloadDeletion } from '../downloads/downloadActions';
@@ -29,7 +29,6 @@ async function requestTrackDeletion({ scanner }: Core, track: TrackSummary): Pro
 /** Returns the menu actions that only a track has. */
 export function useTrackActions(item: LibraryItem): SheetAction[] {
   const core = useCore();
-  const openDetailScreen = useOpenDetailScreen();
   if (item.itemType !== 'track') return [];
   const { track } = item;
   const { albumId, artistKey, isInLibrary } = track;
@@ -39,12 +38,12 @@ export function useTrackActions(item: LibraryItem): SheetAction[] {
       albumId !== null && {
         icon: Disc3,
         label: 'Go to album',
-        onPress: () => openDetailScreen('Album', { albumId }),
+        onPress: () => openScreen('Album', { albumId }),
       },
     isInLibrary && {
       icon: UserRound,
       label: 'Go to artist',
-      onPress: () => openDetailScreen('Artist', { artistKey }),
+      onPress: () => openScreen('Artist', { artistKey }),
     },
     {
       icon: Info,

@@ -2,7 +2,7 @@ import type { DownloadState, DownloadTotals } from '@linnet/core/model/Download'
 import type { ReactNode } from 'react';
 import {
   requestAllDownloadsDeletion,
-  requestDownload,
+  restartDownloads,
 } from '../../components/downloads/downloadActions';
 import { Button } from '../../components/ui/Button';
 import { SectionHeader } from '../../components/ui/SectionHeader';
@@ -29,12 +29,6 @@ export function DownloadSectionHeader({
       .then(() => showToast('Downloads cancelled'), showErrorToast);
   }
 
-  function retryAll(): void {
-    downloads
-      .listTrackIds(['failed'])
-      .then((trackIds) => requestDownload(core, trackIds), showErrorToast);
-  }
-
   if (index === activeCount + failedCount) {
     return (
       <SectionHeader title="Completed">
@@ -51,7 +45,12 @@ export function DownloadSectionHeader({
     return (
       <SectionHeader title="Failed">
         <Button label="Clear" variant="text" size="small" onPress={() => cancelAll(['failed'])} />
-        <Button label="Retry all" variant="text" size="small" onPress={retryAll} />
+        <Button
+          label="Retry all"
+          variant="text"
+          size="small"
+          onPress={() => restartDownloads(core, 'failed')}
+        />
       </SectionHeader>
     );
   }

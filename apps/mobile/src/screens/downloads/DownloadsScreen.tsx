@@ -16,6 +16,7 @@ import { useGrowingList } from '../../stores/useGrowingList';
 import { spacing } from '../../theme/tokens';
 import { DownloadCard } from './DownloadCard';
 import { DownloadSectionHeader } from './DownloadSectionHeader';
+import { MobileDataCard } from './MobileDataCard';
 
 interface DownloadListProps {
   downloads: ListedDownload[];
@@ -47,6 +48,7 @@ function DownloadList({ downloads, totals, onEndReached }: DownloadListProps): R
           />
         </>
       )}
+      ListHeaderComponent={<MobileDataCard downloads={downloads} />}
       onEndReached={onEndReached}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     />

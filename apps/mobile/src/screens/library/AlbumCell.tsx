@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Artwork } from '../../components/Artwork';
 import { openCollectionMenu } from '../../components/collections/CollectionMenu';
 import { CoverCell } from '../../components/lists/CoverCell';
-import { useOpenDetailScreen } from '../../hooks/useOpenDetailScreen';
+import { openScreen } from '../../navigation/openScreen';
 import { showErrorToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import { radius } from '../../theme/tokens';
@@ -17,7 +17,6 @@ interface AlbumCellProps {
 
 export function AlbumCell({ album, size, subtitle }: AlbumCellProps): ReactNode {
   const core = useCore();
-  const openDetailScreen = useOpenDetailScreen();
 
   async function openMenu(): Promise<void> {
     const detail = await core.library.getAlbum(album.id);
@@ -37,7 +36,7 @@ export function AlbumCell({ album, size, subtitle }: AlbumCellProps): ReactNode 
       width={size}
       title={album.title}
       subtitle={subtitle}
-      onPress={() => openDetailScreen('Album', { albumId: album.id })}
+      onPress={() => openScreen('Album', { albumId: album.id })}
       onLongPress={() => void openMenu().catch(showErrorToast)}
     />
   );

@@ -13,8 +13,8 @@ import { joinDetails } from '../../components/items/itemLabels';
 import { ListItemRow } from '../../components/items/ListItemRow';
 import { PagedList } from '../../components/lists/PagedList';
 import { Text } from '../../components/ui/Text';
-import { useOpenDetailScreen } from '../../hooks/useOpenDetailScreen';
 import { formatCount, formatTotalDuration } from '../../messages/formatValues';
+import { openScreen } from '../../navigation/openScreen';
 import type { RouteOf } from '../../navigation/routes';
 import { useSelectionSource } from '../../stores/selectionStore';
 import { useCore } from '../../stores/useCore';
@@ -27,7 +27,6 @@ function AlbumContent({
   rows,
 }: PagedCollection<AlbumDetail, TrackSummary>): ReactNode {
   const collection = createAlbumCollection(useCore(), album);
-  const openDetailScreen = useOpenDetailScreen();
   const scrollOffset = useSharedValue(0);
   useSelectionSource(collection.list);
 
@@ -36,7 +35,7 @@ function AlbumContent({
       collection={collection}
       link={{
         label: album.albumArtist,
-        onPress: () => openDetailScreen('Artist', { artistKey: album.artistKey }),
+        onPress: () => openScreen('Artist', { artistKey: album.artistKey }),
       }}
       details={joinDetails([
         album.year,

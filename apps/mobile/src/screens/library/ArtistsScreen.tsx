@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { PagedList } from '../../components/lists/PagedList';
 import { ListRow } from '../../components/ui/ListRow';
-import { useOpenDetailScreen } from '../../hooks/useOpenDetailScreen';
+import { openScreen } from '../../navigation/openScreen';
 import { useCore } from '../../stores/useCore';
 import { useLibraryTab } from '../../stores/useLibraryTab';
 import { sizes } from '../../theme/tokens';
@@ -11,7 +11,6 @@ import { LibraryTabScreen } from './LibraryTabScreen';
 
 export function ArtistsScreen(): ReactNode {
   const { library } = useCore();
-  const openDetailScreen = useOpenDetailScreen();
   const artists = useLibraryTab({
     tab: 'artists',
     topics: ['tracks'],
@@ -29,7 +28,7 @@ export function ArtistsScreen(): ReactNode {
               title={artist.name}
               subtitle={formatArtistCounts(artist)}
               leading={<ArtistArtwork artist={artist} size={sizes.rowArtwork} />}
-              onPress={() => openDetailScreen('Artist', { artistKey: artist.artistKey })}
+              onPress={() => openScreen('Artist', { artistKey: artist.artistKey })}
             />
           )}
         />

@@ -11,7 +11,7 @@ import { openNewPlaylistDialog } from '../../components/playlists/PlaylistNameDi
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconTile } from '../../components/ui/IconTile';
-import { useOpenDetailScreen } from '../../hooks/useOpenDetailScreen';
+import { openScreen } from '../../navigation/openScreen';
 import { useCore } from '../../stores/useCore';
 import { useLibraryTab } from '../../stores/useLibraryTab';
 import { PLAYLIST_TOPICS } from '../../stores/usePlaylist';
@@ -40,7 +40,6 @@ function NewPlaylistCell(): ReactNode {
 function PlaylistCell({ playlist }: { playlist: PlaylistSummary }): ReactNode {
   const core = useCore();
   const { coverSize } = useGridLayout();
-  const openDetailScreen = useOpenDetailScreen();
   const collection = createPlaylistCollection(core, playlist);
   return (
     <CoverCell
@@ -48,7 +47,7 @@ function PlaylistCell({ playlist }: { playlist: PlaylistSummary }): ReactNode {
       width={coverSize}
       title={playlist.name}
       subtitle={collection.subtitle}
-      onPress={() => openDetailScreen('Playlist', { playlistId: playlist.id })}
+      onPress={() => openScreen('Playlist', { playlistId: playlist.id })}
       onLongPress={() => openCollectionMenu(core, collection)}
     />
   );

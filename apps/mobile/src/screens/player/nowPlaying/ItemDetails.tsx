@@ -8,7 +8,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { ScalePressable } from '../../../components/ui/ScalePressable';
 import { Text } from '../../../components/ui/Text';
 import { useNativeUi } from '../../../hooks/useNativeUi';
-import { useOpenDetailScreen } from '../../../hooks/useOpenDetailScreen';
+import { openScreen } from '../../../navigation/openScreen';
 import { showErrorToast } from '../../../stores/toasts';
 import { useCore } from '../../../stores/useCore';
 import { sizes, spacing, typography } from '../../../theme/tokens';
@@ -21,7 +21,6 @@ interface ItemProps {
 }
 
 function Subtitle({ item }: ItemProps): ReactNode {
-  const openDetailScreen = useOpenDetailScreen();
   const label = (
     <Text color="textSecondary" numberOfLines={1}>
       {getItemSubtitle(item)}
@@ -33,7 +32,7 @@ function Subtitle({ item }: ItemProps): ReactNode {
   return (
     <ScalePressable
       role="link"
-      onPress={() => openDetailScreen('Artist', { artistKey })}
+      onPress={() => openScreen('Artist', { artistKey })}
       style={styles.link}
     >
       {label}

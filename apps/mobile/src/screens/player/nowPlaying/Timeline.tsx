@@ -9,8 +9,10 @@ import { Button } from '../../../components/ui/Button';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { getErrorMessage } from '../../../messages/getErrorMessage';
+import { getRecoveryAction } from '../../../navigation/screenActions';
 import { useCore } from '../../../stores/useCore';
 import { usePlayback } from '../../../stores/usePlayback';
+import { useUnavailability } from '../../../stores/useUnavailability';
 import { radius, spacing } from '../../../theme/tokens';
 import { BACKDROP_COLORS } from '../backdropColors';
 import { useLoadingLabel } from '../useLoadingLabel';
@@ -46,15 +48,19 @@ function LiveStatus(): ReactNode {
   );
 }
 
-function PlaybackError({ errorCode }: { errorCode: ErrorCode }): ReactNode {
+function PlaybackError({ item, errorCode }: TimelineProps & { errorCode: ErrorCode }): ReactNode {
   const { playback } = useCore();
+  const action = getRecoveryAction(useUnavailability(item)) ?? {
+    label: 'Retry',
+    onPress: playback.play,
+  };
   return (
     <View style={styles.error}>
       <Icon icon={CircleAlert} size={18} />
       <Text aria-live="polite" variant="secondary" style={styles.errorMessage}>
         {getErrorMessage(errorCode)}
       </Text>
-      <Button label="Retry" variant="text" onPress={playback.play} />
+      <Button variant="text" {...action} />
     </View>
   );
 }
@@ -68,7 +74,7 @@ export function Timeline({ item }: TimelineProps): ReactNode {
   const errorCode = usePlayback((state) => state.errorCode);
 
   function renderContent(): ReactNode {
-    if (errorCode) return <PlaybackError errorCode={errorCode} />;
+    if (errorCode) return <PlaybackError item={item} errorCode={errorCode} />;
     if (item.itemType === 'station') return <LiveStatus />;
     return (
       <SeekBar>
