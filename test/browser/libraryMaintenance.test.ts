@@ -70,7 +70,7 @@ describe('acceptance check 4: rename keeps links', () => {
     await openTab(page, 'More');
     await tapRow(page, 'Folders');
     await tapButton(page, 'Rescan');
-    await page.getByText('1 updated', { exact: true }).waitFor();
+    await page.getByText('1 song updated', { exact: true }).waitFor();
 
     await page.reload();
     await openTab(page, 'Playlists');

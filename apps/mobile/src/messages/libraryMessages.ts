@@ -4,7 +4,8 @@ export const LIBRARY_MESSAGES: Record<LibraryErrorCode, string> = {
   unexpected: 'Something went wrong. Please try again.',
   cancelled: 'Cancelled',
   storage_full: 'Not enough storage',
-  database_failed: 'Your library couldn’t be read or saved. Please try again.',
+  database_failed:
+    'Linnet couldn’t read or save its data. Check that your phone has free space, then try again.',
   database_too_new:
     'Your library was saved by a newer version of Linnet. Update the app to open it.',
   file_not_found: 'This file has been moved or deleted.',

@@ -2,11 +2,14 @@ import type { ScanResult } from '@linnet/core/scanner/ScanResult';
 import { formatCount, formatInteger } from './formatValues';
 import { getErrorMessage } from './getErrorMessage';
 
-/** Returns "2 updated, 1 missing", or '' when every count is 0. */
+/** Returns "2 songs updated, 1 missing", or '' when every count is 0. */
 function joinCounts(countsByLabel: Record<string, number>): string {
   return Object.entries(countsByLabel)
     .filter(([, count]) => count > 0)
-    .map(([label, count]) => `${formatInteger(count)} ${label}`)
+    .map(([label, count], index) => {
+      const amount = index === 0 ? formatCount(count, 'song') : formatInteger(count);
+      return `${amount} ${label}`;
+    })
     .join(', ');
 }
 

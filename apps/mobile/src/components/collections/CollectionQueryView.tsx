@@ -1,19 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
+import { RemovedState, type RemovedStateProps } from '../RemovedState';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { SkeletonHero } from './CollectionHero';
 
-interface CollectionQueryViewProps<Data> {
+interface CollectionQueryViewProps<Data> extends RemovedStateProps {
   /** Its data is null once the collection has left the library. */
   query: UseQueryResult<Data | null>;
-  kind: 'Album' | 'Artist' | 'Playlist';
-  icon: LucideIcon;
   children: (data: Data) => ReactNode;
 }
 
@@ -24,7 +19,6 @@ export function CollectionQueryView<Data>({
   icon,
   children,
 }: CollectionQueryViewProps<Data>): ReactNode {
-  const navigation = useNavigation();
   if (query.isSuccess && query.data !== null) return children(query.data);
 
   const skeleton = (
@@ -36,15 +30,7 @@ export function CollectionQueryView<Data>({
   return (
     <Screen title={query.isPending ? '' : kind}>
       <QueryView query={query} skeleton={skeleton}>
-        {() => (
-          <EmptyState
-            icon={icon}
-            title={`${kind} removed`}
-            message={`This ${kind.toLowerCase()} is no longer in your library.`}
-          >
-            <Button label="Go back" variant="filled" onPress={() => navigation.goBack()} />
-          </EmptyState>
-        )}
+        {() => <RemovedState kind={kind} icon={icon} />}
       </QueryView>
     </Screen>
   );

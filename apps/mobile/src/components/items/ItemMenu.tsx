@@ -1,6 +1,8 @@
 import type { LibraryItem } from '@linnet/core/model/LibraryItem';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
+import Star from 'lucide-react-native/icons/star';
+import StarOff from 'lucide-react-native/icons/star-off';
 import type { ReactNode } from 'react';
 import { useNativeUi } from '../../hooks/useNativeUi';
 import { openOverlay } from '../../stores/overlayStore';
@@ -12,6 +14,11 @@ import { ItemArtwork } from './ItemArtwork';
 import { ITEM_COMMANDS } from './itemCommands';
 import { getItemSubtitle, getItemTitle } from './itemLabels';
 import { useTrackActions } from './useTrackActions';
+
+const FAVORITE_ICONS = {
+  track: { add: Heart, remove: HeartOff },
+  station: { add: Star, remove: StarOff },
+};
 
 interface ItemMenuProps {
   item: LibraryItem;
@@ -37,7 +44,7 @@ function ItemMenu({ item, extraActions }: ItemMenuProps): ReactNode {
       onPress: () => run(core, [item]),
     })),
     {
-      icon: isFavorite ? HeartOff : Heart,
+      icon: FAVORITE_ICONS[item.itemType][isFavorite ? 'remove' : 'add'],
       label: isFavorite ? 'Remove from Favorites' : 'Favorite',
       onPress: () => void toggleFavorite().catch(showErrorToast),
     },

@@ -16,8 +16,9 @@ import { openTrackInfoSheet } from './TrackInfoSheet';
 
 async function requestTrackDeletion({ scanner }: Core, track: TrackSummary): Promise<void> {
   const isConfirmed = await requestConfirmation({
-    title: 'Delete this song?',
-    message: `Linnet’s copy of “${track.title}” will be deleted, and it will leave your playlists and favorites. The file that you imported it from is not changed.`,
+    title: `Delete “${track.title}”?`,
+    message:
+      'It will also be removed from your favorites and playlists. The file that you imported it from is not changed.',
     confirmLabel: 'Delete',
     isDestructive: true,
   });

@@ -72,7 +72,7 @@ export function DownloadsScreen(): ReactNode {
           rows.length === 0 ? (
             <EmptyState
               icon={Download}
-              title="No downloads"
+              title="No downloads yet"
               message="Download songs from your server to play them without a connection."
             >
               <Button

@@ -1,13 +1,10 @@
 import type { MountedFolder } from '@linnet/core/folders/folderService';
 import Folder from 'lucide-react-native/icons/folder';
 import FolderX from 'lucide-react-native/icons/folder-x';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { ScanProgressView } from '../../components/ScanProgressView';
-import { Button } from '../../components/ui/Button';
+import { ScanControls } from '../../components/ScanControls';
 import { Card } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
 import { Text } from '../../components/ui/Text';
@@ -29,39 +26,18 @@ interface FolderCardProps {
 function FolderControls({ folder }: FolderCardProps): ReactNode {
   const core = useCore();
   const progress = useStore(core.folders.progressStore, (state) => state[folder.id]);
-  if (progress)
-    return (
-      <ScanProgressView progress={progress} onCancel={() => core.folders.cancelScan(folder.id)} />
-    );
-
+  const reconnection = {
+    label: 'Reconnect folder',
+    onPress: () => requestFolderReconnection(core, folder),
+  };
   return (
-    <View style={styles.buttons}>
-      {folder.status === 'disconnected' ? (
-        <Button
-          label="Reconnect folder"
-          variant="filled"
-          size="small"
-          onPress={() => requestFolderReconnection(core, folder)}
-          style={styles.button}
-        />
-      ) : (
-        <Button
-          label="Rescan"
-          icon={RefreshCw}
-          size="small"
-          onPress={() => requestFolderRescan(core, folder)}
-          style={styles.button}
-        />
-      )}
-      <Button
-        label="Remove"
-        icon={Trash}
-        variant="destructive"
-        size="small"
-        onPress={() => requestFolderRemoval(core, folder)}
-        style={styles.button}
-      />
-    </View>
+    <ScanControls
+      progress={progress ?? null}
+      recoveryAction={folder.status === 'disconnected' ? reconnection : null}
+      onRescan={() => requestFolderRescan(core, folder)}
+      onCancel={() => core.folders.cancelScan(folder.id)}
+      onRemove={() => requestFolderRemoval(core, folder)}
+    />
   );
 }
 
@@ -106,6 +82,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  button: { flexGrow: 1 },
 });

@@ -24,7 +24,7 @@ export function FoldersScreen(): ReactNode {
       <Screen title="Folders">
         <EmptyState
           icon={Folder}
-          title="No folders"
+          title="No folders yet"
           message="Add a folder to play its music where it is, without copying it."
         >
           <Button label="Add folder" icon={FolderPlus} variant="filled" onPress={addFolder} />

@@ -1,8 +1,8 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { NoSearchResults } from '../../components/ui/NoSearchResults';
 import { QueryView } from '../../components/ui/QueryView';
 import { TabScreen } from '../../components/ui/TabScreen';
 import { useLocationFilterStore, type LibraryTabState } from '../../stores/useLibraryTab';
@@ -37,13 +37,8 @@ export function LibraryTabScreen<Row>({
     if (rows.rowCount > 0)
       return <LibraryList tab={tab} query={query} rows={rows} renderList={children} />;
     if (query.searchText !== '') {
-      return (
-        <EmptyState
-          icon={SearchX}
-          title="No results"
-          message={`No ${tab} ${query.isOnDeviceOnly ? 'on this phone ' : ''}match “${query.searchText.trim()}”. Check the spelling, or try fewer words.`}
-        />
-      );
+      const subject = query.isOnDeviceOnly ? `${tab} on this phone` : tab;
+      return <NoSearchResults subject={subject} searchText={query.searchText} />;
     }
     if (query.isOnDeviceOnly) {
       return (

@@ -1,13 +1,11 @@
 import { createPlayableList } from '@linnet/core/playback/PlaybackState';
 import type { LibraryItem } from '@linnet/core/model/LibraryItem';
-import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import { useMemo, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { getItemSubtitle, joinDetails } from '../../components/items/itemLabels';
 import { ItemRow } from '../../components/items/ItemRow';
 import { PlayButtons } from '../../components/items/PlayButtons';
-import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
@@ -17,6 +15,7 @@ import { formatCount } from '../../messages/formatValues';
 import { useSelectionSource } from '../../stores/selectionStore';
 import { useCore } from '../../stores/useCore';
 import { useCoreQuery } from '../../stores/useCoreQuery';
+import { BrowseSongsButton } from '../library/BrowseSongsButton';
 
 const TITLE = 'Recently played';
 
@@ -55,7 +54,6 @@ function PlayedItemList({ items }: { items: PlayedItem[] }): ReactNode {
 
 export function RecentlyPlayedScreen(): ReactNode {
   const { playback } = useCore();
-  const navigation = useNavigation();
   const playedItems = useCoreQuery({
     key: ['recentlyPlayed'],
     topics: ['history', 'tracks', 'stations'],
@@ -77,11 +75,7 @@ export function RecentlyPlayedScreen(): ReactNode {
               title="Nothing played yet"
               message="Songs and stations appear here after you’ve listened for 30 seconds."
             >
-              <Button
-                label="Browse songs"
-                variant="filled"
-                onPress={() => navigation.navigate('Tabs', { screen: 'Songs' }, { pop: true })}
-              />
+              <BrowseSongsButton />
             </EmptyState>
           )
         }

@@ -40,9 +40,9 @@ describe('Now Playing', () => {
   it('marks the song as a favorite', async () => {
     await renderPlayer();
 
-    await pressButton('Add to favorites');
+    await pressButton('Add to Favorites');
 
-    expect(screen.getByRole('button', { name: 'Remove from favorites' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Remove from Favorites' })).toBeOnTheScreen();
   });
 
   it('cycles through the repeat modes', async () => {

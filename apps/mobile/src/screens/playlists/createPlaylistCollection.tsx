@@ -16,8 +16,8 @@ export function createPlaylistCollection(
 ): Collection {
   async function requestDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: 'Delete this playlist?',
-      message: `“${playlist.name}” will be deleted. Its songs stay in your library.`,
+      title: `Delete “${playlist.name}”?`,
+      message: 'Its songs stay in your library.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });

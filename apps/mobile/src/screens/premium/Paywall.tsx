@@ -1,4 +1,4 @@
-import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
+import Download from 'lucide-react-native/icons/download';
 import Radio from 'lucide-react-native/icons/radio';
 import Server from 'lucide-react-native/icons/server';
 import type { ReactNode } from 'react';
@@ -17,7 +17,7 @@ const BENEFITS = [
     description: 'Stream from a NAS or any WebDAV server, with no syncing first.',
   },
   {
-    icon: CircleArrowDown,
+    icon: Download,
     title: 'Downloads',
     description: 'Keep songs from your server on your phone for offline listening.',
   },

@@ -7,6 +7,7 @@ import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from
 import { FlatList, StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../components/items/itemLabels';
 import { LIST_WINDOW_PROPS } from '../../components/lists/listWindow';
+import { NoSearchResults } from '../../components/ui/NoSearchResults';
 import { SearchField } from '../../components/ui/SearchField';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { formatCount, formatInteger } from '../../messages/formatValues';
@@ -15,7 +16,6 @@ import { ImportFileCard } from './ImportFileCard';
 import { ImportFooter } from './ImportFooter';
 import { ImportPreviewRow } from './ImportPreviewRow';
 import { ListCaption } from './ListCaption';
-import { NoMatchingStations } from './NoMatchingStations';
 
 /** A shorter list needs no search field. */
 const MIN_SEARCHABLE_COUNT = 20;
@@ -81,7 +81,7 @@ export function ImportPreview({ fileName, preview }: ImportPreviewProps): ReactN
         button={checkableEntries.length > 0 ? toggleAllButton : null}
       />
       {listedEntries.length === 0 ? (
-        <NoMatchingStations />
+        <NoSearchResults subject="stations" searchText={deferredSearchText} />
       ) : (
         <FlatList
           {...LIST_WINDOW_PROPS}

@@ -4,12 +4,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { joinDetails } from '../../components/items/itemLabels';
 import { PagedList } from '../../components/lists/PagedList';
+import { NoSearchResults } from '../../components/ui/NoSearchResults';
 import { formatCount } from '../../messages/formatValues';
 import { startSelection, useSelectionSource, useSelectionStore } from '../../stores/selectionStore';
 import { useCore } from '../../stores/useCore';
 import type { PagedRows } from '../../stores/usePagedRows';
 import { ListCaption } from './ListCaption';
-import { NoMatchingStations } from './NoMatchingStations';
 import { StationRow } from './StationRow';
 import { useIsDeletingStations, useStationDeletion } from './useStationDeletion';
 
@@ -40,7 +40,7 @@ export function StationList({ rows, searchText }: StationListProps): ReactNode {
     },
   ]);
 
-  if (rows.rowCount === 0) return <NoMatchingStations />;
+  if (rows.rowCount === 0) return <NoSearchResults subject="stations" searchText={searchText} />;
   return (
     <>
       <ListCaption

@@ -3,14 +3,11 @@ import type { ScanRootState } from '@linnet/core/webdav/scanRootService';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Folder from 'lucide-react-native/icons/folder';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../components/items/itemLabels';
-import { ScanProgressView } from '../../components/ScanProgressView';
+import { ScanControls } from '../../components/ScanControls';
 import { showScanToast } from '../../components/showScanToast';
-import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { CardRow } from '../../components/ui/CardRow';
 import { formatTimeAgo } from '../../messages/formatTimeAgo';
@@ -53,29 +50,13 @@ export function ScanRootCard({ server, root }: ScanRootCardProps): ReactNode {
         onPress={() => navigation.navigate('RemoteBrowser', { serverId, path, documentId })}
       />
       <View style={styles.controls}>
-        {progress ? (
-          <ScanProgressView progress={progress} onCancel={() => scanRoots.cancelScan(id)} />
-        ) : (
-          <View style={styles.buttons}>
-            <Button
-              label="Rescan"
-              icon={RefreshCw}
-              size="small"
-              isDisabled={removal.isPending}
-              onPress={() => void scanRoots.rescanRoot(id).then(showScanToast, showErrorToast)}
-              style={styles.button}
-            />
-            <Button
-              label="Remove"
-              icon={Trash}
-              variant="destructive"
-              size="small"
-              isBusy={removal.isPending}
-              onPress={removal.mutate}
-              style={styles.button}
-            />
-          </View>
-        )}
+        <ScanControls
+          progress={progress}
+          isRemoving={removal.isPending}
+          onRescan={() => void scanRoots.rescanRoot(id).then(showScanToast, showErrorToast)}
+          onCancel={() => scanRoots.cancelScan(id)}
+          onRemove={removal.mutate}
+        />
       </View>
     </Card>
   );
@@ -83,6 +64,4 @@ export function ScanRootCard({ server, root }: ScanRootCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  button: { flexGrow: 1 },
 });

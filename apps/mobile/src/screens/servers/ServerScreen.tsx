@@ -19,6 +19,7 @@ import { useCore } from '../../stores/useCore';
 import { spacing } from '../../theme/tokens';
 import { ConnectionCard } from './ConnectionCard';
 import { requestServerRemoval } from './dialogs/removalDialogs';
+import { RemovedServerScreen } from './RemovedServerScreen';
 import { ScanRootCard } from './ScanRootCard';
 import { ServerHero } from './ServerHero';
 import { useServer } from './serverQueries';
@@ -71,7 +72,7 @@ export function ServerScreen(): ReactNode {
   const { serverId } = useRoute<RouteOf<'Server'>>().params;
   const navigation = useNavigation();
   const server = useServer(serverId);
-  if (!server) return <Screen title="Server removed">{null}</Screen>;
+  if (!server) return <RemovedServerScreen />;
 
   const editServer = (): void => navigation.navigate('ServerForm', { serverId });
   return (

@@ -17,8 +17,8 @@ import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Notice } from '../../components/ui/Notice';
 import { QueryView } from '../../components/ui/QueryView';
+import { ScreenFooter } from '../../components/ui/ScreenFooter';
 import { Text } from '../../components/ui/Text';
-import { useContentBottomPadding } from '../../hooks/useContentBottomPadding';
 import { formatCount, formatInteger } from '../../messages/formatValues';
 import { useCore } from '../../stores/useCore';
 import { useGrowingList } from '../../stores/useGrowingList';
@@ -65,7 +65,6 @@ interface CleanupReviewProps {
 export function CleanupReview({ warnings, onFinish }: CleanupReviewProps): ReactNode {
   const { cleanup } = useCore();
   const navigation = useNavigation();
-  const paddingBottom = useContentBottomPadding();
   const protectOnCleanup = useSettings((settings) => settings.protectOnCleanup);
   const removal = useMutation({ mutationFn: cleanup.removeMissingTracks, onSuccess: onFinish });
   const { query, loadMore } = useGrowingList({
@@ -116,7 +115,7 @@ export function CleanupReview({ warnings, onFinish }: CleanupReviewProps): React
                 </View>
               }
             />
-            <View style={[styles.page, { paddingBottom }]}>
+            <ScreenFooter>
               <Button
                 label="Clean up"
                 variant="filled"
@@ -124,7 +123,7 @@ export function CleanupReview({ warnings, onFinish }: CleanupReviewProps): React
                 isBusy={removal.isPending}
                 onPress={() => removal.mutate({ protectOnCleanup })}
               />
-            </View>
+            </ScreenFooter>
           </>
         );
       }}

@@ -55,7 +55,7 @@ function FavoriteButton({ item }: ItemProps): ReactNode {
       size={24}
       color={isFavorite ? 'accentText' : 'textPrimary'}
       isFilled={isFavorite}
-      label={isFavorite ? 'Remove from favorites' : 'Add to favorites'}
+      label={isFavorite ? 'Remove from Favorites' : 'Add to Favorites'}
       onPress={toggleFavorite}
       style={styles.favorite}
     />

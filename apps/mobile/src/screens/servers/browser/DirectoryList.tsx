@@ -1,11 +1,11 @@
 import type { SourceEntry } from '@linnet/core/scanner/LibrarySource';
 import { createSearchKey, splitSearchTerms } from '@linnet/core/text/textKeys';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { LIST_WINDOW_PROPS } from '../../../components/lists/listWindow';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { NoSearchResults } from '../../../components/ui/NoSearchResults';
 import { SearchField } from '../../../components/ui/SearchField';
 import { useContentBottomPadding } from '../../../hooks/useContentBottomPadding';
 import { formatCount } from '../../../messages/formatValues';
@@ -61,7 +61,7 @@ export function DirectoryList({ directory }: DirectoryListProps): ReactNode {
     const message =
       unsupportedFiles.length === 0
         ? 'It contains no songs and no other folders.'
-        : `It contains only ${formatCount(unsupportedFiles.length, 'file')} that Linnet can’t play.`;
+        : `It contains ${formatCount(unsupportedFiles.length, 'file')}, but nothing that Linnet can play.`;
     return <EmptyState icon={FolderOpen} title="No music in this folder" message={message} />;
   }
   return (
@@ -73,12 +73,7 @@ export function DirectoryList({ directory }: DirectoryListProps): ReactNode {
       )}
       {searchTerms.length === 0 && <LibraryPanel directory={directory} />}
       {matchingRows.length === 0 ? (
-        <EmptyState
-          icon={SearchX}
-          tone="neutral"
-          title="No results"
-          message={`Nothing in this folder matches “${searchText.trim()}”.`}
-        />
+        <NoSearchResults subject="songs or folders" searchText={searchText} />
       ) : (
         <FlatList
           {...LIST_WINDOW_PROPS}

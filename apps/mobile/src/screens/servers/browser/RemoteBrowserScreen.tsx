@@ -2,7 +2,7 @@ import type { WebDavServer } from '@linnet/core/model/WebDavServer';
 import type { SourceLocation } from '@linnet/core/scanner/LibrarySource';
 import { useRoute } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
+import Download from 'lucide-react-native/icons/download';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -13,6 +13,7 @@ import type { RouteOf } from '../../../navigation/routes';
 import { useCore } from '../../../stores/useCore';
 import { usePalette } from '../../../theme/ThemeContext';
 import { sizes } from '../../../theme/tokens';
+import { RemovedServerScreen } from '../RemovedServerScreen';
 import { useServerCondition } from '../serverCondition';
 import { getDirectoryTitle } from '../serverLabels';
 import { useServer } from '../serverQueries';
@@ -36,7 +37,7 @@ function DownloadAllButton({ directory }: { directory: RemoteDirectory }): React
         style={styles.spinner}
       />
     );
-  return <IconButton icon={CircleArrowDown} label="Download all songs" onPress={mutate} />;
+  return <IconButton icon={Download} label="Download all songs" onPress={mutate} />;
 }
 
 interface RemoteBrowserProps {
@@ -94,11 +95,7 @@ function RemoteBrowser({ server, location }: RemoteBrowserProps): ReactNode {
 export function RemoteBrowserScreen(): ReactNode {
   const { serverId, ...location } = useRoute<RouteOf<'RemoteBrowser'>>().params;
   const server = useServer(serverId);
-  return server ? (
-    <RemoteBrowser server={server} location={location} />
-  ) : (
-    <Screen title="Server removed">{null}</Screen>
-  );
+  return server ? <RemoteBrowser server={server} location={location} /> : <RemovedServerScreen />;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import type { Core } from '@linnet/core/createCore';
 import { createTrackReference } from '@linnet/core/model/ItemReference';
 import type { TrackSummary } from '@linnet/core/model/Track';
 import { playRemoteFiles } from '@linnet/core/webdav/playRemoteFiles';
-import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
+import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import {
@@ -98,7 +98,7 @@ export function getFileActions(
         onPress: () => requestDownloadDeletion(core, track.id),
       }
     : {
-        icon: CircleArrowDown,
+        icon: Download,
         label: 'Download',
         onPress: () => void downloadFiles(core, directory, [file]).catch(showErrorToast),
       };

@@ -1,0 +1,20 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { EmptyState } from './EmptyState';
+
+interface NoSearchResultsProps {
+  /** What was searched, in the plural: "songs" or "albums on this phone". */
+  subject: string;
+  searchText: string;
+}
+
+export function NoSearchResults({ subject, searchText }: NoSearchResultsProps): ReactNode {
+  return (
+    <EmptyState
+      icon={SearchX}
+      tone="neutral"
+      title="No results"
+      message={`No ${subject} match “${searchText.trim()}”. Check the spelling, or try fewer words.`}
+    />
+  );
+}
