@@ -9,5 +9,7 @@ export type SelectableItem = ItemReference & { entryId?: number };
 export interface ItemCommand {
   icon: LucideIcon;
   label: string;
+  /** Replaces `label` in the selection bar. */
+  shortLabel?: string;
   run: (core: Core, items: readonly SelectableItem[]) => void;
 }

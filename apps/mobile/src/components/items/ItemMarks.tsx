@@ -3,6 +3,7 @@ import type { TrackSummary } from '@linnet/core/model/Track';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import Cloud from 'lucide-react-native/icons/cloud';
+import Heart from 'lucide-react-native/icons/heart';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -44,6 +45,9 @@ export function ItemMarks({
     <>
       {isCurrent && <Mark label="Playing" icon={AudioLines} size={16} color="accentText" />}
       {item.itemType === 'station' && showsLiveBadge && <Badge label="LIVE" />}
+      {item.itemType === 'track' && item.track.isFavorite && (
+        <Mark label="Favorite" icon={Heart} size={12} color="accentText" isFilled />
+      )}
       {item.itemType === 'track' && <LocationMark track={item.track} />}
       {item.itemType === 'track' && item.track.durationMs > 0 && showsDuration && (
         <Text variant="caption" color="textTertiary" isTabular>

@@ -1,24 +1,16 @@
 import type { LibraryItem } from '@linnet/core/model/LibraryItem';
-import Heart from 'lucide-react-native/icons/heart';
-import HeartOff from 'lucide-react-native/icons/heart-off';
 import Star from 'lucide-react-native/icons/star';
 import StarOff from 'lucide-react-native/icons/star-off';
 import type { ReactNode } from 'react';
 import { useNativeUi } from '../../hooks/useNativeUi';
 import { openOverlay } from '../../stores/overlayStore';
-import { showErrorToast, showToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import { sizes } from '../../theme/tokens';
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 import { ItemArtwork } from './ItemArtwork';
-import { ITEM_COMMANDS } from './itemCommands';
+import { FAVORITE, ITEM_COMMANDS, UNFAVORITE } from './itemCommands';
 import { getItemSubtitle, getItemTitle } from './itemLabels';
 import { useTrackActions } from './useTrackActions';
-
-const FAVORITE_ICONS = {
-  track: { add: Heart, remove: HeartOff },
-  station: { add: Star, remove: StarOff },
-};
 
 interface ItemMenuProps {
   item: LibraryItem;
@@ -30,11 +22,12 @@ function ItemMenu({ item, extraActions }: ItemMenuProps): ReactNode {
   const { triggerHaptic } = useNativeUi();
   const trackActions = useTrackActions(item);
   const { isFavorite } = item.itemType === 'track' ? item.track : item.station;
+  const favoriteCommand = isFavorite ? UNFAVORITE : FAVORITE;
+  const stationIcon = isFavorite ? StarOff : Star;
 
-  async function toggleFavorite(): Promise<void> {
+  function toggleFavorite(): void {
     triggerHaptic();
-    await core.library.setFavorite([item], !isFavorite);
-    showToast(isFavorite ? 'Removed from Favorites' : 'Added to Favorites');
+    favoriteCommand.run(core, [item]);
   }
 
   const actions: SheetAction[] = [
@@ -44,9 +37,9 @@ function ItemMenu({ item, extraActions }: ItemMenuProps): ReactNode {
       onPress: () => run(core, [item]),
     })),
     {
-      icon: FAVORITE_ICONS[item.itemType][isFavorite ? 'remove' : 'add'],
-      label: isFavorite ? 'Remove from Favorites' : 'Favorite',
-      onPress: () => void toggleFavorite().catch(showErrorToast),
+      icon: item.itemType === 'station' ? stationIcon : favoriteCommand.icon,
+      label: favoriteCommand.label,
+      onPress: toggleFavorite,
     },
     ...trackActions.filter((action) => !action.isDestructive),
     ...extraActions,

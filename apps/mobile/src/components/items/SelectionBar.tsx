@@ -13,7 +13,7 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { ScalePressable } from '../ui/ScalePressable';
 import { Text } from '../ui/Text';
-import { DOWNLOAD, ITEM_COMMANDS } from './itemCommands';
+import { DOWNLOAD, FAVORITE, ITEM_COMMANDS } from './itemCommands';
 
 /** The count and commands of the selected rows. Render it only in selection mode. */
 export function SelectionBar(): ReactNode {
@@ -22,7 +22,9 @@ export function SelectionBar(): ReactNode {
   const { selectedItems, extraCommands } = useSelectionStore();
   const items = [...(selectedItems?.values() ?? [])];
   const canDownload = useHasRemoteTracks() && items.some((item) => item.itemType === 'track');
-  const commands = [...ITEM_COMMANDS, ...(canDownload ? [DOWNLOAD] : []), ...extraCommands];
+  // Five commands fit the narrowest phone, so a screen's own command replaces Favorite.
+  const lastCommands = extraCommands.length > 0 ? extraCommands : [FAVORITE];
+  const commands = [...ITEM_COMMANDS, ...(canDownload ? [DOWNLOAD] : []), ...lastCommands];
   const selectAllItems = useMutation({ mutationFn: selectAll });
   useBackButton(endSelection);
 
@@ -43,6 +45,7 @@ export function SelectionBar(): ReactNode {
           size="small"
           isBusy={selectAllItems.isPending}
           onPress={selectAllItems.mutate}
+          style={styles.selectAll}
         />
         <Button label="Done" variant="text" size="small" onPress={endSelection} />
       </View>
@@ -50,13 +53,14 @@ export function SelectionBar(): ReactNode {
         {commands.map((command) => (
           <ScalePressable
             key={command.label}
+            aria-label={command.label}
             disabled={items.length === 0}
             onPress={() => runCommand(command)}
             style={styles.command}
           >
             <Icon icon={command.icon} size={22} />
             <Text variant="label" color="textSecondary" isCentered maxFontSizeMultiplier={1.2}>
-              {command.label}
+              {command.shortLabel ?? command.label}
             </Text>
           </ScalePressable>
         ))}
@@ -76,6 +80,14 @@ const useStyles = createThemedStyles((palette) => ({
   },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg },
   count: { flex: 1 },
+  // Gives part of the button's padding to the count.
+  selectAll: { marginHorizontal: -spacing.md },
   commands: { flexDirection: 'row', paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
-  command: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
+  command: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
 }));

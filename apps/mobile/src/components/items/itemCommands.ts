@@ -1,9 +1,11 @@
 import Download from 'lucide-react-native/icons/download';
+import Heart from 'lucide-react-native/icons/heart';
+import HeartOff from 'lucide-react-native/icons/heart-off';
 import ListEnd from 'lucide-react-native/icons/list-end';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import ListStart from 'lucide-react-native/icons/list-start';
 import type { ItemCommand } from '../../stores/ItemCommand';
-import { showToast } from '../../stores/toasts';
+import { showErrorToast, showToast } from '../../stores/toasts';
 import { requestDownload } from '../downloads/downloadActions';
 import { openAddToPlaylistSheet } from '../playlists/AddToPlaylistSheet';
 import { describeItems } from './itemLabels';
@@ -20,6 +22,7 @@ const PLAY_NEXT: ItemCommand = {
 export const ADD_TO_QUEUE: ItemCommand = {
   icon: ListEnd,
   label: 'Add to queue',
+  shortLabel: 'Queue',
   run({ playback }, items) {
     playback.addToQueue(items);
     showToast(`${describeItems(items)} added to the queue`);
@@ -29,7 +32,31 @@ export const ADD_TO_QUEUE: ItemCommand = {
 const ADD_TO_PLAYLIST: ItemCommand = {
   icon: ListPlus,
   label: 'Add to playlist',
+  shortLabel: 'Playlist',
   run: (_core, items) => openAddToPlaylistSheet(items),
+};
+
+export const FAVORITE: ItemCommand = {
+  icon: Heart,
+  label: 'Favorite',
+  run({ library }, items) {
+    library.setFavorite(items, true).then(() => showToast('Added to Favorites'), showErrorToast);
+  },
+};
+
+export const UNFAVORITE: ItemCommand = {
+  icon: HeartOff,
+  label: 'Remove from Favorites',
+  shortLabel: 'Remove',
+  run({ library }, items) {
+    const action = {
+      label: 'Undo',
+      onPress: () => void library.setFavorite(items, true).catch(showErrorToast),
+    };
+    library
+      .setFavorite(items, false)
+      .then(() => showToast('Removed from Favorites', { action }), showErrorToast);
+  },
 };
 
 export const DOWNLOAD: ItemCommand = {

@@ -2,6 +2,7 @@ import type { ItemCounts } from '@linnet/core/model/ItemCounts';
 import type { LibraryItem } from '@linnet/core/model/LibraryItem';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
+import { UNFAVORITE } from '../../components/items/itemCommands';
 import { formatItemCounts } from '../../components/items/itemLabels';
 import { ListItemRow } from '../../components/items/ListItemRow';
 import { PlayButtons } from '../../components/items/PlayButtons';
@@ -25,7 +26,7 @@ function FavoriteList({
     itemCount: counts.itemCount,
     loadItems: library.listFavoriteReferences,
   };
-  useSelectionSource(list);
+  useSelectionSource(list, [UNFAVORITE]);
   return (
     <PagedList
       rows={rows}
