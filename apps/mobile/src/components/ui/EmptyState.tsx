@@ -7,24 +7,28 @@ import type { Tone } from '../../theme/tones';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
-interface EmptyStateProps {
-  icon: LucideIcon;
+interface IllustratedStateProps {
+  illustration: ReactNode;
   title: string;
   message: string;
-  tone?: Tone;
   /** Buttons. */
   children?: ReactNode;
 }
 
 /** Fills the rest of a screen. */
-export function EmptyState({ icon, title, message, tone, children }: EmptyStateProps): ReactNode {
+export function IllustratedState({
+  illustration,
+  title,
+  message,
+  children,
+}: IllustratedStateProps): ReactNode {
   const paddingBottom = useContentBottomPadding() + spacing.xxxl;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
-      <IconTile icon={icon} size={80} tone={tone} isRound />
+      {illustration}
       <Text role="heading" variant="title" isCentered style={styles.title}>
         {title}
       </Text>
@@ -33,6 +37,21 @@ export function EmptyState({ icon, title, message, tone, children }: EmptyStateP
       </Text>
       <View style={styles.actions}>{children}</View>
     </ScrollView>
+  );
+}
+
+interface EmptyStateProps extends Omit<IllustratedStateProps, 'illustration'> {
+  icon: LucideIcon;
+  tone?: Tone;
+}
+
+/** An `IllustratedState` with an icon on a tinted disc. */
+export function EmptyState({ icon, tone, ...props }: EmptyStateProps): ReactNode {
+  return (
+    <IllustratedState
+      illustration={<IconTile icon={icon} size={80} tone={tone} isRound />}
+      {...props}
+    />
   );
 }
 

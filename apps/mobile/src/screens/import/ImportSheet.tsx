@@ -1,5 +1,6 @@
 import FileMusic from 'lucide-react-native/icons/file-music';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Server from 'lucide-react-native/icons/server';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ScanProgressView } from '../../components/ScanProgressView';
@@ -9,9 +10,12 @@ import { Card } from '../../components/ui/Card';
 import { CardRow } from '../../components/ui/CardRow';
 import { Sheet } from '../../components/ui/Sheet';
 import { useOverlay } from '../../components/ui/useOverlay';
+import { openScreen } from '../../navigation/openScreen';
 import { pickFileImport, pickFolderImport, useImportStore } from '../../stores/importStore';
+import { useSettings } from '../../stores/useSettings';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
+import { PremiumLock } from '../premium/PremiumLock';
 
 const TITLES = { choosing: 'Add music', running: 'Adding music', finished: 'Import summary' };
 
@@ -23,6 +27,7 @@ export function ImportSheet({ onPick }: ImportSheetProps): ReactNode {
   const state = useImportStore();
   const { close } = useOverlay();
   const styles = useStyles();
+  const isPremium = useSettings((settings) => settings.premium);
 
   return (
     <Sheet title={TITLES[state.step]}>
@@ -41,8 +46,17 @@ export function ImportSheet({ onPick }: ImportSheetProps): ReactNode {
               <CardRow
                 icon={FolderPlus}
                 title="Add folder"
-                subtitle="Play a folder where it is, without copying"
+                subtitle="Play music where it is"
                 onPress={() => onPick(pickFolderImport)}
+              />
+            </Card>
+            <Card style={styles.choice}>
+              <CardRow
+                icon={Server}
+                title="Use a server"
+                subtitle="Stream from your NAS"
+                trailing={isPremium ? undefined : <PremiumLock />}
+                onPress={() => openScreen('Servers')}
               />
             </Card>
           </>

@@ -1,20 +1,50 @@
+import Disc3 from 'lucide-react-native/icons/disc-3';
 import FileMusic from 'lucide-react-native/icons/file-music';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
-import Music from 'lucide-react-native/icons/music';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppIcon } from '../../components/AppMark';
+import { Artwork } from '../../components/Artwork';
 import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { IllustratedState } from '../../components/ui/EmptyState';
+import { SkeletonRows } from '../../components/ui/SkeletonRows';
 import { pickFileImport, pickFolderImport } from '../../stores/importStore';
 import { useCore } from '../../stores/useCore';
+import { useIsScanning } from '../../stores/useIsScanning';
+import { ICON_CORNER_RATIO } from '../../theme/appMark';
+import { radius, shadows, spacing } from '../../theme/tokens';
 import { startImport } from '../import/openImportSheet';
+
+const APP_ICON_SIZE = 108;
+
+/** The app icon in front of two covers. */
+function CoverFan(): ReactNode {
+  const coverProps = { artworkPath: null, size: 88, borderRadius: radius.xl };
+  return (
+    <View style={styles.fan}>
+      <View style={styles.leftCover}>
+        <Artwork {...coverProps} name="Albums" placeholderIcon={Disc3} />
+      </View>
+      <View style={styles.appIcon}>
+        <AppIcon size={APP_ICON_SIZE} />
+      </View>
+      <View style={styles.rightCover}>
+        <Artwork {...coverProps} name="Songs" />
+      </View>
+    </View>
+  );
+}
 
 export function NoMusicState(): ReactNode {
   const core = useCore();
+  const isScanning = useIsScanning();
+  if (isScanning) return <SkeletonRows />;
+
   return (
-    <EmptyState
-      icon={Music}
+    <IllustratedState
+      illustration={<CoverFan />}
       title="No music yet"
-      message="Bring the music you own. It stays on your phone and plays without a connection."
+      message="Bring the music you own. It stays on your phone and plays offline."
     >
       <Button
         label="Import files"
@@ -27,6 +57,13 @@ export function NoMusicState(): ReactNode {
         icon={FolderPlus}
         onPress={() => startImport(core, pickFolderImport)}
       />
-    </EmptyState>
+    </IllustratedState>
   );
 }
+
+const styles = StyleSheet.create({
+  fan: { flexDirection: 'row', alignItems: 'flex-end', marginBottom: spacing.sm },
+  leftCover: { marginRight: -spacing.lg, transform: [{ rotate: '-10deg' }] },
+  rightCover: { marginLeft: -spacing.lg, transform: [{ rotate: '10deg' }] },
+  appIcon: { zIndex: 1, borderRadius: APP_ICON_SIZE * ICON_CORNER_RATIO, boxShadow: shadows.cover },
+});

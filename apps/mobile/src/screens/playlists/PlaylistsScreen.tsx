@@ -1,3 +1,4 @@
+import { DEFAULT_LIST_QUERY } from '@linnet/core/model/ListQuery';
 import type { PlaylistSummary } from '@linnet/core/model/Playlist';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,11 +14,13 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { IconTile } from '../../components/ui/IconTile';
 import { openScreen } from '../../navigation/openScreen';
 import { useCore } from '../../stores/useCore';
+import { useCoreQuery } from '../../stores/useCoreQuery';
 import { useLibraryTab } from '../../stores/useLibraryTab';
 import { PLAYLIST_TOPICS } from '../../stores/usePlaylist';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, sizes } from '../../theme/tokens';
 import { LibraryTabScreen } from '../library/LibraryTabScreen';
+import { NoMusicState } from '../library/NoMusicState';
 import { createPlaylistCollection } from './createPlaylistCollection';
 
 function NewPlaylistCell(): ReactNode {
@@ -53,15 +56,17 @@ function PlaylistCell({ playlist }: { playlist: PlaylistSummary }): ReactNode {
   );
 }
 
-export function PlaylistsScreen(): ReactNode {
-  const { playlists } = useCore();
-  const state = useLibraryTab({
-    tab: 'playlists',
-    topics: PLAYLIST_TOPICS,
-    countRows: playlists.countPlaylists,
-    loadRows: playlists.listPlaylists,
+function NoPlaylistsState(): ReactNode {
+  const { library } = useCore();
+  const { data: songCount, isPending } = useCoreQuery({
+    key: ['songCount'],
+    topics: ['tracks'],
+    load: () => library.countSongs(DEFAULT_LIST_QUERY),
   });
-  const emptyState = (
+  if (isPending) return null;
+  if (songCount === 0) return <NoMusicState />;
+
+  return (
     <EmptyState
       icon={ListMusic}
       title="No playlists yet"
@@ -75,13 +80,23 @@ export function PlaylistsScreen(): ReactNode {
       />
     </EmptyState>
   );
+}
+
+export function PlaylistsScreen(): ReactNode {
+  const { playlists } = useCore();
+  const state = useLibraryTab({
+    tab: 'playlists',
+    topics: PLAYLIST_TOPICS,
+    countRows: playlists.countPlaylists,
+    loadRows: playlists.listPlaylists,
+  });
 
   return (
     <LibraryTabScreen
       title="Playlists"
       state={state}
       skeleton={<SkeletonGrid />}
-      emptyState={emptyState}
+      emptyState={<NoPlaylistsState />}
     >
       {(listProps) => (
         <PagedGrid

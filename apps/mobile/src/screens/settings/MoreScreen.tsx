@@ -1,26 +1,25 @@
 import type { MountedFolder } from '@linnet/core/folders/folderService';
 import type { DownloadTotals } from '@linnet/core/model/Download';
 import type { WebDavServer } from '@linnet/core/model/WebDavServer';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import Folder from 'lucide-react-native/icons/folder';
 import Info from 'lucide-react-native/icons/info';
-import Lock from 'lucide-react-native/icons/lock';
 import Radio from 'lucide-react-native/icons/radio';
 import Server from 'lucide-react-native/icons/server';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { Card } from '../../components/ui/Card';
 import { CardRow } from '../../components/ui/CardRow';
-import { Icon } from '../../components/ui/Icon';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { TabScreen } from '../../components/ui/TabScreen';
 import { formatBytes, formatCount, formatInteger } from '../../messages/formatValues';
 import { useCore } from '../../stores/useCore';
 import { useCoreQuery } from '../../stores/useCoreQuery';
 import { useSettings } from '../../stores/useSettings';
+import { PremiumLock } from '../premium/PremiumLock';
 import { PremiumCard } from './PremiumCard';
 
 function describeServers(servers: WebDavServer[], isConnected: boolean): string {
@@ -69,15 +68,13 @@ export function MoreScreen(): ReactNode {
     topics: ['stations'],
     load: () => core.radio.countStations(''),
   });
-  const lock = isPremium ? undefined : (
-    <View role="img" aria-label="Locked">
-      <Icon icon={Lock} size={16} color="textTertiary" />
-    </View>
-  );
+  const lock = isPremium ? undefined : <PremiumLock />;
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
 
   return (
     <TabScreen title="More">
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         {!isPremium && <PremiumCard onPress={() => navigation.navigate('Paywall')} />}
         <Card>
           <CardRow
