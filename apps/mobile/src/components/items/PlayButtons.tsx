@@ -37,14 +37,17 @@ export function PlayButtons({ list, caption, children }: PlayButtonsProps): Reac
         accessibilityLabel="Play all"
         onPress={() => playback.playList(list, { isShuffled: false })}
       />
-      <Button
-        {...pillProps}
-        label="Shuffle"
-        icon={Shuffle}
-        accessibilityLabel="Shuffle all"
-        onPress={() => playback.playList(list, { isShuffled: true })}
-      />
-      {children}
+      {/* With large text these wrap together, so no button is left alone on a line. */}
+      <View style={[styles.group, pillProps.style]}>
+        <Button
+          {...pillProps}
+          label="Shuffle"
+          icon={Shuffle}
+          accessibilityLabel="Shuffle all"
+          onPress={() => playback.playList(list, { isShuffled: true })}
+        />
+        {children}
+      </View>
       {isCompact && (
         <Text
           variant="secondary"
@@ -69,6 +72,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.page,
     paddingVertical: spacing.xs,
   },
+  group: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   widePill: { flexGrow: 1 },
   caption: { flex: 1, minWidth: sizes.touchTarget, textAlign: 'right' },
 });

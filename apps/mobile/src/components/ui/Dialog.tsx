@@ -11,6 +11,7 @@ import { Text } from './Text';
 import { useOverlay } from './useOverlay';
 
 const INITIAL_SCALE = 0.94;
+const BUTTON_PADDING = spacing.xs;
 
 interface DialogProps {
   title: string;
@@ -79,6 +80,12 @@ const useStyles = createThemedStyles((palette) => ({
     backgroundColor: palette.surface,
   },
   content: { gap: spacing.md },
-  buttons: { flexDirection: 'row', gap: spacing.md, marginTop: spacing.page },
-  button: { flex: 1 },
+  // Two equal pills, which stack when a label needs more than half of the width.
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    margin: -BUTTON_PADDING,
+    marginTop: spacing.page - BUTTON_PADDING,
+  },
+  button: { flexGrow: 1, minWidth: '50%', padding: BUTTON_PADDING },
 }));

@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import type { ColorToken } from '../../theme/palettes';
 import { usePalette } from '../../theme/ThemeContext';
 
+/** A stroke scales with its icon, so a larger icon gets a thinner one. */
+const MAX_REGULAR_STROKE_SIZE = 32;
+
 export interface IconProps {
   icon: LucideIcon;
   size?: number;
@@ -20,7 +23,12 @@ export function Icon({
   const palette = usePalette();
   return (
     <View aria-hidden>
-      <Glyph size={size} color={palette[color]} fill={isFilled ? palette[color] : 'none'} />
+      <Glyph
+        size={size}
+        strokeWidth={size > MAX_REGULAR_STROKE_SIZE ? 1.5 : 2}
+        color={palette[color]}
+        fill={isFilled ? palette[color] : 'none'}
+      />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/useBackButton';
 import { createThemedStyles } from '../../theme/ThemeContext';
-import { radius, spacing } from '../../theme/tokens';
+import { radius, sizes, spacing } from '../../theme/tokens';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
 import { useDragToClose } from './useDragToClose';
@@ -29,25 +29,20 @@ export function Sheet({ title, header, isTall, children }: SheetProps): ReactNod
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offsetY.get() + (1 - progress.get()) * sheetHeight.get() }],
   }));
+  // At its full height, the sheet shows either all of the screen's title or none of it.
+  const paddingTop = insets.top + (isTall ? sizes.header : spacing.md);
+  const paddingBottom = Math.max(insets.bottom, spacing.lg);
   useBackButton(close);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
-    >
+    <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop }]}>
       <Scrim onPress={close} />
       <Animated.View
         role="dialog"
         aria-label={title}
         onAccessibilityEscape={close}
         onLayout={(event) => sheetHeight.set(event.nativeEvent.layout.height)}
-        style={[
-          styles.sheet,
-          isTall && styles.tall,
-          { paddingBottom: Math.max(insets.bottom, spacing.lg) },
-          slideStyle,
-        ]}
+        style={[styles.sheet, isTall && [styles.tall, { paddingBottom }], slideStyle]}
       >
         <GestureDetector gesture={gesture}>
           <View style={styles.dragArea}>
@@ -62,7 +57,11 @@ export function Sheet({ title, header, isTall, children }: SheetProps): ReactNod
         {isTall ? (
           children
         ) : (
-          <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom }}
+          >
             {children}
           </ScrollView>
         )}
