@@ -15,6 +15,10 @@ export interface Overlay {
 /** Sheets, dialogs and Now Playing, from the bottom layer to the top. */
 export const useOverlayStore = create<{ overlays: Overlay[] }>(() => ({ overlays: [] }));
 
+export function hasDarkOverlay({ overlays }: { overlays: Overlay[] }): boolean {
+  return overlays.some((overlay) => overlay.isDark && !overlay.isClosing);
+}
+
 let nextOverlayId = 1;
 
 function pushOverlay(fields: Pick<Overlay, 'content' | 'isDark' | 'onClose'>): void {
@@ -25,10 +29,7 @@ function pushOverlay(fields: Pick<Overlay, 'content' | 'isDark' | 'onClose'>): v
 
 /** `content` renders a `Sheet`, a `Dialog` or another component that calls `useOverlay`. */
 export function openOverlay(content: ReactNode, onClose?: () => void): void {
-  const isDark = useOverlayStore
-    .getState()
-    .overlays.some((overlay) => overlay.isDark && !overlay.isClosing);
-  pushOverlay({ content, isDark, onClose });
+  pushOverlay({ content, isDark: hasDarkOverlay(useOverlayStore.getState()), onClose });
 }
 
 export function openDarkOverlay(content: ReactNode): void {
