@@ -1,9 +1,13 @@
 import type { LibraryItem } from '@linnet/core/model/LibraryItem';
 import type { QueueEntry } from '@linnet/core/playback/PlaybackState';
+import { useQueryClient } from '@tanstack/react-query';
 import { useCore } from '../../../stores/useCore';
 import { useCoreQuery } from '../../../stores/useCoreQuery';
 
 const QUEUE_PAGE_SIZE = 20;
+const QUERY_NAME = 'queueItems';
+
+type QueuePage = (LibraryItem | null)[];
 
 /**
  * Loads the page of `entries` that contains `index`; the rows of one page share one query. Returns
@@ -14,14 +18,19 @@ export function useQueueItem(
   index: number,
 ): LibraryItem | null | undefined {
   const { library } = useCore();
+  const queryClient = useQueryClient();
   const offset = index - (index % QUEUE_PAGE_SIZE);
   const pageEntries = entries.slice(offset, offset + QUEUE_PAGE_SIZE);
   const page = useCoreQuery({
-    key: ['queueItems', pageEntries.map((entry) => entry.itemId)],
+    key: [QUERY_NAME, pageEntries.map((entry) => entry.itemId)],
     topics: ['tracks', 'stations'],
     load: () => library.getItems(pageEntries),
   });
-  // After an edit shifts the rows, the previous page still holds this item, at another index.
-  const item = page.data?.find((candidate) => candidate?.itemId === entries[index]?.itemId);
-  return item ?? (page.isFetching ? undefined : null);
+  const findItem = (items: QueuePage | undefined): LibraryItem | undefined =>
+    items?.find((item) => item?.itemId === entries[index]?.itemId) ?? undefined;
+  if (!page.isFetching) return findItem(page.data) ?? null;
+
+  // An edit changes the page's key and a drag remounts the row, but a cached page has this item.
+  const cachedPages = queryClient.getQueriesData<QueuePage>({ queryKey: [QUERY_NAME] });
+  return findItem(page.data) ?? findItem(cachedPages.flatMap(([, items]) => items ?? []));
 }
