@@ -41,5 +41,5 @@ const useStyles = createThemedStyles((palette) => ({
     borderColor: palette.outline,
     backgroundColor: palette.surface,
   },
-  selected: { borderColor: palette.accentText },
+  selected: { borderColor: palette.accentText, backgroundColor: palette.tint },
 }));

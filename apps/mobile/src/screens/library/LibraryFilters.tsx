@@ -5,9 +5,12 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { startTransition, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { ActionSheet } from '../../components/ui/ActionSheet';
+import { Badge } from '../../components/ui/Badge';
 import { Chip } from '../../components/ui/Chip';
 import { IconButton } from '../../components/ui/IconButton';
 import { SearchField } from '../../components/ui/SearchField';
@@ -46,6 +49,7 @@ const SORT_OPTIONS: Record<LibraryTab, SortOption[]> = {
 function LocationChips(): ReactNode {
   const { isOnDeviceOnly } = useLocationFilterStore();
   const hasRemoteTracks = useHasRemoteTracks();
+  const isConnected = useStore(useCore().network, (network) => network.isConnected);
   if (!hasRemoteTracks && !isOnDeviceOnly) return null;
   return (
     <View role="radiogroup" aria-label="Location" style={styles.row}>
@@ -59,6 +63,11 @@ function LocationChips(): ReactNode {
         isSelected={isOnDeviceOnly}
         onPress={() => useLocationFilterStore.setState({ isOnDeviceOnly: true })}
       />
+      {!isConnected && (
+        <View style={styles.status}>
+          <Badge label="Offline" icon={WifiOff} />
+        </View>
+      )}
     </View>
   );
 }
@@ -107,6 +116,7 @@ export function LibraryFilters({ tab, query, onSearchTextChange }: LibraryFilter
 }
 
 const styles = StyleSheet.create({
+  status: { alignSelf: 'center', marginLeft: 'auto', marginRight: spacing.md },
   filters: { paddingBottom: spacing.xs },
   row: {
     flexDirection: 'row',
