@@ -60,9 +60,16 @@ function LinearGradient({
 
 const backListeners = new Set<() => void>();
 
+/** On Android, React Navigation handles a Back press that has no listener. */
+function leaveScreen(): void {
+  const backButtons = document.querySelectorAll<HTMLElement>('#phone [aria-label="Back"]');
+  [...backButtons].at(-1)?.click();
+}
+
 // The Escape key acts as Android's Back button.
 window.addEventListener('keyup', (event) => {
-  if (event.key === 'Escape') [...backListeners].at(-1)?.();
+  const handleBack = [...backListeners].at(-1) ?? leaveScreen;
+  if (event.key === 'Escape') handleBack();
 });
 
 export const BROWSER_UI: NativeUi = {

@@ -64,7 +64,7 @@ body {
   }
   #panel {
     display: block;
-    width: 300px;
+    width: 320px;
     max-height: 100dvh;
     overflow-y: auto;
     color: light-dark(#161a16, #f1f5f2);
@@ -80,10 +80,18 @@ body {
     margin: 6px 0;
   }
   #panel code {
+    font-size: 11.5px;
     user-select: all;
     overflow-wrap: anywhere;
   }
-  #panel button {
+  #panel input {
+    margin: 0 4px 0 0;
+    accent-color: #0d7a42;
+    vertical-align: -2px;
+  }
+
+  #panel button,
+  #panel select {
     margin: 2px 6px 2px 0;
     padding: 7px 14px;
     border: 0;

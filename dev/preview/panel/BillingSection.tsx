@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { PURCHASE_OUTCOMES } from '../../billing.fake';
 import type { PreviewHandle } from '../previewServices';
+import { Toggle } from './Toggle';
 
 const RESPONSE_DELAYS = [
   { label: 'at once', delayMs: 0 },
@@ -25,14 +26,11 @@ export function BillingSection({ services }: PreviewHandle): ReactNode {
       <button onClick={() => setOwnership(!premium)}>
         {premium ? 'Refund the purchase' : 'Grant the purchase'}
       </button>
-      <label>
-        <input
-          type="checkbox"
-          checked={isOffline}
-          onChange={({ target }) => store.setState({ isOffline: target.checked })}
-        />{' '}
-        Store is offline
-      </label>
+      <Toggle
+        label="Store is offline"
+        isChecked={isOffline}
+        onChange={(isChecked) => store.setState({ isOffline: isChecked })}
+      />
       <label>
         Store answers{' '}
         <select

@@ -16,7 +16,7 @@ export function MusicSection({ loadCore }: PreviewHandle): ReactNode {
   return (
     <section>
       <h2>Linnet preview</h2>
-      <p>Escape acts as Android’s Back button on sheets and dialogs.</p>
+      <p>Escape acts as Android’s Back button. Hold a click for a long press.</p>
       <button onClick={() => void loadCore().then(addDemoMusic)}>Add demo music</button>
       <button onClick={resetDevice}>Fresh install</button>
     </section>

@@ -3,30 +3,12 @@ import { useStore } from 'zustand';
 import type { ServerLogin } from '../../demo/demoWebDavServer';
 import { callService } from '../deviceClient';
 import type { PreviewHandle } from '../previewServices';
+import { Toggle } from './Toggle';
 
 const SLOW_BYTES_PER_SECOND = 20_000;
 
 function callDemoServer(methodName: string, ...args: unknown[]): Promise<unknown> {
   return callService('demoWebDav', methodName, args);
-}
-
-interface ToggleProps {
-  label: string;
-  isChecked: boolean;
-  onChange: (isChecked: boolean) => void;
-}
-
-function Toggle({ label, isChecked, onChange }: ToggleProps): ReactNode {
-  return (
-    <label>
-      <input
-        type="checkbox"
-        checked={isChecked}
-        onChange={(event) => onChange(event.target.checked)}
-      />{' '}
-      {label}
-    </label>
-  );
 }
 
 export function ServerSection({ services: { networkMonitor } }: PreviewHandle): ReactNode {
