@@ -12,6 +12,7 @@ import {
   SMALL_PHONE,
   startPreviewSession,
   type Phone,
+  type PhoneSize,
   type PreviewSession,
 } from '../automation/previewSession';
 import { buildPreview } from '../previewServer/buildPreview';
@@ -22,18 +23,29 @@ const SCENARIOS_URL = new URL('./scenarios/', import.meta.url);
 const SCALE = 2;
 const ANIMATION_WAIT_MS = 350;
 const OVERVIEW_GAP = 16;
-const VARIANTS = [
-  { name: 'light', colorScheme: 'light', size: REGULAR_PHONE },
-  { name: 'dark', colorScheme: 'dark', size: REGULAR_PHONE },
-  { name: 'small-light', colorScheme: 'light', size: SMALL_PHONE },
-  { name: 'small-dark', colorScheme: 'dark', size: SMALL_PHONE },
-] as const;
+const COLOR_SCHEMES = ['light', 'dark'] as const;
+
+interface Variant {
+  /** The subdirectory of its images. */
+  name: string;
+  colorScheme: (typeof COLOR_SCHEMES)[number];
+  size: PhoneSize;
+}
+
+function listVariants(size: PhoneSize): Variant[] {
+  const prefix = size.width === SMALL_PHONE.width ? 'small-' : '';
+  return COLOR_SCHEMES.map((colorScheme) => ({ name: prefix + colorScheme, colorScheme, size }));
+}
 
 /** Writes one image per variant, and an overview that shows them side by side. */
-async function captureScreen({ page }: Pick<Phone, 'page'>, name: string): Promise<void> {
+async function captureScreen(
+  { page }: Pick<Phone, 'page'>,
+  name: string,
+  phoneSizes = [REGULAR_PHONE, SMALL_PHONE],
+): Promise<void> {
   const layers: OverlayOptions[] = [];
   let left = 0;
-  for (const variant of VARIANTS) {
+  for (const variant of phoneSizes.flatMap(listVariants)) {
     await setPhoneSize(page, variant.size);
     await page.emulateMedia({ colorScheme: variant.colorScheme });
     await setTimeout(ANIMATION_WAIT_MS);
@@ -49,7 +61,7 @@ async function captureScreen({ page }: Pick<Phone, 'page'>, name: string): Promi
   await sharp({
     create: {
       width: left - OVERVIEW_GAP * SCALE,
-      height: REGULAR_PHONE.height * SCALE,
+      height: Math.max(...phoneSizes.map((size) => size.height)) * SCALE,
       channels: 3,
       background: 'gray',
     },

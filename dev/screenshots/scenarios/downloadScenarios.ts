@@ -2,6 +2,8 @@ import { cp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { downloadSongs } from '../../automation/downloadActions';
 import { openTab, tapButton, tapRow } from '../../automation/phoneActions';
+import { openNowPlaying } from '../../automation/playerActions';
+import { configureStore } from '../../automation/radioActions';
 import { connectToServer } from '../../automation/serverActions';
 import { DEMO_MUSIC_DIRECTORY } from '../../demo/demoAlbums';
 import { startDemoWebDavServer } from '../../demo/demoWebDavServer';
@@ -36,6 +38,9 @@ export async function captureDownloads({ openPhone, captureScreen }: ScenarioToo
       window.linnet.services.networkMonitor.store.setState({ isCellular: true }),
     );
     await captureScreen(phone, 'downloads-waiting');
+    await tapRow(page, 'Use mobile data');
+    await captureScreen(phone, 'downloads-mobile-data');
+    await tapButton(page, 'Cancel');
     await tapButton(page, 'Delete all');
     await captureScreen(phone, 'downloads-delete-all');
     await tapButton(page, 'Cancel');
@@ -48,6 +53,14 @@ export async function captureDownloads({ openPhone, captureScreen }: ScenarioToo
     await openTab(page, 'Songs');
     await page.getByRole('searchbox').fill('ana');
     await captureScreen(phone, 'downloads-offline-library');
+
+    await configureStore(page, { premium: false });
+    await page.reload();
+    await page.getByRole('searchbox').fill('canopy');
+    await page.getByText('1 song').waitFor();
+    await tapButton(page, 'Play all');
+    await openNowPlaying(page);
+    await captureScreen(phone, 'player-locked');
   } finally {
     await server.close();
   }
