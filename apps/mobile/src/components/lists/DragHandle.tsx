@@ -1,4 +1,4 @@
-import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
+import Equal from 'lucide-react-native/icons/equal';
 import { use, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import {
@@ -82,7 +82,7 @@ export function DragHandle({ title }: DragHandleProps): ReactNode {
         onAccessibilityAction={runAction}
         style={styles.handle}
       >
-        <Icon icon={GripHorizontal} color="textTertiary" />
+        <Icon icon={Equal} size={22} color="textTertiary" />
       </View>
     </GestureDetector>
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { Pressable, View, type GestureResponderEvent, type PressableProps } from 'react-native';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { DISABLED_OPACITY, sizes, spacing } from '../../theme/tokens';
 import { Text } from './Text';
@@ -28,16 +28,24 @@ export function ListRow({
   buttons,
   isHighlighted,
   isDimmed,
+  onLongPress,
   ...pressableProps
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const [isPressed, setIsPressed] = useState(false);
+
+  function handleLongPress(event: GestureResponderEvent): void {
+    setIsPressed(false);
+    onLongPress?.(event);
+  }
+
   return (
     <View style={[styles.row, isHighlighted && styles.highlighted, isPressed && styles.pressed]}>
       <Pressable
         role="button"
         onPressIn={() => setIsPressed(true)}
         onPressOut={() => setIsPressed(false)}
+        onLongPress={onLongPress && handleLongPress}
         style={[
           styles.content,
           !buttons && styles.contentWithoutButtons,
