@@ -23,6 +23,10 @@ export async function capturePlaylists({ openPhone, captureScreen }: ScenarioToo
 
   await tapRow(page, '雨の日');
   await captureScreen(phone, 'playlist-empty');
+  await tapButton(page, 'Add songs');
+  await page.getByRole('checkbox', { name: /^Arcs/ }).tap();
+  await captureScreen(phone, 'playlist-add-songs');
+  await page.keyboard.press('Escape');
   await tapButton(page, 'Back');
 
   await tapRow(page, 'Sunday morning');

@@ -12,14 +12,21 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  /** Set in a sheet, whose color is the default fill of the field. */
+  isOnSurface?: boolean;
 }
 
 /** Fills the free width of a row. */
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+  isOnSurface,
+}: SearchFieldProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.field}>
-      <View style={styles.background} />
+      <View style={[styles.background, isOnSurface && styles.controlFill]} />
       <Icon icon={Search} size={18} color="textTertiary" />
       <TextInput
         role="searchbox"
@@ -66,4 +73,5 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: radius.md,
     backgroundColor: palette.surface,
   },
+  controlFill: { backgroundColor: palette.controlBackground },
 }));

@@ -2,6 +2,7 @@ import type { PlayableList } from '@linnet/core/playback/PlaybackState';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import ListPlus from 'lucide-react-native/icons/list-plus';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,10 +14,12 @@ import { ListItemRow } from '../../components/items/ListItemRow';
 import { DragHandle } from '../../components/lists/DragHandle';
 import { PendingRow } from '../../components/lists/PendingRow';
 import { ReorderList } from '../../components/lists/ReorderList';
+import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { useContentBottomPadding } from '../../hooks/useContentBottomPadding';
 import { formatTotalDuration } from '../../messages/formatValues';
 import type { RouteOf } from '../../navigation/routes';
+import { openOverlay } from '../../stores/overlayStore';
 import { useSelectionSource } from '../../stores/selectionStore';
 import { useCore } from '../../stores/useCore';
 import {
@@ -27,7 +30,7 @@ import {
   type PlaylistContents,
 } from '../../stores/usePlaylist';
 import { sizes } from '../../theme/tokens';
-import { BrowseSongsButton } from '../library/BrowseSongsButton';
+import { AddSongsSheet } from './AddSongsSheet';
 import { createPlaylistCollection } from './createPlaylistCollection';
 import { createRemoveCommand } from './createRemoveCommand';
 
@@ -78,9 +81,14 @@ function PlaylistContent({ playlist, entryIds }: PlaylistContents): ReactNode {
         <EmptyState
           icon={ListPlus}
           title="This playlist is empty"
-          message="Choose Add to playlist in the menu of a song or album."
+          message="Pick songs from your library, then drag them into the order you like."
         >
-          <BrowseSongsButton />
+          <Button
+            label="Add songs"
+            icon={Plus}
+            variant="filled"
+            onPress={() => openOverlay(<AddSongsSheet playlist={playlist} />)}
+          />
         </EmptyState>
       )}
     </>

@@ -1,13 +1,16 @@
 import type { Core } from '@linnet/core/createCore';
 import type { PlaylistSummary } from '@linnet/core/model/Playlist';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { Collection } from '../../components/collections/Collection';
 import { formatItemCounts } from '../../components/items/itemLabels';
 import { PlaylistArtwork } from '../../components/playlists/PlaylistArtwork';
 import { openRenamePlaylistDialog } from '../../components/playlists/PlaylistNameDialog';
 import { requestConfirmation } from '../../components/ui/requestConfirmation';
+import { openOverlay } from '../../stores/overlayStore';
 import { showErrorToast, showToast } from '../../stores/toasts';
+import { AddSongsSheet } from './AddSongsSheet';
 
 export function createPlaylistCollection(
   { playlists }: Core,
@@ -39,6 +42,11 @@ export function createPlaylistCollection(
       <PlaylistArtwork playlist={playlist} size={size} borderRadius={borderRadius} />
     ),
     extraActions: [
+      {
+        icon: Plus,
+        label: 'Add songs',
+        onPress: () => openOverlay(<AddSongsSheet playlist={playlist} />),
+      },
       { icon: Pencil, label: 'Rename', onPress: () => openRenamePlaylistDialog(playlist) },
       {
         icon: Trash,
