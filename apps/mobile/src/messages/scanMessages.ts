@@ -1,4 +1,5 @@
 import type { ScanResult } from '@linnet/core/scanner/ScanResult';
+import { formatTimeAgo } from './formatTimeAgo';
 import { formatCount, formatInteger } from './formatValues';
 import { getErrorMessage } from './getErrorMessage';
 
@@ -11,6 +12,11 @@ function joinCounts(countsByLabel: Record<string, number>): string {
       return `${amount} ${label}`;
     })
     .join(', ');
+}
+
+export function describeLastScan(lastScanAt: string | null, isScanning: boolean): string {
+  if (isScanning) return 'Scanning…';
+  return lastScanAt === null ? 'Not fully scanned' : `Scanned ${formatTimeAgo(lastScanAt)}`;
 }
 
 export function getScanHeadline({ addedCount }: ScanResult): string {

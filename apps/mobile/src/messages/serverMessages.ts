@@ -16,7 +16,7 @@ export const SERVER_MESSAGES: Record<ServerErrorCode, string> = {
   listing_invalid: 'This address is not a WebDAV folder.',
   listing_too_large: 'This folder’s listing is larger than 64 MB.',
   certificate_untrusted: 'The server’s certificate isn’t trusted yet.',
-  certificate_changed: 'The server’s certificate has changed. Review it under More, Servers.',
+  certificate_changed: 'The server’s certificate has changed.',
   cleartext_declined: 'Your password wasn’t sent. Use an https address to encrypt the connection.',
   redirect_refused: 'The server redirected to an address that isn’t safe to follow.',
   too_many_redirects: 'The server redirected more than 5 times.',

@@ -4,12 +4,14 @@ import FolderX from 'lucide-react-native/icons/folder-x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { joinDetails } from '../../components/items/itemLabels';
 import { ScanControls } from '../../components/ScanControls';
 import { Card } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
 import { Text } from '../../components/ui/Text';
-import { formatTimeAgo } from '../../messages/formatTimeAgo';
 import { formatCount } from '../../messages/formatValues';
+import { getErrorMessage } from '../../messages/getErrorMessage';
+import { describeLastScan } from '../../messages/scanMessages';
 import { useCore } from '../../stores/useCore';
 import { useCoreQuery } from '../../stores/useCoreQuery';
 import { spacing } from '../../theme/tokens';
@@ -49,12 +51,10 @@ export function FolderCard({ folder }: FolderCardProps): ReactNode {
     load: () => folders.countTracks(folder.id),
   });
   const isDisconnected = folder.status === 'disconnected';
-  const lastScan =
-    folder.lastScanAt === null
-      ? 'Not fully scanned'
-      : `Scanned ${formatTimeAgo(folder.lastScanAt)}`;
-  const summary =
-    trackCount === undefined ? lastScan : `${formatCount(trackCount, 'song')} · ${lastScan}`;
+  const summary = joinDetails([
+    trackCount !== undefined && formatCount(trackCount, 'song'),
+    describeLastScan(folder.lastScanAt, folder.status === 'scanning'),
+  ]);
 
   return (
     <Card role="group" aria-label={folder.displayName} style={styles.card}>
@@ -69,7 +69,7 @@ export function FolderCard({ folder }: FolderCardProps): ReactNode {
             {folder.displayName}
           </Text>
           <Text variant="secondary" color={isDisconnected ? 'errorText' : 'textSecondary'}>
-            {isDisconnected ? 'Linnet can no longer open this folder.' : summary}
+            {isDisconnected ? getErrorMessage('folder_access_revoked') : summary}
           </Text>
         </View>
       </View>

@@ -8,6 +8,7 @@ import { AlphabetIndex } from '../../components/lists/AlphabetIndex';
 import type { ListHandle, ListOptions } from '../../components/lists/FixedHeightList';
 import { formatCount } from '../../messages/formatValues';
 import { getErrorMessage } from '../../messages/getErrorMessage';
+import { getRecoveryAction } from '../../navigation/screenActions';
 import { showErrorToast, showToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import type { PagedRows } from '../../stores/usePagedRows';
@@ -31,7 +32,11 @@ interface LibraryListProps<Row> {
 function reportRescan(results: ScanResult[]): void {
   const interruption = results.find((result) => result.interruption !== null)?.interruption;
   const addedCount = results.reduce((sum, result) => sum + result.addedCount, 0);
-  if (interruption) showToast(getErrorMessage(interruption), { tone: 'error' });
+  if (interruption)
+    showToast(getErrorMessage(interruption), {
+      tone: 'error',
+      action: getRecoveryAction(interruption),
+    });
   else if (addedCount > 0) showToast(`${formatCount(addedCount, 'song')} added`);
 }
 

@@ -10,19 +10,14 @@ import { ScanControls } from '../../components/ScanControls';
 import { showScanToast } from '../../components/showScanToast';
 import { Card } from '../../components/ui/Card';
 import { CardRow } from '../../components/ui/CardRow';
-import { formatTimeAgo } from '../../messages/formatTimeAgo';
 import { formatCount } from '../../messages/formatValues';
+import { describeLastScan } from '../../messages/scanMessages';
 import { showErrorToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import { spacing } from '../../theme/tokens';
 import { requestRootRemoval } from './dialogs/removalDialogs';
 import { getDirectoryTitle } from './serverLabels';
 import { useTrackTotals } from './serverQueries';
-
-function describeScan({ progress, lastScanAt }: ScanRootState): string {
-  if (progress) return 'Scanning';
-  return lastScanAt === null ? 'Not fully scanned' : `Scanned ${formatTimeAgo(lastScanAt)}`;
-}
 
 interface ScanRootCardProps {
   server: WebDavServer;
@@ -45,7 +40,7 @@ export function ScanRootCard({ server, root }: ScanRootCardProps): ReactNode {
         title={title}
         subtitle={joinDetails([
           totals && formatCount(totals.trackCount, 'song'),
-          describeScan(root),
+          describeLastScan(root.lastScanAt, progress !== null),
         ])}
         onPress={() => navigation.navigate('RemoteBrowser', { serverId, path, documentId })}
       />

@@ -27,7 +27,7 @@ export function ServersScreen(): ReactNode {
         <EmptyState
           icon={Server}
           title="No servers yet"
-          message="Stream and download your music from a NAS, Nextcloud or any other WebDAV server."
+          message="Play your music from a NAS, Nextcloud or any other WebDAV server."
         >
           <Button label="Add server" icon={Plus} variant="filled" onPress={addServer} />
         </EmptyState>

@@ -51,7 +51,7 @@ function MissingTrackRow({ track }: { track: MissingTrack }): ReactNode {
           {track.artist}
         </Text>
       </View>
-      {isKept ? <Badge label="Keep" tone="accent" /> : <Badge label="Remove" tone="error" />}
+      {isKept ? <Badge label="To keep" tone="accent" /> : <Badge label="To remove" tone="error" />}
     </View>
   );
 }

@@ -11,11 +11,14 @@ import { useContentBottomPadding } from '../../hooks/useContentBottomPadding';
 import { openOverlay } from '../../stores/overlayStore';
 import { spacing } from '../../theme/tokens';
 
+/** A row of dashes is as wide as the original file, so it would wrap over several lines. */
+const HORIZONTAL_RULE = / ?[-=]{10,} ?/g;
+
 function openLicenseText(name: string, text: string): void {
   openOverlay(
     <Sheet title={name}>
       <Text variant="secondary" color="textSecondary" selectable style={styles.text}>
-        {text}
+        {text.replace(HORIZONTAL_RULE, '')}
       </Text>
     </Sheet>,
   );
