@@ -209,3 +209,14 @@ describe('the sleep timer sheet', () => {
     expect(screen.getByRole('button', { name: 'End of current track' })).toBeDisabled();
   });
 });
+
+describe('a sheet that is still opening', () => {
+  it('ignores the second tap of a double tap', async () => {
+    await renderPlayer();
+    fireEvent.press(screen.getByRole('button', { name: 'Sleep timer' }));
+
+    await pressButton('Dismiss');
+
+    expect(screen.getByText('End of current track')).toBeOnTheScreen();
+  });
+});

@@ -51,6 +51,16 @@ describe('the paywall', () => {
     expect(screen.getByText('No stations yet')).toBeOnTheScreen();
   });
 
+  it('closes with one Back after a refund on a nested premium screen', async () => {
+    const { core } = await renderRadio({ premium: true });
+    await pressButton('New station');
+    await runAndSettle(() => core.settings.updateSettings({ premium: false }));
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'More' })).toBeOnTheScreen();
+  });
+
   it('closes after a purchase when it was opened on its own', async () => {
     await renderMoreTab();
     await pressButton(/Linnet Premium/);
