@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import { test } from 'node:test';
-import licenses from '../../apps/mobile/assets/licenses.json';
+import licenseFile from '../../apps/mobile/assets/licenses.json';
 import { findBundledPackages } from '../licenses/bundledPackages';
 import { buildBundle, compileToBytecode, PLATFORMS } from './mobileTools';
 
@@ -22,7 +22,7 @@ export async function checkBundles(): Promise<void> {
 
     await test(`the Licenses screen lists each package of the ${platform} bundle`, () => {
       const unlistedNames = [...findBundledPackages(modulePaths).keys()].filter(
-        (name) => !licenses.some((entry) => entry.name === name),
+        (name) => !licenseFile.licenses.some((entry) => entry.name === name),
       );
       assert.deepEqual(unlistedNames, [], 'run "npm run licenses"');
     });

@@ -62,7 +62,8 @@ const licenses = [...NATIVE_SOURCES, ...packageSources].map(({ name, license, te
     ? readParagraphs(textPath)
     : `${name} is distributed under the ${license} license.`,
 }));
+// Metro defers a named import until its first use, but evaluates a default import at launch.
 writeFileSync(
   join(APP_DIRECTORY, 'assets/licenses.json'),
-  `${JSON.stringify(licenses, null, 2)}\n`,
+  `${JSON.stringify({ licenses }, null, 2)}\n`,
 );

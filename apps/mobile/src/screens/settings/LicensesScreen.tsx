@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import licenses from '../../../assets/licenses.json';
+import { licenses } from '../../../assets/licenses.json';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
