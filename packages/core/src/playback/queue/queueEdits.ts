@@ -57,15 +57,24 @@ export function filterEntries(queue: Queue, shouldKeep: (entry: QueueEntry) => b
   };
 }
 
+/** Building the set takes most of the time, so it holds the shorter of the two lists. */
+function selectKeptEntries(order: Entries, keptEntries: Entries, removedEntries: Entries): Entries {
+  const isKeptShorter = keptEntries.length < removedEntries.length;
+  const entrySet = new Set(isKeptShorter ? keptEntries : removedEntries);
+  return order.filter((entry) => entrySet.has(entry) === isKeptShorter);
+}
+
 /** `endIndex` is exclusive. Treats the current entry as `filterEntries` does. */
 export function removeRange(queue: Queue, startIndex: number, endIndex: number): Queue {
   if (startIndex >= endIndex) return queue;
   const { entries, originalEntries, currentIndex } = queue;
-  const removedEntries = new Set(originalEntries && entries.slice(startIndex, endIndex));
+  const keptEntries = entries.slice(0, startIndex).concat(entries.slice(endIndex));
+  const removedEntries = entries.slice(startIndex, endIndex);
   return {
     ...queue,
-    entries: entries.slice(0, startIndex).concat(entries.slice(endIndex)),
-    originalEntries: originalEntries?.filter((entry) => !removedEntries.has(entry)) ?? null,
+    entries: keptEntries,
+    originalEntries:
+      originalEntries && selectKeptEntries(originalEntries, keptEntries, removedEntries),
     currentIndex:
       currentIndex < endIndex
         ? Math.min(currentIndex, startIndex)
