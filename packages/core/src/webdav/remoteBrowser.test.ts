@@ -12,6 +12,7 @@ import {
 import { getErrorCode } from '../errors/LinnetError';
 import { SOURCE_ROOT } from '../scanner/LibrarySource';
 import { playRemoteFiles } from './playRemoteFiles';
+import { isStandaloneTrack, removeStandaloneTrack } from './standaloneTracks';
 
 describe('the remote browser', () => {
   async function browseFiles(files: FileTree) {
@@ -36,6 +37,32 @@ describe('the remote browser', () => {
         Promise.all(core.playback.queueStore.getState().entries.map(getQueuedTitle)),
     };
   }
+
+  it('treats a file that was added on its own as standalone', async () => {
+    const { core, resolveFiles } = await browseFiles(buildNumberedFiles(1));
+    await resolveFiles(true);
+    const [track] = await listTracks(core);
+
+    expect(await isStandaloneTrack(core, track)).toBe(true);
+  });
+
+  it('does not treat a file in a scan root as standalone', async () => {
+    const { core } = await createRemoteLibrary(buildNumberedFiles(1));
+    const [track] = await listTracks(core);
+
+    expect(await isStandaloneTrack(core, track)).toBe(false);
+  });
+
+  it('removes a standalone track together with its download', async () => {
+    const { core, resolveFiles } = await browseFiles(buildNumberedFiles(1));
+    const [trackId] = await resolveFiles(true);
+    await core.downloads.startDownloads(await core.downloads.planDownloads([trackId]));
+
+    await removeStandaloneTrack(core, trackId);
+
+    expect(await listTitles(core)).toEqual([]);
+    expect(await core.downloads.listTrackIds(['queued', 'running', 'done'])).toEqual([]);
+  });
 
   it('lists directories and audio files in natural order, without system entries', async () => {
     const paths = [

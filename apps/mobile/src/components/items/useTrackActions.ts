@@ -1,6 +1,7 @@
 import type { Core } from '@linnet/core/createCore';
 import type { LibraryItem } from '@linnet/core/model/LibraryItem';
 import type { TrackSummary } from '@linnet/core/model/Track';
+import { isStandaloneTrack, removeStandaloneTrack } from '@linnet/core/webdav/standaloneTracks';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
@@ -9,6 +10,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { openScreen } from '../../navigation/openScreen';
 import { showErrorToast, showToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
+import { useCoreQuery } from '../../stores/useCoreQuery';
 import { requestDownload, requestDownloadDeletion } from '../downloads/downloadActions';
 import type { SheetAction } from '../ui/ActionSheet';
 import { requestConfirmation } from '../ui/requestConfirmation';
@@ -27,9 +29,27 @@ async function requestTrackDeletion({ scanner }: Core, track: TrackSummary): Pro
   showToast('Song deleted');
 }
 
+async function requestTrackRemoval(core: Core, track: TrackSummary): Promise<void> {
+  const isConfirmed = await requestConfirmation({
+    title: `Remove “${track.title}” from your library?`,
+    message:
+      'It will also be removed from your favorites and playlists. Nothing changes on the server.',
+    confirmLabel: 'Remove',
+    isDestructive: true,
+  });
+  if (!isConfirmed) return;
+  await removeStandaloneTrack(core, track.id);
+  showToast('Song removed');
+}
+
 /** Returns the menu actions that only a track has. */
 export function useTrackActions(item: LibraryItem): SheetAction[] {
   const core = useCore();
+  const { data: isStandalone = false } = useCoreQuery({
+    key: ['isStandaloneTrack', item.itemId],
+    topics: ['tracks'],
+    load: async () => item.itemType === 'track' && isStandaloneTrack(core, item.track),
+  });
   if (item.itemType !== 'track') return [];
   const { track } = item;
   const { albumId, artistKey, isInLibrary } = track;
@@ -64,6 +84,14 @@ export function useTrackActions(item: LibraryItem): SheetAction[] {
       isDestructive: true,
       onPress: () => requestDownloadDeletion(core, track.id),
     },
+    // A download is deleted first, because that step warns about an only copy.
+    isStandalone &&
+      track.localCopyPath === null && {
+        icon: Trash,
+        label: 'Remove from library',
+        isDestructive: true,
+        onPress: () => void requestTrackRemoval(core, track).catch(showErrorToast),
+      },
     track.sourceType === 'imported' && {
       icon: Trash,
       label: 'Delete',
