@@ -4,6 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { formatInteger } from '../messages/formatValues';
 import { getErrorMessage } from '../messages/getErrorMessage';
 import { getScanDetail, getScanHeadline } from '../messages/scanMessages';
@@ -64,9 +65,10 @@ interface ScanSummaryProps {
 export function ScanSummary({ result }: ScanSummaryProps): ReactNode {
   const styles = useStyles();
   const { addedCount, interruption } = result;
+  useAnnouncement(getScanHeadline(result));
   return (
     <View style={styles.summary}>
-      <View aria-live="polite" style={styles.headline}>
+      <View style={styles.headline}>
         <IconTile
           icon={addedCount > 0 ? Check : Info}
           tone={addedCount > 0 ? 'accent' : 'neutral'}

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
 import { formatInteger } from '../../messages/formatValues';
 import type { ItemCommand } from '../../stores/ItemCommand';
@@ -26,6 +27,8 @@ export function SelectionBar(): ReactNode {
   const lastCommands = extraCommands.length > 0 ? extraCommands : [FAVORITE];
   const commands = [...ITEM_COMMANDS, ...(canDownload ? [DOWNLOAD] : []), ...lastCommands];
   const selectAllItems = useMutation({ mutationFn: selectAll });
+  const countLabel = `${formatInteger(items.length)} selected`;
+  useAnnouncement(countLabel);
   useBackButton(endSelection);
 
   function runCommand(command: ItemCommand): void {
@@ -36,8 +39,8 @@ export function SelectionBar(): ReactNode {
   return (
     <View role="toolbar" aria-label="Selection" style={styles.bar}>
       <View style={styles.header}>
-        <Text aria-live="polite" variant="bodyStrong" isTabular style={styles.count}>
-          {`${formatInteger(items.length)} selected`}
+        <Text variant="bodyStrong" isTabular style={styles.count}>
+          {countLabel}
         </Text>
         <Button
           label="Select all"

@@ -9,6 +9,7 @@ import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { ScreenFooter } from '../../components/ui/ScreenFooter';
 import { Text } from '../../components/ui/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getErrorMessage } from '../../messages/getErrorMessage';
 import { showErrorToast, showToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
@@ -25,6 +26,7 @@ function reportPurchaseFailure(error: unknown): void {
 
 function PurchaseStatus({ price }: { price: UseQueryResult<string> }): ReactNode {
   const { isPurchasePending } = useStore(useCore().premium.store);
+  useAnnouncement(price.data);
   if (isPurchasePending) {
     return <Notice icon={Clock} tone="accent" message={getErrorMessage('purchase_pending')} />;
   }
@@ -34,7 +36,7 @@ function PurchaseStatus({ price }: { price: UseQueryResult<string> }): ReactNode
     );
   }
   return (
-    <View aria-live="polite" style={styles.price}>
+    <View style={styles.price}>
       {price.isSuccess && <Text variant="hero">{price.data}</Text>}
       <Text variant="secondary" color="textSecondary">
         {price.isSuccess ? 'once. No subscription.' : 'Getting the price from the store…'}

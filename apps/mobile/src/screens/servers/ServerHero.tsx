@@ -7,6 +7,7 @@ import { Badge } from '../../components/ui/Badge';
 import { Card } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
 import { Text } from '../../components/ui/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatCount, formatInteger } from '../../messages/formatValues';
 import { spacing } from '../../theme/tokens';
 import { ServerActionButton } from './ServerActionButton';
@@ -19,6 +20,7 @@ interface ServerHeroProps {
 
 export function ServerHero({ server }: ServerHeroProps): ReactNode {
   const { label, icon, tone, problem } = useServerCondition(server);
+  useAnnouncement(label);
   const totals = useTrackTotals(server.id, '');
   const trackCount = totals?.trackCount ?? 0;
   const downloadCount = totals?.downloadedTrackIds.length ?? 0;
@@ -29,7 +31,7 @@ export function ServerHero({ server }: ServerHeroProps): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <View aria-live="polite" style={styles.status}>
+      <View style={styles.status}>
         <IconTile icon={Server} tone={tone} size={72} isRound />
         <Badge label={label} icon={icon} tone={tone} />
         <Text color="textSecondary" isCentered>

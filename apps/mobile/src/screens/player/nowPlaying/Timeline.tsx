@@ -8,6 +8,7 @@ import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { getErrorMessage } from '../../../messages/getErrorMessage';
 import { getRecoveryAction } from '../../../navigation/screenActions';
 import { useCore } from '../../../stores/useCore';
@@ -34,6 +35,7 @@ function FormatChip({ trackId }: { trackId: string }): ReactNode {
 function LiveStatus(): ReactNode {
   const streamTitle = usePlayback((state) => state.streamTitle);
   const label = useLoadingLabel() ?? streamTitle;
+  useAnnouncement(label);
   return (
     <View style={styles.live}>
       <View style={styles.liveRow}>
@@ -41,7 +43,7 @@ function LiveStatus(): ReactNode {
         <Badge label="LIVE" tone="accent" icon={Radio} />
         <View style={styles.liveLine} />
       </View>
-      <Text aria-live="polite" variant="bodyMedium" isCentered numberOfLines={2}>
+      <Text variant="bodyMedium" isCentered numberOfLines={2}>
         {label}
       </Text>
     </View>
@@ -54,10 +56,11 @@ function PlaybackError({ item, errorCode }: TimelineProps & { errorCode: ErrorCo
     label: 'Retry',
     onPress: playback.play,
   };
+  useAnnouncement(getErrorMessage(errorCode));
   return (
     <View style={styles.error}>
       <Icon icon={CircleAlert} size={18} />
-      <Text aria-live="polite" variant="secondary" style={styles.errorMessage}>
+      <Text variant="secondary" style={styles.errorMessage}>
         {getErrorMessage(errorCode)}
       </Text>
       <Button variant="text" {...action} />
