@@ -72,7 +72,8 @@ const useStyles = createThemedStyles((palette) => ({
   container: { flex: 1, justifyContent: 'center' },
   dialog: {
     flexShrink: 1,
-    margin: spacing.xl,
+    marginHorizontal: spacing.xl,
+    marginVertical: spacing.xs,
     padding: spacing.page,
     borderRadius: radius.xl,
     borderWidth: 1,
