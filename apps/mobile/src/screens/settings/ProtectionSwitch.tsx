@@ -11,7 +11,7 @@ export function ProtectionSwitch(): ReactNode {
     <SwitchRow
       icon={ShieldCheck}
       title="Protect favorites and playlists"
-      subtitle="Cleanup keeps their songs"
+      subtitle="During cleanup"
       isOn={useSettings((state) => state.protectOnCleanup)}
       onChange={(protectOnCleanup) =>
         void settings.updateSettings({ protectOnCleanup }).catch(showErrorToast)
