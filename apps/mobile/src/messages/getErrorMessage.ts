@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@linnet/core/errors/errorCodes';
+import { getErrorCode } from '@linnet/core/errors/LinnetError';
 import { DOWNLOAD_MESSAGES } from './downloadMessages';
 import { LIBRARY_MESSAGES } from './libraryMessages';
 import { PLAYBACK_MESSAGES } from './playbackMessages';
@@ -18,4 +19,9 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
 /** Returns the sentence that users see for `code`. */
 export function getErrorMessage(code: ErrorCode): string {
   return ERROR_MESSAGES[code];
+}
+
+/** Like `getErrorMessage`, for a caught `error`. */
+export function describeError(error: unknown): string {
+  return getErrorMessage(getErrorCode(error));
 }

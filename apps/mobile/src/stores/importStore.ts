@@ -1,7 +1,6 @@
 import type { Core } from '@linnet/core/createCore';
-import { getErrorCode } from '@linnet/core/errors/LinnetError';
 import {
-  createScanResult,
+  createInterruptedResult,
   INITIAL_SCAN_PROGRESS,
   type ScanOptions,
   type ScanProgress,
@@ -39,10 +38,7 @@ export async function runImport(task: ImportTask): Promise<ScanResult> {
 
   onProgress(INITIAL_SCAN_PROGRESS);
   const result = await task({ signal: abortController.signal, onProgress }).catch(
-    (error: unknown) => ({
-      ...createScanResult(),
-      interruption: getErrorCode(error),
-    }),
+    createInterruptedResult,
   );
   useImportStore.setState({ step: 'finished', result }, true);
   return result;

@@ -1,9 +1,8 @@
 import type { PageRange } from '@linnet/core/model/ListQuery';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
+import { PAGE_SIZE } from './paging';
 import { useCoreQuery, type CoreQuery } from './useCoreQuery';
-
-const ROWS_PER_LOAD = 60;
 
 interface GrowingSource<Row, Totals> extends Pick<CoreQuery<Row>, 'key' | 'topics'> {
   loadRows: (range: PageRange) => Promise<Row[]>;
@@ -22,7 +21,7 @@ export function useGrowingList<Row, Totals>({
   loadRows,
   loadTotals,
 }: GrowingSource<Row, Totals>): GrowingList<Row, Totals> {
-  const [limit, setLimit] = useState(ROWS_PER_LOAD);
+  const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useCoreQuery({
     key: [...key, limit],
     topics,
@@ -32,7 +31,7 @@ export function useGrowingList<Row, Totals>({
     },
   });
   function loadMore(): void {
-    if (query.data?.rows.length === limit) setLimit(limit + ROWS_PER_LOAD);
+    if (query.data?.rows.length === limit) setLimit(limit + PAGE_SIZE);
   }
   return { query, loadMore };
 }

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { useImportStore } from './importStore';
 import { useCore } from './useCore';
 
-/** Returns whether songs may be on their way into the library. */
+/** Returns whether an import or a scan is running. */
 export function useIsScanning(): boolean {
   const isImporting = useImportStore((state) => state.step === 'running');
   const isScanningFolder = useStore(useCore().folders.store, ({ folders }) =>

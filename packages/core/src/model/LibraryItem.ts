@@ -13,3 +13,7 @@ export function createTrackItem(track: TrackSummary): LibraryItem {
 export function createStationItem(station: Station): LibraryItem {
   return { itemType: 'station', itemId: station.id, station };
 }
+
+export function isFavoriteItem(item: LibraryItem): boolean {
+  return item.itemType === 'track' ? item.track.isFavorite : item.station.isFavorite;
+}

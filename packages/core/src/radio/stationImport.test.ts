@@ -8,7 +8,7 @@ import {
 } from '../../../../test/testRadio';
 import { getErrorCode } from '../errors/LinnetError';
 import { TEMPORARY_DIRECTORY } from '../platform/FileStorage';
-import { filterPreviewEntries } from './stationImport';
+import { filterBySearchText } from '../text/textKeys';
 
 describe('the preview', () => {
   it('contacts no station', async () => {
@@ -40,7 +40,7 @@ describe('the preview', () => {
     const { previewList } = await createTestRadio();
     const { entries } = await previewList(M3U);
 
-    expect(filterPreviewEntries(entries, 'KOLN night')).toMatchObject([NIGHT]);
+    expect(filterBySearchText(entries, 'KOLN night')).toMatchObject([NIGHT]);
   });
 
   it.each([

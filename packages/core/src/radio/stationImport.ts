@@ -9,7 +9,6 @@ import { assertPremium } from '../premium/assertPremium';
 import { processInChunks } from '../scheduling/processInChunks';
 import { isAudioFileName } from '../tags/audioFormats';
 import { decodeText } from '../text/decodeText';
-import { splitSearchTerms } from '../text/textKeys';
 import { parseStationList } from './parseStationList';
 import { createStationDraft, type StationInput } from './stationDraft';
 
@@ -109,14 +108,6 @@ export async function previewStationList(
   await processInChunks(inputs, addEntries, { signal });
   if (entriesByUrlKey.size === 0) throw createNoStationsError(inputs);
   return { entries: [...entriesByUrlKey.values()], unsupportedCount };
-}
-
-/** Matches by the same rule as the search of saved stations. */
-export function filterPreviewEntries(entries: PreviewEntry[], searchText: string): PreviewEntry[] {
-  return splitSearchTerms(searchText).reduce(
-    (matches, term) => matches.filter((entry) => entry.searchKey.includes(term)),
-    entries,
-  );
 }
 
 /** Each chunk is one transaction, so an interrupted import keeps its work and can be repeated. */

@@ -48,3 +48,13 @@ export function splitSearchTerms(searchText: string): string[] {
     .split(' ')
     .filter((term) => term !== '');
 }
+
+/** The in-memory form of the search that lists run in SQL. */
+export function filterBySearchText<Row extends { searchKey: string }>(
+  rows: Row[],
+  searchText: string,
+): Row[] {
+  const terms = splitSearchTerms(searchText);
+  if (terms.length === 0) return rows;
+  return rows.filter(({ searchKey }) => terms.every((term) => searchKey.includes(term)));
+}

@@ -1,4 +1,4 @@
-import type { LibraryItem } from '@linnet/core/model/LibraryItem';
+import { isFavoriteItem, type LibraryItem } from '@linnet/core/model/LibraryItem';
 import Star from 'lucide-react-native/icons/star';
 import StarOff from 'lucide-react-native/icons/star-off';
 import type { ReactNode } from 'react';
@@ -21,7 +21,7 @@ function ItemMenu({ item, extraActions }: ItemMenuProps): ReactNode {
   const core = useCore();
   const { triggerHaptic } = useNativeUi();
   const trackActions = useTrackActions(item);
-  const { isFavorite } = item.itemType === 'track' ? item.track : item.station;
+  const isFavorite = isFavoriteItem(item);
   const favoriteCommand = isFavorite ? UNFAVORITE : FAVORITE;
   const stationIcon = isFavorite ? StarOff : Star;
 

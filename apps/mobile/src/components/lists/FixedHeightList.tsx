@@ -3,10 +3,9 @@ import { StyleSheet, View, VirtualizedList, type ScrollViewProps } from 'react-n
 import { useContentBottomPadding } from '../../hooks/useContentBottomPadding';
 import { spacing } from '../../theme/tokens';
 import { Text } from '../ui/Text';
-import { LIST_WINDOW_PROPS } from './listWindow';
+import { LIST_WINDOW_PROPS, SCROLL_THROTTLE_MS } from './listWindow';
 
 const SECTION_HEADER_HEIGHT = 44;
-const FRAME_INTERVAL_MS = 16;
 
 export interface ListHandle {
   scrollToTop: (options?: { animated: boolean }) => void;
@@ -90,7 +89,7 @@ export function FixedHeightList({
       ListHeaderComponent={
         <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
       }
-      scrollEventThrottle={FRAME_INTERVAL_MS}
+      scrollEventThrottle={SCROLL_THROTTLE_MS}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom, paddingRight }}

@@ -4,3 +4,6 @@ export const LIST_WINDOW_PROPS = {
   /** In multiples of the visible height. */
   windowSize: 5,
 };
+
+/** One scroll event per frame. */
+export const SCROLL_THROTTLE_MS = 16;

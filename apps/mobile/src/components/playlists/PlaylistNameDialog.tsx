@@ -1,10 +1,9 @@
 import type { Core } from '@linnet/core/createCore';
-import { getErrorCode } from '@linnet/core/errors/LinnetError';
 import type { ItemReference } from '@linnet/core/model/ItemReference';
 import type { Playlist } from '@linnet/core/model/Playlist';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { getErrorMessage } from '../../messages/getErrorMessage';
+import { describeError } from '../../messages/getErrorMessage';
 import { openOverlay } from '../../stores/overlayStore';
 import { showToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
@@ -33,7 +32,7 @@ function PlaylistNameDialog({
   const save = useMutation({
     mutationFn: () => saveName(core, name),
     onSuccess: close,
-    onError: (error) => setErrorMessage(getErrorMessage(getErrorCode(error))),
+    onError: (error) => setErrorMessage(describeError(error)),
   });
 
   function submitName(): void {

@@ -1,7 +1,6 @@
-import { getErrorCode } from '@linnet/core/errors/LinnetError';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { getErrorMessage } from '../../messages/getErrorMessage';
+import { describeError } from '../../messages/getErrorMessage';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
@@ -13,12 +12,7 @@ interface ErrorStateProps {
 
 export function ErrorState({ title, error, onRetry }: ErrorStateProps): ReactNode {
   return (
-    <EmptyState
-      icon={CircleAlert}
-      tone="error"
-      title={title}
-      message={getErrorMessage(getErrorCode(error))}
-    >
+    <EmptyState icon={CircleAlert} tone="error" title={title} message={describeError(error)}>
       <Button label="Retry" variant="filled" onPress={onRetry} />
     </EmptyState>
   );

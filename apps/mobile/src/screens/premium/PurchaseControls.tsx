@@ -10,7 +10,7 @@ import { Notice } from '../../components/ui/Notice';
 import { ScreenFooter } from '../../components/ui/ScreenFooter';
 import { Text } from '../../components/ui/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { getErrorMessage } from '../../messages/getErrorMessage';
+import { describeError, getErrorMessage } from '../../messages/getErrorMessage';
 import { showErrorToast, showToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import { useCoreQuery } from '../../stores/useCoreQuery';
@@ -31,9 +31,7 @@ function PurchaseStatus({ price }: { price: UseQueryResult<string> }): ReactNode
     return <Notice icon={Clock} tone="accent" message={getErrorMessage('purchase_pending')} />;
   }
   if (price.isError) {
-    return (
-      <Notice icon={CloudOff} tone="error" message={getErrorMessage(getErrorCode(price.error))} />
-    );
+    return <Notice icon={CloudOff} tone="error" message={describeError(price.error)} />;
   }
   return (
     <View style={styles.price}>

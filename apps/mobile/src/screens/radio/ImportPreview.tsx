@@ -1,8 +1,5 @@
-import {
-  filterPreviewEntries,
-  type PreviewEntry,
-  type StationListPreview,
-} from '@linnet/core/radio/stationImport';
+import { type PreviewEntry, type StationListPreview } from '@linnet/core/radio/stationImport';
+import { filterBySearchText } from '@linnet/core/text/textKeys';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../components/items/itemLabels';
@@ -43,7 +40,7 @@ export function ImportPreview({ fileName, preview }: ImportPreviewProps): ReactN
   const [searchText, setSearchText] = useState('');
   const deferredSearchText = useDeferredValue(searchText);
   const listedEntries = useMemo(
-    () => filterPreviewEntries(entries, deferredSearchText),
+    () => filterBySearchText(entries, deferredSearchText),
     [entries, deferredSearchText],
   );
   const checkableEntries = useMemo(() => listedEntries.filter(isNewEntry), [listedEntries]);

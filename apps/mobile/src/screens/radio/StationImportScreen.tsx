@@ -1,4 +1,3 @@
-import { getErrorCode } from '@linnet/core/errors/LinnetError';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, type ReactNode } from 'react';
 import { Button } from '../../components/ui/Button';
@@ -7,7 +6,7 @@ import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Screen } from '../../components/ui/Screen';
 import { SkeletonRows } from '../../components/ui/SkeletonRows';
 import { formatInteger } from '../../messages/formatValues';
-import { getErrorMessage } from '../../messages/getErrorMessage';
+import { describeError } from '../../messages/getErrorMessage';
 import {
   pickStationList,
   resetStationImport,
@@ -31,7 +30,7 @@ function ImportStep(): ReactNode {
         icon={FileX}
         tone="error"
         title={`“${state.fileName}” can’t be imported`}
-        message={getErrorMessage(getErrorCode(state.error))}
+        message={describeError(state.error)}
       >
         <Button
           label="Choose another file"

@@ -7,10 +7,8 @@ import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { ListItemRow } from '../../components/items/ListItemRow';
+import { useFavoriteToggle } from '../../components/items/useFavoriteToggle';
 import { IconButton } from '../../components/ui/IconButton';
-import { useNativeUi } from '../../hooks/useNativeUi';
-import { showErrorToast } from '../../stores/toasts';
-import { useCore } from '../../stores/useCore';
 import { useStationDeletion } from './useStationDeletion';
 
 interface StationRowProps {
@@ -20,17 +18,11 @@ interface StationRowProps {
 }
 
 export function StationRow({ station, list, index }: StationRowProps): ReactNode {
-  const { library } = useCore();
   const navigation = useNavigation();
-  const { triggerHaptic } = useNativeUi();
   const requestDeletion = useStationDeletion();
   const { id, name, isFavorite } = station;
   const item = createStationItem(station);
-
-  function toggleFavorite(): void {
-    triggerHaptic();
-    library.setFavorite([item], !isFavorite).catch(showErrorToast);
-  }
+  const toggleFavorite = useFavoriteToggle(item);
 
   return (
     <ListItemRow

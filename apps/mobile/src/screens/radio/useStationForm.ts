@@ -4,8 +4,9 @@ import type { Station } from '@linnet/core/model/Station';
 import type { StationInput } from '@linnet/core/radio/stationDraft';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useAbortOnUnmount } from '../../hooks/useAbortOnUnmount';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { closeAllOverlays } from '../../stores/overlayStore';
 import { showToast } from '../../stores/toasts';
@@ -28,12 +29,12 @@ export function useStationForm(station: Station | null): StationFormState {
   const savedInput = { name: station?.name ?? '', url: station?.url ?? '' };
   const [input, setInput] = useState(savedInput);
   const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
-  const abortControllerRef = useRef<AbortController>(null);
+  // A form that is discarded during the probe must not save when the probe ends.
+  const createAbortSignal = useAbortOnUnmount();
 
   const { mutate, isPending, isSuccess } = useMutation({
     mutationFn({ skipsProbe }: { skipsProbe: boolean }) {
-      abortControllerRef.current = new AbortController();
-      const options = { skipsProbe, signal: abortControllerRef.current.signal };
+      const options = { skipsProbe, signal: createAbortSignal() };
       return station
         ? radio.editStation(station.id, input, options)
         : radio.addStation(input, options);
@@ -44,8 +45,7 @@ export function useStationForm(station: Station | null): StationFormState {
 
   const isEdited = input.name !== savedInput.name || input.url !== savedInput.url;
   useDiscardConfirmation(isEdited && !isSuccess);
-  // A form that is discarded during the probe must not save when the probe ends.
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
+
   useEffect(() => {
     if (!isSuccess) return;
     closeAllOverlays();

@@ -7,7 +7,7 @@ export function formatServerAddress({ baseUrl }: WebDavServer): string {
   return decodePath(baseUrl.replace(/^https?:/, ''));
 }
 
-/** The server's top directory goes by the server's name. */
+/** The root directory has the server's name. */
 export function getDirectoryTitle(server: WebDavServer, path: string): string {
   return getFileName(path) || server.name;
 }

@@ -1,4 +1,3 @@
-import { getErrorCode } from '@linnet/core/errors/LinnetError';
 import { measureStorageUsage } from '@linnet/core/settings/storageUsage';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,7 +6,7 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { formatBytes } from '../../messages/formatValues';
-import { getErrorMessage } from '../../messages/getErrorMessage';
+import { describeError } from '../../messages/getErrorMessage';
 import { useCore } from '../../stores/useCore';
 import { useCoreQuery } from '../../stores/useCoreQuery';
 import { CHART_COLORS } from '../../theme/palettes';
@@ -66,7 +65,7 @@ export function StorageCard(): ReactNode {
       ))}
       {error && (
         <Text variant="secondary" color="errorText">
-          {getErrorMessage(getErrorCode(error))}
+          {describeError(error)}
         </Text>
       )}
       {usage !== undefined && usage.downloadedBytes > 0 && (

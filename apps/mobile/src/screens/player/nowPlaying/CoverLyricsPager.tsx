@@ -5,6 +5,7 @@ import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ItemArtwork } from '../../../components/items/ItemArtwork';
+import { SCROLL_THROTTLE_MS } from '../../../components/lists/listWindow';
 import { usePlayback } from '../../../stores/usePlayback';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 import { radius, spacing } from '../../../theme/tokens';
@@ -60,7 +61,7 @@ export function CoverLyricsPager({
           horizontal
           pagingEnabled
           showsHorizontalScrollIndicator={false}
-          scrollEventThrottle={16}
+          scrollEventThrottle={SCROLL_THROTTLE_MS}
           onScroll={onScroll}
         >
           {/* A collapsable page would reattach its content when `aria-hidden` changes mid-swipe. */}

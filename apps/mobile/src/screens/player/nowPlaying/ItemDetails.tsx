@@ -1,16 +1,14 @@
-import type { LibraryItem } from '@linnet/core/model/LibraryItem';
+import { isFavoriteItem, type LibraryItem } from '@linnet/core/model/LibraryItem';
 import Heart from 'lucide-react-native/icons/heart';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getItemSubtitle, getItemTitle } from '../../../components/items/itemLabels';
+import { useFavoriteToggle } from '../../../components/items/useFavoriteToggle';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ScalePressable } from '../../../components/ui/ScalePressable';
 import { Text } from '../../../components/ui/Text';
-import { useNativeUi } from '../../../hooks/useNativeUi';
 import { openScreen } from '../../../navigation/openScreen';
-import { showErrorToast } from '../../../stores/toasts';
-import { useCore } from '../../../stores/useCore';
 import { sizes, spacing, typography } from '../../../theme/tokens';
 
 /** Extends the artist link upward to a full touch target, away from the seek bar. */
@@ -41,14 +39,8 @@ function Subtitle({ item }: ItemProps): ReactNode {
 }
 
 function FavoriteButton({ item }: ItemProps): ReactNode {
-  const { library } = useCore();
-  const { triggerHaptic } = useNativeUi();
-  const { isFavorite } = item.itemType === 'track' ? item.track : item.station;
-
-  function toggleFavorite(): void {
-    triggerHaptic();
-    library.setFavorite([item], !isFavorite).catch(showErrorToast);
-  }
+  const isFavorite = isFavoriteItem(item);
+  const toggleFavorite = useFavoriteToggle(item);
   return (
     <IconButton
       icon={item.itemType === 'track' ? Heart : Star}

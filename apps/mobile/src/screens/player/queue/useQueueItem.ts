@@ -4,7 +4,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCore } from '../../../stores/useCore';
 import { useCoreQuery } from '../../../stores/useCoreQuery';
 
-const QUEUE_PAGE_SIZE = 20;
+const ITEMS_PER_QUERY = 20;
 const QUERY_NAME = 'queueItems';
 
 type QueuePage = (LibraryItem | null)[];
@@ -19,8 +19,8 @@ export function useQueueItem(
 ): LibraryItem | null | undefined {
   const { library } = useCore();
   const queryClient = useQueryClient();
-  const offset = index - (index % QUEUE_PAGE_SIZE);
-  const pageEntries = entries.slice(offset, offset + QUEUE_PAGE_SIZE);
+  const offset = index - (index % ITEMS_PER_QUERY);
+  const pageEntries = entries.slice(offset, offset + ITEMS_PER_QUERY);
   const page = useCoreQuery({
     key: [QUERY_NAME, pageEntries.map((entry) => entry.itemId)],
     topics: ['tracks', 'stations'],

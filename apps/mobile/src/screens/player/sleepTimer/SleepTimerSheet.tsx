@@ -1,4 +1,3 @@
-import { getErrorCode } from '@linnet/core/errors/LinnetError';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
@@ -9,7 +8,7 @@ import { TextField } from '../../../components/ui/TextField';
 import { useOverlay } from '../../../components/ui/useOverlay';
 import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { formatCount } from '../../../messages/formatValues';
-import { getErrorMessage } from '../../../messages/getErrorMessage';
+import { describeError } from '../../../messages/getErrorMessage';
 import { showToast } from '../../../stores/toasts';
 import { useCore } from '../../../stores/useCore';
 import { usePlayback } from '../../../stores/usePlayback';
@@ -75,7 +74,7 @@ function CustomDurationField({ onStart }: DurationInputProps): ReactNode {
     try {
       onStart(Number(minutesText));
     } catch (error) {
-      setErrorMessage(getErrorMessage(getErrorCode(error)));
+      setErrorMessage(describeError(error));
     }
   }
 

@@ -1,5 +1,5 @@
 import type { SourceEntry } from '@linnet/core/scanner/LibrarySource';
-import { createSearchKey, splitSearchTerms } from '@linnet/core/text/textKeys';
+import { createSearchKey, filterBySearchText, splitSearchTerms } from '@linnet/core/text/textKeys';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -53,9 +53,7 @@ export function DirectoryList({ directory }: DirectoryListProps): ReactNode {
     [directories, trackFiles],
   );
   const searchTerms = splitSearchTerms(searchText);
-  const matchingRows = rows.filter(({ searchKey }) =>
-    searchTerms.every((term) => searchKey.includes(term)),
-  );
+  const matchingRows = filterBySearchText(rows, searchText);
 
   if (rows.length === 0) {
     const message =

@@ -1,4 +1,3 @@
-import { getErrorCode } from '@linnet/core/errors/LinnetError';
 import type { WebDavServer } from '@linnet/core/model/WebDavServer';
 import type { ConnectionPrompts } from '@linnet/core/webdav/connectionTest';
 import { useMutation } from '@tanstack/react-query';
@@ -7,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { Dialog } from '../../../components/ui/Dialog';
 import { Notice } from '../../../components/ui/Notice';
 import { useOverlay } from '../../../components/ui/useOverlay';
-import { getErrorMessage } from '../../../messages/getErrorMessage';
+import { describeError } from '../../../messages/getErrorMessage';
 import { openOverlay } from '../../../stores/overlayStore';
 import { useCore } from '../../../stores/useCore';
 import { CredentialFields } from '../form/CredentialFields';
@@ -31,7 +30,7 @@ function SignInDialog({ server, prompts }: SignInDialogProps): ReactNode {
       ),
     onMutate: () => setErrorMessage(null),
     onSuccess: close,
-    onError: (error) => setErrorMessage(getErrorMessage(getErrorCode(error))),
+    onError: (error) => setErrorMessage(describeError(error)),
   });
   // An accidental empty attempt would count toward the server's lockout.
   const hasPassword = credentials.password !== '';

@@ -10,9 +10,10 @@ import {
 } from '@linnet/core/webdav/serverDraft';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { shallow } from 'zustand/shallow';
+import { useAbortOnUnmount } from '../../../hooks/useAbortOnUnmount';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
 import { closeAllOverlays } from '../../../stores/overlayStore';
 import { showToast } from '../../../stores/toasts';
@@ -45,7 +46,7 @@ export function useServerForm(server: WebDavServer | undefined): ServerFormState
   const [prompts] = useState(createConnectionPrompts);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
-  const abortControllerRef = useRef<AbortController>(null);
+  const createAbortSignal = useAbortOnUnmount();
 
   const {
     mutate,
@@ -53,8 +54,7 @@ export function useServerForm(server: WebDavServer | undefined): ServerFormState
     data: savedServer,
   } = useMutation({
     mutationFn(submittedDraft: ServerDraft) {
-      abortControllerRef.current = new AbortController();
-      const options = { prompts, signal: abortControllerRef.current.signal };
+      const options = { prompts, signal: createAbortSignal() };
       return server
         ? servers.editServer(server.id, submittedDraft, options)
         : servers.addServer(submittedDraft, options);
@@ -65,7 +65,6 @@ export function useServerForm(server: WebDavServer | undefined): ServerFormState
 
   const isNewServer = server === undefined;
   useDiscardConfirmation(!shallow(draft, savedDraft) && !savedServer);
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
   useEffect(() => {
     if (!savedServer) return;
     closeAllOverlays();

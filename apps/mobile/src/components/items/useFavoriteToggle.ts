@@ -1,0 +1,14 @@
+import { isFavoriteItem, type LibraryItem } from '@linnet/core/model/LibraryItem';
+import { useNativeUi } from '../../hooks/useNativeUi';
+import { showErrorToast } from '../../stores/toasts';
+import { useCore } from '../../stores/useCore';
+
+/** Returns the handler of a heart or star button, whose icon makes a toast unnecessary. */
+export function useFavoriteToggle(item: LibraryItem): () => void {
+  const { library } = useCore();
+  const { triggerHaptic } = useNativeUi();
+  return () => {
+    triggerHaptic();
+    library.setFavorite([item], !isFavoriteItem(item)).catch(showErrorToast);
+  };
+}
