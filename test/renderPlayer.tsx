@@ -2,65 +2,24 @@ import { createCore } from '@linnet/core/createCore';
 import { createStationReference } from '@linnet/core/model/ItemReference';
 import { DEFAULT_LIST_QUERY } from '@linnet/core/model/ListQuery';
 import { createPlayableList } from '@linnet/core/playback/PlaybackState';
-import { act, cleanup, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { View } from 'react-native';
-import { App } from '../apps/mobile/src/App';
-import { useOverlayStore } from '../apps/mobile/src/stores/overlayStore';
-import { createNodeServices } from '../dev/node/createNodeServices';
-import { openSqlJsDatabase } from '../dev/node/sqlJsDatabase';
 import { buildFlacFile } from './builders/buildFlacFile';
+import { createAppServices, renderApp, resolveTemporaryPath, runAndSettle } from './renderApp';
 import { createFakeStreamProbe } from './streamProbe.fake';
 
 const SONG_TITLES = ['Alder', 'Birch', 'Cedar'];
 const STATION_URL = 'http://radio.test/live';
-const NATIVE_UI = {
-  CoverImage: View,
-  BlurredImage: View,
-  LinearGradient: View,
-  triggerHaptic: () => undefined,
-  setNativeTheme: () => undefined,
-  subscribeToBackButton: () => () => undefined,
-};
-/** Long enough for a query to reload and for an overlay to close. */
-const SETTLE_DURATION_MS = 350;
-
-let rootPath: string;
-
-beforeEach(async () => {
-  rootPath = await mkdtemp(join(tmpdir(), 'linnet-test-'));
-});
-
-afterEach(async () => {
-  cleanup();
-  jest.useRealTimers();
-  useOverlayStore.setState({ overlays: [] });
-  await rm(rootPath, { recursive: true });
-});
-
-export function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-export async function runAndSettle(action: () => unknown) {
-  await act(async () => action());
-  await advanceTime(SETTLE_DURATION_MS);
-}
-
-export function pressButton(name: string | RegExp) {
-  return runAndSettle(() => fireEvent.press(screen.getByRole('button', { name })));
-}
 
 async function createLibrary(lyricsText: string) {
-  const musicPath = join(rootPath, 'music');
+  const musicPath = resolveTemporaryPath('music');
   await mkdir(musicPath);
   await writeFile(join(musicPath, 'Alder.lrc'), lyricsText);
   for (const title of SONG_TITLES)
     await writeFile(join(musicPath, `${title}.flac`), buildFlacFile({ title, artist: 'Ana' }));
 
-  const services = createNodeServices(join(rootPath, 'storage'), await openSqlJsDatabase());
+  const services = await createAppServices();
   // The real function waits for the file system, which advancing fake timers does not.
   services.directoryAccess.getPlaybackUri = async (_, documentId) => `file:///${documentId}`;
   const core = await createCore({
@@ -87,8 +46,7 @@ export async function renderPlayer({ lyricsText = '' } = {}) {
     await playItems([createStationReference(station.id)]);
   }
 
-  jest.useFakeTimers();
-  render(<App loadCore={() => Promise.resolve(core)} nativeUi={NATIVE_UI} />);
+  renderApp(core);
   await playItems(songs);
   await runAndSettle(() =>
     fireEvent.press(within(screen.getByLabelText('Mini player')).getByText('Alder')),

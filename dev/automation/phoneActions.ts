@@ -71,6 +71,6 @@ export async function dragByTouch(
   await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-export function longPress(target: Locator): Promise<void> {
+export function longPressElement(target: Locator): Promise<void> {
   return dragByTouch(target, { holdBeforeMs: LONG_PRESS_MS });
 }

@@ -25,7 +25,7 @@ describe('acceptance check 8: offline download', () => {
     const { page, server } = await openRemoteAlbum();
     await downloadBlueHour(page);
     await page.getByRole('img', { name: 'Downloaded' }).waitFor();
-    await server.setReachable(false);
+    server.setReachable(false);
     await page.evaluate(() =>
       window.linnet.services.networkMonitor.store.setState({ isConnected: false }),
     );

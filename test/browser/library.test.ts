@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { generateTags } from '../../bench/largeLibrary/generateTags';
-import { createPlaylist, findSongs, seedTracks } from '../../dev/automation/libraryData';
+import { createPlaylist, searchSongs, seedTracks } from '../../dev/automation/libraryData';
 import {
   dragByTouch,
-  longPress,
+  longPressElement,
   openTab,
   tapButton,
   tapRow,
@@ -25,7 +25,7 @@ async function openLibrary(tags = THREE_TRACKS) {
 
 async function openPlaylist(tags = THREE_TRACKS) {
   const page = await openLibrary(tags);
-  const playlistId = await createPlaylist(page, 'Mix', await findSongs(page));
+  const playlistId = await createPlaylist(page, 'Mix', await searchSongs(page));
   await openTab(page, 'Playlists');
   await tapRow(page, 'Mix');
   const listSavedEntryIds = () =>
@@ -90,7 +90,7 @@ describe('library tabs', () => {
 describe('selection', () => {
   it('puts the selected songs in a new playlist', async () => {
     const page = await openLibrary();
-    await longPress(page.getByRole('button', { name: /^Current/ }));
+    await longPressElement(page.getByRole('button', { name: /^Current/ }));
     await page.getByRole('checkbox', { name: /^Anchor/ }).tap();
 
     await tapButton(page, 'Add to playlist');
@@ -108,7 +108,7 @@ describe('selection', () => {
     await tapButton(page, 'Options for Breeze');
     await tapButton(page, 'Go to album');
     await page.getByRole('heading', { name: 'Tide' }).waitFor();
-    await longPress(page.getByRole('button', { name: 'Current Ana' }));
+    await longPressElement(page.getByRole('button', { name: 'Current Ana' }));
     await page.getByText('1 selected').waitFor();
 
     await tapButton(page, 'Back');

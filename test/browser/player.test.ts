@@ -2,7 +2,7 @@ import type { Locator, Page } from 'playwright-core';
 import { describe, expect, it } from 'vitest';
 import { dragByTouch, pickWithButton, tapButton, tapRow } from '../../dev/automation/phoneActions';
 import {
-  findSongs,
+  findSongsByTitle,
   openNowPlaying,
   openPlayerSheet,
   playItems,
@@ -19,7 +19,7 @@ const ROW_HEIGHT = 64;
 
 async function startPlayback(options?: PhoneOptions) {
   const { page } = await openPhone({ hasDemoMusic: true, ...options });
-  await playItems(page, await findSongs(page, QUEUE_TITLES));
+  await playItems(page, await findSongsByTitle(page, QUEUE_TITLES));
   await waitUntilPlaying(page);
   return page;
 }

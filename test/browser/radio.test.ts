@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { tapButton, tapRow } from '../../dev/automation/phoneActions';
 import {
-  findSongs,
+  findSongsByTitle,
   openNowPlaying,
   playItems,
   playToEnd,
@@ -73,7 +73,7 @@ describe('acceptance check 11: mixed queue', () => {
     const { page } = await openPhone({ isPremium: true, hasDemoMusic: true });
     await openRadio(page);
     await saveStations(page, [server.hlsStation]);
-    await playItems(page, await findSongs(page, ['Blue Hour', 'Low Tide']));
+    await playItems(page, await findSongsByTitle(page, ['Blue Hour', 'Low Tide']));
     await tapButton(page, 'Options for Harbor FM');
     await tapButton(page, 'Play next');
     await playToEnd(page);

@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import { longPress, openTab, tapButton, tapRow } from '../../automation/phoneActions';
+import { longPressElement, openTab, tapButton, tapRow } from '../../automation/phoneActions';
 import { openNowPlaying } from '../../automation/playerActions';
 import { REGULAR_PHONE, SMALL_PHONE, type PhoneSize } from '../../automation/previewSession';
 import { openRadio } from '../../automation/radioActions';
@@ -33,7 +33,7 @@ async function visitDenseScreens(
   capture: (name: string) => Promise<void>,
 ): Promise<void> {
   await tapRow(page, 'Blue Hour');
-  await longPress(page.getByRole('button', { name: /^Arcs/ }));
+  await longPressElement(page.getByRole('button', { name: /^Arcs/ }));
   await capture('selection');
   await openTab(page, 'Albums');
   await tapRow(page, 'Études for Small Rooms');

@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import type { Page, Route } from 'playwright-core';
 import sharp from 'sharp';
 import { generateTags } from '../../../bench/largeLibrary/generateTags';
-import { findSongs, seedTracks, updateLibrary } from '../../automation/libraryData';
-import { longPress, openTab, tapButton, tapRow } from '../../automation/phoneActions';
+import { searchSongs, seedTracks, updateLibrary } from '../../automation/libraryData';
+import { longPressElement, openTab, tapButton, tapRow } from '../../automation/phoneActions';
 import type { ScenarioTools } from '../Scenario';
 
 const DATABASE_URL = /\/database\//;
@@ -57,7 +57,7 @@ export async function captureItemActions({
   await pressBack(page);
 
   await tapRow(page, 'Blue Hour');
-  await longPress(page.getByRole('button', { name: /^Arcs/ }));
+  await longPressElement(page.getByRole('button', { name: /^Arcs/ }));
   await page.getByRole('checkbox', { name: /^Canopy/ }).tap();
   await captureScreen(phone, 'library-selection');
 
@@ -65,7 +65,7 @@ export async function captureItemActions({
   await captureScreen(phone, 'library-favorites-empty');
   await page.evaluate(
     async (items) => (await window.linnet.loadCore()).library.setFavorite(items, true),
-    await findSongs(page, 'ni'),
+    await searchSongs(page, 'ni'),
   );
   await captureScreen(phone, 'library-favorites');
 }

@@ -4,7 +4,7 @@ import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import { pickWithButton, tapButton } from '../../automation/phoneActions';
 import {
-  findSongs,
+  findSongsByTitle,
   openNowPlaying,
   openPlayerSheet,
   playItems,
@@ -30,7 +30,7 @@ const MIX_TITLES = [
 ];
 
 async function playSongs(page: Page, titles: string[]): Promise<void> {
-  await playItems(page, await findSongs(page, titles));
+  await playItems(page, await findSongsByTitle(page, titles));
 }
 
 export async function captureNowPlaying({
@@ -140,7 +140,7 @@ export async function captureQueueAndRadio({
     const phone = await openPhone({ hasDemoMusic: true, isPremium: true });
     const { page } = phone;
     const station = await saveStation(page, server.icyStation);
-    const songs = await findSongs(page, MIX_TITLES);
+    const songs = await findSongsByTitle(page, MIX_TITLES);
     await playItems(page, [...songs.slice(0, 3), station, ...songs.slice(3)]);
     const nowPlaying = await openNowPlaying(page);
     await openPlayerSheet(page, 'Queue');

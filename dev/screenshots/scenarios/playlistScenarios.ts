@@ -1,4 +1,4 @@
-import { createPlaylist, findSongs } from '../../automation/libraryData';
+import { createPlaylist, searchSongs } from '../../automation/libraryData';
 import { openTab, tapButton, tapRow } from '../../automation/phoneActions';
 import type { ScenarioTools } from '../Scenario';
 
@@ -16,9 +16,9 @@ export async function capturePlaylists({ openPhone, captureScreen }: ScenarioToo
     .fill('雨の日に聴く曲 and other songs for a rainy afternoon');
   await tapButton(page, 'Create');
 
-  await createPlaylist(page, 'Sunday morning', await findSongs(page, 'o'));
-  await createPlaylist(page, 'Ana on repeat', await findSongs(page, 'marlow'));
-  await createPlaylist(page, 'Focus', await findSongs(page, 'varga'));
+  await createPlaylist(page, 'Sunday morning', await searchSongs(page, 'o'));
+  await createPlaylist(page, 'Ana on repeat', await searchSongs(page, 'marlow'));
+  await createPlaylist(page, 'Focus', await searchSongs(page, 'varga'));
   await captureScreen(phone, 'playlists-grid');
 
   await tapRow(page, '雨の日');

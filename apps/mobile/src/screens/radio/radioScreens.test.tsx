@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DEV_DEVICE_INFO } from '../../../../../dev/deviceInfo.fake';
-import { pressButton, runAndSettle } from '../../../../../test/renderPlayer';
+import { pressButton, runAndSettle } from '../../../../../test/renderApp';
 import { renderMoreTab, renderRadio } from '../../../../../test/renderRadio';
 
 const JAZZ = { name: 'Jazz', url: 'http://radio.test/live' };

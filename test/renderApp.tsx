@@ -1,0 +1,62 @@
+import type { Core } from '@linnet/core/createCore';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { View } from 'react-native';
+import { App } from '../apps/mobile/src/App';
+import { useOverlayStore } from '../apps/mobile/src/stores/overlayStore';
+import { createNodeServices } from '../dev/node/createNodeServices';
+import { openSqlJsDatabase } from '../dev/node/sqlJsDatabase';
+
+const NATIVE_UI = {
+  CoverImage: View,
+  BlurredImage: View,
+  LinearGradient: View,
+  triggerHaptic: () => undefined,
+  setNativeTheme: () => undefined,
+  subscribeToBackButton: () => () => undefined,
+};
+/** Long enough for a query to reload and for an overlay to close. */
+const SETTLE_DURATION_MS = 350;
+
+let rootPath: string;
+
+beforeEach(async () => {
+  rootPath = await mkdtemp(join(tmpdir(), 'linnet-test-'));
+});
+
+afterEach(async () => {
+  cleanup();
+  jest.useRealTimers();
+  useOverlayStore.setState({ overlays: [] });
+  await rm(rootPath, { recursive: true });
+});
+
+export function advanceTime(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function runAndSettle(action: () => unknown) {
+  await act(async () => action());
+  await advanceTime(SETTLE_DURATION_MS);
+}
+
+export function pressButton(name: string | RegExp) {
+  return runAndSettle(() => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+/** Resolves a path in a directory that is deleted after the test. */
+export function resolveTemporaryPath(path: string) {
+  return join(rootPath, path);
+}
+
+export async function createAppServices() {
+  return createNodeServices(resolveTemporaryPath('storage'), await openSqlJsDatabase());
+}
+
+/** Renders the whole app, and replaces the clock with a fake one. */
+export function renderApp(core: Core) {
+  jest.useFakeTimers();
+  render(<App loadCore={() => Promise.resolve(core)} nativeUi={NATIVE_UI} />);
+}
