@@ -9,6 +9,8 @@ import type { TrackWriter } from './trackWriter';
 
 /** The number of requests that a scan has in flight, which is also its number of connections. */
 export const SCAN_CONCURRENCY = 6;
+/** While an album's tracks wait for their shared cover, the next album's keep the connections busy. */
+export const TRACK_READ_CONCURRENCY = 2 * SCAN_CONCURRENCY;
 
 /** The collaborators and mutable state of one scan or import. */
 export interface ScanJob<Source extends LibrarySource = LibrarySource> {
@@ -17,7 +19,8 @@ export interface ScanJob<Source extends LibrarySource = LibrarySource> {
   trackWriter: TrackWriter;
   readTrack: ReadTrack;
   verifiesContent: boolean;
-  limitConcurrency: LimitFunction;
+  limitRequests: LimitFunction;
+  limitTrackReads: LimitFunction;
   /** Aborted when the user cancels, and by `stopWithError`. */
   signal: AbortSignal;
   /** Stops the job, and records `error` as its interruption unless it has one. */
@@ -41,7 +44,7 @@ export async function readTracks(
     }
     job.reportProcessedFile(files.audio.name);
   }
-  await job.limitConcurrency.map(trackFiles, (files, index) =>
+  await job.limitTrackReads.map(trackFiles, (files, index) =>
     readTrackAt(files, index).catch(job.stopWithError),
   );
   return tracks.filter((track) => track !== undefined);

@@ -52,7 +52,7 @@ export async function scanTree(job: ScanJob<ScannableSource>, root: SourceLocati
     directory: SourceLocation,
     depth: number,
   ): Promise<SourceLocation[]> {
-    const contents = await job.limitConcurrency(listFiles, directory, depth);
+    const contents = await job.limitRequests(listFiles, directory, depth);
     if (!contents) return [];
     for (const file of contents.unsupportedFiles) result.unsupportedPaths.push(file.path);
     coversByDirectory.set(directory.path, contents.cover);

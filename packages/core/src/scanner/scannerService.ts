@@ -11,7 +11,7 @@ import { importFiles } from './importFiles';
 import type { LibrarySource, ScannableSource, SourceLocation } from './LibrarySource';
 import { createOrphanFileCollector } from './orphanFileCollector';
 import { rescanImports } from './rescanImports';
-import { SCAN_CONCURRENCY, type ScanJob } from './ScanJob';
+import { SCAN_CONCURRENCY, TRACK_READ_CONCURRENCY, type ScanJob } from './ScanJob';
 import {
   createScanResult,
   INITIAL_SCAN_PROGRESS,
@@ -89,6 +89,7 @@ export function createScannerService(context: CoreContext): ScannerService {
     const { legacyTagEncoding } = settings.store.getState();
     const result = createScanResult();
     const progress = { ...INITIAL_SCAN_PROGRESS };
+    const limitRequests = pLimit(SCAN_CONCURRENCY);
     return {
       source,
       database,
@@ -97,8 +98,16 @@ export function createScannerService(context: CoreContext): ScannerService {
       result,
       progress,
       verifiesContent: options.verifiesContent ?? false,
-      readTrack: createTrackReader({ source, artworkStorage, legacyTagEncoding, result, signal }),
-      limitConcurrency: pLimit(SCAN_CONCURRENCY),
+      readTrack: createTrackReader({
+        source,
+        artworkStorage,
+        legacyTagEncoding,
+        limitRequests,
+        result,
+        signal,
+      }),
+      limitRequests,
+      limitTrackReads: pLimit(TRACK_READ_CONCURRENCY),
       stopWithError(error) {
         result.interruption ??= getErrorCode(error);
         abortController.abort();

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { describe, expect, it, vi } from 'vitest';
 import { buildFlacFile } from '../../../../test/builders/buildFlacFile';
 import { buildLyricsFrame, buildPictureFrame } from '../../../../test/builders/buildId3Tag';
@@ -16,6 +17,7 @@ function createTestReader(files: Record<string, Uint8Array>) {
   const readRange = vi.fn(async ({ path }, start, end) => files[path].subarray(start, end));
   const saveArtwork = vi.fn(async (bytes) => getArtworkPath(bytes));
   const readTrackFiles = createTrackReader({
+    limitRequests: pLimit(1),
     source: { sourceType: 'folder', sourceId: 'folder', readRange },
     artworkStorage: { saveArtwork },
     legacyTagEncoding: 'windows-1252',

@@ -1,3 +1,4 @@
+import type { LimitFunction } from 'p-limit';
 import type { ErrorCode } from '../errors/errorCodes';
 import { throwIfAborted } from '../errors/cancellation';
 import { getErrorCode, LinnetError } from '../errors/LinnetError';
@@ -35,6 +36,7 @@ export interface TrackReaderOptions {
   source: LibrarySource;
   artworkStorage: ArtworkStorage;
   legacyTagEncoding: LegacyTagEncoding;
+  limitRequests: LimitFunction;
   /** Receives the failures that do not prevent saving a track. */
   result: ScanResult;
   signal: AbortSignal | undefined;
@@ -53,14 +55,17 @@ export function createTrackReader({
   source,
   artworkStorage,
   legacyTagEncoding,
+  limitRequests,
   result,
   signal,
 }: TrackReaderOptions): ReadTrack {
   const coversByKey = new Map<string, Promise<OptionalValue>>();
 
-  async function readRange(file: SourceEntry, start: number, end: number): Promise<Uint8Array> {
-    throwIfAborted(signal);
-    return end > start ? source.readRange(file, start, end) : new Uint8Array();
+  function readRange(file: SourceEntry, start: number, end: number): Promise<Uint8Array> {
+    return limitRequests(() => {
+      throwIfAborted(signal);
+      return end > start ? source.readRange(file, start, end) : new Uint8Array();
+    });
   }
 
   async function readWholeFile(
