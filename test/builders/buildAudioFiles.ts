@@ -2,8 +2,6 @@
 import { encodeLittleEndian, joinBytes } from './buildId3Tag';
 import { DSD_SAMPLE_RATE, DSF_BLOCK_BYTES, encodeDffFile, encodeDsfFile } from './dsdContainers';
 
-export { DSD_SAMPLE_RATE };
-
 /** A string value is a text item, and bytes are a picture. */
 export function buildApeTag(items: Record<string, string | Uint8Array>) {
   const binaryItemFlag = 2;

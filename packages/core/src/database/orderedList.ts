@@ -1,6 +1,7 @@
 import type { PageRange } from '../model/ListQuery';
 import type { SqlDatabase } from '../platform/SqlDatabase';
 import type { SqlCondition } from './sqlBuilders';
+import { countRows } from './sqlQueries';
 
 /** The clauses that the count, the pages and the alphabet index of one list share. */
 export interface OrderedList {
@@ -9,15 +10,8 @@ export interface OrderedList {
   orderTerms: readonly [string, ...string[]];
 }
 
-export async function countListRows(
-  database: SqlDatabase,
-  { from, condition }: OrderedList,
-): Promise<number> {
-  const [row] = await database.query<{ rowCount: number }>(
-    `SELECT COUNT(*) AS rowCount FROM ${from} WHERE ${condition.sql}`,
-    condition.parameters,
-  );
-  return row?.rowCount ?? 0;
+export function countListRows(database: SqlDatabase, list: OrderedList): Promise<number> {
+  return countRows(database, list.from, list.condition);
 }
 
 /** The first order term of `list` must be an ascending sort key column. */

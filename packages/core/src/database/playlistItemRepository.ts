@@ -4,6 +4,7 @@ import type { PlaylistEntryReference, PlaylistItem } from '../model/Playlist';
 import type { TrackTotals } from '../model/TrackTotals';
 import type { SqlDatabase, SqlStatement } from '../platform/SqlDatabase';
 import { buildPlaceholders, splitIntoChunks } from './sqlBuilders';
+import { queryInChunks } from './sqlQueries';
 import { TRACK_TOTALS_COLUMNS } from './trackListRepository';
 
 /** Each item takes three of a statement's 999 parameters. */
@@ -54,16 +55,12 @@ export async function selectPlaylistItems(
   database: SqlDatabase,
   entryIds: readonly number[],
 ): Promise<PlaylistItem[]> {
-  const chunks = await Promise.all(
-    splitIntoChunks(entryIds).map((ids) =>
-      database.query<PlaylistItem>(
-        `SELECT entryId, playlistId, itemType, itemId, position FROM playlistItems
-         WHERE entryId IN (${buildPlaceholders(ids)})`,
-        ids,
-      ),
-    ),
-  );
-  return chunks.flat().sort((first, second) => first.position - second.position);
+  const rows = await queryInChunks<PlaylistItem, number>(database, entryIds, (ids) => ({
+    sql: `SELECT entryId, playlistId, itemType, itemId, position FROM playlistItems
+          WHERE entryId IN (${buildPlaceholders(ids)})`,
+    parameters: ids,
+  }));
+  return rows.sort((first, second) => first.position - second.position);
 }
 
 export async function selectNextPosition(

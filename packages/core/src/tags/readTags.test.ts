@@ -4,10 +4,10 @@ import {
   buildId3v1Tag,
   buildLegacyApeFile,
   buildTakFile,
-  DSD_SAMPLE_RATE,
 } from '../../../../test/builders/buildAudioFiles';
 import { buildFlacFile } from '../../../../test/builders/buildFlacFile';
 import { buildId3Tag, buildTextFrame, joinBytes } from '../../../../test/builders/buildId3Tag';
+import { DSD_SAMPLE_RATE } from '../../../../test/builders/dsdContainers';
 import {
   FIXTURE_LYRICS,
   generateBytes,

@@ -6,16 +6,25 @@ import { LinnetError } from '../../errors/LinnetError';
 import { assignPositions } from './assignPositions';
 
 describe('after a relaunch', () => {
-  it('has the queue, index and position, paused and with the player untouched', async () => {
+  async function relaunchDuringPlayback() {
     const app = await createTestPlayback();
     await app.playTitles(['A', 'B', 'Jazz'], 1);
     app.player.advancePosition(42_000);
-
     const relaunched = await app.relaunch();
     await relaunched.restoration;
+    return { app, relaunched };
+  }
+
+  it('has the queue, index and position', async () => {
+    const { app, relaunched } = await relaunchDuringPlayback();
 
     expect(relaunched.playback.queueStore.getState()).toEqual(app.playback.queueStore.getState());
     expect(relaunched.getPositionMs()).toBe(42_000);
+  });
+
+  it('is paused, and has loaded nothing into the player', async () => {
+    const { relaunched } = await relaunchDuringPlayback();
+
     expect(relaunched.getState().status).toBe('paused');
     expect(relaunched.player.state.loadCount).toBe(0);
   });

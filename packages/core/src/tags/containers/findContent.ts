@@ -21,7 +21,7 @@ const SIGNATURES = [
   { type: 'tak', pattern: /tBaK/ },
 ] as const;
 const MAX_SIGNATURE_BYTES = 16;
-/** The first size holds a few audio frames. The last is the most junk that is skipped. */
+/** The first size holds a few audio frames. The last limits the unrecognized bytes to skip. */
 const SEARCH_SIZES = [4 * 1024, 64 * 1024, 1024 * 1024];
 
 type ContentType = (typeof SIGNATURES)[number]['type'] | 'mpeg';
@@ -39,7 +39,7 @@ function findSignature(bytes: Uint8Array): Content | undefined {
     .sort((first, second) => first.offset - second.offset)[0];
 }
 
-/** Finds the first ID3v2 tag or audio container in `source`, after any padding or junk. */
+/** Finds the first ID3v2 tag or audio container in `source`, after any unrecognized bytes. */
 export async function findContent(source: ByteSource): Promise<Content | null> {
   const leadingContent = findSignature(await source.readBytes(0, MAX_SIGNATURE_BYTES));
   if (leadingContent?.offset === 0) return leadingContent;
