@@ -14,7 +14,7 @@ interface FakePlayerState {
   loadOutcome: 'ready' | 'buffering' | 'failed';
 }
 
-export interface FakeAudioPlayer extends AudioPlayer {
+interface FakeAudioPlayer extends AudioPlayer {
   state: FakePlayerState;
   sendEvent: (event: PlayerEvent) => void;
   /** Sends an event about the current item. */

@@ -1,6 +1,6 @@
 import type { BackgroundTasks } from '@linnet/core/platform/BackgroundTasks';
 
-export interface FakeBackgroundTasks extends BackgroundTasks {
+interface FakeBackgroundTasks extends BackgroundTasks {
   getActiveTaskNames: () => string[];
   /** Ends every task as iOS does when the background time runs out. */
   expireTasks: () => void;

@@ -31,7 +31,7 @@ export async function pickWithButton(
   await fileChooser.setFiles(files);
 }
 
-export interface TouchDrag {
+interface TouchDrag {
   deltaX?: number;
   deltaY?: number;
   holdBeforeMs?: number;

@@ -11,7 +11,7 @@ const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 export const CONDA_PREFIX =
   process.env.LINNET_CONDA_PREFIX ?? join(ROOT_DIRECTORY, '.cache', 'conda');
 
-export type BuildVariant = 'release' | 'sanitized';
+type BuildVariant = 'release' | 'sanitized';
 
 export function getExecutablePath(variant: BuildVariant): string {
   return join(ROOT_DIRECTORY, '.cache', 'media-proxy', variant, 'linnet-media-proxy');

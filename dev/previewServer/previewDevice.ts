@@ -11,7 +11,7 @@ import { openSqlJsDatabase } from '../node/sqlJsDatabase';
 
 const SAVE_DELAY_MS = 500;
 
-export interface DeviceHost {
+interface DeviceHost {
   /** Restarts the media proxy as an app launch does, and resolves with the device's directories. */
   launchApp: () => Promise<{ storageUri: string; pickedUri: string; pickedDirectory: string }>;
   /** Resolves with the bookmark of the device's own copy of the demo music. */

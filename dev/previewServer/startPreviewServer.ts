@@ -26,7 +26,7 @@ export interface PreviewServerOptions {
   panelServices?: Record<string, object>;
 }
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   close: () => Promise<void>;
 }

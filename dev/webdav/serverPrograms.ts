@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 // The paths of programs and modules are those of Debian's packages.
 
-export interface ServerSettings {
+interface ServerSettings {
   rootDirectory: string;
   /** Holds the configuration, the account, and for https `certificate.pem` and `key.pem`. */
   stateDirectory: string;

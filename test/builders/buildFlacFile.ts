@@ -4,7 +4,7 @@ const SAMPLE_RATE = 44_100;
 const BLOCK_TYPES = { streamInfo: 0, padding: 1, comments: 4, picture: 6 };
 const LAST_BLOCK_FLAG = 0x80;
 
-export interface FlacOptions {
+interface FlacOptions {
   durationMs?: number;
   cover?: Uint8Array;
   /** Follows the metadata in place of audio frames. Different content is a different recording. */

@@ -7,7 +7,7 @@ import { connectOrigin, fetchBytes, registerFile } from '../mediaProxy/proxyActi
 import { startNativeProxy } from './startNativeProxy';
 
 export const SAMPLE_SECONDS = 12;
-export const WAV_HEADER_BYTES = 44;
+const WAV_HEADER_BYTES = 44;
 
 const certificate = await createSelfSignedCertificate();
 

@@ -1,4 +1,4 @@
-export type Gradient = readonly [string, string];
+type Gradient = readonly [string, string];
 
 const GREEN_GRADIENT: Gradient = ['#3fae7a', '#0d5c48'];
 

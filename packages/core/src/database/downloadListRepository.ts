@@ -3,7 +3,7 @@ import type { PageRange } from '../model/ListQuery';
 import type { SqlDatabase } from '../platform/SqlDatabase';
 import { buildPlaceholders, splitIntoChunks, type SqlCondition, type SqlRow } from './sqlBuilders';
 
-export interface DownloadFiles extends Pick<Download, 'id' | 'trackId' | 'state'> {
+interface DownloadFiles extends Pick<Download, 'id' | 'trackId' | 'state'> {
   localCopyPath: string | null;
   isAbsentFromSource: boolean;
 }

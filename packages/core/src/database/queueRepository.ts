@@ -11,7 +11,7 @@ export interface QueueRow extends ItemReference {
 export type QueueOrderColumn = 'position' | 'originalPosition';
 
 /** Where playback continues after a launch. */
-export interface QueueCursor {
+interface QueueCursor {
   entryId: number;
   positionMs: number;
   contextTitle: string;

@@ -2,12 +2,12 @@ import type { SqlDatabase } from '../platform/SqlDatabase';
 import { LINK_TABLES } from './itemRepository';
 import { buildUpdate } from './sqlBuilders';
 
-export interface MergeCandidate {
+interface MergeCandidate {
   missingId: string;
   survivorId: string;
 }
 
-export interface TrackMerge {
+interface TrackMerge {
   keptId: string;
   droppedId: string;
 }

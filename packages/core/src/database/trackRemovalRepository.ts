@@ -3,7 +3,7 @@ import { buildItemDeletion } from './itemRepository';
 import { buildPlaceholders, splitIntoChunks } from './sqlBuilders';
 import { buildSubtreeCondition } from './trackRepository';
 
-export interface RemovalCandidate {
+interface RemovalCandidate {
   id: string;
   /** True for a favorite, a playlist item, or a track with a downloaded copy. */
   isProtected: boolean;

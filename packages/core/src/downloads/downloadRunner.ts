@@ -25,7 +25,7 @@ const RETRYABLE_CODES: ErrorCode[] = [
 ];
 
 /** Makes one attempt, and saves the download as done, queued or failed. Aborting queues it. */
-export type RunDownload = (download: ListedDownload, signal: AbortSignal) => Promise<void>;
+type RunDownload = (download: ListedDownload, signal: AbortSignal) => Promise<void>;
 
 export function createDownloadRunner(
   dependencies: TransferDependencies,

@@ -16,7 +16,7 @@ export interface DownloadDependencies extends TransferDependencies {
   availability: ReadonlyStore<Availability>;
 }
 
-export interface DownloadScheduler {
+interface DownloadScheduler {
   /** Runs `change` while no download can start, and then starts the queued downloads that may run. */
   applyChange: (change: () => Promise<void>) => Promise<void>;
   /** Returns these downloads to the queue if they are running. Call it within `applyChange`. */

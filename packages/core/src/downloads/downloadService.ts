@@ -27,14 +27,14 @@ import { createDownloadProgress, type ProgressByDownloadId } from './downloadPro
 import { createDownloadScheduler, type DownloadDependencies } from './downloadScheduler';
 import { verifyDownloadFiles } from './verifyDownloadFiles';
 
-export interface DownloadPlan {
+interface DownloadPlan {
   tracks: TrackSummary[];
   totalBytes: number;
   /** True for more than one track on mobile data. */
   needsConfirmation: boolean;
 }
 
-export interface LocalCopyCounts {
+interface LocalCopyCounts {
   copyCount: number;
   /** Copies whose file has left the server, so deleting them loses the recording. */
   onlyCopyCount: number;

@@ -15,7 +15,7 @@ export interface TransferDependencies extends CoreContext {
   servers: ServerService;
 }
 
-export interface TransferControl {
+interface TransferControl {
   signal: AbortSignal;
   /** Rejects with `storage_full` when the remaining bytes do not fit. */
   reserveSpace: (bytesDone: number, bytesTotal: number) => Promise<void>;

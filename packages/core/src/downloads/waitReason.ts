@@ -3,7 +3,7 @@ import type { ListedDownload } from '../model/Download';
 
 export type WaitReason = 'premium' | 'network' | 'wifi' | 'server';
 
-export interface DownloadConditions extends Availability {
+interface DownloadConditions extends Availability {
   isCellular: boolean;
 }
 

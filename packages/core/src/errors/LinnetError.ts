@@ -1,6 +1,6 @@
 import type { ErrorCode } from './errorCodes';
 
-export interface ErrorDetails {
+interface ErrorDetails {
   cause?: unknown;
   /** The presented leaf certificate's SHA-256, for a certificate failure. */
   fingerprint?: string;

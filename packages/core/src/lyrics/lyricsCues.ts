@@ -1,7 +1,7 @@
 import type { LyricsLine } from './parseLyrics';
 
 /** The lines that are highlighted together, such as a line and its translation. */
-export interface LyricsCue {
+interface LyricsCue {
   timeMs: number;
   firstLineIndex: number;
   lastLineIndex: number;

@@ -1,4 +1,4 @@
-export interface OpenedDirectory {
+interface OpenedDirectory {
   /** The bookmark to store. It differs from the input when the OS renewed a stale one. */
   bookmark: string;
   displayName: string;

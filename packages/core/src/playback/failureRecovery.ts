@@ -18,7 +18,7 @@ const STABLE_PLAYBACK_MS = 10_000;
 const MAX_CONSECUTIVE_FAILURES = 25;
 
 /** Decides what follows a failure. A rejection means that playback stops with that error. */
-export interface FailureRecovery {
+interface FailureRecovery {
   /** Clears the recorded failures, after a track played to its end or the user gave a command. */
   reset: () => void;
   /** Returns true if the current track may be loaded once more. */

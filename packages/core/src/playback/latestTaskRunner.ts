@@ -1,5 +1,5 @@
 /** Runs one task at a time: starting a task aborts the signal of the previous one. */
-export interface LatestTaskRunner {
+interface LatestTaskRunner {
   runTask: (task: (signal: AbortSignal) => Promise<void>) => void;
   abortTask: () => void;
 }

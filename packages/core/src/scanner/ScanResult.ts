@@ -21,7 +21,7 @@ export interface ScanOptions {
   onProgress?: (progress: ScanProgress) => void;
 }
 
-export interface ScanFailure {
+interface ScanFailure {
   path: string;
   code: ErrorCode;
 }

@@ -7,7 +7,7 @@ import { getThumbnailPath } from './artworkStorage';
  * Deletes imported files and covers that no track refers to. A job writes a file before the row that
  * refers to it, so a collection never overlaps a job.
  */
-export interface OrphanFileCollector {
+interface OrphanFileCollector {
   runJob: <Result>(job: () => Promise<Result>) => Promise<Result>;
   /** Collects now, or when the last running job ends. */
   requestCollection: () => Promise<void>;

@@ -17,7 +17,7 @@ const MATCH_RULES: GetMatchKey[] = [
   (file) => (file.isOnlyCopy ? null : file.path),
 ];
 
-export interface RelinkResult {
+interface RelinkResult {
   /** One write per file. A file that matches no track is inserted. */
   writes: TrackWrite[];
   unmatchedTracks: TrackIdentity[];

@@ -32,7 +32,7 @@ interface OptionalValue {
 
 const ABSENT_VALUE: OptionalValue = { value: null, needsRetry: false };
 
-export interface TrackReaderOptions {
+interface TrackReaderOptions {
   source: LibrarySource;
   artworkStorage: ArtworkStorage;
   legacyTagEncoding: LegacyTagEncoding;

@@ -5,7 +5,7 @@ import {
   type FileStorage,
 } from '../platform/FileStorage';
 
-export interface StorageUsage {
+interface StorageUsage {
   importedBytes: number;
   downloadedBytes: number;
   artworkBytes: number;

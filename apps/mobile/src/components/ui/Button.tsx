@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
 
-export type ButtonVariant = 'filled' | 'standard' | 'destructive' | 'text';
+type ButtonVariant = 'filled' | 'standard' | 'destructive' | 'text';
 
 const CONTENT_COLORS: Record<ButtonVariant, ColorToken> = {
   filled: 'buttonText',

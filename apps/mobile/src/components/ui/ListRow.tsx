@@ -4,7 +4,7 @@ import { createThemedStyles } from '../../theme/ThemeContext';
 import { DISABLED_OPACITY, sizes, spacing } from '../../theme/tokens';
 import { Text } from './Text';
 
-export interface ListRowProps extends Omit<
+interface ListRowProps extends Omit<
   PressableProps,
   'children' | 'style' | 'onPressIn' | 'onPressOut'
 > {
