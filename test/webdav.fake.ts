@@ -11,8 +11,8 @@ import {
   type ServerReply,
   type ServerRequest,
 } from '../dev/webdav/webDavResponses';
+import type { FileTree } from './harness/testDirectory';
 import { createMemoryTree } from './memoryTree.fake';
-import type { FileTree } from './testDirectory';
 
 /** An omitted field matches every request. */
 interface RequestFilter {

@@ -4,7 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { getCoverArguments, getMetadataArguments } from '../../test/fixtures/audioTools';
+import { getCoverArguments, getMetadataArguments } from '../sampleAudio/audioTools';
 import { DEMO_ALBUMS, DEMO_LYRICS, DEMO_MUSIC_DIRECTORY, type DemoAlbum } from './demoAlbums';
 import { drawCover } from './drawCovers';
 import { SAMPLE_RATE, synthesizeTrack } from './synthesizeTrack';

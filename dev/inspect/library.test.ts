@@ -1,6 +1,6 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { buildFlacFile } from '../../test/builders/buildFlacFile';
-import { createTestDirectory } from '../../test/testDirectory';
+import { createTestDirectory } from '../../test/harness/testDirectory';
 import { startFakeWebDavServer } from '../../test/webdav.fake';
 import { runCommand } from './commands/library';
 

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { convertWavToApe, convertWavToMusepack, runFfmpeg } from '../../test/fixtures/audioTools';
+import { convertWavToApe, convertWavToMusepack, runFfmpeg } from './audioTools';
 import { synthesizeDffFile, synthesizeDsfFile } from './dsdFiles';
 
 export const SAMPLE_DIRECTORY = fileURLToPath(

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { pickWithButton, tapButton, tapRow } from '../../dev/automation/phoneActions';
 import { DEMO_MUSIC_DIRECTORY } from '../../dev/demo/demoAlbums';
-import { createTestDirectory } from '../testDirectory';
+import { createTestDirectory } from '../harness/testDirectory';
 import { openPhone } from './openPhone';
 
 const ALBUM_DIRECTORY = `${DEMO_MUSIC_DIRECTORY}/Élise Varga/Études for Small Rooms`;

@@ -11,7 +11,7 @@ import {
 } from '../../dev/automation/playerActions';
 import type { PhoneOptions } from '../../dev/automation/previewSession';
 import { DEMO_MUSIC_DIRECTORY } from '../../dev/demo/demoAlbums';
-import { createTestDirectory } from '../testDirectory';
+import { createTestDirectory } from '../harness/testDirectory';
 import { openPhone } from './openPhone';
 
 const QUEUE_TITLES = ['Low Tide', 'Canopy', 'Lantern', 'Wren'];

@@ -5,8 +5,8 @@ import { listDirectoryContents } from '@linnet/core/scanner/listDirectoryContent
 import { describe, expect, it, vi } from 'vitest';
 import { createNodeDirectoryAccess } from '../../dev/node/nodeDirectoryAccess';
 import { buildFlacFile } from '../builders/buildFlacFile';
-import { createTestLibrary, findTrack, listTracks } from '../testCore';
-import { createTestDirectory, type FileTree } from '../testDirectory';
+import { createTestLibrary, findTrack, listTracks } from '../harness/testCore';
+import { createTestDirectory, type FileTree } from '../harness/testDirectory';
 
 type TestLibrary = Awaited<ReturnType<typeof createTestLibrary>>;
 

@@ -1,6 +1,6 @@
 import type { SqlDatabase } from '@linnet/core/platform/SqlDatabase';
 import { getThumbnailPath } from '@linnet/core/scanner/artworkStorage';
-import type { TestDirectory } from '../testDirectory';
+import type { TestDirectory } from '../harness/testDirectory';
 
 const VIOLATION_QUERIES = {
   'broken foreign key': 'PRAGMA foreign_key_check',

@@ -8,10 +8,10 @@ import { createNodeServices } from '../../dev/node/createNodeServices';
 import { openSqlJsDatabase } from '../../dev/node/sqlJsDatabase';
 import { buildFlacFile } from '../builders/buildFlacFile';
 import { buildImage } from '../builders/buildImage';
-import { buildExpectedLinks, linkTrack, readLinks } from '../libraryLinks';
-import { createTestCore, createTestLibrary, findTrack, listTitles } from '../testCore';
-import { createTestDirectory } from '../testDirectory';
-import { createDownloadLibrary } from '../testDownloads';
+import { buildExpectedLinks, linkTrack, readLinks } from '../harness/libraryLinks';
+import { createTestCore, createTestLibrary, findTrack, listTitles } from '../harness/testCore';
+import { createTestDirectory } from '../harness/testDirectory';
+import { createDownloadLibrary } from '../harness/testDownloads';
 import { findInconsistencies } from './findInconsistencies';
 import { injectWriteFault, type WriteFault } from './injectWriteFault';
 

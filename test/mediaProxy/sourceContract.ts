@@ -1,6 +1,6 @@
 import express from 'express';
 import { describe, expect, it } from 'vitest';
-import { createTestDirectory } from '../testDirectory';
+import { createTestDirectory } from '../harness/testDirectory';
 import { startOrigin } from './originServer';
 import {
   connectOrigin,

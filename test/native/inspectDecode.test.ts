@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, it, vi } from 'vitest';
 import { runCommand } from '../../dev/inspect/commands/decode';
 import { generateSample } from '../../dev/sampleAudio/generateSample';
-import { createTestDirectory } from '../testDirectory';
+import { createTestDirectory } from '../harness/testDirectory';
 import { decodeWithFfmpeg, SAMPLE_SECONDS } from './decodedAudio';
 
 // The sanitized executable is already built, and a second build would take a minute.

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { generateSample } from '../../dev/sampleAudio/generateSample';
-import { createTestDirectory } from '../testDirectory';
+import { createTestDirectory } from '../harness/testDirectory';
 import { decodeWithFfmpeg, fetchPcm, openLocalAudio, SAMPLE_SECONDS } from './decodedAudio';
 
 const CD_BYTES_PER_SECOND = 176_400;

@@ -10,9 +10,9 @@ import { setTimeout } from 'node:timers/promises';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import type { MediaProxyOptions } from '../../dev/mediaProxy/mediaProxy.fake';
 import { generateSample } from '../../dev/sampleAudio/generateSample';
+import { createTestDirectory } from '../harness/testDirectory';
 import { startOrigin } from '../mediaProxy/originServer';
 import { connectOrigin, fetchBytes, sendHalfBody, sendText } from '../mediaProxy/proxyActions';
-import { createTestDirectory } from '../testDirectory';
 import {
   fetchPcm,
   openLocalAudio,

@@ -1,7 +1,7 @@
 import { parseStreamTitle } from '@linnet/core/radio/streamTitle';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { watchStreamTitles } from '../../dev/preview/browserStreamTitles';
-import { createTestCore } from '../testCore';
+import { createTestCore } from '../harness/testCore';
 import { startHlsStream, startIcecast } from './radioServers';
 
 async function addAndResolve(url: string) {

@@ -10,7 +10,7 @@ import {
   listenOnLoopback,
   LOOPBACK_HOST,
 } from '../../dev/node/loopbackServer';
-import { createTestDirectory } from '../testDirectory';
+import { createTestDirectory } from '../harness/testDirectory';
 
 const SOURCE_PASSWORD = 'test-source';
 const STARTUP_TIMEOUT_MS = 60_000;

@@ -5,9 +5,9 @@ import { chmod, mkdir, readFile, writeFile } from 'node:fs/promises';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startInstalledServer, WORLD_READABLE_MODE } from '../../dev/webdav/startInstalledServer';
 import { buildFlacFile } from '../builders/buildFlacFile';
-import { createTestCore, findTrack, listTracks } from '../testCore';
-import { createTestDirectory } from '../testDirectory';
-import { answerPrompts } from '../testServer';
+import { createTestCore, findTrack, listTracks } from '../harness/testCore';
+import { createTestDirectory } from '../harness/testDirectory';
+import { answerPrompts } from '../harness/testServer';
 import { startNativeProxy } from './startNativeProxy';
 
 const POLL_OPTIONS = { timeout: 60_000 };

@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createPlaybackServiceHandler } from '../../apps/mobile/src/platform/trackPlayer/playbackServiceHandler';
 import { Event } from '../libraryFakes/trackPlayer.fake';
-import { advanceTime } from '../testPlayback';
+import { advanceTime } from '../harness/testPlayback';
 import { startPhonePlayback } from './startPhonePlayback';
 
 vi.mock('react-native-track-player', () => import('../libraryFakes/trackPlayer.fake'));

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { advanceTime, TEN_TITLES } from '../testPlayback';
+import { advanceTime, TEN_TITLES } from '../harness/testPlayback';
 import { startPhonePlayback } from './startPhonePlayback';
 
 vi.mock('react-native-track-player', () => import('../libraryFakes/trackPlayer.fake'));

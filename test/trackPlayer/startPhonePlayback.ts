@@ -1,7 +1,7 @@
 import { createTrackPlayerAdapter } from '../../apps/mobile/src/platform/trackPlayer/trackPlayerAdapter';
 import { DEV_DEVICE_INFO } from '../../dev/deviceInfo.fake';
 import { resetNativePlayer } from '../libraryFakes/trackPlayer.fake';
-import { createTestPlayback } from '../testPlayback';
+import { createTestPlayback } from '../harness/testPlayback';
 
 /** Runs core and the phone adapter with no screen. The test file must mock track player. */
 export async function startPhonePlayback(operatingSystem: 'android' | 'ios') {

@@ -1,4 +1,4 @@
-import { blendColors, getContrastRatio } from '../../../../test/colorContrast';
+import { blendColors, getContrastRatio } from '../../../../test/ui/colorContrast';
 import { BRAND_GRADIENT, PALETTES, type ColorToken } from './palettes';
 
 const MIN_CONTRAST = 4.5;

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { buildFlacFile } from '../../../../test/builders/buildFlacFile';
-import { buildExpectedLinks, linkTrack, readLinks } from '../../../../test/libraryLinks';
-import { createTestCore, createTestLibrary, findTrack } from '../../../../test/testCore';
-import { createTestDirectory } from '../../../../test/testDirectory';
-import { createRemoteLibrary } from '../../../../test/testServer';
+import { buildExpectedLinks, linkTrack, readLinks } from '../../../../test/harness/libraryLinks';
+import { createTestCore, createTestLibrary, findTrack } from '../../../../test/harness/testCore';
+import { createTestDirectory } from '../../../../test/harness/testDirectory';
+import { createRemoteLibrary } from '../../../../test/harness/testServer';
 import { createTrackReference } from '../model/ItemReference';
 
 const TIDE = buildFlacFile({ title: 'Tide' });

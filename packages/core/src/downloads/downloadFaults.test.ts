@@ -4,7 +4,7 @@ import {
   buildDownloadFile,
   createDownloadLibrary,
   PARTIAL_BYTES,
-} from '../../../../test/testDownloads';
+} from '../../../../test/harness/testDownloads';
 import {
   dropAfterBytes,
   ignoreRange,

@@ -1,10 +1,10 @@
 import { describe, expect, it, vi } from 'vitest';
-import { findTrack } from '../../../../test/testCore';
+import { findTrack } from '../../../../test/harness/testCore';
 import {
   buildDownloadFile,
   createDownloadLibrary,
   createLibraryWithDownload,
-} from '../../../../test/testDownloads';
+} from '../../../../test/harness/testDownloads';
 
 const TIDE = buildDownloadFile('Tide');
 const FREE_SPACE_MARGIN_BYTES = 100_000_000;

@@ -2,14 +2,14 @@ import { readFile, rename } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { createNodeFileStorage } from '../../../../dev/node/nodeFileStorage';
 import { buildImage } from '../../../../test/builders/buildImage';
-import { findTrack, listTracks } from '../../../../test/testCore';
-import { createTestDirectory } from '../../../../test/testDirectory';
+import { findTrack, listTracks } from '../../../../test/harness/testCore';
+import { createTestDirectory } from '../../../../test/harness/testDirectory';
 import {
   buildDownloadFile,
   createDownloadLibrary,
   createLibraryWithDownload,
-} from '../../../../test/testDownloads';
-import { answerPrompts } from '../../../../test/testServer';
+} from '../../../../test/harness/testDownloads';
+import { answerPrompts } from '../../../../test/harness/testServer';
 import { SOURCE_ROOT } from '../scanner/LibrarySource';
 
 const TIDE = buildDownloadFile('Tide');

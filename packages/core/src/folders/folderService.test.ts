@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { buildFlacFile } from '../../../../test/builders/buildFlacFile';
-import { buildExpectedLinks, linkTrack, readLinks } from '../../../../test/libraryLinks';
-import { createTestCore, findTrack, listTracks } from '../../../../test/testCore';
-import { createTestDirectory } from '../../../../test/testDirectory';
+import { buildExpectedLinks, linkTrack, readLinks } from '../../../../test/harness/libraryLinks';
+import { createTestCore, findTrack, listTracks } from '../../../../test/harness/testCore';
+import { createTestDirectory } from '../../../../test/harness/testDirectory';
 
 /** Mounts the subdirectory "Music", and links its track "Tide". */
 async function mountMusicDirectory() {

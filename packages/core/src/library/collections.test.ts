@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createSeededCore, FIRST_PAGE, getItemTitles } from '../../../../test/seededCore';
+import { createSeededCore, FIRST_PAGE, getItemTitles } from '../../../../test/harness/seededCore';
 import { DEFAULT_LIST_QUERY } from '../model/ListQuery';
 
 const REMOTE = "sourceType = 'webdav'";

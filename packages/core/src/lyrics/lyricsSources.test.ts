@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildFlacFile } from '../../../../test/builders/buildFlacFile';
-import { createTestLibrary, findTrack } from '../../../../test/testCore';
-import type { FileTree } from '../../../../test/testDirectory';
+import { createTestLibrary, findTrack } from '../../../../test/harness/testCore';
+import type { FileTree } from '../../../../test/harness/testDirectory';
 import { MAX_LYRICS_BYTES } from './parseLyrics';
 
 const TIDE = buildFlacFile({ title: 'Tide' });

@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import { advanceTime, createTestPlayback } from '../../../../test/testPlayback';
+import { advanceTime, createTestPlayback } from '../../../../test/harness/testPlayback';
 import { LinnetError } from '../errors/LinnetError';
 
 describe('unplayable tracks', () => {

@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import { createTestPlayback } from '../../../../test/testPlayback';
+import { createTestPlayback } from '../../../../test/harness/testPlayback';
 
 describe('history', () => {
   it.each([

@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import { advanceTime, createTestPlayback } from '../../../../test/testPlayback';
+import { advanceTime, createTestPlayback } from '../../../../test/harness/testPlayback';
 
 async function playWithOneMinuteTimer() {
   const app = await createTestPlayback();

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { advanceTime, createTestPlayback } from '../../../../test/testPlayback';
+import { advanceTime, createTestPlayback } from '../../../../test/harness/testPlayback';
 
 describe('a station in the queue', () => {
   it.each([

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { advanceTime, createTestPlayback } from '../../../../test/testPlayback';
+import { advanceTime, createTestPlayback } from '../../../../test/harness/testPlayback';
 
 const ALL_DELAYS_MS = 2000 + 4000 + 8000;
 

@@ -1,5 +1,9 @@
 import { describe, expect, it, vi } from 'vitest';
-import { advanceTime, createTestPlayback, TRACK_DURATION_MS } from '../../../../test/testPlayback';
+import {
+  advanceTime,
+  createTestPlayback,
+  TRACK_DURATION_MS,
+} from '../../../../test/harness/testPlayback';
 
 describe('advancing', () => {
   it('plays the tapped song with its list as the queue', async () => {

@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { createTestCore, type TestCoreOptions } from '../../../../test/testCore';
+import { createTestCore, type TestCoreOptions } from '../../../../test/harness/testCore';
 import { getErrorCode } from '../errors/LinnetError';
 
 async function createTestPremium(options?: TestCoreOptions) {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { buildUrlList, CAFE, M3U, NIGHT, PLS } from '../../../../test/fixtures/stationLists';
-import { createTestRadio, pickList } from '../../../../test/testRadio';
+import { createTestRadio, pickList } from '../../../../test/harness/testRadio';
 import { getErrorCode } from '../errors/LinnetError';
 import { parseHttpUrl } from '../text/urls';
 import { parseStationList } from './parseStationList';

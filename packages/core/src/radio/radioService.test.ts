@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createTestRadio, listStationNames, pickList } from '../../../../test/testRadio';
+import { createTestRadio, listStationNames, pickList } from '../../../../test/harness/testRadio';
 import { createStationReference } from '../model/ItemReference';
 
 const LIVE_URL = 'https://radio.test/live';

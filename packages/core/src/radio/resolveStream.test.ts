@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { createTestRadio } from '../../../../test/harness/testRadio';
 import type { FakeStreamResponse } from '../../../../test/streamProbe.fake';
-import { createTestRadio } from '../../../../test/testRadio';
 import { parseStreamTitle } from './streamTitle';
 
 const LIVE_URL = 'https://radio.test/live';

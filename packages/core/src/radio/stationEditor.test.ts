@@ -1,6 +1,6 @@
 import { validate, version } from 'uuid';
 import { describe, expect, it, vi } from 'vitest';
-import { createTestRadio, listStationNames } from '../../../../test/testRadio';
+import { createTestRadio, listStationNames } from '../../../../test/harness/testRadio';
 import { createStationReference } from '../model/ItemReference';
 
 const LIVE_URL = 'https://radio.test/live';

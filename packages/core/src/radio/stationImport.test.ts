@@ -5,7 +5,7 @@ import {
   listStationNames,
   listStations,
   pickList,
-} from '../../../../test/testRadio';
+} from '../../../../test/harness/testRadio';
 import { getErrorCode } from '../errors/LinnetError';
 import { TEMPORARY_DIRECTORY } from '../platform/FileStorage';
 import { filterBySearchText } from '../text/textKeys';

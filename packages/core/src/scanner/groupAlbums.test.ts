@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { buildFlacFile } from '../../../../test/builders/buildFlacFile';
 import { buildImage } from '../../../../test/builders/buildImage';
-import { createTestCore, createTestLibrary, listTracks } from '../../../../test/testCore';
-import { createTestDirectory } from '../../../../test/testDirectory';
+import { createTestCore, createTestLibrary, listTracks } from '../../../../test/harness/testCore';
+import { createTestDirectory } from '../../../../test/harness/testDirectory';
 import type { SqlDatabase } from '../platform/SqlDatabase';
 
 type TagsByPath = Record<string, Record<string, string | number>>;

@@ -1,8 +1,8 @@
 import { describe, expect, it, vi } from 'vitest';
 import { buildFlacFile } from '../../../../test/builders/buildFlacFile';
 import { buildImage } from '../../../../test/builders/buildImage';
-import { createTestCore, listTracks } from '../../../../test/testCore';
-import { createTestDirectory, type FileTree } from '../../../../test/testDirectory';
+import { createTestCore, listTracks } from '../../../../test/harness/testCore';
+import { createTestDirectory, type FileTree } from '../../../../test/harness/testDirectory';
 import { LinnetError } from '../errors/LinnetError';
 
 const TIDE = buildFlacFile({ title: 'Tide', artist: 'Ana', album: 'Harbor' });

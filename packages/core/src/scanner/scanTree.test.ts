@@ -6,8 +6,8 @@ import {
   createTestLibrary,
   findTrack,
   listTracks,
-} from '../../../../test/testCore';
-import { createTestDirectory } from '../../../../test/testDirectory';
+} from '../../../../test/harness/testCore';
+import { createTestDirectory } from '../../../../test/harness/testDirectory';
 import { LinnetError } from '../errors/LinnetError';
 import type { DirectoryAccess } from '../platform/DirectoryAccess';
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { buildFlacFile } from '../../../../test/builders/buildFlacFile';
-import { buildExpectedLinks, linkTrack, readLinks } from '../../../../test/libraryLinks';
-import { createTestLibrary, listTracks } from '../../../../test/testCore';
-import type { TestDirectory } from '../../../../test/testDirectory';
+import { buildExpectedLinks, linkTrack, readLinks } from '../../../../test/harness/libraryLinks';
+import { createTestLibrary, listTracks } from '../../../../test/harness/testCore';
+import type { TestDirectory } from '../../../../test/harness/testDirectory';
 
 /** The duration identifies a recording, because no change alters it. */
 const DURATIONS_MS = [60_000, 120_000, 180_000, 240_000];

@@ -3,14 +3,14 @@ import { describe, expect, it, vi } from 'vitest';
 import { buildWavFile } from '../../../../test/builders/buildAudioFiles';
 import { buildFlacFile } from '../../../../test/builders/buildFlacFile';
 import { joinBytes } from '../../../../test/builders/buildId3Tag';
-import { buildExpectedLinks, linkTrack, readLinks } from '../../../../test/libraryLinks';
+import { buildExpectedLinks, linkTrack, readLinks } from '../../../../test/harness/libraryLinks';
 import {
   createTestCore,
   createTestLibrary,
   findTrack,
   listTracks,
-} from '../../../../test/testCore';
-import { createTestDirectory, type FileTree } from '../../../../test/testDirectory';
+} from '../../../../test/harness/testCore';
+import { createTestDirectory, type FileTree } from '../../../../test/harness/testDirectory';
 import { HEAD_BYTES } from '../tags/contentHash';
 
 const TIDE_TAGS = { title: 'Tide', artist: 'Ana', album: 'Harbor' };

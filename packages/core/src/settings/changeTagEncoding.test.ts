@@ -7,8 +7,8 @@ import {
   buildTextFrame,
   type Id3Frame,
 } from '../../../../test/builders/buildId3Tag';
-import { createTestCore, createTestLibrary, listTracks } from '../../../../test/testCore';
-import { createTestDirectory } from '../../../../test/testDirectory';
+import { createTestCore, createTestLibrary, listTracks } from '../../../../test/harness/testCore';
+import { createTestDirectory } from '../../../../test/harness/testDirectory';
 import { changeTagEncoding } from './changeTagEncoding';
 
 const { listDirectory } = createNodeDirectoryAccess();

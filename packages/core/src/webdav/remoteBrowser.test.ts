@@ -1,14 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { buildFlacFile } from '../../../../test/builders/buildFlacFile';
 import { buildImage } from '../../../../test/builders/buildImage';
-import { listTitles, listTracks } from '../../../../test/testCore';
-import type { FileTree } from '../../../../test/testDirectory';
+import { listTitles, listTracks } from '../../../../test/harness/testCore';
+import type { FileTree } from '../../../../test/harness/testDirectory';
 import {
   buildNumberedFiles,
   createConnectedServer,
   createLocation,
   createRemoteLibrary,
-} from '../../../../test/testServer';
+} from '../../../../test/harness/testServer';
 import { getErrorCode } from '../errors/LinnetError';
 import { SOURCE_ROOT } from '../scanner/LibrarySource';
 import { playRemoteFiles } from './playRemoteFiles';

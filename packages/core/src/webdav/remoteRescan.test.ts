@@ -1,12 +1,17 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createFakeMediaProxy } from '../../../../dev/mediaProxy/mediaProxy.fake';
 import { buildFlacFile } from '../../../../test/builders/buildFlacFile';
-import { findTrack, listMissingPaths, listTitles, listTracks } from '../../../../test/testCore';
+import {
+  findTrack,
+  listMissingPaths,
+  listTitles,
+  listTracks,
+} from '../../../../test/harness/testCore';
 import {
   createConnectedServer,
   createLocation,
   createRemoteLibrary,
-} from '../../../../test/testServer';
+} from '../../../../test/harness/testServer';
 import {
   dropAfterBytes,
   replyWithHtml,

@@ -1,13 +1,13 @@
 import { describe, expect, it, vi } from 'vitest';
 import { buildFlacFile } from '../../../../test/builders/buildFlacFile';
 import { buildImage } from '../../../../test/builders/buildImage';
-import { findTrack, listMissingPaths, listTitles } from '../../../../test/testCore';
+import { findTrack, listMissingPaths, listTitles } from '../../../../test/harness/testCore';
 import {
   buildNumberedFiles,
   createConnectedServer,
   createLocation,
   createRemoteLibrary,
-} from '../../../../test/testServer';
+} from '../../../../test/harness/testServer';
 import { ignoreRange, type Fault } from '../../../../test/webdav.fake';
 import type { Core } from '../createCore';
 import { createTrackReference } from '../model/ItemReference';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { connectToServer, DIGITS } from '../../../../test/testConnection';
-import { answerPrompts } from '../../../../test/testServer';
+import { connectToServer, DIGITS } from '../../../../test/harness/testConnection';
+import { answerPrompts } from '../../../../test/harness/testServer';
 import { getErrorCode } from '../errors/LinnetError';
 import { SOURCE_ROOT } from '../scanner/LibrarySource';
 

@@ -4,12 +4,12 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { createFakeMediaProxy } from '../../../../dev/mediaProxy/mediaProxy.fake';
 import { createSelfSignedCertificate } from '../../../../dev/webdav/serverCertificate';
 import { buildFlacFile } from '../../../../test/builders/buildFlacFile';
-import { findTrack } from '../../../../test/testCore';
+import { findTrack } from '../../../../test/harness/testCore';
 import {
   answerPrompts,
   createConnectedServer,
   createTestServer,
-} from '../../../../test/testServer';
+} from '../../../../test/harness/testServer';
 import { getErrorCode } from '../errors/LinnetError';
 import { SOURCE_ROOT } from '../scanner/LibrarySource';
 

@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { buildFlacFile } from '../../../../test/builders/buildFlacFile';
-import { findTrack, listTracks } from '../../../../test/testCore';
+import { findTrack, listTracks } from '../../../../test/harness/testCore';
 import {
   answerPrompts,
   createConnectedServer,
   createRemoteLibrary,
-} from '../../../../test/testServer';
+} from '../../../../test/harness/testServer';
 import { startFakeWebDavServer } from '../../../../test/webdav.fake';
 import { getErrorCode } from '../errors/LinnetError';
 import { createTrackReference } from '../model/ItemReference';

@@ -5,7 +5,7 @@ import {
   answerPrompts,
   createConnectedServer,
   createTestServer,
-} from '../../../../test/testServer';
+} from '../../../../test/harness/testServer';
 import {
   replyWithHtml,
   replyWithStatus,

@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { connectToServer, DIGITS, SERVED_FILES } from '../../../../test/testConnection';
+import { connectToServer, DIGITS, SERVED_FILES } from '../../../../test/harness/testConnection';
 import { replyWithStatus, startFakeWebDavServer } from '../../../../test/webdav.fake';
 import { getErrorCode, LinnetError } from '../errors/LinnetError';
 

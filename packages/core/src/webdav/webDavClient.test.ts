@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import { connectToServer, DIGITS, SERVED_FILES } from '../../../../test/testConnection';
+import { connectToServer, DIGITS, SERVED_FILES } from '../../../../test/harness/testConnection';
 import { ignoreRange, replyWithStatus, startFakeWebDavServer } from '../../../../test/webdav.fake';
 import { getErrorCode } from '../errors/LinnetError';
 

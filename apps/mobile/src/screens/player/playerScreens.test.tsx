@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList, VirtualizedList } from 'react-native';
-import { advanceTime, pressButton, runAndSettle } from '../../../../../test/renderApp';
-import { renderPlayer, swipeToLyrics } from '../../../../../test/renderPlayer';
+import { advanceTime, pressButton, runAndSettle } from '../../../../../test/ui/renderApp';
+import { renderPlayer, swipeToLyrics } from '../../../../../test/ui/renderPlayer';
 import * as listRowModule from '../../components/ui/ListRow';
 
 const TIMED_LYRICS = '[00:00.00]one\n[00:10.00]two\n[00:20.00]three';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DEV_DEVICE_INFO } from '../../../../../dev/deviceInfo.fake';
-import { pressButton, runAndSettle } from '../../../../../test/renderApp';
-import { renderMoreTab, renderRadio } from '../../../../../test/renderRadio';
+import { pressButton, runAndSettle } from '../../../../../test/ui/renderApp';
+import { renderMoreTab, renderRadio } from '../../../../../test/ui/renderRadio';
 
 const JAZZ = { name: 'Jazz', url: 'http://radio.test/live' };
 

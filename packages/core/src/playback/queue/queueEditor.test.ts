@@ -4,7 +4,7 @@ import {
   createTestPlayback,
   LONG_LIST,
   TEN_TITLES,
-} from '../../../../../test/testPlayback';
+} from '../../../../../test/harness/testPlayback';
 
 describe('shuffle', () => {
   it('keeps the current entry playing and puts it first', async () => {

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
-import { advanceTime, createTestPlayback, LONG_LIST } from '../../../../../test/testPlayback';
+import {
+  advanceTime,
+  createTestPlayback,
+  LONG_LIST,
+} from '../../../../../test/harness/testPlayback';
 import { buildItemDeletion } from '../../database/itemRepository';
 import { LinnetError } from '../../errors/LinnetError';
 import { assignPositions } from './assignPositions';

@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
-import { addTestPlayback, advanceTime } from '../../../../../test/testPlayback';
-import { createRemoteLibrary } from '../../../../../test/testServer';
+import { addTestPlayback, advanceTime } from '../../../../../test/harness/testPlayback';
+import { createRemoteLibrary } from '../../../../../test/harness/testServer';
 
 /** The tracks "Tide" and "Wren" are on a server. */
 async function createRemotePlayback() {

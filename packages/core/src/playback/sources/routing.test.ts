@@ -3,7 +3,7 @@ import {
   advanceTime,
   createTestPlayback,
   TRACK_DURATION_MS,
-} from '../../../../../test/testPlayback';
+} from '../../../../../test/harness/testPlayback';
 import { LinnetError } from '../../errors/LinnetError';
 import { isNativelyDecodable } from './formatRouting';
 

@@ -4,11 +4,11 @@ import { createStationReference, createTrackReference } from '@linnet/core/model
 import type { MediaProxy, ProxySource } from '@linnet/core/platform/MediaProxy';
 import { createPlayableList } from '@linnet/core/playback/PlaybackState';
 import { onTestFinished, vi } from 'vitest';
-import { generateTags } from '../bench/largeLibrary/generateTags';
-import { seedLibrary } from '../bench/largeLibrary/seedLibrary';
-import { createFakeAudioPlayer } from '../dev/audioPlayer.fake';
+import { generateTags } from '../../bench/largeLibrary/generateTags';
+import { seedLibrary } from '../../bench/largeLibrary/seedLibrary';
+import { createFakeAudioPlayer } from '../../dev/audioPlayer.fake';
+import { createFakeStreamProbe } from '../streamProbe.fake';
 import { getItemTitle, updateTracksByTitle } from './seededCore';
-import { createFakeStreamProbe } from './streamProbe.fake';
 import { createTestCore, listTracks, type TestCoreOptions } from './testCore';
 
 export const TRACK_DURATION_MS = 180_000;

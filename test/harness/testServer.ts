@@ -1,10 +1,10 @@
 import { SOURCE_ROOT } from '@linnet/core/scanner/LibrarySource';
 import type { ServerDraft } from '@linnet/core/webdav/serverDraft';
 import { onTestFinished, vi } from 'vitest';
-import { buildFlacFile } from './builders/buildFlacFile';
+import { buildFlacFile } from '../builders/buildFlacFile';
+import { startFakeWebDavServer } from '../webdav.fake';
 import { createTestCore, type TestCoreOptions } from './testCore';
 import type { FileTree } from './testDirectory';
-import { startFakeWebDavServer } from './webdav.fake';
 
 export interface TestServerOptions extends TestCoreOptions {
   scheme?: 'http' | 'https';

@@ -2,7 +2,7 @@ import type { Core } from '@linnet/core/createCore';
 import type { DownloadState } from '@linnet/core/model/Download';
 import { readFile } from 'node:fs/promises';
 import { expect } from 'vitest';
-import { buildFlacFile } from './builders/buildFlacFile';
+import { buildFlacFile } from '../builders/buildFlacFile';
 import { findTrack, listTracks } from './testCore';
 import { createRemoteLibrary } from './testServer';
 

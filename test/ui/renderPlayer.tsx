@@ -5,9 +5,9 @@ import { createPlayableList } from '@linnet/core/playback/PlaybackState';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { buildFlacFile } from './builders/buildFlacFile';
+import { buildFlacFile } from '../builders/buildFlacFile';
+import { createFakeStreamProbe } from '../streamProbe.fake';
 import { createAppServices, renderApp, resolveTemporaryPath, runAndSettle } from './renderApp';
-import { createFakeStreamProbe } from './streamProbe.fake';
 
 const SONG_TITLES = ['Alder', 'Birch', 'Cedar'];
 const STATION_URL = 'http://radio.test/live';

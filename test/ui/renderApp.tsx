@@ -4,10 +4,10 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { View } from 'react-native';
-import { App } from '../apps/mobile/src/App';
-import { useOverlayStore } from '../apps/mobile/src/stores/overlayStore';
-import { createNodeServices } from '../dev/node/createNodeServices';
-import { openSqlJsDatabase } from '../dev/node/sqlJsDatabase';
+import { App } from '../../apps/mobile/src/App';
+import { useOverlayStore } from '../../apps/mobile/src/stores/overlayStore';
+import { createNodeServices } from '../../dev/node/createNodeServices';
+import { openSqlJsDatabase } from '../../dev/node/sqlJsDatabase';
 
 const NATIVE_UI = {
   CoverImage: View,

@@ -3,8 +3,8 @@ import { DEFAULT_LIST_QUERY } from '@linnet/core/model/ListQuery';
 import type { PlatformServices } from '@linnet/core/platform/PlatformServices';
 import type { SqlDatabase } from '@linnet/core/platform/SqlDatabase';
 import { onTestFinished } from 'vitest';
-import { createNodeServices } from '../dev/node/createNodeServices';
-import { openSqlJsDatabase } from '../dev/node/sqlJsDatabase';
+import { createNodeServices } from '../../dev/node/createNodeServices';
+import { openSqlJsDatabase } from '../../dev/node/sqlJsDatabase';
 import { createTestDirectory, type FileTree } from './testDirectory';
 
 export interface TestCoreOptions {

@@ -3,7 +3,7 @@ import type { ItemReference } from '@linnet/core/model/ItemReference';
 import type { LibraryItem } from '@linnet/core/model/LibraryItem';
 import type { SqlDatabase } from '@linnet/core/platform/SqlDatabase';
 import { EMPTY_TAGS, type AudioTags } from '@linnet/core/tags/AudioTags';
-import { seedLibrary } from '../bench/largeLibrary/seedLibrary';
+import { seedLibrary } from '../../bench/largeLibrary/seedLibrary';
 import { createTestCore, listTracks } from './testCore';
 
 export const FIRST_PAGE = { offset: 0, limit: 60 };

@@ -3,7 +3,7 @@ import { getTrackUnavailability } from '@linnet/core/library/availability';
 import type { ServerStatus } from '@linnet/core/model/WebDavServer';
 import { SOURCE_ROOT } from '@linnet/core/scanner/LibrarySource';
 import { createWebDavClient } from '@linnet/core/webdav/webDavClient';
-import { buildFlacFile } from './builders/buildFlacFile';
+import { buildFlacFile } from '../builders/buildFlacFile';
 import { findTrack } from './testCore';
 import { createRemoteLibrary, type TestServerOptions } from './testServer';
 

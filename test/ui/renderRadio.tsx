@@ -1,9 +1,9 @@
 import { createCore } from '@linnet/core/createCore';
 import type { PlatformServices } from '@linnet/core/platform/PlatformServices';
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { FakeBillingState } from '../dev/billing.fake';
+import type { FakeBillingState } from '../../dev/billing.fake';
+import { createFakeStreamProbe } from '../streamProbe.fake';
 import { createAppServices, pressButton, renderApp, runAndSettle } from './renderApp';
-import { createFakeStreamProbe } from './streamProbe.fake';
 
 /** Renders a fresh install on fake timers, in which no station is reachable, and opens More. */
 export async function renderMoreTab(

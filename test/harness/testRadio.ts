@@ -1,5 +1,5 @@
 import type { Core } from '@linnet/core/createCore';
-import { createFakeStreamProbe, type FakeStreamResponse } from './streamProbe.fake';
+import { createFakeStreamProbe, type FakeStreamResponse } from '../streamProbe.fake';
 import { createTestCore } from './testCore';
 import { createTestDirectory } from './testDirectory';
 
