@@ -7,7 +7,8 @@ import { chromium, type Page } from 'playwright-core';
 import { PREVIEW_BUILD_DIRECTORY } from '../previewServer/buildPreview';
 import { startPreviewServer, type PreviewServerOptions } from '../previewServer/startPreviewServer';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first, because it opens a page in about half the time. */
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export interface PhoneSize {
   width: number;
@@ -61,6 +62,14 @@ export async function setPhoneSize(
   await page.setViewportSize({ width, height });
 }
 
+async function waitForFolderScans(page: Page): Promise<void> {
+  const core = await page.evaluateHandle(() => window.linnet.loadCore());
+  await page.waitForFunction(
+    ({ folders }) => folders.store.getState().folders.every(({ status }) => status === 'ready'),
+    core,
+  );
+}
+
 /** Starts Chromium and a server for the bundle that `buildPreview` wrote. */
 export async function startPreviewSession(
   serverOptions: Pick<PreviewServerOptions, 'createMediaProxy'> = {},
@@ -100,6 +109,8 @@ export async function startPreviewSession(
     if (isPremium) url.searchParams.set('premium', '');
     await page.goto(url.href);
     await page.locator('#phone').getByRole('heading').first().waitFor();
+    // A test may change the mounted files, so the rescan at launch must be over.
+    if (hasDemoMusic) await waitForFolderScans(page);
     // Without the parameters, `page.reload` is an ordinary relaunch.
     await page.evaluate(() => history.replaceState(null, '', '/'));
     const deviceId = await page.evaluate(() => localStorage.getItem('deviceId') ?? '');

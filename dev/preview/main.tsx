@@ -2,7 +2,7 @@ import { createRoot, type Root } from 'react-dom/client';
 import { App } from '../../apps/mobile/src/App';
 import { createCoreLoader } from '../../apps/mobile/src/stores/coreLoader';
 import { BROWSER_UI } from './browserUi';
-import { addDemoMusic } from './panel/MusicSection';
+import { connectToDevice } from './deviceClient';
 import { createPreviewServices } from './previewServices';
 
 function createRootById(elementId: string): Root {
@@ -16,7 +16,8 @@ const loadCore = createCoreLoader(services);
 window.linnet = { services, loadCore };
 window.configureLinnet?.(services);
 
-if (new URLSearchParams(location.search).has('demo')) await addDemoMusic(await loadCore());
+if (new URLSearchParams(location.search).has('demo'))
+  await connectToDevice('host').installDemoMusic();
 
 createRootById('phone').render(<App loadCore={loadCore} nativeUi={BROWSER_UI} />);
 

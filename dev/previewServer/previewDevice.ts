@@ -1,3 +1,4 @@
+import { createCore } from '@linnet/core/createCore';
 import type { DownloadRequest, DownloadResponse } from '@linnet/core/platform/FileDownloader';
 import type { PlatformServices } from '@linnet/core/platform/PlatformServices';
 import type { SqlDatabase } from '@linnet/core/platform/SqlDatabase';
@@ -16,6 +17,8 @@ interface DeviceHost {
   launchApp: () => Promise<{ storageUri: string; pickedUri: string; pickedDirectory: string }>;
   /** Resolves with the bookmark of the device's own copy of the demo music. */
   copyDemoMusic: () => Promise<string>;
+  /** Scans the demo music before the app launches, several times faster than the browser can. */
+  installDemoMusic: () => Promise<void>;
   downloadFile: (
     request: Pick<DownloadRequest, 'url' | 'headers' | 'path'>,
   ) => Promise<DownloadResponse>;
@@ -82,6 +85,12 @@ export async function openPreviewDevice(
         const targetDirectory = join(pickedDirectory, 'Demo music');
         await cp(DEMO_MUSIC_DIRECTORY, targetDirectory, { recursive: true, force: false });
         return targetDirectory;
+      },
+      async installDemoMusic() {
+        const { folders } = await createCore(
+          createNodeServices(storageDirectory, services.database),
+        );
+        await folders.addFolder({ bookmark: await services.host.copyDemoMusic() });
       },
       downloadFile(request) {
         const abortController = new AbortController();

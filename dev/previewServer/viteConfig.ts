@@ -53,7 +53,6 @@ export function createViteConfig(): InlineConfig {
       },
     },
     build: {
-      minify: false,
       emptyOutDir: true,
       chunkSizeWarningLimit: Infinity,
       rolldownOptions: {

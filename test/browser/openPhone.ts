@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { findUnlabeledControls } from '../../dev/automation/findUnlabeledControls';
 import {
   startPreviewSession,
@@ -8,11 +8,11 @@ import {
 
 let session: PreviewSession;
 
-beforeAll(async () => {
+/** Resolves with a function that closes the session. */
+export async function startSession() {
   session = await startPreviewSession();
-});
-
-afterAll(() => session.close());
+  return session.close;
+}
 
 /** Opens a fresh install in Chromium. An uncaught error or an unlabeled control fails the test. */
 export async function openPhone(options?: PhoneOptions) {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { connectToDevice } from '../deviceClient';
 import type { PreviewHandle } from '../previewServices';
 
-export async function addDemoMusic(core: Core): Promise<void> {
+async function addDemoMusic(core: Core): Promise<void> {
   await core.folders.addFolder({ bookmark: await connectToDevice('host').copyDemoMusic() });
 }
 

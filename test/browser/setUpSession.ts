@@ -1,0 +1,4 @@
+import { beforeAll } from 'vitest';
+import { startSession } from './openPhone';
+
+beforeAll(startSession);
