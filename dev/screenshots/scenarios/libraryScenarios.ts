@@ -60,6 +60,9 @@ export async function captureItemActions({
   await longPressElement(page.getByRole('button', { name: /^Arcs/ }));
   await page.getByRole('checkbox', { name: /^Canopy/ }).tap();
   await captureScreen(phone, 'library-selection');
+  await tapButton(page, 'More actions');
+  await captureScreen(phone, 'library-selection-menu');
+  await pressBack(page);
 
   await tapButton(page, 'Favorites');
   await captureScreen(phone, 'library-favorites-empty');

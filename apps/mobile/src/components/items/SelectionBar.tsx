@@ -14,7 +14,8 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { ScalePressable } from '../ui/ScalePressable';
 import { Text } from '../ui/Text';
-import { DOWNLOAD, FAVORITE, ITEM_COMMANDS } from './itemCommands';
+import { DOWNLOAD, ITEM_COMMANDS } from './itemCommands';
+import { MORE_COMMANDS } from './selectionMenu';
 
 /** The count and commands of the selected rows. Render it only in selection mode. */
 export function SelectionBar(): ReactNode {
@@ -23,8 +24,8 @@ export function SelectionBar(): ReactNode {
   const { selectedItems, extraCommands } = useSelectionStore();
   const items = [...(selectedItems?.values() ?? [])];
   const canDownload = useHasRemoteTracks() && items.some((item) => item.itemType === 'track');
-  // Five commands fit the narrowest phone, so a screen's own command replaces Favorite.
-  const lastCommands = extraCommands.length > 0 ? extraCommands : [FAVORITE];
+  // Five commands fit the narrowest phone, so a screen's own command replaces More.
+  const lastCommands = extraCommands.length > 0 ? extraCommands : [MORE_COMMANDS];
   const commands = [...ITEM_COMMANDS, ...(canDownload ? [DOWNLOAD] : []), ...lastCommands];
   const selectAllItems = useMutation({ mutationFn: selectAll });
   const countLabel = `${formatInteger(items.length)} selected`;

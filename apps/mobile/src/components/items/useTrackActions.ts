@@ -14,20 +14,8 @@ import { useCoreQuery } from '../../stores/useCoreQuery';
 import { requestDownload, requestDownloadDeletion } from '../downloads/downloadActions';
 import type { SheetAction } from '../ui/ActionSheet';
 import { requestConfirmation } from '../ui/requestConfirmation';
+import { createDeleteAction } from './createDeleteAction';
 import { openTrackInfoSheet } from './TrackInfoSheet';
-
-async function requestTrackDeletion({ scanner }: Core, track: TrackSummary): Promise<void> {
-  const isConfirmed = await requestConfirmation({
-    title: `Delete “${track.title}”?`,
-    message:
-      'It will also be removed from your favorites and playlists. The file that you imported it from is not changed.',
-    confirmLabel: 'Delete',
-    isDestructive: true,
-  });
-  if (!isConfirmed) return;
-  await scanner.deleteTracks([track.id]);
-  showToast('Song deleted');
-}
 
 async function requestTrackRemoval(core: Core, track: TrackSummary): Promise<void> {
   const isConfirmed = await requestConfirmation({
@@ -92,12 +80,7 @@ export function useTrackActions(item: LibraryItem): SheetAction[] {
         isDestructive: true,
         onPress: () => void requestTrackRemoval(core, track).catch(showErrorToast),
       },
-    track.sourceType === 'imported' && {
-      icon: Trash,
-      label: 'Delete',
-      isDestructive: true,
-      onPress: () => void requestTrackDeletion(core, track).catch(showErrorToast),
-    },
+    createDeleteAction(core, [track]),
   ];
   return actions.filter((action) => action !== false);
 }

@@ -1,0 +1,51 @@
+import { createCore } from '@linnet/core/createCore';
+import { DEFAULT_LIST_QUERY } from '@linnet/core/model/ListQuery';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { pathToFileURL } from 'node:url';
+import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
+import {
+  advanceTime,
+  createAppServices,
+  pressButton,
+  renderApp,
+  resolveTemporaryPath,
+  runAndSettle,
+} from '../../../../../test/ui/renderApp';
+
+/** Selects the imported "Alder" and the mounted "Birch", and opens the selection's menu. */
+async function openSelectionMenu() {
+  const core = await createCore(await createAppServices());
+  await mkdir(resolveTemporaryPath('music'));
+  await writeFile(resolveTemporaryPath('a.flac'), buildFlacFile({ title: 'Alder' }));
+  await writeFile(resolveTemporaryPath('music/b.flac'), buildFlacFile({ title: 'Birch' }));
+  await core.scanner.importFiles([
+    { name: 'a.flac', uri: pathToFileURL(resolveTemporaryPath('a.flac')).href, size: null },
+  ]);
+  await core.folders.addFolder({ bookmark: resolveTemporaryPath('music') });
+
+  renderApp(core);
+  await advanceTime(0);
+  const row = await screen.findByText('Alder');
+  await runAndSettle(() => fireEvent(row, 'longPress'));
+  await pressButton('Select all');
+  await pressButton('More actions');
+  return { listSongs: () => core.library.listSongs(DEFAULT_LIST_QUERY, { offset: 0, limit: 2 }) };
+}
+
+it('makes every selected song a favorite', async () => {
+  const { listSongs } = await openSelectionMenu();
+
+  await pressButton('Favorite');
+
+  expect(await listSongs()).toMatchObject([{ isFavorite: true }, { isFavorite: true }]);
+});
+
+it('deletes only the imported songs of a selection', async () => {
+  const { listSongs } = await openSelectionMenu();
+
+  await pressButton('Delete 1 imported song');
+  await pressButton('Delete');
+
+  expect(await listSongs()).toMatchObject([{ title: 'Birch' }]);
+});

@@ -1,0 +1,30 @@
+import type { Core } from '@linnet/core/createCore';
+import type { ItemReference } from '@linnet/core/model/ItemReference';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { formatInteger } from '../../messages/formatValues';
+import type { ItemCommand } from '../../stores/ItemCommand';
+import { openOverlay } from '../../stores/overlayStore';
+import { showErrorToast } from '../../stores/toasts';
+import { ActionSheet } from '../ui/ActionSheet';
+import { createDeleteAction } from './createDeleteAction';
+import { FAVORITE } from './itemCommands';
+
+async function openSelectionMenu(core: Core, references: readonly ItemReference[]): Promise<void> {
+  const items = await core.library.getItems(references);
+  const tracks = items.flatMap((item) => (item?.itemType === 'track' ? item.track : []));
+  const actions = [
+    { icon: FAVORITE.icon, label: FAVORITE.label, onPress: () => FAVORITE.run(core, references) },
+    createDeleteAction(core, tracks),
+  ].filter((action) => action !== false);
+  openOverlay(
+    <ActionSheet title={`${formatInteger(references.length)} selected`} actions={actions} />,
+  );
+}
+
+/** Opens the commands that do not fit in the selection bar. */
+export const MORE_COMMANDS: ItemCommand = {
+  icon: Ellipsis,
+  label: 'More actions',
+  shortLabel: 'More',
+  run: (core, items) => void openSelectionMenu(core, items).catch(showErrorToast),
+};
