@@ -2,6 +2,7 @@ import { createNanoEvents } from 'nanoevents';
 import { createStore } from 'zustand/vanilla';
 import { createCleanupService, type CleanupService } from './cleanup/cleanupService';
 import type { CoreContext, CoreEvents } from './CoreContext';
+import { enlargePageCache } from './database/enlargePageCache';
 import { migrateDatabase } from './database/migrateDatabase';
 import { createDownloadService, type DownloadService } from './downloads/downloadService';
 import { createFolderService, type FolderService } from './folders/folderService';
@@ -43,6 +44,7 @@ async function createContext(services: PlatformServices): Promise<CoreContext> {
     createSettingsService(services.keyValueStore),
   ]);
   await migrateDatabase(database);
+  await enlargePageCache(database);
   const network = createStore<NetworkState>(() => ({ isConnected: true, isCellular: false }));
   services.networkMonitor.subscribe((state) => network.setState(state));
   return { services, database, settings, network, events: createNanoEvents<CoreEvents>() };
