@@ -57,7 +57,7 @@ export async function captureNowPlaying({
   await page.route(/\.opus/, () => undefined);
   await playSongs(page, [LONG_TITLE]);
   await page.getByRole('dialog').getByText('Buffering…').waitFor();
-  for (const name of ['Add to favorites', 'Shuffle off', 'Repeat off']) await tapButton(page, name);
+  for (const name of ['Add to Favorites', 'Shuffle off', 'Repeat off']) await tapButton(page, name);
   await captureScreen(phone, 'player-buffering');
 }
 
