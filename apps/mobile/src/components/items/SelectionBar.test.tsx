@@ -30,8 +30,19 @@ async function openSelectionMenu() {
   await runAndSettle(() => fireEvent(row, 'longPress'));
   await pressButton('Select all');
   await pressButton('More actions');
-  return { listSongs: () => core.library.listSongs(DEFAULT_LIST_QUERY, { offset: 0, limit: 2 }) };
+  return {
+    core,
+    listSongs: () => core.library.listSongs(DEFAULT_LIST_QUERY, { offset: 0, limit: 2 }),
+  };
 }
+
+it('plays the selection as the new queue', async () => {
+  const { core } = await openSelectionMenu();
+
+  await pressButton('Play');
+
+  expect(core.playback.queueStore.getState().entries).toHaveLength(2);
+});
 
 it('makes every selected song a favorite', async () => {
   const { listSongs } = await openSelectionMenu();

@@ -1,6 +1,8 @@
 import type { Core } from '@linnet/core/createCore';
 import type { ItemReference } from '@linnet/core/model/ItemReference';
+import { createPlayableList } from '@linnet/core/playback/PlaybackState';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Play from 'lucide-react-native/icons/play';
 import { formatInteger } from '../../messages/formatValues';
 import type { ItemCommand } from '../../stores/ItemCommand';
 import { openOverlay } from '../../stores/overlayStore';
@@ -12,7 +14,13 @@ import { FAVORITE } from './itemCommands';
 async function openSelectionMenu(core: Core, references: readonly ItemReference[]): Promise<void> {
   const items = await core.library.getItems(references);
   const tracks = items.flatMap((item) => (item?.itemType === 'track' ? item.track : []));
+  const list = createPlayableList('Selection', references);
   const actions = [
+    {
+      icon: Play,
+      label: 'Play',
+      onPress: () => core.playback.playList(list, { isShuffled: false }),
+    },
     { icon: FAVORITE.icon, label: FAVORITE.label, onPress: () => FAVORITE.run(core, references) },
     createDeleteAction(core, tracks),
   ].filter((action) => action !== false);
