@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from 'react';
-import { useOverlayStore } from '../stores/overlayStore';
+import { closeAllOverlays, useOverlayStore } from '../stores/overlayStore';
 import { ErrorState } from './ui/ErrorState';
 
 interface ErrorBoundaryProps {
@@ -20,6 +20,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
   /** An overlay outlives the view tree, so one that crashed would crash again after Retry. */
   override componentDidCatch(): void {
+    closeAllOverlays();
     useOverlayStore.setState({ overlays: [] });
   }
 
