@@ -123,9 +123,10 @@ export function createDownloadService(dependencies: DownloadDependencies): Downl
   }
 
   // Deleting a track deletes its download row, which can leave a transfer and a partial file.
-  events.on('itemsDeleted', () =>
-    runInBackground(dependencies, scheduler.applyChange(repairDownloads)),
-  );
+  events.on('itemsDeleted', (items) => {
+    if (items.some((item) => item.itemType === 'track'))
+      runInBackground(dependencies, scheduler.applyChange(repairDownloads));
+  });
   events.on('tracksReread', () =>
     runInBackground(
       dependencies,
