@@ -1,4 +1,4 @@
-import type { AppLifecycle } from '@linnet/core/platform/AppLifecycle';
+import type { AppLifecycle } from '@linnet/core/platform';
 import { createNanoEvents } from 'nanoevents';
 
 export interface FakeAppLifecycle extends AppLifecycle {

@@ -1,4 +1,4 @@
-import type { AudioPlayer, PlayerEvent, PlayerItem } from '@linnet/core/platform/AudioPlayer';
+import type { AudioPlayer, PlayerEvent, PlayerItem } from '@linnet/core/platform';
 import { createNanoEvents } from 'nanoevents';
 
 const PROGRESS_INTERVAL_MS = 1000;

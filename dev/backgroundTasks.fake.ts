@@ -1,4 +1,4 @@
-import type { BackgroundTasks } from '@linnet/core/platform/BackgroundTasks';
+import type { BackgroundTasks } from '@linnet/core/platform';
 
 interface FakeBackgroundTasks extends BackgroundTasks {
   getActiveTaskNames: () => string[];

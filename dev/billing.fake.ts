@@ -1,5 +1,5 @@
-import { LinnetError } from '@linnet/core/errors/LinnetError';
-import type { Billing, Entitlement } from '@linnet/core/platform/Billing';
+import { LinnetError } from '@linnet/core/errors';
+import type { Billing, Entitlement } from '@linnet/core/platform';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export const PURCHASE_OUTCOMES = ['approved', 'cancelled', 'pending', 'refused'] as const;

@@ -1,4 +1,4 @@
-import type { DeviceInfo } from '@linnet/core/platform/PlatformServices';
+import type { DeviceInfo } from '@linnet/core/platform';
 import mobilePackage from '../apps/mobile/package.json';
 
 /** Chromium decodes the same formats as Android. */

@@ -1,5 +1,4 @@
-import type { KeyValueStore } from '@linnet/core/platform/KeyValueStore';
-import type { SecretStore } from '@linnet/core/platform/SecretStore';
+import type { KeyValueStore, SecretStore } from '@linnet/core/platform';
 
 interface MemoryStore {
   values: Map<string, string>;

@@ -1,4 +1,4 @@
-import type { NetworkMonitor, NetworkState } from '@linnet/core/platform/NetworkMonitor';
+import type { NetworkMonitor, NetworkState } from '@linnet/core/platform';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export interface FakeNetworkMonitor extends NetworkMonitor {

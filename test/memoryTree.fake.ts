@@ -1,4 +1,4 @@
-import { getParentPath, isPathWithin } from '@linnet/core/text/filePaths';
+import { getParentPath, isPathWithin } from '@linnet/core/text';
 import type { ServedEntry, ServedTree } from '../dev/webdav/webDavResponses';
 
 /** The files of a fake server. A directory exists while it contains a file. */

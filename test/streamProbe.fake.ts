@@ -1,5 +1,5 @@
-import { LinnetError } from '@linnet/core/errors/LinnetError';
-import type { StreamProbe } from '@linnet/core/platform/StreamProbe';
+import { LinnetError } from '@linnet/core/errors';
+import type { StreamProbe } from '@linnet/core/platform';
 
 export interface FakeStreamResponse {
   status?: number;

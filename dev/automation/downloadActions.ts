@@ -1,4 +1,4 @@
-import { DEFAULT_LIST_QUERY } from '@linnet/core/model/ListQuery';
+import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
 import type { Page } from 'playwright-core';
 
 /** Starts downloading the songs that match `searchText`, without the menus. */

@@ -1,7 +1,7 @@
-import type { ItemReference } from '@linnet/core/model/ItemReference';
-import { DEFAULT_LIST_QUERY } from '@linnet/core/model/ListQuery';
-import type { SqlDatabase, SqlStatement, SqlValue } from '@linnet/core/platform/SqlDatabase';
-import { EMPTY_TAGS, type AudioTags } from '@linnet/core/tags/AudioTags';
+import type { ItemReference } from '@linnet/core/context';
+import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
+import type { SqlDatabase, SqlStatement, SqlValue } from '@linnet/core/platform';
+import { EMPTY_TAGS, type AudioTags } from '@linnet/core/tags';
 import type { Page } from 'playwright-core';
 import { seedLibrary } from '../../bench/largeLibrary/seedLibrary';
 

@@ -1,5 +1,5 @@
-import type { ItemReference } from '@linnet/core/model/ItemReference';
-import { DEFAULT_LIST_QUERY } from '@linnet/core/model/ListQuery';
+import type { ItemReference } from '@linnet/core/context';
+import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
 import type { Locator, Page } from 'playwright-core';
 import { tapButton } from './phoneActions';
 

@@ -1,4 +1,4 @@
-import type { StationInput } from '@linnet/core/radio/stationDraft';
+import type { StationInput } from '@linnet/core/radio';
 import type { Page } from 'playwright-core';
 import type { FakeBillingState } from '../billing.fake';
 import { openTab, pickWithButton, tapButton } from './phoneActions';

@@ -1,6 +1,6 @@
-import type { ErrorCode } from '@linnet/core/errors/errorCodes';
-import { encode } from '@msgpack/msgpack';
 import { EventEmitter, once } from 'node:events';
+import type { ErrorCode } from '@linnet/core/errors';
+import { encode } from '@msgpack/msgpack';
 import type { Page } from 'playwright-core';
 
 // `callName` is a device service and one of its functions, such as "database/query".

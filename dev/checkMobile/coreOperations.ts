@@ -1,10 +1,12 @@
 // Together, these reach every third-party dependency of core.
-import { createCore } from '@linnet/core/createCore';
-import type { PlatformServices } from '@linnet/core/platform/PlatformServices';
+import { createCore } from '@linnet/core';
+import type { PlatformServices } from '@linnet/core/platform';
+import { decodeText, parseHttpUrl } from '@linnet/core/text';
+import { parseMultistatus } from '../../packages/core/src/sources/webdav/protocol/parseMultistatus';
 
-export { decodeText } from '@linnet/core/text/decodeText';
-export { parseHttpUrl } from '@linnet/core/text/urls';
-export { parseMultistatus } from '@linnet/core/webdav/parseMultistatus';
+export { decodeText } from '@linnet/core/text';
+export { parseHttpUrl } from '@linnet/core/text';
+export { parseMultistatus } from '../../packages/core/src/sources/webdav/protocol/parseMultistatus';
 
 export async function scanDirectory(services: PlatformServices, bookmark: string): Promise<object> {
   const core = await createCore(services);

@@ -1,7 +1,7 @@
-import { joinPath } from '@linnet/core/text/filePaths';
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { joinPath } from '@linnet/core/text';
 import { readFileRange } from '../node/fileOperations';
 import { startControllableServer, type ControllableServer } from '../webdav/controllableServer';
 import {

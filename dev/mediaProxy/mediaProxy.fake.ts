@@ -1,8 +1,8 @@
-import { LinnetError } from '@linnet/core/errors/LinnetError';
-import type { MediaProxy, ProxyFailure, ProxySource } from '@linnet/core/platform/MediaProxy';
-import express from 'express';
 import { randomBytes } from 'node:crypto';
 import { createServer } from 'node:http';
+import { LinnetError } from '@linnet/core/errors';
+import type { MediaProxy, ProxyFailure, ProxySource } from '@linnet/core/platform';
+import express from 'express';
 import { closeServer, listenOnLoopback, LOOPBACK_HOST } from '../node/loopbackServer';
 import { relayFileSource, relayRemoteSource, convertToProxyFailure } from './fake/relaySource';
 import { sendBufferedRequest } from './fake/sendBufferedRequest';

@@ -1,4 +1,4 @@
-import { LinnetError } from '@linnet/core/errors/LinnetError';
+import { LinnetError } from '@linnet/core/errors';
 import { createMediaProxyClient } from '@linnet/media-proxy/mediaProxyClient';
 import type { ClosableMediaProxy } from './mediaProxy.fake';
 import { startProxyProcess, type ProxyProcess, type ProxyProcessOptions } from './proxyProcess';

@@ -1,5 +1,4 @@
-import type { PlatformServices } from '@linnet/core/platform/PlatformServices';
-import type { SqlDatabase } from '@linnet/core/platform/SqlDatabase';
+import type { PlatformServices, SqlDatabase } from '@linnet/core/platform';
 import { createFakeAppLifecycle } from '../appLifecycle.fake';
 import { createFakeAudioPlayer } from '../audioPlayer.fake';
 import { createFakeBackgroundTasks } from '../backgroundTasks.fake';

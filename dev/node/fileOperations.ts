@@ -1,6 +1,5 @@
-import type { ErrorCode } from '@linnet/core/errors/errorCodes';
-import { LinnetError } from '@linnet/core/errors/LinnetError';
 import { open } from 'node:fs/promises';
+import { LinnetError, type ErrorCode } from '@linnet/core/errors';
 
 const ERROR_CODES: Record<string, ErrorCode> = { ENOENT: 'file_not_found', ENOSPC: 'storage_full' };
 

@@ -1,9 +1,10 @@
-import { LinnetError } from '@linnet/core/errors/LinnetError';
-import type { DirectoryAccess, DirectoryEntry } from '@linnet/core/platform/DirectoryAccess';
 import { existsSync, statSync } from 'node:fs';
 import { access, readdir, realpath } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { LinnetError } from '@linnet/core/errors';
+import type { DirectoryAccess } from '@linnet/core/platform';
+import type { DirectoryEntry } from '../../packages/core/src/platform/DirectoryAccess';
 import { readFileRange, runFileOperation } from './fileOperations';
 
 function accessDocument<Result>(

@@ -1,12 +1,7 @@
-import { throwIfAborted } from '@linnet/core/errors/cancellation';
-import { LinnetError } from '@linnet/core/errors/LinnetError';
-import type {
-  DownloadRequest,
-  DownloadResponse,
-  FileDownloader,
-} from '@linnet/core/platform/FileDownloader';
 import { appendFile, mkdir } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { LinnetError, throwIfAborted } from '@linnet/core/errors';
+import type { DownloadRequest, DownloadResponse, FileDownloader } from '@linnet/core/platform';
 import { runFileOperation } from './fileOperations';
 
 export function createNodeFileDownloader(rootDirectory: string): FileDownloader {

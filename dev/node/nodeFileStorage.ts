@@ -1,10 +1,10 @@
-import { LinnetError } from '@linnet/core/errors/LinnetError';
-import type { FileStorage, StoredFile } from '@linnet/core/platform/FileStorage';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import { copyFile, mkdir, readFile, rename, rm, statfs, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { LinnetError } from '@linnet/core/errors';
+import type { FileStorage, StoredFile } from '@linnet/core/platform';
 import sharp from 'sharp';
 import { readFileRange, runFileOperation } from './fileOperations';
 

@@ -1,4 +1,4 @@
-import { createCore, type Core } from '@linnet/core/createCore';
+import { createCore, type Core } from '@linnet/core';
 import { runWithServices } from './runWithServices';
 import { openSqlJsDatabase } from './sqlJsDatabase';
 

@@ -1,7 +1,7 @@
-import type { SqlDatabase } from '@linnet/core/platform/SqlDatabase';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { SqlDatabase } from '@linnet/core/platform';
 import { createNodeServices, type NodeServices } from './createNodeServices';
 
 /** Runs `task` with the services of a fresh install, and deletes its files afterwards. */

@@ -1,7 +1,7 @@
-import { LinnetError } from '@linnet/core/errors/LinnetError';
-import type { SqlDatabase, SqlStatement, SqlValue } from '@linnet/core/platform/SqlDatabase';
 import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { LinnetError } from '@linnet/core/errors';
+import type { SqlDatabase, SqlStatement, SqlValue } from '@linnet/core/platform';
 import initSqlJs, { type SqlJsStatic } from 'sql.js';
 
 export interface SqlJsDatabase extends SqlDatabase {

@@ -1,9 +1,4 @@
-import type {
-  AudioPlayer,
-  PlayerEvent,
-  PlayerItem,
-  PlayerMetadata,
-} from '@linnet/core/platform/AudioPlayer';
+import type { AudioPlayer, PlayerEvent, PlayerItem, PlayerMetadata } from '@linnet/core/platform';
 import Hls from 'hls.js';
 import { createNanoEvents } from 'nanoevents';
 import { watchStreamTitles } from './browserStreamTitles';

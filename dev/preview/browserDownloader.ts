@@ -1,6 +1,5 @@
-import { throwIfAborted } from '@linnet/core/errors/cancellation';
-import type { FileDownloader } from '@linnet/core/platform/FileDownloader';
-import type { FileStorage } from '@linnet/core/platform/FileStorage';
+import { throwIfAborted } from '@linnet/core/errors';
+import type { FileDownloader, FileStorage } from '@linnet/core/platform';
 import { connectToDevice } from './deviceClient';
 
 const PROGRESS_INTERVAL_MS = 250;

@@ -1,4 +1,4 @@
-import type { DocumentPicker, PickedFile } from '@linnet/core/platform/DocumentPicker';
+import type { DocumentPicker, PickedFile } from '@linnet/core/platform';
 import { uploadPickedFile } from './deviceClient';
 
 function chooseFiles(

@@ -1,4 +1,4 @@
-import { LinnetError } from '@linnet/core/errors/LinnetError';
+import { LinnetError } from '@linnet/core/errors';
 import { decode, encode } from '@msgpack/msgpack';
 import type { DeviceServices } from '../previewServer/previewDevice';
 import { CALL_CONTENT_TYPE, type CallResult } from '../previewServer/serviceCalls';

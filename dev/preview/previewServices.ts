@@ -1,7 +1,9 @@
-import type { FileStorage } from '@linnet/core/platform/FileStorage';
-import type { KeyValueStore } from '@linnet/core/platform/KeyValueStore';
-import type { PlatformServices } from '@linnet/core/platform/PlatformServices';
-import type { SecretStore } from '@linnet/core/platform/SecretStore';
+import type {
+  FileStorage,
+  KeyValueStore,
+  PlatformServices,
+  SecretStore,
+} from '@linnet/core/platform';
 import type { LoadCore } from '../../apps/mobile/src/stores/coreLoader';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from '../appLifecycle.fake';
 import { createFakeBackgroundTasks } from '../backgroundTasks.fake';

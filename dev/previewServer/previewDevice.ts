@@ -1,10 +1,13 @@
-import { createCore } from '@linnet/core/createCore';
-import type { DownloadRequest, DownloadResponse } from '@linnet/core/platform/FileDownloader';
-import type { PlatformServices } from '@linnet/core/platform/PlatformServices';
-import type { SqlDatabase } from '@linnet/core/platform/SqlDatabase';
 import { cp, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { createCore } from '@linnet/core';
+import type {
+  DownloadRequest,
+  DownloadResponse,
+  PlatformServices,
+  SqlDatabase,
+} from '@linnet/core/platform';
 import { DEMO_MUSIC_DIRECTORY } from '../demo/demoAlbums';
 import type { ClosableMediaProxy } from '../mediaProxy/mediaProxy.fake';
 import { createNodeServices } from '../node/createNodeServices';

@@ -1,12 +1,12 @@
-import { getErrorCode, LinnetError } from '@linnet/core/errors/LinnetError';
-import { decode, encode } from '@msgpack/msgpack';
-import express, { type RequestHandler } from 'express';
 import { createWriteStream } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { dirname, join, relative, sep } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { fileURLToPath } from 'node:url';
+import { getErrorCode, LinnetError } from '@linnet/core/errors';
+import { decode, encode } from '@msgpack/msgpack';
+import express, { type RequestHandler } from 'express';
 import { validate as isUuid } from 'uuid';
 import { createFakeMediaProxy, type ClosableMediaProxy } from '../mediaProxy/mediaProxy.fake';
 import { closeServer, listenOnLoopback, LOOPBACK_HOST } from '../node/loopbackServer';

@@ -1,6 +1,6 @@
-import { escapeUTF8 } from 'entities';
 import type { IncomingHttpHeaders } from 'node:http';
-import { encodePath } from '@linnet/core/webdav/hrefs';
+import { escapeUTF8 } from 'entities';
+import { encodePath } from '../../packages/core/src/sources/webdav/protocol/hrefs';
 
 export const BASE_PATH = '/music/';
 

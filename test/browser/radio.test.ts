@@ -1,4 +1,3 @@
-import type { PlayerSystemEvent } from '@linnet/core/platform/AudioPlayer';
 import type { Page } from 'playwright-core';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { tapButton, tapRow } from '../../dev/automation/phoneActions';
@@ -15,6 +14,7 @@ import {
   submitStationForm,
 } from '../../dev/automation/radioActions';
 import { startDemoRadioServer, type DemoRadioServer } from '../../dev/demo/demoRadioServer';
+import type { PlayerSystemEvent } from '../../packages/core/src/platform/AudioPlayer';
 import { openPhone } from './openPhone';
 
 let server: DemoRadioServer;

@@ -1,7 +1,6 @@
-import { createTrackReference } from '@linnet/core/model/ItemReference';
-import { createPlayableList } from '@linnet/core/playback/PlaybackState';
-import { SOURCE_ROOT } from '@linnet/core/scanner/LibrarySource';
-import { listDirectoryContents } from '@linnet/core/scanner/listDirectoryContents';
+import { createTrackReference } from '@linnet/core/context';
+import { createPlayableList } from '@linnet/core/items';
+import { listDirectoryContents, SOURCE_ROOT } from '@linnet/core/sources';
 import { describe, expect, it, vi } from 'vitest';
 import { createNodeDirectoryAccess } from '../../dev/node/nodeDirectoryAccess';
 import { buildFlacFile } from '../builders/buildFlacFile';
@@ -112,7 +111,7 @@ describe('a merge', () => {
     const library = await createTestLibrary(files);
     const { core, fakes, folderId } = library;
     const references = (await listTracks(core)).map(({ id }) => createTrackReference(id));
-    await core.library.setFavorite(references, true);
+    await core.items.setFavorite(references, true);
     await importFiles(library, files);
     const listFiles = vi.spyOn(fakes.fileStorage, 'listFiles');
 

@@ -1,5 +1,5 @@
-import type { SqlDatabase } from '@linnet/core/platform/SqlDatabase';
-import { getThumbnailPath } from '@linnet/core/scanner/artworkStorage';
+import type { SqlDatabase } from '@linnet/core/platform';
+import { getThumbnailPath } from '@linnet/core/scanner';
 import type { TestDirectory } from '../harness/testDirectory';
 
 const VIOLATION_QUERIES = {

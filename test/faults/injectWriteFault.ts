@@ -1,5 +1,5 @@
-import { LinnetError } from '@linnet/core/errors/LinnetError';
-import type { PlatformServices } from '@linnet/core/platform/PlatformServices';
+import { LinnetError } from '@linnet/core/errors';
+import type { PlatformServices } from '@linnet/core/platform';
 
 export type WriteFault = 'termination' | 'full disk';
 

@@ -1,8 +1,8 @@
-import { createCore, type Core } from '@linnet/core/createCore';
-import { createTrackReference } from '@linnet/core/model/ItemReference';
 import { readFile } from 'node:fs/promises';
 import { setTimeout } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
+import { createCore, type Core } from '@linnet/core';
+import { createTrackReference } from '@linnet/core/context';
 import { describe, expect, it, vi } from 'vitest';
 import { createNodeServices } from '../../dev/node/createNodeServices';
 import { openSqlJsDatabase } from '../../dev/node/sqlJsDatabase';
@@ -135,7 +135,7 @@ describe.each<WriteFault>(['termination', 'full disk'])('%s at each write', (fau
 
     const core = await createCore(services);
 
-    expect(await core.library.getItems([createTrackReference('unknown')])).toEqual([null]);
+    expect(await core.items.getItems([createTrackReference('unknown')])).toEqual([null]);
   });
 });
 

@@ -1,6 +1,6 @@
-import type { Core } from '@linnet/core/createCore';
-import { createTrackReference } from '@linnet/core/model/ItemReference';
-import type { SqlDatabase } from '@linnet/core/platform/SqlDatabase';
+import type { Core } from '@linnet/core';
+import { createTrackReference } from '@linnet/core/context';
+import type { SqlDatabase } from '@linnet/core/platform';
 
 /** Makes the track a favorite, adds it to a new playlist, and records one play. */
 export async function linkTrack(
@@ -8,7 +8,7 @@ export async function linkTrack(
   trackId: string,
 ) {
   const reference = createTrackReference(trackId);
-  await core.library.setFavorite([reference], true);
+  await core.items.setFavorite([reference], true);
   await core.playlists.createPlaylist('Mix', [reference]);
   await database.executeBatch([
     {

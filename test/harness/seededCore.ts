@@ -1,8 +1,8 @@
-import type { Core } from '@linnet/core/createCore';
-import type { ItemReference } from '@linnet/core/model/ItemReference';
-import type { LibraryItem } from '@linnet/core/model/LibraryItem';
-import type { SqlDatabase } from '@linnet/core/platform/SqlDatabase';
-import { EMPTY_TAGS, type AudioTags } from '@linnet/core/tags/AudioTags';
+import type { Core } from '@linnet/core';
+import type { ItemReference } from '@linnet/core/context';
+import type { LibraryItem } from '@linnet/core/items';
+import type { SqlDatabase } from '@linnet/core/platform';
+import { EMPTY_TAGS, type AudioTags } from '@linnet/core/tags';
 import { seedLibrary } from '../../bench/largeLibrary/seedLibrary';
 import { createTestCore, listTracks } from './testCore';
 
@@ -43,6 +43,6 @@ export async function createSeededCore(tags: Partial<AudioTags>[]) {
 }
 
 /** Returns the title of each track and the name of each station. */
-export async function getItemTitles({ library }: Core, references: readonly ItemReference[]) {
-  return (await library.getItems(references)).map(getItemTitle);
+export async function getItemTitles({ items }: Core, references: readonly ItemReference[]) {
+  return (await items.getItems(references)).map(getItemTitle);
 }

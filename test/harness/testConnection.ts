@@ -1,8 +1,7 @@
-import { getErrorCode } from '@linnet/core/errors/LinnetError';
-import { getTrackUnavailability } from '@linnet/core/library/availability';
-import type { ServerStatus } from '@linnet/core/model/WebDavServer';
-import { SOURCE_ROOT } from '@linnet/core/scanner/LibrarySource';
-import { createWebDavClient } from '@linnet/core/webdav/webDavClient';
+import { getErrorCode } from '@linnet/core/errors';
+import { getTrackUnavailability } from '@linnet/core/items';
+import { SOURCE_ROOT, type ServerStatus } from '@linnet/core/sources';
+import { createWebDavClient } from '../../packages/core/src/sources/webdav/protocol/webDavClient';
 import { buildFlacFile } from '../builders/buildFlacFile';
 import { findTrack } from './testCore';
 import { createRemoteLibrary, type TestServerOptions } from './testServer';

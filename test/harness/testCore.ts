@@ -1,7 +1,6 @@
-import { createCore, type Core } from '@linnet/core/createCore';
-import { DEFAULT_LIST_QUERY } from '@linnet/core/model/ListQuery';
-import type { PlatformServices } from '@linnet/core/platform/PlatformServices';
-import type { SqlDatabase } from '@linnet/core/platform/SqlDatabase';
+import { createCore, type Core } from '@linnet/core';
+import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
+import type { PlatformServices, SqlDatabase } from '@linnet/core/platform';
 import { onTestFinished } from 'vitest';
 import { createNodeServices } from '../../dev/node/createNodeServices';
 import { openSqlJsDatabase } from '../../dev/node/sqlJsDatabase';

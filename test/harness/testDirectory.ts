@@ -1,9 +1,9 @@
-import type { PickedFile } from '@linnet/core/platform/DocumentPicker';
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import { mkdir, mkdtemp, rename, rm, utimes, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { basename, dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import type { PickedFile } from '@linnet/core/platform';
 import { onTestFinished } from 'vitest';
 
 export type FileTree = Record<string, Uint8Array | string>;

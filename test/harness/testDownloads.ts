@@ -1,6 +1,6 @@
-import type { Core } from '@linnet/core/createCore';
-import type { DownloadState } from '@linnet/core/model/Download';
 import { readFile } from 'node:fs/promises';
+import type { Core } from '@linnet/core';
+import type { DownloadState } from '@linnet/core/transfers';
 import { expect } from 'vitest';
 import { buildFlacFile } from '../builders/buildFlacFile';
 import { findTrack, listTracks } from './testCore';

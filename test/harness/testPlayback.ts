@@ -1,8 +1,8 @@
-import { createCore, type Core } from '@linnet/core/createCore';
-import { getErrorCode } from '@linnet/core/errors/LinnetError';
-import { createStationReference, createTrackReference } from '@linnet/core/model/ItemReference';
-import type { MediaProxy, ProxySource } from '@linnet/core/platform/MediaProxy';
-import { createPlayableList } from '@linnet/core/playback/PlaybackState';
+import { createCore, type Core } from '@linnet/core';
+import { createStationReference, createTrackReference } from '@linnet/core/context';
+import { getErrorCode } from '@linnet/core/errors';
+import { createPlayableList } from '@linnet/core/items';
+import type { MediaProxy, ProxySource } from '@linnet/core/platform';
 import { onTestFinished, vi } from 'vitest';
 import { generateTags } from '../../bench/largeLibrary/generateTags';
 import { seedLibrary } from '../../bench/largeLibrary/seedLibrary';

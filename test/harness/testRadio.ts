@@ -1,4 +1,4 @@
-import type { Core } from '@linnet/core/createCore';
+import type { Core } from '@linnet/core';
 import { createFakeStreamProbe, type FakeStreamResponse } from '../streamProbe.fake';
 import { createTestCore } from './testCore';
 import { createTestDirectory } from './testDirectory';

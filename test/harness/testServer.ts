@@ -1,5 +1,4 @@
-import { SOURCE_ROOT } from '@linnet/core/scanner/LibrarySource';
-import type { ServerDraft } from '@linnet/core/webdav/serverDraft';
+import { SOURCE_ROOT, type ServerDraft } from '@linnet/core/sources';
 import { onTestFinished, vi } from 'vitest';
 import { buildFlacFile } from '../builders/buildFlacFile';
 import { startFakeWebDavServer } from '../webdav.fake';

@@ -1,12 +1,7 @@
-import type {
-  MediaProxy,
-  ProxyRequest,
-  ProxyServer,
-  ProxySource,
-} from '@linnet/core/platform/MediaProxy';
-import { getExtension } from '@linnet/core/text/filePaths';
-import type { RequestHandler } from 'express';
 import { pathToFileURL } from 'node:url';
+import type { MediaProxy, ProxyRequest, ProxyServer, ProxySource } from '@linnet/core/platform';
+import { getExtension } from '@linnet/core/text';
+import type { RequestHandler } from 'express';
 import type { MediaProxyOptions } from '../../dev/mediaProxy/mediaProxy.fake';
 import type { OriginServer } from './originServer';
 

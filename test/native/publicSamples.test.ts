@@ -1,8 +1,8 @@
 // Checks files from the test suites of other tag libraries, which are not in this repository.
 // LINNET_SAMPLE_DIRECTORY names a directory with the files and an `expected.json` of `Sample[]`.
-import type { Track } from '@linnet/core/model/Track';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import type { Track } from '@linnet/core/library';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { runCommand as inspectLibrary } from '../../dev/inspect/commands/library';
 

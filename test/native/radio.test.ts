@@ -1,4 +1,4 @@
-import { parseStreamTitle } from '@linnet/core/radio/streamTitle';
+import { parseStreamTitle } from '@linnet/core/radio';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { watchStreamTitles } from '../../dev/preview/browserStreamTitles';
 import { createTestCore } from '../harness/testCore';

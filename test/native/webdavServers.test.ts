@@ -1,7 +1,7 @@
-import { createTrackReference } from '@linnet/core/model/ItemReference';
-import { createPlayableList } from '@linnet/core/playback/PlaybackState';
-import { SOURCE_ROOT } from '@linnet/core/scanner/LibrarySource';
 import { chmod, mkdir, readFile, writeFile } from 'node:fs/promises';
+import { createTrackReference } from '@linnet/core/context';
+import { createPlayableList } from '@linnet/core/items';
+import { SOURCE_ROOT } from '@linnet/core/sources';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startInstalledServer, WORLD_READABLE_MODE } from '../../dev/webdav/startInstalledServer';
 import { buildFlacFile } from '../builders/buildFlacFile';

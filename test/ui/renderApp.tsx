@@ -1,8 +1,8 @@
-import type { Core } from '@linnet/core/createCore';
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { Core } from '@linnet/core';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { App } from '../../apps/mobile/src/App';
 import { useOverlayStore } from '../../apps/mobile/src/stores/overlayStore';

@@ -1,10 +1,10 @@
-import { createCore } from '@linnet/core/createCore';
-import { createStationReference } from '@linnet/core/model/ItemReference';
-import { DEFAULT_LIST_QUERY } from '@linnet/core/model/ListQuery';
-import { createPlayableList } from '@linnet/core/playback/PlaybackState';
-import { fireEvent, screen, within } from '@testing-library/react-native';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { createCore } from '@linnet/core';
+import { createStationReference } from '@linnet/core/context';
+import { createPlayableList } from '@linnet/core/items';
+import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { buildFlacFile } from '../builders/buildFlacFile';
 import { createFakeStreamProbe } from '../streamProbe.fake';
 import { createAppServices, renderApp, resolveTemporaryPath, runAndSettle } from './renderApp';

@@ -1,5 +1,5 @@
-import { createCore } from '@linnet/core/createCore';
-import type { PlatformServices } from '@linnet/core/platform/PlatformServices';
+import { createCore } from '@linnet/core';
+import type { PlatformServices } from '@linnet/core/platform';
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { FakeBillingState } from '../../dev/billing.fake';
 import { createFakeStreamProbe } from '../streamProbe.fake';

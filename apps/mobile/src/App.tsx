@@ -1,5 +1,5 @@
-import type { Core } from '@linnet/core/createCore';
-import type { Settings } from '@linnet/core/settings/settingsService';
+import type { Core } from '@linnet/core';
+import type { Settings } from '@linnet/core/settings';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';

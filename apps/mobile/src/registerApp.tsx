@@ -1,4 +1,4 @@
-import type { Billing } from '@linnet/core/platform/Billing';
+import type { Billing } from '@linnet/core/platform';
 import type { ReactNode } from 'react';
 import { AppRegistry } from 'react-native';
 import TrackPlayer from 'react-native-track-player';

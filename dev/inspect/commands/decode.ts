@@ -1,12 +1,11 @@
 // Usage: npm run -s inspect -- decode FILE OUTPUT_WAV
-import { getErrorCode } from '@linnet/core/errors/LinnetError';
-import { HEAD_BYTES } from '@linnet/core/tags/contentHash';
-import { readTags } from '@linnet/core/tags/readTags';
-import { getExtension } from '@linnet/core/text/filePaths';
 import { openAsBlob } from 'node:fs';
 import { rename, rm, stat, writeFile } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { getErrorCode } from '@linnet/core/errors';
+import { HEAD_BYTES, readTags } from '@linnet/core/tags';
+import { getExtension } from '@linnet/core/text';
 import { buildNativeProxy } from '../../mediaProxy/buildNativeProxy';
 import { createNativeMediaProxy } from '../../mediaProxy/nativeMediaProxy';
 

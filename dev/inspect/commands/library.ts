@@ -1,18 +1,15 @@
 // Usage: inspect library DIRECTORY_OR_URL [--database FILE] [--fingerprint SHA256]
 // A URL carries its credentials. --fingerprint trusts a self-signed certificate.
-import { createCore, type Core } from '@linnet/core/createCore';
-import { selectTrack } from '@linnet/core/database/trackRepository';
-import { getErrorCode } from '@linnet/core/errors/LinnetError';
-import type { Album } from '@linnet/core/model/Album';
-import type { Track } from '@linnet/core/model/Track';
-import type { SqlDatabase } from '@linnet/core/platform/SqlDatabase';
-import { SOURCE_ROOT } from '@linnet/core/scanner/LibrarySource';
-import type { ScanResult } from '@linnet/core/scanner/ScanResult';
-import type { ConnectionPrompts } from '@linnet/core/webdav/connectionTest';
-import { parseServerAddress } from '@linnet/core/webdav/serverAddress';
 import { statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { createCore, type Core } from '@linnet/core';
+import { getErrorCode } from '@linnet/core/errors';
+import { selectTrack, type Album, type Track } from '@linnet/core/library';
+import type { SqlDatabase } from '@linnet/core/platform';
+import type { ScanResult } from '@linnet/core/scanner';
+import { SOURCE_ROOT, type ConnectionPrompts } from '@linnet/core/sources';
+import { parseServerAddress } from '../../../packages/core/src/sources/webdav/servers/serverAddress';
 import { runWithServices } from '../../node/runWithServices';
 import { openSqlJsDatabase } from '../../node/sqlJsDatabase';
 

@@ -1,15 +1,15 @@
 // Usage: npm run -s inspect -- lyrics FILE
 // FILE is a lyrics file, or an audio file with embedded lyrics or a sidecar.
-import type { Core } from '@linnet/core/createCore';
-import { MAX_LYRICS_BYTES, parseLyrics, type Lyrics } from '@linnet/core/lyrics/parseLyrics';
-import { DEFAULT_LIST_QUERY } from '@linnet/core/model/ListQuery';
-import type { PickedFile } from '@linnet/core/platform/DocumentPicker';
-import { pairSidecars } from '@linnet/core/scanner/classifyEntries';
-import { isAudioFileName } from '@linnet/core/tags/audioFormats';
-import { decodeText } from '@linnet/core/text/decodeText';
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import type { Core } from '@linnet/core';
+import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
+import { parseLyrics, type Lyrics } from '@linnet/core/lyrics';
+import type { PickedFile } from '@linnet/core/platform';
+import { pairSidecars } from '@linnet/core/sources';
+import { isAudioFileName, MAX_LYRICS_BYTES } from '@linnet/core/tags';
+import { decodeText } from '@linnet/core/text';
 import { runWithPremiumCore } from '../../node/runWithPremiumCore';
 
 async function pickAudioWithSidecar(audioPath: string): Promise<PickedFile[]> {

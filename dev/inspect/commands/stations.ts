@@ -1,7 +1,7 @@
-import type { StationInput } from '@linnet/core/radio/stationDraft';
 import { stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import type { StationInput } from '@linnet/core/radio';
 import { runWithPremiumCore } from '../../node/runWithPremiumCore';
 
 /** Lists the stations that the import preview shows for an M3U or PLS file. */

@@ -1,7 +1,7 @@
-import { LinnetError } from '@linnet/core/errors/LinnetError';
-import type { ProxyRequest } from '@linnet/core/platform/MediaProxy';
 import http, { type Agent, type IncomingMessage } from 'node:http';
 import https from 'node:https';
+import { LinnetError } from '@linnet/core/errors';
+import type { ProxyRequest } from '@linnet/core/platform';
 
 export type UpstreamRequest = Pick<ProxyRequest, 'method' | 'url' | 'headers' | 'body'>;
 

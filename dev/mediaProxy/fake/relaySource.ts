@@ -1,9 +1,9 @@
-import { LinnetError } from '@linnet/core/errors/LinnetError';
-import type { ProxyFailure, ProxyFailureCode, ProxySource } from '@linnet/core/platform/MediaProxy';
-import type { Request, Response } from 'express';
 import { access } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { fileURLToPath } from 'node:url';
+import { LinnetError } from '@linnet/core/errors';
+import type { ProxyFailure, ProxyFailureCode, ProxySource } from '@linnet/core/platform';
+import type { Request, Response } from 'express';
 import type { ServerClient } from './serverClient';
 
 const RELAYED_STATUSES = [200, 206, 416];

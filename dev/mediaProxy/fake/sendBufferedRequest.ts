@@ -1,4 +1,4 @@
-import type { ProxyRequest, ProxyResponse } from '@linnet/core/platform/MediaProxy';
+import type { ProxyRequest, ProxyResponse } from '@linnet/core/platform';
 import type { ServerClient } from './serverClient';
 
 export async function sendBufferedRequest(

@@ -1,7 +1,7 @@
-import { getErrorCode, LinnetError } from '@linnet/core/errors/LinnetError';
-import type { ProxyServer } from '@linnet/core/platform/MediaProxy';
 import { setMaxListeners } from 'node:events';
 import { Agent } from 'node:http';
+import { getErrorCode, LinnetError } from '@linnet/core/errors';
+import type { ProxyServer } from '@linnet/core/platform';
 import { openExchange, type UpstreamRequest, type UpstreamResponse } from './httpExchange';
 import { createVerifyingAgent, type TrustPolicy } from './verifyingAgent';
 

@@ -1,7 +1,7 @@
-import { LinnetError } from '@linnet/core/errors/LinnetError';
 import { Agent, type RequestOptions } from 'node:https';
 import type { Duplex } from 'node:stream';
 import { connect, type TLSSocket } from 'node:tls';
+import { LinnetError } from '@linnet/core/errors';
 
 export interface TrustPolicy {
   pinnedFingerprint: string | null;

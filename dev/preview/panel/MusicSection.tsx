@@ -1,4 +1,4 @@
-import type { Core } from '@linnet/core/createCore';
+import type { Core } from '@linnet/core';
 import type { ReactNode } from 'react';
 import { connectToDevice } from '../deviceClient';
 import type { PreviewHandle } from '../previewServices';

@@ -1,5 +1,5 @@
-import { getThumbnailPath } from '@linnet/core/scanner/artworkStorage';
 import { join } from 'node:path';
+import { getThumbnailPath } from '@linnet/core/scanner';
 import type { Page, Route } from 'playwright-core';
 import sharp from 'sharp';
 import { generateTags } from '../../../bench/largeLibrary/generateTags';
@@ -67,7 +67,7 @@ export async function captureItemActions({
   await tapButton(page, 'Favorites');
   await captureScreen(phone, 'library-favorites-empty');
   await page.evaluate(
-    async (items) => (await window.linnet.loadCore()).library.setFavorite(items, true),
+    async (items) => (await window.linnet.loadCore()).items.setFavorite(items, true),
     await searchSongs(page, 'ni'),
   );
   await captureScreen(phone, 'library-favorites');

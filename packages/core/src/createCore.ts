@@ -1,32 +1,48 @@
 import { createNanoEvents } from 'nanoevents';
 import { createStore } from 'zustand/vanilla';
-import { createCleanupService, type CleanupService } from './cleanup/cleanupService';
-import type { CoreContext, CoreEvents } from './CoreContext';
-import { enlargePageCache } from './database/enlargePageCache';
-import { migrateDatabase } from './database/migrateDatabase';
-import { createDownloadService, type DownloadService } from './downloads/downloadService';
-import { createFolderService, type FolderService } from './folders/folderService';
-import { createAvailabilityStore, type Availability } from './library/availability';
-import { createLibraryService, type LibraryService } from './library/libraryService';
-import type { ReadonlyStore } from './model/ReadonlyStore';
-import { TEMPORARY_DIRECTORY, type FileStorage } from './platform/FileStorage';
-import type { NetworkState } from './platform/NetworkMonitor';
-import type { PlatformServices } from './platform/PlatformServices';
-import { createPlaybackService, type PlaybackService } from './playback/playbackService';
-import { createPlaylistService, type PlaylistService } from './playlists/playlistService';
-import { createPremiumService, type PremiumService } from './premium/premiumService';
-import { createRadioService, type RadioService } from './radio/radioService';
-import { createImportedSource } from './scanner/importedSource';
-import type { GetTrackSource } from './scanner/LibrarySource';
-import { createScannerService, type ScannerService } from './scanner/scannerService';
-import { createSettingsService } from './settings/settingsService';
-import { createServerService, type ServerService } from './webdav/serverService';
+import { getChangedTopics, type CoreContext, type CoreEvents } from './context';
+import { createWriteQueue, enlargePageCache, migrateDatabase } from './database';
+import {
+  createAvailabilityStore,
+  createItemService,
+  type Availability,
+  type ItemService,
+} from './items';
+import { createLibraryService, type LibraryService } from './library';
+import {
+  TEMPORARY_DIRECTORY,
+  type FileStorage,
+  type NetworkState,
+  type PlatformServices,
+  type ReadonlyStore,
+} from './platform';
+import { createPlaybackService, type PlaybackService } from './playback';
+import { createPlaylistService, type PlaylistService } from './playlists';
+import { createPremiumService, type PremiumService } from './premium';
+import { createRadioService, type RadioService } from './radio';
+import {
+  createCleanupService,
+  createFolderService,
+  createScannerService,
+  type CleanupService,
+  type FolderService,
+  type ScannerService,
+} from './scanner';
+import { createSettingsService } from './settings';
+import {
+  createImportedSource,
+  createServerService,
+  type GetTrackSource,
+  type ServerService,
+} from './sources';
+import { createDownloadService, type DownloadService } from './transfers';
 
 export interface Core extends Omit<CoreContext, 'database'> {
   availability: ReadonlyStore<Availability>;
   cleanup: CleanupService;
   downloads: DownloadService;
   folders: FolderService;
+  items: ItemService;
   library: LibraryService;
   playback: PlaybackService;
   playlists: PlaylistService;
@@ -39,15 +55,19 @@ export interface Core extends Omit<CoreContext, 'database'> {
 }
 
 async function createContext(services: PlatformServices): Promise<CoreContext> {
-  const [database, settings] = await Promise.all([
+  const [connection, settings] = await Promise.all([
     services.openDatabase(),
     createSettingsService(services.keyValueStore),
   ]);
-  await migrateDatabase(database);
-  await enlargePageCache(database);
+  await migrateDatabase(connection);
+  await enlargePageCache(connection);
+  const events = createNanoEvents<CoreEvents>();
+  const database = createWriteQueue(connection, (tables) => {
+    for (const topic of getChangedTopics(tables)) events.emit('dataChanged', topic);
+  });
   const network = createStore<NetworkState>(() => ({ isConnected: true, isCellular: false }));
   services.networkMonitor.subscribe((state) => network.setState(state));
-  return { services, database, settings, network, events: createNanoEvents<CoreEvents>() };
+  return { services, database, settings, network, events };
 }
 
 async function deleteTemporaryFiles(fileStorage: FileStorage): Promise<void> {
@@ -118,6 +138,7 @@ export async function createCore(services: PlatformServices): Promise<Core> {
     servers,
     runLaunchTasks,
     cleanup: createCleanupService({ ...context, folders, scanner, servers }),
+    items: createItemService(context),
     library: createLibraryService(context),
     playlists: createPlaylistService(context),
   };

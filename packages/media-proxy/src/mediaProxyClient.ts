@@ -1,11 +1,11 @@
-import { LinnetError } from '@linnet/core/errors/LinnetError';
+import { LinnetError } from '@linnet/core/errors';
 import type {
   MediaProxy,
   ProxyFailure,
   ProxyFailureCode,
   ProxyResponse,
   ProxySource,
-} from '@linnet/core/platform/MediaProxy';
+} from '@linnet/core/platform';
 
 const FILE_URI_PREFIX = 'file://';
 

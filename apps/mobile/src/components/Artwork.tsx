@@ -1,4 +1,4 @@
-import { getThumbnailPath } from '@linnet/core/scanner/artworkStorage';
+import { getThumbnailPath } from '@linnet/core/scanner';
 import type { LucideIcon } from 'lucide-react-native';
 import Music from 'lucide-react-native/icons/music';
 import { useState, type ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { getThumbnailPath } from '@linnet/core/scanner/artworkStorage';
+import { getThumbnailPath } from '@linnet/core/scanner';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNativeUi } from '../hooks/useNativeUi';

@@ -1,4 +1,4 @@
-import type { ScanProgress } from '@linnet/core/scanner/ScanResult';
+import type { ScanProgress } from '@linnet/core/scanner';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';

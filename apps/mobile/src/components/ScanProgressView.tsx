@@ -1,4 +1,4 @@
-import type { ScanProgress } from '@linnet/core/scanner/ScanResult';
+import type { ScanProgress } from '@linnet/core/scanner';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount, formatInteger } from '../messages/formatValues';

@@ -1,4 +1,4 @@
-import type { ScanResult } from '@linnet/core/scanner/ScanResult';
+import type { ScanResult } from '@linnet/core/scanner';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';

@@ -1,4 +1,4 @@
-import type { ScanResult } from '@linnet/core/scanner/ScanResult';
+import type { ScanResult } from '@linnet/core/scanner';
 import { StyleSheet, View } from 'react-native';
 import { getScanToastMessage } from '../messages/scanMessages';
 import { openOverlay } from '../stores/overlayStore';

@@ -1,4 +1,4 @@
-import type { Settings } from '@linnet/core/settings/settingsService';
+import type { Settings } from '@linnet/core/settings';
 import { createContext, use, type ComponentType, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 

@@ -1,5 +1,4 @@
-import type { ErrorCode } from '@linnet/core/errors/errorCodes';
-import { getErrorCode } from '@linnet/core/errors/LinnetError';
+import { getErrorCode, type ErrorCode } from '@linnet/core/errors';
 import { DOWNLOAD_MESSAGES } from './downloadMessages';
 import { LIBRARY_MESSAGES } from './libraryMessages';
 import { PLAYBACK_MESSAGES } from './playbackMessages';

@@ -1,6 +1,6 @@
-import type { LibraryErrorCode } from '@linnet/core/errors/libraryErrorCodes';
+import type { ErrorCode } from '@linnet/core/errors';
 
-export const LIBRARY_MESSAGES: Record<LibraryErrorCode, string> = {
+export const LIBRARY_MESSAGES = {
   unexpected: 'Something went wrong. Please try again.',
   cancelled: 'Cancelled',
   storage_full: 'Not enough storage',
@@ -20,4 +20,4 @@ export const LIBRARY_MESSAGES: Record<LibraryErrorCode, string> = {
   artwork_too_large: 'The cover is larger than 20 MB, so it was left out.',
   lyrics_too_large: 'The lyrics are larger than 1 MB, so they were left out.',
   playlist_name_invalid: 'Enter a name of 1 to 100 characters.',
-};
+} satisfies Partial<Record<ErrorCode, string>>;

@@ -1,6 +1,6 @@
-import type { RadioErrorCode } from '@linnet/core/errors/radioErrorCodes';
+import type { ErrorCode } from '@linnet/core/errors';
 
-export const RADIO_MESSAGES: Record<RadioErrorCode, string> = {
+export const RADIO_MESSAGES = {
   station_url_invalid: 'Enter a full address that starts with http:// or https://',
   station_already_added: 'Station already added',
   station_not_found: 'This station has been deleted.',
@@ -15,4 +15,4 @@ export const RADIO_MESSAGES: Record<RadioErrorCode, string> = {
   station_list_too_large: 'This list is larger than 20 MB. Split it into smaller files.',
   station_list_too_long: 'This list has more than 100,000 entries. Split it into smaller files.',
   station_list_too_deep: 'This station’s address leads through more than 3 playlists.',
-};
+} satisfies Partial<Record<ErrorCode, string>>;

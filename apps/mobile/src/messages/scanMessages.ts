@@ -1,4 +1,4 @@
-import type { ScanResult } from '@linnet/core/scanner/ScanResult';
+import type { ScanResult } from '@linnet/core/scanner';
 import { formatTimeAgo } from './formatTimeAgo';
 import { formatCount, formatInteger } from './formatValues';
 import { getErrorMessage } from './getErrorMessage';

@@ -1,6 +1,6 @@
-import type { ServerErrorCode } from '@linnet/core/errors/serverErrorCodes';
+import type { ErrorCode } from '@linnet/core/errors';
 
-export const SERVER_MESSAGES: Record<ServerErrorCode, string> = {
+export const SERVER_MESSAGES = {
   offline: 'You’re offline. Connect to a network and try again.',
   server_url_invalid: 'Enter an address such as https://nas.local:5006/music.',
   server_username_invalid: 'A username can’t contain a colon.',
@@ -20,4 +20,4 @@ export const SERVER_MESSAGES: Record<ServerErrorCode, string> = {
   cleartext_declined: 'Your password wasn’t sent. Use an https address to encrypt the connection.',
   redirect_refused: 'The server redirected to an address that isn’t safe to follow.',
   too_many_redirects: 'The server redirected more than 5 times.',
-};
+} satisfies Partial<Record<ErrorCode, string>>;

@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@linnet/core/errors/errorCodes';
+import type { ErrorCode } from '@linnet/core/errors';
 import { isScreenShown, openScreen } from './openScreen';
 import type { StackParams } from './routes';
 

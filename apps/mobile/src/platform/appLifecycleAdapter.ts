@@ -1,4 +1,4 @@
-import type { AppLifecycle } from '@linnet/core/platform/AppLifecycle';
+import type { AppLifecycle } from '@linnet/core/platform';
 import { AppState } from 'react-native';
 
 export function createAppLifecycleAdapter(): AppLifecycle {

@@ -1,4 +1,4 @@
-import type { BackgroundTasks } from '@linnet/core/platform/BackgroundTasks';
+import type { BackgroundTasks } from '@linnet/core/platform';
 import NativeBackgroundTask from '@linnet/platform-modules/NativeBackgroundTask';
 
 export function createBackgroundTasksAdapter(): BackgroundTasks {

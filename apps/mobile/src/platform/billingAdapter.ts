@@ -1,4 +1,4 @@
-import type { Billing, Entitlement } from '@linnet/core/platform/Billing';
+import type { Billing, Entitlement } from '@linnet/core/platform';
 import NativeStoreBilling from '@linnet/platform-modules/NativeStoreBilling';
 import { createErrorConverter } from './nativeErrors';
 

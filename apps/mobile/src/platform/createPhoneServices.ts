@@ -1,5 +1,4 @@
-import type { Billing } from '@linnet/core/platform/Billing';
-import type { PlatformServices } from '@linnet/core/platform/PlatformServices';
+import type { Billing, PlatformServices } from '@linnet/core/platform';
 import { createAppLifecycleAdapter } from './appLifecycleAdapter';
 import { createBackgroundTasksAdapter } from './backgroundTasksAdapter';
 import { readDeviceInfo } from './deviceInfoAdapter';

@@ -1,4 +1,4 @@
-import type { DeviceInfo } from '@linnet/core/platform/PlatformServices';
+import type { DeviceInfo } from '@linnet/core/platform';
 import { Platform } from 'react-native';
 import { getBuildNumber, getVersion } from 'react-native-device-info';
 

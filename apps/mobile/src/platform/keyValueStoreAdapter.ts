@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '@linnet/core/platform/KeyValueStore';
+import type { KeyValueStore } from '@linnet/core/platform';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 export function createKeyValueStoreAdapter(): KeyValueStore {

@@ -1,5 +1,4 @@
-import type { ErrorCode } from '@linnet/core/errors/errorCodes';
-import { LinnetError } from '@linnet/core/errors/LinnetError';
+import { LinnetError, type ErrorCode } from '@linnet/core/errors';
 
 /** A native module's rejection can be a plain object instead of an `Error`. */
 export function getErrorField(error: unknown, field: 'code' | 'message'): string {

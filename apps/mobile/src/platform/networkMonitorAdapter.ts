@@ -1,4 +1,4 @@
-import type { NetworkMonitor } from '@linnet/core/platform/NetworkMonitor';
+import type { NetworkMonitor } from '@linnet/core/platform';
 import NetInfo, { NetInfoStateType, type NetInfoState } from '@react-native-community/netinfo';
 
 function getNetworkKey({ type, isConnected, details }: NetInfoState): string {

@@ -1,4 +1,4 @@
-import type { SecretStore } from '@linnet/core/platform/SecretStore';
+import type { SecretStore } from '@linnet/core/platform';
 import {
   ACCESSIBLE,
   getGenericPassword,

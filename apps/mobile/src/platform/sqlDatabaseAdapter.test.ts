@@ -1,6 +1,5 @@
+import { migrateDatabase } from '@linnet/core/database';
 import { nativeSqlite } from '../../../../test/libraryFakes/sqliteStorage.fake';
-
-import { migrateDatabase } from '@linnet/core/database/migrateDatabase';
 import { openSqlDatabaseAdapter } from './sqlDatabaseAdapter';
 
 async function openNotesDatabase() {

@@ -1,5 +1,5 @@
-import { LinnetError } from '@linnet/core/errors/LinnetError';
-import type { SqlDatabase, SqlValue } from '@linnet/core/platform/SqlDatabase';
+import { LinnetError } from '@linnet/core/errors';
+import type { SqlDatabase, SqlValue } from '@linnet/core/platform';
 import SQLite from 'react-native-sqlite-storage';
 import { getErrorField } from './nativeErrors';
 

@@ -1,5 +1,5 @@
-import type { Core } from '@linnet/core/createCore';
-import type { ItemReference } from '@linnet/core/model/ItemReference';
+import type { Core } from '@linnet/core';
+import type { ItemReference } from '@linnet/core/context';
 import type { LucideIcon } from 'lucide-react-native';
 
 /** A list in which an item can appear twice gives each occurrence an `entryId`. */

@@ -1,5 +1,5 @@
-import { createCore, type Core } from '@linnet/core/createCore';
-import type { PlatformServices } from '@linnet/core/platform/PlatformServices';
+import { createCore, type Core } from '@linnet/core';
+import type { PlatformServices } from '@linnet/core/platform';
 
 export type LoadCore = () => Promise<Core>;
 

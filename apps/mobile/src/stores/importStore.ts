@@ -1,11 +1,11 @@
-import type { Core } from '@linnet/core/createCore';
+import type { Core } from '@linnet/core';
 import {
   createInterruptedResult,
   INITIAL_SCAN_PROGRESS,
   type ScanOptions,
   type ScanProgress,
   type ScanResult,
-} from '@linnet/core/scanner/ScanResult';
+} from '@linnet/core/scanner';
 import { create } from 'zustand';
 
 type ImportState =

@@ -1,4 +1,4 @@
-import type { PageRange } from '@linnet/core/model/ListQuery';
+import type { PageRange } from '@linnet/core/platform';
 
 /** The number of rows that a list reads at a time. */
 export const PAGE_SIZE = 60;

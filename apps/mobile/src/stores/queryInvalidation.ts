@@ -1,4 +1,4 @@
-import type { CoreContext, DataTopic } from '@linnet/core/CoreContext';
+import type { CoreContext, DataTopic } from '@linnet/core/context';
 import type { Query, QueryClient } from '@tanstack/react-query';
 
 /** A scan reports a change after every batch. Later changes wait for the end of this interval. */

@@ -1,4 +1,4 @@
-import { createPlayableList } from '@linnet/core/playback/PlaybackState';
+import { createPlayableList } from '@linnet/core/items';
 import {
   endSelection,
   selectAll,

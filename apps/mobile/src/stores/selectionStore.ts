@@ -1,5 +1,4 @@
-import { loadAllItems } from '@linnet/core/library/playableLists';
-import type { PlayableList } from '@linnet/core/playback/PlaybackState';
+import { loadAllItems, type PlayableList } from '@linnet/core/items';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { create } from 'zustand';

@@ -1,5 +1,5 @@
-import type { Core } from '@linnet/core/createCore';
-import type { ImportProgress, StationListPreview } from '@linnet/core/radio/stationImport';
+import type { Core } from '@linnet/core';
+import type { ImportProgress, StationListPreview } from '@linnet/core/radio';
 import { create } from 'zustand';
 
 type StationImportState =

@@ -1,4 +1,4 @@
-import { getErrorCode } from '@linnet/core/errors/LinnetError';
+import { getErrorCode } from '@linnet/core/errors';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { getErrorMessage } from '../messages/getErrorMessage';

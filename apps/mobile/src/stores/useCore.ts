@@ -1,4 +1,4 @@
-import type { Core } from '@linnet/core/createCore';
+import type { Core } from '@linnet/core';
 import { createContext, use } from 'react';
 
 export const CoreInstanceContext = createContext<Core | null>(null);

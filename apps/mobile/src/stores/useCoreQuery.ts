@@ -1,4 +1,4 @@
-import type { DataTopic } from '@linnet/core/CoreContext';
+import type { DataTopic } from '@linnet/core/context';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 export interface CoreQuery<Data> {

@@ -1,4 +1,4 @@
-import type { PageRange } from '@linnet/core/model/ListQuery';
+import type { PageRange } from '@linnet/core/platform';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { PAGE_SIZE } from './paging';

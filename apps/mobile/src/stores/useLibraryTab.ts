@@ -1,5 +1,7 @@
-import type { DataTopic } from '@linnet/core/CoreContext';
-import type { LibraryTab, ListQuery, PageRange } from '@linnet/core/model/ListQuery';
+import type { DataTopic } from '@linnet/core/context';
+import type { ListQuery } from '@linnet/core/library';
+import type { PageRange } from '@linnet/core/platform';
+import type { LibraryTab } from '@linnet/core/settings';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { create } from 'zustand';

@@ -1,8 +1,4 @@
-import type {
-  PlaybackProgress,
-  PlaybackState,
-  QueueState,
-} from '@linnet/core/playback/PlaybackState';
+import type { PlaybackProgress, PlaybackState, QueueState } from '@linnet/core/playback';
 import { useStore } from 'zustand';
 import { useCore } from './useCore';
 

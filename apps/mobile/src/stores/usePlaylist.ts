@@ -1,6 +1,6 @@
-import type { DataTopic } from '@linnet/core/CoreContext';
-import type { PlaylistEntry, PlaylistSummary } from '@linnet/core/model/Playlist';
-import type { TrackTotals } from '@linnet/core/model/TrackTotals';
+import type { DataTopic } from '@linnet/core/context';
+import type { TrackTotals } from '@linnet/core/library';
+import type { PlaylistEntry, PlaylistSummary } from '@linnet/core/playlists';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { reorderItems } from 'react-native-reorderable-list';
 import { PAGE_SIZE } from './paging';

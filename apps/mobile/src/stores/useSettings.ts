@@ -1,4 +1,4 @@
-import type { Settings } from '@linnet/core/settings/settingsService';
+import type { Settings } from '@linnet/core/settings';
 import { useStore } from 'zustand';
 import { useCore } from './useCore';
 

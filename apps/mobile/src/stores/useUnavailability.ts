@@ -1,6 +1,5 @@
-import type { ErrorCode } from '@linnet/core/errors/errorCodes';
-import { getUnavailability } from '@linnet/core/library/availability';
-import type { LibraryItem } from '@linnet/core/model/LibraryItem';
+import type { ErrorCode } from '@linnet/core/errors';
+import { getUnavailability, type LibraryItem } from '@linnet/core/items';
 import { useStore } from 'zustand';
 import { useCore } from './useCore';
 

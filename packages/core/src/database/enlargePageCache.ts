@@ -1,4 +1,4 @@
-import type { SqlDatabase } from '../platform/SqlDatabase';
+import type { SqlDatabase } from '../platform';
 
 /** Each search keystroke reads a whole index, which outgrows SQLite's default cache of 2 MB. */
 const PAGE_CACHE_KIBIBYTES = 16 * 1024;

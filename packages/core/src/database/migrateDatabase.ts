@@ -1,5 +1,5 @@
-import { LinnetError } from '../errors/LinnetError';
-import type { SqlDatabase } from '../platform/SqlDatabase';
+import { LinnetError } from '../errors';
+import type { SqlDatabase } from '../platform';
 import { DOWNLOAD_TABLES } from './version1/downloadTables';
 import { LIBRARY_INDEXES } from './version1/libraryIndexes';
 import { LIBRARY_TABLES } from './version1/libraryTables';

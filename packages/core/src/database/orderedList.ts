@@ -1,5 +1,4 @@
-import type { PageRange } from '../model/ListQuery';
-import type { SqlDatabase } from '../platform/SqlDatabase';
+import type { PageRange, SqlDatabase } from '../platform';
 import type { SqlCondition } from './sqlBuilders';
 import { countRows } from './sqlQueries';
 

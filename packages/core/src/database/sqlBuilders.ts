@@ -1,5 +1,5 @@
-import type { SqlStatement, SqlValue } from '../platform/SqlDatabase';
-import { splitSearchTerms } from '../text/textKeys';
+import type { SqlStatement, SqlValue } from '../platform';
+import { splitSearchTerms } from '../text';
 
 /** Leaves room for other parameters under SQLite 3.28's limit of 999. */
 const MAX_LIST_PARAMETERS = 900;

@@ -1,4 +1,4 @@
-import type { SqlDatabase, SqlStatement } from '../platform/SqlDatabase';
+import type { SqlDatabase, SqlStatement } from '../platform';
 import { splitIntoChunks, type SqlCondition } from './sqlBuilders';
 
 /** `from` is the FROM clause. */

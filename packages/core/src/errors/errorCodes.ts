@@ -1,14 +1,66 @@
-import type { DownloadErrorCode } from './downloadErrorCodes';
-import type { LibraryErrorCode } from './libraryErrorCodes';
-import type { PlaybackErrorCode } from './playbackErrorCodes';
-import type { PremiumErrorCode } from './premiumErrorCodes';
-import type { RadioErrorCode } from './radioErrorCodes';
-import type { ServerErrorCode } from './serverErrorCodes';
-
 export type ErrorCode =
-  | DownloadErrorCode
-  | LibraryErrorCode
-  | PlaybackErrorCode
-  | PremiumErrorCode
-  | RadioErrorCode
-  | ServerErrorCode;
+  // Storage and the library
+  | 'unexpected'
+  | 'cancelled'
+  | 'storage_full'
+  | 'database_failed'
+  | 'database_too_new'
+  | 'file_not_found'
+  | 'file_io_failed'
+  | 'file_copy_failed'
+  | 'folder_access_revoked'
+  | 'folder_already_added'
+  | 'directory_too_deep'
+  | 'audio_unreadable'
+  | 'tags_too_large'
+  | 'artwork_unreadable'
+  | 'artwork_too_large'
+  | 'lyrics_too_large'
+  | 'playlist_name_invalid'
+  // Playback
+  | 'playback_failed'
+  | 'playback_stalled'
+  | 'decode_failed'
+  | 'proxy_unavailable'
+  | 'sleep_duration_invalid'
+  // Premium
+  | 'premium_required'
+  | 'store_unavailable'
+  | 'purchase_cancelled'
+  | 'purchase_pending'
+  | 'purchase_refused'
+  | 'purchase_not_found'
+  // Servers
+  | 'offline'
+  | 'server_url_invalid'
+  | 'server_username_invalid'
+  | 'server_already_added'
+  | 'server_unreachable'
+  | 'server_path_not_found'
+  | 'auth_failed'
+  | 'auth_unsupported'
+  | 'access_denied'
+  | 'server_error'
+  | 'listing_invalid'
+  | 'listing_too_large'
+  | 'certificate_untrusted'
+  | 'certificate_changed'
+  | 'cleartext_declined'
+  | 'redirect_refused'
+  | 'too_many_redirects'
+  // Downloads
+  | 'transfer_interrupted'
+  | 'local_copy_missing'
+  // Radio
+  | 'station_url_invalid'
+  | 'station_already_added'
+  | 'station_not_found'
+  | 'station_unreachable'
+  | 'station_not_audio'
+  | 'station_list_empty'
+  | 'station_list_unsupported'
+  | 'station_list_is_hls'
+  | 'station_list_is_local_files'
+  | 'station_list_too_large'
+  | 'station_list_too_long'
+  | 'station_list_too_deep';

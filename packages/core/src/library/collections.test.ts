@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createSeededCore, FIRST_PAGE, getItemTitles } from '../../../../test/harness/seededCore';
-import { DEFAULT_LIST_QUERY } from '../model/ListQuery';
+import { DEFAULT_LIST_QUERY } from './ListQuery';
 
 const REMOTE = "sourceType = 'webdav'";
 const ONLY_STREAMED = `${REMOTE}, isInLibrary = 0`;
@@ -117,7 +117,7 @@ describe('artists', () => {
 
 describe('favorites', () => {
   async function listFavoriteTitles(core) {
-    return getItemTitles(core, await core.library.listFavoriteReferences(FIRST_PAGE));
+    return getItemTitles(core, await core.items.listFavoriteReferences(FIRST_PAGE));
   }
 
   it('lists tracks by title, then stations', async () => {
@@ -127,10 +127,7 @@ describe('favorites', () => {
       { title: 'Z' },
     ]);
 
-    await core.library.setFavorite(
-      [await addStation('Jazz'), itemsByTitle.Z, itemsByTitle.X],
-      true,
-    );
+    await core.items.setFavorite([await addStation('Jazz'), itemsByTitle.Z, itemsByTitle.X], true);
 
     expect(await listFavoriteTitles(core)).toEqual(['X', 'Z', 'Jazz']);
   });
@@ -141,16 +138,16 @@ describe('favorites', () => {
       { title: 'Y' },
     ]);
 
-    await core.library.setFavorite([await addStation('Jazz'), itemsByTitle.X], true);
+    await core.items.setFavorite([await addStation('Jazz'), itemsByTitle.X], true);
 
-    expect(await core.library.countFavorites()).toEqual({ itemCount: 2, stationCount: 1 });
+    expect(await core.items.countFavorites()).toEqual({ itemCount: 2, stationCount: 1 });
   });
 
   it('omits a track that is no longer a favorite', async () => {
     const { core, itemsByTitle } = await createSeededCore([{ title: 'X' }, { title: 'Y' }]);
-    await core.library.setFavorite([itemsByTitle.X, itemsByTitle.Y], true);
+    await core.items.setFavorite([itemsByTitle.X, itemsByTitle.Y], true);
 
-    await core.library.setFavorite([itemsByTitle.X], false);
+    await core.items.setFavorite([itemsByTitle.X], false);
 
     expect(await listFavoriteTitles(core)).toEqual(['Y']);
   });
@@ -159,7 +156,7 @@ describe('favorites', () => {
     const { core, itemsByTitle, updateTrack } = await createSeededCore([{ title: 'X' }]);
     await updateTrack('X', ONLY_STREAMED);
 
-    await core.library.setFavorite([itemsByTitle.X], true);
+    await core.items.setFavorite([itemsByTitle.X], true);
 
     expect(await listFavoriteTitles(core)).toEqual(['X']);
   });

@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createSeededCore, FIRST_PAGE } from '../../../../test/harness/seededCore';
-import { DEFAULT_LIST_QUERY } from '../model/ListQuery';
+import { DEFAULT_LIST_QUERY } from './ListQuery';
 
 const REMOTE = "sourceType = 'webdav'";
 const DOWNLOADED = `${REMOTE}, localCopyPath = 'downloads/a.flac'`;

@@ -1,31 +1,30 @@
-import type { CoreContext } from '../CoreContext';
+import { createTrackReference, type CoreContext, type ItemReference } from '../context';
+import { countListRows, countListRowsBefore } from '../database';
+import type { PageRange } from '../platform';
+import type { Album, AlbumDetail } from './albums/Album';
 import {
   defineAlbumList,
   defineAlbumTrackList,
   selectAlbumDetail,
   selectAlbums,
-} from '../database/albumRepository';
+} from './albums/albumRepository';
+import type { ArtistDetail, ArtistSummary } from './artists/Artist';
 import {
   defineArtistList,
   selectArtistDetail,
   selectArtists,
   selectArtistTrackIds,
-} from '../database/artistRepository';
-import { countFavorites, selectFavoriteReferences } from '../database/favoriteRepository';
-import { selectItems, updateFavorites } from '../database/itemRepository';
-import { countListRows, countListRowsBefore, type OrderedList } from '../database/orderedList';
-import { definePlaylistList } from '../database/playlistRepository';
-import { countSongs, defineSongList, hasRemoteTracks } from '../database/songListRepository';
-import { selectListTrackReferences, selectListTracks } from '../database/trackListRepository';
-import { selectTrack } from '../database/trackRepository';
-import type { Album } from '../model/Album';
-import type { AlbumDetail } from '../model/AlbumDetail';
-import type { ArtistDetail, ArtistSummary } from '../model/Artist';
-import type { ItemCounts } from '../model/ItemCounts';
-import { createTrackReference, type ItemReference } from '../model/ItemReference';
-import type { LibraryItem } from '../model/LibraryItem';
-import type { LibraryTab, ListQuery, PageRange } from '../model/ListQuery';
-import type { Track, TrackSummary } from '../model/Track';
+} from './artists/artistRepository';
+import type { ListQuery } from './ListQuery';
+import type { Track, TrackSummary } from './tracks/Track';
+import {
+  countSongs,
+  defineSongList,
+  hasRemoteTracks,
+  selectListTrackReferences,
+  selectListTracks,
+} from './tracks/trackListRepository';
+import { selectTrack } from './tracks/trackRepository';
 
 export interface LibraryService {
   countSongs: (query: ListQuery) => Promise<number>;
@@ -33,7 +32,11 @@ export interface LibraryService {
   listSongReferences: (query: ListQuery, range: PageRange) => Promise<ItemReference[]>;
   hasRemoteTracks: () => Promise<boolean>;
   /** Resolves with the index at which `sortKey` belongs. `query` must sort by title or artist. */
-  findSortKeyIndex: (tab: LibraryTab, query: ListQuery, sortKey: string) => Promise<number>;
+  findSortKeyIndex: (
+    tab: keyof typeof TAB_LISTS,
+    query: ListQuery,
+    sortKey: string,
+  ) => Promise<number>;
 
   countAlbums: (query: ListQuery) => Promise<number>;
   listAlbums: (query: ListQuery, range: PageRange) => Promise<Album[]>;
@@ -46,24 +49,16 @@ export interface LibraryService {
   getArtist: (artistKey: string) => Promise<ArtistDetail | null>;
   listArtistReferences: (artistKey: string, range: PageRange) => Promise<ItemReference[]>;
 
-  /** Favorites include stations, and remote tracks that are not in the library. */
-  countFavorites: () => Promise<ItemCounts>;
-  listFavoriteReferences: (range: PageRange) => Promise<ItemReference[]>;
-  setFavorite: (references: readonly ItemReference[], isFavorite: boolean) => Promise<void>;
-
   getTrack: (trackId: string) => Promise<Track | null>;
-  /** Resolves with one element per reference; null where the item no longer exists. */
-  getItems: (references: readonly ItemReference[]) => Promise<(LibraryItem | null)[]>;
 }
 
-const TAB_LISTS: Record<LibraryTab, (query: ListQuery) => OrderedList> = {
+const TAB_LISTS = {
   songs: defineSongList,
   albums: defineAlbumList,
   artists: defineArtistList,
-  playlists: definePlaylistList,
 };
 
-export function createLibraryService({ database, events }: CoreContext): LibraryService {
+export function createLibraryService({ database }: CoreContext): LibraryService {
   return {
     countSongs: (query) => countSongs(database, query),
     listSongs: (query, range) => selectListTracks(database, defineSongList(query), range),
@@ -87,15 +82,6 @@ export function createLibraryService({ database, events }: CoreContext): Library
     listArtistReferences: async (artistKey, range) =>
       (await selectArtistTrackIds(database, artistKey, range)).map(createTrackReference),
 
-    countFavorites: () => countFavorites(database),
-    listFavoriteReferences: (range) => selectFavoriteReferences(database, range),
-    async setFavorite(references, isFavorite) {
-      await updateFavorites(database, references, isFavorite);
-      events.emit('dataChanged', 'tracks');
-      events.emit('dataChanged', 'stations');
-    },
-
     getTrack: (trackId) => selectTrack(database, trackId),
-    getItems: (references) => selectItems(database, references),
   };
 }

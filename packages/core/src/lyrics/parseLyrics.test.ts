@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { MAX_LYRICS_BYTES } from '../tags';
 import { buildCues, findCurrentCue } from './lyricsCues';
-import { MAX_LYRICS_BYTES, parseLyrics } from './parseLyrics';
+import { parseLyrics } from './parseLyrics';
 
 function parseLines(text: string) {
   return parseLyrics(text).lines.map((line) => [line.timeMs, line.text]);

@@ -1,5 +1,3 @@
-export const MAX_LYRICS_BYTES = 1_000_000;
-
 export interface LyricsLine {
   /** Null for a line without a timestamp, also within timed lyrics. */
   timeMs: number | null;

@@ -1,5 +1,11 @@
 export type SqlValue = string | number | null;
 
+/** The rows of one page of a list. */
+export interface PageRange {
+  offset: number;
+  limit: number;
+}
+
 export interface SqlStatement {
   sql: string;
   parameters?: readonly SqlValue[];

@@ -1,11 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { runInBackground, type CoreContext } from '../CoreContext';
-import type { Availability } from '../library/availability';
-import type { ReadonlyStore } from '../model/ReadonlyStore';
-import type { RadioService } from '../radio/radioService';
-import type { GetTrackSource } from '../scanner/LibrarySource';
-import type { Settings } from '../settings/settingsService';
-import type { ServerService } from '../webdav/serverService';
+import { runInBackground, type CoreContext } from '../context';
+import type { Availability } from '../items';
+import type { ReadonlyStore } from '../platform';
+import type { RadioService } from '../radio';
+import type { Settings } from '../settings';
+import type { GetTrackSource, ServerService } from '../sources';
 import type { PlaybackProgress, PlaybackState } from './PlaybackState';
 import { createEntryFactory, type EntryFactory } from './queue/entryFactory';
 import { EMPTY_QUEUE, type Queue } from './queue/Queue';

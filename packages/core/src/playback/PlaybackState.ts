@@ -1,7 +1,6 @@
-import type { ErrorCode } from '../errors/errorCodes';
-import type { ItemReference } from '../model/ItemReference';
-import type { LibraryItem } from '../model/LibraryItem';
-import type { PageRange } from '../model/ListQuery';
+import type { ItemReference } from '../context';
+import type { ErrorCode } from '../errors';
+import type { LibraryItem } from '../items';
 
 export interface QueueEntry extends ItemReference {
   /** Unique within the queue, where an item can appear twice. */
@@ -33,21 +32,6 @@ export interface PlaybackProgress {
   positionMs: number;
   bufferedMs: number;
   durationMs: number;
-}
-
-/** A list that is read in pages, so that playback can start before all of it is loaded. */
-export interface PlayableList {
-  title: string;
-  itemCount: number;
-  loadItems: (range: PageRange) => Promise<readonly ItemReference[]>;
-}
-
-export function createPlayableList(title: string, items: readonly ItemReference[]): PlayableList {
-  return {
-    title,
-    itemCount: items.length,
-    loadItems: ({ offset, limit }) => Promise.resolve(items.slice(offset, offset + limit)),
-  };
 }
 
 /** True while the user expects audio, whether or not it is audible yet. */

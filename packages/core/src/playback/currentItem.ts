@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import { runInBackground } from '../CoreContext';
-import type { LibraryItem } from '../model/LibraryItem';
-import { parseStreamTitle } from '../radio/streamTitle';
+import { runInBackground } from '../context';
+import type { LibraryItem } from '../items';
+import { parseStreamTitle } from '../radio';
 import type { PlaybackContext } from './PlaybackContext';
 import type { PlayerSession } from './playerSession';
 import { getCurrentEntry } from './queue/Queue';

@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { advanceTime, createTestPlayback } from '../../../../test/harness/testPlayback';
-import { LinnetError } from '../errors/LinnetError';
+import { LinnetError } from '../errors';
 
 describe('unplayable tracks', () => {
   async function advancePastMissingTracks() {

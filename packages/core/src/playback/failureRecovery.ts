@@ -1,6 +1,4 @@
-import { throwIfAborted } from '../errors/cancellation';
-import type { ErrorCode } from '../errors/errorCodes';
-import { LinnetError } from '../errors/LinnetError';
+import { LinnetError, throwIfAborted, type ErrorCode } from '../errors';
 import type { PlaybackContext } from './PlaybackContext';
 import type { PlayerSession } from './playerSession';
 import {

@@ -1,7 +1,5 @@
-import { runInBackground } from '../CoreContext';
-import { throwIfAborted } from '../errors/cancellation';
-import type { ErrorCode } from '../errors/errorCodes';
-import { getErrorCode } from '../errors/LinnetError';
+import { runInBackground } from '../context';
+import { getErrorCode, throwIfAborted, type ErrorCode } from '../errors';
 import { refreshCurrentItem, setCurrentItem } from './currentItem';
 import { createFailureRecovery } from './failureRecovery';
 import { createLatestTaskRunner } from './latestTaskRunner';

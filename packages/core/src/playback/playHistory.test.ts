@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import { createTestPlayback } from '../../../../test/harness/testPlayback';
+import { advanceTime, createTestPlayback } from '../../../../test/harness/testPlayback';
 
 describe('history', () => {
   it.each([
@@ -10,6 +10,7 @@ describe('history', () => {
     await app.playTitles(['A']);
 
     app.player.advancePosition(listenedMs);
+    await advanceTime();
 
     expect(await app.getHistoryTitles()).toEqual(expectedTitles);
   });

@@ -1,7 +1,6 @@
-import { runInBackground } from '../CoreContext';
-import { insertPlayEvent, selectPlayEvents } from '../database/historyRepository';
-import { selectItems } from '../database/itemRepository';
-import type { LibraryItem } from '../model/LibraryItem';
+import { runInBackground } from '../context';
+import { selectItems, type LibraryItem } from '../items';
+import { insertPlayEvent, selectPlayEvents } from './historyRepository';
 import type { PlaybackContext } from './PlaybackContext';
 import type { PlayerSession } from './playerSession';
 import { getCurrentEntry } from './queue/Queue';
@@ -23,7 +22,7 @@ export interface PlayHistory {
 }
 
 export function createPlayHistory(context: PlaybackContext, session: PlayerSession): PlayHistory {
-  const { database, events, queueStore } = context;
+  const { database, queueStore } = context;
   let listenedMs = 0;
   let isRecorded = false;
 
@@ -31,11 +30,7 @@ export function createPlayHistory(context: PlaybackContext, session: PlayerSessi
     const entry = getCurrentEntry(queueStore.getState());
     if (isRecorded || !entry) return;
     isRecorded = true;
-    const insertion = insertPlayEvent(database, entry, new Date().toISOString());
-    runInBackground(
-      context,
-      insertion.then(() => events.emit('dataChanged', 'history')),
-    );
+    runInBackground(context, insertPlayEvent(database, entry, new Date().toISOString()));
   }
 
   session.events.on('listened', (durationMs) => {

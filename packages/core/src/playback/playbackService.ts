@@ -1,5 +1,5 @@
-import type { ReadonlyStore } from '../model/ReadonlyStore';
-import type { RepeatMode } from '../settings/settingsService';
+import type { ReadonlyStore } from '../platform';
+import type { RepeatMode } from '../settings';
 import { watchCurrentItem } from './currentItem';
 import { createItemLoader } from './itemLoader';
 import { createPlaybackContext, saveSettings, type PlaybackDependencies } from './PlaybackContext';

@@ -1,6 +1,6 @@
 import { createNanoEvents, type Emitter } from 'nanoevents';
-import { runInBackground } from '../CoreContext';
-import type { PlayerItem, PlayerItemEvent } from '../platform/AudioPlayer';
+import { runInBackground } from '../context';
+import type { PlayerItem, PlayerItemEvent } from '../platform';
 import type { PlaybackContext } from './PlaybackContext';
 import { isPlayRequested, type PlaybackProgress } from './PlaybackState';
 import { closeSource, type PlaybackSource } from './sources/playbackSource';

@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import { throwIfAborted } from '../errors/cancellation';
-import { getUnavailability } from '../library/availability';
+import { throwIfAborted } from '../errors';
+import { getUnavailability } from '../items';
 import { createLatestTaskRunner } from './latestTaskRunner';
 import type { PlaybackContext } from './PlaybackContext';
 import type { QueueEntry } from './PlaybackState';

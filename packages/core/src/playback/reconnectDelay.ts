@@ -1,6 +1,5 @@
-import type { CoreContext } from '../CoreContext';
-import { throwIfAborted } from '../errors/cancellation';
-import { LinnetError } from '../errors/LinnetError';
+import type { CoreContext } from '../context';
+import { LinnetError, throwIfAborted } from '../errors';
 
 const RECONNECT_DELAYS_MS = [2000, 4000, 8000];
 const NETWORK_TIMEOUT_MS = 120_000;

@@ -1,5 +1,5 @@
-import { runInBackground } from '../CoreContext';
-import { LinnetError } from '../errors/LinnetError';
+import { runInBackground } from '../context';
+import { LinnetError } from '../errors';
 import { saveSettings, type PlaybackContext } from './PlaybackContext';
 import { isPlayRequested } from './PlaybackState';
 import { isTrackCurrent } from './queue/Queue';

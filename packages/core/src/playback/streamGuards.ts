@@ -1,6 +1,6 @@
-import { runInBackground } from '../CoreContext';
-import type { ErrorCode } from '../errors/errorCodes';
-import { getUnavailability } from '../library/availability';
+import { runInBackground } from '../context';
+import type { ErrorCode } from '../errors';
+import { getUnavailability } from '../items';
 import type { ItemLoader } from './itemLoader';
 import type { PlaybackContext } from './PlaybackContext';
 import { isPlayRequested } from './PlaybackState';

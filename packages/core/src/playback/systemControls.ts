@@ -1,4 +1,4 @@
-import type { PlayerEvent } from '../platform/AudioPlayer';
+import type { PlayerEvent } from '../platform';
 import type { PlaybackContext } from './PlaybackContext';
 import { isPlayRequested } from './PlaybackState';
 import type { TransportCommands } from './transport';

@@ -158,7 +158,7 @@ describe('the current item', () => {
     const app = await createTestPlayback();
     await app.playTitles(['A']);
 
-    await app.core.library.setFavorite(app.getItems(['A']), true);
+    await app.core.items.setFavorite(app.getItems(['A']), true);
     await advanceTime();
 
     expect(app.getState().currentItem).toMatchObject({ track: { isFavorite: true } });

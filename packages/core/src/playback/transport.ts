@@ -1,4 +1,4 @@
-import { runInBackground } from '../CoreContext';
+import { runInBackground } from '../context';
 import type { ItemLoader } from './itemLoader';
 import { saveSettings, type PlaybackContext } from './PlaybackContext';
 import { isPlayRequested } from './PlaybackState';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createSeededCore, FIRST_PAGE, getItemTitles } from '../../../../test/harness/seededCore';
-import { DEFAULT_LIST_QUERY } from '../model/ListQuery';
+import { DEFAULT_LIST_QUERY } from '../library';
 
 const INVALID_NAMES = [
   ['an empty name', ''],

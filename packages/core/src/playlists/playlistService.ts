@@ -1,8 +1,18 @@
 import pLimit from 'p-limit';
 import { v4 as createUuid } from 'uuid';
-import type { CoreContext } from '../CoreContext';
-import { selectItems } from '../database/itemRepository';
-import { countListRows } from '../database/orderedList';
+import type { CoreContext, ItemReference } from '../context';
+import { countListRows, countListRowsBefore } from '../database';
+import { LinnetError } from '../errors';
+import { selectItems } from '../items';
+import type { ListQuery, TrackTotals } from '../library';
+import type { PageRange, SqlDatabase, SqlStatement } from '../platform';
+import {
+  MAX_PLAYLIST_NAME_LENGTH,
+  type PlaylistEntry,
+  type PlaylistEntryReference,
+  type PlaylistItem,
+  type PlaylistSummary,
+} from './Playlist';
 import {
   buildItemInserts,
   buildItemMove,
@@ -14,7 +24,7 @@ import {
   selectNextPosition,
   selectPlaylistItems,
   selectPlaylistTotals,
-} from '../database/playlistItemRepository';
+} from './playlistItemRepository';
 import {
   buildPlaylistDeletion,
   buildPlaylistInsert,
@@ -23,23 +33,13 @@ import {
   definePlaylistList,
   selectPlaylist,
   selectPlaylists,
-} from '../database/playlistRepository';
-import { LinnetError } from '../errors/LinnetError';
-import type { ItemReference } from '../model/ItemReference';
-import type { ListQuery, PageRange } from '../model/ListQuery';
-import {
-  MAX_PLAYLIST_NAME_LENGTH,
-  type PlaylistEntry,
-  type PlaylistEntryReference,
-  type PlaylistItem,
-  type PlaylistSummary,
-} from '../model/Playlist';
-import type { TrackTotals } from '../model/TrackTotals';
-import type { SqlStatement } from '../platform/SqlDatabase';
+} from './playlistRepository';
 
 export interface PlaylistService {
   countPlaylists: (query: ListQuery) => Promise<number>;
   listPlaylists: (query: ListQuery, range: PageRange) => Promise<PlaylistSummary[]>;
+  /** Resolves with the index at which `sortKey` belongs. `query` must sort by title. */
+  findSortKeyIndex: (query: ListQuery, sortKey: string) => Promise<number>;
   getPlaylist: (playlistId: string) => Promise<PlaylistSummary | null>;
   /** Reads every track of the playlist, so a screen should not wait for it. */
   getTotals: (playlistId: string) => Promise<TrackTotals>;
@@ -78,21 +78,21 @@ function parseName(name: string): string {
   return trimmedName;
 }
 
-export function createPlaylistService({ database, events }: CoreContext): PlaylistService {
-  // An edit reads positions before it writes them, so edits must not overlap.
-  const runSerially = pLimit(1);
+function saveEdit(
+  database: SqlDatabase,
+  playlistId: string,
+  statements: SqlStatement[],
+): Promise<void> {
+  return database.executeBatch([...statements, buildPlaylistTimestampUpdate(playlistId)]);
+}
 
-  async function saveEdit(playlistId: string, statements: SqlStatement[]): Promise<void> {
-    await database.executeBatch([...statements, buildPlaylistTimestampUpdate(playlistId)]);
-    events.emit('dataChanged', 'playlists');
-  }
-
+export function createPlaylistService({ database }: CoreContext): PlaylistService {
   async function createPlaylist(
     name: string,
     items: readonly ItemReference[] = [],
   ): Promise<string> {
     const playlistId = createUuid();
-    await saveEdit(playlistId, [
+    await saveEdit(database, playlistId, [
       buildPlaylistInsert(playlistId, parseName(name)),
       ...buildItemInserts(playlistId, items, 0),
     ]);
@@ -100,27 +100,30 @@ export function createPlaylistService({ database, events }: CoreContext): Playli
   }
 
   async function renamePlaylist(playlistId: string, name: string): Promise<void> {
-    await saveEdit(playlistId, [buildPlaylistRename(playlistId, parseName(name))]);
+    await saveEdit(database, playlistId, [buildPlaylistRename(playlistId, parseName(name))]);
   }
 
-  async function addItems(playlistId: string, items: readonly ItemReference[]): Promise<void> {
-    const firstPosition = await selectNextPosition(database, playlistId);
-    await saveEdit(playlistId, buildItemInserts(playlistId, items, firstPosition));
+  function addItems(playlistId: string, items: readonly ItemReference[]): Promise<void> {
+    return database.runExclusively(async (connection) => {
+      const firstPosition = await selectNextPosition(connection, playlistId);
+      await saveEdit(connection, playlistId, buildItemInserts(playlistId, items, firstPosition));
+    });
   }
 
-  async function moveEntry(entryId: number, targetEntryId: number): Promise<void> {
-    const [item] = await selectPlaylistItems(database, [entryId]);
-    const [target] = await selectPlaylistItems(database, [targetEntryId]);
-    if (item && target) await saveEdit(item.playlistId, buildItemMove(item, target));
+  function moveEntry(entryId: number, targetEntryId: number): Promise<void> {
+    return database.runExclusively(async (connection) => {
+      const [item] = await selectPlaylistItems(connection, [entryId]);
+      const [target] = await selectPlaylistItems(connection, [targetEntryId]);
+      if (item && target) await saveEdit(connection, item.playlistId, buildItemMove(item, target));
+    });
   }
 
-  async function removeEntries(
-    playlistId: string,
-    entryIds: readonly number[],
-  ): Promise<PlaylistItem[]> {
-    const items = await selectPlaylistItems(database, entryIds);
-    await saveEdit(playlistId, buildItemRemovals(entryIds));
-    return items;
+  function removeEntries(playlistId: string, entryIds: readonly number[]): Promise<PlaylistItem[]> {
+    return database.runExclusively(async (connection) => {
+      const items = await selectPlaylistItems(connection, entryIds);
+      await saveEdit(connection, playlistId, buildItemRemovals(entryIds));
+      return items;
+    });
   }
 
   async function listEntries(
@@ -144,6 +147,8 @@ export function createPlaylistService({ database, events }: CoreContext): Playli
   return {
     countPlaylists: (query) => countListRows(database, definePlaylistList(query)),
     listPlaylists: (query, range) => selectPlaylists(database, query, range),
+    findSortKeyIndex: (query, sortKey) =>
+      countListRowsBefore(database, definePlaylistList(query), sortKey),
     getPlaylist: (playlistId) => selectPlaylist(database, playlistId),
     getTotals: (playlistId) => selectPlaylistTotals(database, playlistId),
     listEntryIds: (playlistId) => selectEntryIds(database, playlistId),
@@ -151,12 +156,11 @@ export function createPlaylistService({ database, events }: CoreContext): Playli
     listReferences: (playlistId, range) => selectEntryReferences(database, playlistId, range),
     createPlaylist,
     renamePlaylist,
-    deletePlaylist: (playlistId) =>
-      runSerially(saveEdit, playlistId, [buildPlaylistDeletion(playlistId)]),
-    addItems: (playlistId, items) => runSerially(addItems, playlistId, items),
-    moveEntry: (entryId, targetEntryId) => runSerially(moveEntry, entryId, targetEntryId),
-    removeEntries: (playlistId, entryIds) => runSerially(removeEntries, playlistId, entryIds),
+    deletePlaylist: (playlistId) => database.executeBatch([buildPlaylistDeletion(playlistId)]),
+    addItems,
+    moveEntry,
+    removeEntries,
     restoreEntries: (playlistId, items) =>
-      runSerially(saveEdit, playlistId, items.flatMap(buildItemRestoration)),
+      saveEdit(database, playlistId, items.flatMap(buildItemRestoration)),
   };
 }

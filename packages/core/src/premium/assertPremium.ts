@@ -1,5 +1,5 @@
-import type { CoreContext } from '../CoreContext';
-import { LinnetError } from '../errors/LinnetError';
+import type { CoreContext } from '../context';
+import { LinnetError } from '../errors';
 
 export function assertPremium({ settings }: Pick<CoreContext, 'settings'>): void {
   if (!settings.store.getState().premium)

@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createTestCore, type TestCoreOptions } from '../../../../test/harness/testCore';
-import { getErrorCode } from '../errors/LinnetError';
+import { getErrorCode } from '../errors';
 
 async function createTestPremium(options?: TestCoreOptions) {
   const { core, fakes, relaunchCore } = await createTestCore(options);

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { runInBackground, type CoreContext } from '../CoreContext';
-import { getErrorCode, LinnetError } from '../errors/LinnetError';
-import type { ReadonlyStore } from '../model/ReadonlyStore';
+import { runInBackground, type CoreContext } from '../context';
+import { getErrorCode, LinnetError } from '../errors';
+import type { ReadonlyStore } from '../platform';
 
 const STORE_TIMEOUT_MS = 10_000;
 

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { buildUrlList, CAFE, M3U, NIGHT, PLS } from '../../../../test/fixtures/stationLists';
 import { createTestRadio, pickList } from '../../../../test/harness/testRadio';
-import { getErrorCode } from '../errors/LinnetError';
-import { parseHttpUrl } from '../text/urls';
+import { getErrorCode } from '../errors';
+import { parseHttpUrl } from '../text';
 import { parseStationList } from './parseStationList';
 import type { StationListPreview } from './stationImport';
 

@@ -1,5 +1,5 @@
-import { LinnetError } from '../errors/LinnetError';
-import { processInChunks } from '../scheduling/processInChunks';
+import { LinnetError, throwIfAborted } from '../errors';
+import { processInChunks } from '../scheduling';
 import type { StationInput } from './stationDraft';
 
 const MAX_ENTRY_COUNT = 100_000;
@@ -117,6 +117,7 @@ export async function parseStationList(
   await processInChunks(
     text.matchAll(/\S[^\r\n]*/g),
     (lineMatches) => {
+      throwIfAborted(signal);
       for (const [line] of lineMatches) parser.readLine(line.trimEnd());
       if (parser.getEntryCount() > MAX_ENTRY_COUNT) {
         throw new LinnetError(
@@ -125,7 +126,7 @@ export async function parseStationList(
         );
       }
     },
-    { signal, chunkSize: LINES_PER_CHUNK },
+    { chunkSize: LINES_PER_CHUNK },
   );
   return parser.getEntries();
 }

@@ -1,6 +1,6 @@
-import { LinnetError } from '../errors/LinnetError';
-import type { StreamFormat } from '../model/StationDraft';
-import type { StreamProbe, StreamResponse } from '../platform/StreamProbe';
+import { LinnetError } from '../errors';
+import type { StreamProbe, StreamResponse } from '../platform';
+import type { StreamFormat } from './Station';
 import {
   getFormatFromContentType,
   getFormatFromUrl,

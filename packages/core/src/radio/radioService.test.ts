@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createTestRadio, listStationNames, pickList } from '../../../../test/harness/testRadio';
-import { createStationReference } from '../model/ItemReference';
+import { createStationReference } from '../context';
 
 const LIVE_URL = 'https://radio.test/live';
 const OTHER_URL = 'https://other.test/live';
@@ -12,7 +12,7 @@ describe('listStations', () => {
     await saveStation('Radio 2', `${LIVE_URL}/2`);
     const favorite = await saveStation('Zen', OTHER_URL);
 
-    await core.library.setFavorite([createStationReference(favorite.id)], true);
+    await core.items.setFavorite([createStationReference(favorite.id)], true);
 
     expect(await listStationNames(core)).toEqual(['Zen', 'Radio 2', 'Radio 10']);
   });

@@ -1,17 +1,8 @@
-import type { CoreContext } from '../CoreContext';
-import {
-  countStations,
-  selectStation,
-  selectStationIds,
-  selectStationPage,
-} from '../database/stationRepository';
-import { LinnetError } from '../errors/LinnetError';
-import { createStationReference, type ItemReference } from '../model/ItemReference';
-import type { PageRange } from '../model/ListQuery';
-import type { Station } from '../model/Station';
-import type { StationDraft } from '../model/StationDraft';
-import type { PickedFile } from '../platform/DocumentPicker';
+import { createStationReference, type CoreContext, type ItemReference } from '../context';
+import { LinnetError } from '../errors';
+import type { PageRange, PickedFile } from '../platform';
 import { resolveStream, type StationStream } from './resolveStream';
+import type { Station, StationDraft } from './Station';
 import { createStationEditor, type StationEditor } from './stationEditor';
 import {
   importStations,
@@ -19,6 +10,12 @@ import {
   type ImportOptions,
   type StationListPreview,
 } from './stationImport';
+import {
+  countStations,
+  selectStation,
+  selectStationIds,
+  selectStationPage,
+} from './stationRepository';
 
 /** Adding, editing, importing and resolving reject with `premium_required` while locked. */
 export interface RadioService extends StationEditor {

@@ -1,14 +1,13 @@
-import { runInBackground, type CoreContext } from '../CoreContext';
-import { selectIsPlaylist, updateStreamFormat } from '../database/stationRepository';
-import { LinnetError } from '../errors/LinnetError';
-import type { Station } from '../model/Station';
-import type { StreamProbe } from '../platform/StreamProbe';
-import { assertPremium } from '../premium/assertPremium';
-import { decodeText } from '../text/decodeText';
-import { parseHttpUrl } from '../text/urls';
+import { runInBackground, type CoreContext } from '../context';
+import { LinnetError } from '../errors';
+import type { StreamProbe } from '../platform';
+import { assertPremium } from '../premium';
+import { decodeText, parseHttpUrl } from '../text';
 import { detectListFormat, parseStationList } from './parseStationList';
 import { probeStream, requestStream } from './probeStream';
+import type { Station } from './Station';
 import { encodeStationUrl } from './stationDraft';
+import { selectIsPlaylist, updateStreamFormat } from './stationRepository';
 import { getFormatFromContentType, getFormatFromUrl } from './streamFormat';
 
 const MAX_PLAYLIST_BYTES = 32 * 1024;
@@ -68,17 +67,12 @@ function resolvePlaylist(streamProbe: StreamProbe, rootUrl: string): Promise<Sta
 
 /** Probes a station of unknown kind and stores the result, so its next start needs no probe. */
 async function checkIsPlaylist(context: CoreContext, station: Station): Promise<boolean> {
-  const { database, events, services } = context;
+  const { database, services } = context;
   if (getFormatFromUrl(station.url).isPlaylist) return true;
   if (station.kind !== 'unknown') return selectIsPlaylist(database, station.id);
 
   const format = await probeStream(services.streamProbe, encodeStationUrl(station.url));
-  runInBackground(
-    context,
-    updateStreamFormat(database, station, format).then(() =>
-      events.emit('dataChanged', 'stations'),
-    ),
-  );
+  runInBackground(context, updateStreamFormat(database, station, format));
   return format.isPlaylist;
 }
 

@@ -1,6 +1,5 @@
-import type { StationDraft } from '../model/StationDraft';
-import { createSearchKey } from '../text/textKeys';
-import { parseHttpUrl } from '../text/urls';
+import { createSearchKey, parseHttpUrl } from '../text';
+import type { StationDraft } from './Station';
 import { getFormatFromUrl } from './streamFormat';
 
 export const MAX_STATION_NAME_LENGTH = 200;

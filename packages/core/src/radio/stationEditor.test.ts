@@ -1,7 +1,7 @@
 import { validate, version } from 'uuid';
 import { describe, expect, it, vi } from 'vitest';
 import { createTestRadio, listStationNames } from '../../../../test/harness/testRadio';
-import { createStationReference } from '../model/ItemReference';
+import { createStationReference } from '../context';
 
 const LIVE_URL = 'https://radio.test/live';
 const OTHER_URL = 'https://other.test/live';

@@ -1,20 +1,12 @@
 import pLimit from 'p-limit';
-import type { CoreContext } from '../CoreContext';
-import {
-  deleteStations,
-  insertStations,
-  selectStation,
-  updateStation,
-} from '../database/stationRepository';
-import { throwIfAborted } from '../errors/cancellation';
-import { LinnetError } from '../errors/LinnetError';
-import { createStationReference, type ItemReference } from '../model/ItemReference';
-import type { Station } from '../model/Station';
-import type { StationDraft, StreamFormat } from '../model/StationDraft';
-import { assertPremium } from '../premium/assertPremium';
-import { processInChunks } from '../scheduling/processInChunks';
+import { createStationReference, type CoreContext, type ItemReference } from '../context';
+import { LinnetError, throwIfAborted } from '../errors';
+import { assertPremium } from '../premium';
+import { processInChunks } from '../scheduling';
 import { probeStream } from './probeStream';
+import type { Station, StationDraft, StreamFormat } from './Station';
 import { createStationDraft, encodeStationUrl, type StationInput } from './stationDraft';
+import { deleteStations, insertStations, selectStation, updateStation } from './stationRepository';
 import { getFormatFromUrl } from './streamFormat';
 
 interface SaveOptions {
@@ -44,7 +36,6 @@ function validateInput(input: StationInput): StationDraft {
 
 export function createStationEditor(context: CoreContext): StationEditor {
   const { database, events, services } = context;
-  const runSerially = pLimit(1);
 
   /** Resolves with whether the station `ownId` already has the URL. Rejects when another has it. */
   async function checkUrlOwner(draft: StationDraft, ownId: string | null): Promise<boolean> {
@@ -74,13 +65,12 @@ export function createStationEditor(context: CoreContext): StationEditor {
     const draft = validateInput(input);
     const isUrlUnchanged = await checkUrlOwner(draft, stationId);
     const format = isUrlUnchanged ? null : await detectFormat(draft.url, options);
-    await runSerially(async () => {
+    await database.runExclusively(async (connection) => {
       // Another save can take the URL while the probe runs.
       await checkUrlOwner(draft, stationId);
-      if (stationId === null) await insertStations(database, [{ ...draft, ...format }]);
-      else await updateStation(database, stationId, draft, format);
+      if (stationId === null) await insertStations(connection, [{ ...draft, ...format }]);
+      else await updateStation(connection, stationId, draft, format);
     });
-    events.emit('dataChanged', 'stations');
     const station = await selectStation(database, 'urlKey', draft.urlKey);
     if (!station) throw new LinnetError('station_not_found', 'the station was deleted');
     return station;
@@ -98,9 +88,6 @@ export function createStationEditor(context: CoreContext): StationEditor {
         });
       } finally {
         events.emit('itemsDeleted', deletedItems);
-        events.emit('dataChanged', 'stations');
-        events.emit('dataChanged', 'playlists');
-        events.emit('dataChanged', 'history');
       }
     },
   };

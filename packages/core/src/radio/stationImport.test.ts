@@ -6,9 +6,9 @@ import {
   listStations,
   pickList,
 } from '../../../../test/harness/testRadio';
-import { getErrorCode } from '../errors/LinnetError';
-import { TEMPORARY_DIRECTORY } from '../platform/FileStorage';
-import { filterBySearchText } from '../text/textKeys';
+import { getErrorCode } from '../errors';
+import { TEMPORARY_DIRECTORY } from '../platform';
+import { filterBySearchText } from '../text';
 
 describe('the preview', () => {
   it('contacts no station', async () => {

@@ -1,16 +1,15 @@
 import { v4 as createUuid } from 'uuid';
-import type { CoreContext } from '../CoreContext';
-import { insertStations, selectSavedUrlKeys } from '../database/stationRepository';
-import { LinnetError } from '../errors/LinnetError';
-import type { StationDraft } from '../model/StationDraft';
-import type { PickedFile } from '../platform/DocumentPicker';
-import { TEMPORARY_DIRECTORY, type FileStorage } from '../platform/FileStorage';
-import { assertPremium } from '../premium/assertPremium';
-import { processInChunks } from '../scheduling/processInChunks';
-import { isAudioFileName } from '../tags/audioFormats';
-import { decodeText } from '../text/decodeText';
+import type { CoreContext } from '../context';
+import { LinnetError, throwIfAborted } from '../errors';
+import { TEMPORARY_DIRECTORY, type FileStorage, type PickedFile } from '../platform';
+import { assertPremium } from '../premium';
+import { processInChunks } from '../scheduling';
+import { isAudioFileName } from '../tags';
+import { decodeText } from '../text';
 import { parseStationList } from './parseStationList';
+import type { StationDraft } from './Station';
 import { createStationDraft, type StationInput } from './stationDraft';
+import { insertStations, selectSavedUrlKeys } from './stationRepository';
 
 const MAX_LIST_BYTES = 20 * 1024 * 1024;
 /** The phone decodes each read from base64 on the JavaScript thread. */
@@ -85,6 +84,7 @@ export async function previewStationList(
   let doneCount = 0;
 
   async function addEntries(chunk: StationInput[]): Promise<void> {
+    throwIfAborted(signal);
     const drafts: StationDraft[] = [];
     for (const input of chunk) {
       const draft = createStationDraft(input);
@@ -105,7 +105,7 @@ export async function previewStationList(
     onProgress?.({ doneCount, totalCount: inputs.length });
   }
 
-  await processInChunks(inputs, addEntries, { signal });
+  await processInChunks(inputs, addEntries);
   if (entriesByUrlKey.size === 0) throw createNoStationsError(inputs);
   return { entries: [...entriesByUrlKey.values()], unsupportedCount };
 }
@@ -120,14 +120,11 @@ export async function importStations(
   let doneCount = 0;
 
   async function saveChunk(chunk: StationDraft[]): Promise<void> {
+    throwIfAborted(signal);
     await insertStations(context.database, chunk);
     doneCount += chunk.length;
     onProgress?.({ doneCount, totalCount: drafts.length });
   }
 
-  try {
-    await processInChunks(drafts, saveChunk, { signal });
-  } finally {
-    context.events.emit('dataChanged', 'stations');
-  }
+  await processInChunks(drafts, saveChunk);
 }

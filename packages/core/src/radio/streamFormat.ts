@@ -1,4 +1,4 @@
-import type { StreamFormat } from '../model/StationDraft';
+import type { StreamFormat } from './Station';
 
 const UNKNOWN_FORMAT: StreamFormat = { kind: 'unknown', isPlaylist: false };
 const HLS_FORMAT: StreamFormat = { kind: 'hls', isPlaylist: true };

@@ -1,27 +1,30 @@
 import pLimit, { type LimitFunction } from 'p-limit';
-import type { CoreContext } from '../CoreContext';
-import { invalidateNonAsciiTags } from '../database/scanRepository';
-import { selectRemovalCandidates } from '../database/trackRemovalRepository';
-import { createLinkedAbortController } from '../errors/cancellation';
-import { getErrorCode } from '../errors/LinnetError';
-import type { PickedFile } from '../platform/DocumentPicker';
-import { createArtworkStorage } from './artworkStorage';
-import { createImportedSource } from './importedSource';
-import { importFiles } from './importFiles';
-import type { LibrarySource, ScannableSource, SourceLocation } from './LibrarySource';
-import { createOrphanFileCollector } from './orphanFileCollector';
-import { rescanImports } from './rescanImports';
-import { SCAN_CONCURRENCY, TRACK_READ_CONCURRENCY, type ScanJob } from './ScanJob';
+import type { CoreContext } from '../context';
+import { createLinkedAbortController, getErrorCode } from '../errors';
+import type { PickedFile } from '../platform';
+import {
+  createImportedSource,
+  type LibrarySource,
+  type ScannableSource,
+  type SourceLocation,
+} from '../sources';
+import { createOrphanFileCollector } from './cleanup/orphanFileCollector';
+import { selectRemovalCandidates } from './cleanup/trackRemovalRepository';
+import { importFiles } from './import/importFiles';
+import { rescanImports } from './import/rescanImports';
+import { SCAN_CONCURRENCY, TRACK_READ_CONCURRENCY, type ScanJob } from './jobs/ScanJob';
 import {
   createScanResult,
   INITIAL_SCAN_PROGRESS,
   type ScanOptions,
   type ScanResult,
-} from './ScanResult';
-import { scanSelectedFiles, type FileSelection } from './scanSelectedFiles';
-import { scanTree } from './scanTree';
-import { createTrackReader } from './trackReader';
-import { createTrackWriter } from './trackWriter';
+} from './jobs/ScanResult';
+import { scanSelectedFiles, type FileSelection } from './jobs/scanSelectedFiles';
+import { scanTree } from './jobs/scanTree';
+import { createArtworkStorage } from './reading/artworkStorage';
+import { createTrackReader } from './reading/trackReader';
+import { invalidateNonAsciiTags } from './saving/scanRepository';
+import { createTrackWriter } from './saving/trackWriter';
 
 /** The scan functions report a failure as `ScanResult.interruption`, and do not reject. */
 export interface ScannerService {

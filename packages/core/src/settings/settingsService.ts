@@ -1,14 +1,13 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import type { LibraryTab, SortOrder } from '../model/ListQuery';
-import type { ReadonlyStore } from '../model/ReadonlyStore';
-import type { KeyValueStore } from '../platform/KeyValueStore';
+import type { KeyValueStore, ReadonlyStore } from '../platform';
+import type { LegacyTagEncoding } from '../text';
 
 export type RepeatMode = 'off' | 'all' | 'one';
 
-/** The WHATWG label of the encoding for tag text that is declared as Latin-1. */
-export type LegacyTagEncoding =
-  'windows-1252' | 'windows-1251' | 'gbk' | 'big5' | 'shift_jis' | 'euc-kr';
+export type LibraryTab = 'songs' | 'albums' | 'artists' | 'playlists';
+
+export type SortOrder = 'title' | 'artist' | 'year' | 'dateAdded';
 
 export interface Settings {
   theme: 'system' | 'light' | 'dark';

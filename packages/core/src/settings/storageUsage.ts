@@ -3,7 +3,7 @@ import {
   DOWNLOADS_DIRECTORY,
   IMPORTS_DIRECTORY,
   type FileStorage,
-} from '../platform/FileStorage';
+} from '../platform';
 
 interface StorageUsage {
   importedBytes: number;

@@ -1,4 +1,4 @@
-import type { ErrorCode } from '../errors/errorCodes';
+import type { ErrorCode } from '../errors';
 
 export interface EmbeddedCover {
   /** Equal for equal covers, and available without reading the whole cover. */

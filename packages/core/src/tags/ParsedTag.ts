@@ -1,5 +1,5 @@
 import type { ICommonTagsResult, ITag } from 'music-metadata';
-import type { ErrorCode } from '../errors/errorCodes';
+import type { ErrorCode } from '../errors';
 import type { StreamInfo } from './AudioTags';
 import type { ByteSource } from './bytes/ByteSource';
 

@@ -1,4 +1,4 @@
-import { getExtension } from '../text/filePaths';
+import { getExtension } from '../text';
 
 const FORMAT_NAMES = new Map(
   Object.entries({

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { readTagsOf } from '../../../../test/fixtures/audioFixtures';
 import { TAGGED_FILES } from '../../../../test/fixtures/taggedFiles';
-import { getErrorCode } from '../errors/LinnetError';
+import { getErrorCode } from '../errors';
 
 const PROPERTY_OPTIONS = { seed: 1984, numRuns: 50 };
 /** The headers and tags of each fixture are within this distance of one of its ends. */

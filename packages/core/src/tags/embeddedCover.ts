@@ -1,4 +1,4 @@
-import { LinnetError } from '../errors/LinnetError';
+import { LinnetError } from '../errors';
 import type { EmbeddedCover } from './AudioTags';
 import { concatBytes } from './bytes/byteArrays';
 import { readAllBytes, type ByteSource } from './bytes/ByteSource';

@@ -1,9 +1,10 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { LyricsContentType, TimestampFormat, type ILyricsTag, type ITag } from 'music-metadata';
-import { hasTimestamps, MAX_LYRICS_BYTES } from '../lyrics/parseLyrics';
+import { hasTimestamps } from '../lyrics';
 import type { AudioTags } from './AudioTags';
 import { getMp3FrameSampleCount } from './containers/mpegFrames';
 import type { ParsedTag } from './ParsedTag';
+import { MAX_LYRICS_BYTES } from './tagLimits';
 
 /** Also matches a prefix or a language, as in "TXXX:lyrics-eng" and "track:LYRICS". */
 const LYRICS_ID =

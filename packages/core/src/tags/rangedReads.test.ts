@@ -21,7 +21,7 @@ import {
   readFixture,
   readTagsOf,
 } from '../../../../test/fixtures/audioFixtures';
-import { LinnetError } from '../errors/LinnetError';
+import { LinnetError } from '../errors';
 import { readTags } from './readTags';
 
 const LARGE_COVER = generateBytes(500_000);

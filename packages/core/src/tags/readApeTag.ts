@@ -1,11 +1,10 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import { MAX_LYRICS_BYTES } from '../lyrics/parseLyrics';
 import { concatBytes, encodeBigEndian, readLatin1, readLittleEndian } from './bytes/byteArrays';
 import { createMemorySource, readAllBytes, sliceSource, type ByteSource } from './bytes/ByteSource';
 import { isLyricsId } from './embeddedLyrics';
 import type { ParsedTag, Picture } from './ParsedTag';
 import { parseMetadata } from './parseMetadata';
-import { MAX_ENTRY_COUNT } from './tagLimits';
+import { MAX_ENTRY_COUNT, MAX_LYRICS_BYTES } from './tagLimits';
 
 const SIGNATURE = 'APETAGEX';
 const VERSION = 2000;

@@ -1,5 +1,5 @@
-import { LinnetError } from '../errors/LinnetError';
-import type { LegacyTagEncoding } from '../settings/settingsService';
+import { LinnetError } from '../errors';
+import type { LegacyTagEncoding } from '../text';
 import { UNKNOWN_STREAM, type AudioFile, type AudioTags } from './AudioTags';
 import { sliceSource, type ByteSource } from './bytes/ByteSource';
 import { createCachedSource, type CachedSource } from './bytes/cachedSource';

@@ -1,4 +1,4 @@
-import type { LegacyTagEncoding } from '../settings/settingsService';
+import type { LegacyTagEncoding } from '../text';
 import { readLatin1 } from './bytes/byteArrays';
 import { sliceSource, type ByteSource } from './bytes/ByteSource';
 import { ID3V1_TAG_BYTES, parseId3v1Tag } from './id3/parseId3v1Tag';

@@ -1,3 +1,4 @@
+export const MAX_LYRICS_BYTES = 1_000_000;
 export const MAX_ARTWORK_BYTES = 20_000_000;
 /** All bytes that are read for one file's tags. */
 export const MAX_TAG_BYTES = 32_000_000;

@@ -1,6 +1,10 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { chardet } from 'jschardet';
 
+/** The WHATWG label of the encoding for tag text that is declared as Latin-1. */
+export type LegacyTagEncoding =
+  'windows-1252' | 'windows-1251' | 'gbk' | 'big5' | 'shift_jis' | 'euc-kr';
+
 const CANDIDATE_ENCODINGS = [
   'utf-8',
   'utf-8-sig',

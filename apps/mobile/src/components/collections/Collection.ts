@@ -1,4 +1,4 @@
-import type { PlayableList } from '@linnet/core/playback/PlaybackState';
+import type { PlayableList } from '@linnet/core/items';
 import type { ReactNode } from 'react';
 import type { SheetAction } from '../ui/ActionSheet';
 

@@ -1,6 +1,5 @@
-import type { Core } from '@linnet/core/createCore';
-import { loadAllItems } from '@linnet/core/library/playableLists';
-import type { PlayableList } from '@linnet/core/playback/PlaybackState';
+import type { Core } from '@linnet/core';
+import { loadAllItems, type PlayableList } from '@linnet/core/items';
 import type { ItemCommand } from '../../stores/ItemCommand';
 import { openOverlay } from '../../stores/overlayStore';
 import { showErrorToast } from '../../stores/toasts';

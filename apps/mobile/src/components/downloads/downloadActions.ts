@@ -1,4 +1,4 @@
-import type { Core } from '@linnet/core/createCore';
+import type { Core } from '@linnet/core';
 import { formatBytes, formatCount } from '../../messages/formatValues';
 import { openScreen } from '../../navigation/openScreen';
 import { createScreenAction } from '../../navigation/screenActions';

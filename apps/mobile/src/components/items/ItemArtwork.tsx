@@ -1,4 +1,4 @@
-import type { LibraryItem } from '@linnet/core/model/LibraryItem';
+import type { LibraryItem } from '@linnet/core/items';
 import Radio from 'lucide-react-native/icons/radio';
 import type { ReactNode } from 'react';
 import { Artwork } from '../Artwork';

@@ -1,5 +1,5 @@
-import type { LibraryItem } from '@linnet/core/model/LibraryItem';
-import type { TrackSummary } from '@linnet/core/model/Track';
+import type { LibraryItem } from '@linnet/core/items';
+import type { TrackSummary } from '@linnet/core/library';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import Cloud from 'lucide-react-native/icons/cloud';

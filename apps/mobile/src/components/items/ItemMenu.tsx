@@ -1,4 +1,4 @@
-import { isFavoriteItem, type LibraryItem } from '@linnet/core/model/LibraryItem';
+import { isFavoriteItem, type LibraryItem } from '@linnet/core/items';
 import Star from 'lucide-react-native/icons/star';
 import StarOff from 'lucide-react-native/icons/star-off';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import type { LibraryItem } from '@linnet/core/model/LibraryItem';
+import type { LibraryItem } from '@linnet/core/items';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';

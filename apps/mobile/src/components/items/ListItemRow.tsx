@@ -1,5 +1,4 @@
-import { pinListItem } from '@linnet/core/library/playableLists';
-import type { PlayableList } from '@linnet/core/playback/PlaybackState';
+import { pinListItem, type PlayableList } from '@linnet/core/items';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useCore } from '../../stores/useCore';

@@ -1,4 +1,4 @@
-import type { PlayableList } from '@linnet/core/playback/PlaybackState';
+import type { PlayableList } from '@linnet/core/items';
 import Play from 'lucide-react-native/icons/play';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactNode } from 'react';

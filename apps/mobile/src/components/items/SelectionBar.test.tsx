@@ -1,8 +1,8 @@
-import { createCore } from '@linnet/core/createCore';
-import { DEFAULT_LIST_QUERY } from '@linnet/core/model/ListQuery';
-import { fireEvent, screen } from '@testing-library/react-native';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
+import { createCore } from '@linnet/core';
+import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
 import {
   advanceTime,

@@ -1,5 +1,5 @@
-import type { Core } from '@linnet/core/createCore';
-import type { Track } from '@linnet/core/model/Track';
+import type { Core } from '@linnet/core';
+import type { Track } from '@linnet/core/library';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatBytes, formatClockTime } from '../../messages/formatValues';

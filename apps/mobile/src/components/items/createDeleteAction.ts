@@ -1,5 +1,5 @@
-import type { Core } from '@linnet/core/createCore';
-import type { TrackSummary } from '@linnet/core/model/Track';
+import type { Core } from '@linnet/core';
+import type { TrackSummary } from '@linnet/core/library';
 import Trash from 'lucide-react-native/icons/trash';
 import { formatCount } from '../../messages/formatValues';
 import { showErrorToast, showToast } from '../../stores/toasts';

@@ -39,8 +39,8 @@ const ADD_TO_PLAYLIST: ItemCommand = {
 export const FAVORITE: ItemCommand = {
   icon: Heart,
   label: 'Favorite',
-  run({ library }, items) {
-    library.setFavorite(items, true).then(() => showToast('Added to Favorites'), showErrorToast);
+  run(core, items) {
+    core.items.setFavorite(items, true).then(() => showToast('Added to Favorites'), showErrorToast);
   },
 };
 
@@ -48,12 +48,12 @@ export const UNFAVORITE: ItemCommand = {
   icon: HeartOff,
   label: 'Remove from Favorites',
   shortLabel: 'Remove',
-  run({ library }, items) {
+  run(core, items) {
     const action = {
       label: 'Undo',
-      onPress: () => void library.setFavorite(items, true).catch(showErrorToast),
+      onPress: () => void core.items.setFavorite(items, true).catch(showErrorToast),
     };
-    library
+    core.items
       .setFavorite(items, false)
       .then(() => showToast('Removed from Favorites', { action }), showErrorToast);
   },

@@ -1,7 +1,6 @@
-import type { ItemCounts } from '@linnet/core/model/ItemCounts';
-import type { ItemReference } from '@linnet/core/model/ItemReference';
-import type { LibraryItem } from '@linnet/core/model/LibraryItem';
-import { getDisplayHost } from '@linnet/core/text/urls';
+import type { ItemReference } from '@linnet/core/context';
+import type { ItemCounts, LibraryItem } from '@linnet/core/items';
+import { getDisplayHost } from '@linnet/core/text';
 import { formatCount } from '../../messages/formatValues';
 
 export function getItemTitle(item: LibraryItem): string {

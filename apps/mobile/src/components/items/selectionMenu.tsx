@@ -1,6 +1,6 @@
-import type { Core } from '@linnet/core/createCore';
-import type { ItemReference } from '@linnet/core/model/ItemReference';
-import { createPlayableList } from '@linnet/core/playback/PlaybackState';
+import type { Core } from '@linnet/core';
+import type { ItemReference } from '@linnet/core/context';
+import { createPlayableList } from '@linnet/core/items';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Play from 'lucide-react-native/icons/play';
 import { formatInteger } from '../../messages/formatValues';
@@ -12,7 +12,7 @@ import { createDeleteAction } from './createDeleteAction';
 import { FAVORITE } from './itemCommands';
 
 async function openSelectionMenu(core: Core, references: readonly ItemReference[]): Promise<void> {
-  const items = await core.library.getItems(references);
+  const items = await core.items.getItems(references);
   const tracks = items.flatMap((item) => (item?.itemType === 'track' ? item.track : []));
   const list = createPlayableList('Selection', references);
   const actions = [

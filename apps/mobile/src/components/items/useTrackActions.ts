@@ -1,7 +1,7 @@
-import type { Core } from '@linnet/core/createCore';
-import type { LibraryItem } from '@linnet/core/model/LibraryItem';
-import type { TrackSummary } from '@linnet/core/model/Track';
-import { isStandaloneTrack, removeStandaloneTrack } from '@linnet/core/webdav/standaloneTracks';
+import type { Core } from '@linnet/core';
+import type { LibraryItem } from '@linnet/core/items';
+import type { TrackSummary } from '@linnet/core/library';
+import { isStandaloneTrack, removeStandaloneTrack } from '@linnet/core/transfers';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';

@@ -1,6 +1,6 @@
-import type { ItemReference } from '@linnet/core/model/ItemReference';
-import { DEFAULT_LIST_QUERY } from '@linnet/core/model/ListQuery';
-import type { Playlist } from '@linnet/core/model/Playlist';
+import type { ItemReference } from '@linnet/core/context';
+import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
+import type { Playlist } from '@linnet/core/playlists';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { openOverlay } from '../../stores/overlayStore';

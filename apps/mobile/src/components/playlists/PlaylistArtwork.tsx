@@ -1,4 +1,4 @@
-import type { PlaylistSummary } from '@linnet/core/model/Playlist';
+import type { PlaylistSummary } from '@linnet/core/playlists';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

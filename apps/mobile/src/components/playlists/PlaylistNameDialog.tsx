@@ -1,6 +1,6 @@
-import type { Core } from '@linnet/core/createCore';
-import type { ItemReference } from '@linnet/core/model/ItemReference';
-import type { Playlist } from '@linnet/core/model/Playlist';
+import type { Core } from '@linnet/core';
+import type { ItemReference } from '@linnet/core/context';
+import type { Playlist } from '@linnet/core/playlists';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { describeError } from '../../messages/getErrorMessage';

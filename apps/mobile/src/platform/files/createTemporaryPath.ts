@@ -1,4 +1,4 @@
-import { TEMPORARY_DIRECTORY } from '@linnet/core/platform/FileStorage';
+import { TEMPORARY_DIRECTORY } from '@linnet/core/platform';
 
 let nextFileNumber = 1;
 

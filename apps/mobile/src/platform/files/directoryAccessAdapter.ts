@@ -1,5 +1,5 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
-import type { DirectoryAccess } from '@linnet/core/platform/DirectoryAccess';
+import type { DirectoryAccess } from '@linnet/core/platform';
 import NativeDirectoryAccess from '@linnet/platform-modules/NativeDirectoryAccess';
 import { createErrorConverter } from '../nativeErrors';
 

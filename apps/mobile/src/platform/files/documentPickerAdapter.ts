@@ -1,7 +1,6 @@
-import { LinnetError } from '@linnet/core/errors/LinnetError';
-import type { DocumentPicker, PickedFile } from '@linnet/core/platform/DocumentPicker';
-import type { FileStorage } from '@linnet/core/platform/FileStorage';
-import { getFileName } from '@linnet/core/text/filePaths';
+import { LinnetError } from '@linnet/core/errors';
+import type { DocumentPicker, FileStorage, PickedFile } from '@linnet/core/platform';
+import { getFileName } from '@linnet/core/text';
 import { errorCodes, pick, pickDirectory, types } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { getErrorField } from '../nativeErrors';

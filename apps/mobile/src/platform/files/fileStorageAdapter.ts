@@ -1,8 +1,7 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
-import { LinnetError } from '@linnet/core/errors/LinnetError';
-import type { PickedFile } from '@linnet/core/platform/DocumentPicker';
-import type { FileStorage, StoredFile } from '@linnet/core/platform/FileStorage';
+import { LinnetError } from '@linnet/core/errors';
+import type { FileStorage, PickedFile, StoredFile } from '@linnet/core/platform';
 import NativeDirectoryAccess from '@linnet/platform-modules/NativeDirectoryAccess';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';

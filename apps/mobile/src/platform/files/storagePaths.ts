@@ -1,5 +1,5 @@
-import { DOWNLOADS_DIRECTORY } from '@linnet/core/platform/FileStorage';
-import { getParentPath, isPathWithin } from '@linnet/core/text/filePaths';
+import { DOWNLOADS_DIRECTORY } from '@linnet/core/platform';
+import { getParentPath, isPathWithin } from '@linnet/core/text';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { getErrorField } from '../nativeErrors';

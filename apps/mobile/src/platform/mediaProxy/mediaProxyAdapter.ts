@@ -1,7 +1,7 @@
-import { LinnetError } from '@linnet/core/errors/LinnetError';
-import type { MediaProxy } from '@linnet/core/platform/MediaProxy';
-import { createMediaProxyClient, type CommandReply } from '@linnet/media-proxy/mediaProxyClient';
+import { LinnetError } from '@linnet/core/errors';
+import type { MediaProxy } from '@linnet/core/platform';
 import { loadNativeMediaProxy, type Spec } from '@linnet/media-proxy/NativeMediaProxy';
+import { createMediaProxyClient, type CommandReply } from '@linnet/media-proxy/mediaProxyClient';
 import NativeDirectoryAccess from '@linnet/platform-modules/NativeDirectoryAccess';
 import { throwAccessError } from '../files/directoryAccessAdapter';
 

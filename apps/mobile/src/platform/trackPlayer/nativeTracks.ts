@@ -1,4 +1,4 @@
-import type { PlayerItem, PlayerMetadata } from '@linnet/core/platform/AudioPlayer';
+import type { PlayerItem, PlayerMetadata } from '@linnet/core/platform';
 import { TrackType, type Track, type TrackMetadataBase } from 'react-native-track-player';
 
 export const MS_PER_SECOND = 1000;

@@ -1,4 +1,4 @@
-import type { DeviceInfo } from '@linnet/core/platform/PlatformServices';
+import type { DeviceInfo } from '@linnet/core/platform';
 import TrackPlayer, { AppKilledPlaybackBehavior, Capability } from 'react-native-track-player';
 import { getErrorField } from '../nativeErrors';
 

@@ -1,6 +1,5 @@
-import { LinnetError } from '@linnet/core/errors/LinnetError';
-import type { AudioPlayer, PlayerEvent, PlayerItem } from '@linnet/core/platform/AudioPlayer';
-import type { DeviceInfo } from '@linnet/core/platform/PlatformServices';
+import { LinnetError } from '@linnet/core/errors';
+import type { AudioPlayer, DeviceInfo, PlayerEvent, PlayerItem } from '@linnet/core/platform';
 import { createNanoEvents } from 'nanoevents';
 import pLimit from 'p-limit';
 import TrackPlayer, { Event } from 'react-native-track-player';

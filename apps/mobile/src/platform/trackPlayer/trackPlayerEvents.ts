@@ -1,4 +1,4 @@
-import type { PlayerEvent } from '@linnet/core/platform/AudioPlayer';
+import type { PlayerEvent } from '@linnet/core/platform';
 import TrackPlayer, { Event, State } from 'react-native-track-player';
 import { getLoadId, MS_PER_SECOND } from './nativeTracks';
 

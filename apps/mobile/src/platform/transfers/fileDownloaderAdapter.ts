@@ -1,11 +1,10 @@
-import { throwIfAborted } from '@linnet/core/errors/cancellation';
-import { getErrorCode, LinnetError } from '@linnet/core/errors/LinnetError';
+import { getErrorCode, LinnetError, throwIfAborted } from '@linnet/core/errors';
 import type {
   DownloadRequest,
   DownloadResponse,
   FileDownloader,
-} from '@linnet/core/platform/FileDownloader';
-import type { FileStorage } from '@linnet/core/platform/FileStorage';
+  FileStorage,
+} from '@linnet/core/platform';
 import { createTemporaryPath } from '../files/createTemporaryPath';
 import { createParentDirectory } from '../files/storagePaths';
 import { startFileTransfer } from './fileTransfer';

@@ -1,4 +1,4 @@
-import type { DownloadResponse } from '@linnet/core/platform/FileDownloader';
+import type { DownloadResponse } from '@linnet/core/platform';
 import BlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-native-blob-util';
 import { getAbsolutePath } from '../files/storagePaths';
 

@@ -1,6 +1,5 @@
-import { LinnetError } from '@linnet/core/errors/LinnetError';
-import type { FileStorage } from '@linnet/core/platform/FileStorage';
-import type { StreamProbe } from '@linnet/core/platform/StreamProbe';
+import { LinnetError } from '@linnet/core/errors';
+import type { FileStorage, StreamProbe } from '@linnet/core/platform';
 import { createTemporaryPath } from '../files/createTemporaryPath';
 import { startFileTransfer, type TransferResponse } from './fileTransfer';
 

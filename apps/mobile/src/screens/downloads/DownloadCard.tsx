@@ -1,5 +1,4 @@
-import { getWaitReason, type WaitReason } from '@linnet/core/downloads/waitReason';
-import type { ListedDownload } from '@linnet/core/model/Download';
+import { getWaitReason, type ListedDownload, type WaitReason } from '@linnet/core/transfers';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';

@@ -1,4 +1,4 @@
-import type { DownloadState, DownloadTotals } from '@linnet/core/model/Download';
+import type { DownloadState, DownloadTotals } from '@linnet/core/transfers';
 import type { ReactNode } from 'react';
 import {
   requestAllDownloadsDeletion,

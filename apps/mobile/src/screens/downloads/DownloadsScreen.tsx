@@ -1,6 +1,6 @@
-import type { DownloadTotals, ListedDownload } from '@linnet/core/model/Download';
-import { createTrackReference } from '@linnet/core/model/ItemReference';
-import { createPlayableList } from '@linnet/core/playback/PlaybackState';
+import { createTrackReference } from '@linnet/core/context';
+import { createPlayableList } from '@linnet/core/items';
+import type { DownloadTotals, ListedDownload } from '@linnet/core/transfers';
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';

@@ -1,5 +1,4 @@
-import { getWaitReason } from '@linnet/core/downloads/waitReason';
-import type { ListedDownload } from '@linnet/core/model/Download';
+import { getWaitReason, type ListedDownload } from '@linnet/core/transfers';
 import Signal from 'lucide-react-native/icons/signal';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

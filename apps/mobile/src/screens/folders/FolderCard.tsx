@@ -1,4 +1,4 @@
-import type { MountedFolder } from '@linnet/core/folders/folderService';
+import type { MountedFolder } from '@linnet/core/scanner';
 import Folder from 'lucide-react-native/icons/folder';
 import FolderX from 'lucide-react-native/icons/folder-x';
 import type { ReactNode } from 'react';

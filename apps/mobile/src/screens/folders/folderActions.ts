@@ -1,5 +1,5 @@
-import type { Core } from '@linnet/core/createCore';
-import type { Folder } from '@linnet/core/model/Folder';
+import type { Core } from '@linnet/core';
+import type { Folder } from '@linnet/core/sources';
 import { showScanToast } from '../../components/showScanToast';
 import { requestConfirmation } from '../../components/ui/requestConfirmation';
 import { showErrorToast, showToast } from '../../stores/toasts';

@@ -1,4 +1,4 @@
-import type { Core } from '@linnet/core/createCore';
+import type { Core } from '@linnet/core';
 import { showScanToast } from '../../components/showScanToast';
 import {
   clearFinishedImport,

@@ -1,4 +1,4 @@
-import type { Album } from '@linnet/core/model/Album';
+import type { Album } from '@linnet/core/library';
 import type { ReactNode } from 'react';
 import { Artwork } from '../../components/Artwork';
 import { openCollectionMenu } from '../../components/collections/CollectionMenu';

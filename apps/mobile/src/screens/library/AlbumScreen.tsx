@@ -1,6 +1,5 @@
-import type { AlbumDetail } from '@linnet/core/model/AlbumDetail';
-import { createTrackItem } from '@linnet/core/model/LibraryItem';
-import type { TrackSummary } from '@linnet/core/model/Track';
+import { createTrackItem } from '@linnet/core/items';
+import type { AlbumDetail, TrackSummary } from '@linnet/core/library';
 import { useRoute } from '@react-navigation/native';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import type { ReactNode } from 'react';

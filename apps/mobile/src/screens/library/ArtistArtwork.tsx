@@ -1,4 +1,4 @@
-import type { ArtistSummary } from '@linnet/core/model/Artist';
+import type { ArtistSummary } from '@linnet/core/library';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { Artwork } from '../../components/Artwork';

@@ -1,6 +1,5 @@
-import type { Album } from '@linnet/core/model/Album';
-import type { ArtistDetail } from '@linnet/core/model/Artist';
-import type { LibraryItem } from '@linnet/core/model/LibraryItem';
+import type { LibraryItem } from '@linnet/core/items';
+import type { Album, ArtistDetail } from '@linnet/core/library';
 import { useRoute } from '@react-navigation/native';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
@@ -133,13 +132,13 @@ function ArtistContent({
 
 export function ArtistScreen(): ReactNode {
   const { artistKey } = useRoute<RouteOf<'Artist'>>().params;
-  const { library } = useCore();
+  const { items, library } = useCore();
   const query = usePagedCollection({
     key: ['artist', artistKey],
     topics: ['tracks'],
     loadDetail: () => library.getArtist(artistKey),
     getRowCount: (artist) => artist.trackCount,
-    loadRows: (range) => library.listArtistReferences(artistKey, range).then(library.getItems),
+    loadRows: (range) => library.listArtistReferences(artistKey, range).then(items.getItems),
   });
   return (
     <CollectionQueryView query={query} kind="Artist" icon={UserRound}>

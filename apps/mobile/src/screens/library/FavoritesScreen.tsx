@@ -1,5 +1,4 @@
-import type { ItemCounts } from '@linnet/core/model/ItemCounts';
-import type { LibraryItem } from '@linnet/core/model/LibraryItem';
+import type { ItemCounts, LibraryItem } from '@linnet/core/items';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { UNFAVORITE } from '../../components/items/itemCommands';
@@ -20,11 +19,11 @@ function FavoriteList({
   detail: counts,
   rows,
 }: PagedCollection<ItemCounts, LibraryItem | null>): ReactNode {
-  const { library } = useCore();
+  const { items } = useCore();
   const list = {
     title: 'Favorites',
     itemCount: counts.itemCount,
-    loadItems: library.listFavoriteReferences,
+    loadItems: items.listFavoriteReferences,
   };
   useSelectionSource(list, [UNFAVORITE]);
   return (
@@ -39,13 +38,13 @@ function FavoriteList({
 }
 
 export function FavoritesScreen(): ReactNode {
-  const { library } = useCore();
+  const { items } = useCore();
   const query = usePagedCollection({
     key: ['favorites'],
     topics: ['tracks', 'stations'],
-    loadDetail: library.countFavorites,
+    loadDetail: items.countFavorites,
     getRowCount: (counts) => counts.itemCount,
-    loadRows: (range) => library.listFavoriteReferences(range).then(library.getItems),
+    loadRows: (range) => items.listFavoriteReferences(range).then(items.getItems),
   });
   return (
     <Screen title="Favorites">

@@ -1,4 +1,5 @@
-import type { LibraryTab, ListQuery, SortOrder } from '@linnet/core/model/ListQuery';
+import type { ListQuery } from '@linnet/core/library';
+import type { LibraryTab, SortOrder } from '@linnet/core/settings';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';

@@ -1,5 +1,6 @@
-import type { LibraryTab, ListQuery } from '@linnet/core/model/ListQuery';
-import type { ScanResult } from '@linnet/core/scanner/ScanResult';
+import type { ListQuery } from '@linnet/core/library';
+import type { ScanResult } from '@linnet/core/scanner';
+import type { LibraryTab } from '@linnet/core/settings';
 import { useScrollToTop } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
@@ -47,7 +48,7 @@ export function LibraryList<Row>({
   rows,
   renderList,
 }: LibraryListProps<Row>): ReactNode {
-  const { folders, library } = useCore();
+  const { folders, library, playlists } = useCore();
   const palette = usePalette();
   const listRef = useRef<ListHandle>(null);
   // `rescan.isPending` is set one render late, which stops and restarts the native spinner.
@@ -67,10 +68,11 @@ export function LibraryList<Row>({
   );
 
   function jumpToSortKey(sortKey: string): void {
-    library
-      .findSortKeyIndex(tab, query, sortKey)
-      .then((index) => listRef.current?.scrollToIndex(index))
-      .catch(showErrorToast);
+    const pendingIndex =
+      tab === 'playlists'
+        ? playlists.findSortKeyIndex(query, sortKey)
+        : library.findSortKeyIndex(tab, query, sortKey);
+    pendingIndex.then((index) => listRef.current?.scrollToIndex(index)).catch(showErrorToast);
   }
 
   function startRescan(): void {

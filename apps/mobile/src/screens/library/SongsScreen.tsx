@@ -1,5 +1,4 @@
-import { createTrackItem } from '@linnet/core/model/LibraryItem';
-import type { PlayableList } from '@linnet/core/playback/PlaybackState';
+import { createTrackItem, type PlayableList } from '@linnet/core/items';
 import type { ReactNode } from 'react';
 import { ListItemRow } from '../../components/items/ListItemRow';
 import { PlayButtons } from '../../components/items/PlayButtons';

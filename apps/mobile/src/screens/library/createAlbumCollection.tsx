@@ -1,5 +1,5 @@
-import type { Core } from '@linnet/core/createCore';
-import type { AlbumDetail } from '@linnet/core/model/AlbumDetail';
+import type { Core } from '@linnet/core';
+import type { AlbumDetail } from '@linnet/core/library';
 import { Artwork } from '../../components/Artwork';
 import type { Collection } from '../../components/collections/Collection';
 

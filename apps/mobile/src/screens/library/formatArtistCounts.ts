@@ -1,4 +1,4 @@
-import type { ArtistSummary } from '@linnet/core/model/Artist';
+import type { ArtistSummary } from '@linnet/core/library';
 import { joinDetails } from '../../components/items/itemLabels';
 import { formatCount } from '../../messages/formatValues';
 

@@ -1,4 +1,4 @@
-import { isPlayRequested } from '@linnet/core/playback/PlaybackState';
+import { isPlayRequested } from '@linnet/core/playback';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';

@@ -1,5 +1,4 @@
-import { createPlayableList } from '@linnet/core/playback/PlaybackState';
-import type { LibraryItem } from '@linnet/core/model/LibraryItem';
+import { createPlayableList, type LibraryItem } from '@linnet/core/items';
 import History from 'lucide-react-native/icons/history';
 import { useMemo, type ReactNode } from 'react';
 import { FlatList } from 'react-native';

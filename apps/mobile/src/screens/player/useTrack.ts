@@ -1,4 +1,4 @@
-import type { Track } from '@linnet/core/model/Track';
+import type { Track } from '@linnet/core/library';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCore } from '../../stores/useCore';
 import { useCoreQuery } from '../../stores/useCoreQuery';

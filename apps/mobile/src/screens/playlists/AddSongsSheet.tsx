@@ -1,8 +1,7 @@
-import { createTrackReference } from '@linnet/core/model/ItemReference';
-import { createTrackItem } from '@linnet/core/model/LibraryItem';
-import { DEFAULT_LIST_QUERY } from '@linnet/core/model/ListQuery';
-import type { Playlist } from '@linnet/core/model/Playlist';
-import type { TrackSummary } from '@linnet/core/model/Track';
+import { createTrackReference } from '@linnet/core/context';
+import { createTrackItem } from '@linnet/core/items';
+import { DEFAULT_LIST_QUERY, type TrackSummary } from '@linnet/core/library';
+import type { Playlist } from '@linnet/core/playlists';
 import { useMutation } from '@tanstack/react-query';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { PlayableList } from '@linnet/core/playback/PlaybackState';
+import type { PlayableList } from '@linnet/core/items';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import ListPlus from 'lucide-react-native/icons/list-plus';

@@ -1,5 +1,5 @@
-import { DEFAULT_LIST_QUERY } from '@linnet/core/model/ListQuery';
-import type { PlaylistSummary } from '@linnet/core/model/Playlist';
+import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
+import type { PlaylistSummary } from '@linnet/core/playlists';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';

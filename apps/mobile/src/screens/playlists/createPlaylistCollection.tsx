@@ -1,5 +1,5 @@
-import type { Core } from '@linnet/core/createCore';
-import type { PlaylistSummary } from '@linnet/core/model/Playlist';
+import type { Core } from '@linnet/core';
+import type { PlaylistSummary } from '@linnet/core/playlists';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';

@@ -1,4 +1,4 @@
-import type { Core } from '@linnet/core/createCore';
+import type { Core } from '@linnet/core';
 import ListMinus from 'lucide-react-native/icons/list-minus';
 import { describeItems } from '../../components/items/itemLabels';
 import type { ItemCommand, SelectableItem } from '../../stores/ItemCommand';

@@ -1,4 +1,4 @@
-import { getErrorCode } from '@linnet/core/errors/LinnetError';
+import { getErrorCode } from '@linnet/core/errors';
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';

@@ -1,4 +1,4 @@
-import type { PreviewEntry } from '@linnet/core/radio/stationImport';
+import type { PreviewEntry } from '@linnet/core/radio';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';

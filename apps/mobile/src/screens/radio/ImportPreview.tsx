@@ -1,5 +1,5 @@
-import { type PreviewEntry, type StationListPreview } from '@linnet/core/radio/stationImport';
-import { filterBySearchText } from '@linnet/core/text/textKeys';
+import type { PreviewEntry, StationListPreview } from '@linnet/core/radio';
+import { filterBySearchText } from '@linnet/core/text';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../components/items/itemLabels';

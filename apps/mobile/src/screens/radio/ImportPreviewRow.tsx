@@ -1,4 +1,4 @@
-import type { PreviewEntry } from '@linnet/core/radio/stationImport';
+import type { PreviewEntry } from '@linnet/core/radio';
 import Radio from 'lucide-react-native/icons/radio';
 import { memo, type ReactNode } from 'react';
 import { Artwork } from '../../components/Artwork';

@@ -1,7 +1,6 @@
-import type { ErrorCode } from '@linnet/core/errors/errorCodes';
-import type { Station, StationKind } from '@linnet/core/model/Station';
-import { MAX_STATION_NAME_LENGTH } from '@linnet/core/radio/stationDraft';
-import { getDisplayHost } from '@linnet/core/text/urls';
+import type { ErrorCode } from '@linnet/core/errors';
+import { MAX_STATION_NAME_LENGTH, type Station, type StationKind } from '@linnet/core/radio';
+import { getDisplayHost } from '@linnet/core/text';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Radio from 'lucide-react-native/icons/radio';
 import { useRef, type ReactNode } from 'react';

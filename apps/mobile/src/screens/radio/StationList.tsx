@@ -1,5 +1,5 @@
-import type { Station } from '@linnet/core/model/Station';
-import type { PlayableList } from '@linnet/core/playback/PlaybackState';
+import type { PlayableList } from '@linnet/core/items';
+import type { Station } from '@linnet/core/radio';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { joinDetails } from '../../components/items/itemLabels';

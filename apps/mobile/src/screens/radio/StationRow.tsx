@@ -1,6 +1,5 @@
-import { createStationItem } from '@linnet/core/model/LibraryItem';
-import type { Station } from '@linnet/core/model/Station';
-import type { PlayableList } from '@linnet/core/playback/PlaybackState';
+import { createStationItem, type PlayableList } from '@linnet/core/items';
+import type { Station } from '@linnet/core/radio';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';

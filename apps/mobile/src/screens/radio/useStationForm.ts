@@ -1,7 +1,5 @@
-import type { ErrorCode } from '@linnet/core/errors/errorCodes';
-import { getErrorCode } from '@linnet/core/errors/LinnetError';
-import type { Station } from '@linnet/core/model/Station';
-import type { StationInput } from '@linnet/core/radio/stationDraft';
+import { getErrorCode, type ErrorCode } from '@linnet/core/errors';
+import type { Station, StationInput } from '@linnet/core/radio';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';

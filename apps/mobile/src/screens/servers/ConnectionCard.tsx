@@ -1,5 +1,4 @@
-import type { WebDavServer } from '@linnet/core/model/WebDavServer';
-import { isCleartextUrl } from '@linnet/core/webdav/serverAddress';
+import { isCleartextUrl, type WebDavServer } from '@linnet/core/sources';
 import { useNavigation } from '@react-navigation/native';
 import Globe from 'lucide-react-native/icons/globe';
 import LockOpen from 'lucide-react-native/icons/lock-open';

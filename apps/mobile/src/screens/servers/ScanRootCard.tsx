@@ -1,5 +1,5 @@
-import type { WebDavServer } from '@linnet/core/model/WebDavServer';
-import type { ScanRootState } from '@linnet/core/webdav/scanRootService';
+import type { ScanRootState } from '@linnet/core/scanner';
+import type { WebDavServer } from '@linnet/core/sources';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Folder from 'lucide-react-native/icons/folder';

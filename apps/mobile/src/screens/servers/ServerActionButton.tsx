@@ -1,5 +1,4 @@
-import type { WebDavServer } from '@linnet/core/model/WebDavServer';
-import { SOURCE_ROOT } from '@linnet/core/scanner/LibrarySource';
+import { SOURCE_ROOT, type WebDavServer } from '@linnet/core/sources';
 import { useNavigation } from '@react-navigation/native';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';

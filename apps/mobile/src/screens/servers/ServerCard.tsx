@@ -1,4 +1,4 @@
-import type { WebDavServer } from '@linnet/core/model/WebDavServer';
+import type { WebDavServer } from '@linnet/core/sources';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';

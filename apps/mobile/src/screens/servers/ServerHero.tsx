@@ -1,4 +1,4 @@
-import type { WebDavServer } from '@linnet/core/model/WebDavServer';
+import type { WebDavServer } from '@linnet/core/sources';
 import Server from 'lucide-react-native/icons/server';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

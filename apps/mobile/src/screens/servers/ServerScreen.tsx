@@ -1,5 +1,4 @@
-import type { WebDavServer } from '@linnet/core/model/WebDavServer';
-import { SOURCE_ROOT } from '@linnet/core/scanner/LibrarySource';
+import { SOURCE_ROOT, type WebDavServer } from '@linnet/core/sources';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';

@@ -1,4 +1,4 @@
-import type { ServerStatus, WebDavServer } from '@linnet/core/model/WebDavServer';
+import type { ServerStatus, WebDavServer } from '@linnet/core/sources';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';

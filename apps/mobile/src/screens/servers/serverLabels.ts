@@ -1,6 +1,5 @@
-import type { WebDavServer } from '@linnet/core/model/WebDavServer';
-import { getFileName } from '@linnet/core/text/filePaths';
-import { decodePath } from '@linnet/core/webdav/hrefs';
+import { decodePath, type WebDavServer } from '@linnet/core/sources';
+import { getFileName } from '@linnet/core/text';
 
 /** Returns "nas.local:5006/My Music" for "https://nas.local:5006/My%20Music/". */
 export function formatServerAddress({ baseUrl }: WebDavServer): string {

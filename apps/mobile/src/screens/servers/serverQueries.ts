@@ -1,5 +1,5 @@
-import type { RemoteTrackTotals } from '@linnet/core/model/ScanRoot';
-import type { WebDavServer } from '@linnet/core/model/WebDavServer';
+import type { RemoteTrackTotals } from '@linnet/core/scanner';
+import type { WebDavServer } from '@linnet/core/sources';
 import { useStore } from 'zustand';
 import { useCore } from '../../stores/useCore';
 import { useCoreQuery } from '../../stores/useCoreQuery';

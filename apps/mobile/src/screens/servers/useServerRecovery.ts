@@ -1,6 +1,6 @@
-import type { Core } from '@linnet/core/createCore';
-import { getErrorCode } from '@linnet/core/errors/LinnetError';
-import type { WebDavServer } from '@linnet/core/model/WebDavServer';
+import type { Core } from '@linnet/core';
+import { getErrorCode } from '@linnet/core/errors';
+import type { WebDavServer } from '@linnet/core/sources';
 import { useMutation } from '@tanstack/react-query';
 import { showToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';

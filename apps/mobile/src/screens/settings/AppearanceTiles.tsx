@@ -1,4 +1,4 @@
-import type { Settings } from '@linnet/core/settings/settingsService';
+import type { Settings } from '@linnet/core/settings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ScalePressable } from '../../components/ui/ScalePressable';

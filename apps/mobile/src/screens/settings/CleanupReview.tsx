@@ -2,8 +2,8 @@ import {
   predictCleanup,
   type CleanupResult,
   type CleanupWarnings,
-} from '@linnet/core/cleanup/cleanupService';
-import type { MissingTrack } from '@linnet/core/model/MissingTrack';
+  type MissingTrack,
+} from '@linnet/core/scanner';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';

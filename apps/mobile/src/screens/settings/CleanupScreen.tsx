@@ -1,4 +1,4 @@
-import type { CleanupResult } from '@linnet/core/cleanup/cleanupService';
+import type { CleanupResult } from '@linnet/core/scanner';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';

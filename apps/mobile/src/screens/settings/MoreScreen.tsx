@@ -1,6 +1,6 @@
-import type { MountedFolder } from '@linnet/core/folders/folderService';
-import type { DownloadTotals } from '@linnet/core/model/Download';
-import type { WebDavServer } from '@linnet/core/model/WebDavServer';
+import type { MountedFolder } from '@linnet/core/scanner';
+import type { WebDavServer } from '@linnet/core/sources';
+import type { DownloadTotals } from '@linnet/core/transfers';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import Folder from 'lucide-react-native/icons/folder';

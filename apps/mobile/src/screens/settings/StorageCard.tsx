@@ -1,4 +1,4 @@
-import { measureStorageUsage } from '@linnet/core/settings/storageUsage';
+import { measureStorageUsage } from '@linnet/core/settings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { requestAllDownloadsDeletion } from '../../components/downloads/downloadActions';

@@ -1,5 +1,5 @@
-import { changeTagEncoding } from '@linnet/core/settings/changeTagEncoding';
-import type { LegacyTagEncoding } from '@linnet/core/settings/settingsService';
+import { changeTagEncoding } from '@linnet/core/scanner';
+import type { LegacyTagEncoding } from '@linnet/core/text';
 import { useMutation } from '@tanstack/react-query';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';

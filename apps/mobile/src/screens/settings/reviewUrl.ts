@@ -1,4 +1,4 @@
-import type { DeviceInfo } from '@linnet/core/platform/PlatformServices';
+import type { DeviceInfo } from '@linnet/core/platform';
 import storeListing from '../../../storeListing.json';
 
 interface StoreListing {

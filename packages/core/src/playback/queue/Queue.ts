@@ -1,4 +1,4 @@
-import type { RepeatMode } from '../../settings/settingsService';
+import type { RepeatMode } from '../../settings';
 import type { QueueEntry, QueueState } from '../PlaybackState';
 
 export interface Queue extends QueueState {

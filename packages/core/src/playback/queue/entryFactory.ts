@@ -1,4 +1,4 @@
-import type { ItemReference } from '../../model/ItemReference';
+import type { ItemReference } from '../../context';
 import type { QueueEntry } from '../PlaybackState';
 
 export interface EntryFactory {

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
-import { upsertQueueCursor } from '../../database/queueRepository';
 import type { PlaybackContext } from '../PlaybackContext';
 import { getCurrentEntry } from './Queue';
+import { upsertQueueCursor } from './queueRepository';
 import type { QueueStorage } from './queueStorage';
 
 /** The most playback that is repeated after the OS terminates the app. */

@@ -1,4 +1,4 @@
-import type { ItemReference } from '../../model/ItemReference';
+import type { ItemReference } from '../../context';
 import type { ItemLoader } from '../itemLoader';
 import { saveSettings, type PlaybackContext } from '../PlaybackContext';
 import { isPlayRequested, type QueueEntry } from '../PlaybackState';

@@ -1,12 +1,12 @@
-import { runInBackground } from '../../CoreContext';
-import { selectQueueCursor } from '../../database/queueRepository';
-import { throwIfAborted } from '../../errors/cancellation';
-import type { ItemReference } from '../../model/ItemReference';
+import { runInBackground, type ItemReference } from '../../context';
+import { throwIfAborted } from '../../errors';
+import type { PlayableList } from '../../items';
 import type { ItemLoader } from '../itemLoader';
 import { saveSettings, type PlaybackContext } from '../PlaybackContext';
-import type { PlayableList, QueueEntry } from '../PlaybackState';
+import type { QueueEntry } from '../PlaybackState';
 import { EMPTY_QUEUE, findEntryIndex, QUEUE_PAGE_SIZE, type Direction } from './Queue';
 import { shuffleQueue } from './queueEdits';
+import { selectQueueCursor } from './queueRepository';
 import type { QueueStorage } from './queueStorage';
 
 export interface QueueLoadCommands {

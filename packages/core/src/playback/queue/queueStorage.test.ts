@@ -5,8 +5,8 @@ import {
   createTestPlayback,
   LONG_LIST,
 } from '../../../../../test/harness/testPlayback';
-import { buildItemDeletion } from '../../database/itemRepository';
-import { LinnetError } from '../../errors/LinnetError';
+import { LinnetError } from '../../errors';
+import { buildItemDeletion } from '../../items';
 import { assignPositions } from './assignPositions';
 
 describe('after a relaunch', () => {

@@ -1,3 +1,10 @@
+import { splitIntoChunks } from '../../database';
+import { throwIfAborted } from '../../errors';
+import type { SqlDatabase } from '../../platform';
+import { yieldToEventLoop } from '../../scheduling';
+import type { QueueEntry } from '../PlaybackState';
+import { assignPositions } from './assignPositions';
+import { EMPTY_QUEUE, QUEUE_PAGE_SIZE, type Queue } from './Queue';
 import {
   deleteQueue,
   deleteQueueRows,
@@ -5,14 +12,7 @@ import {
   upsertQueueRows,
   type QueueOrderColumn,
   type QueueRow,
-} from '../../database/queueRepository';
-import { splitIntoChunks } from '../../database/sqlBuilders';
-import { throwIfAborted } from '../../errors/cancellation';
-import type { SqlDatabase } from '../../platform/SqlDatabase';
-import { yieldToEventLoop } from '../../scheduling/yieldToEventLoop';
-import type { QueueEntry } from '../PlaybackState';
-import { EMPTY_QUEUE, QUEUE_PAGE_SIZE, type Queue } from './Queue';
-import { assignPositions } from './assignPositions';
+} from './queueRepository';
 
 const ENTRIES_PER_STEP = 10_000;
 

@@ -1,9 +1,8 @@
-import { selectItems } from '../../database/itemRepository';
-import { selectTrack } from '../../database/trackRepository';
-import type { ItemReference } from '../../model/ItemReference';
-import type { Station } from '../../model/Station';
-import type { Track } from '../../model/Track';
-import type { SqlDatabase } from '../../platform/SqlDatabase';
+import type { ItemReference } from '../../context';
+import { selectItems } from '../../items';
+import { selectTrack, type Track } from '../../library';
+import type { SqlDatabase } from '../../platform';
+import type { Station } from '../../radio';
 
 /** A `LibraryItem` whose track also has the fields that locate and route its file. */
 export type PlaybackItem =

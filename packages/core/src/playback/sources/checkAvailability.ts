@@ -1,6 +1,5 @@
-import type { ErrorCode } from '../../errors/errorCodes';
-import { getUnavailability } from '../../library/availability';
-import type { LibraryItem } from '../../model/LibraryItem';
+import type { ErrorCode } from '../../errors';
+import { getUnavailability, type LibraryItem } from '../../items';
 import type { PlaybackDependencies } from '../PlaybackContext';
 
 /**

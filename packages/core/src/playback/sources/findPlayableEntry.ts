@@ -1,12 +1,5 @@
-import {
-  filterTrackIdsByLocation,
-  selectTrackIdsByLocation,
-} from '../../database/trackLocationRepository';
-import {
-  getStreamingError,
-  getTrackUnavailability,
-  type TrackLocation,
-} from '../../library/availability';
+import { getStreamingError, getTrackUnavailability, type TrackLocation } from '../../items';
+import { filterTrackIdsByLocation, selectTrackIdsByLocation } from '../../library';
 import type { PlaybackDependencies } from '../PlaybackContext';
 import type { QueueEntry } from '../PlaybackState';
 

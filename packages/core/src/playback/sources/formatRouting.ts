@@ -1,6 +1,6 @@
-import type { Track } from '../../model/Track';
-import type { DeviceInfo } from '../../platform/PlatformServices';
-import { getExtension } from '../../text/filePaths';
+import type { Track } from '../../library';
+import type { DeviceInfo } from '../../platform';
+import { getExtension } from '../../text';
 
 interface NativeFormat {
   codec: string;

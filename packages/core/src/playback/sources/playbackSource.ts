@@ -1,7 +1,7 @@
-import { runInBackground } from '../../CoreContext';
-import type { Track } from '../../model/Track';
-import type { ProxyFailureCode } from '../../platform/MediaProxy';
-import { getExtension } from '../../text/filePaths';
+import { runInBackground } from '../../context';
+import type { Track } from '../../library';
+import type { ProxyFailureCode } from '../../platform';
+import { getExtension } from '../../text';
 import type { PlaybackDependencies } from '../PlaybackContext';
 import { isNativelyDecodable } from './formatRouting';
 import type { PlaybackItem } from './PlaybackItem';

@@ -1,6 +1,5 @@
-import type { LibraryItem } from '../../model/LibraryItem';
-import type { PlayerMetadata } from '../../platform/AudioPlayer';
-import type { FileStorage } from '../../platform/FileStorage';
+import type { LibraryItem } from '../../items';
+import type { FileStorage, PlayerMetadata } from '../../platform';
 
 /** A station shows its stream title above its name, as a track shows its title above its artist. */
 export function buildPlayerMetadata(

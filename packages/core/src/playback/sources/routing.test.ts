@@ -4,7 +4,7 @@ import {
   createTestPlayback,
   TRACK_DURATION_MS,
 } from '../../../../../test/harness/testPlayback';
-import { LinnetError } from '../../errors/LinnetError';
+import { LinnetError } from '../../errors';
 import { isNativelyDecodable } from './formatRouting';
 
 const APE_COLUMNS = "format = 'APE', codec = 'APE', path = 'song.ape'";

@@ -4,7 +4,7 @@ import {
   type INormalizedReadChunkOptions,
   type IRandomAccessFileInfo,
 } from 'strtok3/core';
-import { LinnetError } from '../../errors/LinnetError';
+import { LinnetError } from '../../errors';
 import type { ByteSource } from './ByteSource';
 
 /** Adapts a `ByteSource` to the reader interface of music-metadata. */

@@ -1,4 +1,4 @@
-import { getErrorCode, LinnetError } from '../../errors/LinnetError';
+import { getErrorCode, LinnetError } from '../../errors';
 import type { AudioFile } from '../AudioTags';
 import { HEAD_BYTES } from '../contentHash';
 import { MAX_TAG_BYTES } from '../tagLimits';

@@ -1,7 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
-import type { LegacyTagEncoding } from '../../settings/settingsService';
-import { truncateAtZero, readLatin1, readLittleEndian } from '../bytes/byteArrays';
+import type { LegacyTagEncoding } from '../../text';
+import { readLatin1, readLittleEndian, truncateAtZero } from '../bytes/byteArrays';
 import {
   concatSources,
   createMemorySource,

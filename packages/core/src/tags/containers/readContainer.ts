@@ -1,4 +1,4 @@
-import type { LegacyTagEncoding } from '../../settings/settingsService';
+import type { LegacyTagEncoding } from '../../text';
 import { readLatin1 } from '../bytes/byteArrays';
 import { concatSources, createMemorySource, type ByteSource } from '../bytes/ByteSource';
 import { encodeId3Tag, TEXT_ENCODINGS } from '../id3/parseTextFrames';

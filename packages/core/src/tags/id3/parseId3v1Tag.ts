@@ -1,5 +1,5 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import type { LegacyTagEncoding } from '../../settings/settingsService';
+import type { LegacyTagEncoding } from '../../text';
 import { concatBytes, truncateAtZero } from '../bytes/byteArrays';
 import type { ParsedTag } from '../ParsedTag';
 import { parseTextFrames, TEXT_ENCODINGS, type TextFrame } from './parseTextFrames';

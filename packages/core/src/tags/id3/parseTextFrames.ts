@@ -1,6 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import type { LegacyTagEncoding } from '../../settings/settingsService';
+import type { LegacyTagEncoding } from '../../text';
 import { concatBytes, encodeBigEndian } from '../bytes/byteArrays';
 import { createMemorySource } from '../bytes/ByteSource';
 import type { ParsedTag } from '../ParsedTag';

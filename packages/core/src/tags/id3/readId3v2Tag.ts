@@ -1,9 +1,9 @@
-import { MAX_LYRICS_BYTES } from '../../lyrics/parseLyrics';
-import type { LegacyTagEncoding } from '../../settings/settingsService';
+import type { LegacyTagEncoding } from '../../text';
 import { readAllBytes, sliceSource, type ByteSource } from '../bytes/ByteSource';
 import { getRoleOfPictureType } from '../embeddedCover';
 import { isLyricsId } from '../embeddedLyrics';
 import type { ParsedTag, Picture } from '../ParsedTag';
+import { MAX_LYRICS_BYTES } from '../tagLimits';
 import { listId3Frames, type Id3Frame } from './id3Frames';
 import { parseTextFrames, TEXT_ENCODINGS, type TextFrame } from './parseTextFrames';
 

@@ -1,5 +1,4 @@
-import { buildCues, findCurrentCue } from '@linnet/core/lyrics/lyricsCues';
-import type { Lyrics, LyricsLine } from '@linnet/core/lyrics/parseLyrics';
+import { buildCues, findCurrentCue, type Lyrics, type LyricsLine } from '@linnet/core/lyrics';
 import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import type { FlatList } from 'react-native';
 import Animated, {

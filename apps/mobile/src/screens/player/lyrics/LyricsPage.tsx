@@ -1,5 +1,5 @@
-import { parseLyrics } from '@linnet/core/lyrics/parseLyrics';
-import type { LibraryItem } from '@linnet/core/model/LibraryItem';
+import type { LibraryItem } from '@linnet/core/items';
+import { parseLyrics } from '@linnet/core/lyrics';
 import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

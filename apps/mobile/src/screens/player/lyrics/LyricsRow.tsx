@@ -1,4 +1,4 @@
-import type { LyricsLine } from '@linnet/core/lyrics/parseLyrics';
+import type { LyricsLine } from '@linnet/core/lyrics';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {

@@ -1,4 +1,4 @@
-import type { LibraryItem } from '@linnet/core/model/LibraryItem';
+import type { LibraryItem } from '@linnet/core/items';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';

@@ -1,4 +1,4 @@
-import { isFavoriteItem, type LibraryItem } from '@linnet/core/model/LibraryItem';
+import { isFavoriteItem, type LibraryItem } from '@linnet/core/items';
 import Heart from 'lucide-react-native/icons/heart';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';

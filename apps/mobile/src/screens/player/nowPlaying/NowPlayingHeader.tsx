@@ -1,4 +1,4 @@
-import type { LibraryItem } from '@linnet/core/model/LibraryItem';
+import type { LibraryItem } from '@linnet/core/items';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListX from 'lucide-react-native/icons/list-x';

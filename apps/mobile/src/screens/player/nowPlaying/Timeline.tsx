@@ -1,5 +1,5 @@
-import type { ErrorCode } from '@linnet/core/errors/errorCodes';
-import type { LibraryItem } from '@linnet/core/model/LibraryItem';
+import type { ErrorCode } from '@linnet/core/errors';
+import type { LibraryItem } from '@linnet/core/items';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Radio from 'lucide-react-native/icons/radio';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import type { RepeatMode } from '@linnet/core/settings/settingsService';
+import type { RepeatMode } from '@linnet/core/settings';
 import type { LucideIcon } from 'lucide-react-native';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RepeatOne from 'lucide-react-native/icons/repeat-1';

@@ -1,4 +1,4 @@
-import type { Track } from '@linnet/core/model/Track';
+import type { Track } from '@linnet/core/library';
 
 const PCM_LOSSLESS_FORMATS = new Set([
   'AIFF',

@@ -1,4 +1,4 @@
-import type { QueueEntry } from '@linnet/core/playback/PlaybackState';
+import type { QueueEntry } from '@linnet/core/playback';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useMemo, type ReactNode } from 'react';

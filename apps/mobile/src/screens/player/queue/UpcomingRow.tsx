@@ -1,4 +1,4 @@
-import type { QueueEntry } from '@linnet/core/playback/PlaybackState';
+import type { QueueEntry } from '@linnet/core/playback';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Artwork } from '../../../components/Artwork';

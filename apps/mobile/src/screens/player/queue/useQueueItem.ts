@@ -1,5 +1,5 @@
-import type { LibraryItem } from '@linnet/core/model/LibraryItem';
-import type { QueueEntry } from '@linnet/core/playback/PlaybackState';
+import type { LibraryItem } from '@linnet/core/items';
+import type { QueueEntry } from '@linnet/core/playback';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCore } from '../../../stores/useCore';
 import { useCoreQuery } from '../../../stores/useCoreQuery';
@@ -17,14 +17,14 @@ export function useQueueItem(
   entries: readonly QueueEntry[],
   index: number,
 ): LibraryItem | null | undefined {
-  const { library } = useCore();
+  const { items } = useCore();
   const queryClient = useQueryClient();
   const offset = index - (index % ITEMS_PER_QUERY);
   const pageEntries = entries.slice(offset, offset + ITEMS_PER_QUERY);
   const page = useCoreQuery({
     key: [QUERY_NAME, pageEntries.map((entry) => entry.itemId)],
     topics: ['tracks', 'stations'],
-    load: () => library.getItems(pageEntries),
+    load: () => items.getItems(pageEntries),
   });
   const findItem = (items: QueuePage | undefined): LibraryItem | undefined =>
     items?.find((item) => item?.itemId === entries[index]?.itemId) ?? undefined;

@@ -1,6 +1,4 @@
-import type { WebDavServer } from '@linnet/core/model/WebDavServer';
-import type { SourceLocation } from '@linnet/core/scanner/LibrarySource';
-import { getParentLocation } from '@linnet/core/webdav/remoteLocations';
+import { getParentLocation, type SourceLocation, type WebDavServer } from '@linnet/core/sources';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Server from 'lucide-react-native/icons/server';
 import { Fragment, useRef, type ReactNode } from 'react';

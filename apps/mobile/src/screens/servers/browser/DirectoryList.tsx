@@ -1,5 +1,5 @@
-import type { SourceEntry } from '@linnet/core/scanner/LibrarySource';
-import { createSearchKey, filterBySearchText, splitSearchTerms } from '@linnet/core/text/textKeys';
+import type { SourceEntry } from '@linnet/core/sources';
+import { createSearchKey, filterBySearchText, splitSearchTerms } from '@linnet/core/text';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
-import type { SourceEntry } from '@linnet/core/scanner/LibrarySource';
-import { findContainingRoot } from '@linnet/core/webdav/scanRootService';
+import { findContainingRoot } from '@linnet/core/scanner';
+import type { SourceEntry } from '@linnet/core/sources';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Folder from 'lucide-react-native/icons/folder';

@@ -1,4 +1,4 @@
-import { findContainingRoot } from '@linnet/core/webdav/scanRootService';
+import { findContainingRoot } from '@linnet/core/scanner';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';

@@ -1,5 +1,4 @@
-import type { WebDavServer } from '@linnet/core/model/WebDavServer';
-import type { SourceLocation } from '@linnet/core/scanner/LibrarySource';
+import type { SourceLocation, WebDavServer } from '@linnet/core/sources';
 import { useRoute } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';

@@ -1,6 +1,4 @@
-import type { WebDavServer } from '@linnet/core/model/WebDavServer';
-import type { SourceLocation } from '@linnet/core/scanner/LibrarySource';
-import type { DirectoryContents } from '@linnet/core/scanner/listDirectoryContents';
+import type { DirectoryContents, SourceLocation, WebDavServer } from '@linnet/core/sources';
 
 /** The directory that the remote browser shows. */
 export interface RemoteDirectory extends DirectoryContents {

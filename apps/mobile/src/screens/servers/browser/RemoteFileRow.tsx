@@ -1,5 +1,5 @@
-import type { TrackSummary } from '@linnet/core/model/Track';
-import { getBaseName, getExtension } from '@linnet/core/text/filePaths';
+import type { TrackSummary } from '@linnet/core/library';
+import { getBaseName, getExtension } from '@linnet/core/text';
 import { useMutation } from '@tanstack/react-query';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Check from 'lucide-react-native/icons/check';

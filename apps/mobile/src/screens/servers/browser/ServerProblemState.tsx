@@ -1,5 +1,5 @@
-import { getErrorCode } from '@linnet/core/errors/LinnetError';
-import type { WebDavServer } from '@linnet/core/model/WebDavServer';
+import { getErrorCode } from '@linnet/core/errors';
+import type { WebDavServer } from '@linnet/core/sources';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { Button } from '../../../components/ui/Button';

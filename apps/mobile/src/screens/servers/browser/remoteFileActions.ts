@@ -1,7 +1,7 @@
-import type { Core } from '@linnet/core/createCore';
-import { createTrackReference } from '@linnet/core/model/ItemReference';
-import type { TrackSummary } from '@linnet/core/model/Track';
-import { playRemoteFiles } from '@linnet/core/webdav/playRemoteFiles';
+import type { Core } from '@linnet/core';
+import { createTrackReference } from '@linnet/core/context';
+import type { TrackSummary } from '@linnet/core/library';
+import { playRemoteFiles } from '@linnet/core/playback';
 import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';

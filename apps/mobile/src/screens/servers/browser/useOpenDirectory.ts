@@ -1,4 +1,4 @@
-import type { SourceLocation } from '@linnet/core/scanner/LibrarySource';
+import type { SourceLocation } from '@linnet/core/sources';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { shallow } from 'zustand/shallow';
 

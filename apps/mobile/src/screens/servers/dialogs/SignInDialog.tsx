@@ -1,5 +1,4 @@
-import type { WebDavServer } from '@linnet/core/model/WebDavServer';
-import type { ConnectionPrompts } from '@linnet/core/webdav/connectionTest';
+import type { ConnectionPrompts, WebDavServer } from '@linnet/core/sources';
 import { useMutation } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactNode } from 'react';

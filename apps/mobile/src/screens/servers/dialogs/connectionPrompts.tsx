@@ -1,4 +1,4 @@
-import type { CertificateQuestion, ConnectionPrompts } from '@linnet/core/webdav/connectionTest';
+import type { CertificateQuestion, ConnectionPrompts } from '@linnet/core/sources';
 import { requestConfirmation } from '../../../components/ui/requestConfirmation';
 import { Fingerprint } from './Fingerprint';
 

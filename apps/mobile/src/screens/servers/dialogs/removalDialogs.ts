@@ -1,6 +1,6 @@
-import type { Core } from '@linnet/core/createCore';
-import type { ScanRoot } from '@linnet/core/model/ScanRoot';
-import type { WebDavServer } from '@linnet/core/model/WebDavServer';
+import type { Core } from '@linnet/core';
+import type { ScanRoot } from '@linnet/core/scanner';
+import type { WebDavServer } from '@linnet/core/sources';
 import { requestConfirmation } from '../../../components/ui/requestConfirmation';
 import { formatBytes, formatCount } from '../../../messages/formatValues';
 import { showToast } from '../../../stores/toasts';

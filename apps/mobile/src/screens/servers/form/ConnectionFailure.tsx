@@ -1,9 +1,5 @@
-import type { ErrorCode } from '@linnet/core/errors/errorCodes';
-import {
-  CONNECTION_STEPS,
-  getFailedStep,
-  type ConnectionStep,
-} from '@linnet/core/webdav/connectionTest';
+import type { ErrorCode } from '@linnet/core/errors';
+import { CONNECTION_STEPS, getFailedStep, type ConnectionStep } from '@linnet/core/sources';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Minus from 'lucide-react-native/icons/minus';

@@ -1,4 +1,4 @@
-import { MAX_SERVER_NAME_LENGTH } from '@linnet/core/webdav/serverDraft';
+import { MAX_SERVER_NAME_LENGTH } from '@linnet/core/sources';
 import { useRoute } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView, type TextInput } from 'react-native';

@@ -1,13 +1,12 @@
-import type { ErrorCode } from '@linnet/core/errors/errorCodes';
-import { getErrorCode } from '@linnet/core/errors/LinnetError';
-import type { WebDavServer } from '@linnet/core/model/WebDavServer';
-import { SOURCE_ROOT } from '@linnet/core/scanner/LibrarySource';
+import { getErrorCode, type ErrorCode } from '@linnet/core/errors';
 import {
   extractUrlCredentials,
+  SOURCE_ROOT,
   validateServerDraft,
   type ServerDraft,
   type ServerDraftErrors,
-} from '@linnet/core/webdav/serverDraft';
+  type WebDavServer,
+} from '@linnet/core/sources';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';

@@ -1,1 +1,0 @@
-export type DownloadErrorCode = 'transfer_interrupted' | 'local_copy_missing';

@@ -1,0 +1,3 @@
+export { createLinkedAbortController, throwIfAborted, waitUnlessAborted } from './cancellation';
+export type { ErrorCode } from './errorCodes';
+export { getErrorCode, LinnetError } from './LinnetError';

@@ -1,0 +1,85 @@
+import type { ItemReference, ItemType } from '../context';
+import { buildPlaceholders, splitIntoChunks } from '../database';
+import { selectTrackSummaries } from '../library';
+import type { PageRange, SqlDatabase, SqlStatement } from '../platform';
+import { selectStations } from '../radio';
+import {
+  createStationItem,
+  createTrackItem,
+  type ItemCounts,
+  type LibraryItem,
+} from './LibraryItem';
+
+const ITEM_TABLES: Record<ItemType, string> = { track: 'tracks', station: 'stations' };
+
+/** Their `itemId` points to a track or a station, so no foreign key can maintain it. */
+export const LINK_TABLES = ['playlistItems', 'playEvents', 'queueEntries'];
+
+function getItemIds(references: readonly ItemReference[], itemType: ItemType): string[] {
+  return references.filter((item) => item.itemType === itemType).map((item) => item.itemId);
+}
+
+/** Returns one element per reference, in the same order; null where the item no longer exists. */
+export async function selectItems(
+  database: SqlDatabase,
+  references: readonly ItemReference[],
+): Promise<(LibraryItem | null)[]> {
+  const tracks = await selectTrackSummaries(database, getItemIds(references, 'track'));
+  const stations = await selectStations(database, getItemIds(references, 'station'));
+  const items = [...tracks.map(createTrackItem), ...stations.map(createStationItem)];
+  const itemsById = new Map(items.map((item) => [item.itemId, item]));
+  return references.map((reference) => itemsById.get(reference.itemId) ?? null);
+}
+
+export async function updateFavorites(
+  database: SqlDatabase,
+  references: readonly ItemReference[],
+  isFavorite: boolean,
+): Promise<void> {
+  const buildStatements = (itemType: ItemType): SqlStatement[] =>
+    splitIntoChunks(getItemIds(references, itemType)).map((ids) => ({
+      sql: `UPDATE ${ITEM_TABLES[itemType]} SET isFavorite = ? WHERE id IN (${buildPlaceholders(ids)})`,
+      parameters: [Number(isFavorite), ...ids],
+    }));
+  await database.executeBatch([...buildStatements('track'), ...buildStatements('station')]);
+}
+
+/** Returns the statements that delete the items with their playlist, history and queue rows. */
+export function buildItemDeletion(itemType: ItemType, itemIds: readonly string[]): SqlStatement[] {
+  return splitIntoChunks(itemIds).flatMap((ids) => [
+    ...LINK_TABLES.map((table) => ({
+      sql: `DELETE FROM ${table} WHERE itemId IN (${buildPlaceholders(ids)})`,
+      parameters: ids,
+    })),
+    {
+      sql: `DELETE FROM ${ITEM_TABLES[itemType]} WHERE id IN (${buildPlaceholders(ids)})`,
+      parameters: ids,
+    },
+  ]);
+}
+
+export async function countFavorites(database: SqlDatabase): Promise<ItemCounts> {
+  const [row] = await database.query<{ trackCount: number; stationCount: number }>(
+    `SELECT (SELECT COUNT(*) FROM tracks WHERE isFavorite = 1) AS trackCount,
+       (SELECT COUNT(*) FROM stations WHERE isFavorite = 1) AS stationCount`,
+  );
+  const { trackCount = 0, stationCount = 0 } = row ?? {};
+  return { itemCount: trackCount + stationCount, stationCount };
+}
+
+/** Stations come last, because playback never advances past one. */
+export function selectFavoriteReferences(
+  database: SqlDatabase,
+  range: PageRange,
+): Promise<ItemReference[]> {
+  return database.query<ItemReference>(
+    `SELECT itemType, itemId FROM (
+       SELECT 'track' AS itemType, titleSortKey AS sortKey, id AS itemId FROM tracks
+       WHERE isFavorite = 1
+       UNION ALL
+       SELECT 'station', sortKey, id FROM stations WHERE isFavorite = 1
+       ORDER BY itemType DESC, sortKey, itemId LIMIT ? OFFSET ?
+     )`,
+    [range.limit, range.offset],
+  );
+}

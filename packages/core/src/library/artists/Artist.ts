@@ -1,0 +1,18 @@
+import type { Album } from '../albums/Album';
+import type { TrackTotals } from '../tracks/Track';
+
+export interface ArtistSummary {
+  artistKey: string;
+  name: string;
+  /** Counts the albums that have this artist as their album artist. */
+  albumCount: number;
+  /** Counts the artist's own tracks, and the other tracks of those albums. */
+  trackCount: number;
+  artworkPath: string | null;
+}
+
+export interface ArtistDetail extends ArtistSummary, TrackTotals {
+  albums: Album[];
+  /** Albums of other artists that contain a track by this one. */
+  guestAlbums: Album[];
+}

@@ -1,0 +1,125 @@
+import { buildSearchCondition, selectListRows, type OrderedList } from '../../database';
+import type { PageRange, SqlDatabase } from '../../platform';
+import type { Album } from '../albums/Album';
+import { ALBUM_COLUMNS, buildListedAlbumCondition } from '../albums/albumRepository';
+import type { ListQuery } from '../ListQuery';
+import type { TrackTotals } from '../tracks/Track';
+import {
+  buildListedTrackCondition,
+  NEWEST_ALBUM_FIRST,
+  TRACK_TOTALS_COLUMNS,
+} from '../tracks/trackListRepository';
+import type { ArtistDetail, ArtistSummary } from './Artist';
+
+/**
+ * Selects `columns` from an artist's own tracks, and from the tracks by others on the artist's
+ * albums. `artistKey` is a SQL expression, and appears twice.
+ */
+function buildArtistTrackSelect(
+  columns: string,
+  artistKey: string,
+  isOnDeviceOnly = false,
+): string {
+  const isListed = buildListedTrackCondition(isOnDeviceOnly);
+  return `SELECT ${columns} FROM tracks INDEXED BY songsOfArtist
+    WHERE tracks.artistKey = ${artistKey} AND ${isListed}
+    UNION ALL
+    SELECT ${columns} FROM albums CROSS JOIN tracks INDEXED BY songsOfAlbum ON albumId = albums.id
+    WHERE albums.artistKey = ${artistKey} AND tracks.artistKey != albums.artistKey AND ${isListed}`;
+}
+
+const ARTIST_ALBUM_ORDER = 'year DESC, titleSortKey';
+
+/** The newest cover of the artist's albums, else the cover of an album that the artist is on. */
+const ARTIST_ARTWORK = `COALESCE(
+  (SELECT artworkPath FROM albums
+   WHERE albums.artistKey = artists.artistKey AND artworkPath IS NOT NULL
+   ORDER BY ${ARTIST_ALBUM_ORDER} LIMIT 1),
+  (SELECT artworkPath FROM albums
+   WHERE id IN (SELECT albumId FROM tracks INDEXED BY songsOfArtist
+                WHERE tracks.artistKey = artists.artistKey)
+     AND artworkPath IS NOT NULL
+   ORDER BY ${ARTIST_ALBUM_ORDER} LIMIT 1))`;
+
+export function defineArtistList({
+  searchText,
+  sortOrder,
+  isOnDeviceOnly,
+}: ListQuery): OrderedList {
+  const search = buildSearchCondition('artistKey', searchText);
+  const tracks = buildArtistTrackSelect('1', 'artists.artistKey', isOnDeviceOnly);
+  return {
+    from: 'artists',
+    condition: { sql: `${search.sql} AND EXISTS (${tracks})`, parameters: search.parameters },
+    // The scanner inserts an artist with the first track, so `rowid` follows the date added.
+    orderTerms: sortOrder === 'dateAdded' ? ['rowid DESC'] : ['sortKey', 'artistKey'],
+  };
+}
+
+export function selectArtists(
+  database: SqlDatabase,
+  query: ListQuery,
+  range: PageRange,
+): Promise<ArtistSummary[]> {
+  const tracks = buildArtistTrackSelect('1', 'artists.artistKey', query.isOnDeviceOnly);
+  const columns = `artistKey, name, ${ARTIST_ARTWORK} AS artworkPath,
+    (SELECT COUNT(*) FROM (${tracks})) AS trackCount,
+    (SELECT COUNT(*) FROM albums WHERE albums.artistKey = artists.artistKey
+       AND ${buildListedAlbumCondition(query.isOnDeviceOnly)}) AS albumCount`;
+  return selectListRows<ArtistSummary>(database, defineArtistList(query), columns, range);
+}
+
+export async function selectArtistTrackIds(
+  database: SqlDatabase,
+  artistKey: string,
+  range: PageRange,
+): Promise<string[]> {
+  const indexedColumns = `tracks.rowid AS trackRowId, tracks.year AS year, albumTitle, discNo,
+    trackNo, tracks.titleSortKey AS titleSortKey`;
+  const rows = await database.query<{ id: string }>(
+    `SELECT (SELECT id FROM tracks WHERE rowid = trackRowId) AS id
+     FROM (${buildArtistTrackSelect(indexedColumns, '?')}
+           ORDER BY ${NEWEST_ALBUM_FIRST.join(', ')} LIMIT ? OFFSET ?)`,
+    [artistKey, artistKey, range.limit, range.offset],
+  );
+  return rows.map((row) => row.id);
+}
+
+function selectListedAlbums(
+  database: SqlDatabase,
+  condition: string,
+  parameters: string[],
+): Promise<Album[]> {
+  return database.query<Album>(
+    `SELECT ${ALBUM_COLUMNS} FROM albums WHERE ${condition} AND ${buildListedAlbumCondition(false)}
+     ORDER BY ${ARTIST_ALBUM_ORDER}`,
+    parameters,
+  );
+}
+
+/** Resolves with null when the artist has no track in the library. */
+export async function selectArtistDetail(
+  database: SqlDatabase,
+  artistKey: string,
+): Promise<ArtistDetail | null> {
+  const [[artist], albums, guestAlbums] = await Promise.all([
+    database.query<Pick<ArtistSummary, 'artistKey' | 'name'> & TrackTotals>(
+      `SELECT artistKey, name, SUM(trackCount) AS trackCount, SUM(durationMs) AS durationMs,
+         SUM(remoteCount) AS remoteCount
+       FROM artists, (${buildArtistTrackSelect(TRACK_TOTALS_COLUMNS, '?')})
+       WHERE artistKey = ? AND trackCount > 0 GROUP BY artistKey`,
+      [artistKey, artistKey, artistKey],
+    ),
+    selectListedAlbums(database, 'artistKey = ?', [artistKey]),
+    selectListedAlbums(
+      database,
+      `artistKey != ? AND id IN (SELECT albumId FROM tracks INDEXED BY songsOfArtist
+                                 WHERE tracks.artistKey = ? AND isInLibrary = 1)`,
+      [artistKey, artistKey],
+    ),
+  ]);
+  if (!artist) return null;
+  const artworkPath =
+    [...albums, ...guestAlbums].find((album) => album.artworkPath !== null)?.artworkPath ?? null;
+  return { ...artist, artworkPath, albumCount: albums.length, albums, guestAlbums };
+}

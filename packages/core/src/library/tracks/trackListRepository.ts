@@ -1,0 +1,96 @@
+import { createTrackReference, type ItemReference } from '../../context';
+import {
+  buildSearchCondition,
+  countListRows,
+  selectListRows,
+  type OrderedList,
+  type SqlRow,
+} from '../../database';
+import type { PageRange, SqlDatabase } from '../../platform';
+import type { SortOrder } from '../../settings';
+import type { ListQuery } from '../ListQuery';
+import type { TrackSummary } from './Track';
+import { parseTrackSummary, TRACK_SUMMARY_COLUMNS } from './trackRepository';
+
+const IS_REMOTE_ONLY = "(sourceType = 'webdav' AND localCopyPath IS NULL)";
+
+/** Selects a `TrackTotals`. */
+export const TRACK_TOTALS_COLUMNS = `COUNT(*) AS trackCount, TOTAL(durationMs) AS durationMs,
+  TOTAL(${IS_REMOTE_ONLY}) AS remoteCount`;
+
+/** Returns the condition for a track that the library tabs show. */
+export function buildListedTrackCondition(isOnDeviceOnly: boolean): string {
+  return isOnDeviceOnly ? `isInLibrary = 1 AND NOT ${IS_REMOTE_ONLY}` : 'isInLibrary = 1';
+}
+
+export async function selectListTracks(
+  database: SqlDatabase,
+  list: OrderedList,
+  range: PageRange,
+): Promise<TrackSummary[]> {
+  const rows = await selectListRows<SqlRow<TrackSummary>>(
+    database,
+    list,
+    TRACK_SUMMARY_COLUMNS,
+    range,
+  );
+  return rows.map(parseTrackSummary);
+}
+
+export async function selectListTrackReferences(
+  database: SqlDatabase,
+  list: OrderedList,
+  range: PageRange,
+): Promise<ItemReference[]> {
+  const rows = await selectListRows<{ id: string }>(database, list, 'tracks.id', range);
+  return rows.map((row) => createTrackReference(row.id));
+}
+
+const ALBUM_ORDER_TERMS = ['albumTitle', 'discNo', 'trackNo', 'titleSortKey'];
+
+export const NEWEST_ALBUM_FIRST = ['year DESC', ...ALBUM_ORDER_TERMS] as const;
+
+const SONG_ORDERS: Record<SortOrder, { index: string; orderTerms: OrderedList['orderTerms'] }> = {
+  title: { index: 'songsInTitleOrder', orderTerms: ['titleSortKey'] },
+  artist: { index: 'songsInArtistOrder', orderTerms: ['artistSortKey', ...NEWEST_ALBUM_FIRST] },
+  year: { index: 'songsInYearOrder', orderTerms: NEWEST_ALBUM_FIRST },
+  dateAdded: { index: 'songsInAddedOrder', orderTerms: ['addedAt DESC', ...ALBUM_ORDER_TERMS] },
+};
+
+export function defineSongList(query: ListQuery): OrderedList {
+  const { index, orderTerms } = SONG_ORDERS[query.sortOrder];
+  const search = buildSearchCondition('searchKey', query.searchText);
+  return {
+    // Naming the index also fixes the order of ties, so no row appears on two pages.
+    from: `tracks INDEXED BY ${index}`,
+    condition: {
+      sql: `${buildListedTrackCondition(query.isOnDeviceOnly)} AND ${search.sql}`,
+      parameters: search.parameters,
+    },
+    orderTerms,
+  };
+}
+
+/** SQLite counts a whole table page by page, but the rows that meet a condition one by one. */
+async function countAllSongs(database: SqlDatabase): Promise<number> {
+  const [row] = await database.query<{ songCount: number }>(
+    `SELECT (SELECT COUNT(*) FROM tracks) - (SELECT COUNT(*) FROM tracks WHERE isInLibrary = 0)
+       AS songCount`,
+  );
+  return row?.songCount ?? 0;
+}
+
+export function countSongs(database: SqlDatabase, query: ListQuery): Promise<number> {
+  if (query.searchText === '' && !query.isOnDeviceOnly) return countAllSongs(database);
+  // Without a search, the count reads an index that is a fraction of the size of a sort index.
+  const index = query.searchText === '' ? 'songsByLocation' : SONG_ORDERS.title.index;
+  return countListRows(database, { ...defineSongList(query), from: `tracks INDEXED BY ${index}` });
+}
+
+export async function hasRemoteTracks(database: SqlDatabase): Promise<boolean> {
+  const rows = await database.query(
+    `SELECT 1 FROM tracks INDEXED BY songsByLocation
+     WHERE sourceType = 'webdav' AND isInLibrary = 1 LIMIT 1`,
+  );
+  return rows.length > 0;
+}

@@ -1,0 +1,2 @@
+export type { Playlist, PlaylistEntry, PlaylistSummary } from './Playlist';
+export { createPlaylistService, type PlaylistService } from './playlistService';

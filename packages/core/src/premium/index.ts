@@ -1,0 +1,2 @@
+export { assertPremium } from './assertPremium';
+export { createPremiumService, type PremiumService } from './premiumService';

@@ -1,0 +1,82 @@
+import { getErrorCode, type ErrorCode } from '../../errors';
+
+export interface ScanProgress {
+  processedCount: number;
+  /** Grows while directories are still being listed. */
+  totalCount: number;
+  fileName: string;
+}
+
+export const INITIAL_SCAN_PROGRESS: ScanProgress = {
+  processedCount: 0,
+  totalCount: 0,
+  fileName: '',
+};
+
+export interface ScanOptions {
+  signal?: AbortSignal;
+  /** Also reads files whose size and time are unchanged, because some taggers preserve both. */
+  verifiesContent?: boolean;
+  onProgress?: (progress: ScanProgress) => void;
+}
+
+interface ScanFailure {
+  path: string;
+  code: ErrorCode;
+}
+
+export interface ScanResult {
+  addedCount: number;
+  /** Tracks that were reread, renamed or moved. */
+  updatedCount: number;
+  /** Tracks that this scan found to be missing. */
+  missingCount: number;
+  duplicatePaths: string[];
+  unsupportedPaths: string[];
+  failures: ScanFailure[];
+  /** Why the scan stopped early; null when it ran to the end. Saved tracks are kept either way. */
+  interruption: ErrorCode | null;
+}
+
+/** Failures that concern one file or directory. Any other failure would recur for every file. */
+const ENTRY_FAILURE_CODES = new Set<ErrorCode>([
+  'access_denied',
+  'artwork_too_large',
+  'artwork_unreadable',
+  'audio_unreadable',
+  'directory_too_deep',
+  'file_copy_failed',
+  'file_io_failed',
+  'file_not_found',
+  'listing_invalid',
+  'listing_too_large',
+  'lyrics_too_large',
+  'redirect_refused',
+  'server_error',
+  'tags_too_large',
+  'too_many_redirects',
+]);
+
+export function createScanResult(): ScanResult {
+  return {
+    addedCount: 0,
+    updatedCount: 0,
+    missingCount: 0,
+    duplicatePaths: [],
+    unsupportedPaths: [],
+    failures: [],
+    interruption: null,
+  };
+}
+
+/** The result of a scan that `error` prevented from starting. */
+export function createInterruptedResult(error: unknown): ScanResult {
+  return { ...createScanResult(), interruption: getErrorCode(error) };
+}
+
+/** Adds `error` to `result.failures` if it concerns only `path`, and otherwise rethrows it. */
+export function recordEntryFailure(result: ScanResult, path: string, error: unknown): void {
+  const code = getErrorCode(error);
+  if (!ENTRY_FAILURE_CODES.has(code)) throw error;
+  result.failures.push({ path, code });
+}

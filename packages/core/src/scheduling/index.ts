@@ -1,0 +1,1 @@
+export { forEachInChunks, mapInChunks, processInChunks, yieldToEventLoop } from './processInChunks';

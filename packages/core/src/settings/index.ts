@@ -1,0 +1,9 @@
+export {
+  createSettingsService,
+  type LibraryTab,
+  type RepeatMode,
+  type Settings,
+  type SettingsService,
+  type SortOrder,
+} from './settingsService';
+export { measureStorageUsage } from './storageUsage';

@@ -1,0 +1,202 @@
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { createFakeMediaProxy } from '../../../../dev/mediaProxy/mediaProxy.fake';
+import {
+  buildDownloadFile,
+  createDownloadLibrary,
+  PARTIAL_BYTES,
+} from '../../../../test/harness/testDownloads';
+import {
+  dropAfterBytes,
+  ignoreRange,
+  replyWithHtml,
+  replyWithStatus,
+} from '../../../../test/webdav.fake';
+import { LinnetError } from '../errors';
+
+const TIDE = buildDownloadFile('Tide');
+
+/** Leaves a queued download with a partial file, while the phone is offline. */
+async function createInterruptedDownload() {
+  const library = await createDownloadLibrary();
+  const resumeReplies = await library.startStalledDownloads();
+  library.fakes.networkMonitor.store.setState({ isConnected: false });
+  await library.waitForStates('queued');
+  resumeReplies();
+
+  async function reconnectAndFinish() {
+    library.fakes.networkMonitor.store.setState({ isConnected: true });
+    await library.waitForStates('done');
+    return library.readLocalCopy();
+  }
+  return { ...library, reconnectAndFinish };
+}
+
+describe('resuming', () => {
+  it('requests the remaining bytes with If-Range', async () => {
+    const { server, reconnectAndFinish } = await createInterruptedDownload();
+
+    await reconnectAndFinish();
+
+    const { headers } = server.requests.filter(({ method }) => method === 'GET').at(-1) ?? {};
+    expect(headers).toMatchObject({
+      range: `bytes=${PARTIAL_BYTES}-`,
+      'if-range': expect.any(String),
+    });
+  });
+
+  it('joins the parts into the original file', async () => {
+    const { reconnectAndFinish } = await createInterruptedDownload();
+
+    expect((await reconnectAndFinish()).equals(TIDE)).toBe(true);
+  });
+
+  it('starts again when the file changed in between', async () => {
+    const { server, reconnectAndFinish } = await createInterruptedDownload();
+    const remaster = buildDownloadFile('Tide', 'remaster');
+    server.writeFile('Tide.flac', remaster);
+
+    expect((await reconnectAndFinish()).equals(remaster)).toBe(true);
+  });
+
+  it('starts again when the server ignores Range', async () => {
+    const { server, reconnectAndFinish } = await createInterruptedDownload();
+    server.addFault({ method: 'GET' }, ignoreRange);
+
+    expect((await reconnectAndFinish()).equals(TIDE)).toBe(true);
+  });
+
+  it('finishes although every connection drops', async () => {
+    const { server, startDownloads, waitForStates, readLocalCopy } = await createDownloadLibrary();
+    server.addFault({ method: 'GET' }, dropAfterBytes(1.2 * PARTIAL_BYTES));
+
+    await startDownloads();
+
+    await waitForStates('done');
+    expect((await readLocalCopy()).equals(TIDE)).toBe(true);
+  });
+
+  it('continues in the foreground after iOS suspended the app', async () => {
+    const { fakes, startStalledDownloads, waitForStates, listDownloads } =
+      await createDownloadLibrary();
+    const resumeReplies = await startStalledDownloads();
+    fakes.backgroundTasks.expireTasks();
+    await waitForStates('queued');
+    resumeReplies();
+
+    fakes.appLifecycle.setForeground(true);
+
+    await expect.poll(listDownloads).toMatchObject([{ state: 'done' }]);
+  });
+});
+
+describe('waiting', () => {
+  it('queues a download when the phone moves to unapproved mobile data', async () => {
+    const { fakes, startStalledDownloads, listDownloads } = await createDownloadLibrary();
+    await startStalledDownloads();
+
+    fakes.networkMonitor.store.setState({ isCellular: true });
+
+    await expect.poll(listDownloads).toMatchObject([{ state: 'queued' }]);
+  });
+
+  it('queues a download when the server becomes unreachable', async () => {
+    const { server, getServerStatus, startStalledDownloads, listDownloads } =
+      await createDownloadLibrary();
+    await startStalledDownloads();
+
+    server.setReachable(false);
+
+    await expect.poll(getServerStatus).toBe('unreachable');
+    await expect.poll(listDownloads).toMatchObject([{ state: 'queued' }]);
+  });
+
+  it('queues a download when the server stalls until the timeout', async () => {
+    const { server, trackIds, relaunchCore, listDownloads } = await createDownloadLibrary();
+    const mediaProxy = createFakeMediaProxy({ timeoutMs: 200 });
+    onTestFinished(mediaProxy.close);
+    const { downloads, servers } = await relaunchCore({ mediaProxy });
+    server.addFault({}, () => new Promise(() => undefined));
+
+    await downloads.startDownloads(await downloads.planDownloads(trackIds));
+
+    await expect.poll(() => servers.store.getState().servers[0].status).toBe('unreachable');
+    await expect.poll(listDownloads).toMatchObject([{ state: 'queued' }]);
+  });
+
+  it('queues a download when the password is rejected', async () => {
+    const { server, getServerStatus, startDownloads, listDownloads } =
+      await createDownloadLibrary();
+    server.account.password = 'changed';
+
+    await startDownloads();
+
+    await expect.poll(getServerStatus).toBe('auth_failed');
+    await expect.poll(listDownloads).toMatchObject([{ state: 'queued' }]);
+  });
+});
+
+describe('failing', () => {
+  it.each([
+    ['403', replyWithStatus(403), 'access_denied'],
+    ['404', replyWithStatus(404), 'file_not_found'],
+    ['503', replyWithStatus(503), 'server_error'],
+    ['an HTML page', replyWithHtml, 'server_error'],
+  ])('gives the cause when the server answers with %s', async (_, fault, error) => {
+    const { server, startDownloads, listDownloads } = await createDownloadLibrary();
+    server.addFault({ method: 'GET' }, fault);
+
+    await startDownloads();
+
+    await expect.poll(listDownloads).toEqual([{ state: 'failed', error }]);
+  });
+
+  it('keeps no file when the downloader silently wrote too few bytes', async () => {
+    const { fakes, storage, startDownloads, waitForStates } = await createDownloadLibrary();
+    vi.spyOn(fakes.fileDownloader, 'downloadFile').mockImplementation(async ({ path }) => {
+      await storage.writeFile(path, 'short');
+      return { status: 200, headers: {} };
+    });
+
+    await startDownloads();
+
+    await waitForStates('failed');
+    expect(storage.listNames('downloads')).toEqual([]);
+  });
+
+  it('deletes the partial file when the disk fills up during the transfer', async () => {
+    const { fakes, storage, startDownloads, listDownloads } = await createDownloadLibrary();
+    vi.spyOn(fakes.fileDownloader, 'downloadFile').mockImplementation(async ({ path }) => {
+      await storage.writeFile(path, 'partial');
+      throw new LinnetError('storage_full', 'the write failed with ENOSPC');
+    });
+
+    await startDownloads();
+
+    await expect.poll(listDownloads).toEqual([{ state: 'failed', error: 'storage_full' }]);
+    expect(storage.listNames('downloads')).toEqual([]);
+  });
+
+  it('leaves the server status unchanged after a loopback failure', async () => {
+    const { fakes, getServerStatus, startDownloads, waitForStates } = await createDownloadLibrary();
+    vi.spyOn(fakes.fileDownloader, 'downloadFile').mockRejectedValue(
+      new LinnetError('transfer_interrupted', 'the listener is closed'),
+    );
+
+    await startDownloads();
+
+    await waitForStates('failed');
+    expect(getServerStatus()).toBe('ok');
+  });
+
+  it('completes on retry', async () => {
+    const { server, startDownloads, waitForStates, listDownloads } = await createDownloadLibrary();
+    const removeFault = server.addFault({ method: 'GET' }, replyWithStatus(503));
+    await startDownloads();
+    await waitForStates('failed');
+    removeFault();
+
+    await startDownloads();
+
+    await expect.poll(listDownloads).toEqual([{ state: 'done', error: null }]);
+  });
+});
