@@ -17,6 +17,37 @@ const UI_DIRECTORIES = [
   'stores',
   'theme',
 ].map((name) => `${APP}/${name}`);
+/** A directory of core imports only from the rows below its own, and only their entry points. */
+const CORE_LAYERS = [
+  ['backup', 'home'],
+  ['playback'],
+  ['transfers'],
+  ['scanner'],
+  ['playlists'],
+  ['items'],
+  ['library', 'radio'],
+  ['sources'],
+  ['premium'],
+  ['context'],
+  ['tags', 'lyrics', 'settings'],
+  ['database'],
+  ['platform', 'errors', 'text', 'scheduling'],
+];
+const CORE_ZONES = CORE_LAYERS.flatMap((layer, index) =>
+  layer.map((name) => ({
+    target: `${CORE}/${name}`,
+    from: CORE,
+    except: [
+      `./${name}`,
+      ...CORE_LAYERS.slice(index + 1)
+        .flat()
+        .map((lowerName) => `./${lowerName}/index.ts`),
+    ],
+  })),
+);
+const APP_ENTRY_POINTS = CORE_LAYERS.flat()
+  .filter((name) => name !== 'database')
+  .map((name) => `./${name}/index.ts`);
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
 export default defineConfig(
@@ -54,16 +85,16 @@ export default defineConfig(
             { target: './packages', from: './apps' },
             {
               target: [...UI_DIRECTORIES, `${APP}/App.tsx`],
-              from: [`${APP}/platform`, `${CORE}/database`],
+              from: `${APP}/platform`,
+            },
+            {
+              target: ['./apps', './packages/media-proxy'],
+              from: CORE,
+              except: ['./createCore.ts', ...APP_ENTRY_POINTS],
             },
             { target: `${APP}/stores`, from: [`${APP}/screens`, `${APP}/components`] },
             { target: `${APP}/components`, from: `${APP}/screens` },
-            {
-              target: `${CORE}/database`,
-              from: CORE,
-              except: ['./database', './errors', './model', './platform', './text'],
-            },
-            { target: `${CORE}/platform`, from: CORE, except: ['./errors', './platform'] },
+            ...CORE_ZONES,
           ],
         },
       ],

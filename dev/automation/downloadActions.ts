@@ -6,9 +6,9 @@ export function downloadSongs(page: Page, searchText: string): Promise<void> {
   return page.evaluate(
     async (query) => {
       const { downloads, library } = await window.linnet.loadCore();
-      const tracks = await library.listSongs(query, {
+      const tracks = await library.listTracks(query, {
         offset: 0,
-        limit: await library.countSongs(query),
+        limit: await library.countTracks(query),
       });
       await downloads.startDownloads(
         await downloads.planDownloads(tracks.map((track) => track.id)),

@@ -50,9 +50,9 @@ export function searchSongs(page: Page, searchText = ''): Promise<ItemReference[
   return page.evaluate(
     async (query) => {
       const { library } = await window.linnet.loadCore();
-      return library.listSongReferences(query, {
+      return library.listTrackReferences(query, {
         offset: 0,
-        limit: await library.countSongs(query),
+        limit: await library.countTracks(query),
       });
     },
     { ...DEFAULT_LIST_QUERY, searchText },

@@ -7,8 +7,8 @@ export function findSongsByTitle(page: Page, titles: string[]): Promise<ItemRefe
   return page.evaluate(
     async ([songTitles, query]) => {
       const { library } = await window.linnet.loadCore();
-      const limit = await library.countSongs(query);
-      const songs = await library.listSongs(query, { offset: 0, limit });
+      const limit = await library.countTracks(query);
+      const songs = await library.listTracks(query, { offset: 0, limit });
       return songTitles
         .flatMap((title) => songs.filter((song) => song.title === title))
         .map(({ id }) => ({ itemType: 'track' as const, itemId: id }));

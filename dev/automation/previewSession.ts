@@ -65,7 +65,7 @@ export async function setPhoneSize(
 async function waitForFolderScans(page: Page): Promise<void> {
   const core = await page.evaluateHandle(() => window.linnet.loadCore());
   await page.waitForFunction(
-    ({ folders }) => folders.store.getState().folders.every(({ status }) => status === 'ready'),
+    ({ roots }) => !Object.values(roots.progressStore.getState()).some(Boolean),
     core,
   );
 }

@@ -16,7 +16,7 @@ export function connectToServer(
 ): Promise<string> {
   return page.evaluate(
     async ({ draft, paths }) => {
-      const { servers } = await window.linnet.loadCore();
+      const { roots, servers } = await window.linnet.loadCore();
       // tsx wraps a named arrow function in a helper that the page lacks, so these are methods.
       const prompts = {
         confirmCertificate() {
@@ -27,7 +27,7 @@ export function connectToServer(
         },
       };
       const { id } = await servers.addServer(draft, { prompts });
-      for (const path of paths) await servers.scanRoots.addRoot(id, { path, documentId: null });
+      for (const path of paths) await roots.addServerDirectory(id, { path, documentId: null });
       return id;
     },
     { draft: { name, url, username, password }, paths: scanPaths },

@@ -1,8 +1,6 @@
 // Together, these reach every third-party dependency of core.
 import { createCore } from '@linnet/core';
 import type { PlatformServices } from '@linnet/core/platform';
-import { decodeText, parseHttpUrl } from '@linnet/core/text';
-import { parseMultistatus } from '../../packages/core/src/sources/webdav/protocol/parseMultistatus';
 
 export { decodeText } from '@linnet/core/text';
 export { parseHttpUrl } from '@linnet/core/text';
@@ -10,11 +8,12 @@ export { parseMultistatus } from '../../packages/core/src/sources/webdav/protoco
 
 export async function scanDirectory(services: PlatformServices, bookmark: string): Promise<object> {
   const core = await createCore(services);
-  const { addedCount, interruption } = await core.folders.addFolder({ bookmark });
+  const { addedCount, interruption } = await core.roots.addFolder({ bookmark });
   if (addedCount === 0) throw new Error(`the scan of ${bookmark} added no track`);
   const database = await services.openDatabase();
   const tracks = await database.query(
-    `SELECT path, contentHash, title, artist, durationMs, artworkPath FROM tracks ORDER BY path`,
+    `SELECT path, contentHash, title, artist, durationMs, artworkPath, audioKey, searchKey
+    FROM tracks JOIN files ON files.id = fileId ORDER BY path`,
   );
   return { addedCount, interruption, tracks };
 }

@@ -58,7 +58,8 @@ export async function openSqlJsDatabase(filePath?: string): Promise<SqlJsDatabas
       for (const { sql, parameters = [] } of statements) database.run(sql, [...parameters]);
       database.run('COMMIT');
     } catch (error) {
-      database.run('ROLLBACK');
+      // SQLite ends the transaction itself on a full disk. A savepoint then opens a new one.
+      database.run('SAVEPOINT failure; ROLLBACK');
       throw error;
     }
   }

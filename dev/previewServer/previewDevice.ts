@@ -90,10 +90,8 @@ export async function openPreviewDevice(
         return targetDirectory;
       },
       async installDemoMusic() {
-        const { folders } = await createCore(
-          createNodeServices(storageDirectory, services.database),
-        );
-        await folders.addFolder({ bookmark: await services.host.copyDemoMusic() });
+        const { roots } = await createCore(createNodeServices(storageDirectory, services.database));
+        await roots.addFolder({ bookmark: await services.host.copyDemoMusic() });
       },
       downloadFile(request) {
         const abortController = new AbortController();

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { encodeUint32, FRONT_COVER } from './buildId3Tag';
 
 const SAMPLE_RATE = 44_100;
@@ -7,7 +8,7 @@ const LAST_BLOCK_FLAG = 0x80;
 interface FlacOptions {
   durationMs?: number;
   cover?: Uint8Array;
-  /** Follows the metadata in place of audio frames. Different content is a different recording. */
+  /** Follows the metadata in place of audio frames. Without it, the file has no `audioKey`. */
   audio?: Uint8Array | string;
 }
 
@@ -15,7 +16,7 @@ function encodeBlock(type: number, body: Buffer) {
   return Buffer.concat([Buffer.of(type), encodeUint32(body.length).subarray(1), body]);
 }
 
-function encodeStreamInfo(durationMs: number) {
+function encodeStreamInfo(durationMs: number, audio: FlacOptions['audio']) {
   const body = Buffer.alloc(34);
   const sampleCount = BigInt(Math.round((durationMs * SAMPLE_RATE) / 1000));
   body.writeUInt16BE(4096, 0);
@@ -25,6 +26,7 @@ function encodeStreamInfo(durationMs: number) {
     (BigInt(SAMPLE_RATE) << 44n) | (1n << 41n) | (15n << 36n) | sampleCount,
     10,
   );
+  if (audio !== undefined) hash('md5', audio, 'buffer').copy(body, 18);
   return body;
 }
 
@@ -57,14 +59,14 @@ export function encodeFlacPicture(image: Uint8Array) {
 /** Builds a FLAC file that has valid metadata but does not play. `tags` are Vorbis comments. */
 export function buildFlacFile(
   tags: Record<string, string | number> = {},
-  { durationMs = 180_000, cover, audio = 'audio' }: FlacOptions = {},
+  { durationMs = 180_000, cover, audio }: FlacOptions = {},
 ) {
   return Buffer.concat([
     Buffer.from('fLaC'),
-    encodeBlock(BLOCK_TYPES.streamInfo, encodeStreamInfo(durationMs)),
+    encodeBlock(BLOCK_TYPES.streamInfo, encodeStreamInfo(durationMs, audio)),
     encodeBlock(BLOCK_TYPES.comments, encodeComments(tags)),
     cover ? encodeBlock(BLOCK_TYPES.picture, encodeFlacPicture(cover)) : Buffer.alloc(0),
     encodeBlock(BLOCK_TYPES.padding | LAST_BLOCK_FLAG, Buffer.alloc(16)),
-    Buffer.from(audio),
+    Buffer.from(audio ?? 'audio'),
   ]);
 }

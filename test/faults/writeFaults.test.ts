@@ -54,7 +54,7 @@ const prepareScan: PrepareOperation = async () => {
   await library.directory.movePath('b.flac', 'Moved/b.flac');
   return {
     ...library,
-    runOperation: (core) => core.folders.rescanAllFolders(),
+    runOperation: (core) => core.roots.rescanFolders(),
     expectedTitles: ['Tide', 'Wren'],
   };
 };

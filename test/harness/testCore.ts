@@ -41,21 +41,21 @@ export async function createTestCore({
 export async function createTestLibrary(files: FileTree, options?: TestCoreOptions) {
   const testCore = await createTestCore(options);
   const directory = await createTestDirectory(files);
-  const scanResult = await testCore.core.folders.addFolder(directory);
+  const scanResult = await testCore.core.roots.addFolder(directory);
   const folderId = testCore.core.folders.store.getState().folders[0].id;
   return {
     ...testCore,
     directory,
     folderId,
     scanResult,
-    rescanFolder: () => testCore.core.folders.rescanFolder(folderId),
+    rescanFolder: () => testCore.core.roots.rescanRoot(folderId),
   };
 }
 
 /** Returns every listed track in title order. */
 export async function listTracks({ library }: Core) {
-  const limit = await library.countSongs(DEFAULT_LIST_QUERY);
-  const summaries = await library.listSongs(DEFAULT_LIST_QUERY, { offset: 0, limit });
+  const limit = await library.countTracks(DEFAULT_LIST_QUERY);
+  const summaries = await library.listTracks(DEFAULT_LIST_QUERY, { offset: 0, limit });
   const tracks = await Promise.all(summaries.map(({ id }) => library.getTrack(id)));
   return tracks.filter((track) => track !== null);
 }
@@ -66,7 +66,7 @@ export async function listTitles(core: Core) {
 
 export async function listMissingPaths({ database }: { database: SqlDatabase }) {
   const rows = await database.query<{ path: string }>(
-    'SELECT path FROM tracks WHERE missing = 1 ORDER BY path',
+    'SELECT path FROM tracks JOIN files ON files.id = fileId WHERE missing = 1 ORDER BY path',
   );
   return rows.map(({ path }) => path);
 }

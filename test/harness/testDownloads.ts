@@ -9,7 +9,7 @@ import { createRemoteLibrary } from './testServer';
 export const PARTIAL_BYTES = 100_000;
 
 /** Builds a file of about 300 kB. Each `fillText` gives other content of the same size. */
-export function buildDownloadFile(title: string, fillText = 'recording') {
+export function buildDownloadFile(title: string, fillText = title) {
   return buildFlacFile({ title }, { audio: Buffer.alloc(3 * PARTIAL_BYTES, fillText) });
 }
 
@@ -22,7 +22,7 @@ export async function createDownloadLibrary(titles = ['Tide']) {
   const trackIds = (await listTracks(core)).map((track) => track.id);
   const listDownloads = () =>
     database.query<{ state: DownloadState; error: string | null }>(
-      'SELECT state, error FROM downloads ORDER BY state',
+      'SELECT state, error FROM localCopies ORDER BY state',
     );
   const startDownloads = async () =>
     core.downloads.startDownloads(await core.downloads.planDownloads(trackIds));

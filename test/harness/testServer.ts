@@ -60,9 +60,9 @@ export async function createConnectedServer(files?: FileTree, options?: TestServ
 /** Like `createConnectedServer`, with the whole server added to the library. */
 export async function createRemoteLibrary(files: FileTree, options?: TestServerOptions) {
   const connectedServer = await createConnectedServer(files, options);
-  const { scanRoots } = connectedServer.core.servers;
-  const scanResult = await scanRoots.addRoot(connectedServer.serverId, SOURCE_ROOT);
-  const rootId = scanRoots.store.getState().roots[0].id;
+  const { roots } = connectedServer.core;
+  const scanResult = await roots.addServerDirectory(connectedServer.serverId, SOURCE_ROOT);
+  const rootId = roots.store.getState().roots[0].id;
   connectedServer.server.requests.length = 0;
-  return { ...connectedServer, scanResult, rootId, rescanRoot: () => scanRoots.rescanRoot(rootId) };
+  return { ...connectedServer, scanResult, rootId, rescanRoot: () => roots.rescanRoot(rootId) };
 }

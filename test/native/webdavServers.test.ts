@@ -65,7 +65,7 @@ describe.each(['apache', 'nginx', 'lighttpd', 'rclone'] as const)(
       const testCore = await createTestCore({ isPremium: true, services: { mediaProxy } });
       const draft = { ...server, name: programName, url: server.url.slice(0, -1) };
       const savedServer = await testCore.core.servers.addServer(draft, answerPrompts(true));
-      const scanServer = () => testCore.core.servers.scanRoots.addRoot(savedServer.id, SOURCE_ROOT);
+      const scanServer = () => testCore.core.roots.addServerDirectory(savedServer.id, SOURCE_ROOT);
       return { ...testCore, directory, server, mediaProxy, draft, savedServer, scanServer };
     }
 
@@ -90,7 +90,7 @@ describe.each(['apache', 'nginx', 'lighttpd', 'rclone'] as const)(
     it('lists the unusual names without the system entries', async () => {
       const { core, savedServer } = await connectToServer();
 
-      const { directories, trackFiles } = await core.servers.listDirectory(
+      const { directories, trackFiles } = await core.remoteBrowser.listDirectory(
         savedServer.id,
         SOURCE_ROOT,
       );

@@ -1,3 +1,4 @@
+import { ITEM_REFERENCE_COLUMNS } from '@linnet/core/context';
 import fc from 'fast-check';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { advanceTime, TEN_TITLES } from '../harness/testPlayback';
@@ -91,7 +92,7 @@ describe.each(['android', 'ios'] as const)('on %s', (operatingSystem) => {
   async function assertAfterRandomSteps(numRuns: number, checkInvariant: (app: App) => unknown) {
     const app = await startPhonePlayback(operatingSystem);
     onTestFinished(() => void vi.restoreAllMocks());
-    await app.updateTracks(['B', 'C'], "format = 'APE', codec = 'APE'");
+    await app.updateTracks(['B', 'C'], "format = 'APE'");
     await app.updateTracks(['F'], 'missing = 1');
     const property = fc.asyncProperty(
       fc.array(stepArbitrary, { maxLength: 20, size: 'max' }),
@@ -123,7 +124,7 @@ describe.each(['android', 'ios'] as const)('on %s', (operatingSystem) => {
   it('always saves the queue that it shows', () =>
     assertAfterRandomSteps(50, async (app) => {
       const rows = await app.database.query(
-        'SELECT entryId, itemType, itemId FROM queueEntries ORDER BY position',
+        `SELECT entryId, ${ITEM_REFERENCE_COLUMNS} FROM queueEntries ORDER BY position`,
       );
 
       expect(rows).toEqual(app.playback.queueStore.getState().entries);

@@ -26,14 +26,14 @@ async function createLibrary(lyricsText: string) {
     ...services,
     streamProbe: createFakeStreamProbe({ [STATION_URL]: {} }),
   });
-  await core.folders.addFolder({ bookmark: musicPath });
+  await core.roots.addFolder({ bookmark: musicPath });
   return { core, services };
 }
 
 /** Renders the app on fake timers with Alder, Birch and Cedar queued, and opens Now Playing. */
 export async function renderPlayer({ lyricsText = '' } = {}) {
   const { core, services } = await createLibrary(lyricsText);
-  const songs = await core.library.listSongReferences(DEFAULT_LIST_QUERY, {
+  const songs = await core.library.listTrackReferences(DEFAULT_LIST_QUERY, {
     offset: 0,
     limit: SONG_TITLES.length,
   });

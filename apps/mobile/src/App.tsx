@@ -9,7 +9,8 @@ import { ErrorState } from './components/ui/ErrorState';
 import { ToastHost } from './components/ui/ToastHost';
 import { NativeUiContext, useNativeUi, type NativeUi } from './hooks/useNativeUi';
 import { RootNavigator } from './navigation/RootNavigator';
-import type { LoadCore } from './stores/coreLoader';
+import { MigrationScreen } from './screens/MigrationScreen';
+import { useMigrationStore, type LoadCore } from './stores/coreLoader';
 import { CoreProvider } from './stores/CoreProvider';
 import { useSettings } from './stores/useSettings';
 import { PALETTES } from './theme/palettes';
@@ -58,6 +59,8 @@ interface AppProps {
 export function App({ loadCore, nativeUi }: AppProps): ReactNode {
   const [launch, setLaunch] = useState<LaunchState>({ step: 'loading' });
 
+  const { migration } = useMigrationStore();
+
   useEffect(() => {
     if (launch.step !== 'loading') return;
     loadCore().then(
@@ -76,6 +79,7 @@ export function App({ loadCore, nativeUi }: AppProps): ReactNode {
             </CoreProvider>
           ) : (
             <ThemedRoot theme="system">
+              {launch.step === 'loading' && migration && <MigrationScreen {...migration} />}
               {launch.step === 'failed' && (
                 <ErrorState
                   title="Your library couldn’t be opened"

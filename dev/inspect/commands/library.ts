@@ -1,37 +1,35 @@
-// Usage: inspect library DIRECTORY_OR_URL [--database FILE] [--fingerprint SHA256]
+// Usage: inspect library DIRECTORY_OR_URL [--database FILE] [--fingerprint SHA256] [--search TEXT]
 // A URL carries its credentials. --fingerprint trusts a self-signed certificate.
 import { statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { createCore, type Core } from '@linnet/core';
 import { getErrorCode } from '@linnet/core/errors';
-import { selectTrack, type Album, type Track } from '@linnet/core/library';
-import type { SqlDatabase } from '@linnet/core/platform';
 import type { ScanResult } from '@linnet/core/scanner';
 import { SOURCE_ROOT, type ConnectionPrompts } from '@linnet/core/sources';
 import { parseServerAddress } from '../../../packages/core/src/sources/webdav/servers/serverAddress';
 import { runWithServices } from '../../node/runWithServices';
+import { describeLibrary, type LibraryContents } from '../describeLibrary';
 import { openSqlJsDatabase } from '../../node/sqlJsDatabase';
 
-const USAGE = 'usage: library DIRECTORY_OR_URL [--database FILE] [--fingerprint SHA256]';
+const USAGE =
+  'usage: library DIRECTORY_OR_URL [--database FILE] [--fingerprint SHA256] [--search TEXT]';
 
-interface LibraryReport {
-  tracks: Track[];
-  albums: Album[];
+interface ScanReport {
   unsupportedPaths: string[];
   scanDurationMs: number;
 }
 
 type RunScan = () => Promise<ScanResult>;
 
-function prepareDirectoryScan({ folders }: Core, directory: string): RunScan {
+function prepareDirectoryScan({ roots }: Core, directory: string): RunScan {
   if (!statSync(directory, { throwIfNoEntry: false })?.isDirectory())
     throw new Error(`${directory} is not a directory`);
-  return () => folders.addFolder({ bookmark: resolve(directory) });
+  return () => roots.addFolder({ bookmark: resolve(directory) });
 }
 
 async function prepareServerScan(
-  { servers, settings }: Core,
+  { roots, servers, settings }: Core,
   url: string,
   fingerprint = '',
 ): Promise<RunScan> {
@@ -53,7 +51,7 @@ async function prepareServerScan(
     const { id } = await (savedServer
       ? servers.editServer(savedServer.id, draft, { prompts })
       : servers.addServer(draft, { prompts }));
-    return () => servers.scanRoots.addRoot(id, SOURCE_ROOT);
+    return () => roots.addServerDirectory(id, SOURCE_ROOT);
   } catch (cause) {
     const code = getErrorCode(cause);
     const hint = code === 'certificate_untrusted' ? '; pass it as --fingerprint to trust it' : '';
@@ -61,30 +59,25 @@ async function prepareServerScan(
   }
 }
 
-async function scanLibrary(database: SqlDatabase, runScan: RunScan): Promise<LibraryReport> {
+async function scanLibrary(runScan: RunScan): Promise<ScanReport> {
   const startTimeMs = performance.now();
   const { interruption, failures, unsupportedPaths } = await runScan();
   const scanDurationMs = Math.round(performance.now() - startTimeMs);
   if (interruption) throw new Error(`the scan stopped with ${interruption}`);
   for (const { path, code } of failures) console.error(`inspect: warning: ${code}: ${path}`);
 
-  const trackRows = await database.query<{ id: string }>('SELECT id FROM tracks ORDER BY path');
-  const tracks = await Promise.all(trackRows.map(({ id }) => selectTrack(database, id)));
-  return {
-    tracks: tracks.filter((track) => track !== null),
-    albums: await database.query<Album>(
-      'SELECT id, title, albumArtist, year, artworkPath FROM albums ORDER BY titleSortKey, year',
-    ),
-    unsupportedPaths: unsupportedPaths.toSorted(),
-    scanDurationMs,
-  };
+  return { unsupportedPaths: unsupportedPaths.toSorted(), scanDurationMs };
 }
 
-export async function runCommand(args: string[]): Promise<LibraryReport> {
+export async function runCommand(args: string[]): Promise<LibraryContents & ScanReport> {
   const { values: options, positionals } = parseArgs({
     args,
     allowPositionals: true,
-    options: { database: { type: 'string' }, fingerprint: { type: 'string' } },
+    options: {
+      database: { type: 'string' },
+      fingerprint: { type: 'string' },
+      search: { type: 'string' },
+    },
   });
   const [target] = positionals;
   if (target === undefined || positionals.length > 1) throw new Error(USAGE);
@@ -95,8 +88,8 @@ export async function runCommand(args: string[]): Promise<LibraryReport> {
     const runScan = target.includes('://')
       ? await prepareServerScan(core, target, options.fingerprint)
       : prepareDirectoryScan(core, target);
-    const report = await scanLibrary(database, runScan);
+    const report = await scanLibrary(runScan);
     if (options.database) database.saveToFile(options.database);
-    return report;
+    return { ...(await describeLibrary(core, options.search)), ...report };
   }).finally(database.close);
 }

@@ -7,20 +7,22 @@ import type { Core } from '@linnet/core';
 import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
 import { parseLyrics, type Lyrics } from '@linnet/core/lyrics';
 import type { PickedFile } from '@linnet/core/platform';
-import { pairSidecars } from '@linnet/core/sources';
+import { createLyricsLookup } from '@linnet/core/sources';
 import { isAudioFileName, MAX_LYRICS_BYTES } from '@linnet/core/tags';
 import { decodeText } from '@linnet/core/text';
 import { runWithPremiumCore } from '../../node/runWithPremiumCore';
 
 async function pickAudioWithSidecar(audioPath: string): Promise<PickedFile[]> {
   const directoryPath = dirname(audioPath);
-  const siblingNames = (await readdir(directoryPath)).filter((name) => !isAudioFileName(name));
-  const files = [basename(audioPath), ...siblingNames].map((name) => ({
+  const audioName = basename(audioPath);
+  const lyrics = createLyricsLookup(await readdir(directoryPath, { withFileTypes: true }))(
+    audioName,
+  );
+  return (lyrics ? [audioName, lyrics.name] : [audioName]).map((name) => ({
     name,
     uri: pathToFileURL(join(directoryPath, name)).href,
     size: null,
   }));
-  return pairSidecars(files).flatMap(({ audio, lyrics }) => (lyrics ? [audio, lyrics] : [audio]));
 }
 
 /** Imports the file into an empty library, so that the scanner chooses the source. */
@@ -28,7 +30,7 @@ async function readAudioLyrics({ scanner, library }: Core, audioPath: string): P
   const result = await scanner.importFiles(await pickAudioWithSidecar(audioPath));
   const failure = result.failures.find(({ code }) => !code.startsWith('artwork_'));
   if (failure) throw new Error(`reading ${failure.path} failed with ${failure.code}`);
-  const [song] = await library.listSongs(DEFAULT_LIST_QUERY, { offset: 0, limit: 1 });
+  const [song] = await library.listTracks(DEFAULT_LIST_QUERY, { offset: 0, limit: 1 });
   if (!song) throw new Error(`${audioPath} was skipped: ${result.interruption ?? 'system file'}`);
   return (await library.getTrack(song.id))?.lyricsText ?? '';
 }

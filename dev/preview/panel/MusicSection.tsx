@@ -4,7 +4,7 @@ import { connectToDevice } from '../deviceClient';
 import type { PreviewHandle } from '../previewServices';
 
 async function addDemoMusic(core: Core): Promise<void> {
-  await core.folders.addFolder({ bookmark: await connectToDevice('host').copyDemoMusic() });
+  await core.roots.addFolder({ bookmark: await connectToDevice('host').copyDemoMusic() });
 }
 
 function resetDevice(): void {

@@ -133,8 +133,8 @@ export function captureServerDetails(tools: ScenarioTools): Promise<void> {
   return runWithServer(tools, async ({ page, server, capture }) => {
     const serverId = await connectToServer(page, server, { scanPaths: ['Ana Marlow', '林小满'] });
     await page.evaluate(async (id) => {
-      const { downloads, servers } = await window.linnet.loadCore();
-      const tracks = await servers.getTracksByPath(id, 'Ana Marlow/Low Tide');
+      const { downloads, library } = await window.linnet.loadCore();
+      const tracks = await library.getTracksByPath(id, 'Ana Marlow/Low Tide');
       await downloads.startDownloads(
         await downloads.planDownloads([...tracks.values()].map((track) => track.id)),
       );

@@ -1,7 +1,7 @@
 import { createNanoEvents } from 'nanoevents';
 import { createStore } from 'zustand/vanilla';
 import { getChangedTopics, type CoreContext, type CoreEvents } from './context';
-import { createWriteQueue, enlargePageCache, migrateDatabase } from './database';
+import { createWriteQueue, migrateDatabase } from './database';
 import {
   createAvailabilityStore,
   createItemService,
@@ -22,17 +22,23 @@ import { createPremiumService, type PremiumService } from './premium';
 import { createRadioService, type RadioService } from './radio';
 import {
   createCleanupService,
-  createFolderService,
+  createRemoteBrowser,
+  createRootService,
   createScannerService,
+  reindexTracks,
+  startOutdatedFileRereads,
   type CleanupService,
-  type FolderService,
+  type ReindexProgress,
+  type RemoteBrowser,
+  type RootService,
   type ScannerService,
 } from './scanner';
 import { createSettingsService } from './settings';
 import {
-  createImportedSource,
+  createFolderService,
   createServerService,
-  type GetTrackSource,
+  createSourceLookup,
+  type FolderService,
   type ServerService,
 } from './sources';
 import { createDownloadService, type DownloadService } from './transfers';
@@ -48,23 +54,31 @@ export interface Core extends Omit<CoreContext, 'database'> {
   playlists: PlaylistService;
   premium: PremiumService;
   radio: RadioService;
+  remoteBrowser: RemoteBrowser;
+  roots: RootService;
   scanner: ScannerService;
   servers: ServerService;
   /** Runs the launch work that no screen waits for. A failure becomes a `backgroundFailure` event. */
   runLaunchTasks: () => Promise<void>;
 }
 
-async function createContext(services: PlatformServices): Promise<CoreContext> {
+/** Called only while stored data is migrated. `progress` is null until the amount of work is known. */
+export type MigrationListener = (progress: ReindexProgress | null) => void;
+
+async function createContext(
+  services: PlatformServices,
+  onMigrationProgress?: MigrationListener,
+): Promise<CoreContext> {
   const [connection, settings] = await Promise.all([
     services.openDatabase(),
     createSettingsService(services.keyValueStore),
   ]);
-  await migrateDatabase(connection);
-  await enlargePageCache(connection);
+  await migrateDatabase(connection, () => onMigrationProgress?.(null));
   const events = createNanoEvents<CoreEvents>();
   const database = createWriteQueue(connection, (tables) => {
     for (const topic of getChangedTopics(tables)) events.emit('dataChanged', topic);
   });
+  await reindexTracks(database, onMigrationProgress);
   const network = createStore<NetworkState>(() => ({ isConnected: true, isCellular: false }));
   services.networkMonitor.subscribe((state) => network.setState(state));
   return { services, database, settings, network, events };
@@ -77,44 +91,48 @@ async function deleteTemporaryFiles(fileStorage: FileStorage): Promise<void> {
 }
 
 /** Opens the database and connects the feature services. */
-export async function createCore(services: PlatformServices): Promise<Core> {
+export async function createCore(
+  services: PlatformServices,
+  onMigrationProgress?: MigrationListener,
+): Promise<Core> {
   const [context] = await Promise.all([
-    createContext(services),
+    createContext(services, onMigrationProgress),
     deleteTemporaryFiles(services.fileStorage),
   ]);
   const { events, settings, network } = context;
   const premium = createPremiumService(context);
-  const scanner = createScannerService(context);
   const [folders, servers] = await Promise.all([
-    createFolderService(context, scanner),
-    createServerService({ ...context, scanner }),
+    createFolderService(context),
+    createServerService(context),
   ]);
+  const getSource = createSourceLookup(services.fileStorage, folders, servers);
+  const scanner = createScannerService(context, getSource);
+  const rootDependencies = { ...context, folders, getSource, scanner, servers };
+  const roots = await createRootService(rootDependencies);
   const radio = createRadioService(context);
   const availability = createAvailabilityStore(context, folders, servers);
 
-  const getTrackSource: GetTrackSource = ({ sourceType, sourceId }) => {
-    if (sourceId === null) return createImportedSource(services.fileStorage);
-    return sourceType === 'webdav' ? servers.getSource(sourceId) : folders.getSource(sourceId);
-  };
   const playback = createPlaybackService({
     ...context,
     availability,
-    getTrackSource,
+    getSource,
     servers,
     radio,
   });
   const downloads = createDownloadService({ ...context, availability, servers });
 
   async function refreshLocalSources(): Promise<void> {
-    await scanner.recoverFromTermination();
-    await folders.rescanAllFolders();
+    await scanner.rescanImports();
+    await roots.rescanFolders();
   }
 
   async function runLaunchTasks(): Promise<void> {
     const tasks = [
       playback.restoreQueue(),
       premium.startEntitlementChecks(),
-      servers.startStatusChecks(),
+      servers
+        .startStatusChecks()
+        .then(() => startOutdatedFileRereads({ ...rootDependencies, roots })),
       downloads.resumeDownloads(),
       refreshLocalSources(),
     ];
@@ -134,10 +152,12 @@ export async function createCore(services: PlatformServices): Promise<Core> {
     playback,
     premium,
     radio,
+    roots,
     scanner,
     servers,
     runLaunchTasks,
-    cleanup: createCleanupService({ ...context, folders, scanner, servers }),
+    cleanup: createCleanupService({ ...rootDependencies, roots }),
+    remoteBrowser: createRemoteBrowser(rootDependencies, servers.getSource),
     items: createItemService(context),
     library: createLibraryService(context),
     playlists: createPlaylistService(context),

@@ -17,7 +17,7 @@ export function ScanProgressView({ progress, onCancel }: ScanProgressViewProps):
   return (
     <View style={styles.container}>
       <Text variant="bodyStrong" isTabular>
-        {totalCount === 0
+        {totalCount === null || totalCount === 0
           ? 'Looking for music…'
           : `${formatInteger(processedCount)} of ${formatCount(totalCount, 'song')}`}
       </Text>

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { formatInteger } from '../messages/formatValues';
 import { getErrorMessage } from '../messages/getErrorMessage';
-import { getScanDetail, getScanHeadline } from '../messages/scanMessages';
+import { describeUnusedFile, getScanDetail, getScanHeadline } from '../messages/scanMessages';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { radius, spacing } from '../theme/tokens';
 import { Button } from './ui/Button';
@@ -64,14 +64,15 @@ interface ScanSummaryProps {
 /** What an import or scan added, and which files it left out. */
 export function ScanSummary({ result }: ScanSummaryProps): ReactNode {
   const styles = useStyles();
-  const { addedCount, interruption } = result;
+  const { addedCount, attachedPaths, interruption } = result;
+  const hasAdditions = addedCount > 0 || attachedPaths.length > 0;
   useAnnouncement(getScanHeadline(result));
   return (
     <View style={styles.summary}>
       <View style={styles.headline}>
         <IconTile
-          icon={addedCount > 0 ? Check : Info}
-          tone={addedCount > 0 ? 'accent' : 'neutral'}
+          icon={hasAdditions ? Check : Info}
+          tone={hasAdditions ? 'accent' : 'neutral'}
           size={48}
           isRound
         />
@@ -86,8 +87,16 @@ export function ScanSummary({ result }: ScanSummaryProps): ReactNode {
         <Notice icon={CircleAlert} tone="error" message={getErrorMessage(interruption)} />
       )}
       <FileGroup
+        title="Lyrics and covers attached"
+        files={result.attachedPaths.map((path) => ({ path }))}
+      />
+      <FileGroup
         title="Already in your library"
         files={result.duplicatePaths.map((path) => ({ path }))}
+      />
+      <FileGroup
+        title="Not used"
+        files={result.unusedPaths.map((path) => ({ path, reason: describeUnusedFile(path) }))}
       />
       <FileGroup title="Unsupported" files={result.unsupportedPaths.map((path) => ({ path }))} />
       <FileGroup

@@ -22,9 +22,12 @@ export function formatClockTime(durationMs: number): string {
   return `${hours}:${String(totalMinutes % MINUTES_PER_HOUR).padStart(2, '0')}:${seconds}`;
 }
 
-/** Returns "42 min" or "2 hr 5 min". */
+/** Returns "42 min" or "2 hr 5 min". Only an empty list gives "0 min". */
 export function formatTotalDuration(durationMs: number): string {
-  const totalMinutes = Math.ceil(durationMs / 1000 / SECONDS_PER_MINUTE);
+  const totalMinutes = Math.max(
+    Math.round(durationMs / 1000 / SECONDS_PER_MINUTE),
+    Math.sign(durationMs),
+  );
   const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
   const minutes = totalMinutes % MINUTES_PER_HOUR;
   if (hours === 0) return `${minutes} min`;

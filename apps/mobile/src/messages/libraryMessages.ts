@@ -11,6 +11,7 @@ export const LIBRARY_MESSAGES = {
   file_not_found: 'This file has been moved or deleted.',
   file_io_failed: 'This file couldn’t be opened.',
   file_copy_failed: 'This file couldn’t be copied. Check that it is on your phone, then try again.',
+  source_removed: 'Its folder or server has been removed from Linnet.',
   folder_access_revoked: 'Linnet can no longer open this folder.',
   folder_already_added: 'That folder is already in your library.',
   directory_too_deep: 'This folder is more than 64 levels deep.',

@@ -1,4 +1,5 @@
 import type { ScanResult } from '@linnet/core/scanner';
+import { isLyricsFileName } from '@linnet/core/sources';
 import { formatTimeAgo } from './formatTimeAgo';
 import { formatCount, formatInteger } from './formatValues';
 import { getErrorMessage } from './getErrorMessage';
@@ -19,8 +20,17 @@ export function describeLastScan(lastScanAt: string | null, isScanning: boolean)
   return lastScanAt === null ? 'Not fully scanned' : `Scanned ${formatTimeAgo(lastScanAt)}`;
 }
 
-export function getScanHeadline({ addedCount }: ScanResult): string {
-  return addedCount === 0 ? 'No new songs' : `${formatCount(addedCount, 'song')} added`;
+export function describeUnusedFile(name: string): string {
+  return isLyricsFileName(name)
+    ? 'Lyrics need one imported song with the same file name and no lyrics of its own.'
+    : 'Pick a cover together with the songs of one album that has none.';
+}
+
+export function getScanHeadline({ addedCount, attachedPaths }: ScanResult): string {
+  if (addedCount > 0) return `${formatCount(addedCount, 'song')} added`;
+  return attachedPaths.length > 0
+    ? `${formatCount(attachedPaths.length, 'file')} attached`
+    : 'No new songs';
 }
 
 export function getScanDetail({

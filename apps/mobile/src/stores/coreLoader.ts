@@ -1,5 +1,12 @@
 import { createCore, type Core } from '@linnet/core';
 import type { PlatformServices } from '@linnet/core/platform';
+import type { ReindexProgress } from '@linnet/core/scanner';
+import { create } from 'zustand';
+
+/** `migration` is set while the data of an earlier release is migrated. */
+export const useMigrationStore = create<{ migration?: { progress: ReindexProgress | null } }>(
+  () => ({}),
+);
 
 export type LoadCore = () => Promise<Core>;
 
@@ -12,7 +19,9 @@ export function createCoreLoader(services: PlatformServices): LoadCore {
 
   async function launchCore(): Promise<Core> {
     try {
-      const core = await createCore(services);
+      const core = await createCore(services, (progress) =>
+        useMigrationStore.setState({ migration: { progress } }),
+      );
       void core.runLaunchTasks();
       return core;
     } catch (error) {

@@ -25,9 +25,9 @@ export async function pickFileImport({ services, scanner }: Core): Promise<Impor
 }
 
 /** Opens the directory picker. Resolves with null when the user cancels it. */
-export async function pickFolderImport({ services, folders }: Core): Promise<ImportTask | null> {
+export async function pickFolderImport({ services, roots }: Core): Promise<ImportTask | null> {
   const directory = await services.documentPicker.pickDirectory();
-  return directory && ((options) => folders.addFolder(directory, options));
+  return directory && ((options) => roots.addFolder(directory, options));
 }
 
 export async function runImport(task: ImportTask): Promise<ScanResult> {

@@ -1,15 +1,26 @@
+import type { LibraryRoot, ScanProgress } from '@linnet/core/scanner';
 import { useStore } from 'zustand';
 import { useImportStore } from './importStore';
 import { useCore } from './useCore';
 
-/** Returns whether an import or a scan is running. */
+/** Returns undefined unless the root's scan is running or queued. */
+export function useScanProgress(rootId: string | undefined): ScanProgress | undefined {
+  return useStore(
+    useCore().roots.progressStore,
+    (progressByRootId) => progressByRootId[rootId ?? ''],
+  );
+}
+
+export function useIsScanningRoot(isMatch: (root: LibraryRoot) => boolean): boolean {
+  const { store, progressStore } = useCore().roots;
+  const { roots } = useStore(store);
+  return useStore(progressStore, (progressByRootId) =>
+    roots.some((root) => isMatch(root) && progressByRootId[root.id] !== undefined),
+  );
+}
+
+/** True while an import or any scan is running. */
 export function useIsScanning(): boolean {
   const isImporting = useImportStore((state) => state.step === 'running');
-  const isScanningFolder = useStore(useCore().folders.store, ({ folders }) =>
-    folders.some((folder) => folder.status === 'scanning'),
-  );
-  const isScanningServer = useStore(useCore().servers.scanRoots.store, ({ roots }) =>
-    roots.some((root) => root.progress !== null),
-  );
-  return isImporting || isScanningFolder || isScanningServer;
+  return useIsScanningRoot(() => true) || isImporting;
 }

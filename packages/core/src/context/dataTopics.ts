@@ -1,16 +1,19 @@
 /** 'tracks' also covers albums, artists, genres and favorite tracks. */
 export type DataTopic = 'tracks' | 'playlists' | 'history' | 'downloads' | 'stations';
 
-/** Includes the topics that a table changes through a trigger. No screen reads the other tables. */
+/** Includes the topics that a table changes through a trigger. Other tables have no reader. */
 const TOPICS_BY_TABLE: Partial<Record<string, DataTopic[]>> = {
   albums: ['tracks'],
   artists: ['tracks'],
-  downloads: ['downloads'],
+  files: ['tracks'],
+  genres: ['tracks'],
+  localCopies: ['downloads', 'tracks'],
   playEvents: ['history'],
   playlistItems: ['playlists'],
   playlists: ['playlists'],
   stations: ['stations'],
-  tracks: ['tracks'],
+  tracks: ['tracks', 'downloads'],
+  trackStats: ['history'],
 };
 
 export function getChangedTopics(tables: ReadonlySet<string>): Set<DataTopic> {

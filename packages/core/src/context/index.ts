@@ -3,6 +3,8 @@ export { getChangedTopics, type DataTopic } from './dataTopics';
 export {
   createStationReference,
   createTrackReference,
+  ITEM_REFERENCE_COLUMNS,
+  JOIN_EXISTING_ITEM,
   type ItemReference,
   type ItemType,
 } from './ItemReference';

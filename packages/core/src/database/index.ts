@@ -1,4 +1,3 @@
-export { enlargePageCache } from './enlargePageCache';
 export { migrateDatabase } from './migrateDatabase';
 export {
   countListRows,
@@ -7,14 +6,17 @@ export {
   type OrderedList,
 } from './orderedList';
 export {
+  buildForEachChunk,
   buildInsert,
+  buildInserts,
   buildPlaceholders,
   buildSearchCondition,
   buildUpdate,
+  buildUpserts,
   splitIntoChunks,
   type ColumnValues,
   type SqlCondition,
   type SqlRow,
 } from './sqlBuilders';
-export { countRows, queryInChunks } from './sqlQueries';
+export { countRows, queryByValues, queryInChunks } from './sqlQueries';
 export { createWriteQueue, type Database } from './writeQueue';

@@ -1,48 +1,42 @@
 import { LinnetError } from '../errors';
 import type { SqlDatabase } from '../platform';
-import { DOWNLOAD_TABLES } from './version1/downloadTables';
-import { LIBRARY_INDEXES } from './version1/libraryIndexes';
-import { LIBRARY_TABLES } from './version1/libraryTables';
-import { PLAYBACK_TABLES } from './version1/playbackTables';
-import { PLAYLIST_TABLES } from './version1/playlistTables';
-import { SERVER_TABLES } from './version1/serverTables';
-import { STATION_TABLES } from './version1/stationTables';
+import { migrateFromVersion1 } from './version2/migrateFromVersion1';
+import { VERSION_2_DERIVATIONS, VERSION_2_TABLES } from './version2/schema';
 
-type Migration = readonly string[];
+const SCHEMA_VERSION = 2;
+/** Each search keystroke reads a whole index, which outgrows SQLite's default cache of 2 MB. */
+const PAGE_CACHE_KIBIBYTES = 16 * 1024;
 
-/** The migration at index N produces schema version N + 1. Never edit a released migration. */
-const MIGRATIONS: readonly Migration[] = [
-  [
-    ...LIBRARY_TABLES,
-    ...LIBRARY_INDEXES,
-    ...PLAYLIST_TABLES,
-    ...PLAYBACK_TABLES,
-    ...SERVER_TABLES,
-    ...DOWNLOAD_TABLES,
-    ...STATION_TABLES,
-  ],
-];
+async function createSchema(database: SqlDatabase): Promise<void> {
+  const statements = [
+    ...VERSION_2_TABLES,
+    ...VERSION_2_DERIVATIONS,
+    `PRAGMA user_version = ${SCHEMA_VERSION}`,
+  ];
+  await database.executeBatch(statements.map((sql) => ({ sql })));
+}
 
-/** Applies all pending `migrations` in one transaction, so an interruption changes nothing. */
+/** Brings a new or older database to the current schema. Never edit a released schema. */
 export async function migrateDatabase(
   database: SqlDatabase,
-  migrations = MIGRATIONS,
+  onMigrationStart?: () => void,
 ): Promise<void> {
+  // A negative value is a size in KiB instead of a page count.
+  await database.query(`PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}`);
   const [row] = await database.query<{ user_version: number }>(
     'SELECT user_version FROM pragma_user_version',
   );
   const storedVersion = row?.user_version ?? 0;
-  if (storedVersion > migrations.length) {
+  if (storedVersion > SCHEMA_VERSION) {
     throw new LinnetError(
       'database_too_new',
-      `user_version is ${storedVersion}, but the newest known version is ${migrations.length}`,
+      `user_version is ${storedVersion}, but the newest known version is ${SCHEMA_VERSION}`,
     );
   }
-  if (storedVersion === migrations.length) return;
 
-  const statements = [
-    ...migrations.slice(storedVersion).flat(),
-    `PRAGMA user_version = ${migrations.length}`,
-  ];
-  await database.executeBatch(statements.map((sql) => ({ sql })));
+  if (storedVersion === 0) await createSchema(database);
+  if (storedVersion === 1) {
+    onMigrationStart?.();
+    await migrateFromVersion1(database);
+  }
 }

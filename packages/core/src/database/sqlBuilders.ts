@@ -52,6 +52,49 @@ export function buildInsert(
   };
 }
 
+/** Inserts `rows`, which must have the same keys in the same order, with as few statements as fit. */
+export function buildInserts(
+  table: string,
+  rows: readonly ColumnValues[],
+  conflictClause = '',
+): SqlStatement[] {
+  const columns = Object.keys(rows[0] ?? {});
+  const rowPlaceholders = `(${buildPlaceholders(columns)})`;
+  return splitIntoChunks(rows, Math.floor(MAX_LIST_PARAMETERS / columns.length)).map((chunk) => ({
+    sql: `INSERT INTO ${table} (${columns.join(', ')})
+      VALUES ${chunk.map(() => rowPlaceholders).join(', ')} ${conflictClause}`,
+    parameters: chunk.flatMap(getParameters),
+  }));
+}
+
+/** Like `buildInserts`, but updates the other columns of a row whose `keyColumns` exist. */
+export function buildUpserts(
+  table: string,
+  rows: readonly ColumnValues[],
+  keyColumns: readonly string[],
+  insertOnlyColumns: readonly string[] = [],
+): SqlStatement[] {
+  const assignments = Object.keys(rows[0] ?? {})
+    .filter((column) => !keyColumns.includes(column) && !insertOnlyColumns.includes(column))
+    .map((column) => `${column} = excluded.${column}`);
+  return buildInserts(
+    table,
+    rows,
+    `ON CONFLICT (${keyColumns.join(', ')}) DO UPDATE SET ${assignments.join(', ')}`,
+  );
+}
+
+/** Returns one statement per chunk of `values`. `buildSql` receives the chunk's placeholders. */
+export function buildForEachChunk(
+  values: readonly SqlValue[],
+  buildSql: (placeholders: string) => string,
+): SqlStatement[] {
+  return splitIntoChunks(values).map((chunk) => ({
+    sql: buildSql(buildPlaceholders(chunk)),
+    parameters: chunk,
+  }));
+}
+
 /** The keys of `values` become column names, so they must not come from user input. */
 export function buildUpdate(table: string, id: string, values: ColumnValues): SqlStatement {
   const assignments = Object.keys(values).map((column) => `${column} = ?`);

@@ -1,5 +1,5 @@
-import type { SqlDatabase, SqlStatement } from '../platform';
-import { splitIntoChunks, type SqlCondition } from './sqlBuilders';
+import type { SqlDatabase, SqlStatement, SqlValue } from '../platform';
+import { buildPlaceholders, splitIntoChunks, type SqlCondition } from './sqlBuilders';
 
 /** `from` is the FROM clause. */
 export async function countRows(
@@ -25,4 +25,16 @@ export async function queryInChunks<Row, Value = string>(
     queries.map(({ sql, parameters }) => database.query<Row>(sql, parameters)),
   );
   return results.flat();
+}
+
+/** Like `queryInChunks`, for a query whose only parameters are `values`. */
+export function queryByValues<Row>(
+  database: SqlDatabase,
+  values: readonly SqlValue[],
+  buildSql: (placeholders: string) => string,
+): Promise<Row[]> {
+  return queryInChunks<Row, SqlValue>(database, values, (chunk) => ({
+    sql: buildSql(buildPlaceholders(chunk)),
+    parameters: chunk,
+  }));
 }

@@ -8,6 +8,7 @@ export type ErrorCode =
   | 'file_not_found'
   | 'file_io_failed'
   | 'file_copy_failed'
+  | 'source_removed'
   | 'folder_access_revoked'
   | 'folder_already_added'
   | 'directory_too_deep'

@@ -1,10 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 import type { CoreContext } from '../context';
 import type { ErrorCode } from '../errors';
-import type { TrackSummary } from '../library';
+import type { TrackFile, TrackLocation } from '../library';
 import type { ReadonlyStore } from '../platform';
-import type { FolderService } from '../scanner';
-import { SERVER_STATUS_ERRORS, type ServerService, type ServerStatus } from '../sources';
+import {
+  SERVER_STATUS_ERRORS,
+  type FolderService,
+  type ServerService,
+  type ServerStatus,
+} from '../sources';
 import type { LibraryItem } from './LibraryItem';
 
 /** Everything besides the item itself that decides whether it can play now. */
@@ -12,32 +16,47 @@ export interface Availability {
   isPremium: boolean;
   isConnected: boolean;
   serverStatuses: ReadonlyMap<string | null, ServerStatus>;
-  disconnectedFolderIds: ReadonlySet<string | null>;
+  /** Maps the id of each mounted folder to whether its access was revoked. */
+  folderDisconnections: ReadonlyMap<string, boolean>;
 }
-
-export type TrackLocation = Pick<
-  TrackSummary,
-  'sourceType' | 'sourceId' | 'localCopyPath' | 'missing'
->;
 
 export function getStreamingError({ isPremium, isConnected }: Availability): ErrorCode | null {
   if (!isPremium) return 'premium_required';
   return isConnected ? null : 'offline';
 }
 
-/** Returns why `track` cannot play now, or null when it can. */
+function getSourceUnavailability(
+  sourceId: string | null,
+  availability: Availability,
+): ErrorCode | null {
+  if (sourceId === null) return null;
+  const isDisconnected = availability.folderDisconnections.get(sourceId);
+  if (isDisconnected !== undefined) return isDisconnected ? 'folder_access_revoked' : null;
+
+  const serverStatus = availability.serverStatuses.get(sourceId);
+  if (!serverStatus) return 'source_removed';
+  return getStreamingError(availability) ?? SERVER_STATUS_ERRORS[serverStatus];
+}
+
+/** Returns why `file` cannot play now, or null when it can. */
+export function getFileUnavailability(
+  file: Pick<TrackFile, 'sourceId' | 'localCopyPath' | 'missing'>,
+  availability: Availability,
+): ErrorCode | null {
+  if (file.localCopyPath !== null) return null;
+  const sourceError = getSourceUnavailability(file.sourceId, availability);
+  return file.missing && sourceError !== 'source_removed' ? 'file_not_found' : sourceError;
+}
+
+/** Returns why the preferred file of `track` cannot play now, or null when any of its files can. */
 export function getTrackUnavailability(
   track: TrackLocation,
   availability: Availability,
 ): ErrorCode | null {
-  if (track.localCopyPath !== null) return null;
-  if (track.missing) return 'file_not_found';
-  if (track.sourceType !== 'webdav') {
-    return availability.disconnectedFolderIds.has(track.sourceId) ? 'folder_access_revoked' : null;
-  }
-  const serverStatus = availability.serverStatuses.get(track.sourceId);
-  if (!serverStatus) return 'file_not_found';
-  return getStreamingError(availability) ?? SERVER_STATUS_ERRORS[serverStatus];
+  const hasAlternative = track.alternateSourceIds.some(
+    (sourceId) => getSourceUnavailability(sourceId, availability) === null,
+  );
+  return hasAlternative ? null : getFileUnavailability(track, availability);
 }
 
 /** Returns why `item` cannot play now, or null when it can. */
@@ -53,16 +72,15 @@ export function createAvailabilityStore(
   servers: ServerService,
 ): ReadonlyStore<Availability> {
   function computeAvailability(): Availability {
-    const disconnectedFolders = folders.store
-      .getState()
-      .folders.filter((folder) => folder.status === 'disconnected');
     return {
       isPremium: settings.store.getState().premium,
       isConnected: network.getState().isConnected,
       serverStatuses: new Map(
         servers.store.getState().servers.map((server) => [server.id, server.status]),
       ),
-      disconnectedFolderIds: new Set(disconnectedFolders.map((folder) => folder.id)),
+      folderDisconnections: new Map(
+        folders.store.getState().folders.map((folder) => [folder.id, folder.isDisconnected]),
+      ),
     };
   }
 

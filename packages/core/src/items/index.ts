@@ -1,12 +1,12 @@
 export {
   createAvailabilityStore,
+  getFileUnavailability,
   getStreamingError,
   getTrackUnavailability,
   getUnavailability,
   type Availability,
-  type TrackLocation,
 } from './availability';
-export { buildItemDeletion, LINK_TABLES, selectItems } from './itemRepository';
+export { selectItems } from './itemRepository';
 export { createItemService, type ItemService } from './itemService';
 export {
   createStationItem,
@@ -15,4 +15,4 @@ export {
   type ItemCounts,
   type LibraryItem,
 } from './LibraryItem';
-export { createPlayableList, loadAllItems, pinListItem, type PlayableList } from './playableLists';
+export { createPlayableList, loadAllItems, type PlayableList } from './playableLists';

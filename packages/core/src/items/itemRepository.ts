@@ -12,9 +12,6 @@ import {
 
 const ITEM_TABLES: Record<ItemType, string> = { track: 'tracks', station: 'stations' };
 
-/** Their `itemId` points to a track or a station, so no foreign key can maintain it. */
-export const LINK_TABLES = ['playlistItems', 'playEvents', 'queueEntries'];
-
 function getItemIds(references: readonly ItemReference[], itemType: ItemType): string[] {
   return references.filter((item) => item.itemType === itemType).map((item) => item.itemId);
 }
@@ -42,20 +39,6 @@ export async function updateFavorites(
       parameters: [Number(isFavorite), ...ids],
     }));
   await database.executeBatch([...buildStatements('track'), ...buildStatements('station')]);
-}
-
-/** Returns the statements that delete the items with their playlist, history and queue rows. */
-export function buildItemDeletion(itemType: ItemType, itemIds: readonly string[]): SqlStatement[] {
-  return splitIntoChunks(itemIds).flatMap((ids) => [
-    ...LINK_TABLES.map((table) => ({
-      sql: `DELETE FROM ${table} WHERE itemId IN (${buildPlaceholders(ids)})`,
-      parameters: ids,
-    })),
-    {
-      sql: `DELETE FROM ${ITEM_TABLES[itemType]} WHERE id IN (${buildPlaceholders(ids)})`,
-      parameters: ids,
-    },
-  ]);
 }
 
 export async function countFavorites(database: SqlDatabase): Promise<ItemCounts> {

@@ -26,19 +26,3 @@ export async function loadAllItems(list: PlayableList): Promise<ItemReference[]>
   }
   return items;
 }
-
-/**
- * Returns `list` with `item` at `index`. A running scan shifts the stored rows before the screen
- * shows it, so the index of a tapped row alone could name another song.
- */
-export function pinListItem(list: PlayableList, index: number, item: ItemReference): PlayableList {
-  return {
-    ...list,
-    async loadItems(range) {
-      const items = await list.loadItems(range);
-      return items.map((loadedItem, pageIndex) =>
-        range.offset + pageIndex === index ? item : loadedItem,
-      );
-    },
-  };
-}

@@ -65,7 +65,7 @@ describe('albums', () => {
     const { core, itemsByTitle } = await createSeededCore([{ title: 'A' }]);
     const album = await getOnlyAlbum(core);
 
-    await core.scanner.deleteTracks([itemsByTitle.A.itemId]);
+    await core.scanner.deleteTrackFiles([itemsByTitle.A.itemId], 'imported');
 
     expect(await core.library.getAlbum(album.id)).toBeNull();
   });

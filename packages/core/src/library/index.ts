@@ -1,18 +1,18 @@
-export {
-  UNKNOWN_ALBUM,
-  VARIOUS_ARTISTS,
-  type Album,
-  type AlbumDetail,
-  type AlbumEdition,
-  type AlbumPart,
-} from './albums/Album';
+export { UNKNOWN_ALBUM, VARIOUS_ARTISTS, type Album, type AlbumDetail } from './albums/Album';
 export type { ArtistDetail, ArtistSummary } from './artists/Artist';
+export {
+  buildSubtreeCondition,
+  FILES_WITH_TRACKS,
+  selectTracksByPath,
+  type DirectoryTotals,
+} from './directories/directoryRepository';
 export { createLibraryService, type LibraryService } from './libraryService';
 export { DEFAULT_LIST_QUERY, type ListQuery } from './ListQuery';
 export {
   UNKNOWN_ARTIST,
-  type SourceType,
   type Track,
+  type TrackFile,
+  type TrackLocation,
   type TrackSummary,
   type TrackTotals,
 } from './tracks/Track';
@@ -21,10 +21,4 @@ export {
   filterTrackIdsByLocation,
   selectTrackIdsByLocation,
 } from './tracks/trackLocationRepository';
-export {
-  buildSubtreeCondition,
-  parseTrackSummary,
-  selectTrack,
-  selectTrackSummaries,
-  TRACK_SUMMARY_COLUMNS,
-} from './tracks/trackRepository';
+export { selectTrack, selectTrackFiles, selectTrackSummaries } from './tracks/trackRepository';

@@ -18,7 +18,7 @@ function createCoreWithTitles(titles) {
 }
 
 async function listSongTitles({ library }, overrides = {}, range = FIRST_PAGE) {
-  return (await library.listSongs(buildQuery(overrides), range)).map((song) => song.title);
+  return (await library.listTracks(buildQuery(overrides), range)).map((song) => song.title);
 }
 
 async function listAlbumTitles({ library }, overrides = {}) {
@@ -74,8 +74,8 @@ describe('song order', () => {
       { title: 'Intro' },
     ]);
 
-    const songs = await core.library.listSongs(DEFAULT_LIST_QUERY, FIRST_PAGE);
-    const references = await core.library.listSongReferences(DEFAULT_LIST_QUERY, FIRST_PAGE);
+    const songs = await core.library.listTracks(DEFAULT_LIST_QUERY, FIRST_PAGE);
+    const references = await core.library.listTrackReferences(DEFAULT_LIST_QUERY, FIRST_PAGE);
 
     expect(references.map(({ itemId }) => itemId)).toEqual(songs.map(({ id }) => id));
   });
@@ -124,14 +124,14 @@ describe('query plans', () => {
   describe.each(['title', 'artist', 'year', 'dateAdded'])('in %s order', (sortOrder) => {
     const query = { sortOrder, searchText: 'tide', isOnDeviceOnly: true };
 
-    it.each(['listSongs', 'listAlbums'])('%s needs no sorting step', async (functionName) => {
+    it.each(['listTracks', 'listAlbums'])('%s needs no sorting step', async (functionName) => {
       const plan = await explainLastQuery((library) => library[functionName](query, FIRST_PAGE));
 
       expect(plan).not.toContain('TEMP B-TREE');
     });
 
-    it('countSongs reads only an index', async () => {
-      const plan = await explainLastQuery((library) => library.countSongs(query));
+    it('countTracks reads only an index', async () => {
+      const plan = await explainLastQuery((library) => library.countTracks(query));
 
       expect(plan).toContain('COVERING INDEX');
     });
@@ -169,7 +169,7 @@ describe('search', () => {
   it('counts the matches', async () => {
     const { core } = await createSeededCore(TRACKS);
 
-    expect(await core.library.countSongs(buildQuery({ searchText: 'tide' }))).toBe(2);
+    expect(await core.library.countTracks(buildQuery({ searchText: 'tide' }))).toBe(2);
   });
 
   it('finds an album by its artist and title', async () => {
@@ -221,7 +221,7 @@ describe('alphabet index', () => {
 });
 
 describe('remote tracks', () => {
-  describe.each(['countSongs', 'countAlbums', 'countArtists'])('%s', (functionName) => {
+  describe.each(['countTracks', 'countAlbums', 'countArtists'])('%s', (functionName) => {
     it.each([
       ['includes a remote track', REMOTE, false, 1],
       ['excludes a track that was only streamed', ONLY_STREAMED, false, 0],

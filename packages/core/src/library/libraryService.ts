@@ -15,21 +15,27 @@ import {
   selectArtists,
   selectArtistTrackIds,
 } from './artists/artistRepository';
-import type { ListQuery } from './ListQuery';
-import type { Track, TrackSummary } from './tracks/Track';
 import {
-  countSongs,
-  defineSongList,
+  selectDirectoryArtwork,
+  selectDirectoryTotals,
+  selectTracksByPath,
+  type DirectoryTotals,
+} from './directories/directoryRepository';
+import type { ListQuery } from './ListQuery';
+import type { Track, TrackCredits, TrackFile, TrackSummary } from './tracks/Track';
+import {
+  countTracks,
+  defineTrackList,
   hasRemoteTracks,
   selectListTrackReferences,
   selectListTracks,
 } from './tracks/trackListRepository';
-import { selectTrack } from './tracks/trackRepository';
+import { selectTrack, selectTrackCredits, selectTrackFiles } from './tracks/trackRepository';
 
 export interface LibraryService {
-  countSongs: (query: ListQuery) => Promise<number>;
-  listSongs: (query: ListQuery, range: PageRange) => Promise<TrackSummary[]>;
-  listSongReferences: (query: ListQuery, range: PageRange) => Promise<ItemReference[]>;
+  countTracks: (query: ListQuery) => Promise<number>;
+  listTracks: (query: ListQuery, range: PageRange) => Promise<TrackSummary[]>;
+  listTrackReferences: (query: ListQuery, range: PageRange) => Promise<ItemReference[]>;
   hasRemoteTracks: () => Promise<boolean>;
   /** Resolves with the index at which `sortKey` belongs. `query` must sort by title or artist. */
   findSortKeyIndex: (
@@ -49,21 +55,30 @@ export interface LibraryService {
   getArtist: (artistKey: string) => Promise<ArtistDetail | null>;
   listArtistReferences: (artistKey: string, range: PageRange) => Promise<ItemReference[]>;
 
+  /** Covers `directoryPath` and its descendants. */
+  getDirectoryTotals: (sourceId: string, directoryPath: string) => Promise<DirectoryTotals>;
+  getDirectoryArtwork: (sourceId: string, directoryPath: string) => Promise<string | null>;
+  /** Maps the path of each file in the directory whose tags have been read to its track. */
+  getTracksByPath: (sourceId: string, directoryPath: string) => Promise<Map<string, TrackSummary>>;
+
   getTrack: (trackId: string) => Promise<Track | null>;
+  /** Resolves with the preferred file first. */
+  listTrackFiles: (trackId: string) => Promise<TrackFile[]>;
+  getTrackCredits: (trackId: string) => Promise<TrackCredits>;
 }
 
 const TAB_LISTS = {
-  songs: defineSongList,
+  songs: defineTrackList,
   albums: defineAlbumList,
   artists: defineArtistList,
 };
 
 export function createLibraryService({ database }: CoreContext): LibraryService {
   return {
-    countSongs: (query) => countSongs(database, query),
-    listSongs: (query, range) => selectListTracks(database, defineSongList(query), range),
-    listSongReferences: (query, range) =>
-      selectListTrackReferences(database, defineSongList(query), range),
+    countTracks: (query) => countTracks(database, query),
+    listTracks: (query, range) => selectListTracks(database, defineTrackList(query), range),
+    listTrackReferences: (query, range) =>
+      selectListTrackReferences(database, defineTrackList(query), range),
     hasRemoteTracks: () => hasRemoteTracks(database),
     findSortKeyIndex: (tab, query, sortKey) =>
       countListRowsBefore(database, TAB_LISTS[tab](query), sortKey),
@@ -82,6 +97,12 @@ export function createLibraryService({ database }: CoreContext): LibraryService 
     listArtistReferences: async (artistKey, range) =>
       (await selectArtistTrackIds(database, artistKey, range)).map(createTrackReference),
 
+    getDirectoryTotals: (sourceId, path) => selectDirectoryTotals(database, sourceId, path),
+    getDirectoryArtwork: (sourceId, path) => selectDirectoryArtwork(database, sourceId, path),
+    getTracksByPath: (sourceId, path) => selectTracksByPath(database, sourceId, path),
+
     getTrack: (trackId) => selectTrack(database, trackId),
+    listTrackFiles: (trackId) => selectTrackFiles(database, trackId),
+    getTrackCredits: (trackId) => selectTrackCredits(database, trackId),
   };
 }

@@ -1,2 +1,2 @@
 export { buildCues, findCurrentCue } from './lyricsCues';
-export { hasTimestamps, parseLyrics, type Lyrics, type LyricsLine } from './parseLyrics';
+export { parseLyrics, type Lyrics, type LyricsLine } from './parseLyrics';

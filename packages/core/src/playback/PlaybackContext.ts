@@ -4,7 +4,7 @@ import type { Availability } from '../items';
 import type { ReadonlyStore } from '../platform';
 import type { RadioService } from '../radio';
 import type { Settings } from '../settings';
-import type { GetTrackSource, ServerService } from '../sources';
+import type { GetSource, ServerService } from '../sources';
 import type { PlaybackProgress, PlaybackState } from './PlaybackState';
 import { createEntryFactory, type EntryFactory } from './queue/entryFactory';
 import { EMPTY_QUEUE, type Queue } from './queue/Queue';
@@ -12,7 +12,7 @@ import { createQueueLock, type QueueLock } from './queue/queueLock';
 
 export interface PlaybackDependencies extends CoreContext {
   availability: ReadonlyStore<Availability>;
-  getTrackSource: GetTrackSource;
+  getSource: GetSource;
   servers: Pick<ServerService, 'checkStatus' | 'reportFailure'>;
   radio: Pick<RadioService, 'resolveStream'>;
 }

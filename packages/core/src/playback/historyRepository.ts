@@ -1,5 +1,4 @@
-import type { ItemReference } from '../context';
-import { buildInsert } from '../database';
+import { ITEM_REFERENCE_COLUMNS, JOIN_EXISTING_ITEM, type ItemReference } from '../context';
 import type { SqlDatabase } from '../platform';
 
 interface PlayEvent extends ItemReference {
@@ -9,14 +8,25 @@ interface PlayEvent extends ItemReference {
 
 const MAX_PLAY_EVENTS = 100;
 
-/** Also deletes the oldest events beyond `MAX_PLAY_EVENTS`. */
+/** Also counts the play of a track, and deletes the oldest events beyond `MAX_PLAY_EVENTS`. */
 export function insertPlayEvent(
   database: SqlDatabase,
-  { itemType, itemId }: ItemReference,
+  { itemId }: ItemReference,
   playedAt: string,
 ): Promise<void> {
   return database.executeBatch([
-    buildInsert('playEvents', { itemType, itemId, playedAt }),
+    {
+      sql: `INSERT INTO playEvents (playedAt, trackId, stationId)
+        SELECT ?, tracks.id, stations.id FROM (SELECT ? AS itemId) ${JOIN_EXISTING_ITEM}`,
+      parameters: [playedAt, itemId],
+    },
+    {
+      sql: `INSERT INTO trackStats (lastPlayedAt, trackId, playCount)
+        SELECT ?, id, 1 FROM tracks WHERE id = ?
+        ON CONFLICT (trackId) DO UPDATE
+        SET playCount = playCount + 1, lastPlayedAt = excluded.lastPlayedAt`,
+      parameters: [playedAt, itemId],
+    },
     {
       sql: `DELETE FROM playEvents
             WHERE id NOT IN (SELECT id FROM playEvents ORDER BY id DESC LIMIT ${MAX_PLAY_EVENTS})`,
@@ -27,6 +37,6 @@ export function insertPlayEvent(
 /** Returns the newest event first. */
 export function selectPlayEvents(database: SqlDatabase): Promise<PlayEvent[]> {
   return database.query<PlayEvent>(
-    'SELECT id, itemType, itemId, playedAt FROM playEvents ORDER BY id DESC',
+    `SELECT id, playedAt, ${ITEM_REFERENCE_COLUMNS} FROM playEvents ORDER BY id DESC`,
   );
 }

@@ -51,7 +51,7 @@ describe('history', () => {
 
   it('holds the last 100 plays, newest first', async () => {
     const app = await createTestPlayback();
-    const sql = "INSERT INTO playEvents (itemType, itemId, playedAt) VALUES ('track', ?, '')";
+    const sql = "INSERT INTO playEvents (trackId, playedAt) VALUES (?, '')";
     await app.database.executeBatch(Array(100).fill({ sql, parameters: [app.getItemId('A')] }));
     await app.playTitles(['B']);
 

@@ -2,7 +2,8 @@ import { createTrackReference } from '../context';
 import { splitIntoChunks } from '../database';
 import { getErrorCode, throwIfAborted } from '../errors';
 import { createPlayableList } from '../items';
-import { SCAN_CONCURRENCY, type FileSelection } from '../scanner';
+import type { LibraryService } from '../library';
+import { SCAN_CONCURRENCY, type FileSelection, type RemoteBrowser } from '../scanner';
 import type { ServerService } from '../sources';
 import type { PlaybackService } from './playbackService';
 
@@ -12,7 +13,9 @@ const MAX_UPCOMING_COUNT = 48;
 type TrackFileList = FileSelection['trackFiles'];
 
 interface Services {
+  library: LibraryService;
   playback: PlaybackService;
+  remoteBrowser: RemoteBrowser;
   servers: ServerService;
 }
 
@@ -25,16 +28,16 @@ interface RemoteFileList {
 }
 
 function readTrackIds(
-  servers: ServerService,
+  remoteBrowser: RemoteBrowser,
   { serverId, directoryPath }: RemoteFileList,
   trackFiles: TrackFileList,
 ): Promise<string[]> {
-  return servers.resolveTrackIds(serverId, { directoryPath, trackFiles, isInLibrary: false });
+  return remoteBrowser.resolveTrackIds(serverId, { directoryPath, trackFiles, isInLibrary: false });
 }
 
 /** Appends `list` to the queue in batches, until the queue is replaced or cleared. */
 function startQueueRefill(
-  { playback, servers }: Services,
+  { playback, remoteBrowser, servers }: Services,
   list: RemoteFileList,
   startTrackId: string,
   signal: AbortSignal,
@@ -77,7 +80,7 @@ function startQueueRefill(
       unsubscribe();
     } else if (entries.length - currentIndex <= MAX_UPCOMING_COUNT) {
       isReading = true;
-      readTrackIds(servers, list, batch).then(appendBatch, handleFailure);
+      readTrackIds(remoteBrowser, list, batch).then(appendBatch, handleFailure);
     }
   }
 
@@ -94,14 +97,14 @@ export async function playRemoteFiles(
   startIndex: number,
   signal: AbortSignal,
 ): Promise<void> {
-  const { playback, servers } = services;
+  const { library, playback, remoteBrowser } = services;
   const { trackFiles } = list;
   const [startTrackId] = await readTrackIds(
-    servers,
+    remoteBrowser,
     list,
     trackFiles.slice(startIndex, startIndex + 1),
   );
-  const knownTracks = await servers.getTracksByPath(list.serverId, list.directoryPath);
+  const knownTracks = await library.getTracksByPath(list.serverId, list.directoryPath);
   throwIfAborted(signal);
   if (startTrackId === undefined)
     throw new RangeError(`startIndex ${startIndex} is not in list.trackFiles`);

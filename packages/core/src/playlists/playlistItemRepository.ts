@@ -1,15 +1,11 @@
-import type { ItemReference } from '../context';
+import { ITEM_REFERENCE_COLUMNS, JOIN_EXISTING_ITEM, type ItemReference } from '../context';
 import { buildPlaceholders, queryInChunks, splitIntoChunks } from '../database';
 import { TRACK_TOTALS_COLUMNS, type TrackTotals } from '../library';
 import type { PageRange, SqlDatabase, SqlStatement } from '../platform';
 import type { PlaylistEntryReference, PlaylistItem } from './Playlist';
 
-/** Each item takes three of a statement's 999 parameters. */
-const ITEMS_PER_INSERT = 300;
-
-/** An item can be deleted while a sheet or an Undo toast still refers to it. */
-const ITEM_EXISTS = `(EXISTS (SELECT 1 FROM tracks WHERE id = itemId)
-  OR EXISTS (SELECT 1 FROM stations WHERE id = itemId))`;
+/** Each item takes two of a statement's 999 parameters. */
+const ITEMS_PER_INSERT = 450;
 
 export function selectEntryReferences(
   database: SqlDatabase,
@@ -17,7 +13,7 @@ export function selectEntryReferences(
   range: PageRange,
 ): Promise<PlaylistEntryReference[]> {
   return database.query<PlaylistEntryReference>(
-    `SELECT entryId, itemType, itemId FROM playlistItems WHERE playlistId = ?
+    `SELECT entryId, ${ITEM_REFERENCE_COLUMNS} FROM playlistItems WHERE playlistId = ?
      ORDER BY position LIMIT ? OFFSET ?`,
     [playlistId, range.limit, range.offset],
   );
@@ -31,7 +27,7 @@ export function selectEntryReferencesById(
   lastEntryId: number,
 ): Promise<PlaylistEntryReference[]> {
   return database.query<PlaylistEntryReference>(
-    `SELECT entryId, itemType, itemId FROM playlistItems NOT INDEXED
+    `SELECT entryId, ${ITEM_REFERENCE_COLUMNS} FROM playlistItems NOT INDEXED
      WHERE entryId BETWEEN ? AND ? AND playlistId = ?`,
     [firstEntryId, lastEntryId, playlistId],
   );
@@ -53,7 +49,7 @@ export async function selectPlaylistItems(
   entryIds: readonly number[],
 ): Promise<PlaylistItem[]> {
   const rows = await queryInChunks<PlaylistItem, number>(database, entryIds, (ids) => ({
-    sql: `SELECT entryId, playlistId, itemType, itemId, position FROM playlistItems
+    sql: `SELECT entryId, playlistId, position, ${ITEM_REFERENCE_COLUMNS} FROM playlistItems
           WHERE entryId IN (${buildPlaceholders(ids)})`,
     parameters: ids,
   }));
@@ -76,7 +72,7 @@ export async function selectPlaylistTotals(
   playlistId: string,
 ): Promise<TrackTotals> {
   const [totals] = await database.query<TrackTotals>(
-    `SELECT ${TRACK_TOTALS_COLUMNS} FROM playlistItems CROSS JOIN tracks ON tracks.id = itemId
+    `SELECT ${TRACK_TOTALS_COLUMNS} FROM playlistItems CROSS JOIN tracks ON tracks.id = trackId
      WHERE playlistId = ?`,
     [playlistId],
   );
@@ -89,11 +85,11 @@ export function buildItemInserts(
   items: readonly ItemReference[],
   firstPosition: number,
 ): SqlStatement[] {
-  const rows = items.map((item, index) => [item.itemType, item.itemId, firstPosition + index]);
+  const rows = items.map((item, index) => [item.itemId, firstPosition + index]);
   return splitIntoChunks(rows, ITEMS_PER_INSERT).map((chunk) => ({
-    sql: `INSERT INTO playlistItems (playlistId, itemType, itemId, position)
-          WITH items (itemType, itemId, position) AS (VALUES ${chunk.map(() => '(?, ?, ?)').join(', ')})
-          SELECT ?, itemType, itemId, position FROM items WHERE ${ITEM_EXISTS}`,
+    sql: `INSERT INTO playlistItems (playlistId, trackId, stationId, position)
+      WITH items (itemId, position) AS (VALUES ${chunk.map(() => '(?, ?)').join(', ')})
+      SELECT ?, tracks.id, stations.id, position FROM items ${JOIN_EXISTING_ITEM}`,
     parameters: [...chunk.flat(), playlistId],
   }));
 }
@@ -136,10 +132,10 @@ export function buildItemRestoration(item: PlaylistItem): SqlStatement[] {
       parameters: [item.playlistId, item.playlistId, item.position],
     },
     {
-      sql: `INSERT OR IGNORE INTO playlistItems (entryId, itemType, position, itemId, playlistId)
-            SELECT ?, ?, ?, itemId, playlists.id FROM (SELECT ? AS itemId), playlists
-            WHERE playlists.id = ? AND ${ITEM_EXISTS}`,
-      parameters: [item.entryId, item.itemType, item.position, item.itemId, item.playlistId],
+      sql: `INSERT OR IGNORE INTO playlistItems (entryId, position, trackId, stationId, playlistId)
+        SELECT ?, ?, tracks.id, stations.id, playlists.id
+        FROM playlists, (SELECT ? AS itemId) ${JOIN_EXISTING_ITEM} AND playlists.id = ?`,
+      parameters: [item.entryId, item.position, item.itemId, item.playlistId],
     },
   ];
 }

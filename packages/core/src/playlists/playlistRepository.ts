@@ -19,11 +19,11 @@ const MOSAIC_ENTRY_LIMIT = 100;
 
 const SUMMARY_COLUMNS = `id, name, createdAt, updatedAt,
   (SELECT COUNT(*) FROM playlistItems WHERE playlistId = playlists.id) AS itemCount,
-  (SELECT COUNT(*) FROM playlistItems WHERE playlistId = playlists.id AND itemType = 'station')
+  (SELECT COUNT(*) FROM playlistItems WHERE playlistId = playlists.id AND stationId IS NOT NULL)
     AS stationCount,
   (SELECT group_concat(artworkPath) FROM (
      SELECT DISTINCT artworkPath FROM (
-       SELECT artworkPath FROM playlistItems CROSS JOIN tracks ON tracks.id = itemId
+       SELECT artworkPath FROM playlistItems CROSS JOIN tracks ON tracks.id = trackId
        WHERE playlistId = playlists.id ORDER BY position LIMIT ${MOSAIC_ENTRY_LIMIT}
      ) WHERE artworkPath IS NOT NULL LIMIT ${MOSAIC_COVER_COUNT}
   )) AS artworkPaths`;

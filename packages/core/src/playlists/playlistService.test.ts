@@ -136,7 +136,7 @@ describe('playlist items', () => {
 
   it('omit a track that was deleted before it was added', async () => {
     const { core, playlists, playlistId, itemsByTitle, listTitles } = await createTestPlaylist();
-    await core.scanner.deleteTracks([itemsByTitle.A.itemId]);
+    await core.scanner.deleteTrackFiles([itemsByTitle.A.itemId], 'imported');
 
     await playlists.addItems(playlistId, [itemsByTitle.A, itemsByTitle.B]);
 
@@ -213,7 +213,7 @@ describe('removal and Undo', () => {
     const { core, playlists, playlistId, entryIds, itemsByTitle, listTitles } =
       await createTestPlaylist('AB');
     const removedItems = await playlists.removeEntries(playlistId, [entryIds[0]]);
-    await core.scanner.deleteTracks([itemsByTitle.A.itemId]);
+    await core.scanner.deleteTrackFiles([itemsByTitle.A.itemId], 'imported');
 
     await playlists.restoreEntries(playlistId, removedItems);
 

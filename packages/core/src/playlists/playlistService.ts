@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import { v4 as createUuid } from 'uuid';
 import type { CoreContext, ItemReference } from '../context';
 import { countListRows, countListRowsBefore } from '../database';

@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import { createStationReference, type CoreContext, type ItemReference } from '../context';
 import { LinnetError, throwIfAborted } from '../errors';
 import { assertPremium } from '../premium';

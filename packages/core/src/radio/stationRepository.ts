@@ -1,4 +1,5 @@
 import {
+  buildForEachChunk,
   buildPlaceholders,
   buildSearchCondition,
   buildUpdate,
@@ -7,7 +8,6 @@ import {
   splitIntoChunks,
   type SqlRow,
 } from '../database';
-import { buildItemDeletion } from '../items';
 import type { PageRange, SqlDatabase, SqlStatement } from '../platform';
 import { createSortKey } from '../text';
 import type { Station, StationDraft, StreamFormat } from './Station';
@@ -171,5 +171,7 @@ export function deleteStations(
   database: SqlDatabase,
   stationIds: readonly string[],
 ): Promise<void> {
-  return database.executeBatch(buildItemDeletion('station', stationIds));
+  return database.executeBatch(
+    buildForEachChunk(stationIds, (ids) => `DELETE FROM stations WHERE id IN (${ids})`),
+  );
 }

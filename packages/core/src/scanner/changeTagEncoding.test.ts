@@ -49,7 +49,7 @@ describe('changeTagEncoding', () => {
       return listDirectory(...parameters);
     });
 
-    await core.folders.addFolder(await createTestDirectory(buildFiles(TITLE_FRAME)));
+    await core.roots.addFolder(await createTestDirectory(buildFiles(TITLE_FRAME)));
     await startChange.mock.results[0].value;
 
     expect(await listTracks(core)).toMatchObject([{ title: 'Зима' }]);

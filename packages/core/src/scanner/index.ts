@@ -1,6 +1,6 @@
 export { createRemoteBrowser, type RemoteBrowser } from './browser/remoteBrowser';
 export { changeTagEncoding } from './changeTagEncoding';
-export type { MissingTrack } from './cleanup/cleanupRepository';
+export type { MissingTrack, MissingTrackCounts } from './cleanup/cleanupRepository';
 export {
   createCleanupService,
   predictCleanup,
@@ -8,6 +8,7 @@ export {
   type CleanupService,
   type CleanupWarnings,
 } from './cleanup/cleanupService';
+export { reindexTracks, type ReindexProgress } from './grouping/reindexTracks';
 export { SCAN_CONCURRENCY } from './jobs/ScanJob';
 export {
   createInterruptedResult,
@@ -18,12 +19,8 @@ export {
 } from './jobs/ScanResult';
 export type { FileSelection } from './jobs/scanSelectedFiles';
 export { getThumbnailPath } from './reading/artworkStorage';
-export { createFolderService, type FolderService, type MountedFolder } from './roots/folderService';
-export type { RemoteTrackTotals, ScanRoot } from './roots/ScanRoot';
-export {
-  createScanRootService,
-  findContainingRoot,
-  type ScanRootService,
-  type ScanRootState,
-} from './roots/scanRootService';
+export { startOutdatedFileRereads } from './roots/outdatedRemoteFiles';
+export type { LibraryRoot } from './roots/rootRepository';
+export { findContainingRoot } from './roots/rootScans';
+export { createRootService, type RootService } from './roots/rootService';
 export { createScannerService, type ScannerService } from './scannerService';

@@ -1,1 +1,2 @@
+export { createKeyLinks, groupByKey } from './groupValues';
 export { forEachInChunks, mapInChunks, processInChunks, yieldToEventLoop } from './processInChunks';

@@ -1,9 +1,13 @@
-import type { SourceType, TrackSummary } from '../library';
+import { groupByKey } from '../scheduling';
+import { getParentPath } from '../text';
+
+export type SourceType = 'imported' | 'folder' | 'webdav';
 
 /** Identifies a file or directory within a source. A `Track` is one. */
 export interface SourceLocation {
   /** Decoded and relative to the source, without a leading or trailing slash. The root is ''. */
   path: string;
+  /** The source's own identifier, where `path` is not enough to open it directly. */
   documentId: string | null;
 }
 
@@ -21,20 +25,26 @@ export const SOURCE_ROOT: SourceLocation = { path: '', documentId: null };
 /** Imported files, a mounted directory or a WebDAV server. */
 export interface LibrarySource {
   sourceType: SourceType;
-  sourceId: string | null;
+  sourceId: string;
   /** Rejects unless the listing is complete, because an omitted file counts as deleted. */
   listDirectory: (directory: SourceLocation) => Promise<SourceEntry[]>;
+  getParentLocation: (location: SourceLocation) => SourceLocation;
   /** `end` is exclusive and at most the file size. */
   readRange: (file: SourceLocation, start: number, end: number) => Promise<Uint8Array>;
   /** Resolves with a local URI, or with the file's URL on its server. */
   getPlaybackUri: (file: SourceLocation) => Promise<string>;
 }
 
-/** A source that the user manages, and that is therefore scanned for changes. */
-export interface ScannableSource extends LibrarySource {
-  sourceId: string;
-}
+/** Null stands for the imported files. Throws `source_removed` for an unknown `sourceId`. */
+export type GetSource = (sourceId: string | null) => LibrarySource;
 
-export type GetTrackSource = (
-  track: Pick<TrackSummary, 'sourceType' | 'sourceId'>,
-) => LibrarySource;
+export function groupByParent<File extends SourceLocation>(
+  source: LibrarySource,
+  allFiles: readonly File[],
+): { directory: SourceLocation; files: File[] }[] {
+  const groups = groupByKey(allFiles, ({ path }) => getParentPath(path)).values();
+  return [...groups].map((files) => ({
+    directory: source.getParentLocation(files[0] ?? SOURCE_ROOT),
+    files,
+  }));
+}

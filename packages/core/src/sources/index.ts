@@ -1,34 +1,47 @@
-export type { Folder } from './folders/Folder';
+export { createAbortableSource } from './abortableSource';
+export type { Folder } from './folders/folderRepository';
 export {
-  countSourceTracks,
-  deleteFolder,
-  insertFolder,
-  mergeNestedFolder,
-  selectFolders,
-  updateFolder,
-} from './folders/folderRepository';
+  createFolderService,
+  type FolderService,
+  type MountedFolder,
+  type OpenedFolder,
+} from './folders/folderService';
 export { createFolderSource } from './folders/folderSource';
 export {
   createImportedEntry,
-  createImportedSource,
+  createStorageName,
   getStoragePath,
+  IMPORTED_SOURCE_ID,
 } from './imported/importedSource';
 export {
+  groupByParent,
   SOURCE_ROOT,
-  type GetTrackSource,
+  type GetSource,
   type LibrarySource,
-  type ScannableSource,
   type SourceEntry,
   type SourceLocation,
+  type SourceType,
 } from './LibrarySource';
+export { isSystemName } from './listing/classifyEntries';
+export { listDeletedDirectoriesAsEmpty } from './listing/deletedDirectories';
+export { parseDiscLabel } from './listing/discLabels';
 export {
-  addFallbackCover,
-  getDirectoryDiscNumber,
-  isSystemName,
-  pairSidecars,
+  addDiscCover,
+  inheritImages,
+  listDirectoryContents,
+  NO_IMAGES,
+  type DirectoryContents,
+  type DirectoryImages,
   type TrackFiles,
-} from './listing/classifyEntries';
-export { listDirectoryContents, type DirectoryContents } from './listing/listDirectoryContents';
+} from './listing/listDirectoryContents';
+export {
+  createLyricsLookup,
+  findCover,
+  findCoverNamedAfter,
+  isImageFileName,
+  isLyricsFileName,
+} from './listing/sidecars';
+export { createSourceLookup } from './sourceLookup';
 export { decodePath } from './webdav/protocol/hrefs';
 export {
   assertSuccessStatus,
@@ -53,17 +66,8 @@ export {
   type ServerDraftErrors,
 } from './webdav/servers/serverDraft';
 export {
-  deleteScanRoot,
-  insertScanRoot,
-  selectDirectoryArtwork,
-  selectRemoteTrackTotals,
-  selectScanRoots,
-  selectTracksByPath,
-  updateLastScanTime,
-} from './webdav/servers/serverRepository';
-export { createServerService, type ServerService } from './webdav/servers/serverService';
-export {
   SERVER_STATUS_ERRORS,
   type ServerStatus,
   type WebDavServer,
 } from './webdav/servers/WebDavServer';
+export { createServerService, type ServerService } from './webdav/serverService';

@@ -15,20 +15,35 @@ export interface StreamInfo {
   sampleRate: number | null;
   /** Null for a lossy codec. */
   bitDepth: number | null;
+  /** See `computeAudioKey`. */
+  audioKey: string | null;
 }
 
 /** A blank tag is null. */
 export interface TagFields {
   title: string | null;
+  /** The tag's own wording, such as "Ana feat. Bo". */
   artist: string | null;
+  /** Each list has the values of a repeated tag. One value can still hold several names. */
+  artists: string[];
+  albumArtists: string[];
+  composers: string[];
+  genres: string[];
   albumTitle: string | null;
   albumArtist: string | null;
   isCompilation: boolean;
   trackNo: number | null;
+  /** The letter of a record side, as in the track number "B2". */
+  trackSide: string | null;
   discNo: number | null;
   year: number | null;
-  genre: string | null;
-  composer: string | null;
+  work: string | null;
+  movement: string | null;
+  titleSort: string | null;
+  artistSort: string | null;
+  albumSort: string | null;
+  albumArtistSort: string | null;
+  composerSort: string | null;
   trackGainDb: number | null;
   trackPeak: number | null;
   albumGainDb: number | null;
@@ -58,6 +73,7 @@ export const UNKNOWN_STREAM: StreamInfo = {
   durationMs: 0,
   sampleRate: null,
   bitDepth: null,
+  audioKey: null,
 };
 
 export const EMPTY_TAGS: AudioTags = {
@@ -70,8 +86,18 @@ export const EMPTY_TAGS: AudioTags = {
   trackNo: null,
   discNo: null,
   year: null,
-  genre: null,
-  composer: null,
+  artists: [],
+  albumArtists: [],
+  composers: [],
+  genres: [],
+  trackSide: null,
+  work: null,
+  movement: null,
+  titleSort: null,
+  artistSort: null,
+  albumSort: null,
+  albumArtistSort: null,
+  composerSort: null,
   trackGainDb: null,
   trackPeak: null,
   albumGainDb: null,

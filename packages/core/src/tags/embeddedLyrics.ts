@@ -1,6 +1,6 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { LyricsContentType, TimestampFormat, type ILyricsTag, type ITag } from 'music-metadata';
-import { hasTimestamps } from '../lyrics';
+import { hasTimestamps } from '../text';
 import type { AudioTags } from './AudioTags';
 import { getMp3FrameSampleCount } from './containers/mpegFrames';
 import type { ParsedTag } from './ParsedTag';

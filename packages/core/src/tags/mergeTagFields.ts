@@ -8,8 +8,19 @@ const MAX_ORDINAL = 9999;
 const R128_STEPS_PER_DB = 256;
 const R128_OFFSET_DB = 5;
 
-function joinValues(values: readonly string[] = []): string {
-  return [...new Set(values)].filter((value) => value.trim() !== '').join(', ');
+const TRACK_NUMBER_IDS = ['TRACKNUMBER', 'TRCK', 'TRK', 'TRACK', 'WM/TRACKNUMBER', 'PART_NUMBER'];
+/** Matches "B2", "A-1/8", and "B" for a side with one track. */
+const RECORD_POSITION = /^\s*([A-Z])[ .-]?(\d{0,2})\s*(?:\/|$)/i;
+
+function cleanText(text = ''): string {
+  return text.replaceAll('\0', ' ').trim();
+}
+
+/** music-metadata drops a track number that starts with a letter. */
+function findRecordPosition(entries: readonly ITag[]): { side: string; trackNo: number } | null {
+  const text = TRACK_NUMBER_IDS.map((id) => findEntryText(entries, id)).find(Boolean);
+  const [, side, digits] = RECORD_POSITION.exec(text ?? '') ?? [];
+  return side ? { side: side.toUpperCase(), trackNo: Number(digits) || 1 } : null;
 }
 
 function joinArtists(artist: string | undefined, artists: string[] = []): string | undefined {
@@ -51,8 +62,13 @@ export function mergeTagFields(tags: readonly ParsedTag[]): TagFields {
   const entries = tags.flatMap((tag) => tag.entries);
 
   function findText(getText: (tag: ParsedTag) => string | undefined): string | null {
-    const texts = tags.map((tag) => getText(tag)?.replaceAll('\0', ' ').trim() ?? '');
+    const texts = tags.map((tag) => cleanText(getText(tag)));
     return texts.find((text) => text !== '') ?? null;
+  }
+
+  function findList(getValues: (tag: ParsedTag) => string[] | undefined): string[] {
+    const lists = tags.map((tag) => (getValues(tag) ?? []).map(cleanText).filter(Boolean));
+    return [...new Set(lists.find((values) => values.length > 0))];
   }
 
   function findOrdinal(getValue: (tag: ParsedTag) => number | undefined): number | null {
@@ -60,17 +76,29 @@ export function mergeTagFields(tags: readonly ParsedTag[]): TagFields {
     return values.find((value) => value > 0 && value <= MAX_ORDINAL) ?? null;
   }
 
+  const trackNo = findOrdinal(({ common }) => common.trackNumber);
+  const recordPosition = trackNo === null ? findRecordPosition(entries) : null;
   return {
     title: findText(({ common }) => common.title),
     artist: findText(({ common }) => joinArtists(common.artist, common.artists)),
     albumTitle: findText(({ common }) => common.album),
     albumArtist: findText(getAlbumArtist),
     isCompilation: tags.some(({ common }) => common.compilation),
-    trackNo: findOrdinal(({ common }) => common.trackNumber),
+    trackNo: recordPosition?.trackNo ?? trackNo,
+    trackSide: recordPosition?.side ?? null,
     discNo: findOrdinal(({ common }) => common.discNumber),
     year: findOrdinal(getYear),
-    genre: findText(({ common }) => joinValues(common.genres)),
-    composer: findText(({ common }) => joinValues(common.composers)),
+    artists: findList(({ common }) => common.artists ?? [common.artist ?? '']),
+    albumArtists: findList((tag) => tag.common.albumArtists ?? [getAlbumArtist(tag) ?? '']),
+    composers: findList(({ common }) => common.composers),
+    genres: findList(({ common }) => common.genres),
+    work: findText(({ common }) => common.work),
+    movement: findText(({ common }) => common.movement),
+    titleSort: findText(({ common }) => common.titleSort),
+    artistSort: findText(({ common }) => common.artistSort),
+    albumSort: findText(({ common }) => common.albumSort),
+    albumArtistSort: findText(({ common }) => common.albumArtistSort),
+    composerSort: findText(({ common }) => common.composerSort),
     trackGainDb: findGainDb(entries, 'TRACK'),
     trackPeak: findDecimal(entries, 'REPLAYGAIN_TRACK_PEAK'),
     albumGainDb: findGainDb(entries, 'ALBUM'),

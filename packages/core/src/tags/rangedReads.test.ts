@@ -1,10 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import {
-  addWmaCover,
-  buildApeTag,
-  buildDsfFile,
-  buildWavFile,
-} from '../../../../test/builders/buildAudioFiles';
+import { addWmaCover, buildApeTag, buildWavFile } from '../../../../test/builders/buildAudioFiles';
 import { buildFlacFile } from '../../../../test/builders/buildFlacFile';
 import {
   buildId3Tag,
@@ -13,6 +8,7 @@ import {
   buildTextFrame,
   joinBytes,
 } from '../../../../test/builders/buildId3Tag';
+import { encodeDsfFile } from '../../../../test/builders/dsdContainers';
 import {
   buildMp3File,
   createAudioFile,
@@ -25,7 +21,7 @@ import { LinnetError } from '../errors';
 import { readTags } from './readTags';
 
 const LARGE_COVER = generateBytes(500_000);
-const AUDIO_PADDING = Buffer.alloc(1_000_000);
+const AUDIO_PADDING = generateBytes(1_000_000, 1);
 const TEXT_FRAMES = ['TIT2', 'TPE1', 'TALB'].map((id) => buildTextFrame(id, 'Tide'));
 const TEXT_TAGS = { title: 'Tide', artist: 'Tide', album: 'Tide' };
 
@@ -41,7 +37,11 @@ const FILE_BUILDERS = {
       buildApeTag({ ...TEXT_TAGS, 'Cover Art (Front)': cover }),
     ),
   WAV: (cover: Buffer) => buildWavFile({}, buildCoverTag(cover)),
-  DSF: (cover: Buffer) => buildDsfFile(1000, buildCoverTag(cover)),
+  DSF: (cover: Buffer) =>
+    encodeDsfFile(
+      { channelCount: 1, audio: AUDIO_PADDING, id3Tag: buildCoverTag(cover) },
+      8 * AUDIO_PADDING.length,
+    ),
 };
 
 /** Lengthens the cover of the fixture and each atom that contains it. */

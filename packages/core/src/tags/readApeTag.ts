@@ -11,6 +11,8 @@ const VERSION = 2000;
 /** The signature, then 32 bits each of version, size, item count and flags, then 8 zero bytes. */
 const FOOTER_BYTES = 32;
 const FOOTER_SIZE_OFFSET = 12;
+const FOOTER_FLAGS_OFFSET = 20;
+const HAS_HEADER_FLAG = 1 << 31;
 const IS_HEADER_FLAG = 1 << 29;
 /** 32 bits each of value size and flags. The key and a zero byte follow. */
 const ITEM_PREFIX_BYTES = 8;
@@ -73,13 +75,28 @@ async function locateFrontCover({ value }: ApeItem): Promise<Picture> {
   return { role: 'front', image: sliceSource(value, fileNameEnd + 1) };
 }
 
-/** Reads the APE tag at the end of `source` without its pictures. Resolves with null without one. */
-export async function readApeTag(source: ByteSource): Promise<ParsedTag | null> {
+/** Resolves with null unless `source` ends with an APE tag. */
+export async function locateApeTag(
+  source: ByteSource,
+): Promise<{ offset: number; itemList: ByteSource } | null> {
   const footer = await source.readBytes(Math.max(0, source.size - FOOTER_BYTES), FOOTER_BYTES);
   const tagSize = readLittleEndian(footer, FOOTER_SIZE_OFFSET, 4);
   if (!readLatin1(footer).startsWith(SIGNATURE) || tagSize > source.size) return null;
 
-  const items = await listItems(sliceSource(source, source.size - tagSize, tagSize - FOOTER_BYTES));
+  const hasHeader = (readLittleEndian(footer, FOOTER_FLAGS_OFFSET, 4) & HAS_HEADER_FLAG) !== 0;
+  const itemsOffset = source.size - tagSize;
+  return {
+    offset: hasHeader ? itemsOffset - FOOTER_BYTES : itemsOffset,
+    itemList: sliceSource(source, itemsOffset, tagSize - FOOTER_BYTES),
+  };
+}
+
+/** Reads the APE tag at the end of `source` without its pictures. Resolves with null without one. */
+export async function readApeTag(source: ByteSource): Promise<ParsedTag | null> {
+  const tag = await locateApeTag(source);
+  if (!tag) return null;
+
+  const items = await listItems(tag.itemList);
   const isOversized = (item: ApeItem): boolean => item.value.size > MAX_LYRICS_BYTES;
   const coverItem = items.find(({ key }) => key.toLowerCase() === 'cover art (front)');
   const hasOversizedLyrics = items.some((item) => isLyricsId(item.key) && isOversized(item));

@@ -30,8 +30,8 @@ describe.each(Object.entries(TAGGED_FILES))('%s', (_, bytes) => {
       trackNo: 3,
       discNo: 2,
       year: 1984,
-      genre: 'Folk',
-      composer: 'Dvořák',
+      genres: ['Folk'],
+      composers: ['Dvořák'],
       exceededLimits: [],
     });
   });
@@ -133,7 +133,12 @@ describe('field values', () => {
     [{ lyricist: 'Bo' }, { lyricsText: null }],
     [{ artist: 'Ana', ARTIST: 'Bo' }, { artist: 'Ana, Bo' }],
     [{ artist: 'Ana feat. Bo', artists: 'Ana', ARTISTS: 'Bo' }, { artist: 'Ana feat. Bo' }],
-    [{ genre: 'Folk', GENRE: 'Jazz' }, { genre: 'Folk, Jazz' }],
+    [{ genre: 'Folk', GENRE: 'Jazz' }, { genres: ['Folk', 'Jazz'] }],
+    [{ trackNumber: 'B2' }, { trackSide: 'B', trackNo: 2 }],
+    [
+      { artistSort: 'Marlow, Ana', work: 'Suite' },
+      { artistSort: 'Marlow, Ana', work: 'Suite' },
+    ],
     [{ compilation: 1 }, { isCompilation: true }],
     [
       { trackNumber: 0, discNumber: 'A', date: '0000' },

@@ -7,11 +7,13 @@ export {
   isPathWithin,
   joinPath,
 } from './filePaths';
+export { createSearchKey, filterBySearchText, splitSearchTerms } from './searchKeys';
+export { createNameKey, createSortKey, normalizeText, padNumbers } from './textKeys';
 export {
-  createSearchKey,
-  createSortKey,
-  filterBySearchText,
-  normalizeText,
-  splitSearchTerms,
-} from './textKeys';
+  hasTimestamps,
+  LEADING_TIMESTAMP,
+  LRC_TIME,
+  parseLeadingTimesMs,
+  splitLines,
+} from './timedLines';
 export { getDisplayHost, parseHttpUrl } from './urls';

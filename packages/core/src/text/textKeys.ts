@@ -1,3 +1,5 @@
+import { convertToPinyin } from './pinyin';
+
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const LEADING_PUNCTUATION = /^[\s"'([{<¿¡«“.…#*_-]+(?=.)/;
 const LEADING_ARTICLE = /^(?:the|an?) (?=.)/;
@@ -30,31 +32,18 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
-/** Returns a key whose byte order puts "Etude 2" before "Etude 10" and "The Harbor" under H. */
+/** Returns a key whose byte order puts "Etude 2" before "Etude 10". */
+export function padNumbers(text: string): string {
+  return text.replace(/\d+/g, (digits) => digits.padStart(SORTABLE_NUMBER_LENGTH, '0'));
+}
+
+/** Like `padNumbers`, and puts "The Harbor" under H, "Élan" under E and "春天" under C. */
 export function createSortKey(text: string): string {
-  return normalizeText(text)
-    .replace(LEADING_PUNCTUATION, '')
-    .replace(LEADING_ARTICLE, '')
-    .replace(/\d+/g, (digits) => digits.padStart(SORTABLE_NUMBER_LENGTH, '0'));
+  const normalizedText = normalizeText(convertToPinyin(text, ' '));
+  return padNumbers(normalizedText.replace(LEADING_PUNCTUATION, '').replace(LEADING_ARTICLE, ''));
 }
 
-export function createSearchKey(fields: readonly (string | null)[]): string {
-  return normalizeText([...new Set(fields)].join(' '));
-}
-
-/** A row matches when its search key contains every term. */
-export function splitSearchTerms(searchText: string): string[] {
-  return normalizeText(searchText)
-    .split(' ')
-    .filter((term) => term !== '');
-}
-
-/** The in-memory form of the search that lists run in SQL. */
-export function filterBySearchText<Row extends { searchKey: string }>(
-  rows: Row[],
-  searchText: string,
-): Row[] {
-  const terms = splitSearchTerms(searchText);
-  if (terms.length === 0) return rows;
-  return rows.filter(({ searchKey }) => terms.every((term) => searchKey.includes(term)));
+/** Identifies an artist or a genre. It ignores case and spacing, but "múm" is not "Mum". */
+export function createNameKey(name: string): string {
+  return name.normalize('NFKC').toLowerCase().replace(/[’‘]/g, "'").replace(/\s+/g, ' ').trim();
 }

@@ -7,7 +7,8 @@ interface DownloadFiles extends Pick<Download, 'id' | 'trackId' | 'state'> {
   isAbsentFromSource: boolean;
 }
 
-const DOWNLOADS_WITH_TRACKS = 'downloads JOIN tracks ON tracks.id = downloads.trackId';
+const DOWNLOADS_WITH_TRACKS = `localCopies AS downloads CROSS JOIN files ON files.id = downloads.fileId
+  CROSS JOIN trackFiles ON trackFiles.fileId = files.id CROSS JOIN tracks ON tracks.id = trackId`;
 
 async function selectListedDownloads(
   database: SqlDatabase,
@@ -15,7 +16,7 @@ async function selectListedDownloads(
 ): Promise<ListedDownload[]> {
   const rows = await database.query<SqlRow<ListedDownload>>(
     `SELECT downloads.id, trackId, state, bytesDone, bytesTotal, error, validator,
-       isCellularAllowed, title, artist, albumTitle, artworkPath, sourceId
+       isCellularAllowed, title, artist, albumTitle, artworkPath, files.sourceId
      FROM ${DOWNLOADS_WITH_TRACKS} WHERE ${sql}`,
     parameters,
   );
@@ -42,7 +43,7 @@ export function selectStartableDownloads(
 ): Promise<ListedDownload[]> {
   return selectListedDownloads(database, {
     sql: `state = 'queued' AND isCellularAllowed >= ?
-            AND sourceId NOT IN (${buildPlaceholders(filter.blockedServerIds)})
+            AND files.sourceId NOT IN (${buildPlaceholders(filter.blockedServerIds)})
           ORDER BY downloads.rowid LIMIT ?`,
     parameters: [Number(filter.isCellular), ...filter.blockedServerIds, filter.limit],
   });
@@ -53,14 +54,14 @@ export async function selectDownloadTotals(database: SqlDatabase): Promise<Downl
     `SELECT TOTAL(state IN ('queued', 'running')) AS activeCount,
        TOTAL(state = 'failed') AS failedCount, TOTAL(state = 'done') AS doneCount,
        TOTAL(CASE WHEN state = 'done' THEN bytesTotal END) AS doneBytes
-     FROM downloads`,
+     FROM localCopies`,
   );
   return totals ?? { activeCount: 0, failedCount: 0, doneCount: 0, doneBytes: 0 };
 }
 
 function buildScopeConditions(scope: DownloadScope): SqlCondition[] {
   if (scope === 'all') return [{ sql: '1', parameters: [] }];
-  if ('serverId' in scope) return [{ sql: 'sourceId = ?', parameters: [scope.serverId] }];
+  if ('serverId' in scope) return [{ sql: 'files.sourceId = ?', parameters: [scope.serverId] }];
   return splitIntoChunks(scope.trackIds).map((ids) => ({
     sql: `trackId IN (${buildPlaceholders(ids)})`,
     parameters: ids,
@@ -74,7 +75,8 @@ export async function selectDownloadFiles(
   const chunks = await Promise.all(
     buildScopeConditions(scope).map(({ sql, parameters }) =>
       database.query<SqlRow<DownloadFiles>>(
-        `SELECT downloads.id, trackId, state, localCopyPath, isAbsentFromSource
+        `SELECT downloads.id, trackId, state, downloads.path AS localCopyPath,
+          isAbsent AS isAbsentFromSource
          FROM ${DOWNLOADS_WITH_TRACKS} WHERE ${sql}`,
         parameters,
       ),

@@ -34,7 +34,7 @@ export function createDownloadScheduler(
   dependencies: DownloadDependencies,
   progress: DownloadProgress,
 ): DownloadScheduler {
-  const { availability, database, events, network, services } = dependencies;
+  const { availability, database, network, services } = dependencies;
   const transfers = new Map<string, Transfer>();
   const runSerially = pLimit(1);
   const runDownload = createDownloadRunner(dependencies, progress, mustWait);

@@ -154,7 +154,7 @@ describe('deleting', () => {
     const { core, serverId, storage, startStalledDownloads } = await createDownloadLibrary();
     await startStalledDownloads();
 
-    await core.servers.removeServer(serverId);
+    await core.roots.removeServer(serverId);
 
     await expect.poll(() => storage.listNames('downloads')).toEqual([]);
   });

@@ -1,10 +1,11 @@
 import { v4 as createUuid } from 'uuid';
-import { buildInsert, buildPlaceholders, buildUpdate, splitIntoChunks } from '../database';
+import { buildForEachChunk, buildUpdate, splitIntoChunks } from '../database';
 import type { TrackSummary } from '../library';
-import type { SqlDatabase, SqlStatement } from '../platform';
+import type { SqlDatabase } from '../platform';
+import type { SourceLocation } from '../sources';
 import type { Download } from './Download';
 
-const TRACK_CONTENT_HASH = '(SELECT contentHash FROM tracks WHERE tracks.id = downloads.trackId)';
+const FILE_CONTENT_HASH = '(SELECT contentHash FROM files WHERE files.id = fileId)';
 
 /** Queues a download for each track that has none, or whose download failed or was cancelled. */
 export async function queueDownloads(
@@ -12,37 +13,46 @@ export async function queueDownloads(
   tracks: readonly TrackSummary[],
   isCellularAllowed: boolean,
 ): Promise<void> {
-  for (const chunk of splitIntoChunks(tracks)) {
+  for (const trackIds of splitIntoChunks(tracks.map(({ id }) => id))) {
     await database.executeBatch([
-      ...chunk.map((track) =>
-        buildInsert(
-          'downloads',
-          {
-            id: createUuid(),
-            trackId: track.id,
-            state: 'queued',
-            bytesTotal: track.fileSize,
-            isCellularAllowed,
-          },
-          `ON CONFLICT (trackId) DO UPDATE
-           SET state = 'queued', error = NULL, isCellularAllowed = excluded.isCellularAllowed
-           WHERE state IN ('queued', 'failed', 'cancelled')`,
-        ),
+      ...trackIds.map((trackId) => ({
+        sql: `INSERT INTO localCopies (id, isCellularAllowed, state, fileId, bytesTotal)
+          SELECT ?, ?, 'queued', fileId, fileSize FROM tracks WHERE id = ? AND sourceType = 'webdav'
+          ON CONFLICT (fileId) DO UPDATE
+          SET state = 'queued', error = NULL, isCellularAllowed = excluded.isCellularAllowed
+          WHERE state IN ('queued', 'failed', 'cancelled')`,
+        parameters: [createUuid(), Number(isCellularAllowed), trackId],
+      })),
+      ...buildForEachChunk(
+        trackIds,
+        (ids) =>
+          `UPDATE files SET isInLibrary = 1 WHERE id IN (SELECT fileId FROM tracks WHERE id IN (${ids}))`,
       ),
-      {
-        sql: `UPDATE tracks SET isInLibrary = 1 WHERE id IN (${buildPlaceholders(chunk)})`,
-        parameters: chunk.map((track) => track.id),
-      },
     ]);
   }
+}
+
+type DownloadSource = SourceLocation & { sourceId: string; fileSize: number };
+
+/** Resolves with where the download's file is now, which a scan can have changed. */
+export async function selectDownloadSource(
+  database: SqlDatabase,
+  downloadId: string,
+): Promise<DownloadSource | undefined> {
+  const [file] = await database.query<DownloadSource>(
+    `SELECT sourceId, path, documentId, fileSize FROM files
+    WHERE id = (SELECT fileId FROM localCopies WHERE id = ?)`,
+    [downloadId],
+  );
+  return file;
 }
 
 export async function updateDownload(
   database: SqlDatabase,
   downloadId: string,
-  changes: Partial<Omit<Download, 'id'>>,
+  changes: Partial<Omit<Download, 'id' | 'trackId'>>,
 ): Promise<void> {
-  await database.executeBatch([buildUpdate('downloads', downloadId, changes)]);
+  await database.executeBatch([buildUpdate('localCopies', downloadId, changes)]);
 }
 
 export async function completeDownload(
@@ -53,15 +63,10 @@ export async function completeDownload(
 ): Promise<void> {
   await database.executeBatch([
     {
-      sql: `UPDATE downloads SET state = 'done', bytesDone = ?, bytesTotal = ?, validator = NULL,
-              contentHash = ${TRACK_CONTENT_HASH}
-            WHERE id = ?`,
-      parameters: [byteCount, byteCount, downloadId],
-    },
-    {
-      sql: `UPDATE tracks SET localCopyPath = ?, missing = 0
-            WHERE id = (SELECT trackId FROM downloads WHERE id = ?)`,
-      parameters: [localCopyPath, downloadId],
+      sql: `UPDATE localCopies SET state = 'done', path = ?, bytesDone = ?, bytesTotal = ?,
+          validator = NULL, contentHash = ${FILE_CONTENT_HASH}
+        WHERE id = ?`,
+      parameters: [localCopyPath, byteCount, byteCount, downloadId],
     },
   ]);
 }
@@ -72,23 +77,14 @@ export async function markDownloadsCancelled(
   downloadIds: readonly string[],
 ): Promise<void> {
   await database.executeBatch(
-    splitIntoChunks(downloadIds).map((ids) => ({
-      sql: `UPDATE downloads SET bytesDone = 0, validator = NULL, error = NULL,
-              contentHash = ${TRACK_CONTENT_HASH},
-              state = (SELECT CASE WHEN localCopyPath IS NULL THEN 'cancelled' ELSE 'done' END
-                       FROM tracks WHERE tracks.id = downloads.trackId)
-            WHERE state != 'done' AND id IN (${buildPlaceholders(ids)})`,
-      parameters: ids,
-    })),
+    buildForEachChunk(
+      downloadIds,
+      (ids) => `UPDATE localCopies SET bytesDone = 0, validator = NULL, error = NULL,
+          contentHash = ${FILE_CONTENT_HASH},
+          state = CASE WHEN path IS NULL THEN 'cancelled' ELSE 'done' END
+        WHERE state != 'done' AND id IN (${ids})`,
+    ),
   );
-}
-
-function buildLocalCopyRemoval(downloadIds: string[]): SqlStatement {
-  return {
-    sql: `UPDATE tracks SET localCopyPath = NULL, missing = isAbsentFromSource
-          WHERE id IN (SELECT trackId FROM downloads WHERE id IN (${buildPlaceholders(downloadIds)}))`,
-    parameters: downloadIds,
-  };
 }
 
 export async function deleteDownloadRows(
@@ -96,10 +92,7 @@ export async function deleteDownloadRows(
   downloadIds: readonly string[],
 ): Promise<void> {
   await database.executeBatch(
-    splitIntoChunks(downloadIds).flatMap((ids) => [
-      buildLocalCopyRemoval(ids),
-      { sql: `DELETE FROM downloads WHERE id IN (${buildPlaceholders(ids)})`, parameters: ids },
-    ]),
+    buildForEachChunk(downloadIds, (ids) => `DELETE FROM localCopies WHERE id IN (${ids})`),
   );
 }
 
@@ -109,15 +102,13 @@ export async function recoverDownloadRows(
   lostDownloadIds: readonly string[],
 ): Promise<void> {
   await database.executeBatch([
-    { sql: "UPDATE downloads SET state = 'queued' WHERE state = 'running'" },
-    ...splitIntoChunks(lostDownloadIds).flatMap((ids) => [
-      buildLocalCopyRemoval(ids),
-      {
-        sql: `UPDATE downloads SET state = 'failed', error = 'local_copy_missing', bytesDone = 0
-              WHERE id IN (${buildPlaceholders(ids)})`,
-        parameters: ids,
-      },
-    ]),
+    { sql: "UPDATE localCopies SET state = 'queued' WHERE state = 'running'" },
+    ...buildForEachChunk(
+      lostDownloadIds,
+      (ids) => `UPDATE localCopies
+        SET state = 'failed', error = 'local_copy_missing', path = NULL, bytesDone = 0
+        WHERE id IN (${ids})`,
+    ),
   ]);
 }
 
@@ -125,8 +116,8 @@ export async function recoverDownloadRows(
 export async function queueOutdatedDownloads(database: SqlDatabase): Promise<void> {
   await database.executeBatch([
     {
-      sql: `UPDATE downloads SET state = 'queued', bytesDone = 0, isCellularAllowed = 0
-            WHERE state = 'done' AND contentHash != ${TRACK_CONTENT_HASH}`,
+      sql: `UPDATE localCopies SET state = 'queued', bytesDone = 0, isCellularAllowed = 0
+        WHERE state = 'done' AND contentHash != ${FILE_CONTENT_HASH}`,
     },
   ]);
 }

@@ -52,9 +52,9 @@ describe('a downloaded file that left the server', () => {
   it('is kept when the remote browser plays another recording at its path', async () => {
     const { core, server, serverId } = await createLibraryWithOnlyCopy();
     server.writeFile('Tide.flac', buildDownloadFile('Wren'));
-    const { trackFiles } = await core.servers.listDirectory(serverId, SOURCE_ROOT);
+    const { trackFiles } = await core.remoteBrowser.listDirectory(serverId, SOURCE_ROOT);
 
-    await core.servers.resolveTrackIds(serverId, {
+    await core.remoteBrowser.resolveTrackIds(serverId, {
       directoryPath: '',
       trackFiles,
       isInLibrary: false,
@@ -72,13 +72,13 @@ describe('a downloaded file that left the server', () => {
   });
 });
 
-describe('a merge', () => {
+describe('matching', () => {
   it('keeps the queued download of a file that moved to another scan root', async () => {
     const library = await createDownloadLibrary([]);
     const { core, fakes, server, serverId, rootId } = library;
     const scanDirectory = (path: string) =>
-      core.servers.scanRoots.addRoot(serverId, { path, documentId: null });
-    await core.servers.scanRoots.removeRoot(rootId);
+      core.roots.addServerDirectory(serverId, { path, documentId: null });
+    await core.roots.removeRoot(rootId);
     server.writeFile('Inbox/Tide.flac', TIDE);
     await scanDirectory('Inbox');
     const { id } = await findTrack(core, 'Tide');
@@ -96,7 +96,7 @@ describe('a merge', () => {
     expect(await listTracks(core)).toMatchObject([{ id, path: 'Music/Tide.flac' }]);
   });
 
-  it('joins two downloaded copies with the one file that remains', async () => {
+  it('keeps both downloads when only one of two copies remains on a server that is added again', async () => {
     const { core, draft, server, serverId, rescanRoot, waitForStates } =
       await createDownloadLibrary();
     server.writeFile('Copy.flac', TIDE);
@@ -104,14 +104,16 @@ describe('a merge', () => {
     const trackIds = (await listTracks(core)).map(({ id }) => id);
     await core.downloads.startDownloads(await core.downloads.planDownloads(trackIds));
     await waitForStates('done', 'done');
-    await core.servers.removeServer(serverId);
+    await core.roots.removeServer(serverId);
     server.deletePath('Copy.flac');
     const addedServer = await core.servers.addServer(draft, answerPrompts(true));
 
-    const result = await core.servers.scanRoots.addRoot(addedServer.id, SOURCE_ROOT);
+    await core.roots.addServerDirectory(addedServer.id, SOURCE_ROOT);
 
-    expect(result.interruption).toBeNull();
-    expect(await listTracks(core)).toMatchObject([{ localCopyPath: expect.any(String) }]);
+    expect(await listTracks(core)).toMatchObject([
+      { sourceId: addedServer.id, localCopyPath: expect.any(String) },
+      { sourceId: serverId, localCopyPath: expect.any(String) },
+    ]);
   });
 });
 
@@ -123,7 +125,7 @@ describe('a local copy', () => {
     server.writeFile('Tide.lrc', 'La');
     await rescanRoot();
 
-    await core.servers.removeServer(serverId);
+    await core.roots.removeServer(serverId);
 
     const { artworkPath, lyricsText } = await findTrack(core, 'Tide');
     expect(lyricsText).toBe('La');
@@ -133,7 +135,7 @@ describe('a local copy', () => {
   it('is kept when its scan root is removed', async () => {
     const { core, rootId, readLocalCopy } = await createLibraryWithDownload();
 
-    await core.servers.scanRoots.removeRoot(rootId);
+    await core.roots.removeRoot(rootId);
 
     expect((await readLocalCopy()).equals(TIDE)).toBe(true);
   });

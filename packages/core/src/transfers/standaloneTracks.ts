@@ -1,24 +1,24 @@
 import type { LibraryService, TrackSummary } from '../library';
-import { findContainingRoot, type ScannerService } from '../scanner';
-import type { ServerService } from '../sources';
+import { findContainingRoot, type RootService, type ScannerService } from '../scanner';
 import type { DownloadService } from './downloadService';
 
 interface Services {
   downloads: DownloadService;
   library: LibraryService;
+  roots: RootService;
   scanner: ScannerService;
-  servers: ServerService;
 }
 
-/** Resolves with whether a remote track is in the library although no scan root contains it. */
+/** Resolves with whether a remote track is in the library although no library root contains it. */
 export async function isStandaloneTrack(
-  { library, servers }: Services,
-  { id, sourceType, sourceId, isInLibrary }: TrackSummary,
+  { library, roots }: Services,
+  { id, sourceType, isInLibrary }: TrackSummary,
 ): Promise<boolean> {
-  if (sourceType !== 'webdav' || sourceId === null || !isInLibrary) return false;
-  const track = await library.getTrack(id);
-  const { roots } = servers.scanRoots.store.getState();
-  return track !== null && !findContainingRoot(roots, sourceId, track.path);
+  if (sourceType !== 'webdav' || !isInLibrary) return false;
+  const files = await library.listTrackFiles(id);
+  return !files.some(({ sourceId, path }) =>
+    findContainingRoot(roots.store.getState().roots, sourceId, path),
+  );
 }
 
 /** Also deletes the track's download, in any state. */
@@ -27,5 +27,5 @@ export async function removeStandaloneTrack(
   trackId: string,
 ): Promise<void> {
   await downloads.deleteDownloads({ trackIds: [trackId] });
-  await scanner.deleteTracks([trackId]);
+  await scanner.deleteTrackFiles([trackId], 'webdav');
 }

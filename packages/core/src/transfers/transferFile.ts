@@ -1,12 +1,11 @@
 import type { CoreContext } from '../context';
 import { getErrorCode, LinnetError, throwIfAborted, waitUnlessAborted } from '../errors';
-import { selectTrack } from '../library';
 import type { DownloadResponse } from '../platform';
 import { HTTP_OK, type ServerService } from '../sources';
 import { getExtension } from '../text';
 import type { Download } from './Download';
 import { getLocalCopyPath, getPartialPath } from './downloadPaths';
-import { completeDownload, updateDownload } from './downloadStateRepository';
+import { completeDownload, selectDownloadSource, updateDownload } from './downloadStateRepository';
 import { planTransfer, type RemoteFile, type TransferPlan } from './planTransfer';
 
 export interface TransferDependencies extends CoreContext {
@@ -73,22 +72,21 @@ export async function transferFile(
 ): Promise<void> {
   const { database, services, servers } = dependencies;
   const { fileStorage, mediaProxy } = services;
-  const track = await selectTrack(database, download.trackId);
-  if (!track?.sourceId)
-    throw new LinnetError('file_not_found', `trackId ${download.trackId} has no source`);
+  const remoteFile = await selectDownloadSource(database, download.id);
+  if (!remoteFile) throw new LinnetError('file_not_found', `download ${download.id} has no file`);
 
   const partialPath = getPartialPath(download.id);
   const getPartialSize = async (): Promise<number> =>
     (await fileStorage.getFileSize(partialPath)) ?? 0;
   await mediaProxy.ensureListening();
   const uri = await waitUnlessAborted(
-    servers.getSource(track.sourceId).getPlaybackUri(track),
+    servers.getSource(remoteFile.sourceId).getPlaybackUri(remoteFile),
     control.signal,
   );
-  const file = { uri, serverId: track.sourceId, extension: getExtension(track.path) };
+  const file = { uri, serverId: remoteFile.sourceId, extension: getExtension(remoteFile.path) };
   const partial = { size: await getPartialSize(), validator: download.validator };
   const plan = await waitUnlessAborted(planTransfer(mediaProxy, file, partial), control.signal);
-  const bytesTotal = plan.bytesTotal ?? track.fileSize;
+  const bytesTotal = plan.bytesTotal ?? remoteFile.fileSize;
 
   if (plan.startOffset === 0) await fileStorage.deleteFile(partialPath);
   await updateDownload(database, download.id, {

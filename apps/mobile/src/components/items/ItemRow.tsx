@@ -4,11 +4,9 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useNativeUi } from '../../hooks/useNativeUi';
 import { getErrorMessage } from '../../messages/getErrorMessage';
-import { openScreen } from '../../navigation/openScreen';
-import { getRecoveryAction } from '../../navigation/screenActions';
 import type { SelectableItem } from '../../stores/ItemCommand';
 import { getSelectionKey, toggleSelection, useSelectionStore } from '../../stores/selectionStore';
-import { showToast } from '../../stores/toasts';
+import { showErrorToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import { usePlayback } from '../../stores/usePlayback';
 import { useUnavailability } from '../../stores/useUnavailability';
@@ -21,6 +19,7 @@ import { ItemArtwork } from './ItemArtwork';
 import { getItemSubtitle, getItemTitle, joinDetails } from './itemLabels';
 import { ItemMarks } from './ItemMarks';
 import { openItemMenu } from './ItemMenu';
+import { playIfAvailable } from './playIfAvailable';
 
 const SELECT_ACTIONS = [{ name: 'select', label: 'Select' }];
 
@@ -64,7 +63,7 @@ export function ItemRow({
   isCurrent,
   isSelectable,
 }: ItemRowProps): ReactNode {
-  const { servers } = useCore();
+  const core = useCore();
   const { triggerHaptic } = useNativeUi();
   const isPlaying = usePlayback((state) => isCurrent ?? state.currentItem?.itemId === item.itemId);
   const unavailability = useUnavailability(item);
@@ -78,22 +77,6 @@ export function ItemRow({
     triggerHaptic();
     Keyboard.dismiss();
     toggleSelection(item);
-  }
-
-  function playIfAvailable(): void {
-    if (unavailability === null) {
-      onPlay();
-    } else if (unavailability === 'premium_required') {
-      openScreen('Paywall');
-    } else {
-      showToast(getErrorMessage(unavailability), {
-        tone: 'info',
-        action: getRecoveryAction(unavailability),
-      });
-      const serverId =
-        item.itemType === 'track' && item.track.sourceType === 'webdav' && item.track.sourceId;
-      if (serverId && unavailability !== 'file_not_found') void servers.checkStatus(serverId);
-    }
   }
 
   const rowProps = {
@@ -148,7 +131,7 @@ export function ItemRow({
       accessibilityHint={unavailability ? getErrorMessage(unavailability) : undefined}
       accessibilityActions={isSelectable ? SELECT_ACTIONS : undefined}
       onAccessibilityAction={selectItem}
-      onPress={playIfAvailable}
+      onPress={() => void playIfAvailable(core, item, onPlay).catch(showErrorToast)}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { pinListItem, type PlayableList } from '@linnet/core/items';
+import type { PlayableList } from '@linnet/core/items';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useCore } from '../../stores/useCore';
@@ -14,7 +14,7 @@ export function ListItemRow({ list, index, ...rowProps }: ListItemRowProps): Rea
   const { playback } = useCore();
   function playItem(): void {
     Keyboard.dismiss();
-    playback.playListFrom(pinListItem(list, index, rowProps.item), index);
+    playback.playListFrom(list, index, rowProps.item);
   }
   return <ItemRow {...rowProps} isSelectable onPlay={playItem} />;
 }

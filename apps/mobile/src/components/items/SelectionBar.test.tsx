@@ -22,7 +22,7 @@ async function openSelectionMenu() {
   await core.scanner.importFiles([
     { name: 'a.flac', uri: pathToFileURL(resolveTemporaryPath('a.flac')).href, size: null },
   ]);
-  await core.folders.addFolder({ bookmark: resolveTemporaryPath('music') });
+  await core.roots.addFolder({ bookmark: resolveTemporaryPath('music') });
 
   renderApp(core);
   await advanceTime(0);
@@ -32,7 +32,7 @@ async function openSelectionMenu() {
   await pressButton('More actions');
   return {
     core,
-    listSongs: () => core.library.listSongs(DEFAULT_LIST_QUERY, { offset: 0, limit: 2 }),
+    listTracks: () => core.library.listTracks(DEFAULT_LIST_QUERY, { offset: 0, limit: 2 }),
   };
 }
 
@@ -45,18 +45,18 @@ it('plays the selection as the new queue', async () => {
 });
 
 it('makes every selected song a favorite', async () => {
-  const { listSongs } = await openSelectionMenu();
+  const { listTracks } = await openSelectionMenu();
 
   await pressButton('Favorite');
 
-  expect(await listSongs()).toMatchObject([{ isFavorite: true }, { isFavorite: true }]);
+  expect(await listTracks()).toMatchObject([{ isFavorite: true }, { isFavorite: true }]);
 });
 
 it('deletes only the imported songs of a selection', async () => {
-  const { listSongs } = await openSelectionMenu();
+  const { listTracks } = await openSelectionMenu();
 
   await pressButton('Delete 1 imported song');
   await pressButton('Delete');
 
-  expect(await listSongs()).toMatchObject([{ title: 'Birch' }]);
+  expect(await listTracks()).toMatchObject([{ title: 'Birch' }]);
 });

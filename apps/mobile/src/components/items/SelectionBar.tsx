@@ -15,7 +15,10 @@ import { Icon } from '../ui/Icon';
 import { ScalePressable } from '../ui/ScalePressable';
 import { Text } from '../ui/Text';
 import { DOWNLOAD, ITEM_COMMANDS } from './itemCommands';
-import { MORE_COMMANDS } from './selectionMenu';
+import { createMoreCommand } from './selectionMenu';
+
+/** With More, this many fit the narrowest phone. */
+const MAX_VISIBLE_COMMANDS = 4;
 
 /** The count and commands of the selected rows. Render it only in selection mode. */
 export function SelectionBar(): ReactNode {
@@ -24,16 +27,16 @@ export function SelectionBar(): ReactNode {
   const { selectedItems, extraCommands } = useSelectionStore();
   const items = [...(selectedItems?.values() ?? [])];
   const canDownload = useHasRemoteTracks() && items.some((item) => item.itemType === 'track');
-  // Five commands fit the narrowest phone, so a screen's own command replaces More.
-  const lastCommands = extraCommands.length > 0 ? extraCommands : [MORE_COMMANDS];
-  const commands = [...ITEM_COMMANDS, ...(canDownload ? [DOWNLOAD] : []), ...lastCommands];
+  const allCommands = [...ITEM_COMMANDS, ...extraCommands, ...(canDownload ? [DOWNLOAD] : [])];
+  const moreCommand = createMoreCommand(allCommands.slice(MAX_VISIBLE_COMMANDS));
+  const commands = [...allCommands.slice(0, MAX_VISIBLE_COMMANDS), moreCommand];
   const selectAllItems = useMutation({ mutationFn: selectAll });
   const countLabel = `${formatInteger(items.length)} selected`;
   useAnnouncement(countLabel);
   useBackButton(endSelection);
 
   function runCommand(command: ItemCommand): void {
-    endSelection();
+    if (command !== moreCommand) endSelection();
     command.run(core, items);
   }
 

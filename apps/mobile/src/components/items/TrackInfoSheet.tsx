@@ -1,31 +1,24 @@
 import type { Core } from '@linnet/core';
-import type { Track } from '@linnet/core/library';
+import { getFileUnavailability } from '@linnet/core/items';
+import type { Track, TrackFile } from '@linnet/core/library';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatBytes, formatClockTime } from '../../messages/formatValues';
+import { useStore } from 'zustand';
+import { formatClockTime, formatCount, formatInteger } from '../../messages/formatValues';
 import { openOverlay } from '../../stores/overlayStore';
 import { useCore } from '../../stores/useCore';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { joinDetails } from './itemLabels';
+import { formatTrackNumber } from './itemLabels';
+import { TrackFileCard } from './TrackFileCard';
 
 const dateFormat = new Intl.DateTimeFormat('en-US', {
   year: 'numeric',
   month: 'long',
   day: 'numeric',
 });
-
-function describeSource({ folders, servers }: Core, track: Track): string {
-  if (track.sourceType === 'imported') return 'Imported file';
-  if (track.sourceType === 'folder') {
-    const folder = folders.store.getState().folders.find(({ id }) => id === track.sourceId);
-    return folder?.displayName ?? 'Removed folder';
-  }
-  const server = servers.store.getState().servers.find(({ id }) => id === track.sourceId);
-  return server?.name ?? 'Removed server';
-}
 
 interface FieldGroupProps {
   /** Values by label. A field without a value is left out. */
@@ -52,8 +45,16 @@ function FieldGroup({ fields }: FieldGroupProps): ReactNode {
   );
 }
 
-function TrackInfoSheet({ track }: { track: Track }): ReactNode {
-  const core = useCore();
+interface TrackInfoSheetProps {
+  track: Track;
+  files: TrackFile[];
+}
+
+function TrackInfoSheet({ track, files }: TrackInfoSheetProps): ReactNode {
+  const styles = useStyles();
+  const fileInUse = useStore(useCore().availability, (availability) =>
+    files.find((file) => getFileUnavailability(file, availability) === null),
+  );
   return (
     <Sheet title="Track info">
       <FieldGroup
@@ -65,38 +66,39 @@ function TrackInfoSheet({ track }: { track: Track }): ReactNode {
           Composer: track.composer,
           Genre: track.genre,
           Year: track.year,
-          Track: track.trackNo,
+          Track: formatTrackNumber(track),
           Disc: track.discNo,
-        }}
-      />
-      <FieldGroup
-        fields={{
           Length: formatClockTime(track.durationMs),
-          Format: track.format,
-          'Sample rate': track.sampleRate === null ? null : `${track.sampleRate / 1000} kHz`,
-          'Bit depth': track.bitDepth === null ? null : `${track.bitDepth}-bit`,
-          Size: formatBytes(track.fileSize),
         }}
       />
       <FieldGroup
         fields={{
-          Source: joinDetails([
-            describeSource(core, track),
-            track.localCopyPath !== null && 'Downloaded',
-            track.missing && 'File missing',
-          ]),
-          File: track.path,
+          Plays: formatInteger(track.playCount),
+          'Last played': track.lastPlayedAt && dateFormat.format(new Date(track.lastPlayedAt)),
           Added: dateFormat.format(new Date(track.addedAt)),
         }}
       />
+      <Text role="heading" variant="secondaryStrong" color="textSecondary" style={styles.heading}>
+        {files.length === 1 ? 'File' : formatCount(files.length, 'file')}
+      </Text>
+      {files.map((file) => (
+        <TrackFileCard
+          key={file.fileId}
+          file={file}
+          isInUse={files.length > 1 && file === fileInUse}
+        />
+      ))}
     </Sheet>
   );
 }
 
 /** Reads the track first, so that the sheet opens at its final height. */
 export async function openTrackInfoSheet({ library }: Core, trackId: string): Promise<void> {
-  const track = await library.getTrack(trackId);
-  if (track) openOverlay(<TrackInfoSheet track={track} />);
+  const [track, files] = await Promise.all([
+    library.getTrack(trackId),
+    library.listTrackFiles(trackId),
+  ]);
+  if (track) openOverlay(<TrackInfoSheet track={track} files={files} />);
 }
 
 const useStyles = createThemedStyles((palette) => ({
@@ -108,6 +110,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: radius.lg,
     backgroundColor: palette.controlBackground,
   },
+  heading: { marginHorizontal: spacing.page, marginTop: spacing.xs, marginBottom: spacing.sm },
   field: { flexDirection: 'row', gap: spacing.md },
   label: { flex: 1 },
   value: { flex: 2 },

@@ -19,13 +19,17 @@ export function createDeleteAction({ scanner }: Core, tracks: TrackSummary[]): S
   async function deleteTracks(title: string): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title,
-      message:
-        'Deleted songs also leave your favorites and playlists. The files that you imported them from are not changed.',
+      message: importedTracks.every(({ alternateSourceIds }) => alternateSourceIds.length > 0)
+        ? 'Only the imported copy is deleted. The one in your folder or on your server plays instead.'
+        : 'Deleted songs also leave your favorites and playlists. The files that you imported them from are not changed.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await scanner.deleteTracks(importedTracks.map((track) => track.id));
+    await scanner.deleteTrackFiles(
+      importedTracks.map((track) => track.id),
+      'imported',
+    );
     showToast(`${formatCount(importedTracks.length, 'song')} deleted`);
   }
 

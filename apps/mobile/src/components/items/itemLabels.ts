@@ -1,5 +1,6 @@
 import type { ItemReference } from '@linnet/core/context';
 import type { ItemCounts, LibraryItem } from '@linnet/core/items';
+import type { TrackSummary } from '@linnet/core/library';
 import { getDisplayHost } from '@linnet/core/text';
 import { formatCount } from '../../messages/formatValues';
 
@@ -10,6 +11,11 @@ export function getItemTitle(item: LibraryItem): string {
 /** Returns the track's artist or the station's host. */
 export function getItemSubtitle(item: LibraryItem): string {
   return item.itemType === 'track' ? item.track.artist : getDisplayHost(item.station.url);
+}
+
+/** Returns "7", or "B2" for a track on a record side. */
+export function formatTrackNumber({ trackSide, trackNo }: TrackSummary): string | null {
+  return trackNo === null ? null : `${trackSide ?? ''}${trackNo}`;
 }
 
 /** Joins the parts that are present: "2024 · 8 songs". */

@@ -25,12 +25,22 @@ interface ActionSheetProps {
   subtitle?: string;
   artwork?: ReactNode;
   actions: SheetAction[];
+  /** Called before whichever action is chosen. */
+  onAction?: () => void;
 }
 
-function ActionRow({ icon, label, onPress, isDestructive, isSelected }: SheetAction): ReactNode {
+function ActionRow({
+  icon,
+  label,
+  onPress,
+  isDestructive,
+  isSelected,
+  onAction,
+}: SheetAction & Pick<ActionSheetProps, 'onAction'>): ReactNode {
   const { close } = useOverlay();
   function runAction(): void {
     close();
+    onAction?.();
     onPress();
   }
   return (
@@ -55,7 +65,13 @@ function ActionRow({ icon, label, onPress, isDestructive, isSelected }: SheetAct
   );
 }
 
-export function ActionSheet({ title, subtitle, artwork, actions }: ActionSheetProps): ReactNode {
+export function ActionSheet({
+  title,
+  subtitle,
+  artwork,
+  actions,
+  onAction,
+}: ActionSheetProps): ReactNode {
   const header = (
     <View style={styles.header}>
       {artwork}
@@ -74,7 +90,7 @@ export function ActionSheet({ title, subtitle, artwork, actions }: ActionSheetPr
   return (
     <Sheet title={title} header={header}>
       {actions.map((action) => (
-        <ActionRow key={action.label} {...action} />
+        <ActionRow key={action.label} {...action} onAction={onAction} />
       ))}
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import type { MountedFolder } from '@linnet/core/scanner';
+import type { MountedFolder } from '@linnet/core/sources';
 import Folder from 'lucide-react-native/icons/folder';
 import FolderX from 'lucide-react-native/icons/folder-x';
 import type { ReactNode } from 'react';
@@ -13,7 +13,8 @@ import { formatCount } from '../../messages/formatValues';
 import { getErrorMessage } from '../../messages/getErrorMessage';
 import { describeLastScan } from '../../messages/scanMessages';
 import { useCore } from '../../stores/useCore';
-import { useCoreQuery } from '../../stores/useCoreQuery';
+import { useDirectoryTotals } from '../../stores/useDirectoryTotals';
+import { useIsScanningRoot, useScanProgress } from '../../stores/useIsScanning';
 import { spacing } from '../../theme/tokens';
 import {
   requestFolderReconnection,
@@ -27,7 +28,7 @@ interface FolderCardProps {
 
 function FolderControls({ folder }: FolderCardProps): ReactNode {
   const core = useCore();
-  const progress = useStore(core.folders.progressStore, (state) => state[folder.id]);
+  const progress = useScanProgress(folder.id);
   const reconnection = {
     label: 'Reconnect folder',
     onPress: () => requestFolderReconnection(core, folder),
@@ -35,25 +36,24 @@ function FolderControls({ folder }: FolderCardProps): ReactNode {
   return (
     <ScanControls
       progress={progress ?? null}
-      recoveryAction={folder.status === 'disconnected' ? reconnection : null}
+      recoveryAction={folder.isDisconnected ? reconnection : null}
       onRescan={() => requestFolderRescan(core, folder)}
-      onCancel={() => core.folders.cancelScan(folder.id)}
+      onCancel={() => core.roots.cancelScan(folder.id)}
       onRemove={() => requestFolderRemoval(core, folder)}
     />
   );
 }
 
 export function FolderCard({ folder }: FolderCardProps): ReactNode {
-  const { folders } = useCore();
-  const { data: trackCount } = useCoreQuery({
-    key: ['folderTrackCount', folder.id],
-    topics: ['tracks'],
-    load: () => folders.countTracks(folder.id),
-  });
-  const isDisconnected = folder.status === 'disconnected';
+  const root = useStore(useCore().roots.store, ({ roots }) =>
+    roots.find(({ id }) => id === folder.id),
+  );
+  const totals = useDirectoryTotals(folder.id, '');
+  const isScanning = useIsScanningRoot(({ id }) => id === folder.id);
+  const { isDisconnected } = folder;
   const summary = joinDetails([
-    trackCount !== undefined && formatCount(trackCount, 'song'),
-    describeLastScan(folder.lastScanAt, folder.status === 'scanning'),
+    totals && formatCount(totals.trackCount, 'song'),
+    describeLastScan(root?.lastScanAt ?? null, isScanning),
   ]);
 
   return (

@@ -4,19 +4,19 @@ import { showScanToast } from '../../components/showScanToast';
 import { requestConfirmation } from '../../components/ui/requestConfirmation';
 import { showErrorToast, showToast } from '../../stores/toasts';
 
-export function requestFolderRescan({ folders }: Core, folder: Folder): void {
-  folders.rescanFolder(folder.id, { verifiesContent: true }).then(showScanToast, showErrorToast);
+export function requestFolderRescan({ roots }: Core, folder: Folder): void {
+  roots.rescanRoot(folder.id, { verifiesContent: true }).then(showScanToast, showErrorToast);
 }
 
-export function requestFolderReconnection({ folders, services }: Core, folder: Folder): void {
+export function requestFolderReconnection({ roots, services }: Core, folder: Folder): void {
   async function reconnectFolder(): Promise<void> {
     const directory = await services.documentPicker.pickDirectory();
-    if (directory) showScanToast(await folders.reconnectFolder(folder.id, directory));
+    if (directory) showScanToast(await roots.reconnectFolder(folder.id, directory));
   }
   reconnectFolder().catch(showErrorToast);
 }
 
-export function requestFolderRemoval({ folders }: Core, folder: Folder): void {
+export function requestFolderRemoval({ roots }: Core, folder: Folder): void {
   async function removeFolder(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Remove “${folder.displayName}”?`,
@@ -26,7 +26,7 @@ export function requestFolderRemoval({ folders }: Core, folder: Folder): void {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await folders.removeFolder(folder.id);
+    await roots.removeRoot(folder.id);
     showToast('Folder removed');
   }
   removeFolder().catch(showErrorToast);

@@ -8,7 +8,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { CollectionHero } from '../../components/collections/CollectionHero';
 import { CollectionQueryView } from '../../components/collections/CollectionQueryView';
 import { CollectionTitleBar } from '../../components/collections/CollectionTitleBar';
-import { joinDetails } from '../../components/items/itemLabels';
+import { formatTrackNumber, joinDetails } from '../../components/items/itemLabels';
 import { ListItemRow } from '../../components/items/ListItemRow';
 import { PagedList } from '../../components/lists/PagedList';
 import { Text } from '../../components/ui/Text';
@@ -69,7 +69,7 @@ function AlbumContent({
             subtitle={track.artist}
             leading={
               <Text color="textTertiary" isTabular isCentered style={styles.trackNumber}>
-                {track.trackNo ?? '–'}
+                {formatTrackNumber(track) ?? '–'}
               </Text>
             }
           />

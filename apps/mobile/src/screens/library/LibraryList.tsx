@@ -48,13 +48,13 @@ export function LibraryList<Row>({
   rows,
   renderList,
 }: LibraryListProps<Row>): ReactNode {
-  const { folders, library, playlists } = useCore();
+  const { library, playlists, roots } = useCore();
   const palette = usePalette();
   const listRef = useRef<ListHandle>(null);
   // `rescan.isPending` is set one render late, which stops and restarts the native spinner.
   const [isRefreshing, setIsRefreshing] = useState(false);
   const rescan = useMutation({
-    mutationFn: () => folders.rescanAllFolders(),
+    mutationFn: () => roots.rescanFolders(),
     onSuccess: reportRescan,
     onSettled: () => setIsRefreshing(false),
   });

@@ -14,13 +14,13 @@ export function SongsScreen(): ReactNode {
   const songs = useLibraryTab({
     tab: 'songs',
     topics: ['tracks'],
-    countRows: library.countSongs,
-    loadRows: library.listSongs,
+    countRows: library.countTracks,
+    loadRows: library.listTracks,
   });
   const list: PlayableList = {
     title: 'Songs',
     itemCount: songs.result.data?.rowCount ?? 0,
-    loadItems: (range) => library.listSongReferences(songs.query, range),
+    loadItems: (range) => library.listTrackReferences(songs.query, range),
   };
   useSelectionSource(list);
 

@@ -152,7 +152,7 @@ describe('the queue sheet', () => {
   it('loads only the first page of 50,000 entries', async () => {
     const { core, songs, playItems } = await renderPlayer();
     await playItems(Array(50_000).fill(songs[0]));
-    const getItems = jest.spyOn(core.library, 'getItems');
+    const getItems = jest.spyOn(core.items, 'getItems');
 
     await pressButton('Queue');
 

@@ -39,8 +39,8 @@ export function AddSongsSheet({ playlist }: AddSongsSheetProps): ReactNode {
   const songs = usePagedRows({
     key: ['songs', query],
     topics: ['tracks'],
-    countRows: () => library.countSongs(query),
-    loadRows: (range) => library.listSongs(query, range),
+    countRows: () => library.countTracks(query),
+    loadRows: (range) => library.listTracks(query, range),
   });
   const save = useMutation({
     mutationFn: () => playlists.addItems(playlist.id, checkedIds.map(createTrackReference)),

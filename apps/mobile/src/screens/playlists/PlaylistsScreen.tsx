@@ -58,13 +58,13 @@ function PlaylistCell({ playlist }: { playlist: PlaylistSummary }): ReactNode {
 
 function NoPlaylistsState(): ReactNode {
   const { library } = useCore();
-  const { data: songCount, isPending } = useCoreQuery({
-    key: ['songCount'],
+  const { data: trackCount, isPending } = useCoreQuery({
+    key: ['trackCount'],
     topics: ['tracks'],
-    load: () => library.countSongs(DEFAULT_LIST_QUERY),
+    load: () => library.countTracks(DEFAULT_LIST_QUERY),
   });
   if (isPending) return null;
-  if (songCount === 0) return <NoMusicState />;
+  if (trackCount === 0) return <NoMusicState />;
 
   return (
     <EmptyState

@@ -1,4 +1,4 @@
-import type { ScanRootState } from '@linnet/core/scanner';
+import type { LibraryRoot } from '@linnet/core/scanner';
 import type { WebDavServer } from '@linnet/core/sources';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
@@ -14,22 +14,24 @@ import { formatCount } from '../../messages/formatValues';
 import { describeLastScan } from '../../messages/scanMessages';
 import { showErrorToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
+import { useDirectoryTotals } from '../../stores/useDirectoryTotals';
+import { useScanProgress } from '../../stores/useIsScanning';
 import { spacing } from '../../theme/tokens';
 import { requestRootRemoval } from './dialogs/removalDialogs';
 import { getDirectoryTitle } from './serverLabels';
-import { useTrackTotals } from './serverQueries';
 
 interface ScanRootCardProps {
   server: WebDavServer;
-  root: ScanRootState;
+  root: LibraryRoot;
 }
 
 export function ScanRootCard({ server, root }: ScanRootCardProps): ReactNode {
   const core = useCore();
-  const { scanRoots } = core.servers;
+  const { roots } = core;
   const navigation = useNavigation();
-  const { id, serverId, path, documentId, progress } = root;
-  const totals = useTrackTotals(serverId, path);
+  const { id, sourceId: serverId, path, documentId } = root;
+  const progress = useScanProgress(id) ?? null;
+  const totals = useDirectoryTotals(serverId, path);
   const removal = useMutation({ mutationFn: () => requestRootRemoval(core, server, root) });
   const title = getDirectoryTitle(server, path);
 
@@ -48,8 +50,8 @@ export function ScanRootCard({ server, root }: ScanRootCardProps): ReactNode {
         <ScanControls
           progress={progress}
           isRemoving={removal.isPending}
-          onRescan={() => void scanRoots.rescanRoot(id).then(showScanToast, showErrorToast)}
-          onCancel={() => scanRoots.cancelScan(id)}
+          onRescan={() => void roots.rescanRoot(id).then(showScanToast, showErrorToast)}
+          onCancel={() => roots.cancelScan(id)}
           onRemove={removal.mutate}
         />
       </View>

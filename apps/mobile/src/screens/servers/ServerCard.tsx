@@ -5,7 +5,6 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Server from 'lucide-react-native/icons/server';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Badge } from '../../components/ui/Badge';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
@@ -14,11 +13,12 @@ import { RowPressable } from '../../components/ui/RowPressable';
 import { Text } from '../../components/ui/Text';
 import { formatCount } from '../../messages/formatValues';
 import { useCore } from '../../stores/useCore';
+import { useDirectoryTotals } from '../../stores/useDirectoryTotals';
+import { useIsScanningRoot } from '../../stores/useIsScanning';
 import { sizes, spacing } from '../../theme/tokens';
 import { ServerActionButton } from './ServerActionButton';
 import { useServerCondition } from './serverCondition';
 import { formatServerAddress } from './serverLabels';
-import { useTrackTotals } from './serverQueries';
 
 interface ServerCardProps {
   server: WebDavServer;
@@ -28,10 +28,8 @@ export function ServerCard({ server }: ServerCardProps): ReactNode {
   const { servers } = useCore();
   const navigation = useNavigation();
   const { label, icon, tone } = useServerCondition(server);
-  const trackCount = useTrackTotals(server.id, '')?.trackCount ?? 0;
-  const isScanning = useStore(servers.scanRoots.store, ({ roots }) =>
-    roots.some((root) => root.serverId === server.id && root.progress !== null),
-  );
+  const trackCount = useDirectoryTotals(server.id, '')?.trackCount ?? 0;
+  const isScanning = useIsScanningRoot((root) => root.sourceId === server.id);
 
   function openServer(): void {
     void servers.checkStatus(server.id);

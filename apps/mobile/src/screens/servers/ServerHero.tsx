@@ -9,10 +9,10 @@ import { IconTile } from '../../components/ui/IconTile';
 import { Text } from '../../components/ui/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatCount, formatInteger } from '../../messages/formatValues';
+import { useDirectoryTotals } from '../../stores/useDirectoryTotals';
 import { spacing } from '../../theme/tokens';
 import { ServerActionButton } from './ServerActionButton';
 import { useServerCondition } from './serverCondition';
-import { useTrackTotals } from './serverQueries';
 
 interface ServerHeroProps {
   server: WebDavServer;
@@ -21,7 +21,7 @@ interface ServerHeroProps {
 export function ServerHero({ server }: ServerHeroProps): ReactNode {
   const { label, icon, tone, problem } = useServerCondition(server);
   useAnnouncement(label);
-  const totals = useTrackTotals(server.id, '');
+  const totals = useDirectoryTotals(server.id, '');
   const trackCount = totals?.trackCount ?? 0;
   const downloadCount = totals?.downloadedTrackIds.length ?? 0;
   const summary = joinDetails([

@@ -21,7 +21,7 @@ import { requestServerRemoval } from './dialogs/removalDialogs';
 import { RemovedServerScreen } from './RemovedServerScreen';
 import { ScanRootCard } from './ScanRootCard';
 import { ServerHero } from './ServerHero';
-import { useServer } from './serverQueries';
+import { useServer } from './useServer';
 
 interface ServerProps {
   server: WebDavServer;
@@ -29,8 +29,8 @@ interface ServerProps {
 
 function ScanRootList({ server }: ServerProps): ReactNode {
   const navigation = useNavigation();
-  const { roots } = useStore(useCore().servers.scanRoots.store);
-  const ownRoots = roots.filter((root) => root.serverId === server.id);
+  const { roots } = useStore(useCore().roots.store);
+  const ownRoots = roots.filter((root) => root.sourceId === server.id);
 
   if (ownRoots.length === 0) {
     return (

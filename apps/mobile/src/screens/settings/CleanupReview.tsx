@@ -2,7 +2,7 @@ import {
   predictCleanup,
   type CleanupResult,
   type CleanupWarnings,
-  type MissingTrack,
+  type MissingTrackCounts,
 } from '@linnet/core/scanner';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
@@ -10,20 +10,20 @@ import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Artwork } from '../../components/Artwork';
-import { Badge } from '../../components/ui/Badge';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Notice } from '../../components/ui/Notice';
 import { QueryView } from '../../components/ui/QueryView';
+import { requestConfirmation } from '../../components/ui/requestConfirmation';
 import { ScreenFooter } from '../../components/ui/ScreenFooter';
 import { Text } from '../../components/ui/Text';
 import { formatCount, formatInteger } from '../../messages/formatValues';
 import { useCore } from '../../stores/useCore';
 import { useGrowingList } from '../../stores/useGrowingList';
 import { useSettings } from '../../stores/useSettings';
-import { sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
+import { MissingTrackRow } from './MissingTrackRow';
 import { ProtectionSwitch } from './ProtectionSwitch';
 
 function getWarningMessages({ emptyRootNames, uncheckedSourceNames }: CleanupWarnings): string[] {
@@ -38,22 +38,13 @@ function getWarningMessages({ emptyRootNames, uncheckedSourceNames }: CleanupWar
   ];
 }
 
-function MissingTrackRow({ track }: { track: MissingTrack }): ReactNode {
-  const isKept = useSettings((settings) => settings.protectOnCleanup) && track.isProtected;
-  return (
-    <View accessible style={styles.row}>
-      <Artwork artworkPath={track.artworkPath} name={track.albumTitle} size={sizes.rowArtwork} />
-      <View style={styles.labels}>
-        <Text variant="bodyMedium" numberOfLines={1}>
-          {track.title}
-        </Text>
-        <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-          {track.artist}
-        </Text>
-      </View>
-      {isKept ? <Badge label="To keep" tone="accent" /> : <Badge label="To remove" tone="error" />}
-    </View>
-  );
+function confirmProtectedRemoval(protectedCount: number): Promise<boolean> {
+  return requestConfirmation({
+    title: 'Remove favorites and playlist songs?',
+    message: `${formatCount(protectedCount, 'song')} will also leave your favorites and playlists. This can’t be undone.`,
+    confirmLabel: 'Remove',
+    isDestructive: true,
+  });
 }
 
 interface CleanupReviewProps {
@@ -73,6 +64,11 @@ export function CleanupReview({ warnings, onFinish }: CleanupReviewProps): React
     loadRows: cleanup.listMissingTracks,
     loadTotals: cleanup.countMissingTracks,
   });
+  async function startRemoval({ protectedCount }: MissingTrackCounts): Promise<void> {
+    if (protectOnCleanup || protectedCount === 0 || (await confirmProtectedRemoval(protectedCount)))
+      removal.mutate({ protectOnCleanup });
+  }
+
   const notices = getWarningMessages(warnings).map((message) => (
     <Notice key={message} icon={TriangleAlert} tone="error" message={message} />
   ));
@@ -121,7 +117,7 @@ export function CleanupReview({ warnings, onFinish }: CleanupReviewProps): React
                 variant="filled"
                 size="large"
                 isBusy={removal.isPending}
-                onPress={() => removal.mutate({ protectOnCleanup })}
+                onPress={() => void startRemoval(totals)}
               />
             </ScreenFooter>
           </>
@@ -134,6 +130,4 @@ export function CleanupReview({ warnings, onFinish }: CleanupReviewProps): React
 const styles = StyleSheet.create({
   page: { paddingHorizontal: spacing.page, paddingTop: spacing.sm },
   header: { gap: spacing.md, marginBottom: spacing.md },
-  row: { height: sizes.row, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  labels: { flex: 1 },
 });

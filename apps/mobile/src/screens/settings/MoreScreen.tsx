@@ -1,5 +1,4 @@
-import type { MountedFolder } from '@linnet/core/scanner';
-import type { WebDavServer } from '@linnet/core/sources';
+import type { MountedFolder, WebDavServer } from '@linnet/core/sources';
 import type { DownloadTotals } from '@linnet/core/transfers';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
@@ -18,6 +17,7 @@ import { TabScreen } from '../../components/ui/TabScreen';
 import { formatBytes, formatCount, formatInteger } from '../../messages/formatValues';
 import { useCore } from '../../stores/useCore';
 import { useCoreQuery } from '../../stores/useCoreQuery';
+import { useIsScanningRoot } from '../../stores/useIsScanning';
 import { useSettings } from '../../stores/useSettings';
 import { PremiumLock } from '../premium/PremiumLock';
 import { PremiumCard } from './PremiumCard';
@@ -42,13 +42,11 @@ function describeDownloads({
     : 'Keep songs for offline listening';
 }
 
-function describeFolders(folders: MountedFolder[]): string {
+function describeFolders(folders: MountedFolder[], isScanning: boolean): string {
   if (folders.length === 0) return 'Play music where it is';
-  if (folders.some((folder) => folder.status === 'scanning')) return 'Scanning…';
+  if (isScanning) return 'Scanning…';
   const count = formatCount(folders.length, 'folder');
-  return folders.some((folder) => folder.status === 'disconnected')
-    ? `${count} · Needs attention`
-    : count;
+  return folders.some((folder) => folder.isDisconnected) ? `${count} · Needs attention` : count;
 }
 
 export function MoreScreen(): ReactNode {
@@ -58,6 +56,7 @@ export function MoreScreen(): ReactNode {
   const { isConnected } = useStore(core.network);
   const { servers } = useStore(core.servers.store);
   const { folders } = useStore(core.folders.store);
+  const isScanningFolder = useIsScanningRoot((root) => root.sourceType === 'folder');
   const { data: downloadTotals = {} } = useCoreQuery({
     key: ['downloadTotals'],
     topics: ['downloads'],
@@ -105,7 +104,7 @@ export function MoreScreen(): ReactNode {
           <CardRow
             icon={Folder}
             title="Folders"
-            subtitle={describeFolders(folders)}
+            subtitle={describeFolders(folders, isScanningFolder)}
             onPress={() => navigation.navigate('Folders')}
           />
           <CardRow

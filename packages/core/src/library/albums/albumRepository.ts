@@ -20,7 +20,7 @@ const IS_ALBUM_TRACK = 'albumId = ? AND isInLibrary = 1';
 
 /** Returns the condition for an album that has a track which the library tabs show. */
 export function buildListedAlbumCondition(isOnDeviceOnly: boolean): string {
-  return `EXISTS (SELECT 1 FROM tracks INDEXED BY songsOfAlbum
+  return `EXISTS (SELECT 1 FROM tracks INDEXED BY tracksOfAlbum
     WHERE albumId = albums.id AND ${buildListedTrackCondition(isOnDeviceOnly)})`;
 }
 
@@ -36,12 +36,11 @@ export function defineAlbumList(query: ListQuery): OrderedList {
   };
 }
 
-/** Within a disc, tracks without a number follow the numbered ones. */
 export function defineAlbumTrackList(albumId: string): OrderedList {
   return {
-    from: 'tracks INDEXED BY songsOfAlbum',
+    from: 'tracks INDEXED BY tracksOfAlbum',
     condition: { sql: IS_ALBUM_TRACK, parameters: [albumId] },
-    orderTerms: [DISC_NUMBER, 'trackNo IS NULL', 'trackNo', 'titleSortKey'],
+    orderTerms: [DISC_NUMBER, 'albumOrderKey'],
   };
 }
 
@@ -57,7 +56,7 @@ function selectDiscs(database: SqlDatabase, albumId: string): Promise<AlbumDisc[
   return database.query<AlbumDisc>(
     `SELECT discNo, SUM(trackCount) OVER (ORDER BY discNo) - trackCount AS startIndex
      FROM (
-       SELECT ${DISC_NUMBER} AS discNo, COUNT(*) AS trackCount FROM tracks INDEXED BY songsOfAlbum
+       SELECT ${DISC_NUMBER} AS discNo, COUNT(*) AS trackCount FROM tracks INDEXED BY tracksOfAlbum
        WHERE ${IS_ALBUM_TRACK} GROUP BY 1
      )
      ORDER BY discNo`,
@@ -76,7 +75,7 @@ export async function selectAlbumDetail(
        FROM albums, (
          SELECT ${TRACK_TOTALS_COLUMNS},
            CASE WHEN MIN(format) = MAX(format) THEN MIN(format) END AS format
-         FROM tracks INDEXED BY songsOfAlbum WHERE ${IS_ALBUM_TRACK}
+         FROM tracks INDEXED BY tracksOfAlbum WHERE ${IS_ALBUM_TRACK}
        ) AS totals
        WHERE id = ? AND trackCount > 0`,
       [albumId, albumId],

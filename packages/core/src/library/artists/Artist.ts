@@ -6,8 +6,9 @@ export interface ArtistSummary {
   name: string;
   /** Counts the albums that have this artist as their album artist. */
   albumCount: number;
-  /** Counts the artist's own tracks, and the other tracks of those albums. */
+  /** Counts the tracks that credit the artist, and the other tracks of those albums. */
   trackCount: number;
+  /** The artist's own image, else a cover. */
   artworkPath: string | null;
 }
 

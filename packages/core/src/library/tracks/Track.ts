@@ -1,20 +1,24 @@
-export type SourceType = 'imported' | 'folder' | 'webdav';
+import type { SourceType } from '../../sources';
 
 export const UNKNOWN_ARTIST = 'Unknown Artist';
 
-/** The fields that a list row and its menu need. */
+/** The fields that a list row and its menu need. The file fields are those of the preferred file. */
 export interface TrackSummary {
   id: string;
   sourceType: SourceType;
   /** The folder or server id; null for an imported file. */
   sourceId: string | null;
+  /** The sources of the track's other present files. */
+  alternateSourceIds: readonly string[];
   title: string;
   artist: string;
-  /** The normalized artist name, which identifies an artist. */
+  /** Identifies the first credited artist. */
   artistKey: string;
   albumId: string | null;
   albumTitle: string;
   trackNo: number | null;
+  /** The letter of a record side, as in the track number "B2". */
+  trackSide: string | null;
   discNo: number | null;
   durationMs: number;
   /** A display name such as "FLAC" or "Ogg Vorbis". */
@@ -28,7 +32,7 @@ export interface TrackSummary {
   isInLibrary: boolean;
 }
 
-export interface Track extends TrackSummary {
+interface FileDetails {
   /** Decoded and relative to the source, without a leading slash. */
   path: string;
   /** The source's own identifier of the file, where `path` is not enough to open it. */
@@ -39,6 +43,22 @@ export interface Track extends TrackSummary {
   codec: string | null;
   sampleRate: number | null;
   bitDepth: number | null;
+}
+
+type FileSummary = Pick<
+  TrackSummary,
+  'sourceType' | 'sourceId' | 'format' | 'fileSize' | 'durationMs' | 'localCopyPath' | 'missing'
+>;
+
+/** One of the files that hold a track. */
+export interface TrackFile extends FileSummary, FileDetails {
+  fileId: number;
+  /** Empty for an imported file, and for a source whose name was not recorded. */
+  sourceName: string;
+  isSourceRemoved: boolean;
+}
+
+export interface Track extends TrackSummary, FileDetails {
   albumArtist: string | null;
   year: number | null;
   genre: string | null;
@@ -46,7 +66,23 @@ export interface Track extends TrackSummary {
   lyricsText: string | null;
   lyricsTimed: boolean;
   addedAt: string;
+  playCount: number;
+  lastPlayedAt: string | null;
 }
+
+/** An artist, composer or genre, in its most common spelling. */
+export interface CreditedName {
+  key: string;
+  name: string;
+}
+
+export type TrackCredits = Record<'artists' | 'composers' | 'genres', CreditedName[]>;
+
+/** The fields that decide whether a track can play now. */
+export type TrackLocation = Pick<
+  TrackSummary,
+  'sourceType' | 'sourceId' | 'alternateSourceIds' | 'localCopyPath' | 'missing'
+>;
 
 /** What the tracks of an album, artist or playlist add up to. */
 export interface TrackTotals {

@@ -4,13 +4,12 @@ import {
   countListRows,
   selectListRows,
   type OrderedList,
-  type SqlRow,
 } from '../../database';
 import type { PageRange, SqlDatabase } from '../../platform';
 import type { SortOrder } from '../../settings';
 import type { ListQuery } from '../ListQuery';
 import type { TrackSummary } from './Track';
-import { parseTrackSummary, TRACK_SUMMARY_COLUMNS } from './trackRepository';
+import { parseTrackSummary, TRACK_SUMMARY_COLUMNS, type TrackRow } from './trackRepository';
 
 const IS_REMOTE_ONLY = "(sourceType = 'webdav' AND localCopyPath IS NULL)";
 
@@ -28,7 +27,7 @@ export async function selectListTracks(
   list: OrderedList,
   range: PageRange,
 ): Promise<TrackSummary[]> {
-  const rows = await selectListRows<SqlRow<TrackSummary>>(
+  const rows = await selectListRows<TrackRow<TrackSummary>>(
     database,
     list,
     TRACK_SUMMARY_COLUMNS,
@@ -46,19 +45,20 @@ export async function selectListTrackReferences(
   return rows.map((row) => createTrackReference(row.id));
 }
 
-const ALBUM_ORDER_TERMS = ['albumTitle', 'discNo', 'trackNo', 'titleSortKey'];
+export const NEWEST_ALBUM_FIRST = ['year DESC', 'albumTitle', 'albumOrderKey'] as const;
 
-export const NEWEST_ALBUM_FIRST = ['year DESC', ...ALBUM_ORDER_TERMS] as const;
-
-const SONG_ORDERS: Record<SortOrder, { index: string; orderTerms: OrderedList['orderTerms'] }> = {
-  title: { index: 'songsInTitleOrder', orderTerms: ['titleSortKey'] },
-  artist: { index: 'songsInArtistOrder', orderTerms: ['artistSortKey', ...NEWEST_ALBUM_FIRST] },
-  year: { index: 'songsInYearOrder', orderTerms: NEWEST_ALBUM_FIRST },
-  dateAdded: { index: 'songsInAddedOrder', orderTerms: ['addedAt DESC', ...ALBUM_ORDER_TERMS] },
+const TRACK_ORDERS: Record<SortOrder, { index: string; orderTerms: OrderedList['orderTerms'] }> = {
+  title: { index: 'tracksInTitleOrder', orderTerms: ['titleSortKey'] },
+  artist: { index: 'tracksInArtistOrder', orderTerms: ['artistSortKey', ...NEWEST_ALBUM_FIRST] },
+  year: { index: 'tracksInYearOrder', orderTerms: NEWEST_ALBUM_FIRST },
+  dateAdded: {
+    index: 'tracksInAddedOrder',
+    orderTerms: ['addedAt DESC', 'albumTitle', 'albumId', 'albumOrderKey'],
+  },
 };
 
-export function defineSongList(query: ListQuery): OrderedList {
-  const { index, orderTerms } = SONG_ORDERS[query.sortOrder];
+export function defineTrackList(query: ListQuery): OrderedList {
+  const { index, orderTerms } = TRACK_ORDERS[query.sortOrder];
   const search = buildSearchCondition('searchKey', query.searchText);
   return {
     // Naming the index also fixes the order of ties, so no row appears on two pages.
@@ -72,24 +72,24 @@ export function defineSongList(query: ListQuery): OrderedList {
 }
 
 /** SQLite counts a whole table page by page, but the rows that meet a condition one by one. */
-async function countAllSongs(database: SqlDatabase): Promise<number> {
-  const [row] = await database.query<{ songCount: number }>(
+async function countAllTracks(database: SqlDatabase): Promise<number> {
+  const [row] = await database.query<{ trackCount: number }>(
     `SELECT (SELECT COUNT(*) FROM tracks) - (SELECT COUNT(*) FROM tracks WHERE isInLibrary = 0)
-       AS songCount`,
+       AS trackCount`,
   );
-  return row?.songCount ?? 0;
+  return row?.trackCount ?? 0;
 }
 
-export function countSongs(database: SqlDatabase, query: ListQuery): Promise<number> {
-  if (query.searchText === '' && !query.isOnDeviceOnly) return countAllSongs(database);
+export function countTracks(database: SqlDatabase, query: ListQuery): Promise<number> {
+  if (query.searchText === '' && !query.isOnDeviceOnly) return countAllTracks(database);
   // Without a search, the count reads an index that is a fraction of the size of a sort index.
-  const index = query.searchText === '' ? 'songsByLocation' : SONG_ORDERS.title.index;
-  return countListRows(database, { ...defineSongList(query), from: `tracks INDEXED BY ${index}` });
+  const index = query.searchText === '' ? 'tracksByLocation' : TRACK_ORDERS.title.index;
+  return countListRows(database, { ...defineTrackList(query), from: `tracks INDEXED BY ${index}` });
 }
 
 export async function hasRemoteTracks(database: SqlDatabase): Promise<boolean> {
   const rows = await database.query(
-    `SELECT 1 FROM tracks INDEXED BY songsByLocation
+    `SELECT 1 FROM tracks INDEXED BY tracksByLocation
      WHERE sourceType = 'webdav' AND isInLibrary = 1 LIMIT 1`,
   );
   return rows.length > 0;

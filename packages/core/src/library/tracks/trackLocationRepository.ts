@@ -1,31 +1,38 @@
-import { buildPlaceholders, type SqlCondition, type SqlRow } from '../../database';
+import { buildPlaceholders, type SqlCondition } from '../../database';
 import type { SqlDatabase } from '../../platform';
-import type { TrackSummary } from './Track';
+import type { TrackLocation } from './Track';
+import { parseSourceIds, type TrackRow } from './trackRepository';
 
 /** Keeps a row of joined ids far below the size of Android's cursor window. */
 const TRACKS_PER_QUERY = 5000;
 
-type Location = Pick<TrackSummary, 'sourceType' | 'sourceId' | 'localCopyPath' | 'missing'>;
-type LocationFilter = (location: Location) => boolean;
-type LocationGroup = SqlRow<Location> & { joinedIds: string; lastRowId: number };
+type LocationFilter = (location: TrackLocation) => boolean;
+type LocationGroup = TrackRow<TrackLocation> & { joinedIds: string; lastRowId: number };
 
 /** Groups tracks by location, so that a few rows cross from SQLite instead of one per track. */
 function selectGroups(database: SqlDatabase, condition: SqlCondition): Promise<LocationGroup[]> {
   return database.query<LocationGroup>(
-    `SELECT sourceType, sourceId, missing, MAX(copyPath) AS localCopyPath,
+    `SELECT sourceType, sourceId, alternateSourceIds, missing, MAX(copyPath) AS localCopyPath,
        GROUP_CONCAT(id) AS joinedIds, MAX(trackRowId) AS lastRowId
      FROM (
-       SELECT rowid AS trackRowId, id, sourceType, sourceId, missing, localCopyPath AS copyPath
+       SELECT rowid AS trackRowId, id, sourceType, sourceId, alternateSourceIds, missing,
+        localCopyPath AS copyPath
        FROM tracks WHERE ${condition.sql} ORDER BY rowid LIMIT ${TRACKS_PER_QUERY}
      )
-     GROUP BY sourceType, sourceId, missing, copyPath IS NULL`,
+     GROUP BY sourceType, sourceId, alternateSourceIds, missing, copyPath IS NULL`,
     condition.parameters,
   );
 }
 
 function getMatchingIds(groups: LocationGroup[], isMatch: LocationFilter): string[] {
   return groups
-    .filter((group) => isMatch({ ...group, missing: group.missing === 1 }))
+    .filter((group) =>
+      isMatch({
+        ...group,
+        alternateSourceIds: parseSourceIds(group.alternateSourceIds),
+        missing: group.missing === 1,
+      }),
+    )
     .flatMap((group) => group.joinedIds.split(','));
 }
 

@@ -1,25 +1,30 @@
-import { buildPlaceholders, queryInChunks, type SqlCondition, type SqlRow } from '../../database';
+import { queryByValues, type SqlRow } from '../../database';
 import type { SqlDatabase } from '../../platform';
-import type { Track, TrackSummary } from './Track';
+import type { CreditedName, Track, TrackCredits, TrackFile, TrackSummary } from './Track';
 
 export const TRACK_SUMMARY_COLUMNS = `
-  tracks.id, tracks.sourceType, tracks.sourceId, tracks.title, tracks.artist, tracks.artistKey,
-  tracks.albumId, tracks.albumTitle, tracks.trackNo, tracks.discNo, tracks.durationMs,
-  tracks.format, tracks.fileSize, tracks.artworkPath, tracks.localCopyPath, tracks.missing,
-  tracks.isFavorite, tracks.isInLibrary`;
+  tracks.id, tracks.sourceType, tracks.sourceId, tracks.alternateSourceIds, tracks.title,
+  tracks.artist, tracks.artistKey, tracks.albumId, tracks.albumTitle, tracks.trackNo,
+  tracks.trackSide, tracks.discNo, tracks.durationMs, tracks.format, tracks.fileSize,
+  tracks.artworkPath, tracks.localCopyPath, tracks.missing, tracks.isFavorite, tracks.isInLibrary`;
 
-/** Matches the source's tracks in `directoryPath` and its descendants. */
-export function buildSubtreeCondition(sourceId: string, directoryPath: string): SqlCondition {
-  const pathPrefix = directoryPath === '' ? '' : `${directoryPath}/`;
-  return {
-    sql: 'sourceId = ? AND substr(path, 1, length(?)) = ?',
-    parameters: [sourceId, pathPrefix, pathPrefix],
-  };
+const FILE_COLUMNS = 'path, documentId, modifiedAt, contentHash, codec, sampleRate, bitDepth';
+
+/** One array for all tracks with one file, so that two reads of a track are shallowly equal. */
+const NO_SOURCE_IDS: readonly string[] = [];
+
+export type TrackRow<Entity> = Omit<SqlRow<Entity>, 'alternateSourceIds'> & {
+  alternateSourceIds: string | null;
+};
+
+export function parseSourceIds(joinedIds: string | null): readonly string[] {
+  return joinedIds?.split(',') ?? NO_SOURCE_IDS;
 }
 
-export function parseTrackSummary(row: SqlRow<TrackSummary>): TrackSummary {
+export function parseTrackSummary(row: TrackRow<TrackSummary>): TrackSummary {
   return {
     ...row,
+    alternateSourceIds: parseSourceIds(row.alternateSourceIds),
     missing: row.missing === 1,
     isFavorite: row.isFavorite === 1,
     isInLibrary: row.isInLibrary === 1,
@@ -27,11 +32,13 @@ export function parseTrackSummary(row: SqlRow<TrackSummary>): TrackSummary {
 }
 
 export async function selectTrack(database: SqlDatabase, trackId: string): Promise<Track | null> {
-  const [row] = await database.query<SqlRow<Track>>(
-    `SELECT ${TRACK_SUMMARY_COLUMNS}, path, documentId, modifiedAt, contentHash, codec, sampleRate,
-       bitDepth, albumArtist, year, genre, composer, addedAt, lyricsText, lyricsTimed
-     FROM tracks LEFT JOIN trackLyrics ON trackId = tracks.id
-     WHERE tracks.id = ?`,
+  const [row] = await database.query<TrackRow<Track>>(
+    `SELECT ${TRACK_SUMMARY_COLUMNS}, ${FILE_COLUMNS}, albumArtist, year, genre, composer, addedAt,
+      lyricsText, lyricsTimed, COALESCE(playCount, 0) AS playCount, lastPlayedAt
+    FROM tracks CROSS JOIN files ON files.id = fileId
+    LEFT JOIN trackLyrics ON trackLyrics.trackId = tracks.id
+    LEFT JOIN trackStats ON trackStats.trackId = tracks.id
+    WHERE tracks.id = ?`,
     [trackId],
   );
   return row ? { ...row, ...parseTrackSummary(row), lyricsTimed: row.lyricsTimed === 1 } : null;
@@ -42,9 +49,53 @@ export async function selectTrackSummaries(
   database: SqlDatabase,
   trackIds: readonly string[],
 ): Promise<TrackSummary[]> {
-  const rows = await queryInChunks<SqlRow<TrackSummary>>(database, trackIds, (ids) => ({
-    sql: `SELECT ${TRACK_SUMMARY_COLUMNS} FROM tracks WHERE id IN (${buildPlaceholders(ids)})`,
-    parameters: ids,
-  }));
+  const rows = await queryByValues<TrackRow<TrackSummary>>(
+    database,
+    trackIds,
+    (ids) => `SELECT ${TRACK_SUMMARY_COLUMNS} FROM tracks WHERE id IN (${ids})`,
+  );
   return rows.map(parseTrackSummary);
+}
+
+/** Returns the preferred file first. */
+export async function selectTrackFiles(
+  database: SqlDatabase,
+  trackId: string,
+): Promise<TrackFile[]> {
+  const rows = await database.query<SqlRow<TrackFile>>(
+    `SELECT fileId, sourceType, trackLocations.sourceId, sources.name AS sourceName,
+      isRemoved AS isSourceRemoved, localCopyPath, missing, durationMs, files.format,
+      files.fileSize, ${FILE_COLUMNS}
+    FROM trackLocations CROSS JOIN files ON files.id = fileId
+    CROSS JOIN sources ON sources.id = files.sourceId
+    WHERE trackId = ? ORDER BY preference, fileId`,
+    [trackId],
+  );
+  return rows.map((row) => ({
+    ...row,
+    missing: row.missing === 1,
+    isSourceRemoved: row.isSourceRemoved === 1,
+  }));
+}
+
+export async function selectTrackCredits(
+  database: SqlDatabase,
+  trackId: string,
+): Promise<TrackCredits> {
+  const rows = await database.query<CreditedName & { role: string }>(
+    `SELECT role, position, artistKey AS key, artists.name
+      FROM trackCredits JOIN artists USING (artistKey) WHERE trackId = ?
+    UNION ALL
+    SELECT 'genre', position, genreKey, genres.name
+      FROM trackGenres JOIN genres USING (genreKey) WHERE trackId = ?
+    ORDER BY position`,
+    [trackId, trackId],
+  );
+  const getNames = (role: string): CreditedName[] =>
+    rows.filter((row) => row.role === role).map(({ key, name }) => ({ key, name }));
+  return {
+    artists: getNames('artist'),
+    composers: getNames('composer'),
+    genres: getNames('genre'),
+  };
 }

@@ -10,8 +10,11 @@ import { selectQueueCursor } from './queueRepository';
 import type { QueueStorage } from './queueStorage';
 
 export interface QueueLoadCommands {
-  /** Replaces the queue with `list`, starts at `startIndex`, and keeps the shuffle setting. */
-  playListFrom: (list: PlayableList, startIndex: number) => void;
+  /**
+   * Replaces the queue with `list`, starts at `startIndex`, and keeps the shuffle setting. Pass the
+   * tapped `startItem`, because a running scan can shift the rows before the screen shows it.
+   */
+  playListFrom: (list: PlayableList, startIndex: number, startItem?: ItemReference) => void;
   /** Replaces the queue with `list`, and sets shuffle to `isShuffled`. */
   playList: (list: PlayableList, options: { isShuffled: boolean }) => void;
   /** Restores the saved queue, paused. */
@@ -20,6 +23,7 @@ export interface QueueLoadCommands {
 
 interface ListStart {
   startIndex: number;
+  startItem?: ItemReference;
   direction?: Direction;
 }
 
@@ -43,10 +47,12 @@ export function createQueueLoadCommands(
 
   async function loadList(
     list: PlayableList,
-    { startIndex, direction }: ListStart,
+    { startIndex, startItem, direction }: ListStart,
     signal: AbortSignal,
   ): Promise<void> {
-    const startItems = await list.loadItems({ offset: startIndex, limit: 1 });
+    const startItems = startItem
+      ? [startItem]
+      : await list.loadItems({ offset: startIndex, limit: 1 });
     throwIfAborted(signal);
     const [startEntry] = entryFactory.createEntries(startItems);
     if (!startEntry) return;
@@ -84,7 +90,7 @@ export function createQueueLoadCommands(
   }
 
   return {
-    playListFrom: (list, startIndex) => startList(list, { startIndex }),
+    playListFrom: (list, startIndex, startItem) => startList(list, { startIndex, startItem }),
     playList(list, { isShuffled }) {
       if (list.itemCount === 0) return;
       saveSettings(context, { shuffle: isShuffled });

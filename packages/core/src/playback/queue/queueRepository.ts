@@ -1,4 +1,4 @@
-import type { ItemReference } from '../../context';
+import { ITEM_REFERENCE_COLUMNS, JOIN_EXISTING_ITEM, type ItemReference } from '../../context';
 import { buildPlaceholders, splitIntoChunks } from '../../database';
 import type { SqlDatabase, SqlStatement } from '../../platform';
 
@@ -17,8 +17,8 @@ interface QueueCursor {
   contextTitle: string;
 }
 
-const COLUMNS = 'entryId, position, originalPosition, itemType, itemId';
-/** Five parameters per row stay under the limit of 999. */
+const COLUMNS = 'entryId, position, originalPosition';
+/** Four parameters per row stay under the limit of 999. */
 const ROWS_PER_INSERT = 125;
 
 /** Returns the rows that follow `afterRow`. A deletion between two pages skips no row. */
@@ -28,7 +28,8 @@ export function selectQueueRows(
   { afterRow, limit }: { afterRow?: QueueRow | undefined; limit: number },
 ): Promise<QueueRow[]> {
   return database.query<QueueRow>(
-    `SELECT ${COLUMNS} FROM queueEntries WHERE (${orderColumn}, entryId) > (?, ?)
+    `SELECT ${COLUMNS}, ${ITEM_REFERENCE_COLUMNS} FROM queueEntries
+    WHERE (${orderColumn}, entryId) > (?, ?)
      ORDER BY ${orderColumn}, entryId LIMIT ?`,
     [afterRow?.[orderColumn] ?? 0, afterRow?.entryId ?? 0, limit],
   );
@@ -36,13 +37,14 @@ export function selectQueueRows(
 
 function buildUpsert(rows: QueueRow[]): SqlStatement {
   return {
-    sql: `INSERT OR REPLACE INTO queueEntries (${COLUMNS})
-          VALUES ${rows.map(() => '(?, ?, ?, ?, ?)').join(', ')}`,
+    sql: `INSERT OR REPLACE INTO queueEntries (${COLUMNS}, trackId, stationId)
+      WITH entries (${COLUMNS}, itemId) AS (VALUES ${rows.map(() => '(?, ?, ?, ?)').join(', ')})
+      SELECT ${COLUMNS}, tracks.id, stations.id FROM entries ${JOIN_EXISTING_ITEM}`,
     parameters: rows.flatMap((row) => [
       row.entryId,
       row.position,
       row.originalPosition,
-      row.itemType,
+
       row.itemId,
     ]),
   };
@@ -70,7 +72,7 @@ export async function selectQueueCursor(
   database: SqlDatabase,
 ): Promise<(QueueCursor & ItemReference) | null> {
   const [cursor] = await database.query<QueueCursor & ItemReference>(
-    `SELECT entryId, positionMs, contextTitle, itemType, itemId
+    `SELECT entryId, positionMs, contextTitle, ${ITEM_REFERENCE_COLUMNS}
      FROM queueCursor CROSS JOIN queueEntries USING (entryId)`,
   );
   if (cursor) return cursor;

@@ -6,7 +6,6 @@ import {
   LONG_LIST,
 } from '../../../../../test/harness/testPlayback';
 import { LinnetError } from '../../errors';
-import { buildItemDeletion } from '../../items';
 import { assignPositions } from './assignPositions';
 
 describe('after a relaunch', () => {
@@ -79,7 +78,7 @@ describe('after a relaunch', () => {
     const app = await createTestPlayback();
     await app.playTitles(['A', 'B'], 1);
     await advanceTime(100);
-    await app.database.executeBatch(buildItemDeletion('track', [app.getItemId('B')]));
+    await app.database.executeBatch([{ sql: "DELETE FROM tracks WHERE title = 'B'" }]);
 
     const relaunched = await app.relaunch();
     await relaunched.restoration;

@@ -1,5 +1,9 @@
-import { getStreamingError, getTrackUnavailability, type TrackLocation } from '../../items';
-import { filterTrackIdsByLocation, selectTrackIdsByLocation } from '../../library';
+import { getStreamingError, getTrackUnavailability } from '../../items';
+import {
+  filterTrackIdsByLocation,
+  selectTrackIdsByLocation,
+  type TrackLocation,
+} from '../../library';
 import type { PlaybackDependencies } from '../PlaybackContext';
 import type { QueueEntry } from '../PlaybackState';
 

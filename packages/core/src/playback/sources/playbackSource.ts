@@ -1,5 +1,6 @@
 import { runInBackground } from '../../context';
-import type { Track } from '../../library';
+import { getFileUnavailability } from '../../items';
+import { selectTrackFiles, type Track, type TrackFile } from '../../library';
 import type { ProxyFailureCode } from '../../platform';
 import { getExtension } from '../../text';
 import type { PlaybackDependencies } from '../PlaybackContext';
@@ -23,27 +24,35 @@ export interface PlaybackSource extends Route {
 
 const DIRECT_ROUTE = { isHls: false, isProxied: false, serverId: null };
 
-async function openTrackRoute(
-  { services, getTrackSource }: PlaybackDependencies,
+/** Chooses the first of the track's files that can play now. */
+async function selectPlayableFile(
+  { database, availability }: PlaybackDependencies,
   track: Track,
-): Promise<Route> {
-  const { deviceInfo, fileStorage, mediaProxy } = services;
-  const { localCopyPath } = track;
+): Promise<Track | TrackFile> {
+  if (track.alternateSourceIds.length === 0) return track;
+  const files = await selectTrackFiles(database, track.id);
+  return files.find((file) => !getFileUnavailability(file, availability.getState())) ?? track;
+}
+
+async function openTrackRoute(dependencies: PlaybackDependencies, track: Track): Promise<Route> {
+  const { deviceInfo, fileStorage, mediaProxy } = dependencies.services;
+  const file = await selectPlayableFile(dependencies, track);
+  const { localCopyPath } = file;
   const uri =
     localCopyPath === null
-      ? await getTrackSource(track).getPlaybackUri(track)
+      ? await dependencies.getSource(file.sourceId).getPlaybackUri(file)
       : fileStorage.getUri(localCopyPath);
-  const isStreamed = localCopyPath === null && track.sourceType === 'webdav';
-  const needsDecoding = !isNativelyDecodable(track, deviceInfo.operatingSystem);
+  const isStreamed = localCopyPath === null && file.sourceType === 'webdav';
+  const needsDecoding = !isNativelyDecodable(file, deviceInfo.operatingSystem);
   if (!isStreamed && !needsDecoding) return { ...DIRECT_ROUTE, url: uri };
 
-  const serverId = isStreamed ? track.sourceId : null;
+  const serverId = isStreamed ? file.sourceId : null;
   await mediaProxy.ensureListening();
   const url = await mediaProxy.registerSource({
     uri,
     serverId,
-    extension: getExtension(track.path),
-    decoding: needsDecoding ? { durationMs: track.durationMs } : null,
+    extension: getExtension(file.path),
+    decoding: needsDecoding ? { durationMs: file.durationMs } : null,
   });
   return { url, serverId, isHls: false, isProxied: true };
 }

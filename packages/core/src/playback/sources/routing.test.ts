@@ -7,7 +7,7 @@ import {
 import { LinnetError } from '../../errors';
 import { isNativelyDecodable } from './formatRouting';
 
-const APE_COLUMNS = "format = 'APE', codec = 'APE', path = 'song.ape'";
+const APE_COLUMNS = "format = 'APE'";
 
 /** The tracks "A", "B" and "C" need decoding. */
 async function createApePlayback() {
@@ -71,7 +71,7 @@ describe('the media proxy', () => {
     expect(app.proxySources.get(app.player.state.currentItem.url)).toEqual({
       uri: expect.stringMatching(/^file:/),
       serverId: null,
-      extension: 'ape',
+      extension: 'flac',
       decoding: { durationMs: TRACK_DURATION_MS },
     });
   });

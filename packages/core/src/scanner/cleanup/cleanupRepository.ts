@@ -1,14 +1,20 @@
-import type { SqlRow } from '../../database';
-import type { TrackSummary } from '../../library';
+import { countRows, type SqlRow } from '../../database';
+import { buildSubtreeCondition, FILES_WITH_TRACKS, type TrackSummary } from '../../library';
 import type { PageRange, SqlDatabase } from '../../platform';
-import { IS_PROTECTED } from './trackRemovalRepository';
+import type { SourceLocation } from '../../sources';
+import { haveSameAudio, haveSameTags } from '../matching/FileIdentity';
+import { selectFilesOfTracks, selectMatchCandidates } from '../matching/matchRepository';
+import type { LibraryRoot } from '../roots/rootRepository';
+import { IS_PROTECTED } from '../saving/removeFiles';
+import { buildTrackMerge } from '../saving/trackMerge';
 
 export interface MissingTrack extends Pick<
   TrackSummary,
-  'id' | 'title' | 'artist' | 'albumTitle' | 'artworkPath'
+  'id' | 'title' | 'artist' | 'albumTitle' | 'artworkPath' | 'isFavorite'
 > {
-  /** True for a favorite or a playlist item. */
-  isProtected: boolean;
+  isInPlaylist: boolean;
+  /** The only other track that holds the same song, to which the links can be moved. */
+  match: { trackId: string; path: string; format: string } | null;
 }
 
 export interface MissingTrackCounts {
@@ -18,60 +24,93 @@ export interface MissingTrackCounts {
 
 export async function countMissingTracks(database: SqlDatabase): Promise<MissingTrackCounts> {
   const [counts] = await database.query<MissingTrackCounts>(
-    `SELECT COUNT(*) AS missingCount, TOTAL(${IS_PROTECTED}) AS protectedCount FROM tracks WHERE missing = 1`,
+    `SELECT COUNT(*) AS missingCount, TOTAL(${IS_PROTECTED}) AS protectedCount
+    FROM tracks WHERE missing = 1`,
   );
   return counts ?? { missingCount: 0, protectedCount: 0 };
 }
 
-/** Orders unprotected tracks first. */
+async function findOnlyMatch(
+  database: SqlDatabase,
+  trackId: string,
+): Promise<MissingTrack['match']> {
+  const files = await selectFilesOfTracks(database, [trackId]);
+  const matches = (await selectMatchCandidates(database, files)).filter(
+    (stored) =>
+      !stored.isAbsent &&
+      stored.isInLibrary &&
+      files.some((file) => haveSameAudio(file, stored) || haveSameTags(file, stored)),
+  );
+  const [match] = matches;
+  if (!match || matches.some((other) => other.trackId !== match.trackId)) return null;
+  return { trackId: match.trackId, path: match.path, format: match.format };
+}
+
+/** Orders favorites and playlist tracks first, because they need the user's attention. */
 export async function selectMissingTracks(
   database: SqlDatabase,
   { limit, offset }: PageRange,
 ): Promise<MissingTrack[]> {
-  const rows = await database.query<SqlRow<MissingTrack>>(
-    `SELECT id, title, artist, albumTitle, artworkPath, ${IS_PROTECTED} AS isProtected
-     FROM tracks WHERE missing = 1 ORDER BY isProtected, titleSortKey, rowid LIMIT ? OFFSET ?`,
+  const rows = await database.query<SqlRow<Omit<MissingTrack, 'match'>>>(
+    `SELECT id, title, artist, albumTitle, artworkPath, isFavorite,
+      EXISTS (SELECT 1 FROM playlistItems WHERE trackId = tracks.id) AS isInPlaylist
+    FROM tracks WHERE missing = 1
+    ORDER BY NOT (isFavorite OR isInPlaylist), titleSortKey, rowid LIMIT ? OFFSET ?`,
     [limit, offset],
   );
-  return rows.map((row) => ({ ...row, isProtected: row.isProtected === 1 }));
+  return Promise.all(
+    rows.map(async (row) => ({
+      ...row,
+      isFavorite: row.isFavorite === 1,
+      isInPlaylist: row.isInPlaylist === 1,
+      match: row.isFavorite || row.isInPlaylist ? await findOnlyMatch(database, row.id) : null,
+    })),
+  );
 }
 
-export async function selectRemovableTrackIds(
+export async function selectMissingTrackIds(database: SqlDatabase): Promise<string[]> {
+  const rows = await database.query<{ id: string }>('SELECT id FROM tracks WHERE missing = 1');
+  return rows.map(({ id }) => id);
+}
+
+export function selectMissingFiles(
   database: SqlDatabase,
-  protectOnCleanup: boolean,
-): Promise<string[]> {
-  const rows = await database.query<{ id: string }>(
-    `SELECT id FROM tracks WHERE missing = 1 ${protectOnCleanup ? `AND NOT ${IS_PROTECTED}` : ''}`,
+  root: LibraryRoot,
+): Promise<SourceLocation[]> {
+  const { sql, parameters } = buildSubtreeCondition(root.sourceId, root.path);
+  return database.query<SourceLocation>(
+    `SELECT path, documentId FROM ${FILES_WITH_TRACKS} WHERE ${sql} AND isAbsent AND missing`,
+    parameters,
   );
-  return rows.map((row) => row.id);
 }
 
-/** Omits the tracks of a removed scan root, which stay missing although their files exist. */
-export async function selectMissingPaths(
+/** Resolves with whether the root has missing tracks and no present file. */
+export async function isRootEmptied(database: SqlDatabase, root: LibraryRoot): Promise<boolean> {
+  const { sql, parameters } = buildSubtreeCondition(root.sourceId, root.path);
+  const [row] = await database.query<{ isEmptied: number | null }>(
+    `SELECT MIN(isAbsent) AND MAX(missing) AS isEmptied FROM ${FILES_WITH_TRACKS} WHERE ${sql}`,
+    parameters,
+  );
+  return row?.isEmptied === 1;
+}
+
+/** Resolves with false, and changes nothing, when either track has changed in the meantime. */
+export async function moveMissingTrackLinks(
   database: SqlDatabase,
-  sourceId: string,
-): Promise<string[]> {
-  const rows = await database.query<{ path: string }>(
-    `SELECT tracks.path FROM tracks JOIN scanRoots ON serverId = sourceId
-     WHERE missing = 1 AND sourceId = ?
-       AND (scanRoots.path = '' OR instr(tracks.path, scanRoots.path || '/') = 1)`,
-    [sourceId],
-  );
-  return rows.map((row) => row.path);
-}
-
-/** Returns the names of the folders and scan roots that have tracks, none of which has a file. */
-export async function selectEmptyRootNames(database: SqlDatabase): Promise<string[]> {
-  const rows = await database.query<{ name: string }>(
-    `WITH roots AS (
-       SELECT id AS sourceId, '' AS pathPrefix, displayName AS name FROM folders
-       UNION ALL
-       SELECT serverId, ltrim(path || '/', '/'), rtrim(servers.name || '/' || path, '/')
-       FROM scanRoots JOIN servers ON servers.id = serverId
-     )
-     SELECT name FROM roots JOIN tracks USING (sourceId)
-     WHERE substr(path, 1, length(pathPrefix)) = pathPrefix
-     GROUP BY sourceId, pathPrefix HAVING MIN(isAbsentFromSource) = 1 AND MAX(missing) = 1`,
-  );
-  return rows.map((row) => row.name);
+  missingId: string,
+  matchId: string,
+): Promise<boolean> {
+  const trackCount = await countRows(database, 'tracks', {
+    sql: '(id = ? AND missing) OR (id = ? AND NOT missing)',
+    parameters: [missingId, matchId],
+  });
+  if (trackCount < 2) return false;
+  await database.executeBatch([
+    {
+      sql: 'DELETE FROM files WHERE id IN (SELECT fileId FROM trackFiles WHERE trackId = ?)',
+      parameters: [missingId],
+    },
+    ...buildTrackMerge(missingId, matchId),
+  ]);
+  return true;
 }

@@ -125,7 +125,7 @@ describe('checkSources with a server', () => {
     const library = await createRemoteLibrary({ 'Ana/a.flac': TIDE });
     const { core, rootId } = library;
     await linkTrack(library, (await findTrack(core, 'Tide')).id);
-    await core.servers.scanRoots.removeRoot(rootId);
+    await core.roots.removeRoot(rootId);
 
     await core.cleanup.checkSources();
 

@@ -1,14 +1,16 @@
-import type { CoreContext } from '../../context';
-import { getErrorCode } from '../../errors';
 import type { PageRange } from '../../platform';
-import { listDirectoryContents, type ServerService } from '../../sources';
-import { getParentPath } from '../../text';
-import type { FolderService } from '../roots/folderService';
-import type { ScannerService } from '../scannerService';
+import { joinPath } from '../../text';
+import type { ScanResult } from '../jobs/ScanResult';
+import type { LibraryRoot } from '../roots/rootRepository';
+import type { RootDependencies } from '../roots/rootScans';
+import type { RootService } from '../roots/rootService';
+import { deleteMissingTracks } from '../saving/removeFiles';
 import {
   countMissingTracks,
-  selectEmptyRootNames,
-  selectMissingPaths,
+  isRootEmptied,
+  moveMissingTrackLinks,
+  selectMissingFiles,
+  selectMissingTrackIds,
   selectMissingTracks,
   type MissingTrack,
   type MissingTrackCounts,
@@ -31,13 +33,10 @@ export interface CleanupService {
   checkSources: () => Promise<CleanupWarnings>;
   countMissingTracks: () => Promise<MissingTrackCounts>;
   listMissingTracks: (range: PageRange) => Promise<MissingTrack[]>;
+  /** Gives the favorite, playlists and history of a missing track to its match, and deletes it. */
+  moveLinks: (missingId: string, matchId: string) => Promise<void>;
+  /** Checks the sources again, and removes only tracks that were missing before and after. */
   removeMissingTracks: (options: { protectOnCleanup: boolean }) => Promise<CleanupResult>;
-}
-
-interface CleanupDependencies extends CoreContext {
-  folders: FolderService;
-  scanner: ScannerService;
-  servers: ServerService;
 }
 
 /** Returns what `removeMissingTracks` would report for `counts`. */
@@ -49,58 +48,52 @@ export function predictCleanup(
   return { removedCount: missingCount - keptCount, keptCount };
 }
 
-export function createCleanupService({
-  database,
-  folders,
-  scanner,
-  servers,
-}: CleanupDependencies): CleanupService {
-  /** Restores the missing tracks whose files are back. Resolves with whether all were checked. */
-  async function recheckServer(serverId: string): Promise<boolean> {
-    const missingPaths = new Set(await selectMissingPaths(database, serverId));
-    for (const directoryPath of new Set([...missingPaths].map(getParentPath))) {
-      try {
-        const source = servers.getSource(serverId);
-        const contents = await listDirectoryContents(source, {
-          path: directoryPath,
-          documentId: null,
-        });
-        const trackFiles = contents.trackFiles.filter(({ audio }) => missingPaths.has(audio.path));
-        const result = await scanner.scanSelectedFiles(source, {
-          directoryPath,
-          trackFiles,
-          isInLibrary: false,
-        });
-        if (result.interruption !== null) return false;
-      } catch (error) {
-        if (getErrorCode(error) !== 'file_not_found') return false;
-      }
-    }
-    return true;
+export function createCleanupService(
+  dependencies: RootDependencies & { roots: RootService },
+): CleanupService {
+  const { database, events, folders, getSource, roots, scanner, servers } = dependencies;
+
+  function getSourceName({ sourceId }: LibraryRoot): string {
+    const folder = folders.store.getState().folders.find(({ id }) => id === sourceId);
+    const server = servers.store.getState().servers.find(({ id }) => id === sourceId);
+    return folder?.displayName ?? server?.name ?? '';
+  }
+
+  async function checkRoot(root: LibraryRoot): Promise<ScanResult> {
+    if (root.sourceType === 'folder') return roots.rescanRoot(root.id);
+    return scanner.recheckFiles(getSource(root.sourceId), await selectMissingFiles(database, root));
   }
 
   async function checkSources(): Promise<CleanupWarnings> {
-    const uncheckedSourceNames: string[] = [];
+    const emptyRootNames: string[] = [];
+    const uncheckedSourceNames = new Set<string>();
     await scanner.rescanImports();
-    for (const folder of folders.store.getState().folders) {
-      const result = await folders.rescanFolder(folder.id);
-      if (result.interruption !== null) uncheckedSourceNames.push(folder.displayName);
+    for (const root of roots.store.getState().roots) {
+      const name = getSourceName(root);
+      if ((await checkRoot(root)).interruption !== null) uncheckedSourceNames.add(name);
+      if (await isRootEmptied(database, root))
+        emptyRootNames.push(root.path === '' ? name : joinPath(name, root.path));
     }
-    for (const server of servers.store.getState().servers) {
-      if (!(await recheckServer(server.id))) uncheckedSourceNames.push(server.name);
-    }
-    return { emptyRootNames: await selectEmptyRootNames(database), uncheckedSourceNames };
+    return { emptyRootNames, uncheckedSourceNames: [...uncheckedSourceNames] };
   }
 
   return {
     checkSources,
     countMissingTracks: () => countMissingTracks(database),
     listMissingTracks: (range) => selectMissingTracks(database, range),
+    moveLinks: (missingId, matchId) =>
+      database
+        .runExclusively(async (connection) => {
+          if (await moveMissingTrackLinks(connection, missingId, matchId))
+            events.emit('tracksMerged', missingId, matchId);
+        })
+        .then(() => scanner.refreshLibrary()),
     async removeMissingTracks({ protectOnCleanup }) {
-      return {
-        removedCount: await scanner.deleteMissingTracks(protectOnCleanup),
-        keptCount: (await countMissingTracks(database)).missingCount,
-      };
+      const previewedIds = await selectMissingTrackIds(database);
+      await checkSources();
+      const removedCount = await deleteMissingTracks(dependencies, previewedIds, protectOnCleanup);
+      await scanner.refreshLibrary();
+      return { removedCount, keptCount: (await countMissingTracks(database)).missingCount };
     },
   };
 }

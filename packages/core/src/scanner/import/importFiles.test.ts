@@ -67,14 +67,17 @@ describe('importFiles', () => {
     expect(storage.listNames('imports')).toHaveLength(1);
   });
 
-  it.each(['Notes.docx', 'other.lrc', 'back.jpg', '._a.flac'])(
-    'reports the unused picked file %s',
-    async (name) => {
-      const { result } = await importIntoEmptyLibrary({ 'a.flac': TIDE, [name]: 'content' });
+  it.each(['other.lrc', 'back.jpg'])('reports the picked file %s as unused', async (name) => {
+    const { result } = await importIntoEmptyLibrary({ 'a.flac': TIDE, [name]: 'content' });
 
-      expect(result.unsupportedPaths).toEqual([name]);
-    },
-  );
+    expect(result.unusedPaths).toEqual([name]);
+  });
+
+  it.each(['Notes.docx', '._a.flac'])('reports the picked file %s as unsupported', async (name) => {
+    const { result } = await importIntoEmptyLibrary({ 'a.flac': TIDE, [name]: 'content' });
+
+    expect(result.unsupportedPaths).toEqual([name]);
+  });
 
   it('pairs a lyrics file that was picked with its track', async () => {
     const { tracks } = await importIntoEmptyLibrary({ 'a.flac': TIDE, 'A.LRC': '[00:01.00]La' });
@@ -162,7 +165,7 @@ describe('importFiles failures', () => {
       await pickFiles({ 'a.flac': TIDE, 'b.flac': WREN }),
       {
         signal: abortController.signal,
-        onProgress: () => abortController.abort(),
+        onProgress: ({ processedCount }) => processedCount > 0 && abortController.abort(),
       },
     );
 

@@ -1,125 +1,160 @@
 import { v4 as createUuid } from 'uuid';
-import { getErrorCode, LinnetError, throwIfAborted } from '../../errors';
-import { IMPORTS_DIRECTORY, type FileStorage, type PickedFile } from '../../platform';
+import { throwIfAborted } from '../../errors';
+import { IMPORTS_DIRECTORY, type PickedFile } from '../../platform';
+import { groupByKey } from '../../scheduling';
 import {
-  createImportedEntry,
+  createLyricsLookup,
+  findCover,
+  findCoverNamedAfter,
   getStoragePath,
+  IMPORTED_SOURCE_ID,
+  isImageFileName,
+  isLyricsFileName,
   isSystemName,
-  pairSidecars,
-  type SourceEntry,
-  type TrackFiles,
+  NO_IMAGES,
 } from '../../sources';
-import { getExtension } from '../../text';
+import { isAudioFileName } from '../../tags';
+import { getFileName } from '../../text';
+import { refreshDerivedRowsDuringScan } from '../grouping/refreshDerivedRows';
+import { selectFileVersions } from '../jobs/fileRepository';
 import type { ScanJob } from '../jobs/ScanJob';
 import { recordEntryFailure } from '../jobs/ScanResult';
-import type { ScannedTrack } from '../reading/ScannedTrack';
-import { selectImportedTracksByHash } from '../saving/scanRepository';
-import { saveRereadImport } from './rescanImports';
+import type { ScannedFile } from '../reading/ScannedFile';
+import { findDuplicate, type ImportDependencies } from './findDuplicate';
+import { createPickedCopies } from './pickedCopies';
+import { createImportedFiles, type ImportedLocation } from './rescanImports';
 
-/** Copies `pickedFiles` into app storage and saves a track for each new audio file. */
+interface ImportedTrack {
+  /** The new file, or the one that an earlier import stored. */
+  location: ImportedLocation;
+  albumKey: string;
+  albumTitle: string;
+}
+
+/** A file named "cover.jpg" does not say which of several albums it belongs to. */
+function createCoverLookup(
+  pickedFiles: readonly PickedFile[],
+  tracks: readonly ImportedTrack[],
+): (track: ImportedTrack) => PickedFile | undefined {
+  const images = pickedFiles
+    .filter(({ name }) => isImageFileName(name))
+    .map((file) => ({ file, name: file.name, size: file.size ?? 0 }));
+  const isOneAlbum = new Set(tracks.map(({ albumKey }) => albumKey)).size === 1;
+  return ({ albumTitle }) =>
+    (isOneAlbum ? findCover : findCoverNamedAfter)(images, albumTitle)?.file;
+}
+
+/** Copies the new audio files of `pickedFiles` into app storage, and attaches lyrics and covers. */
 export async function importFiles(
   job: ScanJob,
-  fileStorage: FileStorage,
+  dependencies: ImportDependencies,
   pickedFiles: readonly PickedFile[],
 ): Promise<void> {
-  const { database, result, trackWriter } = job;
-  const sidecarCopies = new Map<PickedFile, SourceEntry | null>();
+  const { database, result } = job;
+  const { fileStorage } = dependencies;
+  const importId = createUuid();
+  const copies = createPickedCopies(fileStorage, result);
+  const usedNames = new Set<string>();
 
-  async function copyFile(file: PickedFile): Promise<SourceEntry> {
-    // The picker reports a full disk as a generic copy failure, so the free space is checked first.
-    if ((file.size ?? 0) > (await fileStorage.getFreeBytes())) {
-      throw new LinnetError('storage_full', `${file.name} is larger than the free space`);
-    }
-    const storagePath = `${IMPORTS_DIRECTORY}/${createUuid()}.${getExtension(file.name)}`;
+  const isSidecar = ({ name }: PickedFile): boolean =>
+    !isSystemName(name) && (isLyricsFileName(name) || isImageFileName(name));
+  const isAudio = ({ name }: PickedFile): boolean => !isSystemName(name) && isAudioFileName(name);
+  const sidecars = pickedFiles.filter(isSidecar);
+  const findLyrics = createLyricsLookup(sidecars);
+
+  async function saveFile(file: ScannedFile): Promise<void> {
+    await job.saveFiles([file]);
+    for (const { name } of file.usedSidecars) usedNames.add(name);
+  }
+
+  async function attachSidecar(
+    location: ImportedLocation,
+    pickedFile: PickedFile | null | undefined,
+  ): Promise<void> {
+    const sidecar = await copies.getCopy(pickedFile);
+    if (!sidecar) return;
+    const addition = isLyricsFileName(sidecar.name)
+      ? { lyrics: sidecar }
+      : { images: { ...NO_IMAGES, coverGroups: [[sidecar]] } };
+    const file = await job.readFile({ ...createImportedFiles(location), ...addition });
+    if (file.usedSidecars.length > 0) await saveFile(file);
+  }
+
+  async function storeFile(copy: ScannedFile): Promise<ScannedFile> {
+    const file = {
+      ...copy,
+      documentId: `${IMPORTS_DIRECTORY}/${getFileName(getStoragePath(copy))}`,
+    };
+    await fileStorage.moveFile(getStoragePath(copy), file.documentId);
     try {
-      await fileStorage.importFile(file, storagePath);
-    } catch (cause) {
-      await fileStorage.deleteFile(storagePath);
-      if (getErrorCode(cause) === 'storage_full') throw cause;
-      throw new LinnetError('file_copy_failed', `copying ${file.name} failed`, { cause });
+      await saveFile(file);
+    } catch (error) {
+      await fileStorage.deleteFile(file.documentId);
+      throw error;
     }
-    return createImportedEntry(
-      file.name,
-      storagePath,
-      (await fileStorage.getFileSize(storagePath)) ?? 0,
-    );
+    await refreshDerivedRowsDuringScan(database);
+    return file;
   }
 
-  async function copySidecar(file: PickedFile | null): Promise<SourceEntry | null> {
-    if (!file) return null;
-    if (!sidecarCopies.has(file)) {
-      sidecarCopies.set(file, null);
-      try {
-        sidecarCopies.set(file, await copyFile(file));
-      } catch (error) {
-        recordEntryFailure(result, file.name, error);
-      }
-    }
-    return sidecarCopies.get(file) ?? null;
-  }
+  /** Resolves with no track for a file that a mounted folder already has. */
+  async function importAudioFile(pickedFile: PickedFile): Promise<ImportedTrack | undefined> {
+    const audio = await copies.getCopy(pickedFile);
+    if (!audio) return undefined;
+    const lyrics = await copies.getCopy(findLyrics(audio.name));
+    const file = await job.readFile({ directoryPath: importId, audio, lyrics, images: NO_IMAGES });
+    const { albumKey, albumTitle } = file.track.columns;
+    const duplicate = await findDuplicate(database, dependencies, file);
+    if (!duplicate) return { albumKey, albumTitle, location: await storeFile(file) };
 
-  /** Two different files can share a `contentHash`, so only a whole-file hash proves a duplicate. */
-  async function findDuplicateId(track: ScannedTrack): Promise<string | null> {
-    let fileHash: string | undefined;
-    for (const candidate of await selectImportedTracksByHash(database, track.contentHash)) {
-      if ((await fileStorage.getFileSize(getStoragePath(candidate))) === null) continue;
-      fileHash ??= await fileStorage.hashFile(getStoragePath(track));
-      if (fileHash === (await fileStorage.hashFile(getStoragePath(candidate)))) return candidate.id;
-    }
-    return null;
-  }
-
-  /** Resolves with null for a duplicate, after giving the existing track any picked sidecars. */
-  async function readNewTrack(
-    audio: SourceEntry,
-    files: TrackFiles<PickedFile>,
-  ): Promise<ScannedTrack | null> {
-    const track = await job.readTrack({
-      audio,
-      lyrics: await copySidecar(files.lyrics),
-      cover: await copySidecar(files.cover),
-    });
-    const duplicateId = await findDuplicateId(track);
-    if (duplicateId === null) return track;
-    if (files.lyrics ?? files.cover) await saveRereadImport(job, duplicateId, track);
     result.duplicatePaths.push(audio.name);
-    return null;
+    await fileStorage.deleteFile(getStoragePath(audio));
+    if (duplicate.sourceType !== 'imported') return undefined;
+    await attachSidecar(duplicate, findLyrics(audio.name));
+    return { albumKey, albumTitle, location: duplicate };
   }
 
-  async function importTrack(files: TrackFiles<PickedFile>): Promise<void> {
-    const audio = await copyFile(files.audio);
-    let track: ScannedTrack | null = null;
-    try {
-      track = await readNewTrack(audio, files);
-    } finally {
-      if (!track) await fileStorage.deleteFile(getStoragePath(audio));
-    }
-    if (!track) return;
-    await trackWriter.saveTracks([{ trackId: null, track }]);
-    result.addedCount++;
-  }
-
-  const trackFiles = pairSidecars(pickedFiles.filter((file) => !isSystemName(file.name)));
-  const usedFiles = new Set(
-    trackFiles.flatMap(({ audio, lyrics, cover }) => [audio, lyrics, cover]),
-  );
-  result.unsupportedPaths = pickedFiles
-    .filter((file) => !usedFiles.has(file))
-    .map((file) => file.name);
-  job.progress.totalCount = trackFiles.length;
-
-  try {
-    for (const files of trackFiles) {
+  async function importAudioFiles(audioFiles: readonly PickedFile[]): Promise<ImportedTrack[]> {
+    const tracks: ImportedTrack[] = [];
+    job.reportTotalCount(audioFiles.length);
+    for (const file of audioFiles) {
       throwIfAborted(job.signal);
-      await importTrack(files).catch((error: unknown) =>
-        recordEntryFailure(result, files.audio.name, error),
+      const track = await importAudioFile(file).catch((error: unknown) =>
+        recordEntryFailure(result, file.name, error),
       );
-      job.reportProcessedFile(files.audio.name);
+      if (track) tracks.push(track);
+      job.reportProcessedFile(file.name);
     }
-    await trackWriter.mergeMissingTracks();
+    return tracks;
+  }
+
+  /** Lyrics that were picked without their audio file go to the only earlier import of that name. */
+  async function attachRemainingLyrics(audioFiles: readonly PickedFile[]): Promise<void> {
+    const pairedLyrics = new Set(audioFiles.map(({ name }) => findLyrics(name)));
+    const storedFiles = await selectFileVersions(database, IMPORTED_SOURCE_ID);
+    const presentFiles = storedFiles.filter(({ isAbsent }) => !isAbsent);
+    for (const [lyrics, [file, otherFile]] of groupByKey(presentFiles, ({ path }) =>
+      findLyrics(path),
+    )) {
+      if (file && !otherFile && !pairedLyrics.has(lyrics)) await attachSidecar(file, lyrics);
+    }
+  }
+
+  result.unsupportedPaths = pickedFiles
+    .filter((file) => !isAudio(file) && !isSidecar(file))
+    .map(({ name }) => name);
+  try {
+    const audioFiles = pickedFiles.filter(isAudio);
+    const tracks = await importAudioFiles(audioFiles);
+    const findPickedCover = createCoverLookup(sidecars, tracks);
+    for (const track of tracks) await attachSidecar(track.location, findPickedCover(track));
+    if (sidecars.length > 0) await attachRemainingLyrics(audioFiles);
+
+    const failedNames = new Set(result.failures.map(({ path }) => path));
+    result.unusedPaths = sidecars
+      .map(({ name }) => name)
+      .filter((name) => !usedNames.has(name) && !failedNames.has(name));
   } finally {
-    for (const copy of sidecarCopies.values()) {
-      if (copy) await fileStorage.deleteFile(getStoragePath(copy));
-    }
+    result.attachedPaths = [...usedNames];
+    await copies.deleteCopies();
   }
 }

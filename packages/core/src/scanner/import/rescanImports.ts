@@ -1,48 +1,70 @@
-import { selectTrack } from '../../library';
-import { createImportedEntry, getStoragePath, SOURCE_ROOT } from '../../sources';
-import { readTracks, type ScanJob } from '../jobs/ScanJob';
-import type { ScannedTrack, TrackIdentity } from '../reading/ScannedTrack';
-import { selectImportedTracks } from '../saving/scanRepository';
+import { v4 as createUuid } from 'uuid';
+import { splitIntoChunks } from '../../database';
+import { throwIfAborted } from '../../errors';
+import {
+  createImportedEntry,
+  getStoragePath,
+  IMPORTED_SOURCE_ID,
+  NO_IMAGES,
+  SOURCE_ROOT,
+  type TrackFiles,
+} from '../../sources';
+import { isAudioFileName } from '../../tags';
+import {
+  markFilesAbsent,
+  markFilesPresent,
+  selectFileVersions,
+  type FileVersion,
+} from '../jobs/fileRepository';
+import { SAVE_BATCH_SIZE, type ScanJob } from '../jobs/ScanJob';
+import type { FileIdentity } from '../matching/FileIdentity';
+import { PARSER_VERSION } from '../reading/ScannedFile';
 
-/** An import keeps no sidecar files, so the stored lyrics and cover stay unless `track` has any. */
-export async function saveRereadImport(
-  job: ScanJob,
-  trackId: string,
-  track: ScannedTrack,
-): Promise<void> {
-  const stored = await selectTrack(job.database, trackId);
-  if (!stored) return;
-  const { lyricsText, lyricsTimed } = track.lyricsText === null ? stored : track;
-  const artworkPath = track.artworkPath ?? stored.artworkPath;
-  await job.trackWriter.saveTracks([
-    {
-      trackId,
-      track: { ...track, documentId: stored.documentId, lyricsText, lyricsTimed, artworkPath },
-    },
-  ]);
+export type ImportedLocation = Pick<
+  FileIdentity,
+  'directoryPath' | 'path' | 'documentId' | 'fileSize' | 'modifiedAt'
+>;
+
+/** Describes a stored import for reading it again. */
+export function createImportedFiles(file: ImportedLocation): TrackFiles {
+  const { directoryPath, path, fileSize, modifiedAt } = file;
+  const audio = { ...createImportedEntry(path, getStoragePath(file), fileSize), modifiedAt };
+  return { directoryPath, audio, lyrics: null, images: NO_IMAGES };
 }
 
-/** Verifies that each imported file exists, and rereads the tags that were invalidated. */
+/**
+ * Verifies that each imported file exists, and rereads the outdated ones. A file without a row, as
+ * after a partial restore, is imported again.
+ */
 export async function rescanImports(job: ScanJob): Promise<void> {
-  // Rows are read before files, so a concurrent import cannot appear as a row without a file.
-  const tracks = await selectImportedTracks(job.database);
-  const storedPaths = new Set((await job.source.listDirectory(SOURCE_ROOT)).map(getStoragePath));
-  const presentTracks = tracks.filter((track) => storedPaths.has(getStoragePath(track)));
-  const absentTracks = tracks.filter((track) => !storedPaths.has(getStoragePath(track)));
-  const getIds = (identities: TrackIdentity[]): string[] => identities.map((track) => track.id);
+  const { database } = job;
+  const storedFiles = await selectFileVersions(database, IMPORTED_SOURCE_ID);
+  const entries = await job.source.listDirectory(SOURCE_ROOT);
+  const listedPaths = new Set(entries.map(getStoragePath));
+  const knownPaths = new Set(storedFiles.map(getStoragePath));
+  const isListed = (file: FileVersion): boolean => listedPaths.has(getStoragePath(file));
 
-  await job.trackWriter.setMissing(
-    getIds(absentTracks.filter((track) => !track.isAbsentFromSource)),
+  await markFilesPresent(
+    database,
+    storedFiles.filter((file) => file.isAbsent && isListed(file)),
     true,
   );
-  await job.trackWriter.setMissing(
-    getIds(presentTracks.filter((track) => track.isAbsentFromSource)),
-    false,
+  job.result.missingCount = await markFilesAbsent(
+    database,
+    storedFiles.filter((file) => !file.isAbsent && !isListed(file)),
   );
 
-  for (const stored of presentTracks.filter((track) => track.sidecarSignature === null)) {
-    const audio = createImportedEntry(stored.path, getStoragePath(stored), stored.fileSize);
-    const [track] = await readTracks(job, [{ audio, lyrics: null, cover: null }]);
-    if (track) await saveRereadImport(job, stored.id, track);
+  const directoryPath = createUuid();
+  const filesToRead = [
+    ...entries
+      .filter((entry) => isAudioFileName(entry.name) && !knownPaths.has(getStoragePath(entry)))
+      .map((audio) => ({ directoryPath, audio, lyrics: null, images: NO_IMAGES })),
+    ...storedFiles
+      .filter((file) => file.parserVersion < PARSER_VERSION && isListed(file))
+      .map(createImportedFiles),
+  ];
+  for (const batch of splitIntoChunks(filesToRead, SAVE_BATCH_SIZE)) {
+    throwIfAborted(job.signal);
+    await job.saveFiles(await job.readFiles(batch));
   }
 }

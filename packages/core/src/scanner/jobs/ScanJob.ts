@@ -1,50 +1,116 @@
-import type { LimitFunction } from 'p-limit';
-import type { SqlDatabase } from '../../platform';
-import type { LibrarySource, SourceEntry, TrackFiles } from '../../sources';
-import type { ScannedTrack } from '../reading/ScannedTrack';
-import type { ReadTrack } from '../reading/trackReader';
-import type { TrackWriter } from '../saving/trackWriter';
-import { recordEntryFailure, type ScanProgress, type ScanResult } from './ScanResult';
+import pLimit, { type LimitFunction } from 'p-limit';
+import type { CoreContext } from '../../context';
+import type { Database } from '../../database';
+import { createLinkedAbortController, getErrorCode } from '../../errors';
+import type { LibrarySource, TrackFiles } from '../../sources';
+import type { ArtworkStorage } from '../reading/artworkStorage';
+import { createFileReader, type ReadFile } from '../reading/fileReader';
+import type { ScannedFile } from '../reading/ScannedFile';
+import { saveFiles } from '../saving/saveFiles';
+import type { ComparisonOptions } from './compareListing';
+import {
+  createScanResult,
+  INITIAL_SCAN_PROGRESS,
+  recordEntryFailure,
+  type ScanOptions,
+  type ScanProgress,
+  type ScanResult,
+} from './ScanResult';
 
 /** The number of requests that a scan has in flight, which is also its number of connections. */
 export const SCAN_CONCURRENCY = 6;
 /** While an album's tracks wait for their shared cover, the next album's keep the connections busy. */
-export const TRACK_READ_CONCURRENCY = 2 * SCAN_CONCURRENCY;
+const FILE_READ_CONCURRENCY = 2 * SCAN_CONCURRENCY;
+/** Small enough that tracks appear while a scan runs, and that no step blocks the UI. */
+export const SAVE_BATCH_SIZE = 48;
 
 /** The collaborators and mutable state of one scan or import. */
-export interface ScanJob<Source extends LibrarySource = LibrarySource> {
-  source: Source;
-  database: SqlDatabase;
-  trackWriter: TrackWriter;
-  readTrack: ReadTrack;
-  verifiesContent: boolean;
+export interface ScanJob extends ComparisonOptions {
+  source: LibrarySource;
+  database: Database;
   limitRequests: LimitFunction;
-  limitTrackReads: LimitFunction;
   /** Aborted when the user cancels, and by `stopWithError`. */
   signal: AbortSignal;
   /** Stops the job, and records `error` as its interruption unless it has one. */
   stopWithError: (error: unknown) => void;
   result: ScanResult;
-  progress: ScanProgress;
+  readFile: ReadFile;
+  /** Reads concurrently, reports progress, and omits each file that fails. */
+  readFiles: (trackFiles: readonly TrackFiles[]) => Promise<ScannedFile[]>;
+  /** Also counts the files in `result`. */
+  saveFiles: (files: readonly ScannedFile[], omittedPaths?: ReadonlySet<string>) => Promise<void>;
+  reportTotalCount: (totalCount: number) => void;
   reportProcessedFile: (fileName: string) => void;
 }
 
-/** Reads `trackFiles` concurrently, and omits each one that fails. */
-export async function readTracks(
-  job: ScanJob,
-  trackFiles: readonly TrackFiles<SourceEntry>[],
-): Promise<ScannedTrack[]> {
-  const tracks: (ScannedTrack | undefined)[] = [];
-  async function readTrackAt(files: TrackFiles<SourceEntry>, index: number): Promise<void> {
-    try {
-      tracks[index] = await job.readTrack(files);
-    } catch (error) {
-      recordEntryFailure(job.result, files.audio.path, error);
-    }
-    job.reportProcessedFile(files.audio.name);
+export function createScanJob(
+  context: CoreContext,
+  artworkStorage: ArtworkStorage,
+  source: LibrarySource,
+  options: ScanOptions,
+): ScanJob {
+  const abortController = createLinkedAbortController(options.signal);
+  const { signal } = abortController;
+  const { legacyTagEncoding } = context.settings.store.getState();
+  const result = createScanResult();
+  const addedAt = new Date().toISOString();
+  const limitRequests = pLimit(SCAN_CONCURRENCY);
+  const limitFileReads = pLimit(FILE_READ_CONCURRENCY);
+  const readFile = createFileReader({
+    source,
+    artworkStorage,
+    legacyTagEncoding,
+    limitRequests,
+    result,
+    signal,
+  });
+  let progress = INITIAL_SCAN_PROGRESS;
+
+  function reportProgress(changes: Partial<ScanProgress>): void {
+    progress = { ...progress, ...changes };
+    options.onProgress?.(progress);
   }
-  await job.limitTrackReads.map(trackFiles, (files, index) =>
-    readTrackAt(files, index).catch(job.stopWithError),
-  );
-  return tracks.filter((track) => track !== undefined);
+
+  function reportProcessedFile(fileName: string): void {
+    reportProgress({ fileName, processedCount: progress.processedCount + 1 });
+  }
+
+  function stopWithError(error: unknown): void {
+    result.interruption ??= getErrorCode(error);
+    abortController.abort();
+  }
+
+  async function readOrRecordFailure(files: TrackFiles): Promise<ScannedFile | undefined> {
+    const file = await readFile(files).catch((error: unknown) =>
+      recordEntryFailure(result, files.audio.path, error),
+    );
+    reportProcessedFile(files.audio.name);
+    return file ?? undefined;
+  }
+
+  return {
+    source,
+    database: context.database,
+    verifiesContent: options.verifiesContent ?? false,
+    rereadsOutdatedFiles: source.sourceType !== 'webdav' || !context.network.getState().isCellular,
+    limitRequests,
+    signal,
+    stopWithError,
+    result,
+    readFile,
+    async readFiles(trackFiles) {
+      const files = await limitFileReads.map(trackFiles, (entry) =>
+        readOrRecordFailure(entry).catch(stopWithError),
+      );
+      return files.filter((file) => file !== undefined);
+    },
+    async saveFiles(files, omittedPaths) {
+      const writes = await saveFiles(context, files, { addedAt, omittedPaths });
+      const addedCount = writes.filter(({ isAdded }) => isAdded).length;
+      result.addedCount += addedCount;
+      result.updatedCount += writes.length - addedCount;
+    },
+    reportTotalCount: (totalCount) => reportProgress({ totalCount }),
+    reportProcessedFile,
+  };
 }

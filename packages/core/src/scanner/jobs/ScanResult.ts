@@ -2,14 +2,14 @@ import { getErrorCode, type ErrorCode } from '../../errors';
 
 export interface ScanProgress {
   processedCount: number;
-  /** Grows while directories are still being listed. */
-  totalCount: number;
+  /** Null until every directory has been listed. */
+  totalCount: number | null;
   fileName: string;
 }
 
 export const INITIAL_SCAN_PROGRESS: ScanProgress = {
   processedCount: 0,
-  totalCount: 0,
+  totalCount: null,
   fileName: '',
 };
 
@@ -27,12 +27,16 @@ interface ScanFailure {
 
 export interface ScanResult {
   addedCount: number;
-  /** Tracks that were reread, renamed or moved. */
+  /** Tracks that were reread, renamed or moved, or that gained a file. */
   updatedCount: number;
   /** Tracks that this scan found to be missing. */
   missingCount: number;
   duplicatePaths: string[];
   unsupportedPaths: string[];
+  /** Picked lyrics and cover files that were given to a track. */
+  attachedPaths: string[];
+  /** Picked lyrics and cover files that fit no track. */
+  unusedPaths: string[];
   failures: ScanFailure[];
   /** Why the scan stopped early; null when it ran to the end. Saved tracks are kept either way. */
   interruption: ErrorCode | null;
@@ -64,6 +68,8 @@ export function createScanResult(): ScanResult {
     missingCount: 0,
     duplicatePaths: [],
     unsupportedPaths: [],
+    attachedPaths: [],
+    unusedPaths: [],
     failures: [],
     interruption: null,
   };

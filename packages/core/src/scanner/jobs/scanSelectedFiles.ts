@@ -1,76 +1,53 @@
-import { splitIntoChunks } from '../../database';
 import { throwIfAborted } from '../../errors';
 import {
-  addFallbackCover,
-  getDirectoryDiscNumber,
+  addDiscCover,
+  groupByParent,
+  listDeletedDirectoriesAsEmpty,
   listDirectoryContents,
-  type ScannableSource,
-  type SourceEntry,
+  type SourceLocation,
   type TrackFiles,
 } from '../../sources';
-import { getParentPath } from '../../text';
-import type { TrackIdentity } from '../reading/ScannedTrack';
-import { selectDirectoryTracks } from '../saving/scanRepository';
-import { SAVE_BATCH_SIZE } from '../saving/trackWriter';
-import { countWrites, groupByPath, isFileUnchanged } from './scanDirectoryFiles';
-import { readTracks, type ScanJob } from './ScanJob';
-import { recordEntryFailure } from './ScanResult';
+import { createFileReconciler } from './fileReconciler';
+import type { ScanJob } from './ScanJob';
 
 export interface FileSelection {
   directoryPath: string;
   /** Files of that directory. */
-  trackFiles: readonly TrackFiles<SourceEntry>[];
+  trackFiles: readonly TrackFiles[];
   /** False creates tracks that can be played but are not listed. It never unlists a track. */
   isInLibrary: boolean;
 }
 
-/** Resolves with the cover above a disc directory that has none of its own. */
-async function findParentCover(
+/** Saves a track for each selected file. */
+export async function scanSelectedFiles(
   job: ScanJob,
-  { directoryPath, trackFiles }: FileSelection,
-): Promise<SourceEntry | null> {
-  if (getDirectoryDiscNumber(directoryPath) === null || trackFiles.every(({ cover }) => cover))
-    return null;
-  const path = getParentPath(directoryPath);
-  try {
-    return (await listDirectoryContents(job.source, { path, documentId: null })).cover;
-  } catch (error) {
-    recordEntryFailure(job.result, path, error);
-    return null;
-  }
+  { directoryPath, trackFiles, isInLibrary }: FileSelection,
+): Promise<void> {
+  const reconciler = createFileReconciler(job);
+  const { filesToRead } = await reconciler.addListing(
+    directoryPath,
+    await addDiscCover(job.source, trackFiles),
+    { isComplete: false, isInLibrary },
+  );
+  job.reportTotalCount(filesToRead.length);
+  await reconciler.readFiles(filesToRead, isInLibrary);
+  await reconciler.finish();
 }
 
-/** Saves a track for each selected file, and concludes nothing about other files. */
-export async function scanSelectedFiles(
-  job: ScanJob<ScannableSource>,
-  selection: FileSelection,
+/** Looks for stored files at their paths again. It restores and rereads those that it finds. */
+export async function recheckFiles(
+  job: ScanJob,
+  storedFiles: readonly SourceLocation[],
 ): Promise<void> {
-  const { sourceId } = job.source;
-  const { directoryPath, isInLibrary } = selection;
-  const tracksByPath = groupByPath(
-    await selectDirectoryTracks(job.database, sourceId, directoryPath),
-  );
-  const findTrack = (path: string): TrackIdentity | undefined =>
-    tracksByPath.get(path)?.find((track) => !track.isAbsentFromSource);
-
-  const trackFiles = addFallbackCover(selection.trackFiles, await findParentCover(job, selection));
-  const changedFiles = trackFiles.filter((files) => {
-    const known = findTrack(files.audio.path);
-    return !known || !isFileUnchanged(known, files) || (isInLibrary && !known.isInLibrary);
-  });
-  job.progress.totalCount = changedFiles.length;
-
-  for (const batch of splitIntoChunks(changedFiles, SAVE_BATCH_SIZE)) {
+  const source = listDeletedDirectoriesAsEmpty(job.source);
+  for (const { directory, files } of groupByParent(source, storedFiles)) {
     throwIfAborted(job.signal);
-    const writes = (await readTracks(job, batch)).map((track) => {
-      const known =
-        findTrack(track.path) ??
-        tracksByPath
-          .get(track.path)
-          ?.find((absent) => !absent.isOnlyCopy || absent.contentHash === track.contentHash);
-      return { trackId: known?.id ?? null, track: { ...track, isInLibrary } };
+    const paths = new Set(files.map(({ path }) => path));
+    const { trackFiles } = await listDirectoryContents(source, directory);
+    await scanSelectedFiles(job, {
+      directoryPath: directory.path,
+      trackFiles: trackFiles.filter(({ audio }) => paths.has(audio.path)),
+      isInLibrary: false,
     });
-    await job.trackWriter.saveTracksByPath(sourceId, writes);
-    countWrites(job.result, writes);
   }
 }

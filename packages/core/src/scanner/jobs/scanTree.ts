@@ -1,37 +1,43 @@
 import pLimit from 'p-limit';
 import { LinnetError, throwIfAborted } from '../../errors';
 import {
-  addFallbackCover,
-  getDirectoryDiscNumber,
+  inheritImages,
+  listDeletedDirectoriesAsEmpty,
   listDirectoryContents,
   type DirectoryContents,
-  type ScannableSource,
-  type SourceEntry,
+  type DirectoryImages,
   type SourceLocation,
+  type TrackFiles,
 } from '../../sources';
-import { getParentPath, isPathWithin } from '../../text';
-import { relinkMovedTracks } from '../matching/relinkMovedTracks';
-import type { TrackIdentity } from '../reading/ScannedTrack';
-import { selectDirectoryPaths, selectDirectoryTracks } from '../saving/scanRepository';
-import { countWrites, scanDirectoryFiles, type PendingMatches } from './scanDirectoryFiles';
+import { isPathWithin } from '../../text';
+import { createFileReconciler } from './fileReconciler';
+import { insertUnreadFiles, selectDirectoryPaths } from './fileRepository';
 import { SCAN_CONCURRENCY, type ScanJob } from './ScanJob';
 import { recordEntryFailure } from './ScanResult';
 
 const MAX_DIRECTORY_DEPTH = 64;
 
-/** Scans `root` and its descendants. An interrupted scan relinks nothing and marks nothing missing. */
-export async function scanTree(job: ScanJob<ScannableSource>, root: SourceLocation): Promise<void> {
-  const { database, source, trackWriter, result } = job;
-  const limitDirectories = pLimit(SCAN_CONCURRENCY);
-  const pendingByDirectory = new Map<string, PendingMatches>();
-  const coversByDirectory = new Map<string, SourceEntry | null>();
-  const unlistedPaths: string[] = [];
+/**
+ * Scans `root` and its descendants. Listing runs ahead of reading, so the total is known early. An
+ * interrupted scan relinks nothing and marks nothing missing.
+ */
+export async function scanTree(job: ScanJob, root: SourceLocation): Promise<void> {
+  const { database, source, result } = job;
+  const reconciler = createFileReconciler(job);
+  const limitListings = pLimit(SCAN_CONCURRENCY);
+  const limitDirectoryReads = pLimit(SCAN_CONCURRENCY);
+  const directoryReads: Promise<void>[] = [];
+  const listedPaths = new Set<string>();
+  const failedPaths: string[] = [];
+  let totalCount = 0;
 
-  async function listFiles(
+  async function listContents(
     directory: SourceLocation,
     depth: number,
   ): Promise<DirectoryContents | null> {
     throwIfAborted(job.signal);
+    if (directory === root)
+      return listDirectoryContents(listDeletedDirectoriesAsEmpty(source), root);
     try {
       if (depth > MAX_DIRECTORY_DEPTH)
         throw new LinnetError(
@@ -40,74 +46,58 @@ export async function scanTree(job: ScanJob<ScannableSource>, root: SourceLocati
         );
       return await listDirectoryContents(source, directory);
     } catch (error) {
-      if (directory === root) throw error;
       recordEntryFailure(result, directory.path, error);
-      unlistedPaths.push(directory.path);
+      failedPaths.push(directory.path);
       return null;
     }
   }
 
-  function getParentCover(directoryPath: string): SourceEntry | null {
-    if (getDirectoryDiscNumber(directoryPath) === null) return null;
-    return coversByDirectory.get(getParentPath(directoryPath)) ?? null;
+  async function startReading(directoryPath: string, trackFiles: TrackFiles[]): Promise<void> {
+    listedPaths.add(directoryPath);
+    const { filesToRead, newFiles } = await reconciler.addListing(directoryPath, trackFiles, {
+      isComplete: true,
+      isInLibrary: true,
+    });
+    await insertUnreadFiles(database, source.sourceId, newFiles);
+    totalCount += filesToRead.length;
+    directoryReads.push(
+      limitDirectoryReads(reconciler.readFiles, filesToRead, true).catch(job.stopWithError),
+    );
   }
 
-  /** Resolves with the subdirectories of `directory`. */
-  async function scanDirectory(
+  /** `ancestorImages` has one element per ancestor, starting with the parent. */
+  async function listSubtree(
     directory: SourceLocation,
-    depth: number,
-  ): Promise<SourceLocation[]> {
-    const contents = await job.limitRequests(listFiles, directory, depth);
-    if (!contents) return [];
+    ancestorImages: DirectoryImages[],
+  ): Promise<void> {
+    const contents = await limitListings(async () => {
+      const listing = await job.limitRequests(listContents, directory, ancestorImages.length);
+      if (listing)
+        await startReading(directory.path, inheritImages(listing.trackFiles, ancestorImages));
+      return listing;
+    }).catch(job.stopWithError);
+    if (!contents) return;
+
     for (const file of contents.unsupportedFiles) result.unsupportedPaths.push(file.path);
-    coversByDirectory.set(directory.path, contents.cover);
-    const trackFiles = addFallbackCover(contents.trackFiles, getParentCover(directory.path));
-    pendingByDirectory.set(
-      directory.path,
-      await scanDirectoryFiles(job, directory.path, trackFiles),
+    const images = [contents.images, ...ancestorImages];
+    await Promise.all(contents.directories.map((child) => listSubtree(child, images)));
+  }
+
+  function isDeletedDirectory(path: string): boolean {
+    return (
+      isPathWithin(path, root.path) &&
+      !listedPaths.has(path) &&
+      !failedPaths.some((failedPath) => isPathWithin(path, failedPath))
     );
-    return contents.directories;
   }
 
-  async function scanSubtree(directory: SourceLocation, depth: number): Promise<void> {
-    try {
-      const subdirectories = await limitDirectories(scanDirectory, directory, depth);
-      await Promise.all(subdirectories.map((subdirectory) => scanSubtree(subdirectory, depth + 1)));
-    } catch (error) {
-      job.stopWithError(error);
-    }
-  }
-
-  async function selectTracksOfDeletedDirectories(): Promise<TrackIdentity[]> {
-    const deletedPaths = (await selectDirectoryPaths(database, source.sourceId)).filter(
-      (path) =>
-        isPathWithin(path, root.path) &&
-        !pendingByDirectory.has(path) &&
-        !unlistedPaths.some((unlistedPath) => isPathWithin(path, unlistedPath)),
-    );
-    const tracks: TrackIdentity[] = [];
-    for (const path of deletedPaths) {
-      for (const track of await selectDirectoryTracks(database, source.sourceId, path))
-        tracks.push(track);
-    }
-    return tracks;
-  }
-
-  await scanSubtree(root, 0);
+  await listSubtree(root, []);
+  if (!job.signal.aborted) job.reportTotalCount(totalCount);
+  await Promise.all(directoryReads);
   throwIfAborted(job.signal);
 
-  const pending = [...pendingByDirectory.values()];
-  const { writes, unmatchedTracks } = await relinkMovedTracks(
-    pending.flatMap(({ files }) => files),
-    [...pending.flatMap(({ tracks }) => tracks), ...(await selectTracksOfDeletedDirectories())],
-  );
-  await trackWriter.saveTracks(writes);
-  countWrites(result, writes);
-
-  const missingIds = unmatchedTracks
-    .filter((track) => !track.isAbsentFromSource)
-    .map((track) => track.id);
-  await trackWriter.setMissing(missingIds, true);
-  const mergedIds = await trackWriter.mergeMissingTracks();
-  result.missingCount = missingIds.filter((trackId) => !mergedIds.has(trackId)).length;
+  const storedPaths = await selectDirectoryPaths(database, source.sourceId);
+  for (const path of storedPaths.filter(isDeletedDirectory))
+    await reconciler.addListing(path, [], { isComplete: true, isInLibrary: true });
+  await reconciler.finish();
 }

@@ -111,7 +111,7 @@ describe('a retagged file', () => {
     await directory.writeFile('a.flac', buildFlacFile({ ...TIDE_TAGS, title: 'Time' }));
     await utimes(directory.resolvePath('a.flac'), modifiedAt, modifiedAt);
 
-    await core.folders.rescanFolder(folderId, { verifiesContent: true });
+    await core.roots.rescanRoot(folderId, { verifiesContent: true });
 
     expect(await listTracks(core)).toMatchObject([{ title: 'Time' }]);
   });
@@ -130,7 +130,7 @@ describe('an unchanged file', () => {
   it('is not counted as updated by a verifying scan', async () => {
     const { core, folderId } = await createLinkedLibrary();
 
-    const result = await core.folders.rescanFolder(folderId, { verifiesContent: true });
+    const result = await core.roots.rescanRoot(folderId, { verifiesContent: true });
 
     expect(result).toMatchObject({ addedCount: 0, updatedCount: 0, missingCount: 0 });
   });
@@ -170,33 +170,15 @@ describe('copies', () => {
   });
 });
 
-describe('merging a missing track', () => {
-  it('follows a file that moved to another source', async () => {
+describe('a deleted file', () => {
+  it('leaves its track to a copy in another source', async () => {
     const { core, directory, rescanFolder, trackId } = await createLinkedLibrary();
-    await core.scanner.importFiles([directory.pickFile('a.flac')]);
+    await core.roots.addFolder(await createTestDirectory({ 'b.flac': TIDE }));
     await directory.deletePath('a.flac');
 
     await rescanFolder();
 
-    expect(await listTracks(core)).toMatchObject([
-      { id: trackId, sourceType: 'imported', missing: false },
-    ]);
-  });
-
-  it('moves the links of a newer missing copy to the older track', async () => {
-    const library = await createTestLibrary({ 'a.flac': TIDE });
-    const { id: olderId } = await findTrack(library.core, 'Tide');
-    await library.directory.writeFile('b.flac', TIDE);
-    await library.rescanFolder();
-    await linkTrack(
-      library,
-      (await listTracks(library.core)).filter(({ id }) => id !== olderId)[0].id,
-    );
-    await library.directory.deletePath('b.flac');
-
-    await library.rescanFolder();
-
-    expect(await readLinks(library.database, 'id')).toEqual(buildExpectedLinks(olderId));
+    expect(await listTracks(core)).toMatchObject([{ id: trackId, path: 'b.flac', missing: false }]);
   });
 
   it.each([
@@ -205,9 +187,9 @@ describe('merging a missing track', () => {
       'the duration differs by more than 1 s',
       { 'b.flac': buildFlacFile(TIDE_TAGS, { durationMs: 181_500 }) },
     ],
-  ])('does not happen when %s', async (_, otherFiles) => {
+  ])('is missing when, in another source, %s', async (_, otherFiles) => {
     const { core, directory, rescanFolder, trackId } = await createLinkedLibrary();
-    await core.folders.addFolder(await createTestDirectory(otherFiles));
+    await core.roots.addFolder(await createTestDirectory(otherFiles));
     await directory.deletePath('a.flac');
 
     await rescanFolder();
@@ -215,7 +197,7 @@ describe('merging a missing track', () => {
     expect(await core.library.getTrack(trackId)).toMatchObject({ missing: true });
   });
 
-  it('does not count fallback values as equal tags', async () => {
+  it('is not continued by a file with the same fallback values', async () => {
     const { core, directory, rescanFolder, trackId } = await createLinkedLibrary({
       'A/Tide.flac': buildFlacFile(),
     });

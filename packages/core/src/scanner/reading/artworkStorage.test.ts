@@ -12,7 +12,7 @@ import {
 import { createTestDirectory } from '../../../../../test/harness/testDirectory';
 import { createRemoteLibrary } from '../../../../../test/harness/testServer';
 import type { Core } from '../../createCore';
-import { createImportedSource } from '../../sources';
+import { createImportedSource } from '../../sources/imported/importedSource';
 import { getThumbnailPath } from './artworkStorage';
 
 const RED = await buildImage('red', 800);
@@ -84,9 +84,9 @@ it('keeps the cover above a disc directory when the remote browser plays a file'
     'Suites/cover.jpg': BLUE,
   });
   const directory = { path: 'Suites/CD1', documentId: null };
-  const { trackFiles } = await core.servers.listDirectory(serverId, directory);
+  const { trackFiles } = await core.remoteBrowser.listDirectory(serverId, directory);
 
-  await core.servers.resolveTrackIds(serverId, {
+  await core.remoteBrowser.resolveTrackIds(serverId, {
     directoryPath: directory.path,
     trackFiles,
     isInLibrary: false,
@@ -122,11 +122,11 @@ it('scales the thumbnail down', async () => {
 });
 
 it('deletes a cover with its last track', async () => {
-  const { core, storage } = await createTestLibrary({
+  const { core, folderId, storage } = await createTestLibrary({
     'a.flac': buildFlacFile({}, { cover: RED }),
   });
 
-  await core.scanner.deleteTracks((await listTracks(core)).map((track) => track.id));
+  await core.roots.removeRoot(folderId);
 
   expect(storage.listNames('artwork')).toEqual([]);
 });

@@ -1,7 +1,9 @@
+import type { CoreContext } from '../../context';
 import { LinnetError } from '../../errors';
-import { ARTWORK_DIRECTORY, TEMPORARY_DIRECTORY, type FileStorage } from '../../platform';
+import { ARTWORK_DIRECTORY, TEMPORARY_DIRECTORY } from '../../platform';
 import { computeContentHash, MAX_ARTWORK_BYTES } from '../../tags';
 import { getBaseName, getFileName } from '../../text';
+import { markKeyStale } from '../grouping/staleKeyRepository';
 
 /** Sharp enough for a cover in the two-column grid. */
 const THUMBNAIL_SIZE_PX = 420;
@@ -16,12 +18,17 @@ export function getThumbnailPath(artworkPath: string): string {
   return `${ARTWORK_DIRECTORY}/${getBaseName(artworkPath)}-thumbnail.jpg`;
 }
 
-export function createArtworkStorage(fileStorage: FileStorage): ArtworkStorage {
+export function createArtworkStorage({
+  database,
+  services: { fileStorage },
+}: CoreContext): ArtworkStorage {
   const pendingWrites = new Map<string, Promise<void>>();
 
   /** The image is moved to `artworkPath` last, so its presence proves that both files are whole. */
   async function writeArtwork(artworkPath: string, bytes: Uint8Array): Promise<void> {
     if ((await fileStorage.getFileSize(artworkPath)) !== null) return;
+    // The image is an orphan if the job ends before a track refers to it.
+    await markKeyStale(database, 'artwork', '');
     const temporaryPath = `${TEMPORARY_DIRECTORY}/${getFileName(artworkPath)}`;
     try {
       await fileStorage.writeFile(temporaryPath, bytes);

@@ -1,86 +1,157 @@
-import { UNKNOWN_ALBUM, UNKNOWN_ARTIST, VARIOUS_ARTISTS } from '../../library';
-import { getDirectoryDiscNumber, type LibrarySource, type SourceEntry } from '../../sources';
+import { UNKNOWN_ALBUM, UNKNOWN_ARTIST } from '../../library';
+import { parseDiscLabel, type LibrarySource, type TrackFiles } from '../../sources';
 import { getFormatName, type AudioTags } from '../../tags';
 import {
   createSearchKey,
   createSortKey,
   getBaseName,
+  getFileName,
   getParentPath,
+  joinPath,
   normalizeText,
+  padNumbers,
 } from '../../text';
-import type { ScannedTrack } from './ScannedTrack';
+import type { FileIdentity } from '../matching/FileIdentity';
+import { listCredits, splitNames } from './credits';
+import type { ScannedFile } from './ScannedFile';
 
-type FieldFromOtherReads =
-  'contentHash' | 'sidecarSignature' | 'artworkPath' | 'lyricsText' | 'lyricsTimed' | 'isInLibrary';
+const TRACK_NUMBER_LENGTH = 4;
+/** Sorts after every track number and record side. */
+const UNNUMBERED_POSITION = '~';
 
-function joinKey(...parts: string[]): string {
-  return parts.map(normalizeText).join('\n');
+type FileLocation = Pick<FileIdentity, 'sourceId' | 'directoryPath' | 'path'>;
+
+type InterpretedTags = Pick<
+  ScannedFile,
+  'track' | 'tagKey' | 'albumTitleKey' | 'albumDirectory' | 'discNo' | 'trackNo'
+>;
+
+/** "Tide (Disc 2)" is a disc of the album "Tide". */
+export function getAlbumName(albumTitle: string): string {
+  const albumName = parseDiscLabel(albumTitle)?.albumName ?? '';
+  return albumName === '' ? albumTitle : albumName;
 }
 
-function getAlbumGrouping(
-  source: LibrarySource,
-  tags: AudioTags,
-  albumPath: string,
-): Pick<ScannedTrack, 'albumKey' | 'albumDirectory'> {
-  const artist = tags.artist ?? UNKNOWN_ARTIST;
-  if (tags.albumTitle === null) return { albumKey: joinKey('', artist), albumDirectory: '' };
-
-  const albumArtist = tags.albumArtist ?? (tags.isCompilation ? VARIOUS_ARTISTS : null);
-  if (source.sourceId === null) {
-    return { albumKey: joinKey(tags.albumTitle, albumArtist ?? artist), albumDirectory: '' };
-  }
-  const albumDirectory = `${source.sourceId}/${albumPath}`;
-  return { albumKey: joinKey(tags.albumTitle, albumArtist ?? albumDirectory), albumDirectory };
+/** The key of an Unknown Album starts with a line break, which no normalized title contains. */
+export function isUnknownAlbumKey(albumKey: string): boolean {
+  return albumKey.startsWith('\n');
 }
 
-/** Applies the tag fallbacks and derives the keys for grouping, sorting and search. */
-export function interpretTags(
-  source: LibrarySource,
-  file: SourceEntry,
-  tags: AudioTags,
-): Omit<ScannedTrack, FieldFromOtherReads> {
-  const title = tags.title ?? getBaseName(file.name).normalize('NFC');
-  const artist = tags.artist ?? UNKNOWN_ARTIST;
-  const directoryPath = getParentPath(file.path);
-  const directoryDiscNo = getDirectoryDiscNumber(directoryPath);
-  const albumPath = directoryDiscNo === null ? directoryPath : getParentPath(directoryPath);
+/** Gives "Tide" for each of "Tide", "Tide/CD1" and "Tide (Disc 2)". */
+function getAlbumPath(directoryPath: string): string {
+  const albumName = parseDiscLabel(getFileName(directoryPath))?.albumName;
+  if (albumName === undefined) return directoryPath;
+  const parentPath = getParentPath(directoryPath);
+  return albumName === '' ? parentPath : joinPath(parentPath, albumName);
+}
 
-  return {
-    sourceType: source.sourceType,
-    sourceId: source.sourceId,
-    path: file.path,
-    directoryPath,
-    documentId: file.documentId,
-    fileSize: file.size,
-    modifiedAt: file.modifiedAt,
+/** Orders by disc, then side and track number, then path. A tab sorts "A/x" before "A B/x". */
+function createAlbumOrderKey(
+  discNo: number | null,
+  { trackSide, trackNo }: AudioTags,
+  path: string,
+): string {
+  const padNumber = (value: number): string => String(value).padStart(TRACK_NUMBER_LENGTH, '0');
+  const position = trackNo === null ? UNNUMBERED_POSITION : (trackSide ?? '') + padNumber(trackNo);
+  return padNumber(discNo ?? 1) + position + padNumbers(normalizeText(path)).replaceAll('/', '\t');
+}
+
+function getDiscNumber(directoryPath: string, tags: AudioTags): number | null {
+  // Rippers often tag every disc as disc 1, so a label takes precedence.
+  const label = parseDiscLabel(getFileName(directoryPath)) ?? parseDiscLabel(tags.albumTitle ?? '');
+  return label?.discNo ?? tags.discNo;
+}
+
+/** Applies the tag fallbacks and derives the keys for matching, grouping, sorting and search. */
+export function interpretTags(file: FileLocation, tags: AudioTags): InterpretedTags {
+  const { albumTitle, trackNo } = tags;
+  const title = tags.title ?? getBaseName(file.path).normalize('NFC');
+  const credits = listCredits(tags);
+  const { artistKey = '', name: artistName = '', sortName = null } = credits[0] ?? {};
+  const genres = splitNames(tags.genres);
+  const discNo = getDiscNumber(file.directoryPath, tags);
+  const albumTitleKey = albumTitle === null ? null : normalizeText(getAlbumName(albumTitle));
+  const tagKey =
+    tags.title && tags.artist && albumTitle
+      ? [tags.title, tags.artist, albumTitle].map(normalizeText).join('\n')
+      : null;
+  const pathNames =
+    tagKey === null ? [...getParentPath(file.path).split('/'), getBaseName(file.path)] : [];
+
+  const columns = {
     title,
-    artist,
-    albumTitle: tags.albumTitle ?? UNKNOWN_ALBUM,
-    albumArtist: tags.albumTitle === null ? null : tags.albumArtist,
+    artist: tags.artist ?? UNKNOWN_ARTIST,
+    artistKey,
+    albumTitle: albumTitle ?? UNKNOWN_ALBUM,
+    albumKey: albumTitleKey ?? `\n${artistKey}`,
+    albumArtist: albumTitle === null ? null : tags.albumArtist,
+    albumArtistKey: credits.find(({ role }) => role === 'albumArtist')?.artistKey ?? null,
+    albumSort: tags.albumSort,
     isCompilation: tags.isCompilation,
-    trackNo: tags.trackNo,
-    // Rippers often tag every disc as disc 1, so the directory name takes precedence.
-    discNo: directoryDiscNo ?? tags.discNo,
+    discNo,
+    trackNo,
+    trackSide: tags.trackSide,
     year: tags.year,
-    genre: tags.genre,
-    composer: tags.composer,
-    durationMs: tags.durationMs,
-    format: getFormatName(file.name, tags.format),
-    codec: tags.codec,
-    sampleRate: tags.sampleRate,
-    bitDepth: tags.bitDepth,
-    trackGainDb: tags.trackGainDb,
-    trackPeak: tags.trackPeak,
-    albumGainDb: tags.albumGainDb,
-    albumPeak: tags.albumPeak,
-    ...getAlbumGrouping(source, tags, albumPath),
-    tagKey:
-      tags.title && tags.artist && tags.albumTitle
-        ? joinKey(tags.title, tags.artist, tags.albumTitle)
-        : null,
-    artistKey: normalizeText(artist),
-    titleSortKey: createSortKey(title),
-    artistSortKey: createSortKey(artist),
-    searchKey: createSearchKey([title, artist, tags.albumTitle, tags.albumArtist]),
+    genre: tags.genres.join(', ') || null,
+    composer: tags.composers.join(', ') || null,
+    work: tags.work,
+    movement: tags.movement,
+    titleSortKey: createSortKey(tags.titleSort ?? title),
+    artistSortKey: createSortKey(sortName ?? artistName),
+    albumOrderKey: createAlbumOrderKey(discNo, tags, file.path),
+    searchKey: createSearchKey([
+      title,
+      tags.artist,
+      albumTitle,
+      ...credits.map(({ name }) => name),
+      ...genres,
+      tags.work,
+      tags.titleSort,
+      tags.artistSort,
+      ...pathNames,
+    ]),
+  };
+  return {
+    track: { columns, credits, genres },
+    tagKey,
+    albumTitleKey,
+    albumDirectory:
+      albumTitle === null ? '' : `${file.sourceId}/${getAlbumPath(file.directoryPath)}`,
+    discNo,
+    trackNo,
+  };
+}
+
+/** Describes the file without its artwork and lyrics. */
+export function describeFile(
+  { sourceId, sourceType }: Pick<LibrarySource, 'sourceId' | 'sourceType'>,
+  { audio, directoryPath }: TrackFiles,
+  tags: AudioTags,
+  contentHash: string,
+): ScannedFile {
+  const { path, documentId, size: fileSize, modifiedAt } = audio;
+  const { audioKey, durationMs, codec, sampleRate, bitDepth } = tags;
+  const { trackGainDb, trackPeak, albumGainDb, albumPeak } = tags;
+  return {
+    ...interpretTags({ sourceId, directoryPath, path }, tags),
+    sourceId,
+    sourceType,
+    directoryPath,
+    path,
+    documentId,
+    fileSize,
+    modifiedAt,
+    contentHash,
+    audioKey,
+    durationMs,
+    isInLibrary: true,
+    stream: { format: getFormatName(audio.name, tags.format), codec, sampleRate, bitDepth },
+    loudness: { trackGainDb, trackPeak, albumGainDb, albumPeak },
+    sidecarSignature: null,
+    checksum: 0,
+    artworkPath: null,
+    artistImagePath: null,
+    lyricsText: null,
+    usedSidecars: [],
   };
 }

@@ -68,7 +68,7 @@ describe('a rescan', () => {
   it('marks the tracks of a root missing when the listing of an ancestor omits it', async () => {
     const library = await createConnectedServer(FILES);
     const scanRoot = () =>
-      library.core.servers.scanRoots.addRoot(library.serverId, createLocation('Ana/Tide'));
+      library.core.roots.addServerDirectory(library.serverId, createLocation('Ana/Tide'));
     await scanRoot();
     library.server.deletePath('Ana');
 
@@ -80,7 +80,7 @@ describe('a rescan', () => {
   it('marks nothing missing when a root gives 404 but its parent lists it', async () => {
     const library = await createConnectedServer(FILES);
     const scanRoot = () =>
-      library.core.servers.scanRoots.addRoot(library.serverId, createLocation('Bo'));
+      library.core.roots.addServerDirectory(library.serverId, createLocation('Bo'));
     await scanRoot();
     library.server.addFault({ path: 'Bo' }, replyWithStatus(404));
 
@@ -139,10 +139,10 @@ describe('a fault during a rescan', () => {
     const library = await createRemoteLibrary(FILES);
     const mediaProxy = createFakeMediaProxy({ timeoutMs: 200 });
     onTestFinished(mediaProxy.close);
-    const { servers } = await library.relaunchCore({ mediaProxy });
+    const { roots } = await library.relaunchCore({ mediaProxy });
     library.server.stallReplies({ path: 'Ana' }, 200);
 
-    const { interruption } = await servers.scanRoots.rescanRoot(library.rootId);
+    const { interruption } = await roots.rescanRoot(library.rootId);
 
     expect([interruption, await listMissingPaths(library)]).toEqual(['server_unreachable', []]);
   });

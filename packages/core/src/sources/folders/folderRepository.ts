@@ -1,50 +1,34 @@
-import { buildInsert, buildUpdate, countRows } from '../../database';
+import { buildInsert, buildUpserts } from '../../database';
 import type { SqlDatabase } from '../../platform';
-import type { Folder } from './Folder';
+import { buildSourceRemoval } from '../sourceRepository';
+
+export interface Folder {
+  id: string;
+  displayName: string;
+  bookmark: string;
+  /** See `OpenedDirectory.location`. */
+  location: string;
+}
 
 export function selectFolders(database: SqlDatabase): Promise<Folder[]> {
-  return database.query<Folder>('SELECT * FROM folders ORDER BY displayName COLLATE NOCASE');
+  return database.query<Folder>(
+    `SELECT id, name AS displayName, bookmark, location FROM folders JOIN sources USING (id)
+    ORDER BY name COLLATE NOCASE`,
+  );
 }
 
-export function countSourceTracks(database: SqlDatabase, sourceId: string): Promise<number> {
-  return countRows(database, 'tracks', {
-    sql: 'sourceId = ? AND missing = 0',
-    parameters: [sourceId],
-  });
-}
-
-export async function insertFolder(database: SqlDatabase, folder: Folder): Promise<void> {
-  await database.executeBatch([buildInsert('folders', { ...folder })]);
-}
-
-export async function updateFolder(
+/** A new folder is saved together with its library root. */
+export function upsertFolder(
   database: SqlDatabase,
-  folderId: string,
-  changes: Partial<Omit<Folder, 'id'>>,
+  { id, displayName, bookmark, location }: Folder,
 ): Promise<void> {
-  await database.executeBatch([buildUpdate('folders', folderId, changes)]);
-}
-
-export async function deleteFolder(database: SqlDatabase, folderId: string): Promise<void> {
-  await database.executeBatch([
-    { sql: 'DELETE FROM folders WHERE id = ?', parameters: [folderId] },
+  return database.executeBatch([
+    ...buildUpserts('sources', [{ id, type: 'folder', name: displayName }], ['id']),
+    ...buildUpserts('folders', [{ id, bookmark, location }], ['id']),
+    buildInsert('libraryRoots', { id, sourceId: id, path: '' }, 'ON CONFLICT DO NOTHING'),
   ]);
 }
 
-/** Moves the tracks of `child` to `parent`, which contains it, and deletes `child`. */
-export async function mergeNestedFolder(
-  database: SqlDatabase,
-  parent: Folder,
-  child: Folder,
-): Promise<void> {
-  const pathPrefix = `${child.location.slice(parent.location.length + 1)}/`;
-  await database.executeBatch([
-    {
-      sql: `UPDATE tracks SET sourceId = ?, path = ? || path,
-              directoryPath = rtrim(? || directoryPath, '/'), sidecarSignature = NULL
-            WHERE sourceId = ?`,
-      parameters: [parent.id, pathPrefix, pathPrefix, child.id],
-    },
-    { sql: 'DELETE FROM folders WHERE id = ?', parameters: [child.id] },
-  ]);
+export function deleteFolder(database: SqlDatabase, folderId: string): Promise<void> {
+  return database.executeBatch(buildSourceRemoval('folders', folderId));
 }

@@ -1,20 +1,34 @@
+import { LinnetError } from '../../errors';
 import type { DirectoryAccess } from '../../platform';
 import { mapInChunks } from '../../scheduling';
-import { joinPath } from '../../text';
-import type { ScannableSource, SourceLocation } from '../LibrarySource';
-import type { Folder } from './Folder';
+import { getFileName, getParentPath, joinPath } from '../../text';
+import type { LibrarySource, SourceLocation } from '../LibrarySource';
+import type { Folder } from './folderRepository';
+
+function getParentLocation({ path }: SourceLocation): SourceLocation {
+  return { path: getParentPath(path), documentId: null };
+}
 
 export function createFolderSource(
   directoryAccess: DirectoryAccess,
   { id, bookmark }: Folder,
-): ScannableSource {
+): LibrarySource {
+  /** A location that no listing returned has only a path, which is followed from the root. */
   async function getDocumentId(location: SourceLocation): Promise<string> {
-    return location.documentId ?? (await directoryAccess.openDirectory(bookmark)).rootDocumentId;
+    if (location.documentId !== null) return location.documentId;
+    if (location.path === '') return (await directoryAccess.openDirectory(bookmark)).rootDocumentId;
+
+    const parentId = await getDocumentId(getParentLocation(location));
+    const siblings = await directoryAccess.listDirectory(bookmark, parentId);
+    const entry = siblings.find(({ name }) => name === getFileName(location.path));
+    if (!entry) throw new LinnetError('file_not_found', `path "${location.path}" does not exist`);
+    return entry.documentId;
   }
 
   return {
     sourceType: 'folder',
     sourceId: id,
+    getParentLocation,
     async listDirectory(directory) {
       const entries = await directoryAccess.listDirectory(bookmark, await getDocumentId(directory));
       return mapInChunks(entries, ({ modifiedAtMs, ...entry }) => ({

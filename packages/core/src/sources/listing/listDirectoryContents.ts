@@ -1,19 +1,63 @@
 import { forEachInChunks, mapInChunks } from '../../scheduling';
 import { isAudioFileName } from '../../tags';
 import type { LibrarySource, SourceEntry, SourceLocation } from '../LibrarySource';
+import { isSystemName, isUnsupportedFileName } from './classifyEntries';
+import { isDiscDirectory } from './discLabels';
 import {
-  createSidecarLookup,
-  findCover,
-  isSystemName,
-  isUnsupportedFileName,
-  type TrackFiles,
-} from './classifyEntries';
+  createLyricsLookup,
+  findArtistImage,
+  findFrontScan,
+  findNamedCover,
+  isArtworkDirectoryName,
+  isImageFileName,
+} from './sidecars';
+
+export interface DirectoryImages {
+  /** The images of each directory that can hold the cover, in order of preference. */
+  coverGroups: SourceEntry[][];
+  artistImage: SourceEntry | null;
+}
+
+export const NO_IMAGES: DirectoryImages = { coverGroups: [], artistImage: null };
+
+/** An audio file with the files that belong to it. */
+export interface TrackFiles {
+  directoryPath: string;
+  audio: SourceEntry;
+  lyrics: SourceEntry | null;
+  /** One object for all files of a directory. */
+  images: DirectoryImages;
+}
 
 export interface DirectoryContents {
   directories: SourceEntry[];
-  trackFiles: TrackFiles<SourceEntry>[];
-  cover: SourceEntry | null;
+  trackFiles: TrackFiles[];
+  images: DirectoryImages;
   unsupportedFiles: SourceEntry[];
+}
+
+/** Reading a sidecar that is an iCloud placeholder would download it. */
+function isReadableSidecar({ name, isDirectory, isPlaceholder }: SourceEntry): boolean {
+  return !isDirectory && !isPlaceholder && !isSystemName(name);
+}
+
+function selectImages(entries: readonly SourceEntry[]): SourceEntry[] {
+  return entries.filter((entry) => isImageFileName(entry.name) && isReadableSidecar(entry));
+}
+
+/** A directory of scans that cannot be listed costs the cover, but not the tracks beside it. */
+async function listFrontScans(
+  source: LibrarySource,
+  directories: readonly SourceEntry[],
+): Promise<SourceEntry[]> {
+  const listings = await Promise.allSettled(
+    directories
+      .filter(({ name }) => isArtworkDirectoryName(name))
+      .map((directory) => source.listDirectory(directory)),
+  );
+  return listings.flatMap((listing) =>
+    listing.status === 'fulfilled' ? (findFrontScan(selectImages(listing.value)) ?? []) : [],
+  );
 }
 
 /** Lists `directory` without its system entries. */
@@ -30,12 +74,61 @@ export async function listDirectoryContents(
     else if (isAudioFileName(entry.name)) audioFiles.push(entry);
     else otherFiles.push(entry);
   });
-  // Reading a sidecar that is an iCloud placeholder would download it.
-  const sidecars = otherFiles.filter((file) => !file.isPlaceholder);
+
+  const ownImages = selectImages(otherFiles);
+  const scans = findNamedCover(ownImages) ? [] : await listFrontScans(source, directories);
+  const images = {
+    coverGroups: [ownImages, scans.slice(0, 1)],
+    artistImage: findArtistImage(ownImages),
+  };
+  const findLyrics = createLyricsLookup(otherFiles.filter(isReadableSidecar));
   return {
     directories,
-    trackFiles: await mapInChunks(audioFiles, createSidecarLookup(sidecars)),
-    cover: findCover(sidecars),
+    images,
+    trackFiles: await mapInChunks(audioFiles, (audio) => ({
+      directoryPath: directory.path,
+      audio,
+      lyrics: findLyrics(audio.name),
+      images,
+    })),
     unsupportedFiles: otherFiles.filter((file) => isUnsupportedFileName(file.name)),
   };
+}
+
+/**
+ * Gives a disc its album directory's cover, and an album its parent directory's artist image.
+ * `ancestorImages` starts with the parent's.
+ */
+export function inheritImages(
+  trackFiles: readonly TrackFiles[],
+  ancestorImages: readonly DirectoryImages[],
+): TrackFiles[] {
+  const [firstFiles] = trackFiles;
+  if (!firstFiles) return [];
+
+  const [parent = NO_IMAGES, grandparent = NO_IMAGES] = ancestorImages;
+  const isDisc = isDiscDirectory(firstFiles.directoryPath);
+  const albumImages = isDisc ? [firstFiles.images, parent] : [firstFiles.images];
+  const images = {
+    coverGroups: albumImages.flatMap(({ coverGroups }) => coverGroups),
+    artistImage:
+      [...albumImages, isDisc ? grandparent : parent].find(({ artistImage }) => artistImage)
+        ?.artistImage ?? null,
+  };
+  return trackFiles.map((files) => ({ ...files, images }));
+}
+
+/** Lists the parent of a disc directory for its cover. Without that listing, the cover is absent. */
+export async function addDiscCover(
+  source: LibrarySource,
+  trackFiles: readonly TrackFiles[],
+): Promise<readonly TrackFiles[]> {
+  const [firstFiles] = trackFiles;
+  if (!firstFiles || !isDiscDirectory(firstFiles.directoryPath)) return trackFiles;
+
+  const albumDirectory = source.getParentLocation(source.getParentLocation(firstFiles.audio));
+  const [listing] = await Promise.allSettled([listDirectoryContents(source, albumDirectory)]);
+  return listing.status === 'fulfilled'
+    ? inheritImages(trackFiles, [listing.value.images])
+    : trackFiles;
 }

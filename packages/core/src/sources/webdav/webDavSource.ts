@@ -1,14 +1,14 @@
 import { mapInChunks } from '../../scheduling';
 import { isAudioFileName } from '../../tags';
 import { joinPath } from '../../text';
-import type { ScannableSource, SourceEntry, SourceLocation } from '../LibrarySource';
+import type { LibrarySource, SourceEntry, SourceLocation } from '../LibrarySource';
 import {
   isCollection,
   selectDirectoryMembers,
   type DirectoryMember,
 } from './protocol/directoryMembers';
 import { decodeSegment } from './protocol/hrefs';
-import { getEncodedPath } from './protocol/remoteLocations';
+import { getEncodedPath, getParentLocation } from './protocol/remoteLocations';
 import type { ServerConnection } from './servers/serverConnection';
 
 const UNKNOWN_MODIFICATION_TIME = new Date(0).toISOString();
@@ -36,16 +36,14 @@ function describeMember(directory: SourceLocation, member: DirectoryMember): Sou
   ];
 }
 
-export function createWebDavSource(
-  serverId: string,
-  connection: ServerConnection,
-): ScannableSource {
+export function createWebDavSource(serverId: string, connection: ServerConnection): LibrarySource {
   const getUrl = (location: SourceLocation): string =>
     connection.getServer().baseUrl + getEncodedPath(location);
 
   return {
     sourceType: 'webdav',
     sourceId: serverId,
+    getParentLocation,
     async listDirectory(directory) {
       // Apache redirects a directory URL that lacks its trailing slash.
       const url = directory.path === '' ? getUrl(directory) : `${getUrl(directory)}/`;

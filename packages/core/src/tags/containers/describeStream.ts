@@ -50,11 +50,16 @@ function getFormat(type: ContainerType, codec: string | null): string | null {
   return CONTAINERS[type].format ?? codec;
 }
 
+/** Returns 0 for an implausible duration. */
+export function convertDurationToMs(seconds: number): number {
+  return seconds > 0 && seconds <= MAX_DURATION_SECONDS ? Math.round(seconds * 1000) : 0;
+}
+
 /** Returns null when `properties` describe no audio. */
 export function describeStream(
   type: ContainerType,
   properties: StreamProperties,
-): StreamInfo | null {
+): Omit<StreamInfo, 'audioKey'> | null {
   const { duration = 0, bitsPerSample = 0 } = properties;
   const codec = getCodec(type, properties.codec);
   const sampleRate = codec === 'Opus' ? OPUS_SAMPLE_RATE : Math.round(properties.sampleRate ?? 0);
@@ -64,7 +69,7 @@ export function describeStream(
   return {
     format: getFormat(type, codec),
     codec,
-    durationMs: duration > 0 && duration <= MAX_DURATION_SECONDS ? Math.round(duration * 1000) : 0,
+    durationMs: convertDurationToMs(duration),
     sampleRate,
     bitDepth: hasBitDepth && !LOSSY_CODECS.has(codec ?? '') ? bitsPerSample : null,
   };

@@ -52,11 +52,16 @@ function getMpegFrameSize(header: number): number | null {
   return Math.floor((sampleCount * bytesPerSecond) / sampleRate) + paddingBytes;
 }
 
+/** Returns null unless an MP3, MP2 or AAC frame starts at `offset`. */
+export function getFrameSize(bytes: Uint8Array, offset: number): number | null {
+  const header = readBigEndian(bytes, offset, 6);
+  return getAdtsFrameSize(header) ?? getMpegFrameSize(header);
+}
+
 function startsFrameSequence(bytes: Uint8Array, start: number): boolean {
   let offset = start;
   for (let frameCount = 0; frameCount < REQUIRED_FRAME_COUNT; frameCount++) {
-    const header = readBigEndian(bytes, offset, 6);
-    const frameSize = getAdtsFrameSize(header) ?? getMpegFrameSize(header);
+    const frameSize = getFrameSize(bytes, offset);
     if (frameSize === null) return false;
     offset += frameSize;
   }

@@ -1,11 +1,12 @@
 import type { LegacyTagEncoding } from '../../text';
+import { computeAudioKey } from '../audioKey/computeAudioKey';
 import { readLatin1 } from '../bytes/byteArrays';
 import { concatSources, createMemorySource, type ByteSource } from '../bytes/ByteSource';
 import { encodeId3Tag, TEXT_ENCODINGS } from '../id3/parseTextFrames';
 import type { ParsedAudio } from '../ParsedTag';
 import { parseMetadata } from '../parseMetadata';
 import { readTrailingTags } from '../readTrailingTags';
-import { describeStream } from './describeStream';
+import { convertDurationToMs, describeStream } from './describeStream';
 import type { ContainerType } from './findContent';
 import { measureDurationSeconds } from './measureDuration';
 import type { ParsedContainer } from './ParsedContainer';
@@ -100,7 +101,10 @@ export async function readContainer(
 ): Promise<ParsedAudio> {
   const { properties, tags } = await parseContainer(type, audio, encoding);
   const stream = describeStream(type, properties);
-  if (stream?.durationMs !== 0) return { stream, tags };
-  const duration = await measureDurationSeconds(audio, stream.format);
-  return { stream: describeStream(type, { ...properties, duration }), tags };
+  if (!stream) return { stream, tags };
+
+  const durationMs =
+    stream.durationMs || convertDurationToMs(await measureDurationSeconds(audio, stream.format));
+  const audioKey = await computeAudioKey(type, audio, durationMs);
+  return { stream: { ...stream, durationMs, audioKey }, tags };
 }

@@ -46,6 +46,15 @@ async function listBlocks(audio: ByteSource): Promise<Block[]> {
   return blocks;
 }
 
+export async function locateFlacFrames(audio: ByteSource): Promise<ByteSource> {
+  const blocks = await listBlocks(audio);
+  const offset = blocks.reduce(
+    (sum, { body }) => sum + BLOCK_HEADER_BYTES + body.size,
+    SIGNATURE.length,
+  );
+  return sliceSource(audio, offset);
+}
+
 /** The body holds the picture type, MIME type, description, dimensions and image. */
 async function locatePicture(body: ByteSource): Promise<Picture> {
   const readField = async (offset: number): Promise<number> =>

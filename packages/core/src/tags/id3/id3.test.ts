@@ -61,7 +61,7 @@ describe('text', () => {
   it('reads the track number and genre of ID3v1.1', async () => {
     const bytes = buildId3v1File({ year: '1984', trackNo: 7, genreIndex: 8 });
 
-    expect(await readTagsOf(bytes)).toMatchObject({ year: 1984, trackNo: 7, genre: 'Jazz' });
+    expect(await readTagsOf(bytes)).toMatchObject({ year: 1984, trackNo: 7, genres: ['Jazz'] });
   });
 
   it('reads the empty fields of ID3v1 as absent', async () => {
@@ -69,7 +69,7 @@ describe('text', () => {
       title: null,
       year: null,
       trackNo: null,
-      genre: null,
+      genres: [],
     });
   });
 });

@@ -42,7 +42,7 @@ function convertSyncedLyrics(content: Uint8Array, encoding: LegacyTagEncoding): 
 
 function getHeaderBytes(frameId: string): number {
   if (frameId === 'SYLT') return SYLT_HEADER_BYTES;
-  return frameId.startsWith('T') ? 1 : USLT_HEADER_BYTES;
+  return frameId === 'USLT' || frameId === 'ULT' ? USLT_HEADER_BYTES : 1;
 }
 
 /** music-metadata does not report which values were declared as Latin-1, so they change first. */

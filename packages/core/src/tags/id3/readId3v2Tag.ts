@@ -7,7 +7,7 @@ import { MAX_LYRICS_BYTES } from '../tagLimits';
 import { listId3Frames, type Id3Frame } from './id3Frames';
 import { parseTextFrames, TEXT_ENCODINGS, type TextFrame } from './parseTextFrames';
 
-const TEXT_FRAME_ID = /^(?:T[A-Z0-9]+|ULT|USLT|SYLT)$/;
+const TEXT_FRAME_ID = /^(?:T[A-Z0-9]+|MVNM|ULT|USLT|SYLT)$/;
 const PICTURE_FRAME_ID = /^A?PIC$/;
 const MAX_PICTURE_HEADER_BYTES = 2048;
 /** Version 2 has a three-letter image format in place of a MIME type. */

@@ -37,13 +37,13 @@ interface DirectoryListProps {
 
 export function DirectoryList({ directory }: DirectoryListProps): ReactNode {
   const { server, location, directories, trackFiles, unsupportedFiles } = directory;
-  const { servers } = useCore();
+  const { library } = useCore();
   const paddingBottom = useContentBottomPadding();
   const [searchText, setSearchText] = useState('');
   const { data: tracksByPath } = useCoreQuery({
     key: ['remoteTracks', server.id, location.path],
     topics: ['tracks'],
-    load: () => servers.getTracksByPath(server.id, location.path),
+    load: () => library.getTracksByPath(server.id, location.path),
   });
   const rows = useMemo(
     () => [

@@ -19,17 +19,17 @@ interface DirectoryRowProps {
 }
 
 export function DirectoryRow({ serverId, entry }: DirectoryRowProps): ReactNode {
-  const { servers } = useCore();
+  const { library, roots } = useCore();
   const openDirectory = useOpenDirectory(serverId);
   const lastScanAt = useStore(
-    servers.scanRoots.store,
+    roots.store,
     ({ roots }) => findContainingRoot(roots, serverId, entry.path)?.lastScanAt,
   );
   // A running scan changes the tracks several times a second, so only its end reloads the cover.
   const { data: artworkPath } = useCoreQuery({
     key: ['remoteDirectoryArtwork', serverId, entry.path, lastScanAt],
     topics: [],
-    load: () => servers.getDirectoryArtwork(serverId, entry.path),
+    load: () => library.getDirectoryArtwork(serverId, entry.path),
   });
   return (
     <ListRow

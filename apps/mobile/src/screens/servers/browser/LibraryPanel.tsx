@@ -14,6 +14,7 @@ import { Text } from '../../../components/ui/Text';
 import { formatCount } from '../../../messages/formatValues';
 import { showErrorToast } from '../../../stores/toasts';
 import { useCore } from '../../../stores/useCore';
+import { useScanProgress } from '../../../stores/useIsScanning';
 import { sizes, spacing } from '../../../theme/tokens';
 import type { RemoteDirectory } from './RemoteDirectory';
 
@@ -24,15 +25,17 @@ interface LibraryPanelProps {
 /** Adds the directory to the library, and shows the progress of the scan that covers it. */
 export function LibraryPanel({ directory }: LibraryPanelProps): ReactNode {
   const { server, location, directories, trackFiles } = directory;
-  const { scanRoots } = useCore().servers;
-  const root = useStore(scanRoots.store, ({ roots }) =>
+  const { roots } = useCore();
+  const root = useStore(roots.store, ({ roots }) =>
     findContainingRoot(roots, server.id, location.path),
   );
 
-  if (root?.progress) {
+  const progress = useScanProgress(root?.id);
+
+  if (root && progress) {
     return (
       <Card style={[styles.panel, styles.progress]}>
-        <ScanProgressView progress={root.progress} onCancel={() => scanRoots.cancelScan(root.id)} />
+        <ScanProgressView progress={progress} onCancel={() => roots.cancelScan(root.id)} />
       </Card>
     );
   }
@@ -53,7 +56,7 @@ export function LibraryPanel({ directory }: LibraryPanelProps): ReactNode {
           variant="filled"
           size="small"
           onPress={() =>
-            void scanRoots.addRoot(server.id, location).then(showScanToast, showErrorToast)
+            void roots.addServerDirectory(server.id, location).then(showScanToast, showErrorToast)
           }
         />
       )}

@@ -15,7 +15,7 @@ import { sizes } from '../../../theme/tokens';
 import { RemovedServerScreen } from '../RemovedServerScreen';
 import { useServerCondition } from '../serverCondition';
 import { getDirectoryTitle } from '../serverLabels';
-import { useServer } from '../serverQueries';
+import { useServer } from '../useServer';
 import { Breadcrumb } from './Breadcrumb';
 import { DirectoryList } from './DirectoryList';
 import type { RemoteDirectory } from './RemoteDirectory';
@@ -45,12 +45,12 @@ interface RemoteBrowserProps {
 }
 
 function RemoteBrowser({ server, location }: RemoteBrowserProps): ReactNode {
-  const { servers } = useCore();
+  const { remoteBrowser } = useCore();
   const { problem } = useServerCondition(server);
   const isAvailable = problem === null;
   const listing = useQuery({
     queryKey: ['remoteDirectory', server.id, location],
-    queryFn: () => servers.listDirectory(server.id, location),
+    queryFn: () => remoteBrowser.listDirectory(server.id, location),
     refetchOnWindowFocus: false,
     structuralSharing: false,
   });

@@ -36,11 +36,11 @@ export function streamFile(
 }
 
 function resolveTrackIds(
-  { servers }: Core,
+  { remoteBrowser }: Core,
   { server, location }: RemoteDirectory,
   selection: { trackFiles: RemoteFile[]; isInLibrary: boolean },
 ): Promise<string[]> {
-  return servers.resolveTrackIds(server.id, { ...selection, directoryPath: location.path });
+  return remoteBrowser.resolveTrackIds(server.id, { ...selection, directoryPath: location.path });
 }
 
 function confirmLargeDownload(trackFiles: RemoteFile[]): Promise<boolean> {

@@ -1,5 +1,5 @@
 import type { Core } from '@linnet/core';
-import type { ScanRoot } from '@linnet/core/scanner';
+import type { LibraryRoot } from '@linnet/core/scanner';
 import type { WebDavServer } from '@linnet/core/sources';
 import { requestConfirmation } from '../../../components/ui/requestConfirmation';
 import { formatBytes, formatCount } from '../../../messages/formatValues';
@@ -8,11 +8,11 @@ import { getDirectoryTitle } from '../serverLabels';
 
 /** Closing this dialog keeps the downloads, so Android's Back button deletes nothing. */
 async function offerDownloadDeletion(
-  { downloads, servers }: Core,
+  { downloads, library }: Core,
   serverId: string,
   path: string,
 ): Promise<void> {
-  const { downloadedTrackIds: trackIds, downloadedBytes } = await servers.getTrackTotals(
+  const { downloadedTrackIds: trackIds, downloadedBytes } = await library.getDirectoryTotals(
     serverId,
     path,
   );
@@ -39,7 +39,7 @@ function describeTrackRemoval(trackCount: number): string {
 
 /** Resolves with whether the server was removed. */
 export async function requestServerRemoval(core: Core, server: WebDavServer): Promise<boolean> {
-  const { trackCount } = await core.servers.getTrackTotals(server.id, '');
+  const { trackCount } = await core.library.getDirectoryTotals(server.id, '');
   const isConfirmed = await requestConfirmation({
     title: `Remove “${server.name}”?`,
     message: `Its address and password will be deleted from this phone. ${describeTrackRemoval(trackCount)}`,
@@ -48,7 +48,7 @@ export async function requestServerRemoval(core: Core, server: WebDavServer): Pr
   });
   if (!isConfirmed) return false;
   await offerDownloadDeletion(core, server.id, '');
-  await core.servers.removeServer(server.id);
+  await core.roots.removeServer(server.id);
   showToast('Server removed');
   return true;
 }
@@ -56,9 +56,9 @@ export async function requestServerRemoval(core: Core, server: WebDavServer): Pr
 export async function requestRootRemoval(
   core: Core,
   server: WebDavServer,
-  root: ScanRoot,
+  root: LibraryRoot,
 ): Promise<void> {
-  const { trackCount } = await core.servers.getTrackTotals(server.id, root.path);
+  const { trackCount } = await core.library.getDirectoryTotals(server.id, root.path);
   const isConfirmed = await requestConfirmation({
     title: `Remove “${getDirectoryTitle(server, root.path)}” from your library?`,
     message: describeTrackRemoval(trackCount),
@@ -67,6 +67,6 @@ export async function requestRootRemoval(
   });
   if (!isConfirmed) return;
   await offerDownloadDeletion(core, server.id, root.path);
-  await core.servers.scanRoots.removeRoot(root.id);
+  await core.roots.removeRoot(root.id);
   showToast('Folder removed');
 }

@@ -11,7 +11,7 @@ import { TextField } from '../../../components/ui/TextField';
 import { getErrorMessage } from '../../../messages/getErrorMessage';
 import type { RouteOf } from '../../../navigation/routes';
 import { spacing } from '../../../theme/tokens';
-import { useServer } from '../serverQueries';
+import { useServer } from '../useServer';
 import { ConnectionFailure } from './ConnectionFailure';
 import { CredentialFields } from './CredentialFields';
 import { useServerForm } from './useServerForm';

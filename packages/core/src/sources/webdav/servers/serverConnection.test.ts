@@ -25,8 +25,7 @@ describe('a rejected password', () => {
     ],
     [
       'a scan after a relaunch',
-      async ({ relaunchCore, rootId }) =>
-        (await relaunchCore()).servers.scanRoots.rescanRoot(rootId),
+      async ({ relaunchCore, rootId }) => (await relaunchCore()).roots.rescanRoot(rootId),
     ],
   ])('stops the requests of %s', async (_description, useServer) => {
     const connection = await createServerWithRejectedPassword();
@@ -74,7 +73,7 @@ describe('credentials over http', () => {
 
     const errorCode = await (
       await relaunchCore()
-    ).servers
+    ).remoteBrowser
       .listDirectory(serverId, SOURCE_ROOT)
       .catch(getErrorCode);
 

@@ -50,7 +50,7 @@ describe('a password over http', () => {
     server.allowAnonymousAccess();
 
     const { id } = await core.servers.addServer(draft, answerPrompts(true));
-    await core.servers.listDirectory(id, SOURCE_ROOT);
+    await core.remoteBrowser.listDirectory(id, SOURCE_ROOT);
 
     expect(server.countCredentialRequests()).toBe(0);
   });
@@ -149,7 +149,7 @@ describe('reviewing a changed certificate', () => {
 
     await core.servers.reconnectServer(serverId, answerPrompts(true));
 
-    expect(await core.servers.listDirectory(serverId, SOURCE_ROOT)).toMatchObject({
+    expect(await core.remoteBrowser.listDirectory(serverId, SOURCE_ROOT)).toMatchObject({
       directories: [{ name: 'Tide' }],
     });
   });
@@ -179,9 +179,9 @@ describe('the password', () => {
 
   async function addAndScanServer() {
     const testServer = await createServerWithPastedUrl();
-    const { servers } = testServer.core;
+    const { roots, servers } = testServer.core;
     const { id } = await servers.addServer(testServer.draft, answerPrompts(true));
-    await servers.scanRoots.addRoot(id, SOURCE_ROOT);
+    await roots.addServerDirectory(id, SOURCE_ROOT);
     return { ...testServer, source: servers.getSource(id) };
   }
 

@@ -139,7 +139,7 @@ describe('adding a server', () => {
       { ...draft, username: '', password: null },
       answerPrompts(true),
     );
-    await core.servers.listDirectory(id, SOURCE_ROOT);
+    await core.remoteBrowser.listDirectory(id, SOURCE_ROOT);
 
     expect(server.countCredentialRequests()).toBe(0);
   });

@@ -1,14 +1,15 @@
 import { createStore } from 'zustand/vanilla';
+import type { Database } from '../../../database';
 import { LinnetError } from '../../../errors';
-import type { ReadonlyStore, SqlDatabase } from '../../../platform';
-import { deleteServer, insertServer, selectServers, updateServer } from './serverRepository';
+import type { ReadonlyStore } from '../../../platform';
+import { deleteServer, selectServers, upsertServer } from './serverRepository';
 import type { WebDavServer } from './WebDavServer';
 
 /** The saved servers, in memory and in the database. */
 export interface ServerStore {
   store: ReadonlyStore<{ servers: WebDavServer[] }>;
   findServer: (serverId: string) => WebDavServer | undefined;
-  /** Throws `file_not_found` when the server was removed. */
+  /** Throws `source_removed` when the server was removed. */
   getServer: (serverId: string) => WebDavServer;
   addServer: (server: WebDavServer) => Promise<void>;
   /** Changes `store` before it returns, so that a new status stops the very next request. */
@@ -16,7 +17,7 @@ export interface ServerStore {
   removeServer: (serverId: string) => Promise<void>;
 }
 
-export async function createServerStore(database: SqlDatabase): Promise<ServerStore> {
+export async function createServerStore(database: Database): Promise<ServerStore> {
   const storedServers = await selectServers(database);
   const store = createStore(() => ({ servers: storedServers }));
   const findServer = (serverId: string): WebDavServer | undefined =>
@@ -27,11 +28,11 @@ export async function createServerStore(database: SqlDatabase): Promise<ServerSt
     findServer,
     getServer(serverId) {
       const server = findServer(serverId);
-      if (!server) throw new LinnetError('file_not_found', `serverId ${serverId} does not exist`);
+      if (!server) throw new LinnetError('source_removed', `serverId ${serverId} does not exist`);
       return server;
     },
     async addServer(server) {
-      await insertServer(database, server);
+      await upsertServer(database, server);
       store.setState(({ servers }) => ({ servers: [...servers, server] }));
     },
     updateServer(serverId, changes) {
@@ -40,11 +41,15 @@ export async function createServerStore(database: SqlDatabase): Promise<ServerSt
           server.id === serverId ? { ...server, ...changes } : server,
         ),
       }));
-      return updateServer(database, serverId, changes);
+      return database.runExclusively(async (connection) => {
+        const server = findServer(serverId);
+        if (server) await upsertServer(connection, server);
+      });
     },
-    async removeServer(serverId) {
-      await deleteServer(database, serverId);
-      store.setState(({ servers }) => ({ servers: servers.filter(({ id }) => id !== serverId) }));
-    },
+    removeServer: (serverId) =>
+      database.runExclusively(async (connection) => {
+        await deleteServer(connection, serverId);
+        store.setState(({ servers }) => ({ servers: servers.filter(({ id }) => id !== serverId) }));
+      }),
   };
 }

@@ -1,0 +1,79 @@
+import type { TrackFile } from '@linnet/core/library';
+import Folder from 'lucide-react-native/icons/folder';
+import Server from 'lucide-react-native/icons/server';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatBytes } from '../../messages/formatValues';
+import { createThemedStyles } from '../../theme/ThemeContext';
+import { radius, spacing } from '../../theme/tokens';
+import { Badge } from '../ui/Badge';
+import { IconTile } from '../ui/IconTile';
+import { Text } from '../ui/Text';
+import { joinDetails } from './itemLabels';
+
+const SOURCE_KINDS = {
+  imported: { icon: Smartphone, label: 'Imported file' },
+  folder: { icon: Folder, label: 'Folder' },
+  webdav: { icon: Server, label: 'Server' },
+};
+
+interface TrackFileCardProps {
+  file: TrackFile;
+  /** Set for the file that plays, when the track has several. */
+  isInUse: boolean;
+}
+
+export function TrackFileCard({ file, isInUse }: TrackFileCardProps): ReactNode {
+  const styles = useStyles();
+  const { icon, label } = SOURCE_KINDS[file.sourceType];
+  const status = joinDetails([
+    file.localCopyPath !== null && 'Downloaded',
+    file.isSourceRemoved && `${label} removed`,
+  ]);
+
+  return (
+    <View accessible style={styles.card}>
+      <View style={styles.header}>
+        <IconTile icon={icon} size={36} tone={file.missing ? 'error' : 'accent'} />
+        <View style={styles.labels}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {file.sourceName || label}
+          </Text>
+          {status !== '' && (
+            <Text variant="caption" color="textSecondary">
+              {status}
+            </Text>
+          )}
+        </View>
+        {file.missing && <Badge label="File missing" tone="error" />}
+        {isInUse && <Badge label="In use" tone="accent" />}
+      </View>
+      <Text variant="secondaryMedium" isTabular>
+        {joinDetails([
+          file.format,
+          file.bitDepth !== null && `${file.bitDepth}-bit`,
+          file.sampleRate !== null && `${file.sampleRate / 1000} kHz`,
+          formatBytes(file.fileSize),
+        ])}
+      </Text>
+      <Text variant="caption" color="textSecondary" selectable>
+        {file.path}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  card: {
+    gap: spacing.xs,
+    marginHorizontal: spacing.page,
+    marginBottom: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: palette.outline,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
+  labels: { flex: 1 },
+}));

@@ -1,0 +1,28 @@
+const ALBUM_ORDER = 'albumTitle, albumOrderKey';
+const LOCATION = 'sourceType, localCopyPath';
+
+/**
+ * One index per list order. Each track index ends with the columns that its list filters or sums,
+ * so that a search, a count or a jump to a distant page reads no table row.
+ */
+export const LIBRARY_INDEXES = [
+  `CREATE INDEX tracksInTitleOrder ON tracks (isInLibrary, titleSortKey, searchKey, ${LOCATION})`,
+  `CREATE INDEX tracksInArtistOrder
+    ON tracks (isInLibrary, artistSortKey, year DESC, ${ALBUM_ORDER}, searchKey, ${LOCATION})`,
+  `CREATE INDEX tracksInYearOrder
+    ON tracks (isInLibrary, year DESC, ${ALBUM_ORDER}, searchKey, ${LOCATION})`,
+  `CREATE INDEX tracksInAddedOrder
+    ON tracks (isInLibrary, addedAt DESC, albumTitle, albumId, albumOrderKey, searchKey, ${LOCATION})`,
+  `CREATE INDEX tracksOfAlbum
+    ON tracks (albumId, isInLibrary, COALESCE(discNo, 1), albumOrderKey,
+      discNo, artistKey, durationMs, format, ${LOCATION})`,
+  `CREATE INDEX tracksOfArtist
+    ON tracks (artistKey, isInLibrary, year DESC, ${ALBUM_ORDER}, albumId, durationMs, ${LOCATION})`,
+  `CREATE INDEX tracksByLocation ON tracks (isInLibrary, ${LOCATION})`,
+  'CREATE INDEX favoriteTracks ON tracks (isFavorite, titleSortKey, id) WHERE isFavorite = 1',
+  'CREATE INDEX albumsInTitleOrder ON albums (titleSortKey, artistSortKey, id, searchKey)',
+  'CREATE INDEX albumsInArtistOrder ON albums (artistSortKey, year DESC, titleSortKey, id, searchKey)',
+  'CREATE INDEX albumsInYearOrder ON albums (year DESC, titleSortKey, id, searchKey)',
+  'CREATE INDEX albumsInAddedOrder ON albums (addedAt DESC, titleSortKey, id, searchKey)',
+  'CREATE INDEX artistsInNameOrder ON artists (sortKey, artistKey, searchKey)',
+];

@@ -1,0 +1,24 @@
+import { FILE_TABLES } from './fileTables';
+import { LIBRARY_INDEXES } from './libraryIndexes';
+import { LIBRARY_TABLES } from './libraryTables';
+import { LOCATION_TRIGGERS } from './locationTriggers';
+import { PLAYBACK_TABLES } from './playbackTables';
+import { PLAYLIST_TABLES } from './playlistTables';
+import { SOURCE_TABLES } from './sourceTables';
+import { STALE_KEY_TABLES } from './staleKeyTables';
+import { STATION_TABLES } from './stationTables';
+import { TRANSFER_TABLES } from './transferTables';
+
+export const VERSION_2_TABLES = [
+  ...SOURCE_TABLES,
+  ...LIBRARY_TABLES,
+  ...FILE_TABLES,
+  ...TRANSFER_TABLES,
+  ...STATION_TABLES,
+  ...PLAYLIST_TABLES,
+  ...PLAYBACK_TABLES,
+  ...STALE_KEY_TABLES,
+];
+
+/** A migration creates these after it has copied the rows, which is several times faster. */
+export const VERSION_2_DERIVATIONS = [...LIBRARY_INDEXES, ...LOCATION_TRIGGERS];

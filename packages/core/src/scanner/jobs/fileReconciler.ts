@@ -1,0 +1,189 @@
+import { splitIntoChunks } from '../../database';
+import { throwIfAborted } from '../../errors';
+import { groupByKey } from '../../scheduling';
+import {
+  addDiscCover,
+  groupByParent,
+  listDeletedDirectoriesAsEmpty,
+  listDirectoryContents,
+  type SourceLocation,
+  type TrackFiles,
+} from '../../sources';
+import { refreshDerivedRowsDuringScan } from '../grouping/refreshDerivedRows';
+import { canHaveSameAudio, getLocationKey, listMatchKeys } from '../matching/FileIdentity';
+import { selectMatchCandidates, type MatchCandidate } from '../matching/matchRepository';
+import { PARSER_VERSION, type ScannedFile } from '../reading/ScannedFile';
+import { compareListing, type ListingChanges } from './compareListing';
+import {
+  markFilesAbsent,
+  markFilesPresent,
+  selectFileVersions,
+  type FileVersion,
+} from './fileRepository';
+import { planSaveBatches } from './planSaveBatches';
+import { SAVE_BATCH_SIZE, type ScanJob } from './ScanJob';
+import { recordEntryFailure } from './ScanResult';
+
+/** Bounds the files that are read only to learn where a replaced file went. */
+const MAX_NEIGHBOR_COUNT = 100;
+
+/** Turns a job's listings into saved files. Trees, selections and rechecks all use it. */
+export interface FileReconciler {
+  /**
+   * Compares files of one directory with their rows, restores the unchanged ones, and resolves with
+   * what differs. Only `isComplete` listings show that other files are gone.
+   */
+  addListing: (
+    directoryPath: string,
+    trackFiles: readonly TrackFiles[],
+    options: { isComplete: boolean; isInLibrary: boolean },
+  ) => Promise<ListingChanges>;
+  /** Reads the files. It saves each one at once, unless its match depends on other files. */
+  readFiles: (trackFiles: readonly TrackFiles[], isInLibrary: boolean) => Promise<void>;
+  /** Saves the remaining files, then marks the omitted ones as absent. */
+  finish: () => Promise<void>;
+}
+
+function isSameContent(file: ScannedFile, stored: MatchCandidate): boolean {
+  return (
+    getLocationKey(file) === getLocationKey(stored) &&
+    file.contentHash === stored.contentHash &&
+    canHaveSameAudio(file, stored)
+  );
+}
+
+function isSaved(file: ScannedFile, stored: MatchCandidate): boolean {
+  return (
+    stored.checksum === file.checksum &&
+    stored.parserVersion === PARSER_VERSION &&
+    stored.isInLibrary &&
+    !stored.isAbsent
+  );
+}
+
+export function createFileReconciler(job: ScanJob): FileReconciler {
+  const { database, source, result } = job;
+  const { sourceId } = source;
+  const listedDirectories = new Set<string>();
+  /** Paths that are known to hold their stored file. */
+  const confirmedPaths = new Set<string>();
+  const omittedFiles: FileVersion[] = [];
+  const deferredFilesByPath = new Map<string, ScannedFile>();
+
+  const addListing: FileReconciler['addListing'] = async (
+    directoryPath,
+    trackFiles,
+    { isComplete, isInLibrary },
+  ) => {
+    const changes = await compareListing(
+      trackFiles,
+      await selectFileVersions(database, sourceId, directoryPath),
+      job,
+    );
+    const isAdded = (stored: FileVersion): boolean => isInLibrary && !stored.isInLibrary;
+    const restoredFiles = changes.unchangedFiles.filter(
+      (stored) => stored.isAbsent || isAdded(stored),
+    );
+    if (restoredFiles.length > 0) await markFilesPresent(database, restoredFiles, isInLibrary);
+    result.addedCount += restoredFiles.filter(isAdded).length;
+
+    for (const { path } of changes.unchangedFiles) confirmedPaths.add(path);
+    if (isComplete) {
+      listedDirectories.add(directoryPath);
+      for (const file of changes.omittedFiles) omittedFiles.push(file);
+    }
+    return changes;
+  };
+
+  async function saveOrDefer(files: readonly ScannedFile[]): Promise<void> {
+    const candidates = await selectMatchCandidates(database, files);
+    const unconfirmedKeys = candidates
+      .filter(
+        (stored) =>
+          stored.sourceId !== sourceId || stored.isAbsent || !confirmedPaths.has(stored.path),
+      )
+      .flatMap((stored) => listMatchKeys(stored).map((key) => ({ key, stored })));
+    const candidatesByKey = groupByKey(unconfirmedKeys, ({ key }) => key);
+
+    const certainFiles: ScannedFile[] = [];
+    for (const file of files) {
+      const matches = listMatchKeys(file)
+        .flatMap((key) => candidatesByKey.get(key) ?? [])
+        .map(({ stored }) => stored);
+      const ownFile = matches.find((stored) => isSameContent(file, stored));
+      if (ownFile && isSaved(file, ownFile)) confirmedPaths.add(file.path);
+      else if (matches.every(({ trackId }) => trackId === ownFile?.trackId))
+        certainFiles.push(file);
+      else deferredFilesByPath.set(file.path, file);
+    }
+    await job.saveFiles(certainFiles);
+    for (const { path } of certainFiles) confirmedPaths.add(path);
+  }
+
+  async function readFiles(trackFiles: readonly TrackFiles[], isInLibrary: boolean): Promise<void> {
+    for (const batch of splitIntoChunks(trackFiles, SAVE_BATCH_SIZE)) {
+      throwIfAborted(job.signal);
+      await saveOrDefer((await job.readFiles(batch)).map((file) => ({ ...file, isInLibrary })));
+      await refreshDerivedRowsDuringScan(database);
+    }
+  }
+
+  /** Learns whether `candidates`, of one directory outside the job's scope, are still there. */
+  async function inspectDirectory(
+    directory: SourceLocation,
+    candidates: readonly MatchCandidate[],
+  ): Promise<void> {
+    listedDirectories.add(directory.path);
+    const contents = await listDirectoryContents(listDeletedDirectoriesAsEmpty(source), directory);
+    const { filesToRead } = await addListing(directory.path, contents.trackFiles, {
+      isComplete: true,
+      isInLibrary: false,
+    });
+
+    const candidatesByPath = new Map(candidates.map((stored) => [stored.path, stored]));
+    const mayHaveOtherAudio = ({ audio }: TrackFiles): boolean => {
+      const stored = candidatesByPath.get(audio.path);
+      if (!stored) return false;
+      const hasChanged = stored.fileSize !== audio.size || stored.modifiedAt !== audio.modifiedAt;
+      return hasChanged && deferredFilesByPath.get(audio.path)?.audioKey !== stored.audioKey;
+    };
+    const replacedFiles = filesToRead.filter(mayHaveOtherAudio);
+    if (replacedFiles.length === 0) return;
+
+    const unreadFiles = [
+      ...new Set([...replacedFiles, ...filesToRead.slice(0, MAX_NEIGHBOR_COUNT)]),
+    ].filter(({ audio }) => !deferredFilesByPath.has(audio.path));
+    await readFiles(await addDiscCover(source, unreadFiles), false);
+  }
+
+  /** An inspection can defer more files, whose candidates are then inspected too. */
+  async function inspectCandidates(): Promise<MatchCandidate[]> {
+    const deferredCount = deferredFilesByPath.size;
+    const candidates = await selectMatchCandidates(database, [...deferredFilesByPath.values()]);
+    const unlistedFiles = candidates.filter(
+      (stored) =>
+        stored.sourceId === sourceId &&
+        !stored.isAbsent &&
+        !listedDirectories.has(stored.directoryPath),
+    );
+    for (const { directory, files } of groupByParent(source, unlistedFiles)) {
+      await inspectDirectory(directory, files).catch((error: unknown) =>
+        recordEntryFailure(result, directory.path, error),
+      );
+    }
+    return deferredFilesByPath.size > deferredCount ? inspectCandidates() : candidates;
+  }
+
+  async function finish(): Promise<void> {
+    throwIfAborted(job.signal);
+    const candidates = await inspectCandidates();
+    throwIfAborted(job.signal);
+
+    const omittedPaths = new Set(omittedFiles.map(({ path }) => path));
+    for (const batch of await planSaveBatches([...deferredFilesByPath.values()], candidates))
+      await job.saveFiles(batch, omittedPaths);
+    result.missingCount = await markFilesAbsent(database, omittedFiles);
+  }
+
+  return { addListing, readFiles, finish };
+}

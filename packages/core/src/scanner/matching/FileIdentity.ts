@@ -1,0 +1,64 @@
+import type { SourceLocation, SourceType } from '../../sources';
+
+const DURATION_TOLERANCE_MS = 1000;
+
+/** What `matchFiles` knows about a file. */
+export interface FileIdentity extends SourceLocation {
+  sourceId: string;
+  sourceType: SourceType;
+  directoryPath: string;
+  fileSize: number;
+  modifiedAt: string;
+  /** False for a remote file that was streamed but never added. */
+  isInLibrary: boolean;
+  /** Covers tag bytes, and is not unique. */
+  contentHash: string;
+  /** See `computeAudioKey`. */
+  audioKey: string | null;
+  /** Normalized title, artist and album tags; null when any of them is absent. */
+  tagKey: string | null;
+  durationMs: number;
+  albumTitleKey: string | null;
+  discNo: number | null;
+  trackNo: number | null;
+}
+
+export interface StoredFile extends FileIdentity {
+  fileId: number;
+  trackId: string;
+  /** True when an earlier scan found that the file is not at its path. */
+  isAbsent: boolean;
+}
+
+/** Two imported files can have the same `path`, which is their picked name. */
+export function getLocationKey({ sourceId, sourceType, path, documentId }: FileIdentity): string {
+  return `${sourceId}/${sourceType === 'imported' ? (documentId ?? '') : path}`;
+}
+
+/** Two files can match only when they have one of these keys in common. */
+export function listMatchKeys(file: FileIdentity): string[] {
+  return [getLocationKey(file), file.contentHash, file.audioKey, file.tagKey].filter(
+    (key) => key !== null,
+  );
+}
+
+/** An unknown value differs from none. */
+export function areCompatible<Value>(first: Value | null, second: Value | null): boolean {
+  return first === null || second === null || first === second;
+}
+
+export function canHaveSameAudio(first: FileIdentity, second: FileIdentity): boolean {
+  return areCompatible(first.audioKey, second.audioKey);
+}
+
+export function haveSameDuration(first: FileIdentity, second: FileIdentity): boolean {
+  return Math.abs(first.durationMs - second.durationMs) <= DURATION_TOLERANCE_MS;
+}
+
+export function haveSameAudio(first: FileIdentity, second: FileIdentity): boolean {
+  return first.audioKey !== null && first.audioKey === second.audioKey;
+}
+
+export function haveSameTags(first: FileIdentity, second: FileIdentity): boolean {
+  return first.tagKey !== null && first.tagKey === second.tagKey && haveSameDuration(first, second);
+}

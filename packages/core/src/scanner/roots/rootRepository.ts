@@ -1,0 +1,77 @@
+import { buildInsert, buildUpdate } from '../../database';
+import type { SqlDatabase, SqlStatement } from '../../platform';
+import type { Folder, SourceLocation } from '../../sources';
+import { joinPath } from '../../text';
+import { selectDirectoryPaths } from '../jobs/fileRepository';
+import { buildDirectoryInserts } from '../saving/writeStatements';
+
+/** A mounted folder, or a server directory that was added. Roots never overlap. */
+export interface LibraryRoot extends SourceLocation {
+  id: string;
+  sourceId: string;
+  sourceType: 'folder' | 'webdav';
+  lastScanAt: string | null;
+}
+
+export function selectRoots(database: SqlDatabase): Promise<LibraryRoot[]> {
+  return database.query<LibraryRoot>(
+    `SELECT libraryRoots.*, type AS sourceType FROM libraryRoots JOIN sources ON sources.id = sourceId
+    ORDER BY libraryRoots.rowid`,
+  );
+}
+
+export function buildRootDeletion(rootId: string): SqlStatement {
+  return { sql: 'DELETE FROM libraryRoots WHERE id = ?', parameters: [rootId] };
+}
+
+export function insertRoot(
+  database: SqlDatabase,
+  root: Pick<LibraryRoot, 'id' | 'sourceId' | 'path' | 'documentId'>,
+  replacedRootIds: readonly string[],
+): Promise<void> {
+  return database.executeBatch([
+    ...replacedRootIds.map(buildRootDeletion),
+    buildInsert('libraryRoots', root),
+  ]);
+}
+
+export function updateLastScanTime(
+  database: SqlDatabase,
+  rootId: string,
+  lastScanAt: string,
+): Promise<void> {
+  return database.executeBatch([buildUpdate('libraryRoots', rootId, { lastScanAt })]);
+}
+
+/** Moves the files of `child` to `parent`, which contains it. The next scan reads them again. */
+export async function moveNestedFolderFiles(
+  database: SqlDatabase,
+  child: Folder,
+  parent: Folder,
+): Promise<void> {
+  const prefix = child.location.slice(parent.location.length + 1);
+  const paths = (await selectDirectoryPaths(database, child.id)).map((path) =>
+    path === '' ? prefix : joinPath(prefix, path),
+  );
+  await database.executeBatch([
+    ...buildDirectoryInserts(parent.id, paths),
+    {
+      sql: `UPDATE files SET sourceId = ?, path = ? || path,
+          directoryPath = rtrim(? || directoryPath, '/'), sidecarSignature = NULL
+        WHERE sourceId = ?`,
+      parameters: [parent.id, `${prefix}/`, `${prefix}/`, child.id],
+    },
+  ]);
+}
+
+/** Returns up to `limit` of the source's present files, chosen at random. */
+export function selectSampleFiles(
+  database: SqlDatabase,
+  sourceId: string,
+  limit: number,
+): Promise<SourceLocation[]> {
+  return database.query<SourceLocation>(
+    'SELECT path, documentId FROM files WHERE sourceId = ? AND NOT isAbsent ORDER BY random() LIMIT ?',
+    [sourceId, limit],
+  );
+}

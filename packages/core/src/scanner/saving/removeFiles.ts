@@ -1,0 +1,108 @@
+import { createTrackReference, type CoreContext } from '../../context';
+import { buildForEachChunk, queryByValues } from '../../database';
+import { buildSubtreeCondition, FILES_WITH_TRACKS } from '../../library';
+import type { SqlDatabase, SqlStatement } from '../../platform';
+import type { SourceType } from '../../sources';
+
+export const IS_PROTECTED = `(tracks.isFavorite = 1
+  OR EXISTS (SELECT 1 FROM playlistItems WHERE playlistItems.trackId = tracks.id))`;
+
+const HAS_OTHER_FILE = `EXISTS (SELECT 1 FROM trackFiles AS others
+  WHERE others.trackId = tracks.id AND others.fileId != files.id)`;
+
+const HAS_DOWNLOAD = `EXISTS (SELECT 1 FROM localCopies
+  WHERE localCopies.fileId = files.id AND kind = 'download' AND localCopies.path IS NOT NULL)`;
+
+type WriteContext = Pick<CoreContext, 'database' | 'events'>;
+
+interface RemovedFile {
+  fileId: number;
+  trackId: string;
+  /** 1 when the track stays, because it has another file. */
+  keepsTrack: number;
+}
+
+/** Deletes the files, and each track that has no other with its links. */
+async function deleteFiles(
+  { events }: WriteContext,
+  connection: SqlDatabase,
+  files: readonly RemovedFile[],
+  furtherStatements: readonly SqlStatement[] = [],
+): Promise<number> {
+  const trackIds = [
+    ...new Set(files.filter((file) => !file.keepsTrack).map((file) => file.trackId)),
+  ];
+  await connection.executeBatch([
+    ...buildForEachChunk(trackIds, (ids) => `DELETE FROM tracks WHERE id IN (${ids})`),
+    ...buildForEachChunk(
+      files.map(({ fileId }) => fileId),
+      (ids) => `DELETE FROM files WHERE id IN (${ids})`,
+    ),
+    ...furtherStatements,
+  ]);
+  if (trackIds.length > 0) events.emit('itemsDeleted', trackIds.map(createTrackReference));
+  return trackIds.length;
+}
+
+/** Deletes those files of `trackIds` whose source is of `sourceType`. */
+export function deleteTrackFiles(
+  context: WriteContext,
+  trackIds: readonly string[],
+  sourceType: SourceType,
+): Promise<number> {
+  return context.database.runExclusively(async (connection) => {
+    const files = await queryByValues<{ fileId: number; trackId: string; sourceType: SourceType }>(
+      connection,
+      trackIds,
+      (ids) => `SELECT fileId, trackId, sourceType FROM trackLocations WHERE trackId IN (${ids})`,
+    );
+    const keptIds = new Set(
+      files.filter((file) => file.sourceType !== sourceType).map(({ trackId }) => trackId),
+    );
+    const removedFiles = files
+      .filter((file) => file.sourceType === sourceType)
+      .map((file) => ({ ...file, keepsTrack: Number(keptIds.has(file.trackId)) }));
+    return deleteFiles(context, connection, removedFiles);
+  });
+}
+
+/**
+ * Deletes the source's files within `directoryPath`. A downloaded file, and the only file of a
+ * favorite or a playlist track, is kept as absent, so that it can be matched again.
+ */
+export function removeSubtree(
+  context: WriteContext,
+  sourceId: string,
+  directoryPath: string,
+): Promise<number> {
+  const { sql, parameters } = buildSubtreeCondition(sourceId, directoryPath);
+  return context.database.runExclusively(async (connection) => {
+    const files = await connection.query<RemovedFile>(
+      `SELECT files.id AS fileId, trackId, ${HAS_OTHER_FILE} AS keepsTrack FROM ${FILES_WITH_TRACKS}
+      WHERE ${sql} AND NOT ${HAS_DOWNLOAD} AND (keepsTrack OR NOT ${IS_PROTECTED})`,
+      parameters,
+    );
+    return deleteFiles(context, connection, files, [
+      { sql: `DELETE FROM files WHERE ${sql} AND contentHash IS NULL`, parameters },
+      { sql: `UPDATE files SET isAbsent = 1 WHERE ${sql}`, parameters },
+    ]);
+  });
+}
+
+/** Deletes those of `trackIds` that are still missing, and resolves with their number. */
+export function deleteMissingTracks(
+  context: WriteContext,
+  trackIds: readonly string[],
+  protectOnCleanup: boolean,
+): Promise<number> {
+  return context.database.runExclusively(async (connection) => {
+    const files = await queryByValues<RemovedFile>(
+      connection,
+      trackIds,
+      (ids) => `SELECT trackFiles.fileId, trackId, 0 AS keepsTrack
+        FROM trackFiles CROSS JOIN tracks ON tracks.id = trackId
+        WHERE trackId IN (${ids}) AND missing ${protectOnCleanup ? `AND NOT ${IS_PROTECTED}` : ''}`,
+    );
+    return deleteFiles(context, connection, files);
+  });
+}

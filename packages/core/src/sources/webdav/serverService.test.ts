@@ -1,0 +1,180 @@
+import { describe, expect, it } from 'vitest';
+import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
+import { findTrack, listTracks } from '../../../../../test/harness/testCore';
+import {
+  answerPrompts,
+  createConnectedServer,
+  createRemoteLibrary,
+} from '../../../../../test/harness/testServer';
+import { startFakeWebDavServer } from '../../../../../test/webdav.fake';
+import { createTrackReference } from '../../context';
+import { getErrorCode } from '../../errors';
+import { createPlayableList } from '../../items';
+import { SOURCE_ROOT } from '../LibrarySource';
+
+const FILES = { 'Tide/01.flac': buildFlacFile({ title: 'Tide' }) };
+
+describe('editing a server', () => {
+  it('keeps the tracks when the URL changes', async () => {
+    const { core, serverId, draft, rescanRoot } = await createRemoteLibrary(FILES);
+    const tracks = await listTracks(core);
+    const movedServer = await startFakeWebDavServer(FILES);
+
+    await core.servers.editServer(
+      serverId,
+      { ...draft, url: movedServer.url, password: null },
+      answerPrompts(true),
+    );
+    await rescanRoot();
+
+    expect(await listTracks(core)).toEqual(tracks);
+  });
+
+  it('streams from the new URL', async () => {
+    const { core, serverId, draft } = await createRemoteLibrary(FILES);
+    const movedServer = await startFakeWebDavServer(FILES);
+
+    await core.servers.editServer(
+      serverId,
+      { ...draft, url: movedServer.url, password: null },
+      answerPrompts(true),
+    );
+
+    const uri = await core.servers
+      .getSource(serverId)
+      .getPlaybackUri(await findTrack(core, 'Tide'));
+    expect(uri).toBe(`${movedServer.url}Tide/01.flac`);
+  });
+
+  it('renames a server that is unreachable', async () => {
+    const { core, server, serverId, draft } = await createConnectedServer();
+    server.setReachable(false);
+
+    const { name } = await core.servers.editServer(
+      serverId,
+      { ...draft, name: 'Attic', password: null },
+      answerPrompts(true),
+    );
+
+    expect(name).toBe('Attic');
+  });
+
+  it('keeps the working password when the new one is rejected', async () => {
+    const { core, serverId, draft } = await createConnectedServer(FILES);
+
+    await core.servers
+      .editServer(serverId, { ...draft, password: 'incorrect' }, answerPrompts(true))
+      .catch(getErrorCode);
+
+    expect(
+      (await core.remoteBrowser.listDirectory(serverId, SOURCE_ROOT)).directories,
+    ).toHaveLength(1);
+  });
+
+  it('deletes the previous password', async () => {
+    const { core, fakes, server, serverId, draft } = await createConnectedServer();
+    server.account.password = 'renewed';
+
+    await core.servers.editServer(serverId, { ...draft, password: 'renewed' }, answerPrompts(true));
+
+    expect([...fakes.secretStore.values.values()]).toEqual(['renewed']);
+  });
+
+  it('deletes the password together with the username', async () => {
+    const { core, fakes, server, serverId, draft } = await createConnectedServer();
+    server.allowAnonymousAccess();
+
+    await core.servers.editServer(
+      serverId,
+      { ...draft, username: '', password: null },
+      answerPrompts(true),
+    );
+
+    expect(fakes.secretStore.values.size).toBe(0);
+  });
+});
+
+describe('removing a server', () => {
+  it('deletes it with its scan roots and tracks', async () => {
+    const { core, serverId, relaunchCore } = await createRemoteLibrary(FILES);
+
+    await core.roots.removeServer(serverId);
+
+    const { roots, servers } = await relaunchCore();
+    expect({
+      ...servers.store.getState(),
+      ...roots.store.getState(),
+      tracks: await listTracks(core),
+    }).toEqual({ servers: [], roots: [], tracks: [] });
+  });
+
+  it('deletes its password', async () => {
+    const { core, fakes, serverId } = await createConnectedServer();
+
+    await core.roots.removeServer(serverId);
+
+    expect(fakes.secretStore.values.size).toBe(0);
+  });
+
+  it('keeps a favorite as missing', async () => {
+    const { core, serverId } = await createRemoteLibrary(FILES);
+    const { id } = await findTrack(core, 'Tide');
+    await core.items.setFavorite([createTrackReference(id)], true);
+
+    await core.roots.removeServer(serverId);
+
+    expect(await core.library.getTrack(id)).toMatchObject({ isFavorite: true, missing: true });
+  });
+
+  it('relinks a kept favorite when the server is added again', async () => {
+    const { core, serverId, draft } = await createRemoteLibrary(FILES);
+    const { id } = await findTrack(core, 'Tide');
+    await core.items.setFavorite([createTrackReference(id)], true);
+    await core.roots.removeServer(serverId);
+
+    const addedServer = await core.servers.addServer(draft, answerPrompts(true));
+    await core.roots.addServerDirectory(addedServer.id, SOURCE_ROOT);
+
+    expect(await listTracks(core)).toMatchObject([{ id, isFavorite: true, missing: false }]);
+  });
+
+  async function removeServerWithDownload() {
+    const library = await createRemoteLibrary(FILES);
+    const { downloads, roots } = library.core;
+    const { id: trackId } = await findTrack(library.core, 'Tide');
+    await downloads.startDownloads(await downloads.planDownloads([trackId]));
+    await expect.poll(downloads.getTotals).toMatchObject({ doneCount: 1 });
+    await roots.removeServer(library.serverId);
+    return { ...library, trackId };
+  }
+
+  it('leaves a download playable', async () => {
+    const { core, fakes, trackId } = await removeServerWithDownload();
+
+    core.playback.playListFrom(createPlayableList('Songs', [createTrackReference(trackId)]), 0);
+
+    await expect.poll(() => fakes.audioPlayer.state.isPlaying).toBe(true);
+  });
+
+  it('does not duplicate a kept download when the server is added again', async () => {
+    const { core, draft, trackId } = await removeServerWithDownload();
+
+    const addedServer = await core.servers.addServer(draft, answerPrompts(true));
+    await core.roots.addServerDirectory(addedServer.id, SOURCE_ROOT);
+
+    expect(await listTracks(core)).toMatchObject([
+      { id: trackId, localCopyPath: expect.any(String) },
+    ]);
+  });
+
+  it('cancels its running scan', async () => {
+    const { core, server, serverId } = await createConnectedServer(FILES);
+    server.stallReplies({ method: 'GET' });
+    const scan = core.roots.addServerDirectory(serverId, SOURCE_ROOT);
+    await server.waitForRequest({ method: 'GET' });
+
+    await core.roots.removeServer(serverId);
+
+    expect(await scan).toMatchObject({ interruption: 'cancelled', addedCount: 0 });
+  });
+});
