@@ -29,7 +29,7 @@ const CORE_LAYERS = [
   ['sources'],
   ['premium'],
   ['context'],
-  ['tags', 'lyrics', 'settings'],
+  ['tags', 'lyrics', 'listFiles', 'settings'],
   ['database'],
   ['platform', 'errors', 'text', 'scheduling'],
 ];

@@ -54,6 +54,10 @@ describe('an M3U entry', () => {
     expect(await readStations(`${lines}\n${url}`)).toEqual([{ name, url }]);
   });
 
+  it('without a name takes the name of a later entry with its URL', async () => {
+    expect(await readStations(`${CAFE.url}\n${M3U}`)).toEqual([CAFE, NIGHT]);
+  });
+
   it('has its name cut to 200 characters, between two code points', async () => {
     const [station] = await readStations(`#EXTINF:-1,${'a'.repeat(199)}🎷 Jazz\n${CAFE.url}`);
 

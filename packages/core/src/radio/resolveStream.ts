@@ -1,9 +1,10 @@
 import { runInBackground, type CoreContext } from '../context';
 import { LinnetError } from '../errors';
+import { detectListFormat } from '../listFiles';
 import type { StreamProbe } from '../platform';
 import { assertPremium } from '../premium';
 import { decodeText, parseHttpUrl } from '../text';
-import { detectListFormat, parseStationList } from './parseStationList';
+import { parseStationList } from './parseStationList';
 import { probeStream, requestStream } from './probeStream';
 import type { Station } from './Station';
 import { encodeStationUrl } from './stationDraft';

@@ -1,20 +1,42 @@
 export const PLAYLIST_TABLES = [
+  // A smart playlist has `smartRules`, a `SmartRules` object as JSON, and no items.
   `CREATE TABLE playlists (
     id TEXT PRIMARY KEY NOT NULL,
     name TEXT NOT NULL,
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL,
     sortKey TEXT NOT NULL,
-    searchKey TEXT NOT NULL
+    searchKey TEXT NOT NULL,
+    smartRules TEXT
   )`,
+  // The `entry` columns hold the `ListEntry` that an item was read from. An item with neither a
+  // track nor a station is unresolved.
   `CREATE TABLE playlistItems (
     entryId INTEGER PRIMARY KEY AUTOINCREMENT,
     playlistId TEXT NOT NULL REFERENCES playlists (id) ON DELETE CASCADE,
     trackId TEXT REFERENCES tracks (id) ON DELETE CASCADE,
     stationId TEXT REFERENCES stations (id) ON DELETE CASCADE,
-    position INTEGER NOT NULL
+    position INTEGER NOT NULL,
+    entryLocation TEXT,
+    entryTitle TEXT,
+    entryDurationMs INTEGER
   )`,
   'CREATE INDEX playlistItemsByPosition ON playlistItems (playlistId, position, stationId)',
   'CREATE INDEX playlistItemsByTrack ON playlistItems (trackId)',
   'CREATE INDEX playlistItemsByStation ON playlistItems (stationId) WHERE stationId IS NOT NULL',
+  `CREATE INDEX unresolvedPlaylistItems ON playlistItems (playlistId)
+    WHERE trackId IS NULL AND stationId IS NULL`,
+  // One row per M3U or PLS file that a scan has read. `isFollowed` becomes 0 when the user edits or
+  // deletes its playlist. A followed file without a playlist is not shown, such as an album's list.
+  `CREATE TABLE playlistFiles (
+    id TEXT PRIMARY KEY NOT NULL,
+    sourceId TEXT NOT NULL REFERENCES sources (id) ON DELETE CASCADE,
+    path TEXT NOT NULL,
+    signature TEXT NOT NULL,
+    checksum INTEGER,
+    isAbsent INTEGER NOT NULL DEFAULT 0,
+    isFollowed INTEGER NOT NULL DEFAULT 1,
+    playlistId TEXT UNIQUE REFERENCES playlists (id) ON DELETE SET NULL,
+    UNIQUE (sourceId, path)
+  )`,
 ];

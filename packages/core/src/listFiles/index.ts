@@ -1,0 +1,1 @@
+export { detectListFormat, parseListFile, type ListErrorCodes } from './parseListFile';
