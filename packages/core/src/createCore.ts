@@ -8,7 +8,16 @@ import {
   type Availability,
   type ItemService,
 } from './items';
-import { createLibraryService, type LibraryService } from './library';
+import {
+  COMPOSER_SCHEMA,
+  createCategoryService,
+  createDirectoryService,
+  createLibraryService,
+  GENRE_SCHEMA,
+  type CategoryService,
+  type DirectoryService,
+  type LibraryService,
+} from './library';
 import {
   TEMPORARY_DIRECTORY,
   type FileStorage,
@@ -46,8 +55,11 @@ import { createDownloadService, type DownloadService } from './transfers';
 export interface Core extends Omit<CoreContext, 'database'> {
   availability: ReadonlyStore<Availability>;
   cleanup: CleanupService;
+  composers: CategoryService;
+  directories: DirectoryService;
   downloads: DownloadService;
   folders: FolderService;
+  genres: CategoryService;
   items: ItemService;
   library: LibraryService;
   playback: PlaybackService;
@@ -158,6 +170,9 @@ export async function createCore(
     runLaunchTasks,
     cleanup: createCleanupService({ ...rootDependencies, roots }),
     remoteBrowser: createRemoteBrowser(rootDependencies, servers.getSource),
+    composers: createCategoryService(context, COMPOSER_SCHEMA),
+    directories: createDirectoryService(context),
+    genres: createCategoryService(context, GENRE_SCHEMA),
     items: createItemService(context),
     library: createLibraryService(context),
     playlists: createPlaylistService(context),

@@ -1,4 +1,5 @@
 import { FILE_TABLES } from './fileTables';
+import { HOME_TABLES } from './homeTables';
 import { LIBRARY_INDEXES } from './libraryIndexes';
 import { LIBRARY_TABLES } from './libraryTables';
 import { LOCATION_TRIGGERS } from './locationTriggers';
@@ -17,6 +18,7 @@ export const VERSION_2_TABLES = [
   ...STATION_TABLES,
   ...PLAYLIST_TABLES,
   ...PLAYBACK_TABLES,
+  ...HOME_TABLES,
   ...STALE_KEY_TABLES,
 ];
 

@@ -1,0 +1,13 @@
+export const HOME_TABLES = [
+  // The albums that Rediscover has shown on `dayNumber`. Playing one does not remove it that day.
+  `CREATE TABLE rediscoverAlbums (
+    albumId TEXT PRIMARY KEY NOT NULL REFERENCES albums (id) ON DELETE CASCADE,
+    dayNumber INTEGER NOT NULL
+  ) WITHOUT ROWID`,
+  `CREATE TABLE recentSearches (
+    id INTEGER PRIMARY KEY,
+    textKey TEXT NOT NULL UNIQUE,
+    searchText TEXT NOT NULL
+  )`,
+  `CREATE INDEX composerCredits ON trackCredits (artistKey) WHERE role = 'composer'`,
+];
