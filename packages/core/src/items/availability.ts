@@ -38,12 +38,20 @@ function getSourceUnavailability(
   return getStreamingError(availability) ?? SERVER_STATUS_ERRORS[serverStatus];
 }
 
+/** Returns the path of the download of `file`, or of its cached copy while Premium lasts. */
+export function getPlayableCopyPath(
+  file: Pick<TrackFile, 'localCopyPath' | 'cachedCopyPath'>,
+  { isPremium }: Availability,
+): string | null {
+  return file.localCopyPath ?? (isPremium ? file.cachedCopyPath : null);
+}
+
 /** Returns why `file` cannot play now, or null when it can. */
 export function getFileUnavailability(
-  file: Pick<TrackFile, 'sourceId' | 'localCopyPath' | 'missing'>,
+  file: Pick<TrackFile, 'sourceId' | 'localCopyPath' | 'cachedCopyPath' | 'missing'>,
   availability: Availability,
 ): ErrorCode | null {
-  if (file.localCopyPath !== null) return null;
+  if (getPlayableCopyPath(file, availability) !== null) return null;
   const sourceError = getSourceUnavailability(file.sourceId, availability);
   return file.missing && sourceError !== 'source_removed' ? 'file_not_found' : sourceError;
 }

@@ -41,6 +41,7 @@ export const LIBRARY_TABLES = [
     sourceId TEXT,
     alternateSourceIds TEXT,
     localCopyPath TEXT,
+    cachedCopyPath TEXT,
     format TEXT NOT NULL,
     fileSize INTEGER NOT NULL,
     durationMs INTEGER NOT NULL,

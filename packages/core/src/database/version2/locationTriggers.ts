@@ -1,16 +1,18 @@
 const COPIED_COLUMNS = `fileId, isInLibrary, missing, sourceType, sourceId, alternateSourceIds,
-  localCopyPath, format, fileSize, durationMs`;
+  localCopyPath, cachedCopyPath, format, fileSize, durationMs`;
 
 const SIBLING_FILES = `trackFiles AS siblings CROSS JOIN files AS sibling ON sibling.id = siblings.fileId
   WHERE siblings.trackId = trackFiles.trackId`;
 
 const DOWNLOAD_PATH = "CASE localCopies.kind WHEN 'download' THEN localCopies.path END";
+const CACHE_PATH =
+  "CASE WHEN localCopies.kind = 'cache' AND NOT isAbsent THEN localCopies.path END";
 
 /** One row per file of a track. The row with the lowest `preference` is the preferred file. */
 const TRACK_LOCATIONS = `CREATE VIEW trackLocations AS
   SELECT trackFiles.trackId, trackFiles.fileId, format, fileSize, durationMs,
     sources.type AS sourceType, NULLIF(files.sourceId, 'imported') AS sourceId,
-    ${DOWNLOAD_PATH} AS localCopyPath,
+    ${DOWNLOAD_PATH} AS localCopyPath, ${CACHE_PATH} AS cachedCopyPath,
     isAbsent AND ${DOWNLOAD_PATH} IS NULL AS missing,
     (SELECT MAX(sibling.isInLibrary) FROM ${SIBLING_FILES}) AS isInLibrary,
     (SELECT group_concat(sibling.sourceId) FROM ${SIBLING_FILES}
@@ -18,10 +20,11 @@ const TRACK_LOCATIONS = `CREATE VIEW trackLocations AS
     CASE
       WHEN sources.type = 'imported' AND NOT isAbsent THEN 0
       WHEN ${DOWNLOAD_PATH} IS NOT NULL THEN 1
-      WHEN sources.isRemoved THEN 5
-      WHEN isAbsent THEN 4
+      WHEN sources.isRemoved THEN 6
+      WHEN isAbsent THEN 5
       WHEN sources.type = 'folder' THEN 2
-      ELSE 3
+      WHEN ${CACHE_PATH} IS NOT NULL THEN 3
+      ELSE 4
     END AS preference
   FROM trackFiles
   CROSS JOIN files ON files.id = trackFiles.fileId

@@ -26,6 +26,8 @@ export interface TrackSummary {
   fileSize: number;
   artworkPath: string | null;
   localCopyPath: string | null;
+  /** A prefetched copy. Unlike a download it can be evicted, and plays only with Premium. */
+  cachedCopyPath: string | null;
   missing: boolean;
   isFavorite: boolean;
   /** False for a remote file that was streamed but never added. */
@@ -47,7 +49,14 @@ interface FileDetails {
 
 type FileSummary = Pick<
   TrackSummary,
-  'sourceType' | 'sourceId' | 'format' | 'fileSize' | 'durationMs' | 'localCopyPath' | 'missing'
+  | 'sourceType'
+  | 'sourceId'
+  | 'format'
+  | 'fileSize'
+  | 'durationMs'
+  | 'localCopyPath'
+  | 'cachedCopyPath'
+  | 'missing'
 >;
 
 /** One of the files that hold a track. */
@@ -81,7 +90,7 @@ export type TrackCredits = Record<'artists' | 'composers' | 'genres', CreditedNa
 /** The fields that decide whether a track can play now. */
 export type TrackLocation = Pick<
   TrackSummary,
-  'sourceType' | 'sourceId' | 'alternateSourceIds' | 'localCopyPath' | 'missing'
+  'sourceType' | 'sourceId' | 'alternateSourceIds' | 'localCopyPath' | 'cachedCopyPath' | 'missing'
 >;
 
 /** What the tracks of an album, artist or playlist add up to. */

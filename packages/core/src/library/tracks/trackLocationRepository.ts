@@ -13,13 +13,13 @@ type LocationGroup = TrackRow<TrackLocation> & { joinedIds: string; lastRowId: n
 function selectGroups(database: SqlDatabase, condition: SqlCondition): Promise<LocationGroup[]> {
   return database.query<LocationGroup>(
     `SELECT sourceType, sourceId, alternateSourceIds, missing, MAX(copyPath) AS localCopyPath,
-       GROUP_CONCAT(id) AS joinedIds, MAX(trackRowId) AS lastRowId
+       MAX(cachePath) AS cachedCopyPath, GROUP_CONCAT(id) AS joinedIds, MAX(trackRowId) AS lastRowId
      FROM (
        SELECT rowid AS trackRowId, id, sourceType, sourceId, alternateSourceIds, missing,
-        localCopyPath AS copyPath
+        localCopyPath AS copyPath, cachedCopyPath AS cachePath
        FROM tracks WHERE ${condition.sql} ORDER BY rowid LIMIT ${TRACKS_PER_QUERY}
      )
-     GROUP BY sourceType, sourceId, alternateSourceIds, missing, copyPath IS NULL`,
+     GROUP BY sourceType, sourceId, alternateSourceIds, missing, copyPath IS NULL, cachePath IS NULL`,
     condition.parameters,
   );
 }

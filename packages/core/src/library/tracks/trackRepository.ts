@@ -6,7 +6,8 @@ export const TRACK_SUMMARY_COLUMNS = `
   tracks.id, tracks.sourceType, tracks.sourceId, tracks.alternateSourceIds, tracks.title,
   tracks.artist, tracks.artistKey, tracks.albumId, tracks.albumTitle, tracks.trackNo,
   tracks.trackSide, tracks.discNo, tracks.durationMs, tracks.format, tracks.fileSize,
-  tracks.artworkPath, tracks.localCopyPath, tracks.missing, tracks.isFavorite, tracks.isInLibrary`;
+  tracks.artworkPath, tracks.localCopyPath, tracks.cachedCopyPath, tracks.missing,
+  tracks.isFavorite, tracks.isInLibrary`;
 
 const FILE_COLUMNS = 'path, documentId, modifiedAt, contentHash, codec, sampleRate, bitDepth';
 
@@ -64,8 +65,8 @@ export async function selectTrackFiles(
 ): Promise<TrackFile[]> {
   const rows = await database.query<SqlRow<TrackFile>>(
     `SELECT fileId, sourceType, trackLocations.sourceId, sources.name AS sourceName,
-      isRemoved AS isSourceRemoved, localCopyPath, missing, durationMs, files.format,
-      files.fileSize, ${FILE_COLUMNS}
+      isRemoved AS isSourceRemoved, localCopyPath, cachedCopyPath, missing, durationMs,
+      files.format, files.fileSize, ${FILE_COLUMNS}
     FROM trackLocations CROSS JOIN files ON files.id = fileId
     CROSS JOIN sources ON sources.id = files.sourceId
     WHERE trackId = ? ORDER BY preference, fileId`,
