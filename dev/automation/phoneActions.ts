@@ -18,6 +18,20 @@ export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).tap();
 }
 
+/** Opens a screen such as Radio or Settings by the button on Home whose label starts with `name`. */
+export async function openFromHome(page: Page, name: string): Promise<void> {
+  await openTab(page, 'Home');
+  // The second tap closes the screens that the tab has kept open.
+  await openTab(page, 'Home');
+  await tapButton(page, new RegExp(`^${name}`));
+}
+
+/** Restarts the app, which opens on Home, and goes to the Songs tab. */
+export async function relaunchToSongs(page: Page): Promise<void> {
+  await page.reload();
+  await openTab(page, 'Songs');
+}
+
 /** Taps the button that opens a picker, and picks `files` or one directory. */
 export async function pickWithButton(
   page: Page,

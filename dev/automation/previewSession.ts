@@ -6,6 +6,7 @@ import { delimiter, join } from 'node:path';
 import { chromium, type Page } from 'playwright-core';
 import { PREVIEW_BUILD_DIRECTORY } from '../previewServer/buildPreview';
 import { startPreviewServer, type PreviewServerOptions } from '../previewServer/startPreviewServer';
+import { openTab } from './phoneActions';
 
 /** The headless shell comes first, because it opens a page in about half the time. */
 const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
@@ -26,6 +27,8 @@ export const SMALL_PHONE: PhoneSize = { width: 320, height: 568, insets: { top: 
 export interface PhoneOptions {
   hasDemoMusic?: boolean;
   isPremium?: boolean;
+  /** The tab that is opened after the launch. The default is Songs. */
+  initialTab?: string;
   deviceScaleFactor?: number;
   /** Runs before the app loads, for example to install a clock or an init script. */
   preparePage?: (page: Page) => Promise<unknown>;
@@ -93,6 +96,7 @@ export async function startPreviewSession(
   async function openPhone({
     hasDemoMusic,
     isPremium,
+    initialTab = 'Songs',
     deviceScaleFactor = 1,
     preparePage,
   }: PhoneOptions = {}): Promise<Phone> {
@@ -111,6 +115,7 @@ export async function startPreviewSession(
     await page.locator('#phone').getByRole('heading').first().waitFor();
     // A test may change the mounted files, so the rescan at launch must be over.
     if (hasDemoMusic) await waitForFolderScans(page);
+    if (initialTab !== 'Home') await openTab(page, initialTab);
     // Without the parameters, `page.reload` is an ordinary relaunch.
     await page.evaluate(() => history.replaceState(null, '', '/'));
     const deviceId = await page.evaluate(() => localStorage.getItem('deviceId') ?? '');

@@ -1,11 +1,10 @@
 import type { StationInput } from '@linnet/core/radio';
 import type { Page } from 'playwright-core';
 import type { FakeBillingState } from '../billing.fake';
-import { openTab, pickWithButton, tapButton } from './phoneActions';
+import { openFromHome, pickWithButton, tapButton } from './phoneActions';
 
 export async function openRadio(page: Page): Promise<void> {
-  await openTab(page, 'More');
-  await tapButton(page, /^Radio/);
+  await openFromHome(page, 'Radio');
 }
 
 export function configureStore(page: Page, state: Partial<FakeBillingState>): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 import type { ServerLogin } from '../demo/demoWebDavServer';
-import { openTab, tapRow } from './phoneActions';
+import { openFromHome } from './phoneActions';
 
 interface ConnectOptions {
   name?: string;
@@ -35,8 +35,7 @@ export function connectToServer(
 }
 
 export async function openServers(page: Page): Promise<void> {
-  await openTab(page, 'More');
-  await tapRow(page, 'Servers');
+  await openFromHome(page, 'Servers');
 }
 
 export async function fillServerForm(

@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Page } from 'playwright-core';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { openTab, tapButton, tapRow } from '../../dev/automation/phoneActions';
+import { openFromHome, tapButton, tapRow } from '../../dev/automation/phoneActions';
 import { connectToServer } from '../../dev/automation/serverActions';
 import { startDemoWebDavServer } from '../../dev/demo/demoWebDavServer';
 import { openPhone } from './openPhone';
@@ -59,8 +59,7 @@ describe('acceptance check 9: cancel download', () => {
     const listFileNames = () => readdir(join(deviceDirectory, 'storage/downloads'));
     server.setBytesPerSecond(2000);
     await downloadBlueHour(page);
-    await openTab(page, 'More');
-    await tapRow(page, 'Downloads');
+    await openFromHome(page, 'Downloads');
     await expect.poll(listFileNames).toEqual([expect.stringMatching(/\.part$/)]);
 
     await tapButton(page, 'Cancel Blue Hour');

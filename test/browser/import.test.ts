@@ -1,5 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { pickWithButton, tapButton, tapRow } from '../../dev/automation/phoneActions';
+import {
+  pickWithButton,
+  relaunchToSongs,
+  tapButton,
+  tapRow,
+} from '../../dev/automation/phoneActions';
 import { DEMO_MUSIC_DIRECTORY } from '../../dev/demo/demoAlbums';
 import { createTestDirectory } from '../harness/testDirectory';
 import { openPhone } from './openPhone';
@@ -20,7 +25,7 @@ async function importFlacFilesAndDocument() {
 
 describe('acceptance check 1: empty start', () => {
   it('shows "No music yet" with the import buttons', async () => {
-    const { page } = await openPhone();
+    const { page } = await openPhone({ initialTab: 'Home' });
 
     await expect.poll(() => page.getByRole('heading').allTextContents()).toContain('No music yet');
     expect(await page.getByRole('button').allTextContents()).toEqual(
@@ -69,7 +74,7 @@ describe('imported music', () => {
   it('is still listed after a relaunch', async () => {
     const page = await importFlacFilesAndDocument();
 
-    await page.reload();
+    await relaunchToSongs(page);
 
     await expect.poll(() => page.getByRole('button', { name: /^Étude/ }).count()).toBe(2);
   });

@@ -5,6 +5,7 @@ import {
   dragByTouch,
   longPressElement,
   openTab,
+  relaunchToSongs,
   tapButton,
   tapRow,
 } from '../../dev/automation/phoneActions';
@@ -18,8 +19,9 @@ const THREE_TRACKS = [
 ];
 
 async function openLibrary(tags = THREE_TRACKS) {
-  const { page } = await openPhone();
+  const { page } = await openPhone({ initialTab: 'Home' });
   await seedTracks(page, tags);
+  await openTab(page, 'Songs');
   return page;
 }
 
@@ -59,7 +61,7 @@ describe('library tabs', () => {
     await tapButton(page, 'Sort');
     await page.getByRole('radio', { name: 'Year' }).tap();
 
-    await page.reload();
+    await relaunchToSongs(page);
 
     await expect.poll(() => listRowTitles(page)).toEqual(['Breeze', 'Current', 'Anchor']);
   });
@@ -84,6 +86,33 @@ describe('library tabs', () => {
 
     await expect.poll(() => listRowTitles(page)).toContain('Wild');
     expect((await listRowTitles(page)).length).toBeLessThan(100);
+  });
+});
+
+describe('the tab bar', () => {
+  async function openAlbum() {
+    const page = await openLibrary();
+    await openTab(page, 'Albums');
+    await tapRow(page, 'Tide');
+    await page.getByRole('heading', { name: 'Tide' }).waitFor();
+    return page;
+  }
+
+  it('keeps the open album while another tab is shown', async () => {
+    const page = await openAlbum();
+
+    await openTab(page, 'Artists');
+    await openTab(page, 'Albums');
+
+    await expect.poll(() => listRowTitles(page)).toEqual(['Breeze', 'Current']);
+  });
+
+  it('returns to the first screen on a second tap', async () => {
+    const page = await openAlbum();
+
+    await openTab(page, 'Albums');
+
+    await expect.poll(() => page.getByRole('heading').allTextContents()).toEqual(['Albums']);
   });
 });
 

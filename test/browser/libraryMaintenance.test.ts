@@ -2,7 +2,13 @@ import { rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Page } from 'playwright-core';
 import { describe, expect, it } from 'vitest';
-import { openTab, tapButton, tapRow } from '../../dev/automation/phoneActions';
+import {
+  openFromHome,
+  openTab,
+  relaunchToSongs,
+  tapButton,
+  tapRow,
+} from '../../dev/automation/phoneActions';
 import { failServiceCalls } from '../../dev/automation/serviceFaults';
 import { openPhone } from './openPhone';
 
@@ -42,15 +48,14 @@ describe('acceptance check 3: favorite survives cleanup', () => {
     await tapButton(page, 'Favorite');
     await rm(join(deviceDirectory, BLUE_HOUR_PATH));
 
-    await openTab(page, 'More');
-    await tapRow(page, 'Settings');
+    await openFromHome(page, 'Settings');
     await tapRow(page, 'Cleanup');
     await tapButton(page, 'Clean up');
 
     await expect
       .poll(() => page.getByRole('heading').allTextContents())
       .toContain('0 removed, 1 kept');
-    await page.reload();
+    await relaunchToSongs(page);
     await expect.poll(() => page.getByRole('button', { name: /^Blue Hour/ }).count()).toBe(1);
   });
 });
@@ -67,8 +72,7 @@ describe('acceptance check 4: rename keeps links', () => {
       join(deviceDirectory, BLUE_HOUR_PATH),
       join(deviceDirectory, BLUE_HOUR_PATH, '../Renamed.mp3'),
     );
-    await openTab(page, 'More');
-    await tapRow(page, 'Folders');
+    await openFromHome(page, 'Folders');
     await tapButton(page, 'Rescan');
     await page.getByText('1 song updated', { exact: true }).waitFor();
 

@@ -1,7 +1,7 @@
 import { Socket } from 'node:net';
 import type { Page } from 'playwright-core';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { openTab, tapButton, tapRow } from '../../dev/automation/phoneActions';
+import { openFromHome, tapButton, tapRow } from '../../dev/automation/phoneActions';
 import { openRadio, saveStations } from '../../dev/automation/radioActions';
 import { connectToServer } from '../../dev/automation/serverActions';
 import { startDemoRadioServer } from '../../dev/demo/demoRadioServer';
@@ -52,8 +52,7 @@ it('contacts only the server and the station that the user added', async () => {
   await saveStations(page, [radioServer.hlsStation]);
   await playRow(page, radioServer.hlsStation.name);
   await tapButton(page, 'Back');
-  await openTab(page, 'More');
-  await tapRow(page, 'Settings');
+  await openFromHome(page, 'Settings');
   await tapRow(page, 'About');
 
   const getHost = (url: string) => new URL(url).host;

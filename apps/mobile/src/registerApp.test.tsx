@@ -36,6 +36,7 @@ describe('the phone entry point', () => {
     const [, getRootComponent] = registerComponent.mock.calls.find(([name]) => name === 'Linnet');
     const PhoneApp = getRootComponent();
     render(<PhoneApp />);
+    fireEvent.press(await screen.findByRole('tab', { name: 'Songs' }, WAIT_OPTIONS));
 
     fireEvent.press(await screen.findByText('Import files', {}, WAIT_OPTIONS));
 

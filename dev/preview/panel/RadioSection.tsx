@@ -15,7 +15,7 @@ export function RadioSection({ loadCore, origin }: RadioSectionProps): ReactNode
     const { premium, radio, settings } = await loadCore();
     if (!settings.store.getState().premium) await premium.buyPremium();
     await Promise.all([radio.addStation(hlsStation), radio.addStation(icyStation)]);
-    showToast('The demo stations are under More, Radio');
+    showToast('The demo stations are under Home, Radio');
   }
 
   return (

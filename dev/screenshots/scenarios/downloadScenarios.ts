@@ -1,7 +1,13 @@
 import { cp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { downloadSongs } from '../../automation/downloadActions';
-import { openTab, tapButton, tapRow } from '../../automation/phoneActions';
+import {
+  openFromHome,
+  openTab,
+  relaunchToSongs,
+  tapButton,
+  tapRow,
+} from '../../automation/phoneActions';
 import { openNowPlaying } from '../../automation/playerActions';
 import { configureStore } from '../../automation/radioActions';
 import { connectToServer } from '../../automation/serverActions';
@@ -19,8 +25,7 @@ export async function captureDownloads({ openPhone, captureScreen }: ScenarioToo
   const server = await startDemoWebDavServer({ rootDirectory });
   try {
     await connectToServer(page, server, { scanPaths: [''] });
-    await openTab(page, 'More');
-    await tapRow(page, 'Downloads');
+    await openFromHome(page, 'Downloads');
     await captureScreen(phone, 'downloads-empty');
 
     await rm(join(rootDirectory, 'Ana Marlow/Low Tide/04 Blue Hour.mp3'));
@@ -55,7 +60,7 @@ export async function captureDownloads({ openPhone, captureScreen }: ScenarioToo
     await captureScreen(phone, 'downloads-offline-library');
 
     await configureStore(page, { premium: false });
-    await page.reload();
+    await relaunchToSongs(page);
     await page.getByRole('searchbox').fill('canopy');
     await page.getByText('1 song').waitFor();
     await tapButton(page, 'Play all');

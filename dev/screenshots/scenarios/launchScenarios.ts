@@ -1,3 +1,4 @@
+import { relaunchToSongs } from '../../automation/phoneActions';
 import { failServiceCalls } from '../../automation/serviceFaults';
 import type { ScenarioTools } from '../Scenario';
 
@@ -6,6 +7,7 @@ export async function captureDatabaseFailure({
   captureScreen,
 }: ScenarioTools): Promise<void> {
   const phone = await openPhone({
+    initialTab: 'Home',
     preparePage: (page) => failServiceCalls(page, 'database/query', 'database_failed'),
   });
   await captureScreen(phone, 'launch-database-failed');
@@ -19,7 +21,7 @@ export async function captureRenderCrash({
   await phone.page.addInitScript(`window.configureLinnet = (services) => {
     services.fileStorage.getUri = () => { throw new Error('simulated render crash'); };
   }`);
-  await phone.page.reload();
+  await relaunchToSongs(phone.page);
   await phone.page.getByText('This screen couldn’t be shown').waitFor();
   await captureScreen(phone, 'launch-render-crash');
 }

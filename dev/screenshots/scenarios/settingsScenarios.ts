@@ -1,15 +1,13 @@
 import { rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { openTab, tapButton, tapRow } from '../../automation/phoneActions';
+import { openFromHome, tapButton, tapRow } from '../../automation/phoneActions';
 import { stallServiceCalls } from '../../automation/serviceFaults';
 import type { ScenarioTools } from '../Scenario';
 
 export async function captureSettings({ openPhone, captureScreen }: ScenarioTools): Promise<void> {
   const phone = await openPhone({ hasDemoMusic: true });
   const { page } = phone;
-  await openTab(page, 'More');
-  await captureScreen(phone, 'more-locked');
-  await tapRow(page, 'Settings');
+  await openFromHome(page, 'Settings');
   await captureScreen(phone, 'settings');
   await tapRow(page, 'Language of older tags');
   await captureScreen(phone, 'settings-tag-language');
@@ -27,8 +25,7 @@ export async function captureCleanup({ openPhone, captureScreen }: ScenarioTools
   const { page, deviceDirectory } = phone;
   await tapButton(page, 'Options for Blue Hour');
   await tapButton(page, 'Favorite');
-  await openTab(page, 'More');
-  await tapRow(page, 'Settings');
+  await openFromHome(page, 'Settings');
   await tapRow(page, 'Cleanup');
   await page.getByText('Nothing to clean up').waitFor();
   await captureScreen(phone, 'cleanup-nothing-missing');
@@ -49,8 +46,7 @@ export async function captureCleanup({ openPhone, captureScreen }: ScenarioTools
 export async function captureFolders({ openPhone, captureScreen }: ScenarioTools): Promise<void> {
   const phone = await openPhone({ hasDemoMusic: true });
   const { page, deviceDirectory } = phone;
-  await openTab(page, 'More');
-  await tapRow(page, 'Folders');
+  await openFromHome(page, 'Folders');
   await captureScreen(phone, 'folders');
 
   const resumeReads = await stallServiceCalls(page, 'directoryAccess/readRange', 24);

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SelectionBar } from '../components/items/SelectionBar';
-import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useNativeUi } from '../hooks/useNativeUi';
 import { MiniPlayer } from '../screens/player/MiniPlayer';
 import { useSelectionStore } from '../stores/selectionStore';
@@ -28,22 +27,17 @@ function BarsBackdrop({ bottom }: { bottom: number }): ReactNode {
 }
 
 interface FloatingBarsProps {
+  /** The mini player is shown only together with the tab bar. */
   isAboveTabBar: boolean;
-  hidesMiniPlayer: boolean;
   onHeightChange: (height: number) => void;
 }
 
 /** The bars that float above the bottom of every screen. */
-export function FloatingBars({
-  isAboveTabBar,
-  hidesMiniPlayer,
-  onHeightChange,
-}: FloatingBarsProps): ReactNode {
+export function FloatingBars({ isAboveTabBar, onHeightChange }: FloatingBarsProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useIsKeyboardVisible();
   const isSelecting = useSelectionStore((state) => state.selectedItems !== null);
   const hasCurrentItem = usePlayback((state) => state.currentItem !== null);
-  const showsMiniPlayer = hasCurrentItem && !hidesMiniPlayer && !isKeyboardVisible;
+  const showsMiniPlayer = hasCurrentItem && isAboveTabBar;
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [
       { translateY: withTiming(isAboveTabBar ? -sizes.tabBar : 0, { duration: durationsMs.open }) },

@@ -4,37 +4,19 @@ import {
   StackActions,
   type Theme,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use, useEffect, useState, type ReactNode } from 'react';
 import { OverlayHost } from '../components/ui/OverlayHost';
-import { FloatingBarsHeightContext } from '../hooks/useContentBottomPadding';
-import { PLAYER_ROUTES } from '../screens/player/playerRoutes';
-import { PremiumGate } from '../screens/premium/PremiumGate';
-import { PREMIUM_ROUTES } from '../screens/premium/premiumRoutes';
-import { RADIO_ROUTES } from '../screens/radio/radioRoutes';
-import { LIBRARY_ROUTES } from '../screens/library/libraryRoutes';
-import { SERVER_ROUTES } from '../screens/servers/serverRoutes';
-import { SETTINGS_ROUTES } from '../screens/settings/settingsRoutes';
+import { BottomBarsHeightContext } from '../hooks/useContentBottomPadding';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { closeAllOverlays } from '../stores/overlayStore';
 import { useSettings } from '../stores/useSettings';
 import { PALETTES, type ColorScheme } from '../theme/palettes';
 import { ThemeContext } from '../theme/ThemeContext';
+import { sizes } from '../theme/tokens';
 import { FloatingBars } from './FloatingBars';
 import { navigationRef } from './openScreen';
-import type { StackParams, StackRoute } from './routes';
+import { findStackRoute } from './routeTable';
 import { TabNavigator } from './TabNavigator';
-
-const ROUTES: StackRoute[] = [
-  { name: 'Tabs', component: TabNavigator },
-  ...LIBRARY_ROUTES,
-  ...PLAYER_ROUTES,
-  ...PREMIUM_ROUTES,
-  ...RADIO_ROUTES,
-  ...SERVER_ROUTES,
-  ...SETTINGS_ROUTES,
-];
-
-const Stack = createNativeStackNavigator<StackParams>();
 
 function createNavigationTheme(colorScheme: ColorScheme): Theme {
   const palette = PALETTES[colorScheme];
@@ -57,24 +39,26 @@ const NAVIGATION_THEMES = {
   dark: createNavigationTheme('dark'),
 };
 
-function findRoute(routeName: string | undefined): StackRoute | undefined {
-  return ROUTES.find(({ name }) => name === routeName);
-}
-
-/** After a refund, every open premium screen shows the paywall. This leaves only one of them. */
+/** After a refund, every open premium screen shows the paywall. This leaves one in each stack. */
 function popRepeatedPaywalls(): void {
-  const routes = navigationRef.current?.getRootState()?.routes ?? [];
-  const paywallCount = [...routes].reverse().findIndex(({ name }) => !findRoute(name)?.isPremium);
-  if (paywallCount > 0) closeAllOverlays();
-  if (paywallCount > 1) navigationRef.dispatch(StackActions.pop(paywallCount - 1));
+  if (!navigationRef.isReady()) return;
+  if (findStackRoute(navigationRef.getCurrentRoute()?.name)?.isPremium) closeAllOverlays();
+  for (const { state: stack } of navigationRef.getRootState()?.routes ?? []) {
+    const routeNames = stack?.routes.map(({ name }) => name) ?? [];
+    const paywallCount = routeNames.reverse().findIndex((name) => !findStackRoute(name)?.isPremium);
+    if (paywallCount > 1)
+      navigationRef.dispatch({ ...StackActions.pop(paywallCount - 1), target: stack?.key });
+  }
 }
 
 export function RootNavigator(): ReactNode {
-  const [routeName, setRouteName] = useState<string | undefined>('Tabs');
+  const [routeName, setRouteName] = useState<string>();
   const [floatingBarsHeight, setFloatingBarsHeight] = useState(0);
   const isLocked = useSettings((settings) => !settings.premium);
-  const route = findRoute(routeName);
-  const showsPaywall = isLocked && route?.isPremium === true;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const route = findStackRoute(routeName);
+  const showsPaywall = isLocked && route?.isPremium;
+  const showsBars = !route?.isFullScreen && !showsPaywall && !isKeyboardVisible;
 
   useEffect(() => {
     if (isLocked) popRepeatedPaywalls();
@@ -84,28 +68,13 @@ export function RootNavigator(): ReactNode {
     <NavigationContainer
       ref={navigationRef}
       theme={NAVIGATION_THEMES[use(ThemeContext)]}
-      onStateChange={(state) => setRouteName(state?.routes[state.index]?.name)}
+      onStateChange={() => setRouteName(navigationRef.getCurrentRoute()?.name)}
     >
       <OverlayHost>
-        <FloatingBarsHeightContext value={floatingBarsHeight}>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {ROUTES.map(({ name, component, isPremium }) => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                component={component}
-                layout={
-                  isPremium ? ({ children }) => <PremiumGate>{children}</PremiumGate> : undefined
-                }
-              />
-            ))}
-          </Stack.Navigator>
-        </FloatingBarsHeightContext>
-        <FloatingBars
-          isAboveTabBar={routeName === 'Tabs'}
-          hidesMiniPlayer={showsPaywall || route?.hidesMiniPlayer === true}
-          onHeightChange={setFloatingBarsHeight}
-        />
+        <BottomBarsHeightContext value={floatingBarsHeight + (showsBars ? sizes.tabBar : 0)}>
+          <TabNavigator showsTabBar={showsBars} />
+        </BottomBarsHeightContext>
+        <FloatingBars isAboveTabBar={showsBars} onHeightChange={setFloatingBarsHeight} />
       </OverlayHost>
     </NavigationContainer>
   );

@@ -1,35 +1,43 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Icon } from '../components/ui/Icon';
 import { ScalePressable } from '../components/ui/ScalePressable';
 import { Text } from '../components/ui/Text';
 import { createThemedStyles } from '../theme/ThemeContext';
-import { radius, sizes, spacing } from '../theme/tokens';
-import type { TabRoute } from './routes';
+import { durationsMs, radius, sizes, spacing } from '../theme/tokens';
+import { getTabRouteName, type TabName, type TabRoute } from './routes';
 
 interface TabBarProps extends BottomTabBarProps {
   /** In the order of `state.routes`. */
   tabs: TabRoute[];
+  isVisible: boolean;
 }
 
-export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactNode {
+/** Lies over the screens and slides away, so hiding it resizes no screen during a transition. */
+export function TabBar({ tabs, isVisible, state, navigation, insets }: TabBarProps): ReactNode {
   const styles = useStyles();
+  const height = sizes.tabBar + insets.bottom;
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: withTiming(isVisible ? 0 : height, { duration: durationsMs.open }) }],
+  }));
 
-  function selectTab(name: string, index: number): void {
-    // `useScrollToTop` listens for this event on the active tab.
+  function selectTab(name: TabName, index: number): void {
+    // On the active tab, this event pops the stack or scrolls its first screen to the top.
     navigation.emit({
       type: 'tabPress',
       target: state.routes[index]?.key,
       canPreventDefault: true,
     });
-    navigation.navigate(name);
+    navigation.navigate(getTabRouteName(name));
   }
 
   return (
-    <View
+    <Animated.View
       role="tablist"
-      style={[styles.bar, { height: sizes.tabBar + insets.bottom, paddingBottom: insets.bottom }]}
+      aria-hidden={!isVisible}
+      style={[styles.bar, { height, paddingBottom: insets.bottom }, slideStyle]}
     >
       {tabs.map(({ name, icon }, index) => {
         const isActive = index === state.index;
@@ -52,12 +60,16 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactN
           </ScalePressable>
         );
       })}
-    </View>
+    </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
   bar: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
     flexDirection: 'row',
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: palette.outline,

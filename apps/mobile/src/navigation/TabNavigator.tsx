@@ -1,22 +1,41 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
-import { LIBRARY_TABS } from '../screens/library/libraryRoutes';
-import { SETTINGS_TABS } from '../screens/settings/settingsRoutes';
-import type { TabParams } from './routes';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo, type ReactNode } from 'react';
+import { PremiumGate } from '../screens/premium/PremiumGate';
+import { getTabRouteName, type StackParams, type TabRoute } from './routes';
+import { STACK_ROUTES, TAB_ROUTES } from './routeTable';
 import { TabBar } from './TabBar';
 
-const TABS = [...LIBRARY_TABS, ...SETTINGS_TABS];
+const Tabs = createBottomTabNavigator();
+const Stack = createNativeStackNavigator<StackParams>();
 
-const Tabs = createBottomTabNavigator<TabParams>();
+const TabStack = memo(function TabStack({ tab }: { tab: TabRoute }): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name={tab.name} component={tab.component} />
+      {STACK_ROUTES.map(({ name, component, isPremium }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          layout={isPremium ? ({ children }) => <PremiumGate>{children}</PremiumGate> : undefined}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+});
 
-export function TabNavigator(): ReactNode {
+/** Each tab has a stack of its own, which it keeps while another tab is shown. */
+export function TabNavigator({ showsTabBar }: { showsTabBar: boolean }): ReactNode {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar tabs={TABS} {...props} />}
+      tabBar={(props) => <TabBar tabs={TAB_ROUTES} isVisible={showsTabBar} {...props} />}
     >
-      {TABS.map(({ name, component }) => (
-        <Tabs.Screen key={name} name={name} component={component} />
+      {TAB_ROUTES.map((tab) => (
+        <Tabs.Screen key={tab.name} name={getTabRouteName(tab.name)}>
+          {() => <TabStack tab={tab} />}
+        </Tabs.Screen>
       ))}
     </Tabs.Navigator>
   );

@@ -1,7 +1,11 @@
-import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  StackActions,
+} from '@react-navigation/native';
 import { shallow } from 'zustand/shallow';
 import { closeAllOverlays } from '../stores/overlayStore';
-import type { StackParams } from './routes';
+import { getTabRouteName, type StackParams, type TabName } from './routes';
 
 export const navigationRef = createNavigationContainerRef<StackParams>();
 
@@ -23,4 +27,12 @@ export function openScreen<Name extends keyof StackParams>(
 ): void {
   closeAllOverlays();
   if (!isScreenShown(name, params)) navigationRef.dispatch(StackActions.push(name, params));
+}
+
+/** Closes all overlays and shows the first screen of the tab `name`. */
+export function showTab(name: TabName): void {
+  closeAllOverlays();
+  navigationRef.dispatch(
+    CommonActions.navigate(getTabRouteName(name), { screen: name, pop: true }),
+  );
 }

@@ -1,11 +1,10 @@
-import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+import type { RouteProp } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
 
-export type TabParams = Record<'Songs' | 'Albums' | 'Artists' | 'Playlists' | 'More', undefined>;
+export type TabName = 'Home' | 'Songs' | 'Albums' | 'Artists' | 'Playlists';
 
-export type StackParams = {
-  Tabs: NavigatorScreenParams<TabParams> | undefined;
+export type StackParams = Record<TabName, undefined> & {
   Album: { albumId: string };
   Artist: { artistKey: string };
   Playlist: { playlistId: string };
@@ -36,7 +35,7 @@ declare global {
 }
 
 export interface TabRoute {
-  name: keyof TabParams;
+  name: TabName;
   icon: LucideIcon;
   component: ComponentType;
 }
@@ -46,7 +45,13 @@ export interface StackRoute {
   component: ComponentType;
   /** Shows the paywall in place of the screen while premium is locked. */
   isPremium?: boolean;
-  hidesMiniPlayer?: boolean;
+  /** Hides the tab bar and the mini player, as a form does. */
+  isFullScreen?: boolean;
+}
+
+/** A tab's route needs a name that differs from the name of its stack's first screen. */
+export function getTabRouteName(name: TabName): string {
+  return `${name}Tab`;
 }
 
 /** A screen reads its parameters with `useRoute<RouteOf<'Album'>>().params`. */

@@ -11,6 +11,8 @@ interface IllustratedStateProps {
   illustration: ReactNode;
   title: string;
   message: string;
+  /** Takes only the height that it needs, as part of other scrolling content. */
+  isInline?: boolean;
   /** Buttons. */
   children?: ReactNode;
 }
@@ -20,14 +22,12 @@ export function IllustratedState({
   illustration,
   title,
   message,
+  isInline = false,
   children,
 }: IllustratedStateProps): ReactNode {
   const paddingBottom = useContentBottomPadding() + spacing.xxxl;
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom }]}
-    >
+  const content = (
+    <>
       {illustration}
       <Text role="heading" variant="title" isCentered style={styles.title}>
         {title}
@@ -36,6 +36,15 @@ export function IllustratedState({
         {message}
       </Text>
       <View style={styles.actions}>{children}</View>
+    </>
+  );
+  if (isInline) return <View style={styles.content}>{content}</View>;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      {content}
     </ScrollView>
   );
 }

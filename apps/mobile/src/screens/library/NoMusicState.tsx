@@ -35,13 +35,14 @@ function CoverFan(): ReactNode {
   );
 }
 
-export function NoMusicState(): ReactNode {
+export function NoMusicState({ isInline }: { isInline?: boolean }): ReactNode {
   const core = useCore();
   const isScanning = useIsScanning();
   if (isScanning) return <SkeletonRows />;
 
   return (
     <IllustratedState
+      isInline={isInline}
       illustration={<CoverFan />}
       title="No music yet"
       message="Bring the music you own. It stays on your phone and plays offline."

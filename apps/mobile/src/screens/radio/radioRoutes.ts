@@ -5,6 +5,6 @@ import { StationImportScreen } from './StationImportScreen';
 
 export const RADIO_ROUTES: StackRoute[] = [
   { name: 'Radio', component: RadioScreen, isPremium: true },
-  { name: 'StationForm', component: StationFormScreen, isPremium: true, hidesMiniPlayer: true },
-  { name: 'StationImport', component: StationImportScreen, isPremium: true, hidesMiniPlayer: true },
+  { name: 'StationForm', component: StationFormScreen, isPremium: true, isFullScreen: true },
+  { name: 'StationImport', component: StationImportScreen, isPremium: true, isFullScreen: true },
 ];

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DEV_DEVICE_INFO } from '../../../../../dev/deviceInfo.fake';
 import { pressButton, runAndSettle } from '../../../../../test/ui/renderApp';
-import { renderMoreTab, renderRadio } from '../../../../../test/ui/renderRadio';
+import { renderHome, renderRadio } from '../../../../../test/ui/renderRadio';
 
 const JAZZ = { name: 'Jazz', url: 'http://radio.test/live' };
 
@@ -58,16 +58,16 @@ describe('the paywall', () => {
 
     await pressButton('Back');
 
-    expect(screen.getByRole('heading', { name: 'More' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Home' })).toBeOnTheScreen();
   });
 
   it('closes after a purchase when it was opened on its own', async () => {
-    await renderMoreTab();
+    await renderHome();
     await pressButton(/Linnet Premium/);
 
     await pressButton('Buy Premium');
 
-    expect(screen.getByRole('heading', { name: 'More' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Home' })).toBeOnTheScreen();
   });
 });
 

@@ -7,6 +7,6 @@ import { ServersScreen } from './ServersScreen';
 export const SERVER_ROUTES: StackRoute[] = [
   { name: 'Servers', component: ServersScreen, isPremium: true },
   { name: 'Server', component: ServerScreen, isPremium: true },
-  { name: 'ServerForm', component: ServerFormScreen, isPremium: true, hidesMiniPlayer: true },
+  { name: 'ServerForm', component: ServerFormScreen, isPremium: true, isFullScreen: true },
   { name: 'RemoteBrowser', component: RemoteBrowserScreen, isPremium: true },
 ];

@@ -1,3 +1,4 @@
+import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
 import type { MountedFolder, WebDavServer } from '@linnet/core/sources';
 import type { DownloadTotals } from '@linnet/core/transfers';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
@@ -19,8 +20,9 @@ import { useCore } from '../../stores/useCore';
 import { useCoreQuery } from '../../stores/useCoreQuery';
 import { useIsScanningRoot } from '../../stores/useIsScanning';
 import { useSettings } from '../../stores/useSettings';
+import { NoMusicState } from '../library/NoMusicState';
 import { PremiumLock } from '../premium/PremiumLock';
-import { PremiumCard } from './PremiumCard';
+import { PremiumCard } from '../settings/PremiumCard';
 
 function describeServers(servers: WebDavServer[], isConnected: boolean): string {
   if (servers.length === 0) return 'Stream from your NAS or WebDAV';
@@ -49,7 +51,7 @@ function describeFolders(folders: MountedFolder[], isScanning: boolean): string 
   return folders.some((folder) => folder.isDisconnected) ? `${count} · Needs attention` : count;
 }
 
-export function MoreScreen(): ReactNode {
+export function HomeScreen(): ReactNode {
   const core = useCore();
   const navigation = useNavigation();
   const isPremium = useSettings((settings) => settings.premium);
@@ -67,13 +69,19 @@ export function MoreScreen(): ReactNode {
     topics: ['stations'],
     load: () => core.radio.countStations(''),
   });
+  const { data: trackCount } = useCoreQuery({
+    key: ['trackCount'],
+    topics: ['tracks'],
+    load: () => core.library.countTracks(DEFAULT_LIST_QUERY),
+  });
   const lock = isPremium ? undefined : <PremiumLock />;
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
 
   return (
-    <TabScreen title="More">
+    <TabScreen title="Home">
       <ScrollContent ref={scrollRef}>
+        {trackCount === 0 && <NoMusicState isInline />}
         {!isPremium && <PremiumCard onPress={() => navigation.navigate('Paywall')} />}
         <Card>
           <CardRow
