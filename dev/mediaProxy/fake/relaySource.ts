@@ -7,8 +7,18 @@ import type { Request, Response } from 'express';
 import type { ServerClient } from './serverClient';
 
 const RELAYED_STATUSES = [200, 206, 416];
+const TRANSIENT_STATUSES = [408, 429, 502, 503, 504];
 const REQUEST_HEADERS = ['range', 'if-range'];
 const RESPONSE_HEADERS = ['accept-ranges', 'content-range', 'etag', 'last-modified'];
+
+class StatusError extends LinnetError {
+  readonly retryAfter: string | undefined;
+
+  constructor(code: ProxyFailureCode, status: number, retryAfter: string | undefined) {
+    super(code, `the server answered with status ${status}`);
+    this.retryAfter = retryAfter;
+  }
+}
 
 function selectHeaders(
   headers: Record<string, string | string[] | undefined>,
@@ -20,6 +30,7 @@ function selectHeaders(
 }
 
 function getStatusFailureCode(status: number, isOwnOrigin: boolean): ProxyFailureCode {
+  if (TRANSIENT_STATUSES.includes(status)) return 'server_busy';
   if (status === 401 && isOwnOrigin) return 'auth_failed';
   if (status === 401 || status === 403) return 'access_denied';
   return status === 404 || status === 410 ? 'file_not_found' : 'server_error';
@@ -28,7 +39,12 @@ function getStatusFailureCode(status: number, isOwnOrigin: boolean): ProxyFailur
 /** Returns null for a failure of the proxy itself, which says nothing about the source. */
 export function convertToProxyFailure(error: unknown): ProxyFailure | null {
   if (!(error instanceof LinnetError) || error.code === 'proxy_unavailable') return null;
-  return { code: error.code as ProxyFailureCode, fingerprint: error.details.fingerprint ?? null };
+  return {
+    code: error.code as ProxyFailureCode,
+    message: error.message,
+    fingerprint: error.details.fingerprint ?? null,
+    retryAfter: error instanceof StatusError ? error.retryAfter : undefined,
+  };
 }
 
 export async function relayFileSource(source: ProxySource, response: Response): Promise<void> {
@@ -55,7 +71,7 @@ export async function relayRemoteSource(
   try {
     if (!RELAYED_STATUSES.includes(status)) {
       const code = getStatusFailureCode(status, client.isOwnOrigin(url));
-      throw new LinnetError(code, `the server answered with status ${status}`);
+      throw new StatusError(code, status, headers['retry-after']);
     }
     response.status(status).type(source.extension).set(selectHeaders(headers, RESPONSE_HEADERS));
     if (status !== 416) {

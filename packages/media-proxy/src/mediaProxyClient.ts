@@ -1,7 +1,6 @@
 import { LinnetError } from '@linnet/core/errors';
 import type {
   MediaProxy,
-  ProxyFailure,
   ProxyFailureCode,
   ProxyResponse,
   ProxySource,
@@ -73,10 +72,7 @@ export function createMediaProxyClient(transport: ProxyTransport): MediaProxy {
       return runCommand('registerSource', { location, extension, decoding });
     },
     unregisterSource: (sourceUrl) => runCommand('unregisterSource', { sourceUrl }),
-    async getSourceFailure(sourceUrl) {
-      const failure = await runCommand<ProxyFailure | null>('getSourceFailure', { sourceUrl });
-      return failure && { code: failure.code, fingerprint: failure.fingerprint };
-    },
+    getSourceFailure: (sourceUrl) => runCommand('getSourceFailure', { sourceUrl }),
     ensureListening: () => runCommand('ensureListening', {}),
   };
 }

@@ -12,6 +12,7 @@ export const SERVER_MESSAGES = {
   auth_unsupported:
     'The server uses a sign-in method that Linnet doesn’t support. Turn on Basic authentication there.',
   access_denied: 'Your account isn’t allowed to open this.',
+  server_busy: 'The server is busy or still starting up. Try again in a moment.',
   server_error: 'The server reported a problem. Try again in a moment.',
   listing_invalid: 'This address is not a WebDAV folder.',
   listing_too_large: 'This folder’s listing is larger than 64 MB.',

@@ -4,6 +4,8 @@ interface ErrorDetails {
   cause?: unknown;
   /** The presented leaf certificate's SHA-256, for a certificate failure. */
   fingerprint?: string;
+  /** The response's Retry-After, for `server_busy`. */
+  retryAfterMs?: number;
 }
 
 /** `message` is for developers. The app maps `code` to the sentence that users see. */

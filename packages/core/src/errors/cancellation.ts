@@ -31,3 +31,10 @@ export function waitUnlessAborted<Result>(
     throwIfAborted(signal);
   });
 }
+
+/** Rejects, and clears its timer, as soon as `signal` is aborted. */
+export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const delay = new Promise<void>((resolve) => (timer = setTimeout(resolve, delayMs)));
+  return waitUnlessAborted(delay, signal).finally(() => clearTimeout(timer));
+}

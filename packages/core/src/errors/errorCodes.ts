@@ -37,6 +37,7 @@ export type ErrorCode =
   | 'server_username_invalid'
   | 'server_already_added'
   | 'server_unreachable'
+  | 'server_busy'
   | 'server_path_not_found'
   | 'auth_failed'
   | 'auth_unsupported'

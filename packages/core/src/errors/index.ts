@@ -1,3 +1,9 @@
-export { createLinkedAbortController, throwIfAborted, waitUnlessAborted } from './cancellation';
+export {
+  createLinkedAbortController,
+  throwIfAborted,
+  waitForDelay,
+  waitUnlessAborted,
+} from './cancellation';
 export type { ErrorCode } from './errorCodes';
+export { getFailureKind } from './failureKinds';
 export { getErrorCode, LinnetError } from './LinnetError';

@@ -40,6 +40,7 @@ export interface ProxySource {
 
 export type ProxyFailureCode =
   | 'server_unreachable'
+  | 'server_busy'
   | 'certificate_untrusted'
   | 'certificate_changed'
   | 'redirect_refused'
@@ -54,6 +55,10 @@ export interface ProxyFailure {
   code: ProxyFailureCode;
   /** The presented leaf certificate's SHA-256, for the two certificate codes. */
   fingerprint: string | null;
+  /** For developers. Contains no URL or credential. */
+  message?: string;
+  /** The response's Retry-After header, for `server_busy`. */
+  retryAfter?: string;
 }
 
 /**

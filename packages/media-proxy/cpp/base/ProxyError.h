@@ -11,6 +11,7 @@ namespace linnet {
 // The values of TypeScript's `ProxyFailureCode`, and `proxy_unavailable`.
 namespace errorCode {
 inline constexpr std::string_view kServerUnreachable = "server_unreachable";
+inline constexpr std::string_view kServerBusy = "server_busy";
 inline constexpr std::string_view kCertificateUntrusted = "certificate_untrusted";
 inline constexpr std::string_view kCertificateChanged = "certificate_changed";
 inline constexpr std::string_view kRedirectRefused = "redirect_refused";
@@ -32,6 +33,8 @@ struct ProxyError : std::runtime_error {
 
   std::string_view code;
   std::optional<std::string> fingerprint;
+  // The Retry-After header of the response; empty when there is none.
+  std::string retryAfter;
 };
 
 }  // namespace linnet

@@ -56,6 +56,7 @@ HttpRequest parseHttpRequest(const Json& arguments) {
 Json serializeError(const ProxyError& error) {
   return {{"code", error.code},
           {"message", error.what()},
+          {"retryAfter", error.retryAfter},
           {"fingerprint", error.fingerprint ? Json(*error.fingerprint) : Json(nullptr)}};
 }
 

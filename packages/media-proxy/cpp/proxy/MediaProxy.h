@@ -10,7 +10,7 @@
 namespace linnet {
 
 struct CommandReply {
-  // {"result": ...} or {"error": {"code", "message", "fingerprint"}}
+  // {"result": ...} or {"error": {"code", "message", "retryAfter", "fingerprint"}}
   std::string json;
   // The response body of `sendRequest`.
   std::string body;

@@ -11,5 +11,6 @@ inline constexpr int kNotFound = 404;
 inline constexpr int kGone = 410;
 inline constexpr int kRangeNotSatisfiable = 416;
 inline constexpr int kBadGateway = 502;
+inline constexpr int kTransientFailures[] = {408, 429, 502, 503, 504};
 
 }  // namespace linnet::httpStatus

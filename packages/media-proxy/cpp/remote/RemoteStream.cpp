@@ -17,6 +17,7 @@ struct BodyRange {
 };
 
 std::string_view getStatusErrorCode(int status, bool isOwnOrigin) {
+  if (std::ranges::count(httpStatus::kTransientFailures, status) > 0) return errorCode::kServerBusy;
   switch (status) {
     case httpStatus::kUnauthorized:
       return isOwnOrigin ? errorCode::kAuthFailed : errorCode::kAccessDenied;
@@ -127,8 +128,10 @@ RemoteStream::FileVersion RemoteStream::sendRequest(const HttpHeaders& requestHe
     range = {0, 0, 0};
   } else {
     const bool isOwnOrigin = file_.servers->isOwnOrigin(file_.serverId, transfer_->getUrl());
-    throw ProxyError(getStatusErrorCode(status, isOwnOrigin),
+    ProxyError error(getStatusErrorCode(status, isOwnOrigin),
                      "the server answered with status " + std::to_string(status));
+    error.retryAfter = headers["retry-after"];
+    throw error;
   }
   hasPaused_ = false;
   lastReadTime_ = Clock::now();

@@ -1,4 +1,4 @@
-import { getErrorCode, type ErrorCode } from '../../errors';
+import { getErrorCode, getFailureKind, type ErrorCode } from '../../errors';
 
 export interface ScanProgress {
   processedCount: number;
@@ -42,25 +42,6 @@ export interface ScanResult {
   interruption: ErrorCode | null;
 }
 
-/** Failures that concern one file or directory. Any other failure would recur for every file. */
-const ENTRY_FAILURE_CODES = new Set<ErrorCode>([
-  'access_denied',
-  'artwork_too_large',
-  'artwork_unreadable',
-  'audio_unreadable',
-  'directory_too_deep',
-  'file_copy_failed',
-  'file_io_failed',
-  'file_not_found',
-  'listing_invalid',
-  'listing_too_large',
-  'lyrics_too_large',
-  'redirect_refused',
-  'server_error',
-  'tags_too_large',
-  'too_many_redirects',
-]);
-
 export function createScanResult(): ScanResult {
   return {
     addedCount: 0,
@@ -83,6 +64,6 @@ export function createInterruptedResult(error: unknown): ScanResult {
 /** Adds `error` to `result.failures` if it concerns only `path`, and otherwise rethrows it. */
 export function recordEntryFailure(result: ScanResult, path: string, error: unknown): void {
   const code = getErrorCode(error);
-  if (!ENTRY_FAILURE_CODES.has(code)) throw error;
+  if (getFailureKind(code) !== 'permanent') throw error;
   result.failures.push({ path, code });
 }

@@ -1,21 +1,42 @@
 import type { CoreContext } from '../../context';
-import type { ReadonlyStore } from '../../platform';
+import type { ProxyFailure, ReadonlyStore } from '../../platform';
 import type { LibrarySource } from '../LibrarySource';
-import { createServerConnection, type ServerConnection } from './servers/serverConnection';
+import { createProxyError } from './protocol/httpStatus';
+import type { RequestAttempt, RequestOptions, StreamLease } from './requests/RequestOptions';
+import { createServerSession, type ServerSession } from './servers/serverSession';
 import { createServerSetup, type ServerSetup } from './servers/serverSetup';
 import { createServerStore } from './servers/serverStore';
 import { createStatusChecks, type StatusChecks } from './servers/statusChecks';
 import type { WebDavServer } from './servers/WebDavServer';
 import { createWebDavSource } from './webDavSource';
 
+/** Unless stated otherwise, a function fails with `source_removed` when the server was removed. */
 export interface ServerService extends ServerSetup, StatusChecks {
   store: ReadonlyStore<{ servers: WebDavServer[] }>;
-
   /**
-   * Throws `source_removed` when the server was removed. Once the source's `getPlaybackUri` resolves,
-   * the media proxy has the server's credentials and pin under `serverId`.
+   * Once the source's `getPlaybackUri` resolves, the media proxy has the server's credentials and
+   * pin under `serverId`.
    */
   getSource: (serverId: string) => LibrarySource;
+  /**
+   * Runs a request or a transfer in the order of `options.priority`, and repeats it after a
+   * preemption or a transient failure. Its failures update the server's status.
+   */
+  runRequest: <Result>(
+    serverId: string,
+    options: RequestOptions,
+    attempt: RequestAttempt<Result>,
+  ) => Promise<Result>;
+  /** Call it when the value of a priority function has changed. Ignores a removed server. */
+  reorderRequests: (serverId: string) => void;
+  openStream: (serverId: string) => StreamLease;
+  /** Updates the server's status and backoff after a stream failed. Ignores a removed server. */
+  reportFailure: (serverId: string, failure: ProxyFailure) => Promise<void>;
+  /**
+   * Resolves when any backoff has passed, there is a network and the status is `ok`. The server is
+   * probed meanwhile, also in the background.
+   */
+  waitUntilReachable: (serverId: string, signal: AbortSignal) => Promise<void>;
   /** Deletes the server's addresses and password. `RootService.removeServer` calls it last. */
   deleteServer: (serverId: string) => Promise<void>;
 }
@@ -23,29 +44,33 @@ export interface ServerService extends ServerSetup, StatusChecks {
 export async function createServerService(context: CoreContext): Promise<ServerService> {
   const { database, services } = context;
   const serverStore = await createServerStore(database);
-  const connections = new Map<string, ServerConnection>();
+  const sessions = new Map<string, ServerSession>();
 
-  function getConnection(serverId: string): ServerConnection {
+  function getSession(serverId: string): ServerSession {
     const { id } = serverStore.getServer(serverId);
-    const connection = connections.get(id) ?? createServerConnection(context, serverStore, id);
-    connections.set(id, connection);
-    return connection;
-  }
-
-  function getSource(serverId: string): LibrarySource {
-    return createWebDavSource(serverId, getConnection(serverId));
+    const session = sessions.get(id) ?? createServerSession(context, serverStore, id);
+    sessions.set(id, session);
+    return session;
   }
 
   return {
-    ...createServerSetup(context, serverStore, getConnection),
-    ...createStatusChecks(context, serverStore, getConnection),
+    ...createServerSetup(context, serverStore, (serverId) => getSession(serverId).connection),
+    ...createStatusChecks(context, serverStore, getSession),
     store: serverStore.store,
-    getSource,
+    getSource: (serverId) => createWebDavSource(serverId, getSession(serverId).connection),
+    runRequest: async (serverId, options, attempt) =>
+      getSession(serverId).runRequest(options, attempt),
+    reorderRequests: (serverId) => sessions.get(serverId)?.scheduler.reorderRequests(),
+    openStream: (serverId) => getSession(serverId).scheduler.openStream(),
+    reportFailure: async (serverId, failure) =>
+      sessions.get(serverId)?.reportStreamFailure(createProxyError(failure)),
+    waitUntilReachable: async (serverId, signal) => getSession(serverId).waitUntilReachable(signal),
+
     async deleteServer(serverId) {
-      const connection = getConnection(serverId);
+      const { connection } = getSession(serverId);
       const { passwordRef } = connection.getServer();
       await serverStore.removeServer(serverId);
-      connections.delete(serverId);
+      sessions.delete(serverId);
       await Promise.all([
         connection.revokeCredentials(),
         services.secretStore.deleteSecret(passwordRef),

@@ -41,7 +41,7 @@ export function createWebDavClient(sendRequest: SendRequest): WebDavClient {
       throw new LinnetError('access_denied', `the redirect target of ${url} gave status ${status}`);
     if (method === 'PROPFIND' && UNSUPPORTED_METHOD_STATUSES.has(status))
       throw new LinnetError('listing_invalid', `PROPFIND ${url} gave status ${status}`);
-    assertSuccessStatus(status);
+    assertSuccessStatus(status, response.headers);
     return response;
   }
 

@@ -31,6 +31,7 @@ const FAILED_STEPS: Partial<Record<ErrorCode, ConnectionStep>> = {
   access_denied: 'listing',
   listing_invalid: 'listing',
   listing_too_large: 'listing',
+  server_busy: 'listing',
   server_error: 'listing',
   server_path_not_found: 'listing',
 };

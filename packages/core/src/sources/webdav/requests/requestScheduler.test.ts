@@ -1,0 +1,187 @@
+import pLimit from 'p-limit';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+
+import { getErrorCode, LinnetError, waitForDelay } from '../../../errors';
+import type { RequestOptions } from './RequestOptions';
+import { createRequestScheduler } from './requestScheduler';
+import { retryRequest } from './retryRequest';
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => vi.useRealTimers());
+
+const createRefusal = (retryAfterMs?: number) =>
+  new LinnetError('server_busy', 'status 503', { retryAfterMs });
+
+function createTestScheduler() {
+  const scheduler = createRequestScheduler();
+  const dependencies = { scheduler, recordFailure: vi.fn(), waitUntilReachable: vi.fn() };
+  const runningNames = new Set<string>();
+  const runRequest = (options: RequestOptions, attempt) =>
+    retryRequest(dependencies, options, attempt).then(() => 'done', getErrorCode);
+
+  /** Starts a transfer that needs one uninterrupted second. */
+  const startTransfer = (name, options: RequestOptions = { priority: name }) =>
+    runRequest(options, async (signal) => {
+      runningNames.add(name);
+      await waitForDelay(1000, signal).finally(() => runningNames.delete(name));
+    });
+
+  async function getRunningNames(elapsedMs = 0) {
+    await vi.advanceTimersByTimeAsync(elapsedMs);
+    return [...runningNames].sort();
+  }
+
+  return { ...scheduler, runRequest, startTransfer, getRunningNames };
+}
+
+describe('the order of requests', () => {
+  it('lets prefetch, downloads and scans share the link', async () => {
+    const { startTransfer, getRunningNames } = createTestScheduler();
+
+    void Promise.all([startTransfer('scan'), startTransfer('download'), startTransfer('prefetch')]);
+
+    expect(await getRunningNames()).toEqual(['download', 'prefetch', 'scan']);
+  });
+
+  it.each([
+    ['playing', 'next'],
+    ['next', 'prefetch'],
+    ['next', 'download'],
+    ['next', 'scan'],
+  ])('gives %s the link that %s was using', async (urgentPriority, otherPriority) => {
+    const { startTransfer, getRunningNames } = createTestScheduler();
+    void startTransfer(otherPriority);
+    await getRunningNames();
+
+    void startTransfer(urgentPriority);
+
+    expect(await getRunningNames()).toEqual([urgentPriority]);
+    expect(await getRunningNames(1000)).toEqual([otherPriority]);
+  });
+
+  it('holds everything but browsing while a stream is starved', async () => {
+    const { startTransfer, openStream, getRunningNames } = createTestScheduler();
+    void Promise.all([startTransfer('next'), startTransfer('browsing')]);
+    await getRunningNames();
+
+    openStream();
+
+    expect(await getRunningNames()).toEqual(['browsing']);
+  });
+
+  it.each([
+    ['has buffered enough', (stream) => stream.setStarved(false)],
+    ['is closed', (stream) => stream.close()],
+  ])('continues when the stream %s', async (_description, changeStream) => {
+    const { startTransfer, openStream, getRunningNames } = createTestScheduler();
+    const stream = openStream();
+    void startTransfer('download');
+
+    changeStream(stream);
+
+    expect(await getRunningNames()).toEqual(['download']);
+  });
+
+  it("gives a download's connection to a listing when the server allows only one", async () => {
+    const { startTransfer, recordFailure, getRunningNames } = createTestScheduler();
+    recordFailure(createRefusal());
+    void startTransfer('download');
+    await getRunningNames(500);
+
+    void startTransfer('browsing');
+
+    expect(await getRunningNames()).toEqual(['browsing']);
+  });
+
+  it('follows a priority that changes', async () => {
+    const { startTransfer, reorderRequests, getRunningNames } = createTestScheduler();
+    const priority = vi.fn().mockReturnValue('prefetch');
+    void Promise.all([startTransfer('download'), startTransfer('song', { priority })]);
+    await getRunningNames();
+
+    priority.mockReturnValue('next');
+    reorderRequests();
+
+    expect(await getRunningNames()).toEqual(['song']);
+  });
+
+  it('rejects a held request when it is cancelled', async () => {
+    const { startTransfer, openStream } = createTestScheduler();
+    const abortController = new AbortController();
+    openStream();
+    const outcome = startTransfer('scan', { priority: 'scan', signal: abortController.signal });
+
+    abortController.abort();
+
+    expect(await outcome).toBe('cancelled');
+  });
+});
+
+describe('a failed request', () => {
+  it.each([
+    ['download', 'server_busy', 'done'],
+    ['download', 'server_unreachable', 'done'],
+    ['download', 'transfer_interrupted', 'done'],
+    ['download', 'proxy_unavailable', 'proxy_unavailable'],
+    ['download', 'auth_failed', 'auth_failed'],
+    ['download', 'file_not_found', 'file_not_found'],
+    ['browsing', 'server_busy', 'done'],
+    ['browsing', 'server_unreachable', 'server_unreachable'],
+  ] as const)('of priority %s with 3 s of %s ends as %s', async (priority, code, expected) => {
+    const attempt = vi.fn().mockRejectedValue(new LinnetError(code, 'the attempt failed'));
+    const outcome = createTestScheduler().runRequest({ priority }, attempt);
+    await vi.advanceTimersByTimeAsync(3000);
+
+    attempt.mockResolvedValue(undefined);
+    await vi.runAllTimersAsync();
+
+    expect(await outcome).toBe(expected);
+  });
+
+  it('delays every request by its Retry-After', async () => {
+    const { startTransfer, recordFailure, getRunningNames } = createTestScheduler();
+    recordFailure(createRefusal(30_000));
+
+    void startTransfer('download');
+
+    expect([await getRunningNames(29_999), await getRunningNames(1)]).toEqual([[], ['download']]);
+  });
+
+  it('makes browsing fail at once during a long Retry-After', async () => {
+    const { startTransfer, recordFailure } = createTestScheduler();
+    recordFailure(createRefusal(120_000));
+
+    expect(await startTransfer('browsing')).toBe('server_busy');
+  });
+});
+
+describe('900 requests of 20 ms, six at a time', () => {
+  async function sendRequests(isRefused) {
+    const { runRequest } = createTestScheduler();
+    const server = { activeCount: 0, lastAcceptedMs: 0, refusalCount: 0 };
+    async function sendRequest(signal) {
+      if (isRefused(server)) {
+        server.refusalCount++;
+        throw createRefusal();
+      }
+      server.lastAcceptedMs = Date.now();
+      server.activeCount++;
+      await waitForDelay(20, signal).finally(() => server.activeCount--);
+    }
+    const startMs = Date.now();
+    const outcomes = pLimit(6).map(Array(900), () => runRequest({ priority: 'scan' }, sendRequest));
+    await vi.runAllTimersAsync();
+    return { ...server, outcomes: new Set(await outcomes), elapsedMs: Date.now() - startMs };
+  }
+
+  it.each([
+    ['10 requests a second', 90_000, (server) => Date.now() - server.lastAcceptedMs < 100],
+    ['2 connections', 9000, (server) => server.activeCount >= 2],
+  ])('adapt to a server that allows %s', async (_description, minElapsedMs, isRefused) => {
+    const { outcomes, elapsedMs, refusalCount } = await sendRequests(isRefused);
+
+    expect(outcomes).toEqual(new Set(['done']));
+    expect(elapsedMs / minElapsedMs).toBeLessThan(1.6);
+    expect(refusalCount).toBeLessThan(90);
+  });
+});
