@@ -37,6 +37,7 @@ export function createNodeServices(storageDirectory: string, database: SqlDataba
     documentPicker: {
       pickFiles: () => Promise.resolve([]),
       pickDirectory: () => Promise.resolve(null),
+      saveTextFile: () => Promise.resolve(false),
     },
     fileDownloader: createNodeFileDownloader(storageDirectory),
     fileStorage: createNodeFileStorage(storageDirectory),

@@ -47,5 +47,11 @@ export function createBrowserPicker({
         ? null
         : { bookmark: `${pickedDirectory}/${directoryName}` };
     },
+    saveTextFile({ name, text }) {
+      const href = URL.createObjectURL(new Blob([text]));
+      Object.assign(document.createElement('a'), { href, download: name }).click();
+      URL.revokeObjectURL(href);
+      return Promise.resolve(true);
+    },
   };
 }

@@ -10,9 +10,20 @@ export interface PickedDirectory {
   bookmark: string;
 }
 
+export interface TextFile {
+  /** The suggested name, with its extension. Characters that a file system forbids are replaced. */
+  name: string;
+  text: string;
+}
+
 export interface DocumentPicker {
   /** Resolves with an empty array when the user cancels. */
   pickFiles: (options: { allowMultiple: boolean }) => Promise<PickedFile[]>;
   /** Resolves with null when the user cancels. */
   pickDirectory: () => Promise<PickedDirectory | null>;
+  /**
+   * Saves `file` as UTF-8 through the system's dialog. Resolves with false when the user cancels.
+   * Rejects with `storage_full` or `file_io_failed`.
+   */
+  saveTextFile: (file: TextFile) => Promise<boolean>;
 }

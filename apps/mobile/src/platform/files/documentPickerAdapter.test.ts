@@ -2,6 +2,7 @@ import { fakeDisk } from '../../../../../test/libraryFakes/blobUtil.fake';
 import {
   createPickedDocument,
   nativePicker,
+  saveDialog,
 } from '../../../../../test/libraryFakes/documentPicker.fake';
 import {
   createNativeError,
@@ -84,5 +85,48 @@ describe('pickDirectory', () => {
     });
 
     await expect(picker.pickDirectory()).rejects.toMatchObject({ code: 'folder_access_revoked' });
+  });
+});
+
+describe('saveTextFile', () => {
+  const FILE = { name: 'Зима #1.m3u8', text: '#EXTM3U\nЗима.flac\n' };
+
+  beforeEach(() => saveDialog.mockResolvedValue({ uri: 'content://saved', error: null }));
+
+  it.each(['android', 'ios'] as const)('saves the text under its name on %s', async (system) => {
+    setOperatingSystem(system);
+
+    expect(await picker.saveTextFile(FILE)).toBe(true);
+    expect(saveDialog).toHaveBeenLastCalledWith(FILE);
+  });
+
+  it.each([
+    ['AC/DC: Live?.m3u8', 'AC_DC_ Live_.m3u8'],
+    ['../a\nb.m3u8', '_._a_b.m3u8'],
+    [`${'🎵'.repeat(100)}.m3u8`, `${'🎵'.repeat(60)}.m3u8`],
+  ])('suggests a valid file name for %j', async (name, expectedName) => {
+    setOperatingSystem('ios');
+
+    await picker.saveTextFile({ ...FILE, name });
+
+    expect(saveDialog).toHaveBeenLastCalledWith({ ...FILE, name: expectedName });
+  });
+
+  it('returns false when the user cancels', async () => {
+    saveDialog.mockRejectedValue(createNativeError('OPERATION_CANCELED'));
+
+    expect(await picker.saveTextFile(FILE)).toBe(false);
+  });
+
+  it('rejects when Android reports that the copy failed', async () => {
+    saveDialog.mockResolvedValue({ uri: 'content://saved', error: 'No data was copied' });
+
+    await expect(picker.saveTextFile(FILE)).rejects.toMatchObject({ code: 'file_io_failed' });
+  });
+
+  it('leaves no temporary file', async () => {
+    await picker.saveTextFile(FILE);
+
+    expect(await storage.listFiles('temporary')).toEqual([]);
   });
 });

@@ -1,13 +1,24 @@
 import { LinnetError } from '@linnet/core/errors';
 import type { DocumentPicker, FileStorage, PickedFile } from '@linnet/core/platform';
-import { getFileName } from '@linnet/core/text';
-import { errorCodes, pick, pickDirectory, types } from '@react-native-documents/picker';
+import { getFileName, joinPath } from '@linnet/core/text';
+import {
+  errorCodes,
+  pick,
+  pickDirectory,
+  saveDocuments,
+  types,
+} from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { getErrorField } from '../nativeErrors';
 import { createTemporaryPath } from './createTemporaryPath';
+import { writeTextFile } from './fileStorageAdapter';
+import { sanitizeFileName } from './sanitizeFileName';
 
 /** `IN_PROGRESS` rejects the second call of a double tap, while the first picker stays open. */
 const DISMISSAL_CODES: string[] = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
+
+/** Android appends its own extension to a name that does not match any other type. */
+const GENERIC_MIME_TYPE = 'application/octet-stream';
 
 function ignoreDismissal(cause: unknown): null {
   if (DISMISSAL_CODES.includes(getErrorField(cause, 'code'))) return null;
@@ -47,6 +58,27 @@ export function createDocumentPickerAdapter(fileStorage: FileStorage): DocumentP
         throw new LinnetError('folder_access_revoked', directory.bookmarkError);
       }
       return { bookmark: directory.bookmark };
+    },
+
+    async saveTextFile({ name, text }) {
+      // iOS suggests the name of the source file, so each file gets its own directory.
+      const directoryPath = createTemporaryPath('saved');
+      const fileName = sanitizeFileName(name);
+      const path = joinPath(directoryPath, fileName);
+      try {
+        await writeTextFile(path, text);
+        const documents = await saveDocuments({
+          sourceUris: [fileStorage.getUri(path)],
+          fileName,
+          mimeType: GENERIC_MIME_TYPE,
+          copy: true,
+        }).catch(ignoreDismissal);
+        // Android resolves after a failed copy, and reports it in `error`.
+        if (documents?.[0].error) throw new LinnetError('file_io_failed', documents[0].error);
+        return documents !== null;
+      } finally {
+        await fileStorage.deleteFile(directoryPath);
+      }
     },
   };
 }

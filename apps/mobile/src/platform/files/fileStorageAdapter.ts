@@ -99,6 +99,11 @@ function getFileSize(path: string): Promise<number | null> {
   );
 }
 
+/** blob-util encodes `text` off the JavaScript thread. */
+export function writeTextFile(path: string, text: string): Promise<void> {
+  return writeToPath(path, (target) => fs.writeFile(target, text, 'utf8'));
+}
+
 export function createFileStorageAdapter(): FileStorage {
   return {
     getUri: getFileUri,
