@@ -9,7 +9,7 @@ export async function captureSettings({ openPhone, captureScreen }: ScenarioTool
   const { page } = phone;
   await openFromHome(page, 'Settings');
   await captureScreen(phone, 'settings');
-  await tapRow(page, 'Language of older tags');
+  await tapRow(page, 'Language of older files');
   await captureScreen(phone, 'settings-tag-language');
   await page.keyboard.press('Escape');
   await tapRow(page, 'About');

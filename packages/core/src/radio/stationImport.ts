@@ -1,9 +1,9 @@
-import { v4 as createUuid } from 'uuid';
 import type { CoreContext } from '../context';
 import { LinnetError, throwIfAborted } from '../errors';
-import { TEMPORARY_DIRECTORY, type FileStorage, type PickedFile } from '../platform';
+import type { PickedFile } from '../platform';
 import { assertPremium } from '../premium';
 import { processInChunks } from '../scheduling';
+import { readPickedFile } from '../sources';
 import { isAudioFileName } from '../tags';
 import { decodeText } from '../text';
 import { parseStationList } from './parseStationList';
@@ -11,9 +11,10 @@ import type { StationDraft } from './Station';
 import { createStationDraft, type StationInput } from './stationDraft';
 import { insertStations, selectSavedUrlKeys } from './stationRepository';
 
-const MAX_LIST_BYTES = 20 * 1024 * 1024;
-/** The phone decodes each read from base64 on the JavaScript thread. */
-const READ_SIZE_BYTES = 128 * 1024;
+const LIST_SIZE_LIMIT = {
+  maxBytes: 20 * 1024 * 1024,
+  limitCode: 'station_list_too_large',
+} as const;
 /** Matches "rtsp://" and "mms://", but not "file://" or "C:\". */
 const NETWORK_SCHEME = /^(?!file:)[a-z]{2,}:\/\//i;
 
@@ -38,33 +39,6 @@ export interface ImportProgress {
   totalCount: number;
 }
 
-function assertListSize(byteCount: number): void {
-  if (byteCount > MAX_LIST_BYTES) {
-    throw new LinnetError(
-      'station_list_too_large',
-      `byteCount ${byteCount} exceeds ${MAX_LIST_BYTES}`,
-    );
-  }
-}
-
-async function readPickedFile(fileStorage: FileStorage, file: PickedFile): Promise<Uint8Array> {
-  assertListSize(file.size ?? 0);
-  const path = `${TEMPORARY_DIRECTORY}/${createUuid()}`;
-  try {
-    await fileStorage.importFile(file, path);
-    // A cloud provider can report no size before the file is copied.
-    const byteCount = (await fileStorage.getFileSize(path)) ?? 0;
-    assertListSize(byteCount);
-    const bytes = new Uint8Array(byteCount);
-    for (let offset = 0; offset < byteCount; offset += READ_SIZE_BYTES) {
-      bytes.set(await fileStorage.readRange(path, offset, offset + READ_SIZE_BYTES), offset);
-    }
-    return bytes;
-  } finally {
-    await fileStorage.deleteFile(path);
-  }
-}
-
 function createNoStationsError(inputs: readonly StationInput[]): LinnetError {
   return inputs.some(({ url }) => !NETWORK_SCHEME.test(url) && isAudioFileName(url))
     ? new LinnetError('station_list_is_local_files', 'the file is a playlist of local files')
@@ -77,8 +51,9 @@ export async function previewStationList(
   { signal, onProgress }: ImportOptions = {},
 ): Promise<StationListPreview> {
   assertPremium(context);
-  const bytes = await readPickedFile(context.services.fileStorage, file);
-  const inputs = await parseStationList(decodeText(bytes), signal);
+  const bytes = await readPickedFile(context.services.fileStorage, file, LIST_SIZE_LIMIT);
+  const { legacyTagEncoding } = context.settings.store.getState();
+  const inputs = await parseStationList(decodeText(bytes, legacyTagEncoding), signal);
   const entriesByUrlKey = new Map<string, PreviewEntry>();
   let unsupportedCount = 0;
   let doneCount = 0;

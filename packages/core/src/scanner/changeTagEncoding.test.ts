@@ -41,6 +41,25 @@ describe('changeTagEncoding', () => {
     expect(await listTracks(core)).toMatchObject([{ title: 'Зима', lyricsText: 'La' }]);
   });
 
+  it('rereads a lyrics file in the chosen language', async () => {
+    const { core } = await createTestLibrary({
+      'a.wav': buildWavFile({}),
+      'a.lrc': new Uint8Array(CYRILLIC_BYTES),
+    });
+
+    await changeTagEncoding(core, 'windows-1253');
+
+    expect(await listTracks(core)).toMatchObject([{ lyricsText: 'Ηθμΰ' }]);
+  });
+
+  it('reads tags as Latin-1 when the language is Western European', async () => {
+    const { core } = await createTestLibrary(buildFiles(TITLE_FRAME));
+
+    await changeTagEncoding(core, 'latin1');
+
+    expect(await listTracks(core)).toMatchObject([{ title: 'Çèìà' }]);
+  });
+
   it('rereads a track that a running scan saves with the previous encoding', async () => {
     const { core, fakes } = await createTestCore();
     const startChange = vi.fn(() => changeTagEncoding(core, 'windows-1251'));

@@ -13,6 +13,7 @@ export {
   getStoragePath,
   IMPORTED_SOURCE_ID,
 } from './imported/importedSource';
+export { readPickedFile } from './imported/readPickedFile';
 export {
   groupByParent,
   SOURCE_ROOT,

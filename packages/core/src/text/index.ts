@@ -1,4 +1,4 @@
-export { decodeText, type LegacyTagEncoding } from './decodeText';
+export { decodeText, LEGACY_ENCODINGS, type LegacyTagEncoding } from './decodeText';
 export {
   getBaseName,
   getExtension,

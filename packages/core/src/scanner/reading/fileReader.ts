@@ -127,7 +127,8 @@ export function createFileReader({
   async function readLyrics(sidecar: SourceEntry | null, tags: AudioTags): Promise<OptionalValue> {
     if (tags.lyricsText !== null || !sidecar) return { value: tags.lyricsText, needsRetry: false };
     const lyrics = await readOptionalValue(sidecar.path, async () => {
-      const text = decodeText(await readWholeFile(sidecar, MAX_LYRICS_BYTES, 'lyrics_too_large'));
+      const bytes = await readWholeFile(sidecar, MAX_LYRICS_BYTES, 'lyrics_too_large');
+      const text = decodeText(bytes, legacyTagEncoding);
       return text.trim() === '' ? null : text;
     });
     return { ...lyrics, sidecar };
