@@ -56,7 +56,9 @@ export const nativeBlobUtil = installNativeModule('ReactNativeBlobUtil', {
   exists: (path, callback) => callback(fs.existsSync(path), false),
   df: defineCallbackMethod(describeFreeSpace),
   stat: defineCallbackMethod((path) => ({ size: String(fs.statSync(path).size) })),
-  unlink: defineCallbackMethod((path) => fs.rmSync(path, { force: Platform.OS === 'ios' })),
+  unlink: defineCallbackMethod((path) =>
+    fs.rmSync(path, { recursive: true, force: Platform.OS === 'ios' }),
+  ),
   cp: defineCallbackMethod((uri, targetPath) => {
     requireFreeSpace();
     fs.copyFileSync(decodeURIComponent(uri.replace(CONTENT_URI_PREFIX, '')), targetPath);
