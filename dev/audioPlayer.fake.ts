@@ -1,11 +1,19 @@
-import type { AudioPlayer, PlayerEvent, PlayerItem } from '@linnet/core/platform';
+import type { AudioPlayer, PlayerEvent, PlayerItem, PlayerMetadata } from '@linnet/core/platform';
 import { createNanoEvents } from 'nanoevents';
 
 const PROGRESS_INTERVAL_MS = 1000;
+const NOTHING_LOADED = {
+  currentItem: null,
+  nextItem: null,
+  silenceMetadata: null,
+  isPlaying: false,
+};
 
 interface FakePlayerState {
   currentItem: PlayerItem | null;
   nextItem: PlayerItem | null;
+  /** What the lock screen shows while the player holds silence instead of `currentItem`. */
+  silenceMetadata: PlayerMetadata | null;
   isPlaying: boolean;
   positionMs: number;
   volume: number;
@@ -28,9 +36,7 @@ interface FakeAudioPlayer extends AudioPlayer {
 export function createFakeAudioPlayer(): FakeAudioPlayer {
   const events = createNanoEvents<{ event: (event: PlayerEvent) => void }>();
   const state: FakePlayerState = {
-    currentItem: null,
-    nextItem: null,
-    isPlaying: false,
+    ...NOTHING_LOADED,
     positionMs: 0,
     volume: 1,
     loadCount: 0,
@@ -46,14 +52,15 @@ export function createFakeAudioPlayer(): FakeAudioPlayer {
     state,
     async load(currentItem, positionMs) {
       state.loadCount++;
-      await updateState({ currentItem, positionMs, nextItem: null, isPlaying: false });
+      await updateState({ ...NOTHING_LOADED, currentItem, positionMs });
       player.sendEvent({ type: 'activated', loadId: currentItem.loadId });
       player.sendEvent({ type: state.loadOutcome, loadId: currentItem.loadId });
     },
+    loadSilence: (silenceMetadata) => updateState({ ...NOTHING_LOADED, silenceMetadata }),
     setNextItem: (nextItem) => updateState({ nextItem }),
     play: () => updateState({ isPlaying: true }),
     pause: () => updateState({ isPlaying: false }),
-    stop: () => updateState({ currentItem: null, nextItem: null, isPlaying: false }),
+    stop: () => updateState(NOTHING_LOADED),
     seekTo: (positionMs) => updateState({ positionMs }),
     setVolume: (volume) => updateState({ volume }),
     updateMetadata: (loadId, metadata) =>

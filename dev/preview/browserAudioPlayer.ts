@@ -28,6 +28,7 @@ export function createBrowserAudioPlayer(): BrowserAudioPlayer {
   const sendEvent = (event: PlayerEvent): void => events.emit('event', event);
   let currentItem: PlayerItem | null = null;
   let nextItem: PlayerItem | null = null;
+  let silenceMetadata: PlayerMetadata | null = null;
   let closeStream: (() => void) | null = null;
 
   function sendItemEvent(type: 'buffering' | 'ready' | 'activated' | 'ended' | 'failed'): void {
@@ -46,7 +47,7 @@ export function createBrowserAudioPlayer(): BrowserAudioPlayer {
 
   function closeItem(): void {
     closeStream?.();
-    closeStream = currentItem = nextItem = null;
+    closeStream = currentItem = nextItem = silenceMetadata = null;
     audio.removeAttribute('src');
     audio.load();
   }
@@ -68,6 +69,7 @@ export function createBrowserAudioPlayer(): BrowserAudioPlayer {
   }
 
   function playAudio(): void {
+    if (!currentItem) return;
     audio.play().catch((error: unknown) => {
       // The other rejections follow a later command or an `error` event.
       const isAutoplayBlocked = error instanceof DOMException && error.name === 'NotAllowedError';
@@ -101,8 +103,13 @@ export function createBrowserAudioPlayer(): BrowserAudioPlayer {
 
   return {
     sendEvent,
-    getMetadata: () => currentItem?.metadata ?? null,
+    getMetadata: () => currentItem?.metadata ?? silenceMetadata,
     load: (item, positionMs) => runCommand(() => openItem(item, positionMs)),
+    loadSilence: (metadata) =>
+      runCommand(() => {
+        closeItem();
+        silenceMetadata = metadata;
+      }),
     setNextItem: (item) => runCommand(() => (nextItem = item)),
     play: () => runCommand(playAudio),
     pause: () => runCommand(() => audio.pause()),

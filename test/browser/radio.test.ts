@@ -1,3 +1,4 @@
+import type { PlayerSystemEvent } from '@linnet/core/platform';
 import type { Page } from 'playwright-core';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { tapButton, tapRow } from '../../dev/automation/phoneActions';
@@ -14,7 +15,6 @@ import {
   submitStationForm,
 } from '../../dev/automation/radioActions';
 import { startDemoRadioServer, type DemoRadioServer } from '../../dev/demo/demoRadioServer';
-import type { PlayerSystemEvent } from '../../packages/core/src/platform/AudioPlayer';
 import { openPhone } from './openPhone';
 
 let server: DemoRadioServer;

@@ -100,7 +100,7 @@ export async function addTestPlayback<Base extends TestCore>(testCore: Base) {
     proxySources: recordProxySources(fakes.mediaProxy),
     /** Returns null while the player is silent. */
     getAudibleTitle: () =>
-      player.state.isPlaying ? player.state.currentItem?.metadata.title : null,
+      player.state.isPlaying ? (player.state.currentItem?.metadata.title ?? null) : null,
     async finishItem() {
       player.finishItem();
       await advanceTime();

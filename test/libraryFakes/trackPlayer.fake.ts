@@ -17,6 +17,8 @@ export const Capability = {
   SkipToPrevious: 'previous',
 };
 
+export const RepeatMode = { Off: 0, Track: 1 };
+
 const ANDROID_RESET_DELAY_MS = 300;
 
 function createNativeError(code: string) {
@@ -36,6 +38,7 @@ function createNativePlayer(operatingSystem: 'android' | 'ios') {
     activeIndex: 0,
     position: 0,
     volume: 1,
+    repeatMode: RepeatMode.Off,
     playWhenReady: false,
     /** False after the active track ended or failed. */
     hasAudio: false,
@@ -88,7 +91,7 @@ function createNativePlayer(operatingSystem: 'android' | 'ios') {
       });
     },
     finishTrack() {
-      if (!native.getAudibleTrack()) return;
+      if (!native.getAudibleTrack() || native.repeatMode === RepeatMode.Track) return;
       if (native.activeIndex + 1 < native.queue.length) {
         native.activateTrack(native.activeIndex + 1);
         return;
@@ -188,6 +191,7 @@ export default {
   play: defineCommand(() => native.setPlayWhenReady(!native.isSuppressed)),
   pause: defineCommand(() => native.setPlayWhenReady(false)),
   seekTo: defineCommand((position: number) => (native.position = position)),
+  setRepeatMode: defineCommand((repeatMode: number) => (native.repeatMode = repeatMode)),
   setVolume: defineCommand((volume: number) => (native.volume = volume)),
   updateMetadataForTrack: defineCommand((index: number, metadata: Partial<Track>) => {
     if (!native.queue[index]) throw createNativeError('index_out_of_bounds');

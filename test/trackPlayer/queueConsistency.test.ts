@@ -1,4 +1,5 @@
-import { ITEM_REFERENCE_COLUMNS } from '@linnet/core/context';
+import { createCore } from '@linnet/core';
+import { createFakeAudioPlayer } from '../../dev/audioPlayer.fake';
 import fc from 'fast-check';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { advanceTime, TEN_TITLES } from '../harness/testPlayback';
@@ -26,10 +27,10 @@ const ACTIONS: Record<string, (app: App, choice: number, undoStack: (() => void)
   playEntry: (app, choice) => app.playback.playEntry(pickEntryId(app, choice)),
   playNext: (app, choice) => app.playback.playNext(app.getItems([pickElement(TITLES, choice)])),
   addToQueue: (app, choice) => app.playback.addToQueue(app.getItems([pickElement(TITLES, choice)])),
-  moveEntry: (app, choice) => app.playback.moveEntry(choice % 8, choice % 7),
+  moveEntry: (app, choice) => app.playback.moveEntry(pickEntryId(app, choice), choice % 7),
   removeEntry: (app, choice, undoStack) =>
     undoStack.push(app.playback.removeEntry(pickEntryId(app, choice))),
-  clearUpcoming: (app, _choice, undoStack) => undoStack.push(app.playback.clearUpcoming()),
+  clearOtherEntries: (app, _choice, undoStack) => undoStack.push(app.playback.clearOtherEntries()),
   undo: (_app, _choice, undoStack) => undoStack.pop()?.(),
   clearQueue: (app) => app.playback.clearQueue(),
   setShuffle: (app, choice) => app.playback.setShuffle(pickElement([true, false], choice)),
@@ -123,11 +124,15 @@ describe.each(['android', 'ios'] as const)('on %s', (operatingSystem) => {
 
   it('always saves the queue that it shows', () =>
     assertAfterRandomSteps(50, async (app) => {
-      const rows = await app.database.query(
-        `SELECT entryId, ${ITEM_REFERENCE_COLUMNS} FROM queueEntries ORDER BY position`,
-      );
+      const { playback } = await createCore({
+        ...app.core.services,
+        audioPlayer: createFakeAudioPlayer(),
+      });
+      await playback.restoreQueue();
 
-      expect(rows).toEqual(app.playback.queueStore.getState().entries);
+      expect(playback.queueStore.getState().entries).toEqual(
+        app.playback.queueStore.getState().entries,
+      );
     }));
 
   it.each([0, 15, 40])(

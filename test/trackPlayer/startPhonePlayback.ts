@@ -3,12 +3,20 @@ import { DEV_DEVICE_INFO } from '../../dev/deviceInfo.fake';
 import { resetNativePlayer } from '../libraryFakes/trackPlayer.fake';
 import { createTestPlayback } from '../harness/testPlayback';
 
+export const SILENCE_URI = 'file:///silence.wav';
+
 /** Runs core and the phone adapter with no screen. The test file must mock track player. */
 export async function startPhonePlayback(operatingSystem: 'android' | 'ios') {
   const native = resetNativePlayer(operatingSystem);
   const app = await createTestPlayback({
-    audioPlayer: createTrackPlayerAdapter(operatingSystem),
+    audioPlayer: createTrackPlayerAdapter(operatingSystem, async () => SILENCE_URI),
     deviceInfo: { ...DEV_DEVICE_INFO, operatingSystem },
   });
-  return { ...app, native, getAudibleTitle: () => native.getAudibleTrack()?.title ?? null };
+
+  function getAudibleTitle() {
+    const track = native.getAudibleTrack();
+    return track && track.url !== SILENCE_URI ? track.title : null;
+  }
+
+  return { ...app, native, getAudibleTitle };
 }

@@ -10,6 +10,7 @@ import { createMediaProxyAdapter } from './mediaProxy/mediaProxyAdapter';
 import { createNetworkMonitorAdapter } from './networkMonitorAdapter';
 import { createSecretStoreAdapter } from './secretStoreAdapter';
 import { openSqlDatabaseAdapter } from './sqlDatabaseAdapter';
+import { writeSilenceFile } from './trackPlayer/silenceFile';
 import { createTrackPlayerAdapter } from './trackPlayer/trackPlayerAdapter';
 import { createFileDownloaderAdapter } from './transfers/fileDownloaderAdapter';
 import { createStreamProbeAdapter } from './transfers/streamProbeAdapter';
@@ -20,7 +21,9 @@ export function createPhoneServices(billing: Billing): PlatformServices {
   return {
     openDatabase: openSqlDatabaseAdapter,
     appLifecycle: createAppLifecycleAdapter(),
-    audioPlayer: createTrackPlayerAdapter(deviceInfo.operatingSystem),
+    audioPlayer: createTrackPlayerAdapter(deviceInfo.operatingSystem, () =>
+      writeSilenceFile(fileStorage),
+    ),
     backgroundTasks: createBackgroundTasksAdapter(),
     billing,
     deviceInfo,

@@ -48,6 +48,11 @@ export type PlayerEvent = PlayerItemEvent | PlayerSystemEvent;
 export interface AudioPlayer {
   /** Replaces both items, and leaves the player paused at `positionMs`. */
   load: (item: PlayerItem, positionMs: number) => Promise<void>;
+  /**
+   * Replaces both items with endless silence, paused, which sends no item events. It keeps the
+   * lock-screen controls, and while it plays the OS does not suspend the app.
+   */
+  loadSilence: (metadata: PlayerMetadata) => Promise<void>;
   /** The player continues with `item` when the current item ends. */
   setNextItem: (item: PlayerItem | null) => Promise<void>;
   play: () => Promise<void>;

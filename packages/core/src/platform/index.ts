@@ -5,6 +5,7 @@ export type {
   PlayerItem,
   PlayerItemEvent,
   PlayerMetadata,
+  PlayerSystemEvent,
 } from './AudioPlayer';
 export type { BackgroundTasks } from './BackgroundTasks';
 export type { Billing, Entitlement } from './Billing';

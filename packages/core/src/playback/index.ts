@@ -1,6 +1,7 @@
 export { createPlaybackService, type PlaybackService } from './playbackService';
 export {
   isPlayRequested,
+  isQueueShuffled,
   type PlaybackProgress,
   type PlaybackState,
   type QueueEntry,

@@ -4,7 +4,7 @@ import { getErrorField } from '../nativeErrors';
 
 /** Frequent enough for timed lyrics. */
 const PROGRESS_INTERVAL_SECONDS = 0.25;
-/** Outlasts a station's longest reconnection delay and its two-minute wait for a network. */
+/** Outlasts the slowest load, during which the player is paused or has failed. */
 const FOREGROUND_GRACE_PERIOD_SECONDS = 150;
 
 /** Rejects on Android while the app is in the background. */

@@ -1,8 +1,14 @@
 import { LinnetError } from '@linnet/core/errors';
-import type { AudioPlayer, DeviceInfo, PlayerEvent, PlayerItem } from '@linnet/core/platform';
+import type {
+  AudioPlayer,
+  DeviceInfo,
+  PlayerEvent,
+  PlayerItem,
+  PlayerMetadata,
+} from '@linnet/core/platform';
 import { createNanoEvents } from 'nanoevents';
 import pLimit from 'p-limit';
-import TrackPlayer, { Event } from 'react-native-track-player';
+import TrackPlayer, { Event, RepeatMode, type Track } from 'react-native-track-player';
 import { buildNativeMetadata, buildNativeTrack, getLoadId, MS_PER_SECOND } from './nativeTracks';
 import { setUpTrackPlayer } from './setUpTrackPlayer';
 import {
@@ -19,8 +25,10 @@ async function removeInactiveTracks(): Promise<void> {
     await TrackPlayer.remove(Array.from({ length: activeIndex }, (_, index) => index));
 }
 
+/** `writeSilenceFile` resolves with the URI of a short silent file. */
 export function createTrackPlayerAdapter(
   operatingSystem: DeviceInfo['operatingSystem'],
+  writeSilenceFile: () => Promise<string>,
 ): AudioPlayer {
   const events = createNanoEvents<{ event: (event: PlayerEvent) => void }>();
   const runSerially = pLimit(1);
@@ -28,6 +36,8 @@ export function createTrackPlayerAdapter(
   let isSetUp = false;
   let isPlayRequested = false;
   let pendingSeekCount = 0;
+  let silenceUri: string | null = null;
+  let repeatMode = RepeatMode.Off;
 
   function emitEvent(event: PlayerEvent): void {
     // Progress that was measured before a seek would move the seek bar back.
@@ -53,13 +63,27 @@ export function createTrackPlayerAdapter(
     return TrackPlayer.pause();
   }
 
-  async function loadItem(item: PlayerItem, positionMs: number): Promise<void> {
+  async function replaceTracks(track: Track, newRepeatMode: RepeatMode): Promise<void> {
     if (!isSetUp) await setUpTrackPlayer(operatingSystem);
     isSetUp = true;
     await pausePlayer();
     await removeInactiveTracks();
-    await TrackPlayer.load(buildNativeTrack(item));
+    if (newRepeatMode !== repeatMode) await TrackPlayer.setRepeatMode(newRepeatMode);
+    repeatMode = newRepeatMode;
+    await TrackPlayer.load(track);
+  }
+
+  async function loadItem(item: PlayerItem, positionMs: number): Promise<void> {
+    await replaceTracks(buildNativeTrack(item), RepeatMode.Off);
     if (positionMs > 0) await TrackPlayer.seekTo(positionMs / MS_PER_SECOND);
+  }
+
+  /** The track has no `loadId`, so its events are not forwarded. */
+  async function loadSilence(metadata: PlayerMetadata): Promise<void> {
+    // The previous item must fall silent even if the file cannot be written.
+    if (isSetUp) await pausePlayer();
+    silenceUri ??= await writeSilenceFile();
+    await replaceTracks({ ...buildNativeMetadata(metadata), url: silenceUri }, RepeatMode.Track);
   }
 
   /** The native event also follows our own `pause`, and can arrive after a later `play`. */
@@ -77,6 +101,7 @@ export function createTrackPlayerAdapter(
 
   return {
     load: (item, positionMs) => runCommand(() => loadItem(item, positionMs)),
+    loadSilence: (metadata) => runCommand(() => loadSilence(metadata)),
     setNextItem: (item) =>
       runIfSetUp(async () => {
         await removeInactiveTracks();

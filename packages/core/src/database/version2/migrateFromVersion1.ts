@@ -2,6 +2,7 @@ import type { SqlDatabase } from '../../platform';
 import { processInChunks } from '../../scheduling';
 import { createSearchKey, createSortKey, getDisplayHost } from '../../text';
 import { buildUpdate } from '../sqlBuilders';
+import { COPY_QUEUE } from './copyVersion1Queue';
 import { VERSION_2_DERIVATIONS, VERSION_2_TABLES } from './schema';
 
 /** Each table precedes the tables that it refers to. */
@@ -142,16 +143,6 @@ const COPY_LISTS = [
     playCount: 'COUNT(*)',
     lastPlayedAt: 'MAX(playedAt)',
   }),
-];
-
-const COPY_QUEUE = [
-  copyRows(
-    'queueEntries',
-    `v1_queueEntries WHERE ${ITEM_EXISTS}`,
-    'entryId, position, originalPosition',
-    ITEM_COLUMNS,
-  ),
-  copyRows('queueCursor', 'v1_queueCursor', 'id, entryId, positionMs, contextTitle'),
 ];
 
 /** Recomputes the keys from the names, so repeating it after an interruption changes nothing. */

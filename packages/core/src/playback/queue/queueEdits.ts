@@ -1,21 +1,21 @@
-import type { QueueEntry } from '../PlaybackState';
-import { getCurrentEntry, type Queue } from './Queue';
+import type { QueueEntry, QueueState } from '../PlaybackState';
+import { getCurrentEntry } from './queueNavigation';
 
 // Each function returns a new queue with the same current entry, unless it removes that entry.
 
 type Entries = readonly QueueEntry[];
 
 export function replaceOrders(
-  queue: Queue,
+  queue: QueueState,
   entries: Entries,
   originalEntries: Entries | null,
-): Queue {
+): QueueState {
   const currentEntry = getCurrentEntry(queue);
   const currentIndex = currentEntry ? entries.indexOf(currentEntry) : 0;
   return { ...queue, entries, originalEntries, currentIndex };
 }
 
-function editBothOrders(queue: Queue, edit: (entries: Entries) => Entries): Queue {
+function editBothOrders(queue: QueueState, edit: (entries: Entries) => Entries): QueueState {
   return replaceOrders(
     queue,
     edit(queue.entries),
@@ -23,11 +23,11 @@ function editBothOrders(queue: Queue, edit: (entries: Entries) => Entries): Queu
   );
 }
 
-export function appendEntries(queue: Queue, newEntries: Entries): Queue {
+export function appendEntries(queue: QueueState, newEntries: Entries): QueueState {
   return editBothOrders(queue, (entries) => entries.concat(newEntries));
 }
 
-export function insertAfterCurrent(queue: Queue, newEntries: Entries): Queue {
+export function insertAfterCurrent(queue: QueueState, newEntries: Entries): QueueState {
   const currentEntry = getCurrentEntry(queue);
   return editBothOrders(queue, (entries) => {
     const index = currentEntry ? entries.indexOf(currentEntry) + 1 : 0;
@@ -36,7 +36,7 @@ export function insertAfterCurrent(queue: Queue, newEntries: Entries): Queue {
 }
 
 /** Ignores an index outside the queue. While shuffle is on, the original order is unchanged. */
-export function moveEntry(queue: Queue, fromIndex: number, toIndex: number): Queue {
+export function moveEntry(queue: QueueState, fromIndex: number, toIndex: number): QueueState {
   if (!queue.entries[fromIndex] || !queue.entries[toIndex]) return queue;
   const entries = queue.entries.slice();
   entries.splice(toIndex, 0, ...entries.splice(fromIndex, 1));
@@ -47,7 +47,10 @@ export function moveEntry(queue: Queue, fromIndex: number, toIndex: number): Que
  * When the current entry is removed, the next remaining one becomes current. If none follows it,
  * `currentIndex` equals the number of entries.
  */
-export function filterEntries(queue: Queue, shouldKeep: (entry: QueueEntry) => boolean): Queue {
+export function filterEntries(
+  queue: QueueState,
+  shouldKeep: (entry: QueueEntry) => boolean,
+): QueueState {
   const earlierEntries = queue.entries.slice(0, queue.currentIndex).filter(shouldKeep);
   return {
     ...queue,
@@ -57,63 +60,58 @@ export function filterEntries(queue: Queue, shouldKeep: (entry: QueueEntry) => b
   };
 }
 
-/** Building the set takes most of the time, so it holds the shorter of the two lists. */
-function selectKeptEntries(order: Entries, keptEntries: Entries, removedEntries: Entries): Entries {
-  const isKeptShorter = keptEntries.length < removedEntries.length;
-  const entrySet = new Set(isKeptShorter ? keptEntries : removedEntries);
-  return order.filter((entry) => entrySet.has(entry) === isKeptShorter);
+/** Treats the current entry as `filterEntries` does. */
+export function removeEntry(queue: QueueState, index: number): QueueState {
+  const entry = queue.entries[index];
+  if (!entry) return queue;
+  const editedQueue = editBothOrders(queue, (entries) => {
+    const remainingEntries = entries.slice();
+    remainingEntries.splice(entries.indexOf(entry), 1);
+    return remainingEntries;
+  });
+  return index === queue.currentIndex ? { ...editedQueue, currentIndex: index } : editedQueue;
 }
 
-/** `endIndex` is exclusive. Treats the current entry as `filterEntries` does. */
-export function removeRange(queue: Queue, startIndex: number, endIndex: number): Queue {
-  if (startIndex >= endIndex) return queue;
-  const { entries, originalEntries, currentIndex } = queue;
-  const keptEntries = entries.slice(0, startIndex).concat(entries.slice(endIndex));
-  const removedEntries = entries.slice(startIndex, endIndex);
-  return {
-    ...queue,
-    entries: keptEntries,
-    originalEntries:
-      originalEntries && selectKeptEntries(originalEntries, keptEntries, removedEntries),
-    currentIndex:
-      currentIndex < endIndex
-        ? Math.min(currentIndex, startIndex)
-        : currentIndex - (endIndex - startIndex),
-  };
+export function keepCurrentEntry(queue: QueueState): QueueState {
+  const { entries, currentIndex } = queue;
+  return editBothOrders(queue, () => entries.slice(currentIndex, currentIndex + 1));
 }
 
-/** Inserts each of `removedEntries` at the index that it had in `previousEntries`. */
+/** Inserts each of `previousEntries` that is not in `keptEntrySet` at the index that it had. */
 function restoreOrder(
   entries: Entries,
   previousEntries: Entries,
-  removedEntries: ReadonlySet<QueueEntry>,
+  keptEntrySet: ReadonlySet<QueueEntry>,
 ): Entries {
   const restoredEntries: QueueEntry[] = [];
   let copiedCount = 0;
   for (const previousEntry of previousEntries) {
-    const entry = removedEntries.has(previousEntry) ? previousEntry : entries[copiedCount++];
+    const entry = keptEntrySet.has(previousEntry) ? entries[copiedCount++] : previousEntry;
     if (entry) restoredEntries.push(entry);
   }
   return restoredEntries.concat(entries.slice(copiedCount));
 }
 
-/** Undoes the removal of `removedEntries` from `previousQueue`, and keeps the edits made since. */
+/** Undoes the removal that left `keptEntries` of `previousQueue`, and keeps the edits made since. */
 export function restoreEntries(
-  queue: Queue,
-  previousQueue: Queue,
-  removedEntries: ReadonlySet<QueueEntry>,
-): Queue {
+  queue: QueueState,
+  previousQueue: QueueState,
+  keptEntries: Entries,
+): QueueState {
+  if (queue.entries === keptEntries)
+    return replaceOrders(queue, previousQueue.entries, previousQueue.originalEntries);
+  const keptEntrySet = new Set(keptEntries);
   const originalEntries = restoreOrder(
     queue.originalEntries ?? queue.entries,
     previousQueue.originalEntries ?? previousQueue.entries,
-    removedEntries,
+    keptEntrySet,
   );
   if (!queue.originalEntries) return replaceOrders(queue, originalEntries, null);
-  const entries = restoreOrder(queue.entries, previousQueue.entries, removedEntries);
+  const entries = restoreOrder(queue.entries, previousQueue.entries, keptEntrySet);
   return replaceOrders(queue, entries, originalEntries);
 }
 
-export function replaceItemId(queue: Queue, oldItemId: string, itemId: string): Queue {
+export function replaceItemId(queue: QueueState, oldItemId: string, itemId: string): QueueState {
   const oldEntries = queue.entries.filter((entry) => entry.itemId === oldItemId);
   if (oldEntries.length === 0) return queue;
   const newEntries = new Map(oldEntries.map((entry) => [entry, { ...entry, itemId }]));
@@ -121,24 +119,4 @@ export function replaceItemId(queue: Queue, oldItemId: string, itemId: string): 
     ...editBothOrders(queue, (entries) => entries.map((entry) => newEntries.get(entry) ?? entry)),
     currentIndex: queue.currentIndex,
   };
-}
-
-/** Puts the current entry first, so that every other entry plays once after it. */
-export function shuffleQueue(queue: Queue): Queue {
-  if (queue.originalEntries) return queue;
-  const currentEntry = getCurrentEntry(queue);
-  const entries: QueueEntry[] = [];
-  // The "inside-out" form of the Fisher-Yates shuffle.
-  queue.entries.forEach((entry) => {
-    if (entry === currentEntry) return;
-    const index = Math.floor(Math.random() * (entries.length + 1));
-    entries.push(entries[index] ?? entry);
-    entries[index] = entry;
-  });
-  if (currentEntry) entries.unshift(currentEntry);
-  return replaceOrders(queue, entries, queue.entries);
-}
-
-export function unshuffleQueue(queue: Queue): Queue {
-  return queue.originalEntries ? replaceOrders(queue, queue.originalEntries, null) : queue;
 }

@@ -1,90 +1,77 @@
-import { ITEM_REFERENCE_COLUMNS, JOIN_EXISTING_ITEM, type ItemReference } from '../../context';
-import { buildPlaceholders, splitIntoChunks } from '../../database';
 import type { SqlDatabase, SqlStatement } from '../../platform';
+import type { QueueEntry } from '../PlaybackState';
 
-export interface QueueRow extends ItemReference {
-  entryId: number;
-  position: number;
-  originalPosition: number;
-}
-
-export type QueueOrderColumn = 'position' | 'originalPosition';
-
-/** Where playback continues after a launch. */
-interface QueueCursor {
+/** Where playback continues after a launch, and which pages hold the queue. */
+export interface QueueCursor {
   entryId: number;
   positionMs: number;
   contextTitle: string;
+  hasEnded: boolean;
+  /** The current entry and its neighbors, which can play before any page has been read. */
+  nearbyEntries: readonly QueueEntry[];
+  /** The pages of the playing order, which hold entries. */
+  pageKeys: string[];
+  /** The pages of the order before shuffling, which hold entry ids. Empty while shuffle is off. */
+  originalPageKeys: string[];
 }
 
-const COLUMNS = 'entryId, position, originalPosition';
-/** Four parameters per row stay under the limit of 999. */
-const ROWS_PER_INSERT = 125;
+type JsonField = 'nearbyEntries' | 'pageKeys' | 'originalPageKeys';
+type CursorRow = Omit<QueueCursor, JsonField | 'hasEnded'> &
+  Record<JsonField, string> & { hasEnded: number };
 
-/** Returns the rows that follow `afterRow`. A deletion between two pages skips no row. */
-export function selectQueueRows(
-  database: SqlDatabase,
-  orderColumn: QueueOrderColumn,
-  { afterRow, limit }: { afterRow?: QueueRow | undefined; limit: number },
-): Promise<QueueRow[]> {
-  return database.query<QueueRow>(
-    `SELECT ${COLUMNS}, ${ITEM_REFERENCE_COLUMNS} FROM queueEntries
-    WHERE (${orderColumn}, entryId) > (?, ?)
-     ORDER BY ${orderColumn}, entryId LIMIT ?`,
-    [afterRow?.[orderColumn] ?? 0, afterRow?.entryId ?? 0, limit],
-  );
-}
+const CURSOR_COLUMNS =
+  'entryId, positionMs, contextTitle, hasEnded, nearbyEntries, pageKeys, originalPageKeys';
 
-function buildUpsert(rows: QueueRow[]): SqlStatement {
+export const DELETE_ALL_PAGES: SqlStatement = { sql: 'DELETE FROM queuePages' };
+
+export async function selectQueueCursor(database: SqlDatabase): Promise<QueueCursor | null> {
+  const [row] = await database.query<CursorRow>(`SELECT ${CURSOR_COLUMNS} FROM queueCursor`);
+  if (!row) return null;
   return {
-    sql: `INSERT OR REPLACE INTO queueEntries (${COLUMNS}, trackId, stationId)
-      WITH entries (${COLUMNS}, itemId) AS (VALUES ${rows.map(() => '(?, ?, ?, ?)').join(', ')})
-      SELECT ${COLUMNS}, tracks.id, stations.id FROM entries ${JOIN_EXISTING_ITEM}`,
-    parameters: rows.flatMap((row) => [
-      row.entryId,
-      row.position,
-      row.originalPosition,
-
-      row.itemId,
-    ]),
+    ...row,
+    hasEnded: row.hasEnded === 1,
+    nearbyEntries: JSON.parse(row.nearbyEntries) as QueueEntry[],
+    pageKeys: JSON.parse(row.pageKeys) as string[],
+    originalPageKeys: JSON.parse(row.originalPageKeys) as string[],
   };
 }
 
-export function upsertQueueRows(database: SqlDatabase, rows: QueueRow[]): Promise<void> {
-  return database.executeBatch(splitIntoChunks(rows, ROWS_PER_INSERT).map(buildUpsert));
-}
-
-/** Accepts at most 999 `entryIds`. */
-export function deleteQueueRows(database: SqlDatabase, entryIds: number[]): Promise<void> {
-  const sql = `DELETE FROM queueEntries WHERE entryId IN (${buildPlaceholders(entryIds)})`;
-  return database.executeBatch([{ sql, parameters: entryIds }]);
-}
-
-export function deleteQueue(database: SqlDatabase): Promise<void> {
-  return database.executeBatch([
-    { sql: 'DELETE FROM queueEntries' },
-    { sql: 'DELETE FROM queueCursor' },
-  ]);
-}
-
-/** Falls back to the start of the queue when the cursor's entry no longer exists. */
-export async function selectQueueCursor(
+export async function selectQueuePage<Value extends QueueEntry | number>(
   database: SqlDatabase,
-): Promise<(QueueCursor & ItemReference) | null> {
-  const [cursor] = await database.query<QueueCursor & ItemReference>(
-    `SELECT entryId, positionMs, contextTitle, ${ITEM_REFERENCE_COLUMNS}
-     FROM queueCursor CROSS JOIN queueEntries USING (entryId)`,
+  pageKey: string,
+): Promise<Value[]> {
+  const [row] = await database.query<{ content: string }>(
+    'SELECT content FROM queuePages WHERE pageKey = ?',
+    [pageKey],
   );
-  if (cursor) return cursor;
-  const [firstRow] = await selectQueueRows(database, 'position', { limit: 1 });
-  return firstRow ? { ...firstRow, positionMs: 0, contextTitle: '' } : null;
+  return JSON.parse(row?.content ?? '[]') as Value[];
 }
 
-export function upsertQueueCursor(database: SqlDatabase, cursor: QueueCursor): Promise<void> {
-  return database.executeBatch([
-    {
-      sql: 'INSERT OR REPLACE INTO queueCursor (id, entryId, positionMs, contextTitle) VALUES (1, ?, ?, ?)',
-      parameters: [cursor.entryId, Math.round(cursor.positionMs), cursor.contextTitle],
-    },
-  ]);
+export function buildCursorUpsert(cursor: QueueCursor): SqlStatement {
+  return {
+    sql: `INSERT OR REPLACE INTO queueCursor (id, ${CURSOR_COLUMNS}) VALUES (1, ?, ?, ?, ?, ?, ?, ?)`,
+    parameters: [
+      cursor.entryId,
+      Math.round(cursor.positionMs),
+      cursor.contextTitle,
+      Number(cursor.hasEnded),
+      JSON.stringify(cursor.nearbyEntries),
+      JSON.stringify(cursor.pageKeys),
+      JSON.stringify(cursor.originalPageKeys),
+    ],
+  };
+}
+
+export function buildPageUpsert(
+  pageKey: string,
+  values: readonly (QueueEntry | number)[],
+): SqlStatement {
+  return {
+    sql: 'INSERT OR REPLACE INTO queuePages (pageKey, content) VALUES (?, ?)',
+    parameters: [pageKey, JSON.stringify(values)],
+  };
+}
+
+export function buildPageDeletion(pageKey: string): SqlStatement {
+  return { sql: 'DELETE FROM queuePages WHERE pageKey = ?', parameters: [pageKey] };
 }

@@ -1,141 +1,113 @@
-import { splitIntoChunks } from '../../database';
+import pLimit from 'p-limit';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { SqlStatement } from '../../platform';
+import type { CoreContext } from '../../context';
 import { throwIfAborted } from '../../errors';
-import type { SqlDatabase } from '../../platform';
-import { yieldToEventLoop } from '../../scheduling';
-import type { QueueEntry } from '../PlaybackState';
-import { assignPositions } from './assignPositions';
-import { EMPTY_QUEUE, QUEUE_PAGE_SIZE, type Queue } from './Queue';
+import type { QueueEntry, QueueState } from '../PlaybackState';
+import { EMPTY_QUEUE, getCurrentEntry } from './queueNavigation';
+import { buildPageChanges, type OrderName, type PageMap } from './queuePages';
 import {
-  deleteQueue,
-  deleteQueueRows,
-  selectQueueRows,
-  upsertQueueRows,
-  type QueueOrderColumn,
-  type QueueRow,
+  buildCursorUpsert,
+  DELETE_ALL_PAGES,
+  selectQueuePage,
+  type QueueCursor,
 } from './queueRepository';
 
-const ENTRIES_PER_STEP = 10_000;
+/** More skips than a user can make while the pages are read. */
+const NEARBY_ENTRY_COUNT = 15;
+const ORDER_NAMES: OrderName[] = ['entries', 'originalEntries'];
 
-type QueueOrders = Pick<Queue, 'entries' | 'originalEntries'>;
+export type QueueOrders = Pick<QueueState, OrderName>;
 
-/** What the `queueEntries` table holds. */
+/** What the `queuePages` table holds. */
 interface Snapshot {
   orders: QueueOrders;
-  positions: Map<QueueEntry, number>;
-  originalPositions: Map<QueueEntry, number>;
+  pages: Record<OrderName, PageMap>;
 }
 
 export interface QueueStorage {
-  readEntries: (isShuffled: boolean, signal: AbortSignal) => Promise<QueueOrders>;
-  /** Writes only the rows that changed. Calls must not overlap. */
-  writeEntries: (orders: QueueOrders) => Promise<void>;
+  readOrders: (cursor: QueueCursor, signal: AbortSignal) => Promise<QueueOrders>;
+  /** Saves in the background, in one transaction. A later call supersedes one that still waits. */
+  saveQueue: (queue: QueueState, positionMs: number) => void;
 }
 
-function createSnapshot(): Snapshot {
-  return { orders: EMPTY_QUEUE, positions: new Map(), originalPositions: new Map() };
+function createEmptySnapshot(): Snapshot {
+  return { orders: EMPTY_QUEUE, pages: { entries: new Map(), originalEntries: new Map() } };
 }
 
-/** Building a set of 50,000 entries in one step would block for several frames. */
-async function buildEntrySet(entries: readonly QueueEntry[]): Promise<Set<QueueEntry>> {
-  const entrySet = new Set<QueueEntry>();
-  for (const slice of splitIntoChunks(entries, ENTRIES_PER_STEP)) {
-    for (const entry of slice) entrySet.add(entry);
-    await yieldToEventLoop();
-  }
-  return entrySet;
+function buildCursor(queue: QueueState, positionMs: number, pages: Snapshot['pages']): QueueCursor {
+  const { entries, currentIndex, contextTitle, hasEnded } = queue;
+  return {
+    positionMs,
+    contextTitle,
+    hasEnded,
+    entryId: getCurrentEntry(queue)?.entryId ?? 0,
+    nearbyEntries: entries.slice(
+      Math.max(0, currentIndex - NEARBY_ENTRY_COUNT),
+      currentIndex + NEARBY_ENTRY_COUNT + 1,
+    ),
+    pageKeys: [...pages.entries.keys()],
+    originalPageKeys: [...pages.originalEntries.keys()],
+  };
 }
 
-export function createQueueStorage(database: SqlDatabase): QueueStorage {
-  /** Null while the table's content is unknown: before it is read, and after a failed write. */
-  let savedSnapshot: Snapshot | null = null;
+export function createQueueStorage({ database, events }: CoreContext): QueueStorage {
+  const runSerially = pLimit(1);
+  /** Null until the table has been read or written. */
+  let snapshot: Snapshot | null = null;
+  let savedCursorParameters: SqlStatement['parameters'];
+  let hasLastSaveFailed = false;
 
-  async function readRows(
-    orderColumn: QueueOrderColumn,
-    signal: AbortSignal,
-    onRow: (row: QueueRow) => void,
-  ): Promise<void> {
-    let rows: QueueRow[] = [];
-    do {
-      rows = await selectQueueRows(database, orderColumn, {
-        afterRow: rows.at(-1),
-        limit: QUEUE_PAGE_SIZE,
-      });
-      throwIfAborted(signal);
-      rows.forEach(onRow);
-    } while (rows.length === QUEUE_PAGE_SIZE);
-  }
-
-  async function readEntries(isShuffled: boolean, signal: AbortSignal): Promise<QueueOrders> {
-    const snapshot = createSnapshot();
+  async function readOrders(cursor: QueueCursor, signal: AbortSignal): Promise<QueueOrders> {
+    const { pages } = createEmptySnapshot();
     const entriesById = new Map<number, QueueEntry>();
-    await readRows('position', signal, (row) => {
-      const entry = { entryId: row.entryId, itemType: row.itemType, itemId: row.itemId };
-      entriesById.set(entry.entryId, entry);
-      snapshot.positions.set(entry, row.position);
-      snapshot.originalPositions.set(entry, row.originalPosition);
-    });
-    const originalEntries: QueueEntry[] | null = isShuffled ? [] : null;
-    if (originalEntries) {
-      await readRows('originalPosition', signal, ({ entryId }) => {
-        const entry = entriesById.get(entryId);
-        if (entry) originalEntries.push(entry);
-      });
+    const originalEntries: QueueEntry[] = [];
+    for (const key of cursor.pageKeys) {
+      const page = await selectQueuePage<QueueEntry>(database, key);
+      throwIfAborted(signal);
+      page.forEach((entry) => entriesById.set(entry.entryId, entry));
+      pages.entries.set(key, page);
     }
-    savedSnapshot = {
-      ...snapshot,
-      orders: { entries: [...entriesById.values()], originalEntries },
+    for (const key of cursor.originalPageKeys) {
+      const entryIds = await selectQueuePage<number>(database, key);
+      throwIfAborted(signal);
+      const page = entryIds.flatMap((entryId) => entriesById.get(entryId) ?? []);
+      originalEntries.push(...page);
+      pages.originalEntries.set(key, page);
+    }
+    const orders = {
+      entries: [...entriesById.values()],
+      originalEntries: originalEntries.length > 0 ? originalEntries : null,
     };
-    return savedSnapshot.orders;
+    snapshot = { orders, pages };
+    savedCursorParameters = buildCursorUpsert(cursor).parameters;
+    return orders;
   }
 
-  /** Deletes the rows that are not among `entries`, and returns the snapshot of the others. */
-  async function deleteOtherRows(
-    snapshot: Snapshot,
-    entries: readonly QueueEntry[],
-  ): Promise<Snapshot> {
-    if (!entries.some((entry) => snapshot.positions.has(entry))) {
-      await deleteQueue(database);
-      return createSnapshot();
+  async function writeQueue(queue: QueueState, positionMs: number): Promise<void> {
+    const statements = snapshot ? [] : [DELETE_ALL_PAGES];
+    const saved = snapshot ?? createEmptySnapshot();
+    const pages = { ...saved.pages };
+    for (const orderName of ORDER_NAMES.filter((name) => queue[name] !== saved.orders[name])) {
+      const changes = await buildPageChanges(orderName, queue[orderName] ?? [], pages[orderName]);
+      pages[orderName] = changes.pages;
+      statements.push(...changes.statements);
     }
-    const keptEntries = await buildEntrySet(entries);
-    const removedEntries = snapshot.orders.entries.filter((entry) => !keptEntries.has(entry));
-    for (const page of splitIntoChunks(removedEntries)) {
-      await deleteQueueRows(
-        database,
-        page.map((entry) => entry.entryId),
-      );
-      for (const entry of page) {
-        snapshot.positions.delete(entry);
-        snapshot.originalPositions.delete(entry);
-      }
-    }
-    return snapshot;
+    const cursorUpsert = buildCursorUpsert(buildCursor(queue, positionMs, pages));
+    if (!shallow(cursorUpsert.parameters, savedCursorParameters)) statements.push(cursorUpsert);
+    await database.executeBatch(statements);
+    savedCursorParameters = cursorUpsert.parameters;
+    snapshot = { orders: queue, pages };
+    hasLastSaveFailed = false;
   }
 
-  async function writeEntries(orders: QueueOrders): Promise<void> {
-    const { entries, originalEntries } = orders;
-    if (savedSnapshot?.orders.entries === entries) return;
-    const previousSnapshot = savedSnapshot ?? createSnapshot();
-    savedSnapshot = null;
-
-    await yieldToEventLoop();
-    const { positions, originalPositions } = await deleteOtherRows(previousSnapshot, entries);
-    await yieldToEventLoop();
-    const movedEntries = assignPositions(entries, positions);
-    await yieldToEventLoop();
-    const movedOriginalEntries = assignPositions(originalEntries ?? entries, originalPositions);
-    await yieldToEventLoop();
-    const changedEntries = [...(await buildEntrySet(movedEntries.concat(movedOriginalEntries)))];
-    for (const page of splitIntoChunks(changedEntries, QUEUE_PAGE_SIZE)) {
-      const rows = page.map((entry) => ({
-        position: positions.get(entry) ?? 0,
-        originalPosition: originalPositions.get(entry) ?? 0,
-        ...entry,
-      }));
-      await upsertQueueRows(database, rows);
-    }
-    savedSnapshot = { orders, positions, originalPositions };
+  function saveQueue(queue: QueueState, positionMs: number): void {
+    runSerially.clearQueue();
+    runSerially(writeQueue, queue, positionMs).catch((error: unknown) => {
+      if (!hasLastSaveFailed) events.emit('backgroundFailure', error);
+      hasLastSaveFailed = true;
+    });
   }
 
-  return { readEntries, writeEntries };
+  return { readOrders, saveQueue };
 }

@@ -1,23 +1,54 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import type { ItemReference } from '../../context';
 import { selectItems } from '../../items';
-import { selectTrack, type Track } from '../../library';
+import { selectTrack, selectTrackFiles, type Track, type TrackFile } from '../../library';
 import type { SqlDatabase } from '../../platform';
 import type { Station } from '../../radio';
 
-/** A `LibraryItem` whose track also has the fields that locate and route its file. */
+/** A track stands for its own file when it has only one. */
+export type PlayableFile = Track | TrackFile;
+
+export interface PlaybackTrack {
+  itemType: 'track';
+  itemId: string;
+  track: Track;
+  /** The preferred file is first. */
+  files: PlayableFile[];
+}
+
+/** A `LibraryItem` whose track also has the fields that locate and route its files. */
 export type PlaybackItem =
-  | { itemType: 'track'; itemId: string; track: Track }
-  | { itemType: 'station'; itemId: string; station: Station };
+  PlaybackTrack | { itemType: 'station'; itemId: string; station: Station };
 
 /** Resolves with null when the item no longer exists. */
 export async function readPlaybackItem(
   database: SqlDatabase,
   reference: ItemReference,
 ): Promise<PlaybackItem | null> {
-  if (reference.itemType === 'track') {
-    const track = await selectTrack(database, reference.itemId);
-    return track && { itemType: 'track', itemId: track.id, track };
+  if (reference.itemType === 'station') {
+    const [item] = await selectItems(database, [reference]);
+    return item?.itemType === 'station' ? item : null;
   }
-  const [item] = await selectItems(database, [reference]);
-  return item?.itemType === 'station' ? item : null;
+  const track = await selectTrack(database, reference.itemId);
+  if (!track) return null;
+  const hasOneFile = track.alternateSourceIds.length === 0;
+  const files = hasOneFile ? [track] : await selectTrackFiles(database, track.id);
+  return { itemType: 'track', itemId: track.id, track, files };
+}
+
+/** `alternateSourceIds` is a new array in each read, and `files` holds the same information. */
+function listRows(item: PlaybackItem): object[] {
+  if (item.itemType === 'station') return [item.station];
+  return [{ ...item.track, alternateSourceIds: item.files.length }, ...item.files];
+}
+
+/** Returns `previousItem` if it equals `item`, so that a reread without a change has no effect. */
+export function reuseEqualItem(
+  previousItem: PlaybackItem | null,
+  item: PlaybackItem,
+): PlaybackItem {
+  if (!previousItem) return item;
+  const previousRows = listRows(previousItem);
+  const isEqual = listRows(item).every((row, index) => shallow(row, previousRows[index]));
+  return isEqual ? previousItem : item;
 }

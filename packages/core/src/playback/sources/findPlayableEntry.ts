@@ -1,23 +1,24 @@
-import { getStreamingError, getTrackUnavailability } from '../../items';
+import { getStreamingError, getTrackUnavailability, type Availability } from '../../items';
 import {
   filterTrackIdsByLocation,
   selectTrackIdsByLocation,
   type TrackLocation,
 } from '../../library';
-import type { PlaybackDependencies } from '../PlaybackContext';
+import type { SqlDatabase } from '../../platform';
 import type { QueueEntry } from '../PlaybackState';
 
 /** These are looked up by id. For the others, one pass over the library is faster. */
 const NEAR_CANDIDATE_COUNT = 200;
 
-/** Resolves with the first of `candidates` that can play now. */
+/** Resolves with the first of `candidates` that can play under `availability`. */
 export async function findPlayableEntry(
-  { database, availability }: PlaybackDependencies,
+  database: SqlDatabase,
+  availability: Availability,
   candidates: readonly QueueEntry[],
 ): Promise<QueueEntry | null> {
-  const canPlayStations = getStreamingError(availability.getState()) === null;
+  const canPlayStations = getStreamingError(availability) === null;
   const isPlayable = (location: TrackLocation): boolean =>
-    getTrackUnavailability(location, availability.getState()) === null;
+    getTrackUnavailability(location, availability) === null;
 
   function findEntry(
     entries: readonly QueueEntry[],

@@ -1,11 +1,18 @@
 import type { LibraryItem } from '../../items';
 import type { FileStorage, PlayerMetadata } from '../../platform';
 
+/** What the lock screen is made from. */
+export interface LockScreenContent {
+  item: LibraryItem;
+  streamTitle: string | null;
+  /** Replaces the artist. */
+  waitLabel: string | null;
+}
+
 /** A station shows its stream title above its name, as a track shows its title above its artist. */
 export function buildPlayerMetadata(
   fileStorage: FileStorage,
-  item: LibraryItem,
-  streamTitle: string | null,
+  { item, streamTitle, waitLabel }: LockScreenContent,
 ): PlayerMetadata {
   if (item.itemType === 'station') {
     const { name } = item.station;
@@ -18,6 +25,12 @@ export function buildPlayerMetadata(
     };
   }
   const { title, artist, albumTitle, artworkPath, durationMs } = item.track;
-  const artworkUri = artworkPath === null ? null : fileStorage.getUri(artworkPath);
-  return { title, artist, album: albumTitle, artworkUri, durationMs };
+  return {
+    title,
+    artist: waitLabel ?? artist,
+    album: albumTitle,
+    artworkUri: artworkPath === null ? null : fileStorage.getUri(artworkPath),
+    // A timeline would show the silence of the wait as progress of the song.
+    durationMs: waitLabel === null ? durationMs : null,
+  };
 }

@@ -1,7 +1,7 @@
 import type { SqlStatement } from '../../platform';
 
 /** Every table with a `trackId` that a merge moves. `trackMerge.test.ts` checks this list. */
-const MOVED_TABLES = ['trackFiles', 'trackLyrics', 'playlistItems', 'playEvents', 'queueEntries'];
+const MOVED_TABLES = ['trackFiles', 'trackLyrics', 'playlistItems', 'playEvents'];
 
 /** Gives `keptId` the files, links, favorite and play count of `droppedId`, which is deleted. */
 export function buildTrackMerge(droppedId: string, keptId: string): SqlStatement[] {

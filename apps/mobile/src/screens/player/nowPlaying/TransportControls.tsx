@@ -1,3 +1,4 @@
+import { isQueueShuffled } from '@linnet/core/playback';
 import type { RepeatMode } from '@linnet/core/settings';
 import type { LucideIcon } from 'lucide-react-native';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -9,6 +10,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/ui/IconButton';
 import { useCore } from '../../../stores/useCore';
+import { useQueue } from '../../../stores/usePlayback';
 import { useSettings } from '../../../stores/useSettings';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 import { spacing } from '../../../theme/tokens';
@@ -39,7 +41,7 @@ function ModeButton({ isActive, ...buttonProps }: ModeButtonProps): ReactNode {
 export function TransportControls(): ReactNode {
   const { playback } = useCore();
   const styles = useStyles();
-  const isShuffled = useSettings((settings) => settings.shuffle);
+  const isShuffled = useQueue(isQueueShuffled);
   const repeatMode = useSettings((settings) => settings.repeat);
   const skipProps = { size: 30, isFilled: true, style: styles.skip };
 

@@ -26,7 +26,7 @@ function QueueHeader({ upcomingCount }: { upcomingCount: number }): ReactNode {
   const { playback } = useCore();
 
   function clearUpcoming(): void {
-    const undoClear = playback.clearUpcoming();
+    const undoClear = playback.clearOtherEntries();
     showToast('Queue cleared', { action: { label: 'Undo', onPress: undoClear } });
   }
 
@@ -79,7 +79,7 @@ export function QueueSheet(): ReactNode {
               <UpcomingRow entry={entry} upcomingEntries={upcomingEntries} index={index} />
             )}
             onMove={(fromIndex, toIndex) =>
-              playback.moveEntry(nextIndex + fromIndex, nextIndex + toIndex)
+              playback.moveEntry(upcomingEntries[fromIndex]?.entryId ?? 0, nextIndex + toIndex)
             }
           />
         </View>

@@ -1,0 +1,12 @@
+import type { CoreContext } from '../context';
+import type { Availability } from '../items';
+import type { ReadonlyStore } from '../platform';
+import type { RadioService } from '../radio';
+import type { GetSource, ServerService } from '../sources';
+
+export interface PlaybackDependencies extends CoreContext {
+  availability: ReadonlyStore<Availability>;
+  getSource: GetSource;
+  servers: ServerService;
+  radio: Pick<RadioService, 'resolveStream'>;
+}

@@ -1,0 +1,12 @@
+import { LinnetError, type ErrorCode } from '../errors';
+import type { LibraryItem } from '../items';
+
+/** Reported as a `backgroundFailure` for the first of consecutive entries that cannot play. */
+export class SkippedItemError extends LinnetError {
+  readonly item: LibraryItem;
+
+  constructor(code: ErrorCode, item: LibraryItem) {
+    super(code, `itemId ${item.itemId} cannot be played`);
+    this.item = item;
+  }
+}

@@ -1,0 +1,52 @@
+import { ITEM_REFERENCE_COLUMNS, JOIN_EXISTING_ITEM, type ItemReference } from '../../context';
+import type { SqlDatabase } from '../../platform';
+
+interface PlayEvent extends ItemReference {
+  id: number;
+  playedAt: string;
+}
+
+const MAX_PLAY_EVENTS = 100;
+
+/** Also counts the play of a track, and deletes the oldest events beyond `MAX_PLAY_EVENTS`. */
+export function insertPlayEvent(
+  database: SqlDatabase,
+  { itemId }: ItemReference,
+  playedAt: string,
+): Promise<void> {
+  return database.executeBatch([
+    {
+      sql: `INSERT INTO playEvents (playedAt, trackId, stationId)
+        SELECT ?, tracks.id, stations.id FROM (SELECT ? AS itemId) ${JOIN_EXISTING_ITEM}`,
+      parameters: [playedAt, itemId],
+    },
+    {
+      sql: `INSERT INTO trackStats (lastPlayedAt, trackId, playCount)
+        SELECT ?, id, 1 FROM tracks WHERE id = ?
+        ON CONFLICT (trackId) DO UPDATE
+        SET playCount = playCount + 1, lastPlayedAt = excluded.lastPlayedAt`,
+      parameters: [playedAt, itemId],
+    },
+    {
+      sql: `DELETE FROM playEvents
+            WHERE id NOT IN (SELECT id FROM playEvents ORDER BY id DESC LIMIT ${MAX_PLAY_EVENTS})`,
+    },
+  ]);
+}
+
+/** Returns the newest event first. */
+export function selectPlayEvents(database: SqlDatabase): Promise<PlayEvent[]> {
+  return database.query<PlayEvent>(
+    `SELECT id, playedAt, ${ITEM_REFERENCE_COLUMNS} FROM playEvents ORDER BY id DESC`,
+  );
+}
+
+export function deletePlayEvent(database: SqlDatabase, playId: number): Promise<void> {
+  return database.executeBatch([
+    { sql: 'DELETE FROM playEvents WHERE id = ?', parameters: [playId] },
+  ]);
+}
+
+export function deleteAllPlayEvents(database: SqlDatabase): Promise<void> {
+  return database.executeBatch([{ sql: 'DELETE FROM playEvents' }]);
+}

@@ -1,0 +1,99 @@
+import { isPlayRequested } from '../PlaybackState';
+import {
+  findEntryIndex,
+  getAdjacentIndex,
+  getCurrentEntry,
+  getFollowingIndex,
+  isTrackCurrent,
+  type Direction,
+} from '../queue/queueNavigation';
+import { INITIAL_RECOVERY, type MachineState } from './MachineState';
+import type { EventHandlers } from './PlaybackEvent';
+import {
+  addEffect,
+  changeSettings,
+  loadEntry,
+  pausePlayback,
+  replaceSource,
+  startEntry,
+} from './transitions';
+
+/** Previous restarts a track that has played for longer than this. */
+const RESTART_THRESHOLD_MS = 3000;
+
+/** iOS closes the media proxy's listener during suspension, which breaks the loaded items. */
+function checkProxy(state: MachineState): MachineState {
+  const { source, nextSource } = state;
+  if (!source || !(source.isProxied || nextSource?.isProxied)) return state;
+  return addEffect(state, { type: 'checkProxy', loadId: source.loadId });
+}
+
+/** A null `index` is the end of the queue, which returns to the first entry and pauses. */
+function changeTrack(
+  state: MachineState,
+  index: number | null,
+  { direction, shouldPlay }: { direction: Direction; shouldPlay: boolean },
+): MachineState {
+  const { sleepEndOfTrack } = state.settings;
+  const nextState = startEntry(
+    sleepEndOfTrack ? changeSettings(state, { sleepEndOfTrack: false }) : state,
+    index ?? 0,
+    { trigger: 'advance', direction, shouldPlay: shouldPlay && index !== null && !sleepEndOfTrack },
+  );
+  return { ...nextState, queue: { ...nextState.queue, hasEnded: index === null } };
+}
+
+/** Continues after a track that played to its end. */
+export function advanceQueue(state: MachineState): MachineState {
+  if (state.queueJob) return { ...state, loadStep: { type: 'awaitQueue' } };
+  const index = getFollowingIndex(state.queue, state.settings.repeat);
+  return changeTrack(state, index, { direction: 'forward', shouldPlay: isPlayRequested(state) });
+}
+
+export function resumePlayback(state: MachineState): MachineState {
+  const { source, status } = state;
+  if (!getCurrentEntry(state.queue)) return state;
+  if (isPlayRequested({ status })) {
+    // Android suspends the player during an interruption without reporting a pause.
+    const loadId = source?.loadId;
+    if (loadId === undefined) return state;
+    return addEffect(state, { type: 'commandPlayer', command: { type: 'play', loadId } });
+  }
+  const queue = state.queue.hasEnded ? { ...state.queue, hasEnded: false } : state.queue;
+  const nextState = { ...state, queue, errorCode: null };
+  return source
+    ? checkProxy({ ...nextState, status: state.isBuffering ? 'buffering' : 'playing' })
+    : loadEntry({ ...nextState, status: 'buffering', recovery: INITIAL_RECOVERY });
+}
+
+function seekTo(state: MachineState, requestedPositionMs: number): MachineState {
+  if (!isTrackCurrent(state.queue) || !Number.isFinite(requestedPositionMs)) return state;
+  const maxPositionMs = state.progress.durationMs || Infinity;
+  const positionMs = Math.min(Math.max(0, requestedPositionMs), maxPositionMs);
+  const nextState = { ...state, progress: { ...state.progress, positionMs } };
+  if (!state.source) return nextState;
+  return addEffect(nextState, { type: 'commandPlayer', command: { type: 'seek', positionMs } });
+}
+
+function skipEntry(state: MachineState, direction: Direction): MachineState {
+  const index = getAdjacentIndex(state.queue, direction, state.settings.repeat);
+  const isPastStart =
+    isTrackCurrent(state.queue) && state.progress.positionMs > RESTART_THRESHOLD_MS;
+  if (direction === 'backward' && (isPastStart || index === null)) return seekTo(state, 0);
+  return changeTrack(state, index, { direction, shouldPlay: true });
+}
+
+export const TRANSPORT_HANDLERS = {
+  play: resumePlayback,
+  pause: pausePlayback,
+  skip: (state, { direction }) => skipEntry(state, direction),
+  seek: (state, { positionMs }) => seekTo(state, positionMs),
+  setRepeat: (state, { repeat }) => changeSettings(state, { repeat }),
+  playEntry(state, { entryId }) {
+    const index = findEntryIndex(state.queue, entryId);
+    return index === -1 ? state : startEntry(state, index, { shouldPlay: true });
+  },
+  enteredForeground: checkProxy,
+  proxyRestarted: (state, { loadId }) =>
+    state.source?.loadId === loadId ? replaceSource(state) : state,
+} satisfies Partial<EventHandlers>;

@@ -1,0 +1,111 @@
+import type { ItemReference } from '../context';
+import { LinnetError } from '../errors';
+import type { PlayableList } from '../items';
+import type { RepeatMode, SettingsService } from '../settings';
+import type { DispatchEvent } from './runner/effectRunner';
+
+const MAX_SLEEP_MINUTES = 180;
+const MS_PER_MINUTE = 60_000;
+
+/** Does nothing after a later removal, or after the queue was replaced. */
+type UndoRemoval = () => void;
+
+/** Commands return at once. Their failures appear in `store` or as `backgroundFailure` events. */
+export interface PlaybackCommands {
+  play: () => void;
+  pause: () => void;
+  skipToNext: () => void;
+  skipToPrevious: () => void;
+  seekTo: (positionMs: number) => void;
+  playEntry: (entryId: number) => void;
+  setRepeat: (mode: RepeatMode) => void;
+  /** Also applies to the lists that `playListFrom` starts later. */
+  setShuffle: (isShuffled: boolean) => void;
+
+  /**
+   * Replaces the queue with `list`, starts at `startIndex`, and follows the shuffle setting. Pass
+   * the tapped `startItem`, because a running scan can shift the rows before the screen shows it.
+   */
+  playListFrom: (list: PlayableList, startIndex: number, startItem?: ItemReference) => void;
+  /** Replaces the queue with `list`. Its shuffle ends with it, and in order it turns shuffle off. */
+  playList: (list: PlayableList, options: { isShuffled: boolean }) => void;
+  playNext: (items: readonly ItemReference[]) => void;
+  addToQueue: (items: readonly ItemReference[]) => void;
+  /** `toIndex` refers to `queueStore.entries`. */
+  moveEntry: (entryId: number, toIndex: number) => void;
+  removeEntry: (entryId: number) => UndoRemoval;
+  /** Leaves only the current entry. */
+  clearOtherEntries: () => UndoRemoval;
+  /** Stops playback, empties the queue and cancels the sleep timer. */
+  clearQueue: () => void;
+
+  /** Throws `sleep_duration_invalid` unless `durationMinutes` is an integer from 1 to 180. */
+  startSleepTimer: (durationMinutes: number) => void;
+  /** Pauses at the next track change. Does nothing unless a track is current. */
+  sleepAtEndOfTrack: () => void;
+  cancelSleepTimer: () => void;
+}
+
+function assertSleepDuration(durationMinutes: number): void {
+  const isInRange = durationMinutes >= 1 && durationMinutes <= MAX_SLEEP_MINUTES;
+  if (Number.isInteger(durationMinutes) && isInRange) return;
+  throw new LinnetError(
+    'sleep_duration_invalid',
+    `durationMinutes must be an integer from 1 to ${MAX_SLEEP_MINUTES}, received ${durationMinutes}`,
+  );
+}
+
+function createShuffleSeed(isShuffled: boolean): number | null {
+  return isShuffled ? Math.random() : null;
+}
+
+export function createPlaybackCommands(
+  settings: SettingsService,
+  dispatchEvent: DispatchEvent,
+): PlaybackCommands {
+  let lastRemovalId = 0;
+
+  function dispatchRemoval(
+    event: { type: 'removeEntry'; entryId: number } | { type: 'clearOtherEntries' },
+  ): UndoRemoval {
+    const removalId = ++lastRemovalId;
+    dispatchEvent({ ...event, removalId });
+    return () => dispatchEvent({ type: 'undoRemoval', removalId });
+  }
+
+  return {
+    play: () => dispatchEvent({ type: 'play' }),
+    pause: () => dispatchEvent({ type: 'pause' }),
+    skipToNext: () => dispatchEvent({ type: 'skip', direction: 'forward' }),
+    skipToPrevious: () => dispatchEvent({ type: 'skip', direction: 'backward' }),
+    seekTo: (positionMs) => dispatchEvent({ type: 'seek', positionMs }),
+    playEntry: (entryId) => dispatchEvent({ type: 'playEntry', entryId }),
+    setRepeat: (repeat) => dispatchEvent({ type: 'setRepeat', repeat }),
+    setShuffle: (isShuffled) =>
+      dispatchEvent({ type: 'setShuffle', shuffleSeed: createShuffleSeed(isShuffled) }),
+    playListFrom(list, startIndex, startItem) {
+      const shuffleSeed = createShuffleSeed(settings.store.getState().shuffle);
+      const request = { list, startIndex, shuffleSeed, trigger: 'tap' } as const;
+      dispatchEvent({ type: 'playList', request, startItem: startItem ?? null });
+    },
+    playList(list, { isShuffled }) {
+      if (list.itemCount === 0) return;
+      const startIndex = isShuffled ? Math.floor(Math.random() * list.itemCount) : 0;
+      const shuffleSeed = createShuffleSeed(isShuffled);
+      const request = { list, startIndex, shuffleSeed, trigger: 'listStart' } as const;
+      dispatchEvent({ type: 'playList', request, startItem: null });
+    },
+    playNext: (items) => dispatchEvent({ type: 'addItems', items, isPlayNext: true }),
+    addToQueue: (items) => dispatchEvent({ type: 'addItems', items, isPlayNext: false }),
+    moveEntry: (entryId, toIndex) => dispatchEvent({ type: 'moveEntry', entryId, toIndex }),
+    removeEntry: (entryId) => dispatchRemoval({ type: 'removeEntry', entryId }),
+    clearOtherEntries: () => dispatchRemoval({ type: 'clearOtherEntries' }),
+    clearQueue: () => dispatchEvent({ type: 'clearQueue' }),
+    startSleepTimer(durationMinutes) {
+      assertSleepDuration(durationMinutes);
+      dispatchEvent({ type: 'startSleepTimer', durationMs: durationMinutes * MS_PER_MINUTE });
+    },
+    sleepAtEndOfTrack: () => dispatchEvent({ type: 'sleepAtEndOfTrack' }),
+    cancelSleepTimer: () => dispatchEvent({ type: 'cancelSleepTimer' }),
+  };
+}

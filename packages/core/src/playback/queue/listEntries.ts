@@ -1,0 +1,38 @@
+import type { ItemReference } from '../../context';
+import { throwIfAborted } from '../../errors';
+import type { PlayableList } from '../../items';
+import type { QueueEntry } from '../PlaybackState';
+
+/** Small enough that no page blocks a frame. */
+const ITEMS_PER_PAGE = 1000;
+
+/** The new entries get the ids that follow `lastEntryId`. */
+export function createEntries(items: readonly ItemReference[], lastEntryId: number): QueueEntry[] {
+  return items.map(({ itemType, itemId }, index) => ({
+    entryId: lastEntryId + index + 1,
+    itemType,
+    itemId,
+  }));
+}
+
+/**
+ * Resolves with an entry for each item of `list`. `startEntry` stands for its own item, which a
+ * running scan can have moved or removed since it was read at `startIndex`.
+ */
+export async function readListEntries(
+  list: PlayableList,
+  { startEntry, startIndex }: { startEntry: QueueEntry; startIndex: number },
+  signal: AbortSignal,
+): Promise<QueueEntry[]> {
+  const entries: QueueEntry[] = [];
+  for (let offset = 0; offset < list.itemCount; offset += ITEMS_PER_PAGE) {
+    const items = await list.loadItems({ offset, limit: ITEMS_PER_PAGE });
+    throwIfAborted(signal);
+    entries.push(...createEntries(items, startEntry.entryId + entries.length));
+  }
+  const isStartItem = (item?: ItemReference): boolean => item?.itemId === startEntry.itemId;
+  const index = isStartItem(entries[startIndex]) ? startIndex : entries.findIndex(isStartItem);
+  if (index === -1) entries.unshift(startEntry);
+  else entries[index] = startEntry;
+  return entries;
+}

@@ -1,0 +1,100 @@
+import { getErrorCode } from '../../errors';
+import type { PlaybackEvent } from '../machine/PlaybackEvent';
+import type { JobSlot, PlaybackJob } from '../machine/PlaybackJob';
+import type { PlaybackDependencies } from '../PlaybackDependencies';
+import { readListEntries } from '../queue/listEntries';
+import { listFallbackEntries } from '../queue/queueNavigation';
+import { selectQueueCursor } from '../queue/queueRepository';
+import type { QueueStorage } from '../queue/queueStorage';
+import { findPlayableEntry } from '../sources/findPlayableEntry';
+import { readPlaybackItem } from '../sources/PlaybackItem';
+import { openSource } from '../sources/playbackSource';
+import { waitForReconnectAttempt, waitWithTimeout } from './delays';
+import { detectStall, diagnoseFailure } from './sourceDiagnosis';
+
+export interface RunnerContext extends PlaybackDependencies {
+  queueStorage: QueueStorage;
+}
+
+/** Resolves with the event that reports the outcome of `job`, or with null when there is none. */
+export async function runJob(
+  context: RunnerContext,
+  job: PlaybackJob,
+  signal: AbortSignal,
+): Promise<PlaybackEvent | null> {
+  const { availability, database, queueStorage, servers, services } = context;
+  switch (job.type) {
+    case 'readStartItem': {
+      const [item] = await job.request.list.loadItems({ offset: job.request.startIndex, limit: 1 });
+      return { type: 'startItemRead', item: item ?? null };
+    }
+    case 'readList': {
+      const { list, startIndex } = job.request;
+      const entries = await readListEntries(list, { ...job, startIndex }, signal);
+      return { type: 'queueRead', orders: { entries, originalEntries: null } };
+    }
+    case 'readCursor':
+      return { type: 'cursorRead', cursor: await selectQueueCursor(database) };
+    case 'readSavedQueue':
+      return { type: 'queueRead', orders: await queueStorage.readOrders(job.cursor, signal) };
+    case 'readCurrentItem':
+      return { type: 'currentItemRead', item: await readPlaybackItem(database, job.entry) };
+    case 'readFollowingItem':
+      return { type: 'followingItemRead', item: await readPlaybackItem(database, job.entry) };
+    case 'openSource':
+      return { type: 'sourceOpened', source: await openSource(context, job.request) };
+    case 'openNextSource':
+      return { type: 'nextSourceOpened', source: await openSource(context, job.request) };
+    case 'diagnoseFailure':
+      return {
+        type: 'sourceFailed',
+        errorCode: await diagnoseFailure(context, job.source, signal),
+      };
+    case 'detectStall':
+      return { type: 'sourceFailed', errorCode: await detectStall(context, job.source, signal) };
+    case 'findFallback': {
+      const candidates = listFallbackEntries(job.queue, job.direction, job.repeat).filter(
+        ({ itemId }) => !job.skippedItemIds.includes(itemId),
+      );
+      const entry = await findPlayableEntry(database, availability.getState(), candidates);
+      return { type: 'fallbackFound', entryId: entry?.entryId ?? null };
+    }
+    case 'findLocalEntry': {
+      const candidates = job.queue.entries.slice(job.queue.currentIndex + 1);
+      const offlineAvailability = { ...availability.getState(), isConnected: false };
+      const entry = await findPlayableEntry(database, offlineAvailability, candidates);
+      return entry && { type: 'localEntryFound', entryId: entry.entryId };
+    }
+    case 'awaitServer':
+      await waitWithTimeout(job.delayMs, signal);
+      await servers.checkStatus(job.serverId);
+      return { type: 'retryDue' };
+    case 'awaitPostponedServer':
+      return null;
+    case 'awaitStation':
+      await waitForReconnectAttempt(context, job.attemptCount, signal);
+      return { type: 'retryDue' };
+    case 'awaitDeadline':
+      // A timer can fire before the clock shows its time.
+      while (Date.now() < job.timeMs) await waitWithTimeout(job.timeMs - Date.now(), signal);
+      return { type: 'deadlineReached' };
+    case 'deferSuspension':
+      signal.addEventListener('abort', services.backgroundTasks.beginTask('playback'));
+      return null;
+  }
+}
+
+/** Returns null for work that is repeated, and then reported, when its entry becomes current. */
+export function getJobFailureEvent(slot: JobSlot, error: unknown): PlaybackEvent | null {
+  switch (slot) {
+    case 'queue':
+      return { type: 'queueReadFailed', error };
+    case 'currentItem':
+    case 'load':
+      return { type: 'loadStepFailed', errorCode: getErrorCode(error) };
+    case 'stall':
+      return { type: 'sourceFailed', errorCode: null };
+    default:
+      return null;
+  }
+}
