@@ -4,6 +4,8 @@ import type { LibraryItem } from '@linnet/core/items';
 import type { SqlDatabase } from '@linnet/core/platform';
 import { EMPTY_TAGS, type AudioTags } from '@linnet/core/tags';
 import { seedLibrary } from '../../bench/largeLibrary/seedLibrary';
+import { MS_PER_DAY } from '../../packages/core/src/home/calendarDay';
+import { insertPlayEvent } from '../../packages/core/src/playback/history/historyRepository';
 import { createTestCore, listTracks } from './testCore';
 
 export const FIRST_PAGE = { offset: 0, limit: 60 };
@@ -39,7 +41,12 @@ export async function createSeededCore(tags: Partial<AudioTags>[]) {
     return { itemType: 'station', itemId: station.id };
   }
 
-  return { core, database, relaunchCore, itemsByTitle, updateTrack, addStation };
+  function recordPlay(title: string, { daysAgo = 0 } = {}) {
+    const playedAt = new Date(Date.now() - daysAgo * MS_PER_DAY).toISOString();
+    return insertPlayEvent(database, itemsByTitle[title], playedAt);
+  }
+
+  return { core, database, relaunchCore, itemsByTitle, updateTrack, addStation, recordPlay };
 }
 
 /** Returns the title of each track and the name of each station. */

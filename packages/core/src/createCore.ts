@@ -3,6 +3,12 @@ import { createStore } from 'zustand/vanilla';
 import { getChangedTopics, type CoreContext, type CoreEvents } from './context';
 import { createWriteQueue, migrateDatabase } from './database';
 import {
+  createHomeService,
+  createSearchService,
+  type HomeService,
+  type SearchService,
+} from './home';
+import {
   createAvailabilityStore,
   createItemService,
   type Availability,
@@ -60,6 +66,7 @@ export interface Core extends Omit<CoreContext, 'database'> {
   downloads: DownloadService;
   folders: FolderService;
   genres: CategoryService;
+  home: HomeService;
   items: ItemService;
   library: LibraryService;
   playback: PlaybackService;
@@ -69,6 +76,7 @@ export interface Core extends Omit<CoreContext, 'database'> {
   remoteBrowser: RemoteBrowser;
   roots: RootService;
   scanner: ScannerService;
+  search: SearchService;
   servers: ServerService;
   /** Runs the launch work that no screen waits for. A failure becomes a `backgroundFailure` event. */
   runLaunchTasks: () => Promise<void>;
@@ -173,6 +181,8 @@ export async function createCore(
     composers: createCategoryService(context, COMPOSER_SCHEMA),
     directories: createDirectoryService(context),
     genres: createCategoryService(context, GENRE_SCHEMA),
+    home: createHomeService({ ...context, availability, radio }),
+    search: createSearchService(context),
     items: createItemService(context),
     library: createLibraryService(context),
     playlists: createPlaylistService(context),

@@ -19,4 +19,5 @@ export {
   type SqlRow,
 } from './sqlBuilders';
 export { countRows, queryByValues, queryInChunks } from './sqlQueries';
+export { IS_LIBRARY_TRACK_ON_DEVICE } from './version2/homeTables';
 export { createWriteQueue, type Database } from './writeQueue';

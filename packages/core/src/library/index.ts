@@ -1,8 +1,13 @@
 export { UNKNOWN_ALBUM, VARIOUS_ARTISTS, type Album, type AlbumDetail } from './albums/Album';
+export { ALBUM_COLUMNS, defineAlbumList, defineAlbumTrackList } from './albums/albumRepository';
 export type { ArtistDetail, ArtistSummary } from './artists/Artist';
+export { defineArtistList, selectArtistDetail } from './artists/artistRepository';
+export { IS_AUDIOBOOK } from './audiobooks';
+export type { Category, CategorySchema } from './categories/Category';
+export { defineCategoryList, selectListCategories } from './categories/categoryRepository';
 export { createCategoryService, type CategoryService } from './categories/categoryService';
-export { COMPOSER_SCHEMA } from './categories/composers';
-export { GENRE_SCHEMA } from './categories/genres';
+export { COMPOSER_SCHEMA, hasComposers } from './categories/composers';
+export { buildGenreCondition, GENRE_SCHEMA } from './categories/genres';
 export {
   buildSubtreeCondition,
   FILES_WITH_TRACKS,
@@ -12,6 +17,8 @@ export {
 export { createDirectoryService, type DirectoryService } from './directories/directoryService';
 export { createLibraryService, type LibraryService } from './libraryService';
 export { DEFAULT_LIST_QUERY, type ListQuery } from './ListQuery';
+export { selectRankedRows, type MatchList } from './search/rankedList';
+export { rankName } from './search/rankName';
 export {
   UNKNOWN_ARTIST,
   type Track,
@@ -20,7 +27,12 @@ export {
   type TrackSummary,
   type TrackTotals,
 } from './tracks/Track';
-export { TRACK_TOTALS_COLUMNS } from './tracks/trackListRepository';
+export {
+  countTracks,
+  defineTrackList,
+  selectListTrackReferences,
+  TRACK_TOTALS_COLUMNS,
+} from './tracks/trackListRepository';
 export {
   filterTrackIdsByLocation,
   selectTrackIdsByLocation,

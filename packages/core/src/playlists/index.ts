@@ -1,2 +1,3 @@
 export type { Playlist, PlaylistEntry, PlaylistSummary } from './Playlist';
+export { definePlaylistList, selectPlaylist } from './playlistRepository';
 export { createPlaylistService, type PlaylistService } from './playlistService';

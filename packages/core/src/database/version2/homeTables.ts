@@ -1,3 +1,7 @@
+/** A query must repeat this condition exactly to use the index `tracksOnDevice`. */
+export const IS_LIBRARY_TRACK_ON_DEVICE = `isInLibrary = 1
+  AND (sourceType != 'webdav' OR localCopyPath IS NOT NULL OR cachedCopyPath IS NOT NULL)`;
+
 export const HOME_TABLES = [
   // The albums that Rediscover has shown on `dayNumber`. Playing one does not remove it that day.
   `CREATE TABLE rediscoverAlbums (
@@ -10,4 +14,5 @@ export const HOME_TABLES = [
     searchText TEXT NOT NULL
   )`,
   `CREATE INDEX composerCredits ON trackCredits (artistKey) WHERE role = 'composer'`,
+  `CREATE INDEX tracksOnDevice ON tracks (albumId) WHERE ${IS_LIBRARY_TRACK_ON_DEVICE}`,
 ];
