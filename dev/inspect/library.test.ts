@@ -52,6 +52,39 @@ describe('inspect library DIRECTORY', () => {
     expect((await runCommand(args)).tracks).toMatchObject([{ id, path: 'Ebb.flac' }]);
   });
 
+  it('reports the credits of a track', async () => {
+    const { rootPath } = await createTestDirectory({
+      'a.flac': buildFlacFile({ artist: 'Bo feat. Ana', genre: 'Folk; Jazz', composer: 'Cy' }),
+    });
+
+    expect(await runCommand([rootPath])).toMatchObject({
+      tracks: [{ artists: ['Bo', 'Ana'], genres: ['Folk', 'Jazz'], composers: ['Cy'] }],
+      artists: ['Ana', 'Bo'],
+    });
+  });
+
+  it('reports the trackIds of an album in display order', async () => {
+    const { rootPath } = await createTestDirectory({
+      'a.flac': buildFlacFile({ album: 'Tide', tracknumber: 2 }),
+      'b.flac': buildFlacFile({ album: 'Tide', tracknumber: 1 }),
+    });
+
+    const { albums, tracks } = await runCommand([rootPath]);
+
+    expect(albums).toMatchObject([{ trackIds: [tracks[1].id, tracks[0].id] }]);
+  });
+
+  it('reports only the tracks that --search finds', async () => {
+    const { rootPath } = await createTestDirectory({
+      ...FILES,
+      'b.flac': buildFlacFile({ title: "Don't Stop" }),
+    });
+
+    const { tracks } = await runCommand([rootPath, '--search', 'dont stop']);
+
+    expect(tracks).toMatchObject([{ path: 'b.flac' }]);
+  });
+
   it('names an unreadable file on standard error', async () => {
     const { rootPath } = await createTestDirectory({ 'a.mp3': '' });
     const printError = vi.spyOn(console, 'error').mockImplementationOnce(() => undefined);
@@ -103,6 +136,17 @@ describe('inspect library URL', () => {
     server.deletePath('R&B #1');
 
     expect((await runCommand(args)).tracks).toMatchObject([{ id, missing: true }]);
+  });
+
+  it('adds a source to the --database of a directory', async () => {
+    const { url } = await startServer('http');
+    const databaseOption = await createDatabaseOption();
+    const { rootPath } = await createTestDirectory(FILES);
+    const [{ id }] = (await runCommand([rootPath, ...databaseOption])).tracks;
+
+    expect((await runCommand([url, ...databaseOption])).tracks).toMatchObject([
+      { id, fileCount: 2 },
+    ]);
   });
 
   it('rejects a wrong password', async () => {

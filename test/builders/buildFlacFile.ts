@@ -5,6 +5,9 @@ const SAMPLE_RATE = 44_100;
 const BLOCK_TYPES = { streamInfo: 0, padding: 1, comments: 4, picture: 6 };
 const LAST_BLOCK_FLAG = 0x80;
 
+/** An array gives one comment per value. */
+export type FlacTags = Record<string, string | number | string[]>;
+
 interface FlacOptions {
   durationMs?: number;
   cover?: Uint8Array;
@@ -30,12 +33,14 @@ function encodeStreamInfo(durationMs: number, audio: FlacOptions['audio']) {
   return body;
 }
 
-function encodeComments(tags: Record<string, string | number>) {
+function encodeComments(tags: FlacTags) {
   const encodeText = (text: string) => [
     encodeUint32(Buffer.byteLength(text)).reverse(),
     Buffer.from(text),
   ];
-  const comments = Object.entries(tags).map(([name, value]) => `${name.toUpperCase()}=${value}`);
+  const comments = Object.entries(tags).flatMap(([name, values]) =>
+    [values].flat().map((value) => `${name.toUpperCase()}=${value}`),
+  );
   return Buffer.concat([
     ...encodeText('test'),
     encodeUint32(comments.length).reverse(),
@@ -58,7 +63,7 @@ export function encodeFlacPicture(image: Uint8Array) {
 
 /** Builds a FLAC file that has valid metadata but does not play. `tags` are Vorbis comments. */
 export function buildFlacFile(
-  tags: Record<string, string | number> = {},
+  tags: FlacTags = {},
   { durationMs = 180_000, cover, audio }: FlacOptions = {},
 ) {
   return Buffer.concat([

@@ -2,23 +2,21 @@ import { describe, expect, it } from 'vitest';
 import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
 import { buildImage } from '../../../../../test/builders/buildImage';
 import {
+  buildTaggedFiles,
+  createTaggedLibrary,
+  importFileTree,
+  listLibraryAlbums,
+  type TagsByPath,
+} from '../../../../../test/harness/taggedLibrary';
+import {
   createTestCore,
   createTestLibrary,
   listTracks,
 } from '../../../../../test/harness/testCore';
-import { createTestDirectory } from '../../../../../test/harness/testDirectory';
 import type { SqlDatabase } from '../../platform';
-
-type TagsByPath = Record<string, Record<string, string | number>>;
 
 const TIDE = { album: 'Tide', artist: 'Ana' };
 const TIDE_BY_ANA = { ...TIDE, albumartist: 'Ana' };
-
-function buildFiles(tagsByPath: TagsByPath) {
-  return Object.fromEntries(
-    Object.entries(tagsByPath).map(([path, tags]) => [path, buildFlacFile(tags, { audio: path })]),
-  );
-}
 
 /** Returns "title / album artist / track count" for each album. */
 async function describeAlbums(database: SqlDatabase) {
@@ -82,6 +80,85 @@ describe('albums of a folder', () => {
       ['Tide / Ana / 2'],
     ],
     [
+      'sibling directories that end in a disc label',
+      {
+        'Live Set CD1/01.flac': { ...TIDE, tracknumber: 1 },
+        'Live Set CD2/01.flac': { ...TIDE, artist: 'Bo', tracknumber: 1 },
+      },
+      ['Tide / Various Artists / 2'],
+    ],
+    [
+      'album titles that end in a disc label',
+      {
+        'a.flac': { ...TIDE, album: 'Tide (Disc 1)', tracknumber: 1 },
+        'b.flac': { ...TIDE, album: 'Tide (Disc 2)', tracknumber: 1 },
+      },
+      ['Tide / Ana / 2'],
+    ],
+    [
+      'a track that lacks the album artist',
+      { 'a.flac': { ...TIDE, artist: 'Bo' }, 'b.flac': TIDE_BY_ANA },
+      ['Tide / Ana / 2'],
+    ],
+    [
+      'a track with a featured artist',
+      { 'a.flac': { ...TIDE, artist: 'Ana feat. Bo' }, 'b.flac': TIDE },
+      ['Tide / Ana / 2'],
+    ],
+    [
+      'a track that was moved to another directory',
+      { 'Tide/a.flac': { ...TIDE, tracknumber: 1 }, 'Best/b.flac': { ...TIDE, tracknumber: 2 } },
+      ['Tide / Ana / 2'],
+    ],
+    [
+      'a flagged compilation that is filed by artist',
+      {
+        'Ana/Tide/a.flac': { ...TIDE, compilation: 1, tracknumber: 1 },
+        'Bo/Tide/b.flac': { ...TIDE, artist: 'Bo', compilation: 1, tracknumber: 2 },
+      },
+      ['Tide / Various Artists / 2'],
+    ],
+    [
+      'two artists in one directory who are each numbered from 1',
+      {
+        'a1.flac': { ...TIDE, tracknumber: 1 },
+        'a2.flac': { ...TIDE, tracknumber: 2 },
+        'b1.flac': { ...TIDE, artist: 'Bo', tracknumber: 1 },
+      },
+      ['Tide / Ana / 2', 'Tide / Bo / 1'],
+    ],
+    [
+      'two such artists whose tracks have their own years',
+      {
+        '1a.flac': { ...TIDE, tracknumber: 2, date: 1990 },
+        '2b.flac': { ...TIDE, artist: 'Bo', tracknumber: 1, date: 1991 },
+        '3a.flac': { ...TIDE, tracknumber: 1, date: 1992 },
+        '4b.flac': { ...TIDE, artist: 'Bo', tracknumber: 2, date: 1993 },
+      },
+      ['Tide / Ana / 2', 'Tide / Bo / 2'],
+    ],
+    [
+      'two years in one directory that are each numbered from 1',
+      {
+        'a.flac': { ...TIDE, tracknumber: 1, date: 1984 },
+        'b.flac': { ...TIDE, tracknumber: 1, date: 2011 },
+      },
+      ['Tide / Ana / 1', 'Tide / Ana / 1'],
+    ],
+    [
+      'tracks of different years',
+      {
+        'a.flac': { ...TIDE, tracknumber: 1, date: 1984 },
+        'b.flac': { ...TIDE, tracknumber: 2, date: 2011 },
+      },
+      ['Tide / Ana / 2'],
+    ],
+    [
+      'a blank album artist',
+      { 'a.flac': { ...TIDE, albumartist: ' ' }, 'b.flac': TIDE_BY_ANA },
+      ['Tide / Ana / 2'],
+    ],
+    [
       'no album title',
       {
         'A/a.flac': { artist: 'Ana' },
@@ -91,22 +168,67 @@ describe('albums of a folder', () => {
       ['Unknown Album / Ana / 2', 'Unknown Album / Bo / 1'],
     ],
   ])('groups %s', async (_, tagsByPath, expected) => {
-    const { database } = await createTestLibrary(buildFiles(tagsByPath));
+    const { database } = await createTestLibrary(buildTaggedFiles(tagsByPath));
 
     expect(await describeAlbums(database)).toEqual(expected);
   });
 
-  it('takes the disc number from a disc directory', async () => {
-    const { core } = await createTestLibrary(
-      buildFiles({ 'Suites/CD1/a.flac': TIDE, 'Suites/CD2/b.flac': TIDE }),
-    );
+  it.each([
+    ['Suites/CD1', 'Suites/CD2'],
+    ['Live Set CD1', 'Live Set CD2'],
+    ['Tide', 'Tide (Disc 2)'],
+  ])('takes two discs from the directories %s and %s', async (firstPath, secondPath) => {
+    const { core } = await createTaggedLibrary({
+      [`${firstPath}/a.flac`]: TIDE,
+      [`${secondPath}/a.flac`]: TIDE,
+    });
+    const [{ id }] = await listLibraryAlbums(core);
 
-    expect(await listTracks(core)).toMatchObject([{ discNo: 1 }, { discNo: 2 }]);
+    expect((await core.library.getAlbum(id)).discs).toMatchObject([{ discNo: 1 }, { discNo: 2 }]);
+  });
+
+  it.each(['CD 80s Hits', 'ABCD 1', 'Disco 2'])(
+    'takes no disc from the directory %s',
+    async (path) => {
+      const { core } = await createTaggedLibrary({ [`${path}/a.flac`]: TIDE });
+
+      expect(await listTracks(core)).toMatchObject([{ discNo: null }]);
+    },
+  );
+
+  it('keeps the album id when another edition arrives', async () => {
+    const tags = { ...TIDE, tracknumber: 1 };
+    const { core, directory, rescanFolder } = await createTaggedLibrary({ 'Tide/a.flac': tags });
+    const [{ id, albumId }] = await listTracks(core);
+    await directory.writeFile('Deluxe/a.flac', buildFlacFile(tags, { audio: 'remaster' }));
+    await directory.writeFile('Deluxe/b.flac', buildFlacFile({ ...TIDE, tracknumber: 2 }));
+
+    await rescanFolder();
+
+    expect(await core.library.getTrack(id)).toMatchObject({ albumId });
+  });
+
+  it('restores the artist, year and cover when a stray track is retagged out', async () => {
+    const { core, directory, rescanFolder } = await createTestLibrary({
+      'b.flac': buildFlacFile({ ...TIDE, date: 1984 }, { cover: await buildImage('red') }),
+    });
+    const [album] = await listLibraryAlbums(core);
+    const stray = { audio: 'stray', cover: await buildImage('blue') };
+    await directory.writeFile(
+      'a.flac',
+      buildFlacFile({ ...TIDE, artist: 'Bo', date: 2011 }, stray),
+    );
+    await rescanFolder();
+    await directory.writeFile('a.flac', buildFlacFile({ album: 'Wren', artist: 'Bo' }, stray));
+
+    await rescanFolder();
+
+    expect(await listLibraryAlbums(core)).toContainEqual(album);
   });
 
   it('deletes an album whose last track was retagged', async () => {
     const { database, directory, rescanFolder } = await createTestLibrary(
-      buildFiles({ 'a.flac': TIDE }),
+      buildTaggedFiles({ 'a.flac': TIDE }),
     );
     await directory.writeFile('a.flac', buildFlacFile({ ...TIDE, album: 'Harbor' }));
 
@@ -117,7 +239,7 @@ describe('albums of a folder', () => {
 
   it('keeps the album id when its directory is renamed', async () => {
     const { core, directory, rescanFolder } = await createTestLibrary(
-      buildFiles({ 'Old/a.flac': TIDE_BY_ANA }),
+      buildTaggedFiles({ 'Old/a.flac': TIDE_BY_ANA }),
     );
     const [{ albumId }] = await listTracks(core);
     await directory.movePath('Old', 'New');
@@ -130,7 +252,7 @@ describe('albums of a folder', () => {
 
 describe('a track that joins an existing Unknown Album', () => {
   async function addSecondTrack(file: Buffer) {
-    const library = await createTestLibrary(buildFiles({ 'a.flac': { artist: 'Ana' } }));
+    const library = await createTestLibrary(buildTaggedFiles({ 'a.flac': { artist: 'Ana' } }));
     await library.directory.writeFile('b.flac', file);
     await library.rescanFolder();
     return library.database;
@@ -172,6 +294,14 @@ describe('albums of imported files', () => {
       ['Tide / Various Artists / 2'],
     ],
     [
+      'one title of two years',
+      {
+        'a.flac': { ...TIDE, tracknumber: 1, date: 1994 },
+        'b.flac': { ...TIDE, tracknumber: 1, date: 2001 },
+      },
+      ['Tide / Ana / 1', 'Tide / Ana / 1'],
+    ],
+    [
       'a compilation',
       {
         'a.flac': { ...TIDE, compilation: 1 },
@@ -181,9 +311,8 @@ describe('albums of imported files', () => {
     ],
   ])('groups %s', async (_, tagsByPath, expected) => {
     const { core, database } = await createTestCore();
-    const directory = await createTestDirectory(buildFiles(tagsByPath));
 
-    await core.scanner.importFiles(Object.keys(tagsByPath).map(directory.pickFile));
+    await importFileTree(core, buildTaggedFiles(tagsByPath));
 
     expect(await describeAlbums(database)).toEqual(expected);
   });

@@ -18,7 +18,15 @@ export interface AlbumPart {
   unnumberedTitles: string[];
 }
 
-type CanJoin = (album: readonly AlbumPart[], parts: readonly AlbumPart[]) => boolean;
+/** Parts that belong together, with the values that decide whether other parts can join them. */
+interface PartGroup<Part = AlbumPart> {
+  parts: Part[];
+  albumArtistKey: string | null;
+  trackNumbers: Set<string>;
+  unnumberedTitles: Set<string>;
+}
+
+type CanJoin = (album: PartGroup, part: AlbumPart) => boolean;
 
 function findAlbumArtistTag(parts: readonly AlbumPart[]): string | null {
   return parts.find(({ albumArtistKey }) => albumArtistKey !== null)?.albumArtistKey ?? null;
@@ -30,38 +38,44 @@ export function getAlbumArtistKey(parts: readonly AlbumPart[]): string {
   return findAlbumArtistTag(parts) ?? (isVarious ? VARIOUS_ARTISTS_KEY : artistKey);
 }
 
-function haveCollision(
-  first: readonly AlbumPart[],
-  second: readonly AlbumPart[],
-  field: 'trackNumbers' | 'unnumberedTitles',
-): boolean {
-  const positions = new Set(second.flatMap((part) => part[field]));
-  return first.some((part) => part[field].some((position) => positions.has(position)));
+const canJoinWithinDirectory: CanJoin = (album, part) =>
+  areCompatible(album.albumArtistKey, part.albumArtistKey) &&
+  !part.trackNumbers.some((trackNumber) => album.trackNumbers.has(trackNumber));
+
+const canJoinAcrossDirectories: CanJoin = (album, part) =>
+  canJoinWithinDirectory(album, part) &&
+  !part.unnumberedTitles.some((title) => album.unnumberedTitles.has(title));
+
+function addPart<Part extends AlbumPart>(album: PartGroup<Part>, part: Part): void {
+  album.parts.push(part);
+  album.albumArtistKey ??= part.albumArtistKey;
+  for (const trackNumber of part.trackNumbers) album.trackNumbers.add(trackNumber);
+  for (const title of part.unnumberedTitles) album.unnumberedTitles.add(title);
 }
 
-const canJoinWithinDirectory: CanJoin = (album, parts) =>
-  areCompatible(findAlbumArtistTag(album), findAlbumArtistTag(parts)) &&
-  !haveCollision(album, parts, 'trackNumbers');
-
-const canJoinAcrossDirectories: CanJoin = (album, parts) =>
-  !haveCollision(album, parts, 'trackNumbers') && !haveCollision(album, parts, 'unnumberedTitles');
-
 /** Adds each of `groups` to an earlier one that it can join, preferably of its artist or its year. */
-function joinGroups<Part extends AlbumPart>(groups: readonly Part[][], canJoin: CanJoin): Part[][] {
-  const albums: Part[][] = [];
+function joinGroups<Part extends AlbumPart>(groups: Iterable<Part[]>, canJoin: CanJoin): Part[][] {
+  const albums: PartGroup<Part>[] = [];
   for (const parts of groups) {
-    const candidates = albums.filter((album) => canJoin(album, parts));
-    const target =
-      candidates.find(
-        ([first]) => first?.year === parts[0]?.year && first?.artistKey === parts[0]?.artistKey,
-      ) ??
-      candidates.find(([first]) => first?.artistKey === parts[0]?.artistKey) ??
-      candidates.find(([first]) => first?.year === parts[0]?.year) ??
-      candidates[0];
-    if (target) target.push(...parts);
-    else albums.push([...parts]);
+    const hasArtist = (album: PartGroup): boolean =>
+      album.parts[0]?.artistKey === parts[0]?.artistKey;
+    const hasYear = (album: PartGroup): boolean => album.parts[0]?.year === parts[0]?.year;
+    const candidates = albums.filter((album) => parts.every((part) => canJoin(album, part)));
+    const target: PartGroup<Part> = candidates.find(
+      (album) => hasArtist(album) && hasYear(album),
+    ) ??
+      candidates.find(hasArtist) ??
+      candidates.find(hasYear) ??
+      candidates[0] ?? {
+        parts: [],
+        albumArtistKey: null,
+        trackNumbers: new Set(),
+        unnumberedTitles: new Set(),
+      };
+    if (candidates.length === 0) albums.push(target);
+    for (const part of parts) addPart(target, part);
   }
-  return albums;
+  return albums.map(({ parts }) => parts);
 }
 
 /** Directories that hold files of one track, as on the phone and on a server, count as one. */
@@ -71,14 +85,14 @@ function groupByDirectory<Part extends AlbumPart>(parts: readonly Part[]): Part[
   return [...groupByKey(parts, (part) => links.findRoot(part.albumDirectories[0] ?? '')).values()];
 }
 
+/** An artist's own tracks are joined first, so that they fill no gap in another artist's album. */
 function groupWithinDirectory<Part extends AlbumPart>(parts: readonly Part[]): Part[][] {
-  const groups = groupByKey(parts, (part) =>
-    [part.albumArtistKey ?? part.artistKey, part.year].join('\n'),
+  const partsByArtist = groupByKey(parts, (part) => part.albumArtistKey ?? part.artistKey);
+  const groups = [...partsByArtist.values()].flatMap((artistParts) =>
+    joinGroups(groupByKey(artistParts, ({ year }) => year).values(), canJoinWithinDirectory),
   );
   const isUntagged = (group: Part[]): number => Number(findAlbumArtistTag(group) === null);
-  const taggedFirst = [...groups.values()].sort(
-    (first, second) => isUntagged(first) - isUntagged(second),
-  );
+  const taggedFirst = groups.sort((first, second) => isUntagged(first) - isUntagged(second));
   return joinGroups(taggedFirst, canJoinWithinDirectory);
 }
 

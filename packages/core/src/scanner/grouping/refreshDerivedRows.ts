@@ -10,6 +10,9 @@ const IS_SMALL_ALBUM = `(SELECT COUNT(*) FROM (
   SELECT 1 FROM tracks WHERE albumKey = staleKey LIMIT ${LARGE_ALBUM_TRACK_COUNT}
 )) < ${LARGE_ALBUM_TRACK_COUNT}`;
 
+/** So would counting the spellings of a genre, which most batches add to. */
+const IS_NEW_GENRE = 'NOT EXISTS (SELECT 1 FROM genres WHERE genreKey = staleKey)';
+
 /** Another job can save tracks between two batches. It then refreshes their albums itself. */
 const ARE_ARTISTS_CURRENT = "NOT EXISTS (SELECT 1 FROM staleKeys WHERE kind = 'artist')";
 
@@ -72,6 +75,9 @@ export function refreshDerivedRows(database: Database): Promise<void> {
 
 /** The part of `refreshDerivedRows` that is cheap enough to follow each batch of a scan. */
 export function refreshDerivedRowsDuringScan(database: Database): Promise<void> {
-  const condition = `${ARE_ARTISTS_CURRENT} AND ${IS_SMALL_ALBUM}`;
-  return runHandlers(database, [ARTIST_REFRESH, GENRE_REFRESH, { ...ALBUM_REFRESH, condition }]);
+  return runHandlers(database, [
+    ARTIST_REFRESH,
+    { ...GENRE_REFRESH, condition: IS_NEW_GENRE },
+    { ...ALBUM_REFRESH, condition: `${ARE_ARTISTS_CURRENT} AND ${IS_SMALL_ALBUM}` },
+  ]);
 }

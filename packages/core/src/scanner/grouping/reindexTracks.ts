@@ -12,7 +12,7 @@ import type { FileIdentity } from '../matching/FileIdentity';
 import { interpretTags } from '../reading/interpretTags';
 import { buildCreditStatements } from '../saving/writeStatements';
 import { ARTIST_REFRESH, refreshDerivedRows } from './refreshDerivedRows';
-import { refreshStaleBatch, refreshStaleKeys, selectStaleKinds } from './staleKeyRepository';
+import { refreshStaleBatch, refreshStaleKeys } from './staleKeyRepository';
 
 export interface ReindexProgress {
   doneCount: number;
@@ -73,12 +73,11 @@ export async function reindexTracks(
   database: Database,
   onProgress?: (progress: ReindexProgress) => void,
 ): Promise<void> {
-  if ((await selectStaleKinds(database)).size === 0) return;
-
   const totalCount = await countRows(database, 'staleKeys', {
     sql: "kind = 'track'",
     parameters: [],
   });
+  if (totalCount === 0) return;
 
   for (let doneCount = 0; doneCount < totalCount;) {
     doneCount += await refreshStaleBatch(database, {

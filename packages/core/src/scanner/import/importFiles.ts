@@ -4,8 +4,6 @@ import { IMPORTS_DIRECTORY, type PickedFile } from '../../platform';
 import { groupByKey } from '../../scheduling';
 import {
   createLyricsLookup,
-  findCover,
-  findCoverNamedAfter,
   getStoragePath,
   IMPORTED_SOURCE_ID,
   isImageFileName,
@@ -22,27 +20,8 @@ import { recordEntryFailure } from '../jobs/ScanResult';
 import type { ScannedFile } from '../reading/ScannedFile';
 import { findDuplicate, type ImportDependencies } from './findDuplicate';
 import { createPickedCopies } from './pickedCopies';
+import { assignPickedCovers, type ImportedTrack } from './pickedCovers';
 import { createImportedFiles, type ImportedLocation } from './rescanImports';
-
-interface ImportedTrack {
-  /** The new file, or the one that an earlier import stored. */
-  location: ImportedLocation;
-  albumKey: string;
-  albumTitle: string;
-}
-
-/** A file named "cover.jpg" does not say which of several albums it belongs to. */
-function createCoverLookup(
-  pickedFiles: readonly PickedFile[],
-  tracks: readonly ImportedTrack[],
-): (track: ImportedTrack) => PickedFile | undefined {
-  const images = pickedFiles
-    .filter(({ name }) => isImageFileName(name))
-    .map((file) => ({ file, name: file.name, size: file.size ?? 0 }));
-  const isOneAlbum = new Set(tracks.map(({ albumKey }) => albumKey)).size === 1;
-  return ({ albumTitle }) =>
-    (isOneAlbum ? findCover : findCoverNamedAfter)(images, albumTitle)?.file;
-}
 
 /** Copies the new audio files of `pickedFiles` into app storage, and attaches lyrics and covers. */
 export async function importFiles(
@@ -96,21 +75,19 @@ export async function importFiles(
     return file;
   }
 
-  /** Resolves with no track for a file that a mounted folder already has. */
   async function importAudioFile(pickedFile: PickedFile): Promise<ImportedTrack | undefined> {
     const audio = await copies.getCopy(pickedFile);
     if (!audio) return undefined;
     const lyrics = await copies.getCopy(findLyrics(audio.name));
     const file = await job.readFile({ directoryPath: importId, audio, lyrics, images: NO_IMAGES });
-    const { albumKey, albumTitle } = file.track.columns;
+    const { albumTitle } = file.track.columns;
     const duplicate = await findDuplicate(database, dependencies, file);
-    if (!duplicate) return { albumKey, albumTitle, location: await storeFile(file) };
+    if (!duplicate) return { albumTitle, file: await storeFile(file) };
 
     result.duplicatePaths.push(audio.name);
     await fileStorage.deleteFile(getStoragePath(audio));
-    if (duplicate.sourceType !== 'imported') return undefined;
-    await attachSidecar(duplicate, findLyrics(audio.name));
-    return { albumKey, albumTitle, location: duplicate };
+    if (duplicate.sourceType === 'imported') await attachSidecar(duplicate, findLyrics(audio.name));
+    return { albumTitle, file: duplicate };
   }
 
   async function importAudioFiles(audioFiles: readonly PickedFile[]): Promise<ImportedTrack[]> {
@@ -145,8 +122,8 @@ export async function importFiles(
   try {
     const audioFiles = pickedFiles.filter(isAudio);
     const tracks = await importAudioFiles(audioFiles);
-    const findPickedCover = createCoverLookup(sidecars, tracks);
-    for (const track of tracks) await attachSidecar(track.location, findPickedCover(track));
+    for (const { file, cover } of await assignPickedCovers(database, sidecars, tracks))
+      await attachSidecar(file, cover);
     if (sidecars.length > 0) await attachRemainingLyrics(audioFiles);
 
     const failedNames = new Set(result.failures.map(({ path }) => path));

@@ -1,7 +1,7 @@
 import { forEachInChunks, groupByKey } from '../../scheduling';
 import type { TrackFiles } from '../../sources';
 import { PARSER_VERSION } from '../reading/ScannedFile';
-import { getSidecarSignature } from '../reading/sidecarSignature';
+import { hasSidecarSignature } from '../reading/sidecarSignature';
 import type { FileVersion } from './fileRepository';
 
 export interface ListingChanges {
@@ -37,7 +37,7 @@ function isFileUnchanged(
     stored.documentId === documentId;
   if (options.verifiesContent || !hasSameVersion) return false;
   if (stored.parserVersion < PARSER_VERSION) return !options.rereadsOutdatedFiles;
-  return stored.sidecarSignature?.startsWith(getSidecarSignature(files)) ?? false;
+  return hasSidecarSignature(files, stored.sidecarSignature);
 }
 
 /** Compares the listed `trackFiles` of one directory with its `storedFiles`. */

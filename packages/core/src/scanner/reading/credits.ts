@@ -48,9 +48,18 @@ function createCredits(
   }));
 }
 
+/** ID3v2.3 has no lists, so a tagger writes the ARTISTS of "Ana & Bo" as "Ana/Bo". */
+function listArtistValues({ artist, artists }: AudioTags): string[] {
+  const [value = ''] = artists;
+  if (artist === null || artists.length > 1 || !value.includes('/')) return artists;
+  // With a slash in a name, the value cannot be split.
+  return artist.includes('/') ? [artist] : value.split('/');
+}
+
 /** The first credit is the track's primary artist. */
 export function listCredits(tags: AudioTags): Credit[] {
-  const artists = splitArtistNames(tags.artists).length > 0 ? tags.artists : [UNKNOWN_ARTIST];
+  const values = listArtistValues(tags);
+  const artists = splitArtistNames(values).length > 0 ? values : [UNKNOWN_ARTIST];
   const guests = [
     ...findGuests(tags.artist, GUEST_CLAUSE),
     ...findGuests(tags.title, TITLE_GUEST_CLAUSE),

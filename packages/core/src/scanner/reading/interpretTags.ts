@@ -18,6 +18,8 @@ import type { ScannedFile } from './ScannedFile';
 const TRACK_NUMBER_LENGTH = 4;
 /** Sorts after every track number and record side. */
 const UNNUMBERED_POSITION = '~';
+/** Rippers also write these values as tags, where they identify no track. */
+const FALLBACK_KEYS = ['', UNKNOWN_ARTIST, UNKNOWN_ALBUM].map(normalizeText);
 
 type FileLocation = Pick<FileIdentity, 'sourceId' | 'directoryPath' | 'path'>;
 
@@ -62,6 +64,11 @@ function getDiscNumber(directoryPath: string, tags: AudioTags): number | null {
   return label?.discNo ?? tags.discNo;
 }
 
+function createTagKey({ title, artist, albumTitle }: AudioTags): string | null {
+  const keys = [title, artist, albumTitle].map((tag) => normalizeText(tag ?? ''));
+  return keys.some((key) => FALLBACK_KEYS.includes(key)) ? null : keys.join('\n');
+}
+
 /** Applies the tag fallbacks and derives the keys for matching, grouping, sorting and search. */
 export function interpretTags(file: FileLocation, tags: AudioTags): InterpretedTags {
   const { albumTitle, trackNo } = tags;
@@ -71,10 +78,7 @@ export function interpretTags(file: FileLocation, tags: AudioTags): InterpretedT
   const genres = splitNames(tags.genres);
   const discNo = getDiscNumber(file.directoryPath, tags);
   const albumTitleKey = albumTitle === null ? null : normalizeText(getAlbumName(albumTitle));
-  const tagKey =
-    tags.title && tags.artist && albumTitle
-      ? [tags.title, tags.artist, albumTitle].map(normalizeText).join('\n')
-      : null;
+  const tagKey = createTagKey(tags);
   const pathNames =
     tagKey === null ? [...getParentPath(file.path).split('/'), getBaseName(file.path)] : [];
 

@@ -3,19 +3,24 @@ import type { DirectoryImages, SourceEntry, TrackFiles } from '../../sources';
 
 const signaturesByImages = new WeakMap<DirectoryImages, string>();
 
-function computeVersionChecksum(files: readonly (SourceEntry | null)[]): string {
+function computeVersionChecksum(files: readonly (SourceEntry | null | undefined)[]): string {
   const versions = files.flatMap((file) => (file ? [file.name, file.size, file.modifiedAt] : []));
   return versions.length === 0 ? '' : String(CRC32.str(versions.join('/')));
 }
 
-/**
- * Changes with the name, size or time of any sidecar. The artist image comes last, so a signature
- * from a listing without the parent directory is a prefix of the complete one.
- */
+/** Changes with the name, size or time of any sidecar. The artist image comes last. */
 export function getSidecarSignature({ lyrics, images }: TrackFiles): string {
   const imageSignature =
     signaturesByImages.get(images) ??
     [images.coverGroups.flat(), [images.artistImage]].map(computeVersionChecksum).join('/');
   signaturesByImages.set(images, imageSignature);
   return `${computeVersionChecksum([lyrics])}/${imageSignature}`;
+}
+
+/** Ignores the artist image when the listing of `files` does not show whether there is one. */
+export function hasSidecarSignature(files: TrackFiles, storedSignature: string | null): boolean {
+  const signature = getSidecarSignature(files);
+  if (files.images.artistImage === undefined)
+    return storedSignature?.startsWith(signature) ?? false;
+  return storedSignature === signature;
 }

@@ -1,7 +1,7 @@
 import { v7 as createUuid } from 'uuid';
 import type { FileMatch } from '../matching/matchFiles';
 import type { MatchCandidate } from '../matching/matchRepository';
-import type { ScannedFile } from '../reading/ScannedFile';
+import { PARSER_VERSION, type ScannedFile } from '../reading/ScannedFile';
 
 export interface FileWrite {
   file: ScannedFile;
@@ -13,8 +13,8 @@ export interface FileWrite {
   isAdded: boolean;
   /** False when the track keeps showing the tags of another of its files. */
   replacesTags: boolean;
-  /** True when stored lyrics stay although `file` has none. */
-  keepsLyrics: boolean;
+  /** False when the track's stored lyrics, if it has any, stay. */
+  replacesLyrics: boolean;
 }
 
 /** The file of another live source keeps its row, because it can return. So does another download. */
@@ -24,16 +24,29 @@ function canReuseRow(file: ScannedFile, previous: MatchCandidate): boolean {
   return previous.isSourceRemoved && (!previous.hasLocalCopy || canTakeOverCopy);
 }
 
+/** False for a file that was read again only because it moved or a sidecar changed. */
+function canHaveNewTags(file: ScannedFile, previous: MatchCandidate): boolean {
+  return (
+    file.contentHash !== previous.contentHash ||
+    file.modifiedAt !== previous.modifiedAt ||
+    file.tagKey !== previous.tagKey ||
+    previous.parserVersion < PARSER_VERSION ||
+    // The path supplies the fallback title.
+    (file.tagKey === null && file.path !== previous.path)
+  );
+}
+
 /** A track shows the tags that changed last, but complete tags never give way to incomplete ones. */
 function shouldReplaceTags(
   file: ScannedFile,
-  isKnownFile: boolean,
+  previousFile: MatchCandidate | undefined,
   otherFiles: readonly MatchCandidate[],
 ): boolean {
   if (otherFiles.length === 0) return true;
   const isComplete = file.tagKey !== null;
   const areOthersComplete = otherFiles.some(({ tagKey }) => tagKey !== null);
-  return isComplete === areOthersComplete ? isKnownFile : isComplete;
+  if (isComplete !== areOthersComplete) return isComplete;
+  return previousFile !== undefined && canHaveNewTags(file, previousFile);
 }
 
 /** `candidates` has the oldest track first, and `lastFileId` is the highest id in use. */
@@ -48,6 +61,7 @@ export function planFileWrites(
     // Time-ordered ids are appended to each index, whereas random ones would touch all its pages.
     const trackId = oldestFile?.trackId ?? createUuid();
     const otherFiles = storedFiles.filter((stored) => stored !== previousFile && !stored.isAbsent);
+    const replacesTags = shouldReplaceTags(file, previousFile, otherFiles);
     // An import keeps no sidecar files, and another file can have supplied the cover or the lyrics.
     const keepsSidecars = file.sourceType === 'imported' || otherFiles.length > 0;
     const keptFiles = keepsSidecars ? storedFiles : [];
@@ -70,8 +84,9 @@ export function planFileWrites(
       mergedTrackIds: trackIds.filter((id) => id !== trackId),
       isAdded:
         !oldestFile || (file.isInLibrary && !storedFiles.some((stored) => stored.isInLibrary)),
-      replacesTags: shouldReplaceTags(file, previousFile !== undefined, otherFiles),
-      keepsLyrics: keepsSidecars,
+      replacesTags,
+      replacesLyrics:
+        file.lyricsText === null ? !keepsSidecars : replacesTags || previousFile !== undefined,
     };
   });
 }

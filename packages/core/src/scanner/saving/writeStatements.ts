@@ -89,9 +89,7 @@ function buildTagStatements(writes: readonly FileWrite[], addedAt: string): SqlS
 
 function buildLyricsStatements(writes: readonly FileWrite[]): SqlStatement[] {
   const replacedIds = writes
-    .filter(({ file, replacesTags, keepsLyrics }) =>
-      file.lyricsText === null ? !keepsLyrics : replacesTags,
-    )
+    .filter(({ replacesLyrics }) => replacesLyrics)
     .map(({ trackId }) => trackId);
   const rows = writes.flatMap(({ trackId, file: { lyricsText } }) =>
     lyricsText === null ? [] : { trackId, lyricsText, lyricsTimed: hasTimestamps(lyricsText) },

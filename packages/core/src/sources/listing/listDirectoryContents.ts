@@ -15,7 +15,8 @@ import {
 export interface DirectoryImages {
   /** The images of each directory that can hold the cover, in order of preference. */
   coverGroups: SourceEntry[][];
-  artistImage: SourceEntry | null;
+  /** Undefined when it could be in a parent directory that was not listed. */
+  artistImage: SourceEntry | null | undefined;
 }
 
 export const NO_IMAGES: DirectoryImages = { coverGroups: [], artistImage: null };
@@ -128,7 +129,12 @@ export async function addDiscCover(
 
   const albumDirectory = source.getParentLocation(source.getParentLocation(firstFiles.audio));
   const [listing] = await Promise.allSettled([listDirectoryContents(source, albumDirectory)]);
-  return listing.status === 'fulfilled'
-    ? inheritImages(trackFiles, [listing.value.images])
-    : trackFiles;
+  if (listing.status === 'rejected') return trackFiles;
+
+  const albumImages = listing.value.images;
+  const images = {
+    coverGroups: [...firstFiles.images.coverGroups, ...albumImages.coverGroups],
+    artistImage: firstFiles.images.artistImage ?? albumImages.artistImage,
+  };
+  return trackFiles.map((files) => ({ ...files, images }));
 }

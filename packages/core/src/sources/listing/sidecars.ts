@@ -85,6 +85,6 @@ export function findCover<File extends NamedFile>(
   );
 }
 
-export function findArtistImage<File extends NamedFile>(images: readonly File[]): File | null {
-  return images.find((image) => getBaseNameKey(image) === 'artist') ?? null;
+export function findArtistImage<File extends NamedFile>(images: readonly File[]): File | undefined {
+  return images.find((image) => getBaseNameKey(image) === 'artist');
 }
