@@ -49,3 +49,29 @@ export async function captureImportProgress({
   await phone.page.getByText('Import summary').waitFor();
   await captureScreen(phone, 'import-cancelled');
 }
+
+export async function captureImportSidecars({
+  openPhone,
+  captureScreen,
+}: ScenarioTools): Promise<void> {
+  const phone = await openPhone();
+  const names = ['01 Low Tide.mp3', '01 Low Tide.lrc', '03 Salt and Cedar.mp3', '04 Blue Hour.lrc'];
+  await pickWithButton(
+    phone.page,
+    'Import files',
+    names.map((name) => join(DEMO_MUSIC_DIRECTORY, 'Ana Marlow/Low Tide', name)),
+  );
+  await phone.page.getByText('2 songs added').waitFor();
+  await captureScreen(phone, 'import-summary-sidecars');
+}
+
+export async function captureUnknownScanTotal({
+  openPhone,
+  captureScreen,
+}: ScenarioTools): Promise<void> {
+  const phone = await openPhone();
+  await stallServiceCalls(phone.page, 'directoryAccess/listDirectory', 14);
+  await pickWithButton(phone.page, 'Add folder', DEMO_MUSIC_DIRECTORY);
+  await phone.page.getByText(/songs so far/).waitFor();
+  await captureScreen(phone, 'import-progress-unknown-total');
+}

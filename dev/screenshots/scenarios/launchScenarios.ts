@@ -1,5 +1,9 @@
 import { relaunchToSongs } from '../../automation/phoneActions';
-import { failServiceCalls } from '../../automation/serviceFaults';
+import { randomUUID } from 'node:crypto';
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { openVersion1Database } from '../../../bench/migration/openVersion1Database';
+import { failServiceCalls, stallServiceCalls } from '../../automation/serviceFaults';
 import type { ScenarioTools } from '../Scenario';
 
 export async function captureDatabaseFailure({
@@ -24,4 +28,25 @@ export async function captureRenderCrash({
   await relaunchToSongs(phone.page);
   await phone.page.getByText('This screen couldn’t be shown').waitFor();
   await captureScreen(phone, 'launch-render-crash');
+}
+
+export async function captureMigration({ openPhone, captureScreen }: ScenarioTools): Promise<void> {
+  const phone = await openPhone();
+  const { page } = phone;
+  const deviceId = randomUUID();
+  const deviceDirectory = join(phone.deviceDirectory, '..', deviceId);
+  await mkdir(deviceDirectory);
+  const database = await openVersion1Database(1200);
+  database.saveToFile(join(deviceDirectory, 'library.sqlite'));
+  database.close();
+  await page.evaluate((id) => localStorage.setItem('deviceId', id), deviceId);
+
+  await stallServiceCalls(page, 'database/executeBatch', 6);
+  const resumeMigration = await stallServiceCalls(page, 'database/executeBatch');
+  await page.reload();
+  await page.getByText('Updating your library').waitFor();
+  await captureScreen(phone, 'launch-migration-start');
+  resumeMigration();
+  await page.getByText(/^400 of/).waitFor();
+  await captureScreen(phone, 'launch-migration');
 }

@@ -7,6 +7,13 @@ import { Button } from './ui/Button';
 import { ProgressBar } from './ui/ProgressBar';
 import { Text } from './ui/Text';
 
+function describeProgress({ processedCount, totalCount }: ScanProgress): string {
+  if (totalCount) return `${formatInteger(processedCount)} of ${formatCount(totalCount, 'song')}`;
+  return processedCount > 0
+    ? `${formatCount(processedCount, 'song')} so far`
+    : 'Looking for music…';
+}
+
 interface ScanProgressViewProps {
   progress: ScanProgress;
   onCancel: () => void;
@@ -17,9 +24,7 @@ export function ScanProgressView({ progress, onCancel }: ScanProgressViewProps):
   return (
     <View style={styles.container}>
       <Text variant="bodyStrong" isTabular>
-        {totalCount === null || totalCount === 0
-          ? 'Looking for music…'
-          : `${formatInteger(processedCount)} of ${formatCount(totalCount, 'song')}`}
+        {describeProgress(progress)}
       </Text>
       <ProgressBar label="Scan progress" value={processedCount} maxValue={totalCount} />
       <Text variant="secondary" color="textSecondary" numberOfLines={1}>

@@ -18,6 +18,7 @@ it.each([
 
 it.each([
   [20_000, '1 min'],
+  [181_000, '3 min'],
   [3_600_000, '1 hr'],
   [7_500_000, '2 hr 5 min'],
 ])('formats the total duration %d ms as %s', (durationMs, expected) => {

@@ -1,6 +1,6 @@
 import type { ReindexProgress } from '@linnet/core/scanner';
 import type { ReactNode } from 'react';
-import { AppMark } from '../components/AppMark';
+import { AppIcon } from '../components/AppMark';
 import { IllustratedState } from '../components/ui/EmptyState';
 import { ProgressBar } from '../components/ui/ProgressBar';
 import { Text } from '../components/ui/Text';
@@ -15,9 +15,9 @@ interface MigrationScreenProps {
 export function MigrationScreen({ progress }: MigrationScreenProps): ReactNode {
   return (
     <IllustratedState
-      illustration={<AppMark size={80} />}
+      illustration={<AppIcon size={80} />}
       title="Updating your library"
-      message="This happens once. Your favorites, playlists and downloads stay as they are."
+      message="This happens once. Your favorites, playlists and downloads are kept."
     >
       <ProgressBar
         label="Update progress"

@@ -44,6 +44,16 @@ it('plays the selection as the new queue', async () => {
   expect(core.playback.queueStore.getState().entries).toHaveLength(2);
 });
 
+it('keeps the selection when its menu is dismissed', async () => {
+  await openSelectionMenu();
+
+  await runAndSettle(() =>
+    fireEvent.press(screen.getByLabelText('Dismiss', { includeHiddenElements: true })),
+  );
+
+  expect(screen.getByText('2 selected')).toBeTruthy();
+});
+
 it('makes every selected song a favorite', async () => {
   const { listTracks } = await openSelectionMenu();
 

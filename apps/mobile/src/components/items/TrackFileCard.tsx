@@ -28,8 +28,8 @@ export function TrackFileCard({ file, isInUse }: TrackFileCardProps): ReactNode 
   const styles = useStyles();
   const { icon, label } = SOURCE_KINDS[file.sourceType];
   const status = joinDetails([
+    file.isSourceRemoved ? `${label} removed` : file.sourceName !== '' && label,
     file.localCopyPath !== null && 'Downloaded',
-    file.isSourceRemoved && `${label} removed`,
   ]);
 
   return (

@@ -8,7 +8,8 @@ import { formatClockTime, formatCount, formatInteger } from '../../messages/form
 import { openOverlay } from '../../stores/overlayStore';
 import { useCore } from '../../stores/useCore';
 import { createThemedStyles } from '../../theme/ThemeContext';
-import { radius, spacing } from '../../theme/tokens';
+import { radius, sizes, spacing } from '../../theme/tokens';
+import { Artwork } from '../Artwork';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { formatTrackNumber } from './itemLabels';
@@ -57,10 +58,19 @@ function TrackInfoSheet({ track, files }: TrackInfoSheetProps): ReactNode {
   );
   return (
     <Sheet title="Track info">
+      <View style={styles.hero}>
+        <Artwork artworkPath={track.artworkPath} name={track.albumTitle} size={sizes.rowArtwork} />
+        <View style={styles.value}>
+          <Text variant="bodyStrong" selectable>
+            {track.title}
+          </Text>
+          <Text variant="secondary" color="textSecondary" selectable>
+            {track.artist}
+          </Text>
+        </View>
+      </View>
       <FieldGroup
         fields={{
-          Title: track.title,
-          Artist: track.artist,
           Album: track.albumTitle,
           'Album artist': track.albumArtist,
           Composer: track.composer,
@@ -102,6 +112,13 @@ export async function openTrackInfoSheet({ library }: Core, trackId: string): Pr
 }
 
 const useStyles = createThemedStyles((palette) => ({
+  hero: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: spacing.page,
+    marginBottom: spacing.lg,
+  },
   group: {
     gap: spacing.sm,
     marginHorizontal: spacing.page,

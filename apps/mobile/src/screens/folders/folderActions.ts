@@ -8,10 +8,20 @@ export function requestFolderRescan({ roots }: Core, folder: Folder): void {
   roots.rescanRoot(folder.id, { verifiesContent: true }).then(showScanToast, showErrorToast);
 }
 
+function confirmOtherDirectory({ displayName }: Folder): Promise<boolean> {
+  return requestConfirmation({
+    title: 'Is this the right folder?',
+    message: `It doesn’t look like “${displayName}”. If you use it, songs that aren’t in it will show as missing.`,
+    confirmLabel: 'Use it',
+  });
+}
+
 export function requestFolderReconnection({ roots, services }: Core, folder: Folder): void {
   async function reconnectFolder(): Promise<void> {
     const directory = await services.documentPicker.pickDirectory();
-    if (directory) showScanToast(await roots.reconnectFolder(folder.id, directory));
+    if (!directory) return;
+    if ((await roots.hasFolderFiles(folder.id, directory)) || (await confirmOtherDirectory(folder)))
+      showScanToast(await roots.reconnectFolder(folder.id, directory));
   }
   reconnectFolder().catch(showErrorToast);
 }

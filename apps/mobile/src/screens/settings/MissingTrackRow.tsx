@@ -1,5 +1,6 @@
 import type { MissingTrack } from '@linnet/core/scanner';
 import { useMutation } from '@tanstack/react-query';
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import Heart from 'lucide-react-native/icons/heart';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import type { ReactNode } from 'react';
@@ -9,6 +10,8 @@ import { Mark } from '../../components/items/ItemMarks';
 import { Badge } from '../../components/ui/Badge';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { Icon } from '../../components/ui/Icon';
+import { requestConfirmation } from '../../components/ui/requestConfirmation';
 import { Text } from '../../components/ui/Text';
 import { showToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
@@ -16,26 +19,42 @@ import { useSettings } from '../../stores/useSettings';
 import { sizes, spacing } from '../../theme/tokens';
 
 interface MatchOfferProps {
-  missingId: string;
+  track: MissingTrack;
   match: NonNullable<MissingTrack['match']>;
 }
 
-function MatchOffer({ missingId, match }: MatchOfferProps): ReactNode {
+function MatchOffer({ track, match }: MatchOfferProps): ReactNode {
   const { cleanup } = useCore();
   const move = useMutation({
-    mutationFn: () => cleanup.moveLinks(missingId, match.trackId),
+    mutationFn: () => cleanup.moveLinks(track.id, match.trackId),
     onSuccess: () => showToast('Your favorites and playlists now use that copy'),
   });
 
+  async function confirmMove(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Use this copy of “${track.title}”?`,
+      message:
+        'It takes the place of the missing song in your favorites, playlists and history, even if that file comes back.',
+      confirmLabel: 'Replace',
+    });
+    if (isConfirmed) move.mutate();
+  }
+
   return (
     <Card style={styles.offer}>
+      <Icon icon={CornerDownRight} size={16} color="textTertiary" />
       <View style={styles.labels}>
-        <Text variant="secondaryStrong">{`You also have it as ${match.format}`}</Text>
+        <Text variant="secondaryStrong">{`${match.format} copy found`}</Text>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {match.path}
         </Text>
       </View>
-      <Button label="Use it" size="small" isBusy={move.isPending} onPress={move.mutate} />
+      <Button
+        label="Use copy"
+        size="small"
+        isBusy={move.isPending}
+        onPress={() => void confirmMove()}
+      />
     </Card>
   );
 }
@@ -70,7 +89,7 @@ export function MissingTrackRow({ track }: { track: MissingTrack }): ReactNode {
           <Badge label="To remove" tone="error" />
         )}
       </View>
-      {track.match && <MatchOffer missingId={track.id} match={track.match} />}
+      {track.match && <MatchOffer track={track} match={track.match} />}
     </>
   );
 }
