@@ -1,6 +1,5 @@
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { CoreContext } from '../context';
-import { splitIntoChunks } from '../database';
 import { selectTrackFiles } from '../library';
 import type { PickedFile } from '../platform';
 import {
@@ -14,12 +13,11 @@ import { createArtworkCollector } from './cleanup/artworkCollector';
 import { refreshDerivedRows } from './grouping/refreshDerivedRows';
 import { importFiles } from './import/importFiles';
 import { rescanImports } from './import/rescanImports';
-import { invalidateNonAsciiTags } from './jobs/fileRepository';
+import { invalidateNonAsciiTags, selectImportedFiles } from './jobs/fileRepository';
 import { createScanJob, type ScanJob } from './jobs/ScanJob';
 import type { ScanOptions, ScanResult } from './jobs/ScanResult';
 import { recheckFiles, scanSelectedFiles, type FileSelection } from './jobs/scanSelectedFiles';
 import { scanTree } from './jobs/scanTree';
-import { selectFilesOfTracks } from './matching/matchRepository';
 import { createArtworkStorage } from './reading/artworkStorage';
 import { deleteTrackFiles, removeSubtree } from './saving/removeFiles';
 
@@ -110,11 +108,8 @@ export function createScannerService(context: CoreContext, getSource: GetSource)
 
   /** The file goes first, because a stored file without a row would be imported again. */
   async function deleteImportedFiles(trackIds: readonly string[]): Promise<void> {
-    for (const chunk of splitIntoChunks(trackIds)) {
-      for (const file of await selectFilesOfTracks(database, chunk)) {
-        if (file.sourceType === 'imported') await fileStorage.deleteFile(getStoragePath(file));
-      }
-    }
+    for (const file of await selectImportedFiles(database, trackIds))
+      await fileStorage.deleteFile(getStoragePath(file));
   }
 
   const recheckSourceFiles: ScannerService['recheckFiles'] = (source, files, options = {}) =>

@@ -53,6 +53,8 @@ export function createScanJob(
   const { signal } = abortController;
   const { legacyTagEncoding } = context.settings.store.getState();
   const result = createScanResult();
+  /** An import saves a track again to attach its cover, which must not count twice. */
+  const savedTrackIds = new Set<string>();
   const addedAt = new Date().toISOString();
   const limitRequests = pLimit(SCAN_CONCURRENCY);
   const limitFileReads = pLimit(FILE_READ_CONCURRENCY);
@@ -106,9 +108,10 @@ export function createScanJob(
     },
     async saveFiles(files, omittedPaths) {
       const writes = await saveFiles(context, files, { addedAt, omittedPaths });
-      const addedCount = writes.filter(({ isAdded }) => isAdded).length;
-      result.addedCount += addedCount;
-      result.updatedCount += writes.length - addedCount;
+      for (const { trackId, isAdded } of writes) {
+        if (!savedTrackIds.has(trackId)) result[isAdded ? 'addedCount' : 'updatedCount']++;
+        savedTrackIds.add(trackId);
+      }
     },
     reportTotalCount: (totalCount) => reportProgress({ totalCount }),
     reportProcessedFile,

@@ -15,6 +15,7 @@ import { selectMatchCandidates, type MatchCandidate } from '../matching/matchRep
 import { PARSER_VERSION, type ScannedFile } from '../reading/ScannedFile';
 import { compareListing, type ListingChanges } from './compareListing';
 import {
+  isDirectoryUnchanged,
   markFilesAbsent,
   markFilesPresent,
   selectFileVersions,
@@ -37,7 +38,7 @@ export interface FileReconciler {
     directoryPath: string,
     trackFiles: readonly TrackFiles[],
     options: { isComplete: boolean; isInLibrary: boolean },
-  ) => Promise<ListingChanges>;
+  ) => Promise<Pick<ListingChanges, 'filesToRead' | 'newFiles'>>;
   /** Reads the files. It saves each one at once, unless its match depends on other files. */
   readFiles: (trackFiles: readonly TrackFiles[], isInLibrary: boolean) => Promise<void>;
   /** Saves the remaining files, then marks the omitted ones as absent. */
@@ -75,6 +76,11 @@ export function createFileReconciler(job: ScanJob): FileReconciler {
     trackFiles,
     { isComplete, isInLibrary },
   ) => {
+    if (isComplete && (await isDirectoryUnchanged(database, sourceId, directoryPath, trackFiles))) {
+      listedDirectories.add(directoryPath);
+      for (const { audio } of trackFiles) confirmedPaths.add(audio.path);
+      return { filesToRead: [], newFiles: [] };
+    }
     const changes = await compareListing(
       trackFiles,
       await selectFileVersions(database, sourceId, directoryPath),

@@ -1,9 +1,16 @@
-import { buildForEachChunk, buildInserts, countRows, type SqlRow } from '../../database';
+import {
+  buildForEachChunk,
+  buildInserts,
+  countRows,
+  queryByValues,
+  type SqlRow,
+} from '../../database';
 import { FILES_WITH_TRACKS } from '../../library';
 import type { SqlDatabase } from '../../platform';
-import { mapInChunks, processInChunks } from '../../scheduling';
-import type { SourceLocation, TrackFiles } from '../../sources';
+import { forEachInChunks, mapInChunks, processInChunks } from '../../scheduling';
+import { IMPORTED_SOURCE_ID, type SourceLocation, type TrackFiles } from '../../sources';
 import { PARSER_VERSION } from '../reading/ScannedFile';
+import { getSidecarSignature } from '../reading/sidecarSignature';
 import { buildDirectoryInserts } from '../saving/writeStatements';
 
 /** What a listing is compared with. */
@@ -44,6 +51,32 @@ export async function selectFileVersions(
   }));
 }
 
+/**
+ * Resolves with whether `trackFiles` are exactly the directory's library files, as they were last
+ * read. Most of a rescan's time goes into passing values from SQLite, so it reads one per file.
+ */
+export async function isDirectoryUnchanged(
+  database: SqlDatabase,
+  sourceId: string,
+  directoryPath: string,
+  trackFiles: readonly TrackFiles[],
+): Promise<boolean> {
+  const rows = await database.query<{ version: string | null }>(
+    `SELECT CASE WHEN isInLibrary AND parserVersion = ${PARSER_VERSION}
+      THEN printf('%s %s %d %s ', path, documentId, fileSize, modifiedAt) || sidecarSignature
+    END AS version FROM files WHERE sourceId = ? AND directoryPath = ? AND NOT isAbsent`,
+    [sourceId, directoryPath],
+  );
+  if (rows.length !== trackFiles.length) return false;
+
+  const versions = new Set(rows.map(({ version }) => version));
+  await forEachInChunks(trackFiles, (files) => {
+    const { path, documentId, size, modifiedAt } = files.audio;
+    versions.delete([path, documentId, size, modifiedAt, getSidecarSignature(files)].join(' '));
+  });
+  return versions.size === 0;
+}
+
 export async function selectDirectoryPaths(
   database: SqlDatabase,
   sourceId: string,
@@ -53,6 +86,18 @@ export async function selectDirectoryPaths(
     [sourceId],
   );
   return rows.map(({ path }) => path);
+}
+
+export function selectImportedFiles(
+  database: SqlDatabase,
+  trackIds: readonly string[],
+): Promise<SourceLocation[]> {
+  return queryByValues<SourceLocation>(
+    database,
+    trackIds,
+    (ids) => `SELECT path, documentId FROM trackFiles CROSS JOIN files ON files.id = fileId
+      WHERE trackId IN (${ids}) AND sourceId = '${IMPORTED_SOURCE_ID}'`,
+  );
 }
 
 /** Returns the present files of servers whose tags were read by an older parser. */

@@ -52,6 +52,10 @@ export function findContainingRoot(
   return roots.find((root) => root.sourceId === sourceId && isPathWithin(path, root.path));
 }
 
+function hasChanges({ addedCount, updatedCount, missingCount }: ScanResult): boolean {
+  return addedCount + updatedCount + missingCount > 0;
+}
+
 export async function createRootRegistry({
   database,
   folders,
@@ -61,6 +65,8 @@ export async function createRootRegistry({
 }: RootDependencies): Promise<RootRegistry> {
   const store = createStore<{ roots: LibraryRoot[] }>(() => ({ roots: [] }));
   const progressStore = createStore<Partial<Record<string, ScanProgress>>>(() => ({}));
+  /** The scan times of this process by root id, including those that were not stored. */
+  const scanTimes = new Map<string, string>();
   const runningScans = new Set<{ rootId: string; abortController: AbortController }>();
 
   function getRoot(rootId: string): LibraryRoot {
@@ -76,7 +82,10 @@ export async function createRootRegistry({
   }
 
   async function reloadRoots(): Promise<void> {
-    const roots = await selectRoots(database);
+    const roots = (await selectRoots(database)).map((root) => ({
+      ...root,
+      lastScanAt: scanTimes.get(root.id) ?? root.lastScanAt,
+    }));
     store.setState({ roots });
     for (const { rootId } of runningScans) {
       if (!roots.some(({ id }) => id === rootId)) cancelScan(rootId);
@@ -95,7 +104,11 @@ export async function createRootRegistry({
       options,
     );
     if (result.interruption === null) {
-      await updateLastScanTime(database, rootId, new Date().toISOString());
+      const lastScanAt = new Date().toISOString();
+      // Each launch scans the folders again, and writes nothing when they are unchanged.
+      if (root.sourceType !== 'folder' || root.lastScanAt === null || hasChanges(result))
+        await updateLastScanTime(database, rootId, lastScanAt);
+      scanTimes.set(rootId, lastScanAt);
       await reloadRoots();
     }
     return result;

@@ -1,5 +1,5 @@
 import { createTrackReference, type CoreContext } from '../../context';
-import { buildForEachChunk, queryByValues } from '../../database';
+import { buildForEachChunk, buildPlaceholders, queryByValues, queryInChunks } from '../../database';
 import { buildSubtreeCondition, FILES_WITH_TRACKS } from '../../library';
 import type { SqlDatabase, SqlStatement } from '../../platform';
 import type { SourceType } from '../../sources';
@@ -9,6 +9,10 @@ export const IS_PROTECTED = `(tracks.isFavorite = 1
 
 const HAS_OTHER_FILE = `EXISTS (SELECT 1 FROM trackFiles AS others
   WHERE others.trackId = tracks.id AND others.fileId != files.id)`;
+
+const HAS_FILE_OF_OTHER_TYPE = `EXISTS (SELECT 1 FROM trackLocations AS others
+  WHERE others.trackId = trackFiles.trackId AND others.fileId != files.id
+    AND others.sourceType != sources.type)`;
 
 const HAS_DOWNLOAD = `EXISTS (SELECT 1 FROM localCopies
   WHERE localCopies.fileId = files.id AND kind = 'download' AND localCopies.path IS NOT NULL)`;
@@ -51,18 +55,14 @@ export function deleteTrackFiles(
   sourceType: SourceType,
 ): Promise<number> {
   return context.database.runExclusively(async (connection) => {
-    const files = await queryByValues<{ fileId: number; trackId: string; sourceType: SourceType }>(
-      connection,
-      trackIds,
-      (ids) => `SELECT fileId, trackId, sourceType FROM trackLocations WHERE trackId IN (${ids})`,
-    );
-    const keptIds = new Set(
-      files.filter((file) => file.sourceType !== sourceType).map(({ trackId }) => trackId),
-    );
-    const removedFiles = files
-      .filter((file) => file.sourceType === sourceType)
-      .map((file) => ({ ...file, keepsTrack: Number(keptIds.has(file.trackId)) }));
-    return deleteFiles(context, connection, removedFiles);
+    const files = await queryInChunks<RemovedFile>(connection, trackIds, (ids) => ({
+      sql: `SELECT files.id AS fileId, trackId, ${HAS_FILE_OF_OTHER_TYPE} AS keepsTrack
+        FROM trackFiles CROSS JOIN files ON files.id = trackFiles.fileId
+        CROSS JOIN sources ON sources.id = files.sourceId
+        WHERE type = ? AND trackId IN (${buildPlaceholders(ids)})`,
+      parameters: [sourceType, ...ids],
+    }));
+    return deleteFiles(context, connection, files);
   });
 }
 
