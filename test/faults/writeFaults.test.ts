@@ -139,6 +139,18 @@ describe.each<WriteFault>(['termination', 'full disk'])('%s at each write', (fau
   });
 });
 
+it('opens the library on a full disk although albums remain to be regrouped', async () => {
+  const { database, fakes } = await createTestLibrary({
+    'a.flac': await buildTrack('Tide', 'red'),
+  });
+  await database.executeBatch([
+    { sql: "INSERT INTO staleKeys SELECT 'album', albumKey FROM tracks" },
+  ]);
+  const { services } = await injectWriteFault(fakes, 'full disk', 0);
+
+  expect(await listTitles(await createCore(services))).toEqual(['Tide']);
+});
+
 describe('a corrupt database file', () => {
   it('fails the launch without being written to', async () => {
     const directory = await createTestDirectory({

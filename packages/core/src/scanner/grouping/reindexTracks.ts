@@ -12,7 +12,13 @@ import type { FileIdentity } from '../matching/FileIdentity';
 import { interpretTags } from '../reading/interpretTags';
 import { buildCreditStatements } from '../saving/writeStatements';
 import { ARTIST_REFRESH, refreshDerivedRows } from './refreshDerivedRows';
-import { refreshStaleBatch, refreshStaleKeys } from './staleKeyRepository';
+import {
+  buildStaleKeyDeletion,
+  markKeyStale,
+  refreshStaleBatch,
+  refreshStaleKeys,
+  selectStaleKinds,
+} from './staleKeyRepository';
 
 export interface ReindexProgress {
   doneCount: number;
@@ -73,11 +79,15 @@ export async function reindexTracks(
   database: Database,
   onProgress?: (progress: ReindexProgress) => void,
 ): Promise<void> {
+  const staleKinds = await selectStaleKinds(database);
+  // Other stale keys wait for the launch scans, so that the library also opens on a full disk.
+  if (!staleKinds.has('track') && !staleKinds.has('reindex')) return;
+  await markKeyStale(database, 'reindex', '');
+
   const totalCount = await countRows(database, 'staleKeys', {
     sql: "kind = 'track'",
     parameters: [],
   });
-  if (totalCount === 0) return;
 
   for (let doneCount = 0; doneCount < totalCount;) {
     doneCount += await refreshStaleBatch(database, {
@@ -90,4 +100,5 @@ export async function reindexTracks(
     onProgress?.({ doneCount, totalCount });
   }
   await refreshDerivedRows(database);
+  await database.executeBatch([buildStaleKeyDeletion('reindex', [''])]);
 }

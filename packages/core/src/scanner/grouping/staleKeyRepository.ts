@@ -1,10 +1,10 @@
 import { buildInsert, buildPlaceholders, type Database } from '../../database';
 import type { SqlDatabase, SqlStatement } from '../../platform';
 
-/** What a row of `staleKeys` asks for: regrouping an album, pruning a source's directories, ... */
-export type StaleKind = 'album' | 'artist' | 'artwork' | 'genre' | 'source' | 'track';
+const STALE_KINDS = ['album', 'artist', 'artwork', 'genre', 'reindex', 'source', 'track'] as const;
 
-const STALE_KINDS: StaleKind[] = ['album', 'artist', 'artwork', 'genre', 'source', 'track'];
+/** What a row of `staleKeys` asks for: regrouping an album, pruning a source's directories, ... */
+export type StaleKind = (typeof STALE_KINDS)[number];
 
 export async function selectStaleKinds(database: SqlDatabase): Promise<Set<StaleKind>> {
   const rows = await database.query<{ kind: StaleKind }>(

@@ -76,7 +76,8 @@ export function createFileReconciler(job: ScanJob): FileReconciler {
     trackFiles,
     { isComplete, isInLibrary },
   ) => {
-    if (isComplete && (await isDirectoryUnchanged(database, sourceId, directoryPath, trackFiles))) {
+    const canSkip = isComplete && !job.verifiesContent;
+    if (canSkip && (await isDirectoryUnchanged(database, sourceId, directoryPath, trackFiles))) {
       listedDirectories.add(directoryPath);
       for (const { audio } of trackFiles) confirmedPaths.add(audio.path);
       return { filesToRead: [], newFiles: [] };

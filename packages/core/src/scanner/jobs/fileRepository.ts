@@ -63,7 +63,8 @@ export async function isDirectoryUnchanged(
 ): Promise<boolean> {
   const rows = await database.query<{ version: string | null }>(
     `SELECT CASE WHEN isInLibrary AND parserVersion = ${PARSER_VERSION}
-      THEN printf('%s %s %d %s ', path, documentId, fileSize, modifiedAt) || sidecarSignature
+      THEN substr(path, length(directoryPath) + 1)
+        || printf(' %s %d %s ', documentId, fileSize, modifiedAt) || sidecarSignature
     END AS version FROM files WHERE sourceId = ? AND directoryPath = ? AND NOT isAbsent`,
     [sourceId, directoryPath],
   );
@@ -72,7 +73,8 @@ export async function isDirectoryUnchanged(
   const versions = new Set(rows.map(({ version }) => version));
   await forEachInChunks(trackFiles, (files) => {
     const { path, documentId, size, modifiedAt } = files.audio;
-    versions.delete([path, documentId, size, modifiedAt, getSidecarSignature(files)].join(' '));
+    const name = path.slice(directoryPath.length);
+    versions.delete([name, documentId, size, modifiedAt, getSidecarSignature(files)].join(' '));
   });
   return versions.size === 0;
 }

@@ -21,7 +21,7 @@ const SCENARIOS = fc.sample(
   fc.record({ rounds: fc.array(round, { minLength: 2, maxLength: 4 }) }),
   {
     seed: 20_260_101,
-    numRuns: Number(process.env.RUNS ?? 25),
+    numRuns: 30,
   },
 );
 
