@@ -26,6 +26,8 @@ async function openSelectionMenu() {
 
   renderApp(core);
   await advanceTime(0);
+  const tab = await screen.findByRole('tab', { name: 'Songs' });
+  await runAndSettle(() => fireEvent.press(tab));
   const row = await screen.findByText('Alder');
   await runAndSettle(() => fireEvent(row, 'longPress'));
   await pressButton('Select all');

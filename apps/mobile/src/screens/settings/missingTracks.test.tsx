@@ -51,7 +51,7 @@ it('plays a missing song whose file is back', async () => {
   await core.roots.rescanFolders();
   await writeFile(resolveTemporaryPath('music/a.flac'), ALDER);
 
-  await pressButtons("Songs", 'Favorites', /^Alder/);
+  await pressButtons('Songs', 'Favorites', /^Alder/);
 
   await waitFor(() => expect(services.audioPlayer.state.isPlaying).toBe(true), FILE_WAIT);
 });
@@ -60,14 +60,14 @@ it('names the removed folder of a tapped favorite', async () => {
   const { core, pressButtons } = await createLibrary();
   await core.roots.removeRoot(core.roots.store.getState().roots[0].id);
 
-  await pressButtons("Songs", 'Favorites', /^Alder/);
+  await pressButtons('Songs', 'Favorites', /^Alder/);
 
   expect(screen.getByText(/You removed the folder “music”/)).toBeTruthy();
 });
 
 it('offers More for a selection in Favorites', async () => {
   const { pressButtons } = await createLibrary();
-  await pressButtons("Songs", 'Favorites');
+  await pressButtons('Songs', 'Favorites');
 
   await runAndSettle(() => fireEvent(screen.getByText('Alder'), 'longPress'));
 
