@@ -26,6 +26,8 @@ export const SMALL_PHONE: PhoneSize = { width: 320, height: 568, insets: { top: 
 
 export interface PhoneOptions {
   hasDemoMusic?: boolean;
+  /** Gives the demo music plays and favorites. */
+  hasListeningHistory?: boolean;
   isPremium?: boolean;
   /** The tab that is opened after the launch. The default is Songs. */
   initialTab?: string;
@@ -95,6 +97,7 @@ export async function startPreviewSession(
 
   async function openPhone({
     hasDemoMusic,
+    hasListeningHistory,
     isPremium,
     initialTab = 'Songs',
     deviceScaleFactor = 1,
@@ -109,7 +112,7 @@ export async function startPreviewSession(
     await setPhoneSize(page, REGULAR_PHONE);
     await preparePage?.(page);
     const url = new URL(server.url);
-    if (hasDemoMusic) url.searchParams.set('demo', '');
+    if (hasDemoMusic) url.searchParams.set('demo', hasListeningHistory ? '' : 'unplayed');
     if (isPremium) url.searchParams.set('premium', '');
     await page.goto(url.href);
     await page.locator('#phone').getByRole('heading').first().waitFor();

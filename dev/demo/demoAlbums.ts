@@ -11,6 +11,9 @@ export interface DemoAlbum {
   extension: 'mp3' | 'opus' | 'ogg' | 'm4a' | 'flac';
   cover: CoverName;
   trackTitles: string[];
+  composer?: string;
+  /** Maps a track's title to its second artist. */
+  guestArtists?: Partial<Record<string, string>>;
 }
 
 /** Every name, cover, melody and lyric is invented. */
@@ -56,6 +59,7 @@ export const DEMO_ALBUMS: DemoAlbum[] = [
     artist: 'Élise Varga',
     year: 2019,
     genre: 'Classical',
+    composer: 'Élise Varga',
     extension: 'flac',
     cover: 'arch',
     trackTitles: ['Étude No. 2', 'Étude No. 10'],
@@ -92,7 +96,55 @@ export const DEMO_ALBUMS: DemoAlbum[] = [
       'Juniper',
     ],
   },
+  {
+    title: 'Uptown Local',
+    artist: 'Theo Brandt',
+    year: 1961,
+    genre: 'Jazz',
+    composer: 'Theo Brandt',
+    extension: 'opus',
+    cover: 'keys',
+    trackTitles: ['Uptown Local', 'Sunday Transfer'],
+  },
+  {
+    title: 'Velvet Room',
+    artist: 'Vera Okafor',
+    year: 1964,
+    genre: 'Jazz',
+    composer: 'Theo Brandt',
+    extension: 'opus',
+    cover: 'spotlight',
+    trackTitles: ['Velvet Room', 'Two for the Last Tram'],
+    guestArtists: { 'Two for the Last Tram': 'Theo Brandt' },
+  },
+  {
+    title: 'Warm Front',
+    artist: 'Vera Okafor',
+    year: 1974,
+    genre: 'Soul; Jazz',
+    extension: 'opus',
+    cover: 'stripes',
+    trackTitles: ['Warm Front', 'Sweet Weather'],
+  },
+  {
+    title: 'Winter Symphony',
+    artist: 'Westmark Philharmonic',
+    year: 1987,
+    genre: 'Classical',
+    composer: 'Ilse Halvorsen',
+    extension: 'opus',
+    cover: 'pines',
+    trackTitles: ['I. Allegro moderato', 'II. Adagio', 'III. Scherzo', 'IV. Finale'].map(
+      (movement) => `Symphony No. 2 in E minor: ${movement}`,
+    ),
+  },
 ];
+
+/** Each is saved as `artist.jpg` in the artist's directory. */
+export const DEMO_ARTIST_PICTURES: Record<string, CoverName> = {
+  'Ana Marlow': 'shorePortrait',
+  'Vera Okafor': 'stagePortrait',
+};
 
 /** An empty string is the blank line between two verses. */
 export const DEMO_LYRICS: Record<string, { isTimed: boolean; lines: string[] }> = {

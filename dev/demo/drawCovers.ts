@@ -41,6 +41,20 @@ function drawFrond(x: number, angle: number, color: string): string {
   return `<g transform="translate(${x} 640) rotate(${angle})" fill="${color}"><rect x="-2" y="-545" width="4" height="545"/>${leaves}</g>`;
 }
 
+function drawPine(x: number, y: number, scale: number, color: string): string {
+  return `<path transform="translate(${x} ${y}) scale(${scale})" fill="${color}"
+    d="M0 -150L32 -92H16L46 -44H26L58 4H6V26H-6V4H-58L-26 -44H-46L-16 -92H-32Z"/>`;
+}
+
+/** Draws a bust with closed eyes in front of `hair`, and `fringe` over its forehead. */
+function drawSinger(skin: string, clothes: string, hair: string, fringe: string): string {
+  return `${hair}<path d="M110 600C118 470 190 432 300 432S482 470 490 600Z" fill="${clothes}"/>
+    <path d="M266 340H334V436Q300 486 266 436Z" fill="${skin}"/><path d="M266 350H334V378Q300 404 266 378Z" opacity=".14"/>
+    <ellipse cx="300" cy="276" rx="78" ry="96" fill="${skin}"/>${fringe}
+    <path d="M250 280Q266 294 282 280M318 280Q334 294 350 280M300 292L294 316H304" fill="none" stroke="#2a1410" stroke-width="4" stroke-linecap="round" stroke-linejoin="round"/>
+    <path d="M278 336Q300 330 322 336Q300 358 278 336Z" fill="#c8403a"/>`;
+}
+
 const COVER_SHAPES = {
   sunset: () =>
     `${drawSky('#f26d5b', '#ffc98b', '#ffe9c2')}<circle cx="300" cy="300" r="128" fill="#fff4dc"/>${drawRidges(['#4fb0ad', '#2f8f9d', '#1f6c85', '#174e6b', '#10344f'], 345, 11, 52)}`,
@@ -82,6 +96,62 @@ const COVER_SHAPES = {
     `${drawSky('#f6efe6', '#f5dcdc', '#f5dcdc')}<circle cx="430" cy="150" r="62" fill="#d8433b"/>${drawRidges(['#cfdbd9', '#a3bcbd', '#6f969e', '#3f6577', '#223e52'], 260, 42, 66)}`,
   dunes: () =>
     `${drawSky('#1f9fb5', '#bfe6dd', '#bfe6dd')}<circle cx="150" cy="130" r="44" fill="#fffbe8"/>${drawRidges(['#f7cf8a', '#efa95a', '#dd7f3c', '#a94f2b'], 280, 40, 130)}`,
+  keys: () =>
+    `${drawSky('#1f5fd6', '#143f9c')}<circle cx="430" cy="165" r="96" fill="#ffc53d"/><g transform="rotate(-14 300 450)">` +
+    repeatShape(
+      10,
+      (index) =>
+        `<rect x="${index * 78 - 90}" y="330" width="72" height="380" rx="6" fill="#f7f1e3"/>`,
+    ) +
+    [1, 2, 4, 5, 6, 8, 9]
+      .map(
+        (index) =>
+          `<rect x="${index * 78 - 115}" y="328" width="44" height="160" rx="5" fill="#101828"/>`,
+      )
+      .join('') +
+    '</g>',
+  spotlight: () =>
+    repeatShape(
+      12,
+      (index) =>
+        `<rect x="${index * 50}" width="51" height="600" fill="${index % 2 === 0 ? '#8f1236' : '#7a0d2e'}"/>`,
+    ) +
+    `<circle cx="300" cy="280" r="190" fill="#f7b9a8"/><rect x="252" y="150" width="96" height="170" rx="48" fill="#2b0a18"/>
+     <path d="M226 262A74 80 0 0 0 374 262M300 344V600" fill="none" stroke="#2b0a18" stroke-width="14" stroke-linecap="round"/>` +
+    repeatShape(
+      4,
+      (index) =>
+        `<rect x="270" y="${190 + index * 24}" width="60" height="8" rx="4" fill="#f7b9a8"/>`,
+    ),
+  stripes: () =>
+    drawSky('#fbe8c4', '#fbe8c4') +
+    ['#5b2a17', '#b23c17', '#ea6a1c', '#f6a623', '#f9cf58']
+      .map(
+        (color, index) =>
+          `<path d="M${110 + index * 58} 600V400A${290 - index * 58} ${290 - index * 58} 0 0 1 400 ${110 + index * 58}H600" fill="none" stroke="${color}" stroke-width="59"/>`,
+      )
+      .join(''),
+  pines: () =>
+    `${drawSky('#3d5a98', '#a9c6e8', '#f3e3e6')}<circle cx="170" cy="150" r="48" fill="#fff"/>${drawRidges(['#dbe8f6', '#f7fbff'], 400, 18, 120)}` +
+    drawPine(120, 420, 0.7, '#5f86a8') +
+    drawPine(500, 450, 1.1, '#33597c') +
+    drawPine(350, 500, 1.9, '#16324f'),
+  shorePortrait: () =>
+    `${drawSky('#f4a582', '#ffe3bf')}<circle cx="470" cy="190" r="70" fill="#fff4dc"/>${drawRidges(['#4fb0ad', '#2f8f9d', '#1f6c85'], 370, 9, 52)}` +
+    drawSinger(
+      '#f2c4a0',
+      '#10344f',
+      '<path d="M186 280C176 110 424 110 414 280Q410 380 444 470H156Q190 380 186 280Z" fill="#7a3418"/>',
+      '<path d="M214 280C200 140 400 140 386 280Q366 226 322 206Q284 252 214 280Z" fill="#7a3418"/>',
+    ),
+  stagePortrait: () =>
+    `${drawSky('#0f5c5c', '#0a3a42')}<circle cx="300" cy="270" r="226" fill="#f6b73c"/>` +
+    drawSinger(
+      '#96583a',
+      '#b3203f',
+      '<circle cx="300" cy="226" r="142" fill="#1f1210"/>',
+      '<path d="M216 256C210 150 390 150 384 256Q300 180 216 256Z" fill="#1f1210"/><g fill="none" stroke="#fff1c9" stroke-width="6"><circle cx="218" cy="330" r="24"/><circle cx="382" cy="330" r="24"/></g>',
+    ),
 };
 
 export type CoverName = keyof typeof COVER_SHAPES;

@@ -5,8 +5,14 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { getCoverArguments, getMetadataArguments } from '../sampleAudio/audioTools';
-import { DEMO_ALBUMS, DEMO_LYRICS, DEMO_MUSIC_DIRECTORY, type DemoAlbum } from './demoAlbums';
-import { drawCover } from './drawCovers';
+import {
+  DEMO_ALBUMS,
+  DEMO_ARTIST_PICTURES,
+  DEMO_LYRICS,
+  DEMO_MUSIC_DIRECTORY,
+  type DemoAlbum,
+} from './demoAlbums';
+import { drawCover, type CoverName } from './drawCovers';
 import { SAMPLE_RATE, synthesizeTrack } from './synthesizeTrack';
 
 const FADE_SECONDS = 4;
@@ -58,23 +64,29 @@ async function writeLyrics(title: string, basePath: string): Promise<void> {
   await writeFile(`${basePath}.${lyrics.isTimed ? 'lrc' : 'txt'}`, `${lines.join('\n')}\n`);
 }
 
+async function writePicture(name: CoverName, outputPath: string): Promise<void> {
+  await sharp(Buffer.from(drawCover(name)))
+    .jpeg({ quality: 88, chromaSubsampling: '4:4:4' })
+    .toFile(outputPath);
+}
+
 async function writeAlbum(album: DemoAlbum, firstSeed: number): Promise<void> {
   const albumDirectory = join(DEMO_MUSIC_DIRECTORY, album.artist, album.title);
   const coverPath = join(albumDirectory, 'cover.jpg');
   await mkdir(albumDirectory, { recursive: true });
-  await sharp(Buffer.from(drawCover(album.cover)))
-    .jpeg({ quality: 88, chromaSubsampling: '4:4:4' })
-    .toFile(coverPath);
+  await writePicture(album.cover, coverPath);
 
   for (const [index, title] of album.trackTitles.entries()) {
+    const guestArtist = album.guestArtists?.[title];
     const tags = {
       title,
-      artist: album.artist,
+      artist: guestArtist ? `${album.artist} feat. ${guestArtist}` : album.artist,
       album_artist: album.artist,
       album: album.title,
       date: album.year,
       genre: album.genre,
       track: index + 1,
+      ...(album.composer && { composer: album.composer }),
     };
     const basePath = join(albumDirectory, `0${tags.track} ${title}`);
     await encodeTrack(album, tags, firstSeed + index, coverPath, `${basePath}.${album.extension}`);
@@ -88,3 +100,5 @@ for (const album of DEMO_ALBUMS) {
   await writeAlbum(album, nextSeed);
   nextSeed += album.trackTitles.length;
 }
+for (const [artist, picture] of Object.entries(DEMO_ARTIST_PICTURES))
+  await writePicture(picture, join(DEMO_MUSIC_DIRECTORY, artist, 'artist.jpg'));

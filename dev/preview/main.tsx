@@ -16,8 +16,8 @@ const loadCore = createCoreLoader(services);
 window.linnet = { services, loadCore };
 window.configureLinnet?.(services);
 
-if (new URLSearchParams(location.search).has('demo'))
-  await connectToDevice('host').installDemoMusic();
+const demoOption = new URLSearchParams(location.search).get('demo');
+if (demoOption !== null) await connectToDevice('host').installDemoMusic(demoOption !== 'unplayed');
 
 createRootById('phone').render(<App loadCore={loadCore} nativeUi={BROWSER_UI} />);
 

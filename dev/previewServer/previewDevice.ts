@@ -9,6 +9,7 @@ import type {
   SqlDatabase,
 } from '@linnet/core/platform';
 import { DEMO_MUSIC_DIRECTORY } from '../demo/demoAlbums';
+import { addDemoHistory } from '../demo/demoHistory';
 import type { ClosableMediaProxy } from '../mediaProxy/mediaProxy.fake';
 import { createNodeServices } from '../node/createNodeServices';
 import { openSqlJsDatabase } from '../node/sqlJsDatabase';
@@ -21,7 +22,7 @@ interface DeviceHost {
   /** Resolves with the bookmark of the device's own copy of the demo music. */
   copyDemoMusic: () => Promise<string>;
   /** Scans the demo music before the app launches, several times faster than the browser can. */
-  installDemoMusic: () => Promise<void>;
+  installDemoMusic: (hasListeningHistory: boolean) => Promise<void>;
   downloadFile: (
     request: Pick<DownloadRequest, 'url' | 'headers' | 'path'>,
   ) => Promise<DownloadResponse>;
@@ -89,9 +90,10 @@ export async function openPreviewDevice(
         await cp(DEMO_MUSIC_DIRECTORY, targetDirectory, { recursive: true, force: false });
         return targetDirectory;
       },
-      async installDemoMusic() {
+      async installDemoMusic(hasListeningHistory) {
         const { roots } = await createCore(createNodeServices(storageDirectory, services.database));
-        await roots.addFolder({ bookmark: await services.host.copyDemoMusic() });
+        const result = await roots.addFolder({ bookmark: await services.host.copyDemoMusic() });
+        if (hasListeningHistory && result.addedCount > 0) await addDemoHistory(services.database);
       },
       downloadFile(request) {
         const abortController = new AbortController();
