@@ -16,6 +16,8 @@ interface FakePlayerState {
   silenceMetadata: PlayerMetadata | null;
   isPlaying: boolean;
   positionMs: number;
+  /** How far the buffered audio reaches past `positionMs`. */
+  bufferAheadMs: number;
   volume: number;
   loadCount: number;
   /** The event that follows each `load`. */
@@ -38,6 +40,7 @@ export function createFakeAudioPlayer(): FakeAudioPlayer {
   const state: FakePlayerState = {
     ...NOTHING_LOADED,
     positionMs: 0,
+    bufferAheadMs: 50_000,
     volume: 1,
     loadCount: 0,
     loadOutcome: 'ready',
@@ -82,7 +85,7 @@ export function createFakeAudioPlayer(): FakeAudioPlayer {
           type: 'progress',
           loadId: state.currentItem.loadId,
           positionMs: state.positionMs,
-          bufferedMs: state.positionMs,
+          bufferedMs: state.positionMs + state.bufferAheadMs,
           durationMs: state.currentItem.metadata.durationMs ?? 0,
         });
       }

@@ -1,6 +1,7 @@
 export {
   createAvailabilityStore,
   getFileUnavailability,
+  getPlayableCopyPath,
   getStreamingError,
   getTrackUnavailability,
   getUnavailability,

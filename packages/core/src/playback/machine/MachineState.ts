@@ -107,6 +107,7 @@ export interface MachineState extends Environment {
   lastLoadId: number;
   listenedSinceLoadMs: number;
   isBuffering: boolean;
+  isStreamStarved: boolean;
   /** True while the lock screen shows the player. */
   isPlayerStarted: boolean;
   /** Set while the system, and not the user, is why playback is paused. */
@@ -153,6 +154,7 @@ export function createInitialState(environment: Environment): MachineState {
     lastLoadId: 0,
     listenedSinceLoadMs: 0,
     isBuffering: false,
+    isStreamStarved: false,
     isPlayerStarted: false,
     systemPause: null,
   };

@@ -34,6 +34,7 @@ export type PlaybackJob =
   | { type: 'findLocalEntry'; queue: QueueState; itemRevision: number }
   | { type: 'awaitPostponedServer'; serverId: string }
   | { type: 'detectStall'; source: PlaybackSource; bufferedMs: number }
+  | { type: 'holdStream'; serverId: string; isStarved: boolean }
   | { type: 'awaitDeadline'; timeMs: number }
   | { type: 'deferSuspension' };
 
@@ -44,6 +45,7 @@ export type JobSlot =
   | 'queue'
   | 'followingItem'
   | 'preload'
+  | 'stream'
   | 'stall'
   | 'localEntry'
   | 'postponement'

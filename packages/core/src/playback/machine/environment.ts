@@ -1,4 +1,5 @@
 // Reactions to the network, the servers and the purchase.
+import type { ErrorCode } from '../../errors';
 import { getFileUnavailability, getStreamingError, getUnavailability } from '../../items';
 import { isPlayRequested } from '../PlaybackState';
 import { isTransientFailure } from '../sources/audioLocations';
@@ -15,18 +16,25 @@ export function listUnavailableServerIds({ servers, availability }: Environment)
     .filter((id) => !isConnected || serverStatuses.get(id) !== 'ok');
 }
 
+/** Returns why the stream that plays, connects or is waited for is unavailable now. */
+function getStreamUnavailability(state: MachineState): ErrorCode | null {
+  const { source, loadStep, status, currentItem, availability } = state;
+  if (status === 'waiting' || status === 'reconnecting')
+    return currentItem && getUnavailability(currentItem, availability);
+  const request = loadStep?.type === 'openSource' ? loadStep.request : source;
+  if (!request) return null;
+  if (!request.location) return getStreamingError(availability);
+  const { file } = request.location;
+  return file.sourceType === 'webdav' ? getFileUnavailability(file, availability) : null;
+}
+
 /**
  * Stops a stream, with its buffered audio, after a refund or a certificate change. The buffered
  * audio may outlast a transient failure, so that stops nothing.
  */
 function stopForbiddenStream(state: MachineState): MachineState {
-  const { source, loadStep, status, availability } = state;
-  const request = loadStep?.type === 'openSource' ? loadStep.request : source;
-  const isStation = status === 'reconnecting' || request?.item.itemType === 'station';
-  const streamedFile = request?.location?.serverId ? request.location.file : null;
-  const errorCode = isStation
-    ? getStreamingError(availability)
-    : streamedFile && getFileUnavailability(streamedFile, availability);
+  const { availability } = state;
+  const errorCode = getStreamUnavailability(state);
   if (errorCode === null || isTransientFailure(errorCode)) return state;
   const hasOtherLocation = state.currentItem && !getUnavailability(state.currentItem, availability);
   if (hasOtherLocation) return replaceSource(state);

@@ -1,7 +1,7 @@
 // Decides what follows when a source cannot be opened, fails or stalls.
 import type { ErrorCode } from '../../errors';
 import { isPlayRequested } from '../PlaybackState';
-import { chooseLocation, type AudioLocation } from '../sources/audioLocations';
+import { chooseLocation, isTransientFailure, type AudioLocation } from '../sources/audioLocations';
 import type { LoadedSource, MachineState } from './MachineState';
 import type { EventHandlers } from './PlaybackEvent';
 import { failEntry, loadEntry, unloadEntry } from './transitions';
@@ -73,9 +73,7 @@ export const FAILURE_HANDLERS = {
     if (loadStep.type !== 'openSource') return failEntry(state, errorCode);
     const { location } = loadStep.request;
     if (location) return rejectLocation(state, location, errorCode);
-    return errorCode === 'station_unreachable'
-      ? reconnectStation(state)
-      : failEntry(state, errorCode);
+    return isTransientFailure(errorCode) ? reconnectStation(state) : failEntry(state, errorCode);
   },
   playerRejected: (state, { loadId, errorCode }) =>
     state.source?.loadId === loadId

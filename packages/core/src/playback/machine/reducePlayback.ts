@@ -16,6 +16,7 @@ import {
   cancelEndOfTrackWithoutTrack,
   SLEEP_TIMER_HANDLERS,
 } from './sleepTimer';
+import { updateStreamPriority } from './streamPriority';
 import { clearSystemPause, handleSystemEvent } from './systemEvents';
 import { advanceQueue, TRANSPORT_HANDLERS } from './transport';
 import { applyWaitTimeout, WAITING_HANDLERS } from './waiting';
@@ -47,6 +48,7 @@ const RULES_AFTER_EVENT: Rule[] = [
   cancelEndOfTrackWithoutTrack,
   clearSystemPause,
   updatePreload,
+  updateStreamPriority,
 ];
 
 function applyRules(state: MachineState, rules: Rule[]): MachineState {

@@ -1,5 +1,6 @@
 import { isPlayRequested } from '../PlaybackState';
 import { getCurrentEntry } from '../queue/queueNavigation';
+import { getStreamingServerId } from '../sources/playbackSource';
 import type { MachineState } from './MachineState';
 import type { JobSlot, PlaybackJob } from './PlaybackJob';
 import { isHoldingSilence } from './playerCommands';
@@ -43,6 +44,10 @@ export const REQUIRED_JOBS: Record<JobSlot, (state: MachineState) => PlaybackJob
   },
   preload: ({ preloadRequest, nextSource }) =>
     preloadRequest && !nextSource ? { type: 'openNextSource', request: preloadRequest } : null,
+  stream({ source, isStreamStarved }) {
+    const serverId = getStreamingServerId(source);
+    return serverId === null ? null : { type: 'holdStream', serverId, isStarved: isStreamStarved };
+  },
   stall({ source, isBuffering, loadStep, status, progress }) {
     if (!source || !isBuffering || loadStep || !isPlayRequested({ status })) return null;
     return { type: 'detectStall', source, bufferedMs: progress.bufferedMs };

@@ -70,7 +70,9 @@ function seekTo(state: MachineState, requestedPositionMs: number): MachineState 
   if (!isTrackCurrent(state.queue) || !Number.isFinite(requestedPositionMs)) return state;
   const maxPositionMs = state.progress.durationMs || Infinity;
   const positionMs = Math.min(Math.max(0, requestedPositionMs), maxPositionMs);
-  const nextState = { ...state, progress: { ...state.progress, positionMs } };
+  // The player keeps no audio from before its position.
+  const bufferedMs = positionMs < state.progress.positionMs ? 0 : state.progress.bufferedMs;
+  const nextState = { ...state, progress: { ...state.progress, positionMs, bufferedMs } };
   if (!state.source) return nextState;
   return addEffect(nextState, { type: 'commandPlayer', command: { type: 'seek', positionMs } });
 }

@@ -1,4 +1,4 @@
-import { getErrorCode } from '../../errors';
+import { getErrorCode, waitForDelay } from '../../errors';
 import type { PlaybackEvent } from '../machine/PlaybackEvent';
 import type { JobSlot, PlaybackJob } from '../machine/PlaybackJob';
 import type { PlaybackDependencies } from '../PlaybackDependencies';
@@ -9,7 +9,7 @@ import type { QueueStorage } from '../queue/queueStorage';
 import { findPlayableEntry } from '../sources/findPlayableEntry';
 import { readPlaybackItem } from '../sources/PlaybackItem';
 import { openSource } from '../sources/playbackSource';
-import { waitForReconnectAttempt, waitWithTimeout } from './delays';
+import { waitForReconnectAttempt } from './reconnectDelay';
 import { detectStall, diagnoseFailure } from './sourceDiagnosis';
 
 export interface RunnerContext extends PlaybackDependencies {
@@ -66,17 +66,24 @@ export async function runJob(
       return entry && { type: 'localEntryFound', entryId: entry.entryId };
     }
     case 'awaitServer':
-      await waitWithTimeout(job.delayMs, signal);
-      await servers.checkStatus(job.serverId);
+      await waitForDelay(job.delayMs, signal);
+      await servers.waitUntilReachable(job.serverId, signal);
       return { type: 'retryDue' };
     case 'awaitPostponedServer':
+      await servers.waitUntilReachable(job.serverId, signal);
+      return { type: 'postponedServerReturned' };
+    case 'holdStream': {
+      const lease = servers.openStream(job.serverId);
+      lease.setStarved(job.isStarved);
+      signal.addEventListener('abort', lease.close);
       return null;
+    }
     case 'awaitStation':
       await waitForReconnectAttempt(context, job.attemptCount, signal);
       return { type: 'retryDue' };
     case 'awaitDeadline':
       // A timer can fire before the clock shows its time.
-      while (Date.now() < job.timeMs) await waitWithTimeout(job.timeMs - Date.now(), signal);
+      while (Date.now() < job.timeMs) await waitForDelay(job.timeMs - Date.now(), signal);
       return { type: 'deadlineReached' };
     case 'deferSuspension':
       signal.addEventListener('abort', services.backgroundTasks.beginTask('playback'));

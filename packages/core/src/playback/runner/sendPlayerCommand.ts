@@ -7,9 +7,9 @@ export function sendPlayerCommand(
   { audioPlayer, fileStorage }: PlatformServices,
   command: PlayerCommand,
 ): Promise<void> {
-  function buildPlayerItem({ loadId, url, isHls, item }: LoadedSource): PlayerItem {
+  function buildPlayerItem({ loadId, stream, item }: LoadedSource): PlayerItem {
     const metadata = buildPlayerMetadata(fileStorage, { item, streamTitle: null, waitLabel: null });
-    return { loadId, url, isHls, metadata };
+    return { ...stream, loadId, metadata };
   }
 
   switch (command.type) {

@@ -1,7 +1,6 @@
-import { throwIfAborted, type ErrorCode } from '../../errors';
+import { throwIfAborted, waitForDelay, type ErrorCode } from '../../errors';
 import type { PlaybackDependencies } from '../PlaybackDependencies';
 import { getStreamingServerId, type PlaybackSource } from '../sources/playbackSource';
-import { waitWithTimeout } from './delays';
 
 /** iOS reports no stall, so buffering for this long without progress counts as one. */
 const STALL_TIMEOUT_MS = 12_000;
@@ -16,7 +15,7 @@ async function readRecordedFailure(
   signal: AbortSignal,
 ): Promise<ErrorCode | null> {
   const serverId = getStreamingServerId(source);
-  const failure = await services.mediaProxy.getSourceFailure(source.url);
+  const failure = await services.mediaProxy.getSourceFailure(source.stream.url);
   throwIfAborted(signal);
   if (failure && serverId !== null) await servers.reportFailure(serverId, failure);
   return failure?.code ?? null;
@@ -42,7 +41,7 @@ export async function detectStall(
   signal: AbortSignal,
 ): Promise<ErrorCode> {
   if (getStreamingServerId(source) === null) {
-    await waitWithTimeout(STALL_TIMEOUT_MS, signal);
+    await waitForDelay(STALL_TIMEOUT_MS, signal);
     return 'playback_stalled';
   }
   for (
@@ -50,7 +49,7 @@ export async function detectStall(
     elapsedMs < STREAM_STALL_TIMEOUT_MS;
     elapsedMs += STREAM_CHECK_INTERVAL_MS
   ) {
-    await waitWithTimeout(STREAM_CHECK_INTERVAL_MS, signal);
+    await waitForDelay(STREAM_CHECK_INTERVAL_MS, signal);
     const errorCode = await readRecordedFailure(dependencies, source, signal);
     if (errorCode !== null) return errorCode;
   }

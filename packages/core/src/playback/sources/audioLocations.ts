@@ -1,13 +1,17 @@
-import type { ErrorCode } from '../../errors';
-import { getFileUnavailability, type Availability } from '../../items';
+import { getFailureKind, type ErrorCode } from '../../errors';
+import { getFileUnavailability, getPlayableCopyPath, type Availability } from '../../items';
+import { getExtension } from '../../text';
 import type { PlayableFile, PlaybackTrack } from './PlaybackItem';
 
 /** One way to get a track's audio: one of its files, or the local copy of one. */
 export interface AudioLocation {
   /** Identifies the location across reads of its track. */
   key: string;
-  /** `localCopyPath` is null unless the location is that copy. */
   file: PlayableFile;
+  /** The download or cached copy that is played in place of `file`. */
+  copyPath: string | null;
+  /** Leaves the format to the media proxy, which identifies it by content. */
+  isFormatUnknown: boolean;
   /** The server that the audio is streamed from. */
   serverId: string | null;
 }
@@ -22,21 +26,31 @@ interface LocationChoice {
 }
 
 export function isTransientFailure(errorCode: ErrorCode): boolean {
-  return ['offline', 'server_unreachable', 'playback_stalled'].includes(errorCode);
+  return getFailureKind(errorCode) === 'transient';
 }
 
 function getOriginalLocation(file: PlayableFile): AudioLocation {
   return {
     key: `${file.sourceId ?? ''}:${file.path}`,
-    file: { ...file, localCopyPath: null },
+    file: { ...file, localCopyPath: null, cachedCopyPath: null },
+    copyPath: null,
+    isFormatUnknown: false,
     serverId: file.sourceType === 'webdav' ? file.sourceId : null,
   };
 }
 
-function listLocations(file: PlayableFile): AudioLocation[] {
+/**
+ * A copy keeps its format when its file is converted on the server. Another extension shows that at
+ * once; otherwise, as from ALAC to AAC, it shows when the OS player fails on the copy.
+ */
+function listLocations(file: PlayableFile, availability: Availability): AudioLocation[] {
   const original = getOriginalLocation(file);
-  if (file.localCopyPath === null) return [original];
-  return [{ key: file.localCopyPath, file, serverId: null }, original];
+  const copyPath = getPlayableCopyPath(file, availability);
+  if (copyPath === null) return [original];
+  const copy = { key: copyPath, file, copyPath, serverId: null, isFormatUnknown: false };
+  const decodedCopy = { ...copy, key: `decoded:${copyPath}`, isFormatUnknown: true };
+  const hasSameExtension = getExtension(copyPath) === getExtension(file.path);
+  return hasSameExtension ? [copy, decodedCopy, original] : [decodedCopy, original];
 }
 
 /** Returns the server whose return would make `choice` playable, if there is one. */
@@ -53,7 +67,8 @@ export function chooseLocation(
   availability: Availability,
   failures: LocationFailures = {},
 ): LocationChoice {
-  const choices = files.flatMap(listLocations).map((location) => ({
+  const locations = files.flatMap((file) => listLocations(file, availability));
+  const choices = locations.map((location) => ({
     location,
     errorCode: failures[location.key] ?? getFileUnavailability(location.file, availability),
   }));

@@ -1,3 +1,4 @@
+import type { PlayerItem } from '../../platform';
 import { getExtension } from '../../text';
 import type { PlaybackDependencies } from '../PlaybackDependencies';
 import type { AudioLocation } from './audioLocations';
@@ -11,9 +12,8 @@ export type SourceRequest = { entryId: number } & (
 );
 
 interface Route {
-  url: string;
-  isHls: boolean;
-  /** True when `url` is registered with the media proxy. */
+  stream: Omit<PlayerItem, 'loadId' | 'metadata'>;
+  /** True when `stream.url` is registered with the media proxy. */
   isProxied: boolean;
 }
 
@@ -26,25 +26,25 @@ export type PlaybackSource = SourceRequest &
 
 async function openTrackRoute(
   { services, getSource }: PlaybackDependencies,
-  { file, serverId }: AudioLocation,
+  { file, copyPath, isFormatUnknown, serverId }: AudioLocation,
 ): Promise<Route> {
   const { deviceInfo, fileStorage, mediaProxy } = services;
   const uri =
-    file.localCopyPath === null
+    copyPath === null
       ? await getSource(file.sourceId).getPlaybackUri(file)
-      : fileStorage.getUri(file.localCopyPath);
-  const path = file.localCopyPath ?? file.path;
-  const needsDecoding = !isNativelyDecodable({ ...file, path }, deviceInfo.operatingSystem);
-  if (serverId === null && !needsDecoding) return { url: uri, isHls: false, isProxied: false };
+      : fileStorage.getUri(copyPath);
+  const needsDecoding = isFormatUnknown || !isNativelyDecodable(file, deviceInfo.operatingSystem);
+  if (serverId === null && !needsDecoding)
+    return { stream: { url: uri, isHls: false }, isProxied: false };
 
   await mediaProxy.ensureListening();
   const url = await mediaProxy.registerSource({
     uri,
     serverId,
-    extension: getExtension(path),
+    extension: getExtension(copyPath ?? file.path),
     decoding: needsDecoding ? { durationMs: file.durationMs } : null,
   });
-  return { url, isHls: false, isProxied: true };
+  return { stream: { url, isHls: false }, isProxied: true };
 }
 
 export async function openSource(
@@ -53,7 +53,7 @@ export async function openSource(
 ): Promise<PlaybackSource> {
   const route =
     request.location === null
-      ? { isProxied: false, ...(await dependencies.radio.resolveStream(request.item.station)) }
+      ? { isProxied: false, stream: await dependencies.radio.resolveStream(request.item.station) }
       : await openTrackRoute(dependencies, request.location);
   return { ...request, ...route, gain: 1 };
 }
@@ -62,7 +62,7 @@ export async function closeSource(
   { services }: PlaybackDependencies,
   source: PlaybackSource,
 ): Promise<void> {
-  if (source.isProxied) await services.mediaProxy.unregisterSource(source.url);
+  if (source.isProxied) await services.mediaProxy.unregisterSource(source.stream.url);
 }
 
 /** Returns the server that `source` is streamed from, if it is a remote track. */
