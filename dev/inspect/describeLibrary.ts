@@ -45,6 +45,16 @@ async function describeTracks(core: Core, searchText?: string): Promise<TrackRep
     : tracks;
 }
 
+async function listTrackIds({ playlists }: Core, playlistId: string): Promise<(string | null)[]> {
+  const references = await playlists.listReferences(playlistId, ALL_ROWS);
+  const tracks = references.filter(({ itemType }) => itemType === 'track');
+  if ((await playlists.getPlaylist(playlistId))?.smartRules)
+    return tracks.map(({ itemId }) => itemId);
+  const trackIdsByEntryId = new Map(tracks.map(({ entryId, itemId }) => [entryId, itemId]));
+  const entryIds = await playlists.listEntryIds(playlistId);
+  return entryIds.map((entryId) => trackIdsByEntryId.get(entryId) ?? null);
+}
+
 /** Reads the library through the calls that the screens make. */
 export async function describeLibrary(core: Core, searchText?: string): Promise<LibraryContents> {
   const { library, playlists } = core;
@@ -61,15 +71,7 @@ export async function describeLibrary(core: Core, searchText?: string): Promise<
     ),
     artists: artists.map(({ name }) => name),
     playlists: await Promise.all(
-      summaries.map(async ({ id, name }) => {
-        const references = await playlists.listReferences(id, ALL_ROWS);
-        return {
-          name,
-          trackIds: references.map(({ itemType, itemId }) =>
-            itemType === 'track' ? itemId : null,
-          ),
-        };
-      }),
+      summaries.map(async ({ id, name }) => ({ name, trackIds: await listTrackIds(core, id) })),
     ),
   };
 }

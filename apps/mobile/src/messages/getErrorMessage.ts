@@ -2,6 +2,7 @@ import { getErrorCode, type ErrorCode } from '@linnet/core/errors';
 import { DOWNLOAD_MESSAGES } from './downloadMessages';
 import { LIBRARY_MESSAGES } from './libraryMessages';
 import { PLAYBACK_MESSAGES } from './playbackMessages';
+import { PLAYLIST_MESSAGES } from './playlistMessages';
 import { PREMIUM_MESSAGES } from './premiumMessages';
 import { RADIO_MESSAGES } from './radioMessages';
 import { SERVER_MESSAGES } from './serverMessages';
@@ -10,6 +11,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   ...DOWNLOAD_MESSAGES,
   ...LIBRARY_MESSAGES,
   ...PLAYBACK_MESSAGES,
+  ...PLAYLIST_MESSAGES,
   ...PREMIUM_MESSAGES,
   ...RADIO_MESSAGES,
   ...SERVER_MESSAGES,

@@ -2,6 +2,7 @@ import type { DataTopic } from '@linnet/core/context';
 import type { TrackTotals } from '@linnet/core/library';
 import type { PlaylistEntry, PlaylistSummary } from '@linnet/core/playlists';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { reorderItems } from 'react-native-reorderable-list';
 import { PAGE_SIZE } from './paging';
 import { showErrorToast } from './toasts';
@@ -14,6 +15,7 @@ export const PLAYLIST_TOPICS: DataTopic[] = ['playlists', 'tracks', 'stations'];
 export interface PlaylistContents {
   playlist: PlaylistSummary;
   entryIds: number[];
+  unresolvedIds: number[];
 }
 
 function getContentsKey(playlistId: string): readonly unknown[] {
@@ -26,13 +28,33 @@ export function usePlaylistContents(playlistId: string): UseQueryResult<Playlist
     key: getContentsKey(playlistId),
     topics: PLAYLIST_TOPICS,
     async load() {
-      const [playlist, entryIds] = await Promise.all([
+      const [playlist, entryIds, unresolvedIds] = await Promise.all([
         playlists.getPlaylist(playlistId),
         playlists.listEntryIds(playlistId),
+        playlists.listUnresolvedEntryIds(playlistId),
       ]);
-      return playlist && { playlist, entryIds };
+      return playlist && { playlist, entryIds, unresolvedIds };
     },
   });
+}
+
+/** Returns a function from an entry's index to its index among the entries that can play. */
+export function useItemIndexLookup({
+  entryIds,
+  unresolvedIds,
+}: PlaylistContents): (entryIndex: number) => number {
+  const itemIndexes = useMemo(() => {
+    const indexes: number[] = [];
+    if (unresolvedIds.length === 0) return indexes;
+    const skippedIds = new Set(unresolvedIds);
+    let itemCount = 0;
+    for (const entryId of entryIds) {
+      indexes.push(itemCount);
+      if (!skippedIds.has(entryId)) itemCount++;
+    }
+    return indexes;
+  }, [entryIds, unresolvedIds]);
+  return (entryIndex) => itemIndexes[entryIndex] ?? entryIndex;
 }
 
 export function usePlaylistTotals({ id, itemCount }: PlaylistSummary): TrackTotals | undefined {
@@ -61,10 +83,10 @@ export function usePlaylistEntry(
 }
 
 /** Returns a function that shows a move at once, then saves it. A failed move is reverted. */
-export function useMovePlaylistEntry({
-  playlist,
-  entryIds,
-}: PlaylistContents): (fromIndex: number, toIndex: number) => void {
+export function useMovePlaylistEntry(
+  contents: PlaylistContents,
+): (fromIndex: number, toIndex: number) => void {
+  const { playlist, entryIds } = contents;
   const { playlists } = useCore();
   const queryClient = useQueryClient();
   const queryKey = getContentsKey(playlist.id);
@@ -76,7 +98,7 @@ export function useMovePlaylistEntry({
     // A reload that the previous move started would overwrite this one.
     void queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData<PlaylistContents>(queryKey, {
-      playlist,
+      ...contents,
       entryIds: reorderItems(entryIds, fromIndex, toIndex),
     });
     playlists.moveEntry(entryId, targetEntryId).catch((error: unknown) => {

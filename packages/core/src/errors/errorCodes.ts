@@ -17,7 +17,14 @@ export type ErrorCode =
   | 'artwork_unreadable'
   | 'artwork_too_large'
   | 'lyrics_too_large'
+  // Playlists
   | 'playlist_name_invalid'
+  | 'playlist_file_empty'
+  | 'playlist_file_unsupported'
+  | 'playlist_file_is_streams'
+  | 'playlist_file_too_large'
+  | 'playlist_file_too_long'
+  | 'smart_rules_invalid'
   // Playback
   | 'playback_failed'
   | 'playback_stalled'

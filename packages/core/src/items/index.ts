@@ -7,7 +7,7 @@ export {
   getUnavailability,
   type Availability,
 } from './availability';
-export { selectItems } from './itemRepository';
+export { selectFavoriteReferences, selectItems } from './itemRepository';
 export { createItemService, type ItemService } from './itemService';
 export {
   createStationItem,

@@ -28,6 +28,7 @@ export {
   type TrackTotals,
 } from './tracks/Track';
 export {
+  buildListedTrackCondition,
   countTracks,
   defineTrackList,
   selectListTrackReferences,

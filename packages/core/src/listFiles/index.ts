@@ -1,1 +1,8 @@
-export { detectListFormat, parseListFile, type ListErrorCodes } from './parseListFile';
+export { formatM3u } from './formatM3u';
+export { MAX_LIST_BYTES, type ListEntry } from './ListFile';
+export {
+  detectListFormat,
+  isListFileName,
+  parseListFile,
+  type ListErrorCodes,
+} from './parseListFile';

@@ -1,7 +1,7 @@
-import type { ItemReference } from '../context';
+import { createStationReference, createTrackReference, type ItemReference } from '../context';
 import type { ItemCounts, LibraryItem } from '../items';
-
-export const MAX_PLAYLIST_NAME_LENGTH = 100;
+import type { ListEntry } from '../listFiles';
+import type { SmartRules } from './smart/SmartRules';
 
 export interface Playlist {
   id: string;
@@ -11,8 +11,14 @@ export interface Playlist {
 }
 
 export interface PlaylistSummary extends Playlist, ItemCounts {
+  /** The entries whose song is not in the library. They are not part of `itemCount`. */
+  unresolvedCount: number;
   /** Up to four distinct covers from the start of the playlist. */
   artworkPaths: string[];
+  /** The path of the file that the playlist follows, within its source. */
+  filePath: string | null;
+  /** A playlist with rules has no entries of its own. */
+  smartRules: SmartRules | null;
 }
 
 export interface PlaylistEntryReference extends ItemReference {
@@ -20,10 +26,37 @@ export interface PlaylistEntryReference extends ItemReference {
   entryId: number;
 }
 
-export interface PlaylistItem extends PlaylistEntryReference {
+/** An entry of a playlist file that matches no track, or more than one. */
+export interface UnresolvedEntry extends ListEntry {
+  itemType: 'unresolved';
+  entryId: number;
+}
+
+export type PlaylistEntry = (LibraryItem & PlaylistEntryReference) | UnresolvedEntry;
+
+/** A row of `playlistItems`. */
+export interface PlaylistItem {
+  entryId: number;
   playlistId: string;
   /** Increases along the playlist. A removal leaves a gap. */
   position: number;
+  trackId: string | null;
+  stationId: string | null;
+  entryLocation: string | null;
+  entryTitle: string | null;
+  entryDurationMs: number | null;
 }
 
-export type PlaylistEntry = LibraryItem & PlaylistEntryReference;
+/** Returns null for an unresolved item. */
+export function getItemReference({ trackId, stationId }: PlaylistItem): ItemReference | null {
+  if (trackId !== null) return createTrackReference(trackId);
+  return stationId === null ? null : createStationReference(stationId);
+}
+
+export function getListEntry(item: PlaylistItem): ListEntry {
+  return {
+    location: item.entryLocation ?? '',
+    title: item.entryTitle ?? '',
+    durationMs: item.entryDurationMs,
+  };
+}

@@ -1,3 +1,11 @@
-export type { Playlist, PlaylistEntry, PlaylistSummary } from './Playlist';
-export { definePlaylistList, selectPlaylist } from './playlistRepository';
+export { importPlaylistFile, type ImportedPlaylist } from './files/importPlaylistFile';
+export { readPlaylistFile, type PlaylistContent } from './files/readPlaylistFile';
+export { savePlaylistContent, type PlaylistReport } from './files/savePlaylistContent';
+export { hasEqualPlaylist, keepKnownTracks } from './files/storedContent';
+export type { Playlist, PlaylistEntry, PlaylistSummary, UnresolvedEntry } from './Playlist';
+export { IS_IN_PLAYLIST, selectAllItems } from './playlistItemRepository';
+export { buildPlaylistInsert, definePlaylistList, selectPlaylist } from './playlistRepository';
 export { createPlaylistService, type PlaylistService } from './playlistService';
+export { getEntryName, listEntrySearchTexts } from './resolution/describeEntry';
+export { createEntryResolver, type EntryResolver } from './resolution/entryResolver';
+export { resolveWaitingEntries } from './resolution/resolveWaitingEntries';

@@ -1,46 +1,80 @@
-import { ITEM_REFERENCE_COLUMNS, JOIN_EXISTING_ITEM, type ItemReference } from '../context';
-import { buildPlaceholders, queryInChunks, splitIntoChunks } from '../database';
+import { ITEM_REFERENCE_COLUMNS } from '../context';
+import { queryByValues } from '../database';
 import { TRACK_TOTALS_COLUMNS, type TrackTotals } from '../library';
-import type { PageRange, SqlDatabase, SqlStatement } from '../platform';
+import type { PageRange, SqlDatabase } from '../platform';
 import type { PlaylistEntryReference, PlaylistItem } from './Playlist';
+import { selectAllPages } from './selectAllPages';
 
-/** Each item takes two of a statement's 999 parameters. */
-const ITEMS_PER_INSERT = 450;
+/** A table with a WHERE clause. */
+export const UNRESOLVED_ITEMS = `playlistItems INDEXED BY unresolvedPlaylistItems
+  WHERE trackId IS NULL AND stationId IS NULL`;
 
+/** A condition on `tracks`. A hidden playlist does not count. */
+export const IS_IN_PLAYLIST = `EXISTS (SELECT 1 FROM playlistItems
+  CROSS JOIN playlists ON playlists.id = playlistId
+  WHERE playlistItems.trackId = tracks.id AND NOT isHidden)`;
+
+/** `range` counts only resolved entries. */
 export function selectEntryReferences(
   database: SqlDatabase,
   playlistId: string,
   range: PageRange,
 ): Promise<PlaylistEntryReference[]> {
   return database.query<PlaylistEntryReference>(
-    `SELECT entryId, ${ITEM_REFERENCE_COLUMNS} FROM playlistItems WHERE playlistId = ?
+    `SELECT entryId, ${ITEM_REFERENCE_COLUMNS} FROM playlistItems
+     WHERE playlistId = ? AND entryId NOT IN (SELECT entryId FROM ${UNRESOLVED_ITEMS} AND playlistId = ?)
      ORDER BY position LIMIT ? OFFSET ?`,
-    [playlistId, range.limit, range.offset],
+    [playlistId, playlistId, range.limit, range.offset],
   );
 }
 
 /** Both bounds are inclusive. */
-export function selectEntryReferencesById(
+export function selectItemsInIdRange(
   database: SqlDatabase,
   playlistId: string,
   firstEntryId: number,
   lastEntryId: number,
-): Promise<PlaylistEntryReference[]> {
-  return database.query<PlaylistEntryReference>(
-    `SELECT entryId, ${ITEM_REFERENCE_COLUMNS} FROM playlistItems NOT INDEXED
-     WHERE entryId BETWEEN ? AND ? AND playlistId = ?`,
+): Promise<PlaylistItem[]> {
+  return database.query<PlaylistItem>(
+    'SELECT * FROM playlistItems NOT INDEXED WHERE entryId BETWEEN ? AND ? AND playlistId = ?',
     [firstEntryId, lastEntryId, playlistId],
   );
 }
 
+/** Orders the result by position. */
+export function selectAllItems(database: SqlDatabase, playlistId: string): Promise<PlaylistItem[]> {
+  return selectAllPages<PlaylistItem>(({ limit }, lastItem) =>
+    database.query(
+      'SELECT * FROM playlistItems WHERE playlistId = ? AND position > ? ORDER BY position LIMIT ?',
+      [playlistId, lastItem?.position ?? -1, limit],
+    ),
+  );
+}
+
 /** Reads the ids as one value, because each row has a cost on its way from native code. */
-export async function selectEntryIds(database: SqlDatabase, playlistId: string): Promise<number[]> {
+async function selectJoinedIds(
+  database: SqlDatabase,
+  idQuery: string,
+  playlistId: string,
+): Promise<number[]> {
   const [row] = await database.query<{ entryIds: string | null }>(
-    `SELECT group_concat(entryId) AS entryIds
-     FROM (SELECT entryId FROM playlistItems WHERE playlistId = ? ORDER BY position)`,
+    `SELECT group_concat(entryId) AS entryIds FROM (${idQuery})`,
     [playlistId],
   );
   return row?.entryIds?.split(',').map(Number) ?? [];
+}
+
+export function selectEntryIds(database: SqlDatabase, playlistId: string): Promise<number[]> {
+  const idQuery = 'SELECT entryId FROM playlistItems WHERE playlistId = ? ORDER BY position';
+  return selectJoinedIds(database, idQuery, playlistId);
+}
+
+export function selectUnresolvedEntryIds(
+  database: SqlDatabase,
+  playlistId: string,
+): Promise<number[]> {
+  const idQuery = `SELECT entryId FROM ${UNRESOLVED_ITEMS} AND playlistId = ? ORDER BY position`;
+  return selectJoinedIds(database, idQuery, playlistId);
 }
 
 /** Omits unknown ids, and orders the result by position. */
@@ -48,11 +82,11 @@ export async function selectPlaylistItems(
   database: SqlDatabase,
   entryIds: readonly number[],
 ): Promise<PlaylistItem[]> {
-  const rows = await queryInChunks<PlaylistItem, number>(database, entryIds, (ids) => ({
-    sql: `SELECT entryId, playlistId, position, ${ITEM_REFERENCE_COLUMNS} FROM playlistItems
-          WHERE entryId IN (${buildPlaceholders(ids)})`,
-    parameters: ids,
-  }));
+  const rows = await queryByValues<PlaylistItem>(
+    database,
+    entryIds,
+    (ids) => `SELECT * FROM playlistItems WHERE entryId IN (${ids})`,
+  );
   return rows.sort((first, second) => first.position - second.position);
 }
 
@@ -77,65 +111,4 @@ export async function selectPlaylistTotals(
     [playlistId],
   );
   return totals ?? { trackCount: 0, durationMs: 0, remoteCount: 0 };
-}
-
-/** Skips the items that no longer exist. */
-export function buildItemInserts(
-  playlistId: string,
-  items: readonly ItemReference[],
-  firstPosition: number,
-): SqlStatement[] {
-  const rows = items.map((item, index) => [item.itemId, firstPosition + index]);
-  return splitIntoChunks(rows, ITEMS_PER_INSERT).map((chunk) => ({
-    sql: `INSERT INTO playlistItems (playlistId, trackId, stationId, position)
-      WITH items (itemId, position) AS (VALUES ${chunk.map(() => '(?, ?)').join(', ')})
-      SELECT ?, tracks.id, stations.id, position FROM items ${JOIN_EXISTING_ITEM}`,
-    parameters: [...chunk.flat(), playlistId],
-  }));
-}
-
-/** Gives `item` the position of `target`, and shifts the entries between them by one. */
-export function buildItemMove(item: PlaylistItem, target: PlaylistItem): SqlStatement[] {
-  return [
-    {
-      sql: `UPDATE playlistItems SET position = position + ?
-            WHERE playlistId = ? AND position BETWEEN ? AND ?`,
-      parameters: [
-        Math.sign(item.position - target.position),
-        item.playlistId,
-        Math.min(item.position, target.position),
-        Math.max(item.position, target.position),
-      ],
-    },
-    {
-      sql: 'UPDATE playlistItems SET position = ? WHERE entryId = ?',
-      parameters: [target.position, item.entryId],
-    },
-  ];
-}
-
-export function buildItemRemovals(entryIds: readonly number[]): SqlStatement[] {
-  return splitIntoChunks(entryIds).map((ids) => ({
-    sql: `DELETE FROM playlistItems WHERE entryId IN (${buildPlaceholders(ids)})`,
-    parameters: ids,
-  }));
-}
-
-/** Inserts nothing when the item or its playlist no longer exists, or the entry is present. */
-export function buildItemRestoration(item: PlaylistItem): SqlStatement[] {
-  return [
-    // Shifts the later entries only if another entry has taken the position since the removal.
-    {
-      sql: `UPDATE playlistItems SET position = position + 1
-            WHERE playlistId = ? AND position >= (
-              SELECT position FROM playlistItems WHERE playlistId = ? AND position = ?)`,
-      parameters: [item.playlistId, item.playlistId, item.position],
-    },
-    {
-      sql: `INSERT OR IGNORE INTO playlistItems (entryId, position, trackId, stationId, playlistId)
-        SELECT ?, ?, tracks.id, stations.id, playlists.id
-        FROM playlists, (SELECT ? AS itemId) ${JOIN_EXISTING_ITEM} AND playlists.id = ?`,
-      parameters: [item.entryId, item.position, item.itemId, item.playlistId],
-    },
-  ];
 }

@@ -59,6 +59,23 @@ describe('playlist names', () => {
   });
 });
 
+describe('isNameInUse', () => {
+  it.each([
+    [' MIX ', true],
+    ['The Mix', false],
+  ])('for %j is %s', async (name, expectedResult) => {
+    const { playlists } = await createTestPlaylist();
+
+    expect(await playlists.isNameInUse(name, null)).toBe(expectedResult);
+  });
+
+  it('ignores the playlist that is being renamed', async () => {
+    const { playlists, playlistId } = await createTestPlaylist();
+
+    expect(await playlists.isNameInUse('Mix', playlistId)).toBe(false);
+  });
+});
+
 describe('the list of playlists', () => {
   it.each([
     [{ sortOrder: 'title' }, ['Été', 'Mix', 'Winter']],
@@ -191,9 +208,9 @@ describe('removal and Undo', () => {
 
   it('restores entries at their old indexes', async () => {
     const { playlists, playlistId, entryIds, listTitles } = await createTestPlaylist('ABCDE');
-    const removedItems = await playlists.removeEntries(playlistId, [entryIds[3], entryIds[0]]);
+    const removal = await playlists.removeEntries(playlistId, [entryIds[3], entryIds[0]]);
 
-    await playlists.restoreEntries(playlistId, removedItems);
+    await playlists.restoreEntries(playlistId, removal);
 
     expect(await listTitles()).toEqual([...'ABCDE']);
   });
@@ -201,31 +218,47 @@ describe('removal and Undo', () => {
   it('restores entries ahead of those that have taken their positions', async () => {
     const { playlists, playlistId, entryIds, itemsByTitle, listTitles } =
       await createTestPlaylist('ABC');
-    const removedItems = await playlists.removeEntries(playlistId, entryIds.slice(1));
+    const removal = await playlists.removeEntries(playlistId, entryIds.slice(1));
     await playlists.addItems(playlistId, [itemsByTitle.D, itemsByTitle.E]);
 
-    await playlists.restoreEntries(playlistId, removedItems);
+    await playlists.restoreEntries(playlistId, removal);
 
     expect(await listTitles()).toEqual([...'ABCDE']);
   });
 
+  it.each([
+    ['B', 1, 'DABC'],
+    ['A, which was first,', 0, 'DABC'],
+  ])(
+    'restores %s beside its old neighbor after a reorder',
+    async (_, removedIndex, expectedTitles) => {
+      const { playlists, playlistId, entryIds, listTitles } = await createTestPlaylist('ABCD');
+      const removal = await playlists.removeEntries(playlistId, [entryIds[removedIndex]]);
+      await playlists.moveEntry(entryIds[3], (await playlists.listEntryIds(playlistId))[0]);
+
+      await playlists.restoreEntries(playlistId, removal);
+
+      expect(await listTitles()).toEqual([...expectedTitles]);
+    },
+  );
+
   it('does not restore a track that was deleted meanwhile', async () => {
     const { core, playlists, playlistId, entryIds, itemsByTitle, listTitles } =
       await createTestPlaylist('AB');
-    const removedItems = await playlists.removeEntries(playlistId, [entryIds[0]]);
+    const removal = await playlists.removeEntries(playlistId, [entryIds[0]]);
     await core.scanner.deleteTrackFiles([itemsByTitle.A.itemId], 'imported');
 
-    await playlists.restoreEntries(playlistId, removedItems);
+    await playlists.restoreEntries(playlistId, removal);
 
     expect(await listTitles()).toEqual(['B']);
   });
 
   it('restores nothing into a playlist that was deleted meanwhile', async () => {
     const { playlists, playlistId, entryIds, listTitles } = await createTestPlaylist('AB');
-    const removedItems = await playlists.removeEntries(playlistId, [entryIds[0]]);
+    const removal = await playlists.removeEntries(playlistId, [entryIds[0]]);
     await playlists.deletePlaylist(playlistId);
 
-    await playlists.restoreEntries(playlistId, removedItems);
+    await playlists.restoreEntries(playlistId, removal);
 
     expect(await listTitles()).toEqual([]);
   });

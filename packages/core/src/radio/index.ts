@@ -1,6 +1,6 @@
 export { createRadioService, type RadioService } from './radioService';
 export type { Station, StationKind } from './Station';
-export { MAX_STATION_NAME_LENGTH, type StationInput } from './stationDraft';
+export { createStationDraft, MAX_STATION_NAME_LENGTH, type StationInput } from './stationDraft';
 export type { ImportProgress, PreviewEntry, StationListPreview } from './stationImport';
 export { selectStations } from './stationRepository';
 export { parseStreamTitle } from './streamTitle';

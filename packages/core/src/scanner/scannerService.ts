@@ -18,6 +18,8 @@ import { createScanJob, type ScanJob } from './jobs/ScanJob';
 import type { ScanOptions, ScanResult } from './jobs/ScanResult';
 import { recheckFiles, scanSelectedFiles, type FileSelection } from './jobs/scanSelectedFiles';
 import { scanTree } from './jobs/scanTree';
+import { removePlaylistFiles } from './playlistFiles/playlistFileRepository';
+import { refreshPlaylistEntries } from './playlistFiles/refreshPlaylistEntries';
 import { createArtworkStorage } from './reading/artworkStorage';
 import { deleteTrackFiles, removeSubtree } from './saving/removeFiles';
 
@@ -90,6 +92,7 @@ export function createScannerService(context: CoreContext, getSource: GetSource)
       const job = createScanJob(context, artworkStorage, source, options);
       await execute(job).catch(job.stopWithError);
       await refreshDerivedRows(database).catch(job.stopWithError);
+      await refreshPlaylistEntries(database).catch(job.stopWithError);
       if (job.result.updatedCount > 0) events.emit('tracksReread');
       return job.result;
     });
@@ -139,7 +142,10 @@ export function createScannerService(context: CoreContext, getSource: GetSource)
       await refreshLibrary();
     },
     async removeDirectory(sourceId, directoryPath) {
-      await enqueueJob(sourceId, () => removeSubtree(context, sourceId, directoryPath));
+      await enqueueJob(sourceId, async () => {
+        await removePlaylistFiles(database, sourceId, directoryPath);
+        await removeSubtree(context, sourceId, directoryPath);
+      });
       await refreshLibrary();
     },
     refreshLibrary,

@@ -23,6 +23,7 @@ import { openOverlay } from '../../stores/overlayStore';
 import { useSelectionSource } from '../../stores/selectionStore';
 import { useCore } from '../../stores/useCore';
 import {
+  useItemIndexLookup,
   useMovePlaylistEntry,
   usePlaylistContents,
   usePlaylistEntry,
@@ -33,6 +34,7 @@ import { sizes } from '../../theme/tokens';
 import { AddSongsSheet } from './AddSongsSheet';
 import { createPlaylistCollection } from './createPlaylistCollection';
 import { createRemoveCommand } from './createRemoveCommand';
+import { UnresolvedRow } from './UnresolvedRow';
 
 interface EntryRowProps {
   playlistId: string;
@@ -45,6 +47,8 @@ function EntryRow({ playlistId, entryId, list, index }: EntryRowProps): ReactNod
   const core = useCore();
   const { entry, page } = usePlaylistEntry(playlistId, entryId);
   if (!entry) return <PendingRow page={page} />;
+  if (entry.itemType === 'unresolved')
+    return <UnresolvedRow playlistId={playlistId} entry={entry} />;
   const { icon, run } = createRemoveCommand(playlistId);
   return (
     <ListItemRow
@@ -57,13 +61,15 @@ function EntryRow({ playlistId, entryId, list, index }: EntryRowProps): ReactNod
   );
 }
 
-function PlaylistContent({ playlist, entryIds }: PlaylistContents): ReactNode {
+function PlaylistContent(contents: PlaylistContents): ReactNode {
+  const { playlist, entryIds } = contents;
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const bottomPadding = useContentBottomPadding();
   const collection = createPlaylistCollection(useCore(), playlist, () => navigation.goBack());
   const { durationMs = 0, remoteCount = 0 } = usePlaylistTotals(playlist) ?? {};
-  const moveEntry = useMovePlaylistEntry({ playlist, entryIds });
+  const moveEntry = useMovePlaylistEntry(contents);
+  const getItemIndex = useItemIndexLookup(contents);
   const scrollOffset = useSharedValue(0);
   const trackScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   useSelectionSource(collection.list, [createRemoveCommand(playlist.id)]);
@@ -108,7 +114,7 @@ function PlaylistContent({ playlist, entryIds }: PlaylistContents): ReactNode {
             playlistId={playlist.id}
             entryId={entryId}
             list={collection.list}
-            index={index}
+            index={getItemIndex(index)}
           />
         )}
         onMove={moveEntry}

@@ -1,5 +1,17 @@
+const HAS_UNRESOLVED_ITEMS = `EXISTS (SELECT 1 FROM playlistItems INDEXED BY unresolvedPlaylistItems
+  WHERE trackId IS NULL AND stationId IS NULL)`;
+
+/** Records that the unresolved items must be looked for again. */
+function buildArrivalTrigger(name: string, event: string, condition: string): string {
+  return `CREATE TRIGGER ${name} AFTER ${event} WHEN ${HAS_UNRESOLVED_ITEMS} AND ${condition} BEGIN
+    INSERT INTO staleKeys SELECT 'playlistEntries', 'pending' WHERE NOT EXISTS (
+      SELECT 1 FROM staleKeys WHERE kind = 'playlistEntries' AND staleKey = 'pending');
+  END`;
+}
+
 export const PLAYLIST_TABLES = [
-  // A smart playlist has `smartRules`, a `SmartRules` object as JSON, and no items.
+  // A smart playlist has `smartRules`, a `SmartRules` object as JSON, and no items. A playlist is
+  // hidden until its file has been saved whole, and while the file that it follows is absent.
   `CREATE TABLE playlists (
     id TEXT PRIMARY KEY NOT NULL,
     name TEXT NOT NULL,
@@ -7,7 +19,8 @@ export const PLAYLIST_TABLES = [
     updatedAt TEXT NOT NULL,
     sortKey TEXT NOT NULL,
     searchKey TEXT NOT NULL,
-    smartRules TEXT
+    smartRules TEXT,
+    isHidden INTEGER NOT NULL DEFAULT 0
   )`,
   // The `entry` columns hold the `ListEntry` that an item was read from. An item with neither a
   // track nor a station is unresolved.
@@ -28,9 +41,10 @@ export const PLAYLIST_TABLES = [
     WHERE trackId IS NULL AND stationId IS NULL`,
   // One row per M3U or PLS file that a scan has read. `isFollowed` becomes 0 when the user edits or
   // deletes its playlist. A followed file without a playlist is not shown, such as an album's list.
+  // An absent row passes to the next new file with its `checksum`, in any source.
   `CREATE TABLE playlistFiles (
     id TEXT PRIMARY KEY NOT NULL,
-    sourceId TEXT NOT NULL REFERENCES sources (id) ON DELETE CASCADE,
+    sourceId TEXT REFERENCES sources (id) ON DELETE SET NULL,
     path TEXT NOT NULL,
     signature TEXT NOT NULL,
     checksum INTEGER,
@@ -39,4 +53,19 @@ export const PLAYLIST_TABLES = [
     playlistId TEXT UNIQUE REFERENCES playlists (id) ON DELETE SET NULL,
     UNIQUE (sourceId, path)
   )`,
+  buildArrivalTrigger(
+    'outdateEntriesForNewFile',
+    'INSERT ON trackFiles',
+    '(SELECT isInLibrary FROM files WHERE id = NEW.fileId)',
+  ),
+  buildArrivalTrigger(
+    'outdateEntriesForChangedFile',
+    'UPDATE OF path, isAbsent, isInLibrary ON files',
+    'NEW.isInLibrary',
+  ),
+  // The file still lists the song, so its entry stays.
+  `CREATE TRIGGER unresolveFollowedEntries BEFORE DELETE ON tracks BEGIN
+    UPDATE playlistItems SET trackId = NULL WHERE trackId = OLD.id AND EXISTS (
+      SELECT 1 FROM playlistFiles WHERE playlistId = playlistItems.playlistId AND isFollowed);
+  END`,
 ];

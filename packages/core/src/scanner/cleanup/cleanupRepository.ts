@@ -1,6 +1,7 @@
 import { countRows, type SqlRow } from '../../database';
 import { buildSubtreeCondition, FILES_WITH_TRACKS, type TrackSummary } from '../../library';
 import type { PageRange, SqlDatabase } from '../../platform';
+import { IS_IN_PLAYLIST } from '../../playlists';
 import type { SourceLocation } from '../../sources';
 import { haveSameAudio, haveSameTags } from '../matching/FileIdentity';
 import { selectFilesOfTracks, selectMatchCandidates } from '../matching/matchRepository';
@@ -53,7 +54,7 @@ export async function selectMissingTracks(
 ): Promise<MissingTrack[]> {
   const rows = await database.query<SqlRow<Omit<MissingTrack, 'match'>>>(
     `SELECT id, title, artist, albumTitle, artworkPath, isFavorite,
-      EXISTS (SELECT 1 FROM playlistItems WHERE trackId = tracks.id) AS isInPlaylist
+      ${IS_IN_PLAYLIST} AS isInPlaylist
     FROM tracks WHERE missing = 1
     ORDER BY NOT (isFavorite OR isInPlaylist), titleSortKey, rowid LIMIT ? OFFSET ?`,
     [limit, offset],

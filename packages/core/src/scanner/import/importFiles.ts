@@ -17,6 +17,7 @@ import { refreshDerivedRowsDuringScan } from '../grouping/refreshDerivedRows';
 import { selectFileVersions } from '../jobs/fileRepository';
 import type { ScanJob } from '../jobs/ScanJob';
 import { recordEntryFailure } from '../jobs/ScanResult';
+import { importPlaylistFiles, isPickedPlaylist } from '../playlistFiles/importPlaylistFiles';
 import type { ScannedFile } from '../reading/ScannedFile';
 import { findDuplicate, type ImportDependencies } from './findDuplicate';
 import { createPickedCopies } from './pickedCopies';
@@ -117,7 +118,7 @@ export async function importFiles(
   }
 
   result.unsupportedPaths = pickedFiles
-    .filter((file) => !isAudio(file) && !isSidecar(file))
+    .filter((file) => !isAudio(file) && !isSidecar(file) && !isPickedPlaylist(file))
     .map(({ name }) => name);
   try {
     const audioFiles = pickedFiles.filter(isAudio);
@@ -125,6 +126,7 @@ export async function importFiles(
     for (const { file, cover } of await assignPickedCovers(database, sidecars, tracks))
       await attachSidecar(file, cover);
     if (sidecars.length > 0) await attachRemainingLyrics(audioFiles);
+    await importPlaylistFiles(job, fileStorage, pickedFiles, importId);
 
     const failedNames = new Set(result.failures.map(({ path }) => path));
     result.unusedPaths = sidecars

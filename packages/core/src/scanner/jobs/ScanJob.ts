@@ -3,6 +3,7 @@ import type { CoreContext } from '../../context';
 import type { Database } from '../../database';
 import { createLinkedAbortController, getErrorCode } from '../../errors';
 import type { LibrarySource, TrackFiles } from '../../sources';
+import type { LegacyTagEncoding } from '../../text';
 import type { ArtworkStorage } from '../reading/artworkStorage';
 import { createFileReader, type ReadFile } from '../reading/fileReader';
 import type { ScannedFile } from '../reading/ScannedFile';
@@ -28,6 +29,7 @@ export const SAVE_BATCH_SIZE = 48;
 export interface ScanJob extends ComparisonOptions {
   source: LibrarySource;
   database: Database;
+  legacyTagEncoding: LegacyTagEncoding;
   limitRequests: LimitFunction;
   /** Aborted when the user cancels, and by `stopWithError`. */
   signal: AbortSignal;
@@ -93,6 +95,7 @@ export function createScanJob(
   return {
     source,
     database: context.database,
+    legacyTagEncoding,
     verifiesContent: options.verifiesContent ?? false,
     rereadsOutdatedFiles: source.sourceType !== 'webdav' || !context.network.getState().isCellular,
     limitRequests,

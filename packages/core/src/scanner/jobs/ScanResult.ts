@@ -1,4 +1,5 @@
 import { getErrorCode, getFailureKind, type ErrorCode } from '../../errors';
+import type { ImportedPlaylist, PlaylistReport } from '../../playlists';
 
 export interface ScanProgress {
   processedCount: number;
@@ -37,6 +38,8 @@ export interface ScanResult {
   attachedPaths: string[];
   /** Picked lyrics and cover files that fit no track. */
   unusedPaths: string[];
+  /** The playlists that were read from new, changed or picked files. */
+  playlists: (PlaylistReport | ImportedPlaylist)[];
   failures: ScanFailure[];
   /** Why the scan stopped early; null when it ran to the end. Saved tracks are kept either way. */
   interruption: ErrorCode | null;
@@ -51,6 +54,7 @@ export function createScanResult(): ScanResult {
     unsupportedPaths: [],
     attachedPaths: [],
     unusedPaths: [],
+    playlists: [],
     failures: [],
     interruption: null,
   };

@@ -6,10 +6,12 @@ import {
   listDirectoryContents,
   type DirectoryContents,
   type DirectoryImages,
+  type SourceEntry,
   type SourceLocation,
   type TrackFiles,
 } from '../../sources';
 import { isPathWithin } from '../../text';
+import { scanPlaylistFiles } from '../playlistFiles/scanPlaylistFiles';
 import { createFileReconciler } from './fileReconciler';
 import { insertUnreadFiles, selectDirectoryPaths } from './fileRepository';
 import { SCAN_CONCURRENCY, type ScanJob } from './ScanJob';
@@ -29,6 +31,7 @@ export async function scanTree(job: ScanJob, root: SourceLocation): Promise<void
   const directoryReads: Promise<void>[] = [];
   const listedPaths = new Set<string>();
   const failedPaths: string[] = [];
+  const playlistFiles: SourceEntry[] = [];
   let totalCount = 0;
 
   async function listContents(
@@ -79,14 +82,14 @@ export async function scanTree(job: ScanJob, root: SourceLocation): Promise<void
     if (!contents) return;
 
     for (const file of contents.unsupportedFiles) result.unsupportedPaths.push(file.path);
+    for (const file of contents.playlistFiles) playlistFiles.push(file);
     const images = [contents.images, ...ancestorImages];
     await Promise.all(contents.directories.map((child) => listSubtree(child, images)));
   }
 
-  function isDeletedDirectory(path: string): boolean {
+  function isCoveredByScan(path: string): boolean {
     return (
       isPathWithin(path, root.path) &&
-      !listedPaths.has(path) &&
       !failedPaths.some((failedPath) => isPathWithin(path, failedPath))
     );
   }
@@ -97,7 +100,8 @@ export async function scanTree(job: ScanJob, root: SourceLocation): Promise<void
   throwIfAborted(job.signal);
 
   const storedPaths = await selectDirectoryPaths(database, source.sourceId);
-  for (const path of storedPaths.filter(isDeletedDirectory))
+  for (const path of storedPaths.filter((path) => isCoveredByScan(path) && !listedPaths.has(path)))
     await reconciler.addListing(path, [], { isComplete: true, isInLibrary: true });
   await reconciler.finish();
+  await scanPlaylistFiles(job, playlistFiles, isCoveredByScan);
 }

@@ -61,6 +61,10 @@ export async function moveNestedFolderFiles(
         WHERE sourceId = ?`,
       parameters: [parent.id, `${prefix}/`, `${prefix}/`, child.id],
     },
+    {
+      sql: 'UPDATE OR REPLACE playlistFiles SET sourceId = ?, path = ? || path WHERE sourceId = ?',
+      parameters: [parent.id, `${prefix}/`, child.id],
+    },
   ]);
 }
 

@@ -2,10 +2,10 @@ import { createTrackReference, type CoreContext } from '../../context';
 import { buildForEachChunk, buildPlaceholders, queryByValues, queryInChunks } from '../../database';
 import { buildSubtreeCondition, FILES_WITH_TRACKS } from '../../library';
 import type { SqlDatabase, SqlStatement } from '../../platform';
+import { IS_IN_PLAYLIST } from '../../playlists';
 import type { SourceType } from '../../sources';
 
-export const IS_PROTECTED = `(tracks.isFavorite = 1
-  OR EXISTS (SELECT 1 FROM playlistItems WHERE playlistItems.trackId = tracks.id))`;
+export const IS_PROTECTED = `(tracks.isFavorite = 1 OR ${IS_IN_PLAYLIST})`;
 
 const HAS_OTHER_FILE = `EXISTS (SELECT 1 FROM trackFiles AS others
   WHERE others.trackId = tracks.id AND others.fileId != files.id)`;

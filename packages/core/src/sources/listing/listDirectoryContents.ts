@@ -1,3 +1,4 @@
+import { isListFileName } from '../../listFiles';
 import { forEachInChunks, mapInChunks } from '../../scheduling';
 import { isAudioFileName } from '../../tags';
 import type { LibrarySource, SourceEntry, SourceLocation } from '../LibrarySource';
@@ -34,6 +35,7 @@ export interface DirectoryContents {
   directories: SourceEntry[];
   trackFiles: TrackFiles[];
   images: DirectoryImages;
+  playlistFiles: SourceEntry[];
   unsupportedFiles: SourceEntry[];
 }
 
@@ -92,6 +94,7 @@ export async function listDirectoryContents(
       lyrics: findLyrics(audio.name),
       images,
     })),
+    playlistFiles: otherFiles.filter((file) => isListFileName(file.name)),
     unsupportedFiles: otherFiles.filter((file) => isUnsupportedFileName(file.name)),
   };
 }

@@ -1,0 +1,22 @@
+import type { ListEntry } from '../../listFiles';
+import { getBaseName } from '../../text';
+import { listEntryPaths } from './entryPaths';
+
+const LEADING_TRACK_NUMBER = /^\d{1,3}(?:-\d+)?[\s._-]+(?=\S)/;
+
+/** Returns the entry's title, or else its file name without the extension. */
+export function getEntryName({ location, title }: ListEntry): string {
+  const [path = ''] = listEntryPaths(location);
+  return title || getBaseName(path.replaceAll('\\', '/')) || location;
+}
+
+/** Returns texts to search the library for, the most specific one first. */
+export function listEntrySearchTexts(entry: ListEntry): string[] {
+  const name = getEntryName(entry).replace(LEADING_TRACK_NUMBER, '').replaceAll('_', ' ');
+  const parts = name
+    .replace(/\([^()]*\)|\[[^[\]]*\]/g, '')
+    .split(' - ')
+    .map((part) => part.trim())
+    .filter((part) => part !== '');
+  return [...new Set([parts.join(' '), ...parts.slice(-1), ...parts.slice(0, 1)])];
+}
