@@ -68,8 +68,11 @@ export async function startControllableServer({
 
     response.writeHead(reply.status, { 'Content-Length': body.length, ...reply.headers });
     await writeBytes(response, body.subarray(0, afterBytes));
-    if (resumption === null) response.destroy();
-    await resumption;
+    // A shorter body is complete by now, and its connection may carry the next request.
+    if (body.length >= afterBytes) {
+      if (resumption === null) response.destroy();
+      await resumption;
+    }
     await writeBytes(response, body.subarray(afterBytes));
     response.end();
   }

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Core } from '@linnet/core';
-import type { DownloadState } from '@linnet/core/transfers';
 import { expect } from 'vitest';
+import type { DownloadState } from '../../packages/core/src/transfers/downloads/Download';
 import { buildFlacFile } from '../builders/buildFlacFile';
 import { findTrack, listTracks } from './testCore';
 import { createRemoteLibrary } from './testServer';
@@ -20,15 +20,32 @@ export async function createDownloadLibrary(titles = ['Tide']) {
   );
   const { core, database, server, storage } = library;
   const trackIds = (await listTracks(core)).map((track) => track.id);
-  const listDownloads = () =>
-    database.query<{ state: DownloadState; error: string | null }>(
-      'SELECT state, error FROM localCopies ORDER BY state',
+  /** In the alphabetical order of their states. */
+  async function listDownloads() {
+    const rows = await database.query<{ id: string; state: DownloadState; error: string | null }>(
+      "SELECT id, state, error FROM localCopies WHERE kind = 'download'",
     );
+    const progress = core.downloads.progressStore.getState();
+    return rows
+      .map(({ id, state, error }) => ({ state: progress.has(id) ? 'running' : state, error }))
+      .sort((first, second) => first.state.localeCompare(second.state));
+  }
   const startDownloads = async () =>
     core.downloads.startDownloads(await core.downloads.planDownloads(trackIds));
+  const waitForPartialFile = () =>
+    expect
+      .poll(() => [...core.downloads.progressStore.getState().values()][0]?.bytesDone)
+      .toBe(PARTIAL_BYTES);
 
   return {
     ...library,
+    waitForPartialFile,
+    /** Each transfer holds a background task until the next one has started. */
+    async waitUntilIdle() {
+      // An empty change resolves after the changes that were requested before it.
+      await core.downloads.cancelDownloads({ trackIds: [] });
+      await expect.poll(library.fakes.backgroundTasks.getActiveTaskNames).not.toContain('download');
+    },
     trackIds,
     listDownloads,
     startDownloads,
@@ -39,11 +56,21 @@ export async function createDownloadLibrary(titles = ['Tide']) {
     async startStalledDownloads() {
       const resumeReplies = server.stallReplies({ method: 'GET' }, PARTIAL_BYTES);
       await startDownloads();
-      await expect
-        .poll(() => [...core.downloads.progressStore.getState().values()][0]?.bytesDone)
-        .toBe(PARTIAL_BYTES);
+      await waitForPartialFile();
       return resumeReplies;
     },
+    /** Returns the titles of the tracks whose `column` is set. */
+    async listTitlesWith(column: 'localCopyPath' | 'cachedCopyPath') {
+      const rows = await database.query<{ title: string }>(
+        `SELECT title FROM tracks WHERE ${column} IS NOT NULL ORDER BY title`,
+      );
+      return rows.map(({ title }) => title);
+    },
+    /** Returns the path of each request for audio bytes, in order. */
+    listTransferredPaths: () =>
+      server.requests
+        .filter(({ method, headers }) => method === 'GET' && headers.range !== 'bytes=0-1')
+        .map(({ path }) => path),
     readLocalCopy: async (owner: Core = core) =>
       readFile(storage.resolvePath((await findTrack(owner, titles[0])).localCopyPath ?? '')),
   };

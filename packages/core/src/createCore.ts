@@ -56,14 +56,13 @@ import {
   type FolderService,
   type ServerService,
 } from './sources';
-import { createDownloadService, type DownloadService } from './transfers';
+import { createTransferServices, type TransferServices } from './transfers';
 
-export interface Core extends Omit<CoreContext, 'database'> {
+export interface Core extends Omit<CoreContext, 'database'>, TransferServices {
   availability: ReadonlyStore<Availability>;
   cleanup: CleanupService;
   composers: CategoryService;
   directories: DirectoryService;
-  downloads: DownloadService;
   folders: FolderService;
   genres: CategoryService;
   home: HomeService;
@@ -131,6 +130,11 @@ export async function createCore(
   const roots = await createRootService(rootDependencies);
   const radio = createRadioService(context);
   const availability = createAvailabilityStore(context, folders, servers);
+  const { resumeTransfers, ...transfers } = createTransferServices({
+    ...context,
+    availability,
+    servers,
+  });
 
   const playback = createPlaybackService({
     ...context,
@@ -139,7 +143,6 @@ export async function createCore(
     servers,
     radio,
   });
-  const downloads = createDownloadService({ ...context, availability, servers });
 
   async function refreshLocalSources(): Promise<void> {
     await scanner.rescanImports();
@@ -153,7 +156,7 @@ export async function createCore(
       servers
         .startStatusChecks()
         .then(() => startOutdatedFileRereads({ ...rootDependencies, roots })),
-      downloads.resumeDownloads(),
+      resumeTransfers(),
       refreshLocalSources(),
     ];
     await Promise.all(
@@ -167,7 +170,7 @@ export async function createCore(
     settings,
     network,
     availability,
-    downloads,
+    ...transfers,
     folders,
     playback,
     premium,

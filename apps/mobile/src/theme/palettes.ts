@@ -57,4 +57,9 @@ export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, da
 /** Behind the white app mark, in both color schemes. */
 export const BRAND_GRADIENT = ['#0f8548', '#08492b'];
 
-export const CHART_COLORS = { green: '#17a34a', blue: '#3b8fd9', amber: '#d9962b' };
+export const CHART_COLORS = {
+  green: '#17a34a',
+  blue: '#3b8fd9',
+  amber: '#d9962b',
+  violet: '#9a76e0',
+};

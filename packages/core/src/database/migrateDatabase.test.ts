@@ -28,7 +28,11 @@ const READERS: Record<string, (core: Core) => unknown> = {
   server: ({ servers }) => servers.store.getState().servers[0],
   roots: ({ roots }) => roots.store.getState().roots,
   stations: ({ radio }) => radio.listStations('', FIRST_PAGE),
-  downloads: ({ downloads }) => downloads.listDownloads(FIRST_PAGE),
+  downloads: async ({ downloads }) => [
+    ...(await downloads.listDownloads('active', FIRST_PAGE)),
+    ...(await downloads.listDownloads('failed', FIRST_PAGE)),
+    ...(await downloads.listDownloads('single', FIRST_PAGE)),
+  ],
   settings: ({ settings }) => settings.store.getState(),
 };
 

@@ -6,4 +6,3 @@ export {
   type SettingsService,
   type SortOrder,
 } from './settingsService';
-export { measureStorageUsage } from './storageUsage';

@@ -12,6 +12,10 @@ export type SortOrder = 'title' | 'artist' | 'year' | 'dateAdded';
 export interface Settings {
   theme: 'system' | 'light' | 'dark';
   protectOnCleanup: boolean;
+  areDownloadsPaused: boolean;
+  /** 0 turns prefetch off. */
+  cacheSizeBytes: number;
+  prefetchOnCellular: boolean;
   premium: boolean;
   premiumCheckedAt: string | null;
   sleepEndsAt: string | null;
@@ -33,6 +37,9 @@ const STORAGE_KEY = 'settings';
 const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   protectOnCleanup: true,
+  areDownloadsPaused: false,
+  cacheSizeBytes: 2_000_000_000,
+  prefetchOnCellular: true,
   premium: false,
   premiumCheckedAt: null,
   sleepEndsAt: null,

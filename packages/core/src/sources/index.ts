@@ -46,11 +46,12 @@ export { createSourceLookup } from './sourceLookup';
 export { decodePath } from './webdav/protocol/hrefs';
 export {
   assertSuccessStatus,
+  createProxyError,
   HTTP_OK,
   HTTP_PARTIAL_CONTENT,
-  HTTP_RANGE_NOT_SATISFIABLE,
 } from './webdav/protocol/httpStatus';
 export { getParentLocation } from './webdav/protocol/remoteLocations';
+export type { RequestPriority } from './webdav/requests/RequestOptions';
 export {
   CONNECTION_STEPS,
   getFailedStep,

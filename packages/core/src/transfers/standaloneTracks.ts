@@ -1,6 +1,6 @@
 import type { LibraryService, TrackSummary } from '../library';
 import { findContainingRoot, type RootService, type ScannerService } from '../scanner';
-import type { DownloadService } from './downloadService';
+import type { DownloadService } from './downloads/downloadService';
 
 interface Services {
   downloads: DownloadService;

@@ -1,32 +1,64 @@
 import type { Core } from '@linnet/core';
+import type { DownloadScope, DownloadSummary } from '@linnet/core/transfers';
 import { formatBytes, formatCount } from '../../messages/formatValues';
 import { openScreen } from '../../navigation/openScreen';
 import { createScreenAction } from '../../navigation/screenActions';
 import { showErrorToast, showToast } from '../../stores/toasts';
 import { requestConfirmation } from '../ui/requestConfirmation';
 
+export function confirmMobileData(trackCount: number, byteCount: number): Promise<boolean> {
+  return requestConfirmation({
+    title: 'Use mobile data?',
+    message: `Downloading ${formatCount(trackCount, 'song')} will use ${formatBytes(byteCount)} of mobile data.`,
+    confirmLabel: 'Download',
+  });
+}
+
+/** Names everything that a deletion of the summarized downloads removes. */
+export function describeDeletion(summary: DownloadSummary): string {
+  const { copyCount, copyBytes, onlyCopyCount, unfinishedCount } = summary;
+  return [
+    copyCount > 0 &&
+      `${formatCount(copyCount, 'song')} (${formatBytes(copyBytes)}) will be deleted from this phone.`,
+    unfinishedCount > 0 && `${formatCount(unfinishedCount, 'unfinished download')} will stop.`,
+    onlyCopyCount === 0
+      ? 'Nothing changes on your servers.'
+      : `This includes the only copy of ${formatCount(onlyCopyCount, 'song')} that left your server.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Runs `action`, or opens the paywall while Premium is locked. */
+export function runPremiumAction({ settings }: Core, action: () => Promise<void>): void {
+  if (settings.store.getState().premium) action().catch(showErrorToast);
+  else openScreen('Paywall');
+}
+
 async function startDownloads({ downloads }: Core, trackIds: readonly string[]): Promise<void> {
   const plan = await downloads.planDownloads(trackIds);
-  if (plan.tracks.length === 0) {
+  const { trackCount, remainingBytes, needsConfirmation } = plan;
+  if (trackCount === 0) {
     showToast('Nothing left to download', { tone: 'info' });
     return;
   }
-  const songs = formatCount(plan.tracks.length, 'song');
-  const isConfirmed =
-    !plan.needsConfirmation ||
-    (await requestConfirmation({
-      title: 'Use mobile data?',
-      message: `Downloading ${songs} will use ${formatBytes(plan.totalBytes)} of mobile data.`,
-      confirmLabel: 'Download',
-    }));
-  if (!isConfirmed) return;
+  if (needsConfirmation && !(await confirmMobileData(trackCount, remainingBytes))) return;
   await downloads.startDownloads(plan);
-  showToast(`Downloading ${songs}`, { action: createScreenAction('View', 'Downloads') });
+  showToast(`Downloading ${formatCount(trackCount, 'song')}`, {
+    action: createScreenAction('View', 'Downloads'),
+  });
+}
+
+async function restartDownloads({ downloads, network }: Core, scope: DownloadScope): Promise<void> {
+  const { unfinishedCount, remainingBytes } = await downloads.summarizeDownloads(scope);
+  const needsConfirmation = network.getState().isCellular && unfinishedCount > 1;
+  if (needsConfirmation && !(await confirmMobileData(unfinishedCount, remainingBytes))) return;
+  await downloads.restartDownloads(scope);
 }
 
 async function deleteDownload({ downloads }: Core, trackId: string): Promise<void> {
   const scope = { trackIds: [trackId] };
-  const { onlyCopyCount } = await downloads.countLocalCopies(scope);
+  const { onlyCopyCount } = await downloads.summarizeDownloads(scope);
   const isConfirmed =
     onlyCopyCount === 0 ||
     (await requestConfirmation({
@@ -40,40 +72,32 @@ async function deleteDownload({ downloads }: Core, trackId: string): Promise<voi
   showToast('Download deleted');
 }
 
-async function deleteAllDownloads({ downloads }: Core): Promise<void> {
-  const { copyCount, onlyCopyCount } = await downloads.countLocalCopies('all');
-  const consequence =
-    onlyCopyCount === 0
-      ? 'Nothing changes on your servers.'
-      : `This includes the only copy of ${formatCount(onlyCopyCount, 'song')} that left your server.`;
+async function deleteAllDownloads({ downloads }: Core, scope: 'all' | 'single'): Promise<void> {
   const isConfirmed = await requestConfirmation({
-    title: 'Delete all downloads?',
-    message: `${formatCount(copyCount, 'song')} will be deleted from this phone. ${consequence}`,
+    title: scope === 'all' ? 'Delete all downloads?' : 'Delete all single songs?',
+    message: describeDeletion(await downloads.summarizeDownloads(scope)),
     confirmLabel: 'Delete',
     isDestructive: true,
   });
   if (!isConfirmed) return;
-  await downloads.deleteDownloads('all');
+  await downloads.deleteDownloads(scope);
   showToast('Downloads deleted');
 }
 
 /** Downloads those of `trackIds` that are remote, after asking when that needs mobile data. */
 export function requestDownload(core: Core, trackIds: readonly string[]): void {
-  if (core.settings.store.getState().premium) startDownloads(core, trackIds).catch(showErrorToast);
-  else openScreen('Paywall');
+  runPremiumAction(core, () => startDownloads(core, trackIds));
 }
 
-/** Requests every download that is in `state` again, on the current network. */
-export function restartDownloads(core: Core, state: 'queued' | 'failed'): void {
-  core.downloads
-    .listTrackIds([state])
-    .then((trackIds) => requestDownload(core, trackIds), showErrorToast);
+/** Continues the unfinished downloads of `scope` on the current network. */
+export function requestDownloadRestart(core: Core, scope: DownloadScope): void {
+  runPremiumAction(core, () => restartDownloads(core, scope));
 }
 
 export function requestDownloadDeletion(core: Core, trackId: string): void {
   deleteDownload(core, trackId).catch(showErrorToast);
 }
 
-export function requestAllDownloadsDeletion(core: Core): void {
-  deleteAllDownloads(core).catch(showErrorToast);
+export function requestAllDownloadsDeletion(core: Core, scope: 'all' | 'single'): void {
+  deleteAllDownloads(core, scope).catch(showErrorToast);
 }

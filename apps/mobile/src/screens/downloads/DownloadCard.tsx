@@ -1,3 +1,6 @@
+import type { Core } from '@linnet/core';
+import { createTrackReference } from '@linnet/core/context';
+import { createPlayableList } from '@linnet/core/items';
 import { getWaitReason, type ListedDownload, type WaitReason } from '@linnet/core/transfers';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
@@ -7,9 +10,10 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Artwork } from '../../components/Artwork';
 import {
-  requestDownload,
   requestDownloadDeletion,
+  requestDownloadRestart,
 } from '../../components/downloads/downloadActions';
+import { useDownloadConditions } from '../../components/downloads/useDownloadConditions';
 import { Card } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { ProgressBar } from '../../components/ui/ProgressBar';
@@ -25,7 +29,10 @@ const WAIT_LABELS: Record<WaitReason, string> = {
   premium: 'Waiting for Premium',
   network: 'Waiting for a network',
   wifi: 'Waiting for Wi-Fi',
-  server: 'Waiting for the server',
+  paused: 'Paused',
+  unreachable: 'Waiting for the server',
+  auth_failed: 'Waiting for you to sign in',
+  cert_changed: 'Waiting for a certificate review',
 };
 
 interface DownloadProps {
@@ -33,9 +40,9 @@ interface DownloadProps {
 }
 
 function ActiveStatus({ download }: DownloadProps): ReactNode {
-  const { availability, downloads, network } = useCore();
+  const { downloads } = useCore();
   const progress = useStore(downloads.progressStore, (state) => state.get(download.id));
-  const waitReason = getWaitReason(download, { ...useStore(availability), ...useStore(network) });
+  const waitReason = getWaitReason(download, useDownloadConditions());
   const bytesDone = progress?.bytesDone ?? download.bytesDone;
   const bytesTotal = progress?.bytesTotal ?? download.bytesTotal ?? 0;
   const queuedLabel = waitReason ? WAIT_LABELS[waitReason] : `Queued · ${formatBytes(bytesTotal)}`;
@@ -43,9 +50,7 @@ function ActiveStatus({ download }: DownloadProps): ReactNode {
   return (
     <View style={styles.progress}>
       <Text variant="caption" color="textSecondary" isTabular>
-        {download.state === 'queued'
-          ? queuedLabel
-          : `${formatBytes(bytesDone)} / ${formatBytes(bytesTotal)}`}
+        {progress ? `${formatBytes(bytesDone)} / ${formatBytes(bytesTotal)}` : queuedLabel}
       </Text>
       <ProgressBar
         label={`Download of ${download.title}`}
@@ -75,18 +80,21 @@ function Status({ download }: DownloadProps): ReactNode {
   );
 }
 
-interface DownloadCardProps extends DownloadProps {
-  /** Called when a completed download is pressed. */
-  onPlay: () => void;
+async function playSingleSongsFrom({ downloads, playback }: Core, trackId: string): Promise<void> {
+  const trackIds = await downloads.listTrackIds('single');
+  const list = createPlayableList('Downloads', trackIds.map(createTrackReference));
+  playback.playListFrom(list, trackIds.indexOf(trackId));
 }
 
-export function DownloadCard({ download, onPlay }: DownloadCardProps): ReactNode {
+export function DownloadCard({ download }: DownloadProps): ReactNode {
   const core = useCore();
-  const { state, title, trackId } = download;
+  const { state, trackId } = download;
+  const title = download.trackCount > 1 ? download.albumTitle : download.title;
+  const scope = { trackIds: [trackId] };
 
   function cancelDownload(): void {
     core.downloads
-      .cancelDownloads([trackId])
+      .cancelDownloads(scope)
       .then(() => showToast('Download cancelled'), showErrorToast);
   }
 
@@ -105,7 +113,10 @@ export function DownloadCard({ download, onPlay }: DownloadCardProps): ReactNode
   if (state === 'done') {
     return (
       <Card style={styles.card}>
-        <RowPressable onPress={onPlay} style={styles.content}>
+        <RowPressable
+          onPress={() => void playSingleSongsFrom(core, trackId).catch(showErrorToast)}
+          style={styles.content}
+        >
           {content}
         </RowPressable>
         <IconButton
@@ -127,7 +138,7 @@ export function DownloadCard({ download, onPlay }: DownloadCardProps): ReactNode
           size={18}
           color="accentText"
           label={`Retry ${title}`}
-          onPress={() => requestDownload(core, [trackId])}
+          onPress={() => requestDownloadRestart(core, scope)}
         />
       )}
       <IconButton

@@ -1,68 +1,49 @@
-import type { DownloadState, DownloadTotals } from '@linnet/core/transfers';
+import type { DownloadSection } from '@linnet/core/transfers';
 import type { ReactNode } from 'react';
 import {
   requestAllDownloadsDeletion,
-  restartDownloads,
+  requestDownloadRestart,
 } from '../../components/downloads/downloadActions';
-import { Button } from '../../components/ui/Button';
+import { Button, type ButtonProps } from '../../components/ui/Button';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { showErrorToast, showToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 
-interface DownloadSectionHeaderProps {
-  index: number;
-  totals: DownloadTotals;
+function TextButton(props: Pick<ButtonProps, 'label' | 'onPress'>): ReactNode {
+  return <Button variant="text" size="small" {...props} />;
 }
 
-/** Renders the header of the section that starts at list `index`, if one does. */
-export function DownloadSectionHeader({
-  index,
-  totals: { activeCount, failedCount },
-}: DownloadSectionHeaderProps): ReactNode {
+export function DownloadSectionHeader({ section }: { section: DownloadSection }): ReactNode {
   const core = useCore();
-  const { downloads } = core;
 
-  function cancelAll(states: DownloadState[]): void {
-    downloads
-      .listTrackIds(states)
-      .then(downloads.cancelDownloads)
+  function cancelAll(scope: DownloadSection): void {
+    core.downloads
+      .cancelDownloads(scope)
       .then(() => showToast('Downloads cancelled'), showErrorToast);
   }
 
-  if (index === activeCount + failedCount) {
-    return (
-      <SectionHeader title="Completed">
-        <Button
-          label="Delete all"
-          variant="text"
-          size="small"
-          onPress={() => requestAllDownloadsDeletion(core)}
-        />
-      </SectionHeader>
-    );
+  switch (section) {
+    case 'active':
+      return (
+        <SectionHeader title="Downloading">
+          <TextButton label="Cancel all" onPress={() => cancelAll('active')} />
+        </SectionHeader>
+      );
+    case 'failed':
+      return (
+        <SectionHeader title="Failed">
+          <TextButton label="Clear" onPress={() => cancelAll('failed')} />
+          <TextButton label="Retry all" onPress={() => requestDownloadRestart(core, 'failed')} />
+        </SectionHeader>
+      );
+    case 'single':
+      return (
+        <SectionHeader title="Single songs">
+          <TextButton
+            label="Delete all"
+            onPress={() => requestAllDownloadsDeletion(core, 'single')}
+          />
+        </SectionHeader>
+      );
   }
-  if (index === activeCount) {
-    return (
-      <SectionHeader title="Failed">
-        <Button label="Clear" variant="text" size="small" onPress={() => cancelAll(['failed'])} />
-        <Button
-          label="Retry all"
-          variant="text"
-          size="small"
-          onPress={() => restartDownloads(core, 'failed')}
-        />
-      </SectionHeader>
-    );
-  }
-  if (index > 0) return null;
-  return (
-    <SectionHeader title="Downloading">
-      <Button
-        label="Cancel all"
-        variant="text"
-        size="small"
-        onPress={() => cancelAll(['queued', 'running'])}
-      />
-    </SectionHeader>
-  );
 }

@@ -10,6 +10,7 @@ import { ScrollContent } from '../../components/ui/ScrollContent';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { useCore } from '../../stores/useCore';
 import { AppearanceTiles } from './AppearanceTiles';
+import { CacheSection } from './CacheSection';
 import { ProtectionSwitch } from './ProtectionSwitch';
 import { StorageCard } from './StorageCard';
 import { TagEncodingRow } from './TagEncodingRow';
@@ -37,6 +38,7 @@ export function SettingsScreen(): ReactNode {
             <TagEncodingRow />
           </Card>
         </View>
+        <CacheSection />
         <View>
           <SectionHeader title="Storage used" />
           <StorageCard />

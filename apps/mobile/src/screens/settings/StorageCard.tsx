@@ -1,29 +1,24 @@
-import { measureStorageUsage } from '@linnet/core/settings';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { requestAllDownloadsDeletion } from '../../components/downloads/downloadActions';
+import { LegendDot, StorageBar } from '../../components/downloads/StorageBar';
+import { useStorageUsage } from '../../components/downloads/useStorageUsage';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { formatBytes } from '../../messages/formatValues';
 import { describeError } from '../../messages/getErrorMessage';
 import { useCore } from '../../stores/useCore';
-import { useCoreQuery } from '../../stores/useCoreQuery';
 import { CHART_COLORS } from '../../theme/palettes';
-import { createThemedStyles } from '../../theme/ThemeContext';
-import { radius, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 
 export function StorageCard(): ReactNode {
   const core = useCore();
-  const styles = useStyles();
-  const { data: usage, error } = useCoreQuery({
-    key: ['storageUsage'],
-    topics: ['downloads'],
-    load: () => measureStorageUsage(core.services.fileStorage),
-  });
+  const { data: usage, error } = useStorageUsage();
   const segments = [
     { label: 'Imported songs', color: CHART_COLORS.green, byteCount: usage?.importedBytes ?? 0 },
     { label: 'Downloads', color: CHART_COLORS.blue, byteCount: usage?.downloadedBytes ?? 0 },
+    { label: 'Cache', color: CHART_COLORS.violet, byteCount: usage?.cachedBytes ?? 0 },
     { label: 'Artwork', color: CHART_COLORS.amber, byteCount: usage?.artworkBytes ?? 0 },
   ];
   const usedBytes = segments.reduce((sum, segment) => sum + segment.byteCount, 0);
@@ -42,19 +37,10 @@ export function StorageCard(): ReactNode {
           >{`${formatBytes(usage.freeBytes)} free`}</Text>
         )}
       </View>
-      <View aria-hidden style={styles.bar}>
-        {segments
-          .filter(({ byteCount }) => byteCount > 0)
-          .map(({ label, color, byteCount }) => (
-            <View
-              key={label}
-              style={[styles.segment, { flexGrow: byteCount / usedBytes, backgroundColor: color }]}
-            />
-          ))}
-      </View>
+      <StorageBar segments={segments} />
       {segments.map(({ label, color, byteCount }) => (
         <View key={label} accessible style={styles.legendRow}>
-          <View style={[styles.dot, { backgroundColor: color }]} />
+          <LegendDot color={color} />
           <Text variant="secondary" style={styles.label}>
             {label}
           </Text>
@@ -73,26 +59,16 @@ export function StorageCard(): ReactNode {
           label="Delete all downloads"
           variant="destructive"
           size="small"
-          onPress={() => requestAllDownloadsDeletion(core)}
+          onPress={() => requestAllDownloadsDeletion(core, 'all')}
         />
       )}
     </Card>
   );
 }
 
-const useStyles = createThemedStyles((palette) => ({
+const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg },
   totals: { flexDirection: 'row', alignItems: 'baseline' },
-  bar: {
-    height: 10,
-    flexDirection: 'row',
-    gap: 2,
-    overflow: 'hidden',
-    borderRadius: radius.pill,
-    backgroundColor: palette.controlBackground,
-  },
-  segment: { minWidth: 6 },
   legendRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  dot: { width: 8, height: 8, borderRadius: radius.pill },
   label: { flex: 1 },
-}));
+});

@@ -108,13 +108,15 @@ const COPY_LIBRARY = [
   copyRows(
     'localCopies',
     'v1_downloads JOIN v1_tracks ON v1_tracks.id = trackId',
-    'state, bytesDone, bytesTotal, error, validator, isCellularAllowed',
+    'bytesDone, bytesTotal, error, validator, isCellularAllowed',
     {
       rowid: 'v1_downloads.rowid',
       id: 'v1_downloads.id',
       contentHash: 'v1_downloads.contentHash',
       fileId: 'v1_tracks.rowid',
       path: 'localCopyPath',
+      state: "CASE state WHEN 'running' THEN 'queued' ELSE state END",
+      isRequested: "state != 'cancelled'",
     },
   ),
   // Credits, genres and the new keys are then derived from the stored tags.

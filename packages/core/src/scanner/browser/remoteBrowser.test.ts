@@ -61,7 +61,7 @@ describe('the remote browser', () => {
     await removeStandaloneTrack(core, trackId);
 
     expect(await listTitles(core)).toEqual([]);
-    expect(await core.downloads.listTrackIds(['queued', 'running', 'done'])).toEqual([]);
+    expect(await core.downloads.getTotals()).toMatchObject({ activeCount: 0, doneCount: 0 });
   });
 
   it('lists directories and audio files in natural order, without system entries', async () => {

@@ -17,7 +17,7 @@ async function offerDownloadDeletion(
     path,
   );
   if (trackIds.length === 0) return;
-  const { onlyCopyCount } = await downloads.countLocalCopies({ trackIds });
+  const { onlyCopyCount } = await downloads.summarizeDownloads({ trackIds });
   const warning =
     onlyCopyCount === 0
       ? ''

@@ -1,16 +1,16 @@
 import { readFile, rename } from 'node:fs/promises';
-import { describe, expect, it } from 'vitest';
-import { createNodeFileStorage } from '../../../../dev/node/nodeFileStorage';
-import { buildImage } from '../../../../test/builders/buildImage';
-import { findTrack, listTracks } from '../../../../test/harness/testCore';
-import { createTestDirectory } from '../../../../test/harness/testDirectory';
+import { describe, expect, it, vi } from 'vitest';
+import { createNodeFileStorage } from '../../../../../dev/node/nodeFileStorage';
+import { buildImage } from '../../../../../test/builders/buildImage';
+import { findTrack, listTracks } from '../../../../../test/harness/testCore';
+import { createTestDirectory } from '../../../../../test/harness/testDirectory';
 import {
   buildDownloadFile,
   createDownloadLibrary,
   createLibraryWithDownload,
-} from '../../../../test/harness/testDownloads';
-import { answerPrompts } from '../../../../test/harness/testServer';
-import { SOURCE_ROOT } from '../sources';
+} from '../../../../../test/harness/testDownloads';
+import { answerPrompts } from '../../../../../test/harness/testServer';
+import { SOURCE_ROOT } from '../../sources';
 
 const TIDE = buildDownloadFile('Tide');
 
@@ -31,7 +31,7 @@ describe('a downloaded file that left the server', () => {
   it('counts as an only copy', async () => {
     const { core } = await createLibraryWithOnlyCopy();
 
-    expect(await core.downloads.countLocalCopies('all')).toEqual({
+    expect(await core.downloads.summarizeDownloads('all')).toMatchObject({
       copyCount: 1,
       onlyCopyCount: 1,
     });
@@ -160,6 +160,15 @@ describe('a local copy', () => {
     await rescanRoot();
 
     await expect.poll(async () => (await readLocalCopy()).equals(remaster)).toBe(true);
+  });
+
+  it('is verified at launch without a write to its row', async () => {
+    const { database, relaunchCore } = await createLibraryWithDownload();
+    const executeBatch = vi.spyOn(database, 'executeBatch');
+
+    await relaunchCore();
+
+    expect(JSON.stringify(executeBatch.mock.calls)).not.toContain('localCopies');
   });
 
   it('becomes a failed download when it is gone at launch', async () => {

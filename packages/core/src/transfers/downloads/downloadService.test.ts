@@ -1,10 +1,12 @@
 import { describe, expect, it, vi } from 'vitest';
-import { findTrack } from '../../../../test/harness/testCore';
+import { findTrack } from '../../../../../test/harness/testCore';
 import {
   buildDownloadFile,
   createDownloadLibrary,
   createLibraryWithDownload,
-} from '../../../../test/harness/testDownloads';
+  PARTIAL_BYTES,
+} from '../../../../../test/harness/testDownloads';
+import { createTrackReference } from '../../context';
 
 const TIDE = buildDownloadFile('Tide');
 const FREE_SPACE_MARGIN_BYTES = 100_000_000;
@@ -26,12 +28,9 @@ describe('starting downloads', () => {
 
     await startStalledDownloads();
 
-    expect((await listDownloads()).map(({ state }) => state)).toEqual([
-      'queued',
-      'running',
-      'running',
-      'running',
-    ]);
+    await expect
+      .poll(async () => (await listDownloads()).map(({ state }) => state))
+      .toEqual(['queued', 'running', 'running', 'running']);
   });
 
   it('completes a queue that is longer than 3', async () => {
@@ -45,7 +44,7 @@ describe('starting downloads', () => {
   it('plans nothing for a track that is already downloaded', async () => {
     const { core, trackIds } = await createLibraryWithDownload();
 
-    expect(await core.downloads.planDownloads(trackIds)).toMatchObject({ tracks: [] });
+    expect(await core.downloads.planDownloads(trackIds)).toMatchObject({ trackCount: 0 });
   });
 
   it.each([
@@ -61,11 +60,46 @@ describe('starting downloads', () => {
     },
   );
 
+  it('plans only the bytes that a partial file still needs', async () => {
+    const library = await createDownloadLibrary();
+    await library.startStalledDownloads();
+    library.fakes.networkMonitor.store.setState({ isCellular: true });
+    await library.waitUntilIdle();
+
+    const plan = await library.core.downloads.planDownloads(library.trackIds);
+
+    expect(plan.remainingBytes).toBe(TIDE.length - PARTIAL_BYTES);
+  });
+
   it('requires premium', async () => {
     const { core, startDownloads } = await createDownloadLibrary();
     await core.settings.updateSettings({ premium: false });
 
     await expect(startDownloads()).rejects.toMatchObject({ code: 'premium_required' });
+  });
+});
+
+describe('pausing', () => {
+  it('stops a running download and keeps its bytes', async () => {
+    const { core, startStalledDownloads, waitUntilIdle } = await createDownloadLibrary();
+    await startStalledDownloads();
+
+    await core.settings.updateSettings({ areDownloadsPaused: true });
+
+    await waitUntilIdle();
+    expect(await core.downloads.summarizeDownloads('active')).toMatchObject({
+      remainingBytes: TIDE.length - PARTIAL_BYTES,
+    });
+  });
+
+  it('ends with Resume', async () => {
+    const { core, startDownloads, listDownloads } = await createDownloadLibrary();
+    await core.settings.updateSettings({ areDownloadsPaused: true });
+    await startDownloads();
+
+    await core.settings.updateSettings({ areDownloadsPaused: false });
+
+    await expect.poll(listDownloads).toMatchObject([{ state: 'done' }]);
   });
 });
 
@@ -106,7 +140,7 @@ describe('cancelDownloads', () => {
     const { core, trackIds, startStalledDownloads, listDownloads } = await createDownloadLibrary();
     await startStalledDownloads();
 
-    await core.downloads.cancelDownloads(trackIds);
+    await core.downloads.cancelDownloads({ trackIds });
 
     expect(await listDownloads()).toMatchObject([{ state: 'cancelled' }]);
   });
@@ -119,7 +153,7 @@ describe('cancelDownloads', () => {
     await startDownloads();
     await expect.poll(() => sendRequest).toHaveBeenCalled();
 
-    await core.downloads.cancelDownloads(trackIds);
+    await core.downloads.cancelDownloads({ trackIds });
 
     expect(await listDownloads()).toMatchObject([{ state: 'cancelled' }]);
   });
@@ -133,7 +167,7 @@ describe('cancelDownloads', () => {
     ]);
     await startStalledDownloads();
 
-    await core.downloads.cancelDownloads(trackIds);
+    await core.downloads.cancelDownloads({ trackIds });
 
     expect(storage.listNames('downloads')).toEqual([]);
   });
@@ -157,5 +191,39 @@ describe('deleting', () => {
     await core.roots.removeServer(serverId);
 
     await expect.poll(() => storage.listNames('downloads')).toEqual([]);
+  });
+
+  it('ends the download of a favorite when its server is removed', async () => {
+    const library = await createDownloadLibrary();
+    await library.core.items.setFavorite(library.trackIds.map(createTrackReference), true);
+    await library.startStalledDownloads();
+
+    await library.core.roots.removeServer(library.serverId);
+
+    await expect.poll(library.listDownloads).toEqual([]);
+  });
+
+  it('keeps unfinished downloads when the single songs are deleted', async () => {
+    const library = await createDownloadLibrary(['A', 'B']);
+    library.server.stallReplies({ path: 'B.flac' }, PARTIAL_BYTES);
+    await library.startDownloads();
+    await library.waitForStates('done', 'running');
+
+    await library.core.downloads.deleteDownloads('single');
+
+    expect(await library.listDownloads()).toMatchObject([{ state: 'running' }]);
+  });
+
+  it('restarts no download when an unrelated song is deleted', async () => {
+    const library = await createDownloadLibrary();
+    const resumeReplies = await library.startStalledDownloads();
+    const listFiles = vi.spyOn(library.fakes.fileStorage, 'listFiles');
+
+    library.core.events.emit('itemsDeleted', [createTrackReference('unrelated')]);
+
+    await expect.poll(() => listFiles).toHaveResolved();
+    resumeReplies();
+    await library.waitForStates('done');
+    expect(library.listTransferredPaths()).toEqual(['Tide.flac']);
   });
 });

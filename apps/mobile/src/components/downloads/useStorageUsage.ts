@@ -1,0 +1,9 @@
+import type { StorageUsage } from '@linnet/core/transfers';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useCore } from '../../stores/useCore';
+import { useCoreQuery } from '../../stores/useCoreQuery';
+
+export function useStorageUsage(): UseQueryResult<StorageUsage> {
+  const load = useCore().downloads.measureStorageUsage;
+  return useCoreQuery({ key: ['storageUsage'], topics: ['downloads', 'tracks'], load });
+}

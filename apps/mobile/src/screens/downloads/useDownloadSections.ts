@@ -1,0 +1,51 @@
+import type { DownloadSection, DownloadTotals, ListedDownload } from '@linnet/core/transfers';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { PAGE_SIZE } from '../../stores/paging';
+import { useCore } from '../../stores/useCore';
+import { useCoreQuery } from '../../stores/useCoreQuery';
+
+/** A long queue would otherwise push the other sections out of reach. */
+const PREVIEW_COUNT = 3;
+
+export type DownloadsBySection = Record<DownloadSection, ListedDownload[]>;
+
+interface DownloadSections {
+  query: UseQueryResult<DownloadsBySection>;
+  loadMore: (section: DownloadSection) => void;
+}
+
+export function useDownloadTotals(): UseQueryResult<DownloadTotals> {
+  const load = useCore().downloads.getTotals;
+  return useCoreQuery({ key: ['downloadTotals'], topics: ['downloads'], load });
+}
+
+/** Loads the start of each section. */
+export function useDownloadSections(): DownloadSections {
+  const { downloads } = useCore();
+  const [limits, setLimits] = useState({
+    active: PREVIEW_COUNT,
+    failed: PREVIEW_COUNT,
+    single: PAGE_SIZE,
+  });
+  const loadSection = (section: DownloadSection): Promise<ListedDownload[]> =>
+    downloads.listDownloads(section, { offset: 0, limit: limits[section] });
+  const query = useCoreQuery({
+    key: ['downloads', limits],
+    topics: ['downloads'],
+    async load() {
+      const [active, failed, single] = await Promise.all([
+        loadSection('active'),
+        loadSection('failed'),
+        loadSection('single'),
+      ]);
+      return { active, failed, single };
+    },
+  });
+
+  function loadMore(section: DownloadSection): void {
+    if (query.data?.[section].length === limits[section])
+      setLimits({ ...limits, [section]: limits[section] + PAGE_SIZE });
+  }
+  return { query, loadMore };
+}
