@@ -19,7 +19,7 @@ const UI_DIRECTORIES = [
 ].map((name) => `${APP}/${name}`);
 /** A directory of core imports only from the rows below its own, and only their entry points. */
 const CORE_LAYERS = [
-  ['backup', 'home'],
+  ['backup', 'covers', 'home'],
   ['playback'],
   ['transfers'],
   ['scanner'],

@@ -45,17 +45,26 @@ export async function pickWithButton(
   await fileChooser.setFiles(files);
 }
 
+/** Scrolls the list in the middle of the screen. */
+export async function scrollContent(page: Page, deltaY: number): Promise<void> {
+  const { width = 0, height = 0 } = page.viewportSize() ?? {};
+  await page.mouse.move(width / 2, height / 2);
+  await page.mouse.wheel(0, deltaY);
+}
+
 interface TouchDrag {
   deltaX?: number;
   deltaY?: number;
   holdBeforeMs?: number;
   holdAfterMs?: number;
+  /** Runs at the end of the drag, before the finger lifts. */
+  onHold?: () => Promise<void>;
 }
 
 /** Drags from the center of `target` with real touch events. */
 export async function dragByTouch(
   target: Locator,
-  { deltaX = 0, deltaY = 0, holdBeforeMs = 0, holdAfterMs = 0 }: TouchDrag,
+  { deltaX = 0, deltaY = 0, holdBeforeMs = 0, holdAfterMs = 0, onHold }: TouchDrag,
 ): Promise<void> {
   // A trial tap waits until the target has stopped moving.
   await target.tap({ trial: true });
@@ -82,6 +91,7 @@ export async function dragByTouch(
     await setTimeout(DRAG_STEP_MS);
   }
   await setTimeout(holdAfterMs);
+  await onHold?.();
   await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 

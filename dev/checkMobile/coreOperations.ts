@@ -11,9 +11,11 @@ export async function scanDirectory(services: PlatformServices, bookmark: string
   const { addedCount, interruption } = await core.roots.addFolder({ bookmark });
   if (addedCount === 0) throw new Error(`the scan of ${bookmark} added no track`);
   const database = await services.openDatabase();
-  const tracks = await database.query(
+  const tracks = await database.query<{ artworkPath: string | null }>(
     `SELECT path, contentHash, title, artist, durationMs, artworkPath, audioKey, searchKey
     FROM tracks JOIN files ON files.id = fileId ORDER BY path`,
   );
-  return { addedCount, interruption, tracks };
+  const artworkPaths = new Set(tracks.flatMap(({ artworkPath }) => artworkPath ?? []));
+  const coverColors = await Promise.all([...artworkPaths].map(core.covers.getColor));
+  return { addedCount, interruption, tracks, coverColors };
 }

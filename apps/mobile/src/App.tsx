@@ -6,7 +6,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ErrorState } from './components/ui/ErrorState';
-import { ToastHost } from './components/ui/ToastHost';
 import { NativeUiContext, useNativeUi, type NativeUi } from './hooks/useNativeUi';
 import { RootNavigator } from './navigation/RootNavigator';
 import { MigrationScreen } from './screens/MigrationScreen';
@@ -43,7 +42,6 @@ function LoadedApp(): ReactNode {
       <ErrorBoundary>
         <RootNavigator />
       </ErrorBoundary>
-      <ToastHost />
     </ThemedRoot>
   );
 }

@@ -1,10 +1,15 @@
-import { join } from 'node:path';
-import { getThumbnailPath } from '@linnet/core/scanner';
 import type { Page, Route } from 'playwright-core';
-import sharp from 'sharp';
 import { generateTags } from '../../../bench/largeLibrary/generateTags';
-import { searchSongs, seedTracks, updateLibrary } from '../../automation/libraryData';
-import { longPressElement, openTab, tapButton, tapRow } from '../../automation/phoneActions';
+import { seedTracks, updateLibrary } from '../../automation/libraryData';
+import {
+  dragByTouch,
+  longPressElement,
+  openTab,
+  scrollContent,
+  tapButton,
+  tapRow,
+} from '../../automation/phoneActions';
+import { REGULAR_PHONE } from '../../automation/previewSession';
 import type { ScenarioTools } from '../Scenario';
 
 const DATABASE_URL = /\/database\//;
@@ -22,8 +27,11 @@ export async function captureLibraryTabs({
   await tapRow(page, 'Blue Hour');
   await tapButton(page, 'Pause');
   await captureScreen(phone, 'library-songs');
+  await scrollContent(page, 220);
+  await captureScreen(phone, 'library-songs-collapsed');
+  await tapButton(page, 'Show search');
 
-  await tapButton(page, 'Sort');
+  await tapButton(page, 'Sort and filter');
   await captureScreen(phone, 'library-sort');
   await pressBack(page);
 
@@ -32,16 +40,14 @@ export async function captureLibraryTabs({
 
   await openTab(page, 'Albums');
   await captureScreen(phone, 'library-albums');
-  await tapRow(page, 'Low Tide');
-  await captureScreen(phone, 'library-album');
-  await tapButton(page, 'Back');
 
   await openTab(page, 'Artists');
   await captureScreen(phone, 'library-artists');
-  await tapRow(page, 'Ana Marlow');
-  await captureScreen(phone, 'library-artist');
-  await page.getByRole('button', { name: 'Options for Far Shore' }).scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'library-artist-scrolled');
+  await tapButton(page, 'Sort and filter');
+  await page.getByRole('switch', { name: 'Album artists only' }).tap();
+  await captureScreen(phone, 'library-artists-sort');
+  await tapButton(page, 'Done');
+  await captureScreen(phone, 'library-album-artists');
 }
 
 export async function captureItemActions({
@@ -62,15 +68,6 @@ export async function captureItemActions({
   await captureScreen(phone, 'library-selection');
   await tapButton(page, 'More actions');
   await captureScreen(phone, 'library-selection-menu');
-  await pressBack(page);
-
-  await tapButton(page, 'Favorites');
-  await captureScreen(phone, 'library-favorites-empty');
-  await page.evaluate(
-    async (items) => (await window.linnet.loadCore()).items.setFavorite(items, true),
-    await searchSongs(page, 'ni'),
-  );
-  await captureScreen(phone, 'library-favorites');
 }
 
 export async function captureLargeLibrary({
@@ -86,47 +83,34 @@ export async function captureLargeLibrary({
     'UPDATE tracks SET missing = 1 WHERE trackNo = 1',
   ]);
   await captureScreen(phone, 'library-large-songs');
+  await tapButton(page, 'Sort and filter');
+  await page.getByRole('radio', { name: 'Z to A' }).tap();
+  await page.getByRole('switch', { name: 'On this phone' }).tap();
+  await captureScreen(phone, 'library-filter');
+  await tapButton(page, 'Done');
+  await captureScreen(phone, 'library-on-this-phone');
   await openTab(page, 'Albums');
   await captureScreen(phone, 'library-large-albums');
 
   await updateLibrary(page, ["UPDATE tracks SET sourceType = 'webdav', localCopyPath = NULL"]);
-  await page.getByRole('radio', { name: 'On this phone' }).tap();
   await captureScreen(phone, 'library-nothing-on-phone');
 }
 
-export async function captureExtremeCovers({
-  openPhone,
-  captureScreen,
-}: ScenarioTools): Promise<void> {
+export async function captureSwipes({ openPhone, captureScreen }: ScenarioTools): Promise<void> {
   const phone = await openPhone({ hasDemoMusic: true });
   const { page } = phone;
-  await openTab(page, 'Albums');
-  for (const color of ['white', 'black']) {
-    const albumTitle = `A ${color} cover with a very long title (Deluxe Edition) 北方的春天`;
-    const album = {
-      albumTitle,
-      albumArtist: 'The Northern Chamber Orchestra',
-      year: 1968,
-      durationMs: 754_000,
-    };
-    const artworkPath = `artwork/${color}.jpg`;
-    await sharp({ create: { width: 64, height: 64, channels: 3, background: color } }).toFile(
-      join(phone.deviceDirectory, 'storage', getThumbnailPath(artworkPath)),
-    );
-    await seedTracks(page, [
-      { ...album, title: 'Overture', artist: album.albumArtist, discNo: 1, trackNo: 1 },
-      { ...album, title: 'Зима в пустыне', artist: 'Омар Светлов', discNo: 1, trackNo: 2 },
-      { ...album, title: 'Finale', artist: album.albumArtist, discNo: 2, trackNo: 1 },
-    ]);
-    await updateLibrary(page, [
-      `UPDATE albums SET artworkPath = '${artworkPath}' WHERE title = '${albumTitle}'`,
-      "UPDATE tracks SET sourceType = 'webdav' WHERE title = 'Finale'",
-    ]);
-    await page.getByRole('searchbox').fill(color);
-    await tapRow(page, albumTitle);
-    await captureScreen(phone, `library-album-${color}-cover`);
-    await tapButton(page, 'Back');
-  }
+  const capture = (name: string): Promise<void> => captureScreen(phone, name, [REGULAR_PHONE]);
+  await tapRow(page, 'Blue Hour');
+  await tapButton(page, 'Pause');
+  await dragByTouch(page.getByRole('region', { name: 'Mini player' }), {
+    deltaX: 56,
+    onHold: () => capture('swipe-mini-player'),
+  });
+  await dragByTouch(page.getByRole('button', { name: /^Arcs/ }), {
+    deltaX: 110,
+    onHold: () => capture('swipe-song'),
+  });
+  await capture('swipe-toast');
 }
 
 export async function captureLoadingAndFailure({

@@ -1,6 +1,7 @@
 import { createNanoEvents } from 'nanoevents';
 import { createStore } from 'zustand/vanilla';
 import { getChangedTopics, type CoreContext, type CoreEvents } from './context';
+import { createCoverService, type CoverService } from './covers';
 import { createWriteQueue, migrateDatabase } from './database';
 import {
   createHomeService,
@@ -62,6 +63,7 @@ export interface Core extends Omit<CoreContext, 'database'>, TransferServices {
   availability: ReadonlyStore<Availability>;
   cleanup: CleanupService;
   composers: CategoryService;
+  covers: CoverService;
   directories: DirectoryService;
   folders: FolderService;
   genres: CategoryService;
@@ -182,6 +184,7 @@ export async function createCore(
     cleanup: createCleanupService({ ...rootDependencies, roots }),
     remoteBrowser: createRemoteBrowser(rootDependencies, servers.getSource),
     composers: createCategoryService(context, COMPOSER_SCHEMA),
+    covers: createCoverService(context),
     directories: createDirectoryService(context),
     genres: createCategoryService(context, GENRE_SCHEMA),
     home: createHomeService({ ...context, availability, radio }),

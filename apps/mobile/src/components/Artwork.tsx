@@ -11,7 +11,7 @@ import { radius } from '../theme/tokens';
 import { Icon } from './ui/Icon';
 
 /** Artwork up to this size in dp is drawn from its thumbnail. */
-const MAX_THUMBNAIL_SIZE = 200;
+export const MAX_THUMBNAIL_SIZE = 200;
 const MAX_ICON_SIZE = 88;
 const ICON_TO_ARTWORK_RATIO = 0.38;
 

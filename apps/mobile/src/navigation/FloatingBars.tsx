@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PlayerTheme } from '../components/CoverTheme';
 import { SelectionBar } from '../components/items/SelectionBar';
 import { useNativeUi } from '../hooks/useNativeUi';
 import { MiniPlayer } from '../screens/player/MiniPlayer';
@@ -53,7 +54,11 @@ export function FloatingBars({ isAboveTabBar, onHeightChange }: FloatingBarsProp
         <BarsBackdrop bottom={isAboveTabBar ? 0 : -insets.bottom} />
       )}
       {isSelecting && <SelectionBar />}
-      {showsMiniPlayer && <MiniPlayer />}
+      {showsMiniPlayer && (
+        <PlayerTheme>
+          <MiniPlayer />
+        </PlayerTheme>
+      )}
     </Animated.View>
   );
 }

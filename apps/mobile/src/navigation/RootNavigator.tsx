@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactNode } from 'react';
 import { OverlayHost } from '../components/ui/OverlayHost';
+import { ToastHost } from '../components/ui/ToastHost';
 import { BottomBarsHeightContext } from '../hooks/useContentBottomPadding';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { closeAllOverlays } from '../stores/overlayStore';
@@ -57,8 +58,9 @@ export function RootNavigator(): ReactNode {
   const isLocked = useSettings((settings) => !settings.premium);
   const isKeyboardVisible = useIsKeyboardVisible();
   const route = findStackRoute(routeName);
-  const showsPaywall = isLocked && route?.isPremium;
-  const showsBars = !route?.isFullScreen && !showsPaywall && !isKeyboardVisible;
+  const showsPaywall = isLocked && route?.isPremium === true;
+  const isFullScreen = showsPaywall || route?.isFullScreen === true;
+  const showsBars = !isFullScreen && !isKeyboardVisible;
 
   useEffect(() => {
     if (isLocked) popRepeatedPaywalls();
@@ -70,12 +72,13 @@ export function RootNavigator(): ReactNode {
       theme={NAVIGATION_THEMES[use(ThemeContext)]}
       onStateChange={() => setRouteName(navigationRef.getCurrentRoute()?.name)}
     >
-      <OverlayHost>
-        <BottomBarsHeightContext value={floatingBarsHeight + (showsBars ? sizes.tabBar : 0)}>
+      <BottomBarsHeightContext value={floatingBarsHeight + (showsBars ? sizes.tabBar : 0)}>
+        <OverlayHost>
           <TabNavigator showsTabBar={showsBars} />
-        </BottomBarsHeightContext>
-        <FloatingBars isAboveTabBar={showsBars} onHeightChange={setFloatingBarsHeight} />
-      </OverlayHost>
+          <FloatingBars isAboveTabBar={showsBars} onHeightChange={setFloatingBarsHeight} />
+        </OverlayHost>
+        <ToastHost isFullScreen={isFullScreen} />
+      </BottomBarsHeightContext>
     </NavigationContainer>
   );
 }

@@ -77,8 +77,8 @@ const useStyles = createThemedStyles((palette) => ({
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   capsule: {
-    width: 44,
-    height: 28,
+    width: 34,
+    height: 24,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

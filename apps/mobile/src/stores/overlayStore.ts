@@ -5,7 +5,8 @@ import { create } from 'zustand';
 export interface Overlay {
   id: number;
   content: ReactNode;
-  /** True for an overlay that is always dark, and for every overlay opened above one. */
+  isNowPlaying: boolean;
+  /** True for Now Playing, which is always dark, and for every overlay opened above it. */
   isDark: boolean;
   /** True during the closing animation. */
   isClosing: boolean;
@@ -15,13 +16,15 @@ export interface Overlay {
 /** Sheets, dialogs and Now Playing, from the bottom layer to the top. */
 export const useOverlayStore = create<{ overlays: Overlay[] }>(() => ({ overlays: [] }));
 
-export function hasDarkOverlay({ overlays }: { overlays: Overlay[] }): boolean {
-  return overlays.some((overlay) => overlay.isDark && !overlay.isClosing);
+export function getTopmostOverlay({ overlays }: { overlays: Overlay[] }): Overlay | undefined {
+  return overlays.filter((overlay) => !overlay.isClosing).at(-1);
 }
 
 let nextOverlayId = 1;
 
-function pushOverlay(fields: Pick<Overlay, 'content' | 'isDark' | 'onClose'>): void {
+function pushOverlay(
+  fields: Pick<Overlay, 'content' | 'isNowPlaying' | 'isDark' | 'onClose'>,
+): void {
   Keyboard.dismiss();
   const overlay = { ...fields, id: nextOverlayId++, isClosing: false };
   useOverlayStore.setState(({ overlays }) => ({ overlays: [...overlays, overlay] }));
@@ -29,11 +32,12 @@ function pushOverlay(fields: Pick<Overlay, 'content' | 'isDark' | 'onClose'>): v
 
 /** `content` renders a `Sheet`, a `Dialog` or another component that calls `useOverlay`. */
 export function openOverlay(content: ReactNode, onClose?: () => void): void {
-  pushOverlay({ content, isDark: hasDarkOverlay(useOverlayStore.getState()), onClose });
+  const isDark = getTopmostOverlay(useOverlayStore.getState())?.isDark ?? false;
+  pushOverlay({ content, isNowPlaying: false, isDark, onClose });
 }
 
-export function openDarkOverlay(content: ReactNode): void {
-  pushOverlay({ content, isDark: true, onClose: undefined });
+export function openNowPlayingOverlay(content: ReactNode): void {
+  pushOverlay({ content, isNowPlaying: true, isDark: true, onClose: undefined });
 }
 
 export function closeOverlay(overlayId: number): void {

@@ -3,13 +3,17 @@ import type { ListQuery } from '@linnet/core/library';
 import type { PageRange } from '@linnet/core/platform';
 import type { LibraryTab } from '@linnet/core/settings';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { create } from 'zustand';
 import { usePagedRows, type PagedRows } from './usePagedRows';
 import { useSettings } from './useSettings';
 
-/** One filter for all tabs. */
+/** One filter for all tabs, and for the albums and artists that they open. */
 export const useLocationFilterStore = create(() => ({ isOnDeviceOnly: false }));
+
+export function setOnDeviceOnly(isOnDeviceOnly: boolean): void {
+  useLocationFilterStore.setState({ isOnDeviceOnly });
+}
 
 interface LibraryTabSource<Row> {
   tab: LibraryTab;
@@ -25,7 +29,7 @@ export interface LibraryTabState<Row> {
   result: UseQueryResult<PagedRows<Row>>;
 }
 
-/** Combines a tab's search text, saved sort order and location filter, and loads its rows. */
+/** Combines a tab's search text, saved sort order and filters, and loads its rows. */
 export function useLibraryTab<Row>({
   tab,
   topics,
@@ -34,13 +38,18 @@ export function useLibraryTab<Row>({
 }: LibraryTabSource<Row>): LibraryTabState<Row> {
   const [searchText, setSearchText] = useState('');
   const sortOrder = useSettings((settings) => settings.sortOrders[tab]);
-  const isOnDeviceOnly = useLocationFilterStore(
-    (filter) => filter.isOnDeviceOnly && tab !== 'playlists',
+  const isReversed = useSettings((settings) => settings.reversedSorts[tab]);
+  const isAlbumArtistOnly = useSettings(
+    (settings) => tab === 'artists' && settings.showsAlbumArtistsOnly,
   );
-  const query = { searchText, sortOrder, isOnDeviceOnly };
+  const { isOnDeviceOnly } = useLocationFilterStore();
+  const query = useMemo(
+    () => ({ searchText, sortOrder, isReversed, isAlbumArtistOnly, isOnDeviceOnly }),
+    [searchText, sortOrder, isReversed, isAlbumArtistOnly, isOnDeviceOnly],
+  );
   const result = usePagedRows({
     key: [tab, query],
-    topics,
+    topics: sortOrder === 'playCount' ? [...topics, 'history'] : topics,
     countRows: () => countRows(query),
     loadRows: (range) => loadRows(query, range),
   });

@@ -5,19 +5,26 @@ import { PALETTES, type ColorScheme, type Palette } from './palettes';
 /** Provided at the root, and again by a subtree that is always dark. */
 export const ThemeContext = createContext<ColorScheme>('light');
 
+/** Provided by a subtree that takes its color from a cover. */
+export const PalettesContext = createContext(PALETTES);
+
 export function usePalette(): Palette {
-  return PALETTES[use(ThemeContext)];
+  return use(PalettesContext)[use(ThemeContext)];
 }
 
-/** Builds one style sheet per color scheme, and returns a hook that selects the current one. */
+/** Returns a hook that selects the style sheet of the current palette, which is built once. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (palette: Palette) => Styles,
 ): () => Styles {
-  const styleSheets = {
-    light: StyleSheet.create(buildStyles(PALETTES.light)),
-    dark: StyleSheet.create(buildStyles(PALETTES.dark)),
-  };
+  const styleSheets = new WeakMap<Palette, Styles>();
+
+  function getStyleSheet(palette: Palette): Styles {
+    const styleSheet = styleSheets.get(palette) ?? StyleSheet.create(buildStyles(palette));
+    styleSheets.set(palette, styleSheet);
+    return styleSheet;
+  }
+
   return function useThemedStyles() {
-    return styleSheets[use(ThemeContext)];
+    return getStyleSheet(usePalette());
   };
 }

@@ -19,6 +19,14 @@ const LIGHT_PALETTE = {
   buttonText: '#ffffff',
   errorText: '#ba3535',
   errorBackground: '#ef44441a',
+  /** Over a hero's blurred cover. Only `textPrimary` has enough contrast on it. */
+  heroOverlay: '#f3f3ef99',
+  /** The part of that overlay on which `heroLink` has enough contrast too. */
+  heroOverlayStrong: '#f3f3efcc',
+  heroLink: '#07542c',
+  /** Of the mini player, which a cover tints. */
+  playerSurface: '#ffffff',
+  playerOutline: '#e3e3d9',
   toastBackground: '#1b2018',
   toastText: '#f4f7f3',
   toastAction: '#6fe7ac',
@@ -46,13 +54,20 @@ const DARK_PALETTE: Palette = {
   buttonText: '#ffffff',
   errorText: '#f05353',
   errorBackground: '#ef44441a',
+  heroOverlay: '#0b0f0d99',
+  heroOverlayStrong: '#0b0f0dcc',
+  heroLink: '#6fe7ac',
+  playerSurface: '#121815',
+  playerOutline: '#26312c',
   toastBackground: '#e8eee8',
   toastText: '#111a15',
   toastAction: '#0d7a42',
   scrim: '#00000073',
 };
 
-export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, dark: DARK_PALETTE };
+export type Palettes = Record<ColorScheme, Palette>;
+
+export const PALETTES: Palettes = { light: LIGHT_PALETTE, dark: DARK_PALETTE };
 
 /** Behind the white app mark, in both color schemes. */
 export const BRAND_GRADIENT = ['#0f8548', '#08492b'];
@@ -63,3 +78,6 @@ export const CHART_COLORS = {
   amber: '#d9962b',
   violet: '#9a76e0',
 };
+
+/** Behind white text on a picture, in both color schemes. */
+export const PICTURE_SCRIM = '#00000094';

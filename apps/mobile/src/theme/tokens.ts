@@ -11,10 +11,11 @@ export const sizes = {
   rowArtwork: 52,
   tabBar: 64,
   miniPlayer: 64,
+  miniPlayerArtwork: 40,
   miniPlayerGap: 6,
 };
 
-export const durationsMs = { press: 120, open: 220, close: 160 };
+export const durationsMs = { press: 120, open: 220, close: 160, expand: 320, collapse: 240 };
 
 export const DISABLED_OPACITY = 0.42;
 
@@ -43,6 +44,7 @@ export const typography = {
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
   bodyMedium: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 20 },
   bodyStrong: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 20 },
+  subheading: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 20 },
   title: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
   hero: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
   largeTitle: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },

@@ -2,6 +2,7 @@ export { migrateDatabase } from './migrateDatabase';
 export {
   countListRows,
   countListRowsBefore,
+  reverseListIf,
   selectListRows,
   type OrderedList,
 } from './orderedList';

@@ -9,6 +9,14 @@ export interface OrderedList {
   orderTerms: readonly [string, ...string[]];
 }
 
+/** Reverses only the first order term, so that an album's tracks stay in their order. */
+export function reverseListIf(list: OrderedList, isReversed = false): OrderedList {
+  if (!isReversed) return list;
+  const [firstTerm, ...otherTerms] = list.orderTerms;
+  const column = firstTerm.replace(/ DESC$/, '');
+  return { ...list, orderTerms: [column === firstTerm ? `${column} DESC` : column, ...otherTerms] };
+}
+
 export function countListRows(database: SqlDatabase, list: OrderedList): Promise<number> {
   return countRows(database, list.from, list.condition);
 }

@@ -30,6 +30,18 @@ describe('albums', () => {
     expect(tracks.map(({ title }) => title)).toEqual(['Opening', 'Middle', 'Bonus', 'Finale']);
   });
 
+  it('reports its works in album order', async () => {
+    const { core } = await createSeededCore([
+      { ...TIDE, title: 'Gigue', work: 'Suite', trackNo: 3 },
+      { ...TIDE, title: 'Prelude', work: 'Suite', trackNo: 2 },
+      { ...TIDE, title: 'Overture', trackNo: 1 },
+    ]);
+
+    expect((await getOnlyAlbum(core)).works).toMatchObject([
+      { title: 'Suite', startIndex: 1, movementTitles: ['Prelude', 'Gigue'] },
+    ]);
+  });
+
   it('reports where each disc starts', async () => {
     const { core } = await createSeededCore(TWO_DISCS);
 
@@ -159,5 +171,82 @@ describe('favorites', () => {
     await core.items.setFavorite([itemsByTitle.X], true);
 
     expect(await listFavoriteTitles(core)).toEqual(['X']);
+  });
+});
+
+describe('favorite albums and artists', () => {
+  async function createLibraryWithFavoriteAlbum() {
+    const library = await createSeededCore([
+      { ...HARBOR, title: 'Dock' },
+      { ...TIDE, title: 'Ebb' },
+    ]);
+    const { id } = await getOnlyAlbum(library.core);
+    await library.core.library.setAlbumFavorite(id, true);
+    return { ...library, albumId: id };
+  }
+
+  it('lists a favorite album', async () => {
+    const { core } = await createLibraryWithFavoriteAlbum();
+
+    expect(await core.library.listFavoriteAlbums()).toMatchObject([{ title: 'The Harbor' }]);
+  });
+
+  it('omits an album that is no longer a favorite', async () => {
+    const { core, albumId } = await createLibraryWithFavoriteAlbum();
+
+    await core.library.setAlbumFavorite(albumId, false);
+
+    expect(await core.library.listFavoriteAlbums()).toEqual([]);
+  });
+
+  it('passes the favorite on to an album that all its tracks join', async () => {
+    const { core, updateTrack } = await createLibraryWithFavoriteAlbum();
+
+    await updateTrack('Dock', "albumId = (SELECT id FROM albums WHERE title = 'Tide')");
+
+    expect(await core.library.listFavoriteAlbums()).toMatchObject([{ title: 'Tide' }]);
+  });
+
+  it('lists a favorite artist', async () => {
+    const { core } = await createSeededCore([TIDE, HARBOR]);
+
+    await core.library.setArtistFavorite('bo', true);
+
+    expect(await core.library.listFavoriteArtists()).toMatchObject([{ name: 'Bo' }]);
+  });
+});
+
+describe('with isOnDeviceOnly', () => {
+  async function createPartlyRemoteLibrary() {
+    const { core, updateTrack } = await createSeededCore([
+      { ...TIDE, title: 'Ebb', discNo: 1 },
+      { ...TIDE, title: 'Flow', discNo: 2 },
+    ]);
+    await updateTrack('Ebb', REMOTE);
+    return { core, albumId: (await getOnlyAlbum(core)).id };
+  }
+
+  it('an album omits its remote tracks', async () => {
+    const { core, albumId } = await createPartlyRemoteLibrary();
+
+    const references = await core.library.listAlbumReferences(albumId, FIRST_PAGE, true);
+
+    expect(await getItemTitles(core, references)).toEqual(['Flow']);
+  });
+
+  it('an album omits a remote disc', async () => {
+    const { core, albumId } = await createPartlyRemoteLibrary();
+
+    const { discs } = await core.library.getAlbum(albumId, true);
+
+    expect(discs).toEqual([{ discNo: 2, startIndex: 0 }]);
+  });
+
+  it('an artist omits the remote tracks', async () => {
+    const { core } = await createPartlyRemoteLibrary();
+
+    const references = await core.library.listArtistReferences('ana', FIRST_PAGE, true);
+
+    expect(await getItemTitles(core, references)).toEqual(['Flow']);
   });
 });

@@ -1,7 +1,8 @@
 export { UNKNOWN_ALBUM, VARIOUS_ARTISTS, type Album, type AlbumDetail } from './albums/Album';
 export { ALBUM_COLUMNS, defineAlbumList, defineAlbumTrackList } from './albums/albumRepository';
-export type { ArtistDetail, ArtistSummary } from './artists/Artist';
-export { defineArtistList, selectArtistDetail } from './artists/artistRepository';
+export type { ArtistDetail, ArtistProfile, ArtistSummary } from './artists/Artist';
+export { selectArtistDetail } from './artists/artistDetailRepository';
+export { defineArtistList } from './artists/artistRepository';
 export { IS_AUDIOBOOK } from './audiobooks';
 export type { Category, CategorySchema } from './categories/Category';
 export { defineCategoryList, selectListCategories } from './categories/categoryRepository';
@@ -20,6 +21,7 @@ export { DEFAULT_LIST_QUERY, type ListQuery } from './ListQuery';
 export { selectRankedRows, type MatchList } from './search/rankedList';
 export { rankName } from './search/rankName';
 export {
+  countListedTracks,
   UNKNOWN_ARTIST,
   type Track,
   type TrackFile,

@@ -7,13 +7,16 @@ import {
   defineAlbumTrackList,
   selectAlbumDetail,
   selectAlbums,
+  selectFavoriteAlbums,
+  updateAlbumFavorite,
 } from './albums/albumRepository';
-import type { ArtistDetail, ArtistSummary } from './artists/Artist';
+import type { ArtistDetail, ArtistProfile, ArtistSummary } from './artists/Artist';
+import { selectArtistDetail, selectArtistTrackIds } from './artists/artistDetailRepository';
 import {
   defineArtistList,
-  selectArtistDetail,
-  selectArtists,
-  selectArtistTrackIds,
+  selectFavoriteArtists,
+  selectListArtists,
+  updateArtistFavorite,
 } from './artists/artistRepository';
 import {
   selectDirectoryArtwork,
@@ -37,7 +40,7 @@ export interface LibraryService {
   listTracks: (query: ListQuery, range: PageRange) => Promise<TrackSummary[]>;
   listTrackReferences: (query: ListQuery, range: PageRange) => Promise<ItemReference[]>;
   hasRemoteTracks: () => Promise<boolean>;
-  /** Resolves with the index at which `sortKey` belongs. `query` must sort by title or artist. */
+  /** Resolves with the index at which `sortKey` belongs. `query` must sort from A to Z. */
   findSortKeyIndex: (
     tab: keyof typeof TAB_LISTS,
     query: ListQuery,
@@ -46,14 +49,31 @@ export interface LibraryService {
 
   countAlbums: (query: ListQuery) => Promise<number>;
   listAlbums: (query: ListQuery, range: PageRange) => Promise<Album[]>;
-  getAlbum: (albumId: string) => Promise<AlbumDetail | null>;
-  listAlbumTracks: (albumId: string, range: PageRange) => Promise<TrackSummary[]>;
-  listAlbumReferences: (albumId: string, range: PageRange) => Promise<ItemReference[]>;
+  /** `isOnDeviceOnly` filters the lists of an album or artist, but not its totals. */
+  getAlbum: (albumId: string, isOnDeviceOnly?: boolean) => Promise<AlbumDetail | null>;
+  listFavoriteAlbums: () => Promise<Album[]>;
+  setAlbumFavorite: (albumId: string, isFavorite: boolean) => Promise<void>;
+  listAlbumTracks: (
+    albumId: string,
+    range: PageRange,
+    isOnDeviceOnly?: boolean,
+  ) => Promise<TrackSummary[]>;
+  listAlbumReferences: (
+    albumId: string,
+    range: PageRange,
+    isOnDeviceOnly?: boolean,
+  ) => Promise<ItemReference[]>;
 
   countArtists: (query: ListQuery) => Promise<number>;
   listArtists: (query: ListQuery, range: PageRange) => Promise<ArtistSummary[]>;
-  getArtist: (artistKey: string) => Promise<ArtistDetail | null>;
-  listArtistReferences: (artistKey: string, range: PageRange) => Promise<ItemReference[]>;
+  getArtist: (artistKey: string, isOnDeviceOnly?: boolean) => Promise<ArtistDetail | null>;
+  listFavoriteArtists: () => Promise<ArtistProfile[]>;
+  setArtistFavorite: (artistKey: string, isFavorite: boolean) => Promise<void>;
+  listArtistReferences: (
+    artistKey: string,
+    range: PageRange,
+    isOnDeviceOnly?: boolean,
+  ) => Promise<ItemReference[]>;
 
   /** Covers `directoryPath` and its descendants. */
   getDirectoryTotals: (sourceId: string, directoryPath: string) => Promise<DirectoryTotals>;
@@ -85,17 +105,26 @@ export function createLibraryService({ database }: CoreContext): LibraryService 
 
     countAlbums: (query) => countListRows(database, defineAlbumList(query)),
     listAlbums: (query, range) => selectAlbums(database, query, range),
-    getAlbum: (albumId) => selectAlbumDetail(database, albumId),
-    listAlbumTracks: (albumId, range) =>
-      selectListTracks(database, defineAlbumTrackList(albumId), range),
-    listAlbumReferences: (albumId, range) =>
-      selectListTrackReferences(database, defineAlbumTrackList(albumId), range),
+    getAlbum: (albumId, isOnDeviceOnly) => selectAlbumDetail(database, albumId, isOnDeviceOnly),
+    listFavoriteAlbums: () => selectFavoriteAlbums(database),
+    setAlbumFavorite: (albumId, isFavorite) => updateAlbumFavorite(database, albumId, isFavorite),
+    listAlbumTracks: (albumId, range, isOnDeviceOnly) =>
+      selectListTracks(database, defineAlbumTrackList(albumId, isOnDeviceOnly), range),
+    listAlbumReferences: (albumId, range, isOnDeviceOnly) =>
+      selectListTrackReferences(database, defineAlbumTrackList(albumId, isOnDeviceOnly), range),
 
     countArtists: (query) => countListRows(database, defineArtistList(query)),
-    listArtists: (query, range) => selectArtists(database, query, range),
-    getArtist: (artistKey) => selectArtistDetail(database, artistKey),
-    listArtistReferences: async (artistKey, range) =>
-      (await selectArtistTrackIds(database, artistKey, range)).map(createTrackReference),
+    listArtists: (query, range) =>
+      selectListArtists(database, defineArtistList(query), range, query.isOnDeviceOnly),
+    getArtist: (artistKey, isOnDeviceOnly) =>
+      selectArtistDetail(database, artistKey, isOnDeviceOnly),
+    listFavoriteArtists: () => selectFavoriteArtists(database),
+    setArtistFavorite: (artistKey, isFavorite) =>
+      updateArtistFavorite(database, artistKey, isFavorite),
+    listArtistReferences: async (artistKey, range, isOnDeviceOnly) =>
+      (await selectArtistTrackIds(database, artistKey, range, isOnDeviceOnly)).map(
+        createTrackReference,
+      ),
 
     getDirectoryTotals: (sourceId, path) => selectDirectoryTotals(database, sourceId, path),
     getDirectoryArtwork: (sourceId, path) => selectDirectoryArtwork(database, sourceId, path),

@@ -7,7 +7,7 @@ export type RepeatMode = 'off' | 'all' | 'one';
 
 export type LibraryTab = 'songs' | 'albums' | 'artists' | 'playlists';
 
-export type SortOrder = 'title' | 'artist' | 'year' | 'dateAdded';
+export type SortOrder = 'title' | 'artist' | 'year' | 'dateAdded' | 'playCount';
 
 export interface Settings {
   theme: 'system' | 'light' | 'dark';
@@ -24,6 +24,8 @@ export interface Settings {
   shuffle: boolean;
   legacyTagEncoding: LegacyTagEncoding;
   sortOrders: Record<LibraryTab, SortOrder>;
+  reversedSorts: Record<LibraryTab, boolean>;
+  showsAlbumArtistsOnly: boolean;
 }
 
 export interface SettingsService {
@@ -48,6 +50,8 @@ const DEFAULT_SETTINGS: Settings = {
   shuffle: false,
   legacyTagEncoding: 'windows-1252',
   sortOrders: { songs: 'title', albums: 'title', artists: 'title', playlists: 'title' },
+  reversedSorts: { songs: false, albums: false, artists: false, playlists: false },
+  showsAlbumArtistsOnly: false,
 };
 
 /** Invalid `storedJson` gives the defaults, because it would otherwise fail every launch. */

@@ -2,6 +2,11 @@ import type { PlayableList } from '@linnet/core/items';
 import type { ReactNode } from 'react';
 import type { SheetAction } from '../ui/ActionSheet';
 
+export interface CollectionFavorite {
+  isFavorite: boolean;
+  setFavorite: (isFavorite: boolean) => Promise<void>;
+}
+
 /** What the hero, title bar and menu need to know about an album, artist or playlist. */
 export interface Collection {
   list: PlayableList;
@@ -10,6 +15,8 @@ export interface Collection {
   /** The image to blur behind the hero. */
   backdropPath: string | null;
   renderArtwork: (size: number, borderRadius: number) => ReactNode;
+  /** Set for a collection that can be a favorite. */
+  favorite?: CollectionFavorite;
   /** Added to the menu. */
   extraActions: SheetAction[];
 }

@@ -2,17 +2,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCore } from '../../stores/useCore';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, shadows, sizes, spacing } from '../../theme/tokens';
-import { ADD_TO_QUEUE } from '../items/itemCommands';
-import { PlayButtons } from '../items/PlayButtons';
 import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
 import { ScalePressable } from '../ui/ScalePressable';
 import { Text } from '../ui/Text';
 import type { Collection } from './Collection';
-import { createListAction } from './CollectionMenu';
+import { CollectionButtons } from './CollectionButtons';
 import { HeroBackdrop } from './HeroBackdrop';
 
 const MAX_COVER_SIZE = 148;
@@ -39,7 +35,6 @@ export function CollectionHero({
   link,
   coverRadius = radius.xl,
 }: CollectionHeroProps): ReactNode {
-  const core = useCore();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const coverSize = useCoverSize();
@@ -57,25 +52,21 @@ export function CollectionHero({
           </Text>
           {link && (
             <ScalePressable role="link" onPress={link.onPress} style={styles.link}>
-              <Text variant="bodyMedium" numberOfLines={2} style={styles.linkLabel}>
+              <Text
+                variant="bodyStrong"
+                color="heroLink"
+                numberOfLines={2}
+                style={styles.linkLabel}
+              >
                 {link.label}
               </Text>
-              <Icon icon={ChevronRight} size={16} />
+              <Icon icon={ChevronRight} size={16} color="heroLink" />
             </ScalePressable>
           )}
           <Text variant="caption">{details.replace(SPACE_AFTER_NUMBER, '$1\u00a0')}</Text>
         </View>
       </View>
-      {list.itemCount > 0 && (
-        <PlayButtons list={list}>
-          <IconButton
-            {...createListAction(core, list, ADD_TO_QUEUE)}
-            size={20}
-            color="accentText"
-            style={styles.queueButton}
-          />
-        </PlayButtons>
-      )}
+      <CollectionButtons list={list} />
     </View>
   );
 }
@@ -121,7 +112,6 @@ const useStyles = createThemedStyles((palette) => ({
     zIndex: 1,
   },
   linkLabel: { flexShrink: 1 },
-  queueButton: { borderWidth: 1, borderColor: palette.outline, backgroundColor: palette.surface },
   skeleton: { borderRadius: radius.xl, backgroundColor: palette.placeholder },
   skeletonTitle: { width: '80%', height: 18, marginBottom: spacing.sm },
   skeletonDetails: { width: '55%', height: 12 },

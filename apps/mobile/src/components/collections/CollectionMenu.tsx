@@ -2,11 +2,11 @@ import type { Core } from '@linnet/core';
 import { loadAllItems, type PlayableList } from '@linnet/core/items';
 import type { ItemCommand } from '../../stores/ItemCommand';
 import { openOverlay } from '../../stores/overlayStore';
-import { showErrorToast } from '../../stores/toasts';
+import { showErrorToast, showToast } from '../../stores/toasts';
 import { radius, sizes } from '../../theme/tokens';
-import { ITEM_COMMANDS } from '../items/itemCommands';
+import { FAVORITE, ITEM_COMMANDS, UNFAVORITE } from '../items/itemCommands';
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
-import type { Collection } from './Collection';
+import type { Collection, CollectionFavorite } from './Collection';
 
 export type ListAction = Required<Pick<SheetAction, 'icon' | 'label' | 'onPress'>>;
 
@@ -24,9 +24,19 @@ export function createListAction(
   return { icon, label, onPress: runOnAllItems };
 }
 
+function createFavoriteAction({ isFavorite, setFavorite }: CollectionFavorite): ListAction {
+  const { icon, label } = isFavorite ? UNFAVORITE : FAVORITE;
+  const message = isFavorite ? 'Removed from Favorites' : 'Added to Favorites';
+  return {
+    icon,
+    label,
+    onPress: () => void setFavorite(!isFavorite).then(() => showToast(message), showErrorToast),
+  };
+}
+
 export function openCollectionMenu(
   core: Core,
-  { list, subtitle, renderArtwork, extraActions }: Collection,
+  { list, subtitle, renderArtwork, favorite, extraActions }: Collection,
 ): void {
   const commands = list.itemCount > 0 ? ITEM_COMMANDS : [];
   openOverlay(
@@ -36,6 +46,7 @@ export function openCollectionMenu(
       artwork={renderArtwork(sizes.rowArtwork, radius.sm)}
       actions={[
         ...commands.map((command) => createListAction(core, list, command)),
+        ...(favorite ? [createFavoriteAction(favorite)] : []),
         ...extraActions,
       ]}
     />,

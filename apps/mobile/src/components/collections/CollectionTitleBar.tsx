@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   Extrapolation,
   interpolate,
   useAnimatedStyle,
-  type SharedValue,
+  useDerivedValue,
+  type DerivedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNativeUi } from '../../hooks/useNativeUi';
+import { showErrorToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, sizes, spacing } from '../../theme/tokens';
@@ -17,7 +21,7 @@ import { DOWNLOAD } from '../items/itemCommands';
 import { Icon } from '../ui/Icon';
 import { ScalePressable } from '../ui/ScalePressable';
 import { Text } from '../ui/Text';
-import type { Collection } from './Collection';
+import type { Collection, CollectionFavorite } from './Collection';
 import { createListAction, openCollectionMenu, type ListAction } from './CollectionMenu';
 
 const DISC_SIZE = 36;
@@ -27,7 +31,7 @@ const BAR_FADE_RANGE = [8, 56];
 const TITLE_FADE_RANGE = [64, 96];
 
 function useScrollFade(
-  scrollOffset: SharedValue<number>,
+  scrollOffset: DerivedValue<number>,
   offsetRange: number[],
   opacityRange = [0, 1],
 ): ReturnType<typeof useAnimatedStyle<{ opacity: number }>> {
@@ -36,25 +40,59 @@ function useScrollFade(
   }));
 }
 
+interface FloatingButtonProps extends ListAction {
+  isFilled?: boolean;
+  scrollOffset: DerivedValue<number>;
+}
+
 /** A white icon on a dark disc over the hero, and a plain icon on the bar. */
 function FloatingButton({
   icon,
   label,
   onPress,
+  isFilled,
   scrollOffset,
-}: ListAction & { scrollOffset: SharedValue<number> }): ReactNode {
+}: FloatingButtonProps): ReactNode {
   const styles = useStyles();
   const plainStyle = useScrollFade(scrollOffset, BAR_FADE_RANGE);
   const discStyle = useScrollFade(scrollOffset, BAR_FADE_RANGE, [1, 0]);
   return (
     <ScalePressable aria-label={label} onPress={() => onPress()} style={styles.button}>
       <Animated.View style={plainStyle}>
-        <Icon icon={icon} size={22} />
+        <Icon
+          icon={icon}
+          size={22}
+          isFilled={isFilled}
+          color={isFilled ? 'accentText' : 'textPrimary'}
+        />
       </Animated.View>
       <Animated.View style={[styles.disc, discStyle]}>
-        <Icon icon={icon} size={22} color="buttonText" />
+        <Icon icon={icon} size={20} isFilled={isFilled} color="buttonText" />
       </Animated.View>
     </ScalePressable>
+  );
+}
+
+function FavoriteButton({
+  isFavorite,
+  setFavorite,
+  scrollOffset,
+}: CollectionFavorite & Pick<FloatingButtonProps, 'scrollOffset'>): ReactNode {
+  const { triggerHaptic } = useNativeUi();
+
+  function toggleFavorite(): void {
+    triggerHaptic();
+    setFavorite(!isFavorite).catch(showErrorToast);
+  }
+
+  return (
+    <FloatingButton
+      icon={Heart}
+      isFilled={isFavorite}
+      label={isFavorite ? 'Remove from Favorites' : 'Add to Favorites'}
+      onPress={toggleFavorite}
+      scrollOffset={scrollOffset}
+    />
   );
 }
 
@@ -62,26 +100,33 @@ interface CollectionTitleBarProps {
   collection: Collection;
   /** The number of tracks that Download would fetch. */
   remoteCount: number;
-  scrollOffset: SharedValue<number>;
+  scrollOffset: DerivedValue<number>;
+  /** Delays the bar by this scroll distance, for a hero whose title is further down. */
+  fadeOffset?: number;
 }
 
 /** Floats over a `CollectionHero`, and becomes an opaque bar as the hero scrolls away. */
 export function CollectionTitleBar({
   collection,
   remoteCount,
-  scrollOffset,
+  scrollOffset: listOffset,
+  fadeOffset = 0,
 }: CollectionTitleBarProps): ReactNode {
   const core = useCore();
   const navigation = useNavigation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollOffset = useDerivedValue(() => listOffset.get() - fadeOffset);
   const backgroundStyle = useScrollFade(scrollOffset, BAR_FADE_RANGE);
+  // Equal sides center the title. A long title takes the free space beside Back first.
+  const buttonCount = [remoteCount > 0, collection.favorite, true].filter(Boolean).length;
+  const sideStyle = { flexBasis: buttonCount * sizes.touchTarget };
   const titleStyle = useScrollFade(scrollOffset, TITLE_FADE_RANGE);
 
   return (
     <View style={[styles.bar, { height: insets.top + sizes.header, paddingTop: insets.top }]}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.background, backgroundStyle]} />
-      <View style={styles.side}>
+      <View style={[styles.side, styles.back, sideStyle]}>
         <FloatingButton
           icon={ChevronLeft}
           label="Back"
@@ -94,12 +139,15 @@ export function CollectionTitleBar({
           {collection.list.title}
         </Text>
       </Animated.View>
-      <View style={[styles.side, styles.actions]}>
+      <View style={[styles.side, styles.actions, sideStyle]}>
         {remoteCount > 0 && (
           <FloatingButton
             {...createListAction(core, collection.list, DOWNLOAD)}
             scrollOffset={scrollOffset}
           />
+        )}
+        {collection.favorite && (
+          <FavoriteButton {...collection.favorite} scrollOffset={scrollOffset} />
         )}
         <FloatingButton
           icon={Ellipsis}
@@ -128,7 +176,8 @@ const useStyles = createThemedStyles((palette) => ({
     borderBottomColor: palette.outline,
     backgroundColor: palette.background,
   },
-  side: { flexGrow: 1, flexBasis: 2 * sizes.touchTarget, flexDirection: 'row' },
+  side: { flexGrow: 1, minWidth: sizes.touchTarget, flexDirection: 'row' },
+  back: { flexShrink: 1000 },
   actions: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
   button: {

@@ -5,13 +5,8 @@ import { usePalette } from '../../theme/ThemeContext';
 import { BlurredArtwork } from '../BlurredArtwork';
 
 const BLUR_RADIUS = 40;
-/**
- * The page color at 60% opacity. Over a black or white cover, `textPrimary` then still has a
- * contrast of 4.5:1 in both appearances. No other text color does.
- */
-const OVERLAY_ALPHA_HEX = '99';
-/** Fractions of the height: the overlay is constant, then fades into the page. */
-const OVERLAY_STOPS = [0, 0.4, 1];
+/** Fractions of the height. The hero's link is always below the second one. */
+const OVERLAY_STOPS = [0, 0.42, 0.6, 1];
 
 interface HeroBackdropProps {
   artworkPath: string | null;
@@ -19,17 +14,15 @@ interface HeroBackdropProps {
   name: string;
 }
 
-/** Fills its parent with blurred artwork. */
+/** Fills its parent with blurred artwork, which fades into the page. */
 export function HeroBackdrop({ artworkPath, name }: HeroBackdropProps): ReactNode {
   const { LinearGradient } = useNativeUi();
-  const { background } = usePalette();
-  const overlayColor = `${background}${OVERLAY_ALPHA_HEX}`;
-
+  const { background, heroOverlay, heroOverlayStrong } = usePalette();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
       <BlurredArtwork artworkPath={artworkPath} name={name} blurRadius={BLUR_RADIUS} />
       <LinearGradient
-        colors={[overlayColor, overlayColor, background]}
+        colors={[heroOverlay, heroOverlayStrong, heroOverlayStrong, background]}
         locations={OVERLAY_STOPS}
         style={StyleSheet.absoluteFill}
       />

@@ -1,7 +1,7 @@
 import type { LibraryItem } from '@linnet/core/items';
-import Radio from 'lucide-react-native/icons/radio';
 import type { ReactNode } from 'react';
 import { Artwork } from '../Artwork';
+import { StationArtwork } from './StationArtwork';
 
 interface ItemArtworkProps {
   item: LibraryItem;
@@ -10,9 +10,6 @@ interface ItemArtworkProps {
 }
 
 export function ItemArtwork({ item, ...layout }: ItemArtworkProps): ReactNode {
-  if (item.itemType === 'station')
-    return (
-      <Artwork artworkPath={null} name={item.station.name} placeholderIcon={Radio} {...layout} />
-    );
+  if (item.itemType === 'station') return <StationArtwork name={item.station.name} {...layout} />;
   return <Artwork artworkPath={item.track.artworkPath} name={item.track.albumTitle} {...layout} />;
 }

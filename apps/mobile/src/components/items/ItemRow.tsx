@@ -15,20 +15,25 @@ import type { SheetAction } from '../ui/ActionSheet';
 import { CheckMark } from '../ui/CheckMark';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
+import { SwipeableRow } from '../ui/SwipeableRow';
 import { ItemArtwork } from './ItemArtwork';
+import { ADD_TO_QUEUE } from './itemCommands';
 import { getItemSubtitle, getItemTitle, joinDetails } from './itemLabels';
 import { ItemMarks } from './ItemMarks';
 import { openItemMenu } from './ItemMenu';
 import { playIfAvailable } from './playIfAvailable';
 
-const SELECT_ACTIONS = [{ name: 'select', label: 'Select' }];
+const SELECT_ACTION = { name: 'select', label: 'Select' };
+const QUEUE_ACTION = { name: 'addToQueue', label: 'Add to queue' };
 
 export interface ItemRowProps {
   item: LibraryItem & SelectableItem;
   /** Not called while the item is unavailable: the row then explains why, or opens the paywall. */
   onPlay: () => void;
+  /** Defaults to the track's title, or to the station's name. */
+  title?: string;
   /** Defaults to "artist · album", or to the station's host. */
-  subtitle?: string;
+  subtitle?: string | null;
   /** Replaces the artwork. */
   leading?: ReactNode;
   /** Added to the item's menu. */
@@ -37,6 +42,7 @@ export interface ItemRowProps {
   extraButton?: ReactNode;
   /** Shown last, and takes the space of the duration. */
   dragHandle?: ReactNode;
+  /** Also turns off the swipe that adds the item to the queue. */
   hidesMenu?: boolean;
   /** For a list that contains only stations. */
   hidesLiveBadge?: boolean;
@@ -46,10 +52,10 @@ export interface ItemRowProps {
   isSelectable?: boolean;
 }
 
-/** The row of a track or station. */
-export function ItemRow({
+function ItemRowContent({
   item,
   onPlay,
+  title = getItemTitle(item),
   subtitle = joinDetails([
     getItemSubtitle(item),
     item.itemType === 'track' && item.track.albumTitle,
@@ -71,7 +77,6 @@ export function ItemRow({
   const isSelected = useSelectionStore(({ selectedItems }) =>
     isSelectable ? selectedItems?.has(getSelectionKey(item)) : undefined,
   );
-  const title = getItemTitle(item);
 
   function selectItem(): void {
     triggerHaptic();
@@ -81,7 +86,7 @@ export function ItemRow({
 
   const rowProps = {
     title,
-    subtitle,
+    subtitle: subtitle ?? undefined,
     leading,
     isDimmed: unavailability !== null,
     // Also set in selection mode: without it, the end of the first long press counts as a press.
@@ -129,9 +134,31 @@ export function ItemRow({
       }
       isHighlighted={isPlaying}
       accessibilityHint={unavailability ? getErrorMessage(unavailability) : undefined}
-      accessibilityActions={isSelectable ? SELECT_ACTIONS : undefined}
-      onAccessibilityAction={selectItem}
+      accessibilityActions={[
+        ...(hidesMenu ? [] : [QUEUE_ACTION]),
+        ...(isSelectable ? [SELECT_ACTION] : []),
+      ]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        nativeEvent.actionName === QUEUE_ACTION.name ? ADD_TO_QUEUE.run(core, [item]) : selectItem()
+      }
       onPress={() => void playIfAvailable(core, item, onPlay).catch(showErrorToast)}
     />
+  );
+}
+
+/** The row of a track or station. A swipe to either side adds it to the queue. */
+export function ItemRow(props: ItemRowProps): ReactNode {
+  const core = useCore();
+  const isSelecting = useSelectionStore(({ selectedItems }) => selectedItems !== null);
+  const row = <ItemRowContent {...props} />;
+  if (props.hidesMenu) return row;
+  return (
+    <SwipeableRow
+      icon={ADD_TO_QUEUE.icon}
+      isEnabled={!isSelecting}
+      onSwipe={() => ADD_TO_QUEUE.run(core, [props.item])}
+    >
+      {row}
+    </SwipeableRow>
   );
 }

@@ -15,6 +15,7 @@ import { requestDownload, requestDownloadDeletion } from '../downloads/downloadA
 import type { SheetAction } from '../ui/ActionSheet';
 import { requestConfirmation } from '../ui/requestConfirmation';
 import { createDeleteAction } from './createDeleteAction';
+import { openTrackArtist } from './openTrackArtist';
 import { openTrackInfoSheet } from './TrackInfoSheet';
 
 async function requestTrackRemoval(core: Core, track: TrackSummary): Promise<void> {
@@ -40,7 +41,7 @@ export function useTrackActions(item: LibraryItem): SheetAction[] {
   });
   if (item.itemType !== 'track') return [];
   const { track } = item;
-  const { albumId, artistKey, isInLibrary } = track;
+  const { albumId, isInLibrary } = track;
 
   const actions: (SheetAction | false)[] = [
     isInLibrary &&
@@ -52,7 +53,7 @@ export function useTrackActions(item: LibraryItem): SheetAction[] {
     isInLibrary && {
       icon: UserRound,
       label: 'Go to artist',
-      onPress: () => openScreen('Artist', { artistKey }),
+      onPress: () => void openTrackArtist(core, track).catch(showErrorToast),
     },
     {
       icon: Info,

@@ -21,12 +21,15 @@ const BUBBLE_SIZE = 56;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface AlphabetIndexProps {
-  /** Receives the smallest sort key of the chosen section. */
-  onSelect: (sortKey: string) => void;
+  isReversed: boolean;
+  /** Receives the smallest sort key of the chosen section, and that of the next one from A to Z. */
+  onSelect: (sortKey: string, nextSortKey: string | undefined) => void;
+  /** The height that other views cover at the top of the parent. */
+  topInset: number;
 }
 
 /** A strip of letters over the right edge of its parent. Touching or dragging chooses one. */
-export function AlphabetIndex({ onSelect }: AlphabetIndexProps): ReactNode {
+export function AlphabetIndex({ isReversed, onSelect, topInset }: AlphabetIndexProps): ReactNode {
   const styles = useStyles();
   const bottom = useContentBottomPadding();
   const { triggerHaptic } = useNativeUi();
@@ -34,14 +37,15 @@ export function AlphabetIndex({ onSelect }: AlphabetIndexProps): ReactNode {
   const [sectionIndex, setSectionIndex] = useState(0);
   const [isTouched, setIsTouched] = useState(false);
   const isCondensed = labelHeight < typography.label.lineHeight;
-  const currentLabel = SECTIONS[sectionIndex]?.label;
+  const sections = isReversed ? [...SECTIONS].reverse() : SECTIONS;
+  const currentLabel = sections[sectionIndex]?.label;
 
   function selectSection(index: number): void {
-    const section = SECTIONS[index];
+    const section = sections[index];
     if (!section || (isTouched && index === sectionIndex)) return;
     setSectionIndex(index);
     triggerHaptic();
-    onSelect(section.sortKey);
+    onSelect(section.sortKey, SECTIONS[SECTIONS.indexOf(section) + 1]?.sortKey);
   }
 
   function trackTouch({ y }: { y: number }): void {
@@ -58,7 +62,7 @@ export function AlphabetIndex({ onSelect }: AlphabetIndexProps): ReactNode {
   });
 
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, { top: topInset + spacing.sm, bottom }]}>
       <GestureDetector gesture={gesture}>
         <View
           accessible
@@ -73,7 +77,7 @@ export function AlphabetIndex({ onSelect }: AlphabetIndexProps): ReactNode {
           onLayout={(event) => setLabelHeight(event.nativeEvent.layout.height / SECTIONS.length)}
           style={styles.strip}
         >
-          {SECTIONS.map(({ label }, index) => (
+          {sections.map(({ label }, index) => (
             <View key={label} style={styles.section}>
               <Text
                 variant="label"
@@ -103,7 +107,6 @@ export function AlphabetIndex({ onSelect }: AlphabetIndexProps): ReactNode {
 const useStyles = createThemedStyles((palette) => ({
   container: {
     position: 'absolute',
-    top: spacing.sm,
     right: 0,
     justifyContent: 'center',
     pointerEvents: 'box-none',

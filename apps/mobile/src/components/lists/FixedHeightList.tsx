@@ -1,11 +1,11 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View, VirtualizedList, type ScrollViewProps } from 'react-native';
+import { Keyboard, View, VirtualizedList, type ScrollViewProps } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useContentBottomPadding } from '../../hooks/useContentBottomPadding';
-import { spacing } from '../../theme/tokens';
-import { Text } from '../ui/Text';
+import { getSectionHeight, ListSectionHeader, type ListSection } from './ListSectionHeader';
 import { LIST_WINDOW_PROPS, SCROLL_THROTTLE_MS } from './listWindow';
 
-const SECTION_HEADER_HEIGHT = 44;
+const AnimatedList = Animated.createAnimatedComponent(VirtualizedList<number>);
 
 export interface ListHandle {
   scrollToTop: (options?: { animated: boolean }) => void;
@@ -16,8 +16,7 @@ export interface ListOptions extends Pick<ScrollViewProps, 'onScroll' | 'refresh
   ref?: Ref<ListHandle>;
   /** Scrolls with the rows. */
   header?: ReactNode;
-  /** Each title is shown above the row at `startIndex`. */
-  sections?: { title: string; startIndex: number }[];
+  sections?: ListSection[];
   /** Keeps the rows clear of an alphabet index. */
   paddingRight?: number;
 }
@@ -44,8 +43,10 @@ export function FixedHeightList({
   const [headerHeight, setHeaderHeight] = useState(0);
 
   function getOffset(index: number): number {
-    const sectionCount = sections.filter(({ startIndex }) => startIndex < index).length;
-    return headerHeight + index * rowHeight + sectionCount * SECTION_HEADER_HEIGHT;
+    const sectionsHeight = sections
+      .filter(({ startIndex }) => startIndex < index)
+      .reduce((sum, section) => sum + getSectionHeight(section), 0);
+    return headerHeight + index * rowHeight + sectionsHeight;
   }
 
   useImperativeHandle(ref, () => ({
@@ -58,7 +59,7 @@ export function FixedHeightList({
   }));
 
   return (
-    <VirtualizedList<number>
+    <AnimatedList
       {...LIST_WINDOW_PROPS}
       {...scrollProps}
       ref={listRef}
@@ -75,13 +76,7 @@ export function FixedHeightList({
         const section = sections.find(({ startIndex }) => startIndex === index);
         return (
           <>
-            {section && (
-              <View style={styles.sectionHeader}>
-                <Text role="heading" variant="secondaryStrong" color="textSecondary">
-                  {section.title}
-                </Text>
-              </View>
-            )}
+            {section && <ListSectionHeader section={section} />}
             {renderIndex(index)}
           </>
         );
@@ -90,18 +85,9 @@ export function FixedHeightList({
         <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
       }
       scrollEventThrottle={SCROLL_THROTTLE_MS}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom, paddingRight }}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  sectionHeader: {
-    height: SECTION_HEADER_HEIGHT,
-    justifyContent: 'flex-end',
-    paddingHorizontal: spacing.page,
-    paddingBottom: spacing.sm,
-  },
-});

@@ -49,7 +49,7 @@ export function SkeletonGrid(): ReactNode {
 }
 
 interface PagedGridProps<Row>
-  extends PagedContent<Row>, Pick<ListOptions, 'ref' | 'refreshControl'> {
+  extends PagedContent<Row>, Pick<ListOptions, 'ref' | 'header' | 'onScroll' | 'refreshControl'> {
   /** Takes the first cell, ahead of `rows`. */
   leadingCell?: ReactNode;
 }
@@ -60,6 +60,8 @@ export function PagedGrid<Row>({
   rows,
   renderRow,
   leadingCell,
+  header,
+  onScroll,
   refreshControl,
 }: PagedGridProps<Row>): ReactNode {
   const { columnCount, rowHeight } = useGridLayout();
@@ -82,6 +84,8 @@ export function PagedGrid<Row>({
   return (
     <FixedHeightList
       ref={listRef}
+      header={header}
+      onScroll={onScroll}
       refreshControl={refreshControl}
       rowCount={Math.ceil((rows.rowCount + leadingCellCount) / columnCount)}
       rowHeight={rowHeight}

@@ -13,7 +13,7 @@ import { useOverlay } from './useOverlay';
 export interface SheetAction {
   icon?: LucideIcon;
   label: string;
-  /** Called after the sheet starts to close. */
+  /** An `ActionSheet` calls this after it starts to close. */
   onPress: () => void;
   isDestructive?: boolean;
   /** Set on every action of a sheet that chooses one option. */
@@ -29,25 +29,18 @@ interface ActionSheetProps {
   onAction?: () => void;
 }
 
-function ActionRow({
+export function ActionRow({
   icon,
   label,
   onPress,
   isDestructive,
   isSelected,
-  onAction,
-}: SheetAction & Pick<ActionSheetProps, 'onAction'>): ReactNode {
-  const { close } = useOverlay();
-  function runAction(): void {
-    close();
-    onAction?.();
-    onPress();
-  }
+}: SheetAction): ReactNode {
   return (
     <RowPressable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
-      onPress={runAction}
+      onPress={() => onPress()}
       style={styles.action}
     >
       {icon && (
@@ -72,6 +65,14 @@ export function ActionSheet({
   actions,
   onAction,
 }: ActionSheetProps): ReactNode {
+  const { close } = useOverlay();
+
+  function runAction(action: SheetAction): void {
+    close();
+    onAction?.();
+    action.onPress();
+  }
+
   const header = (
     <View style={styles.header}>
       {artwork}
@@ -90,7 +91,7 @@ export function ActionSheet({
   return (
     <Sheet title={title} header={header}>
       {actions.map((action) => (
-        <ActionRow key={action.label} {...action} onAction={onAction} />
+        <ActionRow key={action.label} {...action} onPress={() => runAction(action)} />
       ))}
     </Sheet>
   );

@@ -33,6 +33,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const [isPressed, setIsPressed] = useState(false);
+  const titleColor = isHighlighted ? 'accentText' : 'textPrimary';
 
   function handleLongPress(event: GestureResponderEvent): void {
     setIsPressed(false);
@@ -46,24 +47,24 @@ export function ListRow({
         onPressIn={() => setIsPressed(true)}
         onPressOut={() => setIsPressed(false)}
         onLongPress={onLongPress && handleLongPress}
-        style={[
-          styles.content,
-          !buttons && styles.contentWithoutButtons,
-          isDimmed && styles.dimmed,
-        ]}
+        style={[styles.content, !buttons && styles.contentWithoutButtons]}
         {...pressableProps}
       >
-        {leading}
+        {isDimmed ? <View style={styles.dimmed}>{leading}</View> : leading}
         <View style={styles.labels}>
           <Text
             variant="bodyMedium"
-            color={isHighlighted ? 'accentText' : 'textPrimary'}
+            color={isDimmed ? 'textTertiary' : titleColor}
             numberOfLines={1}
           >
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+            <Text
+              variant="secondary"
+              color={isDimmed ? 'textTertiary' : 'textSecondary'}
+              numberOfLines={1}
+            >
               {subtitle}
             </Text>
           )}

@@ -1,14 +1,17 @@
 import { use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import { BottomBarsHeightContext } from '../../hooks/useContentBottomPadding';
 import {
   closeOverlay,
+  getTopmostOverlay,
   removeOverlay,
   useOverlayStore,
   type Overlay,
 } from '../../stores/overlayStore';
 import { ThemeContext } from '../../theme/ThemeContext';
 import { durationsMs } from '../../theme/tokens';
+import { PlayerTheme } from '../CoverTheme';
 import { OverlayContext } from './useOverlay';
 
 interface OverlayLayerProps {
@@ -17,7 +20,7 @@ interface OverlayLayerProps {
 }
 
 function OverlayLayer({
-  overlay: { id, content, isDark, isClosing },
+  overlay: { id, content, isNowPlaying, isDark, isClosing },
   isTopmost,
 }: OverlayLayerProps): ReactNode {
   const colorScheme = use(ThemeContext);
@@ -26,15 +29,17 @@ function OverlayLayer({
   const handle = useMemo(() => ({ progress, close: () => closeOverlay(id) }), [progress, id]);
 
   useEffect(() => {
+    const openMs = isNowPlaying ? durationsMs.expand : durationsMs.open;
+    const closeMs = isNowPlaying ? durationsMs.collapse : durationsMs.close;
     if (!isClosing) {
-      progress.set(withTiming(1, { duration: durationsMs.open, easing: Easing.out(Easing.cubic) }));
-      const openingTimer = setTimeout(() => setIsOpening(false), durationsMs.open);
+      progress.set(withTiming(1, { duration: openMs, easing: Easing.out(Easing.cubic) }));
+      const openingTimer = setTimeout(() => setIsOpening(false), openMs);
       return () => clearTimeout(openingTimer);
     }
-    progress.set(withTiming(0, { duration: durationsMs.close, easing: Easing.in(Easing.quad) }));
-    const removalTimer = setTimeout(() => removeOverlay(id), durationsMs.close);
+    progress.set(withTiming(0, { duration: closeMs, easing: Easing.inOut(Easing.quad) }));
+    const removalTimer = setTimeout(() => removeOverlay(id), closeMs);
     return () => clearTimeout(removalTimer);
-  }, [id, isClosing, progress]);
+  }, [id, isClosing, isNowPlaying, progress]);
 
   return (
     <View
@@ -42,7 +47,9 @@ function OverlayLayer({
       style={[StyleSheet.absoluteFill, styles.layer, (isOpening || isClosing) && styles.animating]}
     >
       <ThemeContext value={isDark ? 'dark' : colorScheme}>
-        <OverlayContext value={handle}>{content}</OverlayContext>
+        <OverlayContext value={handle}>
+          {isDark ? <PlayerTheme>{content}</PlayerTheme> : content}
+        </OverlayContext>
       </ThemeContext>
     </View>
   );
@@ -58,16 +65,19 @@ interface OverlayHostProps {
  */
 export function OverlayHost({ children }: OverlayHostProps): ReactNode {
   const overlays = useOverlayStore((state) => state.overlays);
-  const topmostOverlay = overlays.filter((overlay) => !overlay.isClosing).at(-1);
+  const topmostOverlay = getTopmostOverlay({ overlays });
   return (
     <>
       {/* A collapsable view would reattach every native screen when `aria-hidden` changes. */}
       <View collapsable={false} aria-hidden={topmostOverlay !== undefined} style={styles.content}>
         {children}
       </View>
-      {overlays.map((overlay) => (
-        <OverlayLayer key={overlay.id} overlay={overlay} isTopmost={overlay === topmostOverlay} />
-      ))}
+      {/* An overlay covers the bars. */}
+      <BottomBarsHeightContext value={0}>
+        {overlays.map((overlay) => (
+          <OverlayLayer key={overlay.id} overlay={overlay} isTopmost={overlay === topmostOverlay} />
+        ))}
+      </BottomBarsHeightContext>
     </>
   );
 }

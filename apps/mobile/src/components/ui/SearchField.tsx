@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { View, type TextInput as NativeTextInput } from 'react-native';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { Icon } from './Icon';
@@ -9,6 +9,7 @@ import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
 
 interface SearchFieldProps {
+  inputRef?: Ref<NativeTextInput>;
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -18,6 +19,7 @@ interface SearchFieldProps {
 
 /** Fills the free width of a row. */
 export function SearchField({
+  inputRef,
   label,
   value,
   onChangeText,
@@ -29,6 +31,7 @@ export function SearchField({
       <View style={[styles.background, isOnSurface && styles.controlFill]} />
       <Icon icon={Search} size={18} color="textTertiary" />
       <TextInput
+        ref={inputRef}
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -2,11 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { use, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { use, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { hasDarkOverlay, useOverlayStore } from '../../stores/overlayStore';
+import { useContentBottomPadding } from '../../hooks/useContentBottomPadding';
+import { getTopmostOverlay, useOverlayStore } from '../../stores/overlayStore';
 import type { ToastOptions, ToastTone } from '../../stores/toasts';
 import { createThemedStyles, ThemeContext } from '../../theme/ThemeContext';
 import { radius, shadows, sizes, spacing } from '../../theme/tokens';
@@ -24,16 +25,26 @@ function ToastCard({
   text1,
   isVisible,
   props: { tone = 'success', action },
-}: ToastConfigParams<ToastOptions>): ReactNode {
+  onHeightChange,
+}: ToastConfigParams<ToastOptions> & { onHeightChange: (height: number) => void }): ReactNode {
   const styles = useStyles();
   function runAction(): void {
     Toast.hide();
     action?.onPress();
   }
   return (
-    <View role="alert" aria-hidden={!isVisible} style={styles.toast}>
-      {/* A toast covers the header's buttons, so a tap dismisses it. */}
-      <Pressable accessible={false} onPress={() => Toast.hide()} style={styles.content}>
+    <View
+      role="alert"
+      aria-hidden={!isVisible}
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      style={[styles.toast, !isVisible && styles.hidden]}
+    >
+      <Pressable
+        accessible={false}
+        disabled={!isVisible}
+        onPress={() => Toast.hide()}
+        style={styles.content}
+      >
         <Icon icon={TONE_ICONS[tone]} size={16} color="toastText" />
         <Text variant="secondaryMedium" color="toastText" style={styles.message}>
           {text1}
@@ -50,22 +61,53 @@ function ToastCard({
   );
 }
 
-const TOAST_CONFIG: ToastConfig = {
-  linnet: (params: ToastConfigParams<ToastOptions>) => <ToastCard {...params} />,
-};
+interface ToastHostProps {
+  /** True for a form or the paywall, whose buttons are at the bottom. */
+  isFullScreen: boolean;
+}
 
-export function ToastHost(): ReactNode {
+/**
+ * Shows toasts above the mini player. Where the bottom of the window holds buttons, it shows them
+ * below the header, or above an open sheet.
+ */
+export function ToastHost({ isFullScreen }: ToastHostProps): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const colorScheme = use(ThemeContext);
-  const isAboveDarkOverlay = useOverlayStore(hasDarkOverlay);
+  const marginBottom = useContentBottomPadding();
+  const topmostOverlay = useOverlayStore(getTopmostOverlay);
+  const [toastHeight, setToastHeight] = useState(0);
+  const isAboveSheet = topmostOverlay && !topmostOverlay.isNowPlaying;
+  const top = insets.top + (isAboveSheet ? spacing.xs : sizes.header);
+  // The library fixes a toast's position when it is shown, so the area around it moves instead.
+  const areaStyle =
+    topmostOverlay || isFullScreen ? { height: top + toastHeight } : { flex: 1, marginBottom };
+  const config: ToastConfig = {
+    linnet: (params: ToastConfigParams<ToastOptions>) => (
+      <ToastCard {...params} onHeightChange={setToastHeight} />
+    ),
+  };
   return (
-    <ThemeContext value={isAboveDarkOverlay ? 'dark' : colorScheme}>
-      <Toast type="linnet" config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />
+    <ThemeContext value={topmostOverlay?.isDark ? 'dark' : colorScheme}>
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.area]}>
+        <View style={[styles.area, areaStyle]}>
+          <Toast
+            type="linnet"
+            config={config}
+            position="bottom"
+            bottomOffset={0}
+            avoidKeyboard={false}
+          />
+        </View>
+      </KeyboardAvoidingView>
     </ThemeContext>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
+  area: { pointerEvents: 'box-none' },
+  // A hidden toast is transparent, but stays over the mini player.
+  hidden: { pointerEvents: 'none' },
   toast: {
     maxWidth: '92%',
     flexDirection: 'row',

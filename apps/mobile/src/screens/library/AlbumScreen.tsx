@@ -1,56 +1,54 @@
-import { createTrackItem } from '@linnet/core/items';
-import type { AlbumDetail, TrackSummary } from '@linnet/core/library';
+import { countListedTracks, type AlbumDetail, type TrackSummary } from '@linnet/core/library';
 import { useRoute } from '@react-navigation/native';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
 import { CollectionHero } from '../../components/collections/CollectionHero';
 import { CollectionQueryView } from '../../components/collections/CollectionQueryView';
 import { CollectionTitleBar } from '../../components/collections/CollectionTitleBar';
-import { formatTrackNumber, joinDetails } from '../../components/items/itemLabels';
-import { ListItemRow } from '../../components/items/ListItemRow';
+import { createAlbumCollection } from '../../components/collections/createAlbumCollection';
+import { CoverTheme } from '../../components/CoverTheme';
+import { joinDetails } from '../../components/items/itemLabels';
 import { PagedList } from '../../components/lists/PagedList';
-import { Text } from '../../components/ui/Text';
+import { useScrollOffset } from '../../hooks/useScrollOffset';
 import { formatCount, formatTotalDuration } from '../../messages/formatValues';
 import { openScreen } from '../../navigation/openScreen';
 import type { RouteOf } from '../../navigation/routes';
 import { useSelectionSource } from '../../stores/selectionStore';
 import { useCore } from '../../stores/useCore';
+import { useLocationFilterStore } from '../../stores/useLibraryTab';
 import { usePagedCollection, type PagedCollection } from '../../stores/usePagedRows';
-import { spacing } from '../../theme/tokens';
-import { createAlbumCollection } from './createAlbumCollection';
+import { AlbumTrackRow } from './AlbumTrackRow';
+import { createAlbumSections } from './createAlbumSections';
+import { OnDeviceSummary } from './OnDeviceSummary';
 
 function AlbumContent({
   detail: album,
   rows,
 }: PagedCollection<AlbumDetail, TrackSummary>): ReactNode {
   const collection = createAlbumCollection(useCore(), album);
-  const scrollOffset = useSharedValue(0);
+  const { scrollOffset, onScroll } = useScrollOffset();
   useSelectionSource(collection.list);
 
-  const hero = (
-    <CollectionHero
-      collection={collection}
-      link={{
-        label: album.albumArtist,
-        onPress: () => openScreen('Artist', { artistKey: album.artistKey }),
-      }}
-      details={joinDetails([
-        album.year,
-        formatCount(album.trackCount, 'song'),
-        album.durationMs > 0 && formatTotalDuration(album.durationMs),
-        album.format,
-      ])}
-    />
-  );
-  const discSections = album.discs.map(({ discNo, startIndex }) => ({
-    title: `Disc ${discNo}`,
-    startIndex,
-  }));
-
-  return (
+  const header = (
     <>
+      <CollectionHero
+        collection={collection}
+        link={{
+          label: album.albumArtist,
+          onPress: () => openScreen('Artist', { artistKey: album.artistKey }),
+        }}
+        details={joinDetails([
+          album.year,
+          formatCount(album.trackCount, 'song'),
+          album.durationMs > 0 && formatTotalDuration(album.durationMs),
+          album.format,
+        ])}
+      />
+      <OnDeviceSummary totals={album} />
+    </>
+  );
+  return (
+    <CoverTheme artworkPath={album.artworkPath}>
       <CollectionTitleBar
         collection={collection}
         remoteCount={album.remoteCount}
@@ -58,36 +56,27 @@ function AlbumContent({
       />
       <PagedList
         rows={rows}
-        header={hero}
-        sections={discSections.length > 1 ? discSections : []}
-        onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
+        header={header}
+        sections={createAlbumSections(album)}
+        onScroll={onScroll}
         renderRow={(track, index) => (
-          <ListItemRow
-            list={collection.list}
-            index={index}
-            item={createTrackItem(track)}
-            subtitle={track.artist}
-            leading={
-              <Text color="textTertiary" isTabular isCentered style={styles.trackNumber}>
-                {formatTrackNumber(track) ?? '–'}
-              </Text>
-            }
-          />
+          <AlbumTrackRow album={album} list={collection.list} track={track} index={index} />
         )}
       />
-    </>
+    </CoverTheme>
   );
 }
 
 export function AlbumScreen(): ReactNode {
   const { albumId } = useRoute<RouteOf<'Album'>>().params;
   const { library } = useCore();
+  const { isOnDeviceOnly } = useLocationFilterStore();
   const query = usePagedCollection({
-    key: ['album', albumId],
+    key: ['album', albumId, isOnDeviceOnly],
     topics: ['tracks'],
-    loadDetail: () => library.getAlbum(albumId),
-    getRowCount: (album) => album.trackCount,
-    loadRows: (range) => library.listAlbumTracks(albumId, range),
+    loadDetail: () => library.getAlbum(albumId, isOnDeviceOnly),
+    getRowCount: (album) => countListedTracks(album, isOnDeviceOnly),
+    loadRows: (range) => library.listAlbumTracks(albumId, range, isOnDeviceOnly),
   });
   return (
     <CollectionQueryView query={query} kind="Album" icon={Disc3}>
@@ -95,7 +84,3 @@ export function AlbumScreen(): ReactNode {
     </CollectionQueryView>
   );
 }
-
-const styles = StyleSheet.create({
-  trackNumber: { minWidth: spacing.xl },
-});

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { AlbumCell } from '../../components/collections/AlbumCell';
 import { joinDetails } from '../../components/items/itemLabels';
 import { PagedGrid, SkeletonGrid } from '../../components/lists/PagedGrid';
 import { useGridLayout } from '../../components/lists/useGridLayout';
 import { useCore } from '../../stores/useCore';
 import { useLibraryTab } from '../../stores/useLibraryTab';
-import { AlbumCell } from './AlbumCell';
 import { LibraryTabScreen } from './LibraryTabScreen';
 
 export function AlbumsScreen(): ReactNode {

@@ -1,62 +1,54 @@
-import type { LibraryItem } from '@linnet/core/items';
-import type { Album, ArtistDetail } from '@linnet/core/library';
+import { createTrackReference } from '@linnet/core/context';
+import { createPlayableList, createTrackItem, type LibraryItem } from '@linnet/core/items';
+import { countListedTracks, type ArtistDetail, type TrackSummary } from '@linnet/core/library';
 import { useRoute } from '@react-navigation/native';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
-import type { Collection } from '../../components/collections/Collection';
-import { CollectionHero } from '../../components/collections/CollectionHero';
+import { AlbumRail } from '../../components/collections/AlbumRail';
+import { CollectionButtons } from '../../components/collections/CollectionButtons';
 import { CollectionQueryView } from '../../components/collections/CollectionQueryView';
 import { CollectionTitleBar } from '../../components/collections/CollectionTitleBar';
+import { SectionTitle } from '../../components/collections/SectionTitle';
+import { CoverTheme } from '../../components/CoverTheme';
 import { joinDetails } from '../../components/items/itemLabels';
 import { ListItemRow } from '../../components/items/ListItemRow';
-import { LIST_WINDOW_PROPS } from '../../components/lists/listWindow';
 import { PagedList } from '../../components/lists/PagedList';
 import { SkeletonRow } from '../../components/ui/SkeletonRows';
-import { Text } from '../../components/ui/Text';
+import { useScrollOffset } from '../../hooks/useScrollOffset';
 import { formatTotalDuration } from '../../messages/formatValues';
 import type { RouteOf } from '../../navigation/routes';
 import { useSelectionSource } from '../../stores/selectionStore';
 import { useCore } from '../../stores/useCore';
+import { useLocationFilterStore } from '../../stores/useLibraryTab';
 import { usePagedCollection, type PagedCollection } from '../../stores/usePagedRows';
-import { radius, spacing } from '../../theme/tokens';
-import { AlbumCell } from './AlbumCell';
-import { ArtistArtwork } from './ArtistArtwork';
-import { formatArtistCounts } from './formatArtistCounts';
+import { ArtistHero, useArtistHeroLayout } from './ArtistHero';
+import { createArtistCollection } from './createArtistCollection';
+import { OnDeviceSummary } from './OnDeviceSummary';
 
-/** Leaves part of the next cover visible on every phone, which shows that the list scrolls. */
-const ALBUM_COVER_SIZE = 128;
+/** Names the track's artist only where it is not just `artist`. */
+function formatSubtitle(track: TrackSummary, artist: ArtistDetail): string {
+  return joinDetails([track.artist !== artist.name && track.artist, track.albumTitle]);
+}
 
-function SectionTitle({ title }: { title: string }): ReactNode {
-  return (
-    <Text role="heading" variant="title" style={styles.sectionTitle}>
-      {title}
-    </Text>
+function MostPlayedRows({ artist }: { artist: ArtistDetail }): ReactNode {
+  const tracks = artist.mostPlayedTracks;
+  if (tracks.length === 0) return null;
+  const list = createPlayableList(
+    artist.name,
+    tracks.map(({ id }) => createTrackReference(id)),
   );
-}
-
-interface AlbumCarouselProps {
-  title: string;
-  albums: Album[];
-  getSubtitle: (album: Album) => string | undefined;
-}
-
-function AlbumCarousel({ title, albums, getSubtitle }: AlbumCarouselProps): ReactNode {
-  if (albums.length === 0) return null;
   return (
     <>
-      <SectionTitle title={title} />
-      <FlatList
-        {...LIST_WINDOW_PROPS}
-        horizontal
-        data={albums}
-        renderItem={({ item }) => (
-          <AlbumCell album={item} size={ALBUM_COVER_SIZE} subtitle={getSubtitle(item)} />
-        )}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.carousel}
-      />
+      <SectionTitle title="Most played" />
+      {tracks.map((track, index) => (
+        <ListItemRow
+          key={track.id}
+          list={list}
+          index={index}
+          item={createTrackItem(track)}
+          subtitle={formatSubtitle(track, artist)}
+        />
+      ))}
     </>
   );
 }
@@ -65,80 +57,61 @@ function ArtistContent({
   detail: artist,
   rows,
 }: PagedCollection<ArtistDetail, LibraryItem | null>): ReactNode {
-  const { library } = useCore();
-  const scrollOffset = useSharedValue(0);
-  const collection: Collection = {
-    list: {
-      title: artist.name,
-      itemCount: artist.trackCount,
-      loadItems: (range) => library.listArtistReferences(artist.artistKey, range),
-    },
-    subtitle: formatArtistCounts(artist),
-    backdropPath: artist.artworkPath,
-    renderArtwork: (size) => <ArtistArtwork artist={artist} size={size} />,
-    extraActions: [],
-  };
+  const collection = createArtistCollection(useCore(), artist);
+  const { scrollOffset, onScroll } = useScrollOffset();
+  const { fadeOffset } = useArtistHeroLayout();
   useSelectionSource(collection.list);
 
   function renderRow(item: LibraryItem | null, index: number): ReactNode {
     if (item?.itemType !== 'track') return <SkeletonRow />;
-    const { track } = item;
-    const subtitle = joinDetails([
-      track.artistKey !== artist.artistKey && track.artist,
-      track.albumTitle,
-    ]);
+    const subtitle = formatSubtitle(item.track, artist);
     return <ListItemRow list={collection.list} index={index} item={item} subtitle={subtitle} />;
   }
 
+  const details = joinDetails([
+    collection.subtitle,
+    artist.durationMs > 0 && formatTotalDuration(artist.durationMs),
+  ]);
   const header = (
     <>
-      <CollectionHero
-        collection={collection}
-        coverRadius={radius.pill}
-        details={joinDetails([
-          collection.subtitle,
-          artist.durationMs > 0 && formatTotalDuration(artist.durationMs),
-        ])}
-      />
-      <AlbumCarousel
+      <ArtistHero artist={artist} details={details} scrollOffset={scrollOffset} />
+      <CollectionButtons list={collection.list} />
+      <OnDeviceSummary totals={artist} />
+      <MostPlayedRows artist={artist} />
+      <AlbumRail
         title="Albums"
         albums={artist.albums}
         getSubtitle={(album) => album.year?.toString()}
       />
-      <AlbumCarousel
-        title="Appears on"
-        albums={artist.guestAlbums}
-        getSubtitle={(album) => album.albumArtist}
-      />
-      <SectionTitle title="Songs" />
+      <AlbumRail title="Appears on" albums={artist.guestAlbums} />
+      {rows.rowCount > 0 && <SectionTitle title="Songs" />}
     </>
   );
   return (
-    <>
+    <CoverTheme artworkPath={artist.artworkPath}>
       <CollectionTitleBar
         collection={collection}
         remoteCount={artist.remoteCount}
         scrollOffset={scrollOffset}
+        fadeOffset={fadeOffset}
       />
-      <PagedList
-        rows={rows}
-        header={header}
-        renderRow={renderRow}
-        onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
-      />
-    </>
+      <PagedList rows={rows} header={header} renderRow={renderRow} onScroll={onScroll} />
+    </CoverTheme>
   );
 }
 
 export function ArtistScreen(): ReactNode {
   const { artistKey } = useRoute<RouteOf<'Artist'>>().params;
   const { items, library } = useCore();
+  const { isOnDeviceOnly } = useLocationFilterStore();
   const query = usePagedCollection({
-    key: ['artist', artistKey],
+    key: ['artist', artistKey, isOnDeviceOnly],
+    // Without 'history', so that a play does not move the rows while the user looks at them.
     topics: ['tracks'],
-    loadDetail: () => library.getArtist(artistKey),
-    getRowCount: (artist) => artist.trackCount,
-    loadRows: (range) => library.listArtistReferences(artistKey, range).then(items.getItems),
+    loadDetail: () => library.getArtist(artistKey, isOnDeviceOnly),
+    getRowCount: (artist) => countListedTracks(artist, isOnDeviceOnly),
+    loadRows: (range) =>
+      library.listArtistReferences(artistKey, range, isOnDeviceOnly).then(items.getItems),
   });
   return (
     <CollectionQueryView query={query} kind="Artist" icon={UserRound}>
@@ -146,12 +119,3 @@ export function ArtistScreen(): ReactNode {
     </CollectionQueryView>
   );
 }
-
-const styles = StyleSheet.create({
-  sectionTitle: {
-    paddingHorizontal: spacing.page,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.sm,
-  },
-  carousel: { gap: spacing.md, paddingHorizontal: spacing.page, paddingVertical: spacing.xs },
-});

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { ArtistArtwork } from '../../components/collections/ArtistArtwork';
 import { PagedList } from '../../components/lists/PagedList';
 import { ListRow } from '../../components/ui/ListRow';
 import { openScreen } from '../../navigation/openScreen';
 import { useCore } from '../../stores/useCore';
 import { useLibraryTab } from '../../stores/useLibraryTab';
 import { sizes } from '../../theme/tokens';
-import { ArtistArtwork } from './ArtistArtwork';
 import { formatArtistCounts } from './formatArtistCounts';
 import { LibraryTabScreen } from './LibraryTabScreen';
 

@@ -1,6 +1,11 @@
+import type { Core } from '@linnet/core';
 import type { ItemCounts, LibraryItem } from '@linnet/core/items';
+import type { Album, ArtistProfile } from '@linnet/core/library';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
+import { AlbumRail } from '../../components/collections/AlbumRail';
+import { ArtistRail } from '../../components/collections/ArtistRail';
+import { SectionTitle } from '../../components/collections/SectionTitle';
 import { UNFAVORITE } from '../../components/items/itemCommands';
 import { formatItemCounts } from '../../components/items/itemLabels';
 import { ListItemRow } from '../../components/items/ListItemRow';
@@ -15,21 +20,45 @@ import { useCore } from '../../stores/useCore';
 import { usePagedCollection, type PagedCollection } from '../../stores/usePagedRows';
 import { BrowseSongsButton } from './BrowseSongsButton';
 
+interface Favorites extends ItemCounts {
+  albums: Album[];
+  artists: ArtistProfile[];
+}
+
+async function loadFavorites({ items, library }: Core): Promise<Favorites | null> {
+  const [counts, albums, artists] = await Promise.all([
+    items.countFavorites(),
+    library.listFavoriteAlbums(),
+    library.listFavoriteArtists(),
+  ]);
+  const isEmpty = counts.itemCount + albums.length + artists.length === 0;
+  return isEmpty ? null : { ...counts, albums, artists };
+}
+
 function FavoriteList({
-  detail: counts,
+  detail: favorites,
   rows,
-}: PagedCollection<ItemCounts, LibraryItem | null>): ReactNode {
+}: PagedCollection<Favorites, LibraryItem | null>): ReactNode {
   const { items } = useCore();
-  const list = {
-    title: 'Favorites',
-    itemCount: counts.itemCount,
-    loadItems: items.listFavoriteReferences,
-  };
+  const { albums, artists, itemCount } = favorites;
+  const list = { title: 'Favorites', itemCount, loadItems: items.listFavoriteReferences };
+  const hasRails = albums.length + artists.length > 0;
   useSelectionSource(list, [UNFAVORITE]);
+
+  const header = (
+    <>
+      <ArtistRail title="Artists" artists={artists} />
+      <AlbumRail title="Albums" albums={albums} />
+      {itemCount > 0 && hasRails && (
+        <SectionTitle title={favorites.stationCount > 0 ? 'Songs and stations' : 'Songs'} />
+      )}
+      {itemCount > 0 && <PlayButtons list={list} caption={formatItemCounts(favorites)} />}
+    </>
+  );
   return (
     <PagedList
       rows={rows}
-      header={<PlayButtons list={list} caption={formatItemCounts(counts)} />}
+      header={header}
       renderRow={(item, index) =>
         item ? <ListItemRow list={list} index={index} item={item} /> : <SkeletonRow />
       }
@@ -38,25 +67,25 @@ function FavoriteList({
 }
 
 export function FavoritesScreen(): ReactNode {
-  const { items } = useCore();
+  const core = useCore();
   const query = usePagedCollection({
     key: ['favorites'],
     topics: ['tracks', 'stations'],
-    loadDetail: items.countFavorites,
-    getRowCount: (counts) => counts.itemCount,
-    loadRows: (range) => items.listFavoriteReferences(range).then(items.getItems),
+    loadDetail: () => loadFavorites(core),
+    getRowCount: (favorites) => favorites.itemCount,
+    loadRows: (range) => core.items.listFavoriteReferences(range).then(core.items.getItems),
   });
   return (
     <Screen title="Favorites">
       <QueryView query={query}>
         {(favorites) =>
-          favorites?.detail.itemCount ? (
+          favorites ? (
             <FavoriteList {...favorites} />
           ) : (
             <EmptyState
               icon={Heart}
               title="No favorites yet"
-              message="Tap the heart while a song plays, or choose Favorite in its menu."
+              message="Tap the heart on an album, an artist or the song that is playing."
             >
               <BrowseSongsButton />
             </EmptyState>

@@ -3,8 +3,9 @@ import type { ScanResult } from '@linnet/core/scanner';
 import type { LibraryTab } from '@linnet/core/settings';
 import { useScrollToTop } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode, type RefObject } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { AlphabetIndex } from '../../components/lists/AlphabetIndex';
 import type { ListHandle, ListOptions } from '../../components/lists/FixedHeightList';
 import { formatCount } from '../../messages/formatValues';
@@ -15,6 +16,7 @@ import { useCore } from '../../stores/useCore';
 import type { PagedRows } from '../../stores/usePagedRows';
 import { usePalette } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
+import { SEARCH_ROW_HEIGHT } from './LibrarySearchRow';
 
 /** A shorter list is quicker to scroll than to jump in. */
 const MIN_INDEXED_ROW_COUNT = 50;
@@ -27,6 +29,8 @@ interface LibraryListProps<Row> {
   tab: LibraryTab;
   query: ListQuery;
   rows: PagedRows<Row>;
+  listRef: RefObject<ListHandle | null>;
+  scrollOffset: SharedValue<number>;
   renderList: RenderLibraryList<Row>;
 }
 
@@ -46,11 +50,12 @@ export function LibraryList<Row>({
   tab,
   query,
   rows,
+  listRef,
+  scrollOffset,
   renderList,
 }: LibraryListProps<Row>): ReactNode {
   const { library, playlists, roots } = useCore();
   const palette = usePalette();
-  const listRef = useRef<ListHandle>(null);
   // `rescan.isPending` is set one render late, which stops and restarts the native spinner.
   const [isRefreshing, setIsRefreshing] = useState(false);
   const rescan = useMutation({
@@ -62,17 +67,24 @@ export function LibraryList<Row>({
   const hasIndex = isAlphabetical && rows.rowCount >= MIN_INDEXED_ROW_COUNT;
 
   useScrollToTop(listRef);
-  useEffect(
-    () => listRef.current?.scrollToTop({ animated: false }),
-    [query.searchText, query.sortOrder, query.isOnDeviceOnly],
-  );
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [listRef, query]);
+  // The header expands when an empty or failed state replaces the list.
+  useEffect(() => () => scrollOffset.set(0), [scrollOffset]);
 
-  function jumpToSortKey(sortKey: string): void {
-    const pendingIndex =
-      tab === 'playlists'
-        ? playlists.findSortKeyIndex(query, sortKey)
-        : library.findSortKeyIndex(tab, query, sortKey);
-    pendingIndex.then((index) => listRef.current?.scrollToIndex(index)).catch(showErrorToast);
+  /** Counts the rows whose sort key is less than `sortKey`, or all rows without one. */
+  async function countRowsBefore(sortKey: string | undefined): Promise<number> {
+    if (sortKey === undefined) return rows.rowCount;
+    const ascendingQuery = { ...query, isReversed: false };
+    return tab === 'playlists'
+      ? playlists.findSortKeyIndex(ascendingQuery, sortKey)
+      : library.findSortKeyIndex(tab, ascendingQuery, sortKey);
+  }
+
+  async function jumpToSection(sortKey: string, nextSortKey: string | undefined): Promise<void> {
+    const index = query.isReversed
+      ? rows.rowCount - (await countRowsBefore(nextSortKey))
+      : await countRowsBefore(sortKey);
+    listRef.current?.scrollToIndex(index);
   }
 
   function startRescan(): void {
@@ -84,6 +96,7 @@ export function LibraryList<Row>({
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={startRescan}
+      progressViewOffset={SEARCH_ROW_HEIGHT}
       tintColor={palette.textTertiary}
       colors={[palette.accent]}
       progressBackgroundColor={palette.surface}
@@ -92,7 +105,13 @@ export function LibraryList<Row>({
   return (
     <View style={styles.container}>
       {renderList({ ref: listRef, rows, refreshControl, paddingRight: hasIndex ? spacing.md : 0 })}
-      {hasIndex && <AlphabetIndex onSelect={jumpToSortKey} />}
+      {hasIndex && (
+        <AlphabetIndex
+          isReversed={query.isReversed ?? false}
+          topInset={SEARCH_ROW_HEIGHT}
+          onSelect={(...sortKeys) => void jumpToSection(...sortKeys).catch(showErrorToast)}
+        />
+      )}
     </View>
   );
 }

@@ -1,9 +1,7 @@
 import { createTrackItem, type PlayableList } from '@linnet/core/items';
 import type { ReactNode } from 'react';
 import { ListItemRow } from '../../components/items/ListItemRow';
-import { PlayButtons } from '../../components/items/PlayButtons';
 import { PagedList } from '../../components/lists/PagedList';
-import { formatCount } from '../../messages/formatValues';
 import { useSelectionSource } from '../../stores/selectionStore';
 import { useCore } from '../../stores/useCore';
 import { useLibraryTab } from '../../stores/useLibraryTab';
@@ -25,11 +23,10 @@ export function SongsScreen(): ReactNode {
   useSelectionSource(list);
 
   return (
-    <LibraryTabScreen title="Songs" state={songs}>
+    <LibraryTabScreen title="Songs" state={songs} playableList={list}>
       {(listProps) => (
         <PagedList
           {...listProps}
-          header={<PlayButtons list={list} caption={formatCount(list.itemCount, 'song')} />}
           renderRow={(track, index) => (
             <ListItemRow list={list} index={index} item={createTrackItem(track)} />
           )}

@@ -2,14 +2,16 @@ import type { LibraryItem } from '@linnet/core/items';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector, useCompetingGestures, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { ItemArtwork } from '../../components/items/ItemArtwork';
 import { getItemSubtitle, getItemTitle } from '../../components/items/itemLabels';
 import { IconButton } from '../../components/ui/IconButton';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { ScalePressable } from '../../components/ui/ScalePressable';
 import { Text } from '../../components/ui/Text';
-import { openDarkOverlay } from '../../stores/overlayStore';
+import { SWIPE_DISTANCE, useSideSwipe } from '../../components/ui/useSideSwipe';
+import { openNowPlayingOverlay } from '../../stores/overlayStore';
 import { useCore } from '../../stores/useCore';
 import { usePlayback, usePlaybackProgress } from '../../stores/usePlayback';
 import { createThemedStyles } from '../../theme/ThemeContext';
@@ -18,10 +20,14 @@ import { NowPlaying } from './nowPlaying/NowPlaying';
 import { PlayPauseButton } from './PlayPauseButton';
 import { useLoadingLabel } from './useLoadingLabel';
 
-const SWIPE_DISTANCE = 20;
+const OPEN_SWIPE_DISTANCE = 20;
+const SKIP_ACTIONS = [
+  { name: 'previous', label: 'Previous' },
+  { name: 'next', label: 'Next' },
+];
 
 function openNowPlaying(): void {
-  openDarkOverlay(<NowPlaying />);
+  openNowPlayingOverlay(<NowPlaying />);
 }
 
 function ProgressLine(): ReactNode {
@@ -40,32 +46,49 @@ function Subtitle({ item }: { item: LibraryItem }): ReactNode {
   );
 }
 
+/** A swipe up opens Now Playing, and a swipe to the left or right skips forward or back. */
 export function MiniPlayer(): ReactNode {
   const { playback } = useCore();
   const styles = useStyles();
   const item = usePlayback((state) => state.currentItem);
+
+  function skipItem(isForward: boolean): void {
+    if (isForward) playback.skipToNext();
+    else playback.skipToPrevious();
+  }
+
   const swipeUpGesture = usePanGesture({
-    activeOffsetY: -SWIPE_DISTANCE,
+    activeOffsetY: -OPEN_SWIPE_DISTANCE,
     runOnJS: true,
     onActivate: () => openNowPlaying(),
   });
+  const { gesture: skipGesture, offsetX } = useSideSwipe({ onSwipe: skipItem });
+  const gesture = useCompetingGestures(swipeUpGesture, skipGesture);
+  const slideStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(0, 1 - Math.abs(offsetX.get()) / (2 * SWIPE_DISTANCE)),
+    transform: [{ translateX: offsetX.get() }],
+  }));
   if (!item) return null;
 
   return (
-    <GestureDetector gesture={swipeUpGesture}>
+    <GestureDetector gesture={gesture}>
       <View role="region" aria-label="Mini player" style={styles.card}>
         <ScalePressable
           accessibilityHint="Opens Now Playing"
+          accessibilityActions={SKIP_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) => skipItem(nativeEvent.actionName === 'next')}
           onPress={openNowPlaying}
-          style={styles.summary}
+          style={styles.summaryFrame}
         >
-          <ItemArtwork item={item} size={40} borderRadius={radius.md} />
-          <View style={styles.labels}>
-            <Text variant="bodyStrong" numberOfLines={1}>
-              {getItemTitle(item)}
-            </Text>
-            <Subtitle item={item} />
-          </View>
+          <Animated.View style={[styles.summary, slideStyle]}>
+            <ItemArtwork item={item} size={sizes.miniPlayerArtwork} borderRadius={radius.md} />
+            <View style={styles.labels}>
+              <Text variant="bodyStrong" numberOfLines={1}>
+                {getItemTitle(item)}
+              </Text>
+              <Subtitle item={item} />
+            </View>
+          </Animated.View>
         </ScalePressable>
         <PlayPauseButton size={34} discColor="buttonBackground" iconColor="buttonText" />
         <IconButton
@@ -94,15 +117,21 @@ const useStyles = createThemedStyles((palette) => ({
     paddingRight: spacing.xs,
     borderRadius: radius.xl,
     borderWidth: 1,
-    borderColor: palette.outline,
-    backgroundColor: palette.surface,
+    borderColor: palette.playerOutline,
+    backgroundColor: palette.playerSurface,
     boxShadow: shadows.floating,
+  },
+  summaryFrame: {
+    flex: 1,
+    alignSelf: 'stretch',
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.xl,
+    borderBottomLeftRadius: radius.xl,
   },
   summary: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'stretch',
     gap: spacing.md,
     paddingLeft: spacing.md,
   },

@@ -13,6 +13,9 @@ export const LIBRARY_INDEXES = [
     ON tracks (isInLibrary, year DESC, ${ALBUM_ORDER}, searchKey, ${LOCATION})`,
   `CREATE INDEX tracksInAddedOrder
     ON tracks (isInLibrary, addedAt DESC, albumTitle, albumId, albumOrderKey, searchKey, ${LOCATION})`,
+  `CREATE INDEX tracksInPlayOrder
+    ON tracks (isInLibrary, playSortKey DESC, titleSortKey, searchKey, ${LOCATION})`,
+  'CREATE INDEX playedTracksOfArtist ON tracks (artistKey, playSortKey) WHERE playSortKey > 0',
   `CREATE INDEX tracksOfAlbum
     ON tracks (albumId, isInLibrary, COALESCE(discNo, 1), albumOrderKey,
       discNo, artistKey, durationMs, format, ${LOCATION})`,
@@ -24,5 +27,9 @@ export const LIBRARY_INDEXES = [
   'CREATE INDEX albumsInArtistOrder ON albums (artistSortKey, year DESC, titleSortKey, id, searchKey)',
   'CREATE INDEX albumsInYearOrder ON albums (year DESC, titleSortKey, id, searchKey)',
   'CREATE INDEX albumsInAddedOrder ON albums (addedAt DESC, titleSortKey, id, searchKey)',
+  'CREATE INDEX albumsInPlayOrder ON albums (playCount DESC, titleSortKey, id, searchKey)',
+  'CREATE INDEX favoriteAlbums ON albums (isFavorite, titleSortKey) WHERE isFavorite = 1',
+  'CREATE INDEX favoriteArtists ON artists (isFavorite, sortKey, artistKey) WHERE isFavorite = 1',
+  'CREATE INDEX artistsInPlayOrder ON artists (playCount DESC, sortKey, artistKey, searchKey)',
   'CREATE INDEX artistsInNameOrder ON artists (sortKey, artistKey, searchKey)',
 ];

@@ -5,7 +5,8 @@ export const LIBRARY_TABLES = [
     name TEXT NOT NULL,
     sortKey TEXT NOT NULL,
     searchKey TEXT NOT NULL,
-    isFavorite INTEGER NOT NULL DEFAULT 0
+    isFavorite INTEGER NOT NULL DEFAULT 0,
+    playCount INTEGER NOT NULL DEFAULT 0
   )`,
   `CREATE TABLE genres (
     genreKey TEXT PRIMARY KEY NOT NULL,
@@ -23,6 +24,7 @@ export const LIBRARY_TABLES = [
     artworkPath TEXT,
     artistImagePath TEXT,
     isFavorite INTEGER NOT NULL DEFAULT 0,
+    playCount INTEGER NOT NULL DEFAULT 0,
     addedAt TEXT NOT NULL,
     titleSortKey TEXT NOT NULL,
     artistSortKey TEXT NOT NULL,
@@ -69,10 +71,16 @@ export const LIBRARY_TABLES = [
     searchKey TEXT NOT NULL,
     titleSortKey TEXT NOT NULL,
     artistSortKey TEXT NOT NULL,
+    playSortKey INTEGER NOT NULL DEFAULT 0,
     albumOrderKey TEXT NOT NULL
   )`,
   'CREATE INDEX tracksByAlbumKey ON tracks (albumKey)',
   'CREATE INDEX missingTracks ON tracks (missing) WHERE missing = 1',
+  // Regrouping deletes an album whose tracks have all joined another one.
+  `CREATE TRIGGER inheritAlbumFavorite AFTER UPDATE OF albumId ON tracks
+    WHEN (SELECT isFavorite FROM albums WHERE id = OLD.albumId)
+      AND NOT EXISTS (SELECT 1 FROM tracks WHERE albumId = OLD.albumId)
+    BEGIN UPDATE albums SET isFavorite = 1 WHERE id = NEW.albumId; END`,
   // The credit with role 'artist' and position 0 is `tracks.artistKey`.
   `CREATE TABLE trackCredits (
     trackId TEXT NOT NULL REFERENCES tracks (id) ON DELETE CASCADE,

@@ -1,4 +1,5 @@
 import type { TrackTotals } from '../tracks/Track';
+import type { Work } from './works';
 
 export const UNKNOWN_ALBUM = 'Unknown Album';
 export const VARIOUS_ARTISTS = 'Various Artists';
@@ -21,5 +22,7 @@ export interface AlbumDetail extends Album, TrackTotals {
   artistKey: string;
   /** Null when the tracks have different formats. */
   format: string | null;
+  isFavorite: boolean;
   discs: AlbumDisc[];
+  works: Work[];
 }

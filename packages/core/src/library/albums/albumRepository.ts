@@ -1,9 +1,16 @@
-import { buildSearchCondition, selectListRows, type OrderedList } from '../../database';
+import {
+  buildSearchCondition,
+  reverseListIf,
+  selectListRows,
+  type OrderedList,
+  type SqlRow,
+} from '../../database';
 import type { PageRange, SqlDatabase } from '../../platform';
 import type { SortOrder } from '../../settings';
 import type { ListQuery } from '../ListQuery';
 import { buildListedTrackCondition, TRACK_TOTALS_COLUMNS } from '../tracks/trackListRepository';
 import type { Album, AlbumDetail, AlbumDisc } from './Album';
+import { findWorks, type Work, type WorkTags } from './works';
 
 export const ALBUM_COLUMNS =
   'albums.id, albums.title, albums.albumArtist, albums.year, albums.artworkPath';
@@ -13,10 +20,16 @@ const ALBUM_ORDERS: Record<SortOrder, OrderedList['orderTerms']> = {
   artist: ['artistSortKey', 'year DESC', 'titleSortKey', 'id'],
   year: ['year DESC', 'titleSortKey', 'id'],
   dateAdded: ['addedAt DESC', 'titleSortKey', 'id'],
+  playCount: ['playCount DESC', 'titleSortKey', 'id'],
 };
 
 const DISC_NUMBER = 'COALESCE(discNo, 1)';
-const IS_ALBUM_TRACK = 'albumId = ? AND isInLibrary = 1';
+/** More than a box set has. An Unknown Album can have 20,000 tracks. */
+const MAX_WORK_TRACK_COUNT = 1000;
+
+function buildAlbumTrackCondition(isOnDeviceOnly: boolean): string {
+  return `albumId = ? AND ${buildListedTrackCondition(isOnDeviceOnly)}`;
+}
 
 /** Returns the condition for an album that has a track which the library tabs show. */
 export function buildListedAlbumCondition(isOnDeviceOnly: boolean): string {
@@ -26,7 +39,7 @@ export function buildListedAlbumCondition(isOnDeviceOnly: boolean): string {
 
 export function defineAlbumList(query: ListQuery): OrderedList {
   const search = buildSearchCondition('searchKey', query.searchText);
-  return {
+  const list = {
     from: 'albums',
     condition: {
       sql: `${search.sql} AND ${buildListedAlbumCondition(query.isOnDeviceOnly)}`,
@@ -34,12 +47,13 @@ export function defineAlbumList(query: ListQuery): OrderedList {
     },
     orderTerms: ALBUM_ORDERS[query.sortOrder],
   };
+  return reverseListIf(list, query.isReversed);
 }
 
-export function defineAlbumTrackList(albumId: string): OrderedList {
+export function defineAlbumTrackList(albumId: string, isOnDeviceOnly = false): OrderedList {
   return {
     from: 'tracks INDEXED BY tracksOfAlbum',
-    condition: { sql: IS_ALBUM_TRACK, parameters: [albumId] },
+    condition: { sql: buildAlbumTrackCondition(isOnDeviceOnly), parameters: [albumId] },
     orderTerms: [DISC_NUMBER, 'albumOrderKey'],
   };
 }
@@ -52,35 +66,62 @@ export function selectAlbums(
   return selectListRows<Album>(database, defineAlbumList(query), ALBUM_COLUMNS, range);
 }
 
-function selectDiscs(database: SqlDatabase, albumId: string): Promise<AlbumDisc[]> {
+export function selectFavoriteAlbums(database: SqlDatabase): Promise<Album[]> {
+  return database.query<Album>(
+    `SELECT ${ALBUM_COLUMNS} FROM albums
+    WHERE isFavorite = 1 AND ${buildListedAlbumCondition(false)} ORDER BY titleSortKey`,
+  );
+}
+
+function selectDiscs(
+  database: SqlDatabase,
+  { from, condition }: OrderedList,
+): Promise<AlbumDisc[]> {
   return database.query<AlbumDisc>(
     `SELECT discNo, SUM(trackCount) OVER (ORDER BY discNo) - trackCount AS startIndex
      FROM (
-       SELECT ${DISC_NUMBER} AS discNo, COUNT(*) AS trackCount FROM tracks INDEXED BY tracksOfAlbum
-       WHERE ${IS_ALBUM_TRACK} GROUP BY 1
+       SELECT ${DISC_NUMBER} AS discNo, COUNT(*) AS trackCount FROM ${from}
+       WHERE ${condition.sql} GROUP BY 1
      )
      ORDER BY discNo`,
-    [albumId],
+    condition.parameters,
   );
+}
+
+async function selectWorks(database: SqlDatabase, list: OrderedList): Promise<Work[]> {
+  const range = { offset: 0, limit: MAX_WORK_TRACK_COUNT };
+  return findWorks(await selectListRows<WorkTags>(database, list, 'title, work, movement', range));
 }
 
 /** Resolves with null when the album has no track in the library. */
 export async function selectAlbumDetail(
   database: SqlDatabase,
   albumId: string,
+  isOnDeviceOnly = false,
 ): Promise<AlbumDetail | null> {
-  const [[album], discs] = await Promise.all([
-    database.query<Omit<AlbumDetail, 'discs'>>(
-      `SELECT ${ALBUM_COLUMNS}, artistKey, totals.*
+  const list = defineAlbumTrackList(albumId, isOnDeviceOnly);
+  const [[album], discs, works] = await Promise.all([
+    database.query<SqlRow<Omit<AlbumDetail, 'discs' | 'works'>>>(
+      `SELECT ${ALBUM_COLUMNS}, artistKey, isFavorite, totals.*
        FROM albums, (
          SELECT ${TRACK_TOTALS_COLUMNS},
            CASE WHEN MIN(format) = MAX(format) THEN MIN(format) END AS format
-         FROM tracks INDEXED BY tracksOfAlbum WHERE ${IS_ALBUM_TRACK}
+         FROM tracks INDEXED BY tracksOfAlbum WHERE ${buildAlbumTrackCondition(false)}
        ) AS totals
        WHERE id = ? AND trackCount > 0`,
       [albumId, albumId],
     ),
-    selectDiscs(database, albumId),
+    selectDiscs(database, list),
+    selectWorks(database, list),
   ]);
-  return album ? { ...album, discs } : null;
+  return album ? { ...album, isFavorite: album.isFavorite === 1, discs, works } : null;
+}
+
+export function updateAlbumFavorite(
+  database: SqlDatabase,
+  albumId: string,
+  isFavorite: boolean,
+): Promise<void> {
+  const sql = 'UPDATE albums SET isFavorite = ? WHERE id = ?';
+  return database.executeBatch([{ sql, parameters: [Number(isFavorite), albumId] }]);
 }

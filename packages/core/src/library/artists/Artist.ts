@@ -1,5 +1,5 @@
 import type { Album } from '../albums/Album';
-import type { TrackTotals } from '../tracks/Track';
+import type { TrackSummary, TrackTotals } from '../tracks/Track';
 
 export interface ArtistSummary {
   artistKey: string;
@@ -12,7 +12,11 @@ export interface ArtistSummary {
   artworkPath: string | null;
 }
 
+export type ArtistProfile = Pick<ArtistSummary, 'artistKey' | 'name' | 'artworkPath'>;
+
 export interface ArtistDetail extends ArtistSummary, TrackTotals {
+  isFavorite: boolean;
+  mostPlayedTracks: TrackSummary[];
   albums: Album[];
   /** Albums of other artists that contain a track by this one. */
   guestAlbums: Album[];

@@ -100,3 +100,7 @@ export interface TrackTotals {
   /** The number of remote tracks that have no downloaded copy. */
   remoteCount: number;
 }
+
+export function countListedTracks(totals: TrackTotals, isOnDeviceOnly: boolean): number {
+  return totals.trackCount - (isOnDeviceOnly ? totals.remoteCount : 0);
+}

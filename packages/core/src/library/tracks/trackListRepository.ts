@@ -2,6 +2,7 @@ import { createTrackReference, type ItemReference } from '../../context';
 import {
   buildSearchCondition,
   countListRows,
+  reverseListIf,
   selectListRows,
   type OrderedList,
 } from '../../database';
@@ -47,6 +48,8 @@ export async function selectListTrackReferences(
 
 export const NEWEST_ALBUM_FIRST = ['year DESC', 'albumTitle', 'albumOrderKey'] as const;
 
+export const MOST_PLAYED_FIRST = ['playSortKey DESC', 'titleSortKey'] as const;
+
 const TRACK_ORDERS: Record<SortOrder, { index: string; orderTerms: OrderedList['orderTerms'] }> = {
   title: { index: 'tracksInTitleOrder', orderTerms: ['titleSortKey'] },
   artist: { index: 'tracksInArtistOrder', orderTerms: ['artistSortKey', ...NEWEST_ALBUM_FIRST] },
@@ -55,12 +58,13 @@ const TRACK_ORDERS: Record<SortOrder, { index: string; orderTerms: OrderedList['
     index: 'tracksInAddedOrder',
     orderTerms: ['addedAt DESC', 'albumTitle', 'albumId', 'albumOrderKey'],
   },
+  playCount: { index: 'tracksInPlayOrder', orderTerms: MOST_PLAYED_FIRST },
 };
 
 export function defineTrackList(query: ListQuery): OrderedList {
   const { index, orderTerms } = TRACK_ORDERS[query.sortOrder];
   const search = buildSearchCondition('searchKey', query.searchText);
-  return {
+  const list = {
     // Naming the index also fixes the order of ties, so no row appears on two pages.
     from: `tracks INDEXED BY ${index}`,
     condition: {
@@ -69,6 +73,7 @@ export function defineTrackList(query: ListQuery): OrderedList {
     },
     orderTerms,
   };
+  return reverseListIf(list, query.isReversed);
 }
 
 /** SQLite counts a whole table page by page, but the rows that meet a condition one by one. */

@@ -1,4 +1,5 @@
 import type { CoreContext } from '../../context';
+import { buildForEachChunk } from '../../database';
 import { ARTWORK_DIRECTORY } from '../../platform';
 import { buildStaleKeyDeletion, selectStaleKinds } from '../grouping/staleKeyRepository';
 import { getThumbnailPath } from '../reading/artworkStorage';
@@ -22,7 +23,13 @@ async function deleteUnusedArtwork({
     .filter((path) => !usedPaths.has(path))
     .sort((first, second) => first.length - second.length);
   for (const path of unusedPaths) await fileStorage.deleteFile(path);
-  await database.executeBatch([buildStaleKeyDeletion('artwork', [''])]);
+  await database.executeBatch([
+    ...buildForEachChunk(
+      unusedPaths,
+      (paths) => `DELETE FROM coverColors WHERE artworkPath IN (${paths})`,
+    ),
+    buildStaleKeyDeletion('artwork', ['']),
+  ]);
 }
 
 /**

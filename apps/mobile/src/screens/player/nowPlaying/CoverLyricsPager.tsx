@@ -1,44 +1,54 @@
 import type { LibraryItem } from '@linnet/core/items';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ItemArtwork } from '../../../components/items/ItemArtwork';
 import { SCROLL_THROTTLE_MS } from '../../../components/lists/listWindow';
-import { usePlayback } from '../../../stores/usePlayback';
 import { createThemedStyles } from '../../../theme/ThemeContext';
-import { radius, spacing } from '../../../theme/tokens';
+import { radius } from '../../../theme/tokens';
 import { BACKDROP_COLORS } from '../backdropColors';
 import { LyricsPage } from '../lyrics/LyricsPage';
+import { DOTS_HEIGHT, type CoverLayout } from './useCoverLayout';
+import type { AnimatedViewStyle } from './useExpansion';
 import type { LyricsPager } from './useLyricsPager';
 
-const PAUSED_COVER_SCALE = 0.92;
-const DOTS_HEIGHT = 24;
 /** Ends within `DOTS_HEIGHT`, because the pager clips its content. */
 const COVER_SHADOW = '0 8px 16px rgba(0, 0, 0, 0.3)';
 
-function Cover({ item, size }: { item: LibraryItem; size: number }): ReactNode {
+interface CoverProps {
+  item: LibraryItem;
+  layout: CoverLayout;
+  coverStyle: AnimatedViewStyle;
+}
+
+function Cover({ item, layout: { size, scale }, coverStyle }: CoverProps): ReactNode {
   const styles = useStyles();
-  const isPaused = usePlayback((state) => state.status === 'paused');
   const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: withTiming(isPaused ? PAUSED_COVER_SCALE : 1) }],
+    transform: [{ scale: withTiming(scale) }],
   }));
   return (
-    <Animated.View accessible role="img" aria-label="Cover" style={[styles.cover, scaleStyle]}>
+    <Animated.View
+      accessible
+      role="img"
+      aria-label="Cover"
+      style={[styles.cover, scaleStyle, coverStyle]}
+    >
       <ItemArtwork item={item} size={size} borderRadius={radius.xl} />
       <View style={[StyleSheet.absoluteFill, styles.coverEdge]} />
     </Animated.View>
   );
 }
 
-interface CoverLyricsPagerProps extends Omit<LyricsPager, 'toggleLyrics'> {
-  item: LibraryItem;
+interface CoverLyricsPagerProps extends Omit<LyricsPager, 'toggleLyrics'>, CoverProps {
   coverGesture: PanGesture;
 }
 
 export function CoverLyricsPager({
   item,
+  layout,
+  coverStyle,
   coverGesture,
   scrollRef,
   isLyricsVisible,
@@ -46,13 +56,12 @@ export function CoverLyricsPager({
 }: CoverLyricsPagerProps): ReactNode {
   const styles = useStyles();
   const { width } = useSafeAreaFrame();
-  const [height, setHeight] = useState(0);
-  const contentHeight = height - DOTS_HEIGHT;
+  const { contentHeight, setPagerHeight } = layout;
 
   return (
     <View
       testID="cover-lyrics-pager"
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      onLayout={(event) => setPagerHeight(event.nativeEvent.layout.height)}
       style={styles.pager}
     >
       {contentHeight > 0 && (
@@ -72,7 +81,7 @@ export function CoverLyricsPager({
           >
             <GestureDetector gesture={coverGesture} touchAction="pan-x">
               <View style={styles.coverPage}>
-                <Cover item={item} size={Math.min(width - 2 * spacing.page, contentHeight)} />
+                <Cover item={item} layout={layout} coverStyle={coverStyle} />
               </View>
             </GestureDetector>
           </View>

@@ -4,11 +4,13 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getItemSubtitle, getItemTitle } from '../../../components/items/itemLabels';
+import { openTrackArtist } from '../../../components/items/openTrackArtist';
 import { useFavoriteToggle } from '../../../components/items/useFavoriteToggle';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ScalePressable } from '../../../components/ui/ScalePressable';
 import { Text } from '../../../components/ui/Text';
-import { openScreen } from '../../../navigation/openScreen';
+import { showErrorToast } from '../../../stores/toasts';
+import { useCore } from '../../../stores/useCore';
 import { sizes, spacing, typography } from '../../../theme/tokens';
 
 /** Extends the artist link upward to a full touch target, away from the seek bar. */
@@ -19,18 +21,19 @@ interface ItemProps {
 }
 
 function Subtitle({ item }: ItemProps): ReactNode {
+  const core = useCore();
+  const isLink = item.itemType === 'track' && item.track.isInLibrary;
   const label = (
-    <Text color="textSecondary" numberOfLines={1}>
+    <Text color={isLink ? 'accentText' : 'textSecondary'} numberOfLines={1}>
       {getItemSubtitle(item)}
     </Text>
   );
-  if (item.itemType === 'station' || !item.track.isInLibrary) return label;
+  if (!isLink) return label;
 
-  const { artistKey } = item.track;
   return (
     <ScalePressable
       role="link"
-      onPress={() => openScreen('Artist', { artistKey })}
+      onPress={() => void openTrackArtist(core, item.track).catch(showErrorToast)}
       style={styles.link}
     >
       {label}

@@ -59,7 +59,7 @@ export function TransportControls(): ReactNode {
         onPress={playback.skipToPrevious}
         {...skipProps}
       />
-      <PlayPauseButton size={66} discColor="textPrimary" iconColor="background" />
+      <PlayPauseButton size={66} discColor="accentText" iconColor="background" />
       <IconButton icon={SkipForward} label="Next" onPress={playback.skipToNext} {...skipProps} />
       <ModeButton
         icon={repeatMode === 'one' ? RepeatOne : Repeat}

@@ -1,11 +1,11 @@
-import type { ArtistSummary } from '@linnet/core/library';
+import type { ArtistProfile } from '@linnet/core/library';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
-import { Artwork } from '../../components/Artwork';
 import { radius } from '../../theme/tokens';
+import { Artwork } from '../Artwork';
 
 interface ArtistArtworkProps {
-  artist: ArtistSummary;
+  artist: ArtistProfile;
   size: number;
 }
 

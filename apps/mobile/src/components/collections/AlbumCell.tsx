@@ -1,12 +1,12 @@
 import type { Album } from '@linnet/core/library';
 import type { ReactNode } from 'react';
-import { Artwork } from '../../components/Artwork';
-import { openCollectionMenu } from '../../components/collections/CollectionMenu';
-import { CoverCell } from '../../components/lists/CoverCell';
 import { openScreen } from '../../navigation/openScreen';
 import { showErrorToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import { radius } from '../../theme/tokens';
+import { Artwork } from '../Artwork';
+import { CoverCell } from '../lists/CoverCell';
+import { openCollectionMenu } from './CollectionMenu';
 import { createAlbumCollection } from './createAlbumCollection';
 
 interface AlbumCellProps {

@@ -1,0 +1,31 @@
+import type { Album } from '@linnet/core/library';
+import type { ReactNode } from 'react';
+import { AlbumCell } from './AlbumCell';
+import { CoverRail } from './CoverRail';
+
+/** Leaves part of the next cover visible on every phone, which shows that the list scrolls. */
+const COVER_SIZE = 132;
+
+interface AlbumRailProps {
+  title: string;
+  albums: Album[];
+  /** Defaults to the album's artist. */
+  getSubtitle?: (album: Album) => string | undefined;
+}
+
+export function AlbumRail({
+  title,
+  albums,
+  getSubtitle = (album) => album.albumArtist,
+}: AlbumRailProps): ReactNode {
+  return (
+    <CoverRail
+      title={title}
+      rows={albums}
+      getKey={(album) => album.id}
+      renderCell={(album) => (
+        <AlbumCell album={album} size={COVER_SIZE} subtitle={getSubtitle(album)} />
+      )}
+    />
+  );
+}

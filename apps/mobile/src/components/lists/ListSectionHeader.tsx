@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
+import { Text } from '../ui/Text';
+
+const TITLE_HEIGHT = 44;
+const HEADLINE_HEIGHT = 56;
+/** Two lines at this scale fill `HEADLINE_HEIGHT`. */
+const MAX_HEADLINE_SCALE = 1.3;
+
+/** Stands above the row at `startIndex`. Without any text, it is a gap that ends a group of rows. */
+export interface ListSection {
+  startIndex: number;
+  /** A short label such as "Disc 2". */
+  title?: string;
+  /** Up to two lines below `title`, such as the name of a work. */
+  headline?: string;
+}
+
+export function getSectionHeight({ title, headline }: ListSection): number {
+  return (title ? TITLE_HEIGHT : 0) + (headline ? HEADLINE_HEIGHT : 0) || spacing.lg;
+}
+
+export function ListSectionHeader({ section }: { section: ListSection }): ReactNode {
+  return (
+    <View style={[styles.header, { height: getSectionHeight(section) }]}>
+      {section.title !== undefined && (
+        <View style={styles.title}>
+          <Text role="heading" variant="secondaryStrong" color="textSecondary">
+            {section.title}
+          </Text>
+        </View>
+      )}
+      {section.headline !== undefined && (
+        <View style={styles.headline}>
+          <Text
+            role="heading"
+            variant="subheading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
+          >
+            {section.headline}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.page },
+  title: { height: TITLE_HEIGHT, justifyContent: 'flex-end', paddingBottom: spacing.sm },
+  headline: { height: HEADLINE_HEIGHT, justifyContent: 'flex-end', paddingBottom: spacing.xs },
+});

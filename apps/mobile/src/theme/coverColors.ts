@@ -1,0 +1,60 @@
+import { argbFromHex, Hct, hexFromArgb } from '@material/material-color-utilities';
+import { PALETTES, type Palettes } from './palettes';
+
+/** Strengthens a pale cover's color, and `MAX_CHROMA` tones down a garish one. */
+const CHROMA_FACTOR = 1.4;
+const MAX_CHROMA = 60;
+
+/**
+ * Returns a function that gives `coverColor` another tone. A tone is CIE lightness from 0 to 100,
+ * and alone decides a color's contrast, so the tones below hold for every cover.
+ */
+function createToneScale(coverColor: string): (tone: number, maxChroma?: number) => string {
+  const { hue, chroma } = Hct.fromInt(argbFromHex(coverColor));
+  return (tone, maxChroma = MAX_CHROMA) =>
+    hexFromArgb(Hct.from(hue, Math.min(chroma * CHROMA_FACTOR, maxChroma), tone).toInt());
+}
+
+/** Returns the app's palettes with `coverColor` in the place of green. */
+export function createCoverPalettes(coverColor: string): Palettes {
+  const getTone = createToneScale(coverColor);
+  const accent = getTone(58);
+  const buttonBackground = getTone(45);
+  const brightAccent = getTone(82);
+  const paleWash = getTone(90, 26);
+  const deepWash = getTone(10, 28);
+  return {
+    light: {
+      ...PALETTES.light,
+      accent,
+      accentText: getTone(38),
+      tint: `${accent}14`,
+      tintStrong: `${accent}26`,
+      buttonBackground,
+      heroOverlay: `${paleWash}a6`,
+      heroOverlayStrong: `${paleWash}d1`,
+      heroLink: getTone(29),
+      playerSurface: getTone(97, 8),
+      playerOutline: getTone(88, 14),
+    },
+    dark: {
+      ...PALETTES.dark,
+      accent: getTone(70),
+      accentText: brightAccent,
+      tint: `${brightAccent}14`,
+      tintStrong: `${brightAccent}26`,
+      buttonBackground,
+      heroOverlay: `${deepWash}b3`,
+      heroOverlayStrong: `${deepWash}cc`,
+      heroLink: brightAccent,
+      playerSurface: getTone(12, 14),
+      playerOutline: getTone(22, 16),
+    },
+  };
+}
+
+/** Returns two shades of `coverColor`, on both of which white text has a contrast of 4.5:1. */
+export function createCoverGradient(coverColor: string): [string, string] {
+  const getTone = createToneScale(coverColor);
+  return [getTone(47), getTone(26)];
+}

@@ -1,0 +1,1 @@
+export { createCoverService, type CoverService } from './coverService';
