@@ -49,5 +49,5 @@ export const FILE_TABLES = [
     PRIMARY KEY (trackId, fileId)
   )`,
   'CREATE INDEX trackFilesByFile ON trackFiles (fileId, trackId)',
-  'CREATE INDEX trackFilesByTagKey ON trackFiles (tagKey) WHERE tagKey IS NOT NULL',
+  'CREATE INDEX trackFilesByTagKey ON trackFiles (tagKey, durationMs) WHERE tagKey IS NOT NULL',
 ];

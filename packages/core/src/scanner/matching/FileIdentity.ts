@@ -1,6 +1,8 @@
 import type { SourceLocation, SourceType } from '../../sources';
 
 const DURATION_TOLERANCE_MS = 1000;
+/** Two files with equal tags and durations this far apart can both match a third. */
+export const CANDIDATE_RANGE_MS = 2 * DURATION_TOLERANCE_MS;
 
 /** What `matchFiles` knows about a file. */
 export interface FileIdentity extends SourceLocation {
@@ -37,9 +39,11 @@ export function getLocationKey({ sourceId, sourceType, path, documentId }: FileI
 
 /** Two files can match only when they have one of these keys in common. */
 export function listMatchKeys(file: FileIdentity): string[] {
-  return [getLocationKey(file), file.contentHash, file.audioKey, file.tagKey].filter(
-    (key) => key !== null,
-  );
+  const { contentHash, audioKey, tagKey, durationMs } = file;
+  // Hundreds of files can have a ripper's tags, such as "Track 01", so the duration divides them.
+  const bucketIndex = Math.floor(durationMs / DURATION_TOLERANCE_MS);
+  const tagKeys = [bucketIndex, bucketIndex + 1].map((index) => tagKey && `${index}\n${tagKey}`);
+  return [getLocationKey(file), contentHash, audioKey, ...tagKeys].filter((key) => key !== null);
 }
 
 /** An unknown value differs from none. */

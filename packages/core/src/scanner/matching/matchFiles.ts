@@ -39,10 +39,11 @@ function createCounterpartLookup(
     const audioMatches = filesByAudioKey
       .get(file.audioKey)
       ?.filter((other) => isEligible(other) && haveSameAudio(file, other));
-    const tagMatches = filesByTagKey
-      .get(file.tagKey)
-      ?.filter((other) => isEligible(other) && haveSameTags(file, other));
-    const matches = audioMatches?.length ? audioMatches : tagMatches;
+    const matches = audioMatches?.length
+      ? audioMatches
+      : filesByTagKey
+          .get(file.tagKey)
+          ?.filter((other) => haveSameTags(file, other) && isEligible(other));
     return matches?.length === 1 ? matches[0] : undefined;
   }
 

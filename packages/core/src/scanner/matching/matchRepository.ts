@@ -1,6 +1,6 @@
 import { buildPlaceholders, splitIntoChunks, type SqlCondition, type SqlRow } from '../../database';
 import type { SqlDatabase } from '../../platform';
-import type { FileIdentity, StoredFile } from './FileIdentity';
+import { CANDIDATE_RANGE_MS, type FileIdentity, type StoredFile } from './FileIdentity';
 
 /** A `StoredFile` with what saving a match needs. */
 export interface MatchCandidate extends StoredFile {
@@ -14,7 +14,7 @@ export interface MatchCandidate extends StoredFile {
   artistImagePath: string | null;
 }
 
-/** Each file takes up to five of a statement's 999 parameters. */
+/** Each file takes up to six of a statement's 999 parameters. */
 const FILES_PER_QUERY = 150;
 
 /** Returns all files of the tracks that `trackIds` selects, those of the oldest track first. */
@@ -52,14 +52,13 @@ export function selectFilesOfTracks(
 }
 
 function buildCandidateSelect(files: readonly FileIdentity[]): SqlCondition {
-  const listValues = (
-    field: 'directoryPath' | 'path' | 'contentHash' | 'audioKey' | 'tagKey',
-  ): string[] => [...new Set(files.flatMap((file) => file[field] ?? []))];
+  const listValues = (field: 'directoryPath' | 'path' | 'contentHash' | 'audioKey'): string[] => [
+    ...new Set(files.flatMap((file) => file[field] ?? [])),
+  ];
   const directoryPaths = listValues('directoryPath');
   const paths = listValues('path');
   const contentHashes = listValues('contentHash');
   const audioKeys = listValues('audioKey');
-  const tagKeys = listValues('tagKey');
   return {
     sql: `SELECT trackId FROM trackFiles WHERE fileId IN (
         SELECT id FROM files WHERE sourceId = ?
@@ -68,14 +67,16 @@ function buildCandidateSelect(files: readonly FileIdentity[]): SqlCondition {
         UNION ALL SELECT id FROM files WHERE contentHash IN (${buildPlaceholders(contentHashes)})
         UNION ALL SELECT id FROM files WHERE audioKey IN (${buildPlaceholders(audioKeys)})
       )
-      UNION ALL SELECT trackId FROM trackFiles WHERE tagKey IN (${buildPlaceholders(tagKeys)})`,
+      UNION ALL SELECT trackId FROM (VALUES ${files.map(() => '(?, ?)').join(', ')})
+        CROSS JOIN trackFiles ON tagKey = column1
+          AND durationMs BETWEEN column2 - ${CANDIDATE_RANGE_MS} AND column2 + ${CANDIDATE_RANGE_MS}`,
     parameters: [
       files[0]?.sourceId ?? '',
       directoryPaths,
       paths,
       contentHashes,
       audioKeys,
-      tagKeys,
+      files.flatMap(({ tagKey, durationMs }) => [tagKey ?? '', durationMs]),
     ].flat(),
   };
 }

@@ -5,6 +5,7 @@ import { linkTrack } from '../../../../../test/harness/libraryLinks';
 import { downloadRemoteFile, resolveRemoteFile } from '../../../../../test/harness/remoteFiles';
 import {
   buildTaggedFiles,
+  createTaggedLibrary,
   importFileTree,
   listLibraryAlbums,
 } from '../../../../../test/harness/taggedLibrary';
@@ -169,3 +170,21 @@ it('gives an imported copy of a server file to the same track', async () => {
 
   expect(await listTracks(core)).toMatchObject([{ id, sourceType: 'imported' }, { title: 'Wren' }]);
 });
+
+it.each([
+  [[180_900], 1],
+  [[180_900, 179_100], 3],
+])(
+  'for equal tags and the durations %j in a second source lists %i tracks',
+  async (durationsMs, trackCount) => {
+    const { core } = await createTaggedLibrary({ 'a.flac': TIDE });
+    const files = durationsMs.map((durationMs) => [
+      `${durationMs}/a.flac`,
+      buildFlacFile(TIDE, { durationMs }),
+    ]);
+
+    await core.roots.addFolder(await createTestDirectory(Object.fromEntries(files)));
+
+    expect(await listTracks(core)).toHaveLength(trackCount);
+  },
+);

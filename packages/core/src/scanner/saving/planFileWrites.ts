@@ -1,4 +1,5 @@
 import { v7 as createUuid } from 'uuid';
+import { groupByKey } from '../../scheduling';
 import type { FileMatch } from '../matching/matchFiles';
 import type { MatchCandidate } from '../matching/matchRepository';
 import { PARSER_VERSION, type ScannedFile } from '../reading/ScannedFile';
@@ -55,8 +56,12 @@ export function planFileWrites(
   candidates: readonly MatchCandidate[],
   lastFileId: number,
 ): FileWrite[] {
+  const filesByTrackId = groupByKey(candidates, ({ trackId }) => trackId);
+  const ranksById = new Map([...filesByTrackId.keys()].map((id, rank) => [id, rank]));
   return matches.map(({ file, previousFile, trackIds }, index) => {
-    const storedFiles = candidates.filter(({ trackId }) => trackIds.includes(trackId));
+    const storedFiles = [...trackIds]
+      .sort((first, second) => (ranksById.get(first) ?? 0) - (ranksById.get(second) ?? 0))
+      .flatMap((id) => filesByTrackId.get(id) ?? []);
     const [oldestFile] = storedFiles;
     // Time-ordered ids are appended to each index, whereas random ones would touch all its pages.
     const trackId = oldestFile?.trackId ?? createUuid();
