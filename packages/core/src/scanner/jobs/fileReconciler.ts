@@ -1,6 +1,6 @@
 import { splitIntoChunks } from '../../database';
 import { throwIfAborted } from '../../errors';
-import { groupByKey } from '../../scheduling';
+import { forEachInChunks } from '../../scheduling';
 import {
   addDiscCover,
   groupByParent,
@@ -10,9 +10,9 @@ import {
   type TrackFiles,
 } from '../../sources';
 import { refreshDerivedRowsDuringScan } from '../grouping/refreshDerivedRows';
-import { canHaveSameAudio, getLocationKey, listMatchKeys } from '../matching/FileIdentity';
 import { selectMatchCandidates, type MatchCandidate } from '../matching/matchRepository';
-import { PARSER_VERSION, type ScannedFile } from '../reading/ScannedFile';
+import type { ScannedFile } from '../reading/ScannedFile';
+import { classifyReadFiles } from './classifyReadFiles';
 import { compareListing, type ListingChanges } from './compareListing';
 import {
   isDirectoryUnchanged,
@@ -43,23 +43,6 @@ export interface FileReconciler {
   readFiles: (trackFiles: readonly TrackFiles[], isInLibrary: boolean) => Promise<void>;
   /** Saves the remaining files, then marks the omitted ones as absent. */
   finish: () => Promise<void>;
-}
-
-function isSameContent(file: ScannedFile, stored: MatchCandidate): boolean {
-  return (
-    getLocationKey(file) === getLocationKey(stored) &&
-    file.contentHash === stored.contentHash &&
-    canHaveSameAudio(file, stored)
-  );
-}
-
-function isSaved(file: ScannedFile, stored: MatchCandidate): boolean {
-  return (
-    stored.checksum === file.checksum &&
-    stored.parserVersion === PARSER_VERSION &&
-    stored.isInLibrary &&
-    !stored.isAbsent
-  );
 }
 
 export function createFileReconciler(job: ScanJob): FileReconciler {
@@ -103,26 +86,13 @@ export function createFileReconciler(job: ScanJob): FileReconciler {
   };
 
   async function saveOrDefer(files: readonly ScannedFile[]): Promise<void> {
-    const candidates = await selectMatchCandidates(database, files);
-    const unconfirmedKeys = candidates
-      .filter(
-        (stored) =>
-          stored.sourceId !== sourceId || stored.isAbsent || !confirmedPaths.has(stored.path),
-      )
-      .flatMap((stored) => listMatchKeys(stored).map((key) => ({ key, stored })));
-    const candidatesByKey = groupByKey(unconfirmedKeys, ({ key }) => key);
-
-    const certainFiles: ScannedFile[] = [];
-    for (const file of files) {
-      const matches = listMatchKeys(file)
-        .flatMap((key) => candidatesByKey.get(key) ?? [])
-        .map(({ stored }) => stored);
-      const ownFile = matches.find((stored) => isSameContent(file, stored));
-      if (ownFile && isSaved(file, ownFile)) confirmedPaths.add(file.path);
-      else if (matches.every(({ trackId }) => trackId === ownFile?.trackId))
-        certainFiles.push(file);
-      else deferredFilesByPath.set(file.path, file);
-    }
+    const candidates = (await selectMatchCandidates(database, files)).filter(
+      (stored) =>
+        stored.sourceId !== sourceId || stored.isAbsent || !confirmedPaths.has(stored.path),
+    );
+    const { savedFiles, certainFiles, uncertainFiles } = classifyReadFiles(files, candidates);
+    for (const { path } of savedFiles) confirmedPaths.add(path);
+    for (const file of uncertainFiles) deferredFilesByPath.set(file.path, file);
     await job.saveFiles(certainFiles);
     for (const { path } of certainFiles) confirmedPaths.add(path);
   }
@@ -186,7 +156,8 @@ export function createFileReconciler(job: ScanJob): FileReconciler {
     const candidates = await inspectCandidates();
     throwIfAborted(job.signal);
 
-    const omittedPaths = new Set(omittedFiles.map(({ path }) => path));
+    const omittedPaths = new Set<string>();
+    await forEachInChunks(omittedFiles, ({ path }) => omittedPaths.add(path));
     for (const batch of await planSaveBatches([...deferredFilesByPath.values()], candidates))
       await job.saveFiles(batch, omittedPaths);
     result.missingCount = await markFilesAbsent(database, omittedFiles);

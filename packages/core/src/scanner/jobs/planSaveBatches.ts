@@ -1,4 +1,4 @@
-import { createKeyLinks, forEachInChunks, groupByKey, mapInChunks } from '../../scheduling';
+import { createKeyLinks, forEachInChunks } from '../../scheduling';
 import { getLocationKey, listMatchKeys, type StoredFile } from '../matching/FileIdentity';
 import type { ScannedFile } from '../reading/ScannedFile';
 import { SAVE_BATCH_SIZE } from './ScanJob';
@@ -13,17 +13,19 @@ export async function planSaveBatches(
     links.linkKeys([stored.trackId, ...listMatchKeys(stored)]),
   );
   await forEachInChunks(files, (file) => links.linkKeys(listMatchKeys(file)));
-  const linkedFiles = await mapInChunks(files, (file) => ({
-    file,
-    root: links.findRoot(getLocationKey(file)),
-  }));
+  const groupsByRoot = new Map<string, ScannedFile[]>();
+  await forEachInChunks(files, (file) => {
+    const root = links.findRoot(getLocationKey(file));
+    const group = groupsByRoot.get(root) ?? [];
+    group.push(file);
+    groupsByRoot.set(root, group);
+  });
 
   const batches: ScannedFile[][] = [];
-  await forEachInChunks(groupByKey(linkedFiles, ({ root }) => root).values(), (group) => {
-    const groupFiles = group.map(({ file }) => file);
+  await forEachInChunks(groupsByRoot.values(), (group) => {
     const batch = batches.at(-1);
-    if (batch && batch.length + group.length <= SAVE_BATCH_SIZE) batch.push(...groupFiles);
-    else batches.push(groupFiles);
+    if (batch && batch.length + group.length <= SAVE_BATCH_SIZE) batch.push(...group);
+    else batches.push(group);
   });
   return batches;
 }

@@ -1,4 +1,5 @@
 import type { SourceLocation, SourceType } from '../../sources';
+import { getFileName } from '../../text';
 
 const DURATION_TOLERANCE_MS = 1000;
 /** Two files with equal tags and durations this far apart can both match a third. */
@@ -35,6 +36,11 @@ export interface StoredFile extends FileIdentity {
 /** Two imported files can have the same `path`, which is their picked name. */
 export function getLocationKey({ sourceId, sourceType, path, documentId }: FileIdentity): string {
   return `${sourceId}/${sourceType === 'imported' ? (documentId ?? '') : path}`;
+}
+
+/** The name of the file and of its directory, which moving an album keeps. */
+export function getPathSuffix({ directoryPath, path }: FileIdentity): string {
+  return `${getFileName(directoryPath)}/${getFileName(path)}`;
 }
 
 /** Two files can match only when they have one of these keys in common. */

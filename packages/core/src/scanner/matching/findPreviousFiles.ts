@@ -3,6 +3,7 @@ import { getFileName } from '../../text';
 import {
   canHaveSameAudio,
   getLocationKey,
+  getPathSuffix,
   haveSameDuration,
   type FileIdentity,
   type StoredFile,
@@ -41,7 +42,7 @@ const RULES: Rule[] = [
 /** Each rule is tried with each of these, so that the more similar of two candidates is chosen. */
 const TIE_BREAKERS: GetKey[] = [
   getLocationKey,
-  (file) => `${getFileName(file.directoryPath)}/${getFileName(file.path)}`,
+  getPathSuffix,
   (file) => getFileName(file.path),
   (file) => file.tagKey,
   (file) => file.modifiedAt,

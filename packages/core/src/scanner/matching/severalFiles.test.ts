@@ -188,3 +188,21 @@ it.each([
     expect(await listTracks(core)).toHaveLength(trackCount);
   },
 );
+
+it('relinks a favorite of a server that was added again before its scan ends', async () => {
+  const library = await createRemoteLibrary(
+    buildTaggedFiles({ 'A/1.flac': TIDE, 'B/2.flac': WREN }),
+  );
+  const { core, draft, server } = library;
+  const { id } = await findTrack(core, 'Tide');
+  await linkTrack(library, id);
+  await core.roots.removeServer(library.serverId);
+  const { id: serverId } = await core.servers.addServer(draft, answerPrompts(true));
+  const resumeReplies = server.stallReplies({ path: 'B/2.flac' });
+
+  const scan = core.roots.addServerDirectory(serverId, SOURCE_ROOT);
+
+  await expect.poll(() => core.library.getTrack(id)).toMatchObject({ missing: false });
+  resumeReplies();
+  await scan;
+});
