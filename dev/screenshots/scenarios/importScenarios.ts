@@ -72,6 +72,6 @@ export async function captureUnknownScanTotal({
   const phone = await openPhone();
   await stallServiceCalls(phone.page, 'directoryAccess/listDirectory', 14);
   await pickWithButton(phone.page, 'Add folder', DEMO_MUSIC_DIRECTORY);
-  await phone.page.getByText(/songs so far/).waitFor();
+  await phone.page.getByText(/songs so far|Looking for music/).waitFor();
   await captureScreen(phone, 'import-progress-unknown-total');
 }

@@ -41,12 +41,12 @@ export async function captureMigration({ openPhone, captureScreen }: ScenarioToo
   database.close();
   await page.evaluate((id) => localStorage.setItem('deviceId', id), deviceId);
 
-  await stallServiceCalls(page, 'database/executeBatch', 6);
+  await stallServiceCalls(page, 'database/executeBatch', 8);
   const resumeMigration = await stallServiceCalls(page, 'database/executeBatch');
   await page.reload();
   await page.getByText('Updating your library').waitFor();
   await captureScreen(phone, 'launch-migration-start');
   resumeMigration();
-  await page.getByText(/^400 of/).waitFor();
+  await page.getByText(/of [\d,]+ songs/).waitFor();
   await captureScreen(phone, 'launch-migration');
 }

@@ -36,6 +36,7 @@ function MatchOffer({ track, match }: MatchOfferProps): ReactNode {
       message:
         'It takes the place of the missing song in your favorites, playlists and history, even if that file comes back.',
       confirmLabel: 'Replace',
+      children: <Text variant="secondaryMedium">{match.path}</Text>,
     });
     if (isConfirmed) move.mutate();
   }
@@ -45,7 +46,7 @@ function MatchOffer({ track, match }: MatchOfferProps): ReactNode {
       <Icon icon={CornerDownRight} size={16} color="textTertiary" />
       <View style={styles.labels}>
         <Text variant="secondaryStrong">{`${match.format} copy found`}</Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="head">
           {match.path}
         </Text>
       </View>
