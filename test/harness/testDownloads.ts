@@ -3,7 +3,8 @@ import type { Core } from '@linnet/core';
 import { expect } from 'vitest';
 import type { DownloadState } from '../../packages/core/src/transfers/downloads/Download';
 import { buildFlacFile } from '../builders/buildFlacFile';
-import { findTrack, listTracks } from './testCore';
+import { listTracks } from './testCore';
+import type { FileTree } from './testDirectory';
 import { createRemoteLibrary } from './testServer';
 
 export const PARTIAL_BYTES = 100_000;
@@ -13,11 +14,9 @@ export function buildDownloadFile(title: string, fillText = title) {
   return buildFlacFile({ title }, { audio: Buffer.alloc(3 * PARTIAL_BYTES, fillText) });
 }
 
-/** A remote library with one file per title, named "<title>.flac". */
-export async function createDownloadLibrary(titles = ['Tide']) {
-  const library = await createRemoteLibrary(
-    Object.fromEntries(titles.map((title) => [`${title}.flac`, buildDownloadFile(title)])),
-  );
+/** A remote library with functions that start and observe transfers. */
+export async function createTransferLibrary(files: FileTree) {
+  const library = await createRemoteLibrary(files);
   const { core, database, server, storage } = library;
   const trackIds = (await listTracks(core)).map((track) => track.id);
   /** In the alphabetical order of their states. */
@@ -72,8 +71,15 @@ export async function createDownloadLibrary(titles = ['Tide']) {
         .filter(({ method, headers }) => method === 'GET' && headers.range !== 'bytes=0-1')
         .map(({ path }) => path),
     readLocalCopy: async (owner: Core = core) =>
-      readFile(storage.resolvePath((await findTrack(owner, titles[0])).localCopyPath ?? '')),
+      readFile(storage.resolvePath((await listTracks(owner))[0].localCopyPath ?? '')),
   };
+}
+
+/** Has one file per title, named "<title>.flac". */
+export function createDownloadLibrary(titles = ['Tide']) {
+  return createTransferLibrary(
+    Object.fromEntries(titles.map((title) => [`${title}.flac`, buildDownloadFile(title)])),
+  );
 }
 
 export async function createLibraryWithDownload() {

@@ -135,6 +135,7 @@ export async function createCore(
   const { resumeTransfers, ...transfers } = createTransferServices({
     ...context,
     availability,
+    roots,
     servers,
   });
 

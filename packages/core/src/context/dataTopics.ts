@@ -1,19 +1,25 @@
-/** 'tracks' also covers albums, artists, genres and favorite tracks. */
-export type DataTopic = 'tracks' | 'playlists' | 'history' | 'downloads' | 'stations';
+/**
+ * 'tracks' also covers albums, artists, genres and favorite tracks. 'membership' is a change that
+ * can add a track to a collection or remove one, which a transfer cannot.
+ */
+export type DataTopic =
+  'tracks' | 'playlists' | 'history' | 'downloads' | 'stations' | 'membership';
 
 /** Includes the topics that a table changes through a trigger. Other tables have no reader. */
 const TOPICS_BY_TABLE: Partial<Record<string, DataTopic[]>> = {
-  albums: ['tracks'],
+  albums: ['tracks', 'membership'],
   artists: ['tracks'],
-  files: ['tracks'],
+  files: ['tracks', 'membership'],
   genres: ['tracks'],
+  keepRules: ['downloads'],
+  keptFiles: ['downloads'],
   localCopies: ['downloads', 'tracks'],
   playEvents: ['history'],
-  playlistItems: ['playlists'],
-  playlists: ['playlists'],
+  playlistItems: ['playlists', 'membership'],
+  playlists: ['playlists', 'membership'],
   stations: ['stations'],
-  tracks: ['tracks', 'downloads'],
-  trackStats: ['history'],
+  tracks: ['tracks', 'downloads', 'membership'],
+  trackStats: ['history', 'membership'],
 };
 
 export function getChangedTopics(tables: ReadonlySet<string>): Set<DataTopic> {

@@ -3,11 +3,17 @@ export { ALBUM_COLUMNS, defineAlbumList, defineAlbumTrackList } from './albums/a
 export type { ArtistDetail, ArtistProfile, ArtistSummary } from './artists/Artist';
 export { selectArtistDetail } from './artists/artistDetailRepository';
 export { defineArtistList } from './artists/artistRepository';
+export type { ArtistDetail, ArtistSummary } from './artists/Artist';
+export {
+  buildArtistTrackSelect,
+  defineArtistList,
+  selectArtistDetail,
+} from './artists/artistRepository';
 export { IS_AUDIOBOOK } from './audiobooks';
 export type { Category, CategorySchema } from './categories/Category';
 export { defineCategoryList, selectListCategories } from './categories/categoryRepository';
 export { createCategoryService, type CategoryService } from './categories/categoryService';
-export { COMPOSER_SCHEMA, hasComposers } from './categories/composers';
+export { buildComposerCondition, COMPOSER_SCHEMA, hasComposers } from './categories/composers';
 export { buildGenreCondition, GENRE_SCHEMA } from './categories/genres';
 export {
   buildSubtreeCondition,

@@ -4,7 +4,12 @@ export { savePlaylistContent, type PlaylistReport } from './files/savePlaylistCo
 export { hasEqualPlaylist, keepKnownTracks } from './files/storedContent';
 export type { Playlist, PlaylistEntry, PlaylistSummary, UnresolvedEntry } from './Playlist';
 export { IS_IN_PLAYLIST, selectAllItems } from './playlistItemRepository';
-export { buildPlaylistInsert, definePlaylistList, selectPlaylist } from './playlistRepository';
+export {
+  buildKeptTrackQuery,
+  buildPlaylistInsert,
+  definePlaylistList,
+  selectPlaylist,
+} from './playlistRepository';
 export { createPlaylistService, type PlaylistService } from './playlistService';
 export { getEntryName, listEntrySearchTexts } from './resolution/describeEntry';
 export { createEntryResolver, type EntryResolver } from './resolution/entryResolver';

@@ -17,4 +17,23 @@ export const TRANSFER_TABLES = [
     lastUsedAt TEXT
   )`,
   'CREATE INDEX localCopiesInQueueOrder ON localCopies (kind, state, isRequested DESC)',
+  // `collectionId` is the id or key of the collection, or the source of a directory.
+  `CREATE TABLE keepRules (
+    id INTEGER PRIMARY KEY,
+    type TEXT NOT NULL,
+    collectionId TEXT NOT NULL,
+    path TEXT NOT NULL,
+    UNIQUE (type, collectionId, path)
+  )`,
+  // The members of each rule when it was last evaluated.
+  `CREATE TABLE keptFiles (
+    ruleId INTEGER NOT NULL REFERENCES keepRules (id) ON DELETE CASCADE,
+    fileId INTEGER NOT NULL REFERENCES files (id) ON DELETE CASCADE,
+    PRIMARY KEY (ruleId, fileId)
+  ) WITHOUT ROWID`,
+  'CREATE INDEX keptFilesByFile ON keptFiles (fileId)',
+  `CREATE TABLE tripAlbums (
+    albumId TEXT PRIMARY KEY NOT NULL REFERENCES albums (id) ON DELETE CASCADE,
+    ruleId INTEGER NOT NULL REFERENCES keepRules (id) ON DELETE CASCADE
+  ) WITHOUT ROWID`,
 ];

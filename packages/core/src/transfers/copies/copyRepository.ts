@@ -19,6 +19,13 @@ export interface LocalCopy {
 
 export const COPIES_WITH_FILES = 'localCopies CROSS JOIN files ON files.id = localCopies.fileId';
 export const FILE_CONTENT_HASH = '(SELECT contentHash FROM files WHERE files.id = fileId)';
+export const IS_KEPT =
+  'EXISTS (SELECT 1 FROM keptFiles WHERE keptFiles.fileId = localCopies.fileId)';
+
+/** The file has left the server, so deleting `copy` loses the recording. */
+export function isOnlyCopy(copy: LocalCopy): boolean {
+  return copy.isAbsentFromSource && copy.path !== null;
+}
 
 /** `condition` can name the columns of `localCopies` and `files`, and end with an order. */
 export async function selectCopies(

@@ -1,11 +1,11 @@
 import type { CoreContext } from '../../context';
 import { DOWNLOADS_DIRECTORY } from '../../platform';
 import { getCopyId } from './copyPaths';
-import { selectCopies, updateCopies, type LocalCopy } from './copyRepository';
+import { IS_KEPT, selectCopies, updateCopies, type LocalCopy } from './copyRepository';
 
 /**
- * Deletes the files that no copy owns, and records the copies whose file is gone, as after
- * restoring a backup. It writes nothing when both agree, and transfers may be running.
+ * Deletes the files that no copy owns. A copy whose file is gone, as on a restored phone, is queued
+ * again if a rule keeps it, and fails otherwise. Transfers may be running.
  */
 export async function verifyCopies(context: CoreContext): Promise<void> {
   const { database, services } = context;
@@ -31,6 +31,8 @@ export async function verifyCopies(context: CoreContext): Promise<void> {
   await updateCopies(
     database,
     lostCopies,
-    "state = 'failed', error = 'local_copy_missing', path = NULL, bytesDone = 0",
+    `path = NULL, bytesDone = 0, isCellularAllowed = 0,
+    state = CASE WHEN ${IS_KEPT} THEN 'queued' ELSE 'failed' END,
+    error = CASE WHEN NOT ${IS_KEPT} THEN 'local_copy_missing' END`,
   );
 }

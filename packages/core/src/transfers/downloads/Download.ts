@@ -40,7 +40,6 @@ export interface DownloadSummary {
   /** Downloads that have a complete file. */
   copyCount: number;
   copyBytes: number;
-  /** Copies whose file has left the server, so deleting them loses the recording. */
   onlyCopyCount: number;
   /** Active and failed downloads, and the bytes that they still need. */
   unfinishedCount: number;

@@ -1,13 +1,13 @@
 import { buildForEachChunk, buildPlaceholders, queryInChunks, type SqlRow } from '../../database';
 import type { PageRange, SqlDatabase, SqlStatement } from '../../platform';
-import { COPIES_WITH_FILES } from '../copies/copyRepository';
+import { COPIES_WITH_FILES, IS_KEPT } from '../copies/copyRepository';
 import type { Transfer } from '../running/Transfer';
 import type { DownloadScope, DownloadSection, DownloadTotals, ListedDownload } from './Download';
 
 const SCOPE_CONDITIONS: Record<DownloadSection | 'all', string> = {
   active: "kind = 'download' AND state = 'queued'",
   failed: "kind = 'download' AND state = 'failed'",
-  single: "kind = 'download' AND state = 'done'",
+  single: `kind = 'download' AND state = 'done' AND NOT ${IS_KEPT}`,
   all: "kind = 'download'",
 };
 

@@ -2,10 +2,11 @@ import type { CoreContext } from '../../context';
 import { buildForEachChunk, splitIntoChunks } from '../../database';
 import type { PageRange, ReadonlyStore } from '../../platform';
 import { assertPremium } from '../../premium';
-import { selectCopies, updateCopies, type LocalCopy } from '../copies/copyRepository';
+import { sumCachedBytes } from '../cache/cacheRepository';
+import { isOnlyCopy, selectCopies, updateCopies, type LocalCopy } from '../copies/copyRepository';
 import { cancelCopies, deleteCopies } from '../copies/removeCopies';
 import { measureStorageUsage, type StorageUsage } from '../copies/storageUsage';
-import type { ProgressByCopyId } from '../running/transferProgress';
+import { FREE_SPACE_MARGIN_BYTES, type ProgressByCopyId } from '../running/transferProgress';
 import type { TransferScheduler } from '../running/transferScheduler';
 import type {
   DownloadScope,
@@ -42,13 +43,15 @@ export interface DownloadService {
   restartDownloads: (scope: DownloadScope) => Promise<void>;
   /** Cancels active and failed downloads, and deletes their partial files. */
   cancelDownloads: (scope: DownloadScope) => Promise<void>;
-  /** Deletes downloads in any state. It does not require premium. */
+  /** Deletes downloads in any state, and with `all` every keep rule. It does not require premium. */
   deleteDownloads: (scope: DownloadScope) => Promise<void>;
   summarizeDownloads: (scope: DownloadScope) => Promise<DownloadSummary>;
   getTotals: () => Promise<DownloadTotals>;
   listDownloads: (section: DownloadSection, range: PageRange) => Promise<ListedDownload[]>;
   listTrackIds: (section: DownloadSection) => Promise<string[]>;
   measureStorageUsage: () => Promise<StorageUsage>;
+  /** Resolves with what can be downloaded after the queued downloads, if the cache is evicted. */
+  getAvailableBytes: () => Promise<number>;
 }
 
 function isUnfinished({ state }: LocalCopy): boolean {
@@ -61,7 +64,7 @@ export function summarizeCopies(downloads: readonly LocalCopy[]): DownloadSummar
   return {
     copyCount: copies.length,
     copyBytes: copies.reduce((sum, { fileSize }) => sum + fileSize, 0),
-    onlyCopyCount: copies.filter((copy) => copy.isAbsentFromSource).length,
+    onlyCopyCount: copies.filter(isOnlyCopy).length,
     unfinishedCount: unfinished.length,
     remainingBytes: unfinished.reduce((sum, copy) => sum + copy.fileSize - copy.bytesDone, 0),
   };
@@ -118,15 +121,27 @@ export function createDownloadService(
     );
   }
 
+  async function deleteDownloads(scope: DownloadScope): Promise<void> {
+    if (scope === 'all') await database.executeBatch([{ sql: 'DELETE FROM keepRules' }]);
+    await deleteCopies(context, await stopDownloads(scope));
+  }
+
+  async function getAvailableBytes(): Promise<number> {
+    const freeBytes = await context.services.fileStorage.getFreeBytes();
+    const cachedBytes = await sumCachedBytes(database, []);
+    const { activeBytes } = await selectDownloadTotals(database);
+    return Math.max(0, freeBytes + cachedBytes - activeBytes - FREE_SPACE_MARGIN_BYTES);
+  }
+
   return {
+    getAvailableBytes,
     progressStore,
     planDownloads,
     startDownloads: (plan) => scheduler.applyChange(() => startDownloads(plan)),
     restartDownloads: (scope) => scheduler.applyChange(() => restartDownloads(scope)),
     cancelDownloads: (scope) =>
       scheduler.applyChange(async () => cancelCopies(context, await stopDownloads(scope))),
-    deleteDownloads: (scope) =>
-      scheduler.applyChange(async () => deleteCopies(context, await stopDownloads(scope))),
+    deleteDownloads: (scope) => scheduler.applyChange(() => deleteDownloads(scope)),
     summarizeDownloads: async (scope) => summarizeCopies(await selectDownloads(scope)),
     getTotals: () => selectDownloadTotals(database),
     listDownloads: async (section, range) =>
