@@ -1,5 +1,6 @@
 import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
 import type { Page } from 'playwright-core';
+import { openTab } from './phoneActions';
 
 /** Starts downloading the songs that match `searchText`, without the menus. */
 export function downloadSongs(page: Page, searchText: string): Promise<void> {
@@ -16,4 +17,13 @@ export function downloadSongs(page: Page, searchText: string): Promise<void> {
     },
     { ...DEFAULT_LIST_QUERY, searchText },
   );
+}
+
+/** Holds with the mouse, because the click that ends a touch in Chromium would close the menu. */
+export async function openAlbumMenu(page: Page, title: string): Promise<void> {
+  await openTab(page, 'Albums');
+  await page.getByRole('button', { name: title }).first().hover();
+  await page.mouse.down();
+  await page.getByRole('dialog').waitFor();
+  await page.mouse.up();
 }

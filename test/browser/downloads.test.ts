@@ -2,16 +2,17 @@ import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Page } from 'playwright-core';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { openAlbumMenu } from '../../dev/automation/downloadActions';
 import { openFromHome, tapButton, tapRow } from '../../dev/automation/phoneActions';
 import { connectToServer } from '../../dev/automation/serverActions';
 import { startDemoWebDavServer } from '../../dev/demo/demoWebDavServer';
 import { openPhone } from './openPhone';
 
-async function openRemoteAlbum() {
+async function openRemoteAlbum(scanPath = 'Ana Marlow/Low Tide') {
   const server = await startDemoWebDavServer();
   onTestFinished(server.close);
   const phone = await openPhone({ isPremium: true });
-  await connectToServer(phone.page, server, { scanPaths: ['Ana Marlow/Low Tide'] });
+  await connectToServer(phone.page, server, { scanPaths: [scanPath] });
   return { ...phone, server };
 }
 
@@ -72,4 +73,26 @@ describe('acceptance check 9: cancel download', () => {
     ).toEqual([{ state: 'cancelled' }]);
     expect(await listFileNames()).toEqual([]);
   });
+});
+
+it('keeps several selected albums on the phone', async () => {
+  const { page } = await openRemoteAlbum('Ana Marlow');
+  await openAlbumMenu(page, 'Low Tide');
+  await tapButton(page, 'Select albums');
+  await page.getByRole('checkbox', { name: 'Night Ferry' }).tap();
+
+  await tapButton(page.getByRole('toolbar'), 'Keep on this phone');
+
+  await expect.poll(() => page.getByRole('img', { name: /^On this phone/ }).count()).toBe(2);
+});
+
+it('offers a review on Downloads when the certificate changes during a download', async () => {
+  const { page, server } = await openRemoteAlbum();
+  server.setBytesPerSecond(2000);
+  await downloadBlueHour(page);
+  await openFromHome(page, 'Downloads');
+
+  await server.replaceCertificate();
+
+  await expect.poll(() => page.getByRole('button', { name: 'Review certificate' }).count()).toBe(1);
 });

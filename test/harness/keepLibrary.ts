@@ -1,5 +1,5 @@
 import { createTrackReference } from '@linnet/core/context';
-import type { KeepableCollection } from '../../packages/core/src/transfers/keep/KeepRule';
+import type { KeepableCollection } from '@linnet/core/transfers';
 import { buildFlacFile } from '../builders/buildFlacFile';
 import { listTracks } from './testCore';
 import { createTransferLibrary } from './testDownloads';

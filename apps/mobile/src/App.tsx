@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useTripReadyToast } from './components/downloads/useTrip';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ErrorState } from './components/ui/ErrorState';
 import { NativeUiContext, useNativeUi, type NativeUi } from './hooks/useNativeUi';
@@ -37,6 +38,7 @@ function LoadedApp(): ReactNode {
   const theme = useSettings((settings) => settings.theme);
   const { setNativeTheme } = useNativeUi();
   useEffect(() => setNativeTheme(theme), [setNativeTheme, theme]);
+  useTripReadyToast();
   return (
     <ThemedRoot theme={theme}>
       <ErrorBoundary>

@@ -1,6 +1,9 @@
 import { cp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { downloadSongs } from '../../automation/downloadActions';
+import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
+import type { NetworkState } from '@linnet/core/platform';
+import type { Page } from 'playwright-core';
+import { downloadSongs, openAlbumMenu } from '../../automation/downloadActions';
 import {
   openFromHome,
   openTab,
@@ -12,52 +15,84 @@ import { openNowPlaying } from '../../automation/playerActions';
 import { configureStore } from '../../automation/radioActions';
 import { connectToServer } from '../../automation/serverActions';
 import { DEMO_MUSIC_DIRECTORY } from '../../demo/demoAlbums';
-import { startDemoWebDavServer } from '../../demo/demoWebDavServer';
+import { startDemoWebDavServer, type DemoWebDavServer } from '../../demo/demoWebDavServer';
 import type { ScenarioTools } from '../Scenario';
 
 const SLOW_BYTES_PER_SECOND = 8000;
 
-export async function captureDownloads({ openPhone, captureScreen }: ScenarioTools): Promise<void> {
+interface ServerPhone {
+  page: Page;
+  server: DemoWebDavServer;
+  rootDirectory: string;
+  capture: (name: string) => Promise<void>;
+}
+
+/** Runs `scenario` on a phone whose library is a copy of the demo music on a server. */
+async function runWithServer(
+  { openPhone, captureScreen }: ScenarioTools,
+  scenario: (phone: ServerPhone) => Promise<void>,
+): Promise<void> {
   const phone = await openPhone({ isPremium: true });
-  const { page } = phone;
   const rootDirectory = join(phone.deviceDirectory, 'server');
   await cp(DEMO_MUSIC_DIRECTORY, rootDirectory, { recursive: true });
   const server = await startDemoWebDavServer({ rootDirectory });
   try {
-    await connectToServer(page, server, { scanPaths: [''] });
+    await connectToServer(phone.page, server, { scanPaths: [''] });
+    await scenario({
+      page: phone.page,
+      server,
+      rootDirectory,
+      capture: (name) => captureScreen(phone, name),
+    });
+  } finally {
+    await server.close();
+  }
+}
+
+function setNetwork(page: Page, state: Partial<NetworkState>): Promise<void> {
+  return page.evaluate(
+    (changes) => window.linnet.services.networkMonitor.store.setState(changes),
+    state,
+  );
+}
+
+export function captureDownloads(tools: ScenarioTools): Promise<void> {
+  return runWithServer(tools, async ({ page, server, rootDirectory, capture }) => {
     await openFromHome(page, 'Downloads');
-    await captureScreen(phone, 'downloads-empty');
+    await capture('downloads-empty');
 
     await rm(join(rootDirectory, 'Ana Marlow/Low Tide/04 Blue Hour.mp3'));
     await downloadSongs(page, 'low tide');
     await page.getByRole('button', { name: 'Delete Salt and Cedar' }).waitFor();
     server.setBytesPerSecond(SLOW_BYTES_PER_SECOND);
     await downloadSongs(page, 'paper geometry');
+    await downloadSongs(page, 'symphony');
     await page
       .getByText(/^\d\d kB \//)
       .first()
       .waitFor();
-    await captureScreen(phone, 'downloads');
+    await capture('downloads');
 
-    await page.evaluate(() =>
-      window.linnet.services.networkMonitor.store.setState({ isCellular: true }),
-    );
-    await captureScreen(phone, 'downloads-waiting');
+    await tapButton(page, 'Pause downloads');
+    await capture('downloads-paused');
+    await setNetwork(page, { isCellular: true });
+    await tapButton(page, 'Resume downloads');
+    await capture('downloads-waiting');
     await tapRow(page, 'Use mobile data');
-    await captureScreen(phone, 'downloads-mobile-data');
+    await capture('downloads-mobile-data');
     await tapButton(page, 'Cancel');
+    await server.replaceCertificate();
+    await setNetwork(page, { isCellular: false });
+    await page.getByText('has a new certificate').waitFor();
+    await capture('downloads-certificate');
     await tapButton(page, 'Delete all');
-    await captureScreen(phone, 'downloads-delete-all');
+    await capture('downloads-delete-all');
     await tapButton(page, 'Cancel');
-    await tapButton(page, 'Back');
-    await captureScreen(phone, 'more-premium');
 
-    await page.evaluate(() =>
-      window.linnet.services.networkMonitor.store.setState({ isConnected: false }),
-    );
+    await setNetwork(page, { isConnected: false });
     await openTab(page, 'Songs');
     await page.getByRole('searchbox').fill('ana');
-    await captureScreen(phone, 'downloads-offline-library');
+    await capture('downloads-offline-library');
 
     await configureStore(page, { premium: false });
     await relaunchToSongs(page);
@@ -65,8 +100,85 @@ export async function captureDownloads({ openPhone, captureScreen }: ScenarioToo
     await page.getByText('1 song').waitFor();
     await tapButton(page, 'Play all');
     await openNowPlaying(page);
-    await captureScreen(phone, 'player-locked');
-  } finally {
-    await server.close();
-  }
+    await capture('player-locked');
+  });
+}
+
+export function captureKeep(tools: ScenarioTools): Promise<void> {
+  return runWithServer(tools, async ({ page, rootDirectory, capture }) => {
+    await rm(join(rootDirectory, 'Ana Marlow/Low Tide/04 Blue Hour.mp3'));
+    await openAlbumMenu(page, 'Dune Letters');
+    await capture('keep-album-menu');
+    await tapButton(page, 'Select albums');
+    await page.getByRole('checkbox', { name: 'Low Tide' }).tap();
+    await capture('keep-album-selection');
+    await tapButton(page, 'Keep on this phone');
+    await page.getByRole('img', { name: '75% on this phone' }).waitFor();
+    await capture('keep-album-marks');
+
+    await tapRow(page, 'Low Tide');
+    await capture('keep-album');
+    await tapButton(page, 'Manage downloads');
+    await capture('keep-sheet');
+    await tapRow(page, 'Remove downloads');
+    await capture('keep-remove');
+    await tapButton(page, 'Cancel');
+
+    await setNetwork(page, { isCellular: true });
+    await openTab(page, 'Artists');
+    await tapRow(page, 'Ana Marlow');
+    await tapButton(page, 'Keep on this phone');
+    await page.getByRole('switch', { name: 'Keep on this phone' }).tap();
+    await capture('keep-mobile-data');
+    await tapButton(page, 'Download');
+    await page.getByRole('switch', { checked: true }).waitFor();
+    await page.evaluate(async () => {
+      const { keepRules } = await window.linnet.loadCore();
+      await keepRules.keepCollections([{ type: 'favorites' }]);
+    });
+    await page.reload();
+    await openFromHome(page, 'Downloads');
+    await capture('downloads-kept');
+  });
+}
+
+export function captureTrip(tools: ScenarioTools): Promise<void> {
+  return runWithServer(tools, async ({ page, server, capture }) => {
+    await openFromHome(page, 'Downloads');
+    await tapButton(page, 'Fill for a trip');
+    await capture('trip-plan');
+    server.setBytesPerSecond(20 * SLOW_BYTES_PER_SECOND);
+    await tapButton(page, /^Download \d+ albums/);
+    await page
+      .getByText(/^[4-9] of \d+/)
+      .last()
+      .waitFor();
+    await capture('trip-downloading');
+    server.setBytesPerSecond(null);
+    await page.getByText('Ready for your trip').waitFor();
+    await capture('trip-ready');
+    await tapButton(page, 'Free the space');
+    await capture('trip-free-space');
+    await tapButton(page, 'Cancel');
+    await tapButton(page, 'Back');
+    await tapButton(page, 'Fill for a trip');
+    await capture('trip-nothing-left');
+  });
+}
+
+export function captureCacheSettings(tools: ScenarioTools): Promise<void> {
+  return runWithServer(tools, async ({ page, capture }) => {
+    await downloadSongs(page, 'low tide');
+    await page.evaluate(async (query) => {
+      const { cache, library } = await window.linnet.loadCore();
+      cache.prefetchTracks(
+        (await library.listTracks(query, { offset: 0, limit: 12 })).map(({ id }) => id),
+      );
+    }, DEFAULT_LIST_QUERY);
+    await openFromHome(page, 'Settings');
+    await page.getByText('Streaming cache').evaluate((heading) => heading.scrollIntoView());
+    await capture('settings-cache');
+    await tapRow(page, 'Cache size');
+    await capture('settings-cache-size');
+  });
 }

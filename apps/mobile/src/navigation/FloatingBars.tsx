@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AlbumSelectionBar } from '../components/collections/AlbumSelectionBar';
 import { PlayerTheme } from '../components/CoverTheme';
 import { SelectionBar } from '../components/items/SelectionBar';
 import { useNativeUi } from '../hooks/useNativeUi';
 import { MiniPlayer } from '../screens/player/MiniPlayer';
+import { useAlbumSelectionStore } from '../stores/albumSelectionStore';
 import { useSelectionStore } from '../stores/selectionStore';
 import { usePlayback } from '../stores/usePlayback';
 import { usePalette } from '../theme/ThemeContext';
@@ -37,6 +39,7 @@ interface FloatingBarsProps {
 export function FloatingBars({ isAboveTabBar, onHeightChange }: FloatingBarsProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isSelecting = useSelectionStore((state) => state.selectedItems !== null);
+  const isSelectingAlbums = useAlbumSelectionStore((state) => state.albumIds.size > 0);
   const hasCurrentItem = usePlayback((state) => state.currentItem !== null);
   const showsMiniPlayer = hasCurrentItem && isAboveTabBar;
   const offsetStyle = useAnimatedStyle(() => ({
@@ -50,10 +53,11 @@ export function FloatingBars({ isAboveTabBar, onHeightChange }: FloatingBarsProp
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       style={[styles.bars, { bottom: insets.bottom }, offsetStyle]}
     >
-      {(isSelecting || showsMiniPlayer) && (
+      {(isSelecting || isSelectingAlbums || showsMiniPlayer) && (
         <BarsBackdrop bottom={isAboveTabBar ? 0 : -insets.bottom} />
       )}
       {isSelecting && <SelectionBar />}
+      {isSelectingAlbums && <AlbumSelectionBar />}
       {showsMiniPlayer && (
         <PlayerTheme>
           <MiniPlayer />

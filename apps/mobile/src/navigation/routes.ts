@@ -21,6 +21,8 @@ export type StackParams = Record<TabName, undefined> & {
   ServerForm: { serverId: string | null };
   RemoteBrowser: { serverId: string; path: string; documentId: string | null };
   Downloads: undefined;
+  TripPlan: undefined;
+  Trip: undefined;
   Radio: undefined;
   StationForm: { stationId: string | null };
   StationImport: undefined;

@@ -2,13 +2,7 @@ export { UNKNOWN_ALBUM, VARIOUS_ARTISTS, type Album, type AlbumDetail } from './
 export { ALBUM_COLUMNS, defineAlbumList, defineAlbumTrackList } from './albums/albumRepository';
 export type { ArtistDetail, ArtistProfile, ArtistSummary } from './artists/Artist';
 export { selectArtistDetail } from './artists/artistDetailRepository';
-export { defineArtistList } from './artists/artistRepository';
-export type { ArtistDetail, ArtistSummary } from './artists/Artist';
-export {
-  buildArtistTrackSelect,
-  defineArtistList,
-  selectArtistDetail,
-} from './artists/artistRepository';
+export { buildArtistTrackSelect, defineArtistList } from './artists/artistRepository';
 export { IS_AUDIOBOOK } from './audiobooks';
 export type { Category, CategorySchema } from './categories/Category';
 export { defineCategoryList, selectListCategories } from './categories/categoryRepository';

@@ -8,4 +8,21 @@ export type {
   ListedDownload,
 } from './downloads/Download';
 export { getWaitReason, type DownloadConditions, type WaitReason } from './downloads/waitReason';
+export {
+  getCollectionKey,
+  type CollectionProgress,
+  type KeepableCollection,
+  type ListedKeepRule,
+} from './keep/KeepRule';
+export type { CollectionStatus } from './keep/keepService';
 export { isStandaloneTrack, removeStandaloneTrack } from './standaloneTracks';
+export {
+  planTrip,
+  removeTripAlbum,
+  sumTripAlbums,
+  swapTripAlbum,
+  type TripAlbum,
+  type TripPlan,
+  type TripTarget,
+} from './trip/planTrip';
+export { TRIP, type Trip, type TripProposal } from './trip/tripService';

@@ -1,4 +1,5 @@
 import type { PlayableList } from '@linnet/core/items';
+import type { KeepableCollection } from '@linnet/core/transfers';
 import type { ReactNode } from 'react';
 import type { SheetAction } from '../ui/ActionSheet';
 
@@ -10,6 +11,8 @@ export interface CollectionFavorite {
 /** What the hero, title bar and menu need to know about an album, artist or playlist. */
 export interface Collection {
   list: PlayableList;
+  /** What Keep on this phone applies to. */
+  keepable: KeepableCollection;
   /** Shown below the title in the menu. */
   subtitle: string;
   /** The image to blur behind the hero. */

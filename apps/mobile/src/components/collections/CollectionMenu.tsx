@@ -1,9 +1,11 @@
 import type { Core } from '@linnet/core';
 import { loadAllItems, type PlayableList } from '@linnet/core/items';
+import type { ReactNode } from 'react';
 import type { ItemCommand } from '../../stores/ItemCommand';
 import { openOverlay } from '../../stores/overlayStore';
 import { showErrorToast, showToast } from '../../stores/toasts';
 import { radius, sizes } from '../../theme/tokens';
+import { useKeepAction } from '../downloads/KeepButton';
 import { FAVORITE, ITEM_COMMANDS, UNFAVORITE } from '../items/itemCommands';
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 import type { Collection, CollectionFavorite } from './Collection';
@@ -34,12 +36,11 @@ function createFavoriteAction({ isFavorite, setFavorite }: CollectionFavorite): 
   };
 }
 
-export function openCollectionMenu(
-  core: Core,
-  { list, subtitle, renderArtwork, favorite, extraActions }: Collection,
-): void {
+function CollectionMenu({ core, collection }: { core: Core; collection: Collection }): ReactNode {
+  const { list, keepable, subtitle, renderArtwork, favorite, extraActions } = collection;
   const commands = list.itemCount > 0 ? ITEM_COMMANDS : [];
-  openOverlay(
+  const keepAction = useKeepAction(keepable, list.title);
+  return (
     <ActionSheet
       title={list.title}
       subtitle={subtitle}
@@ -47,8 +48,13 @@ export function openCollectionMenu(
       actions={[
         ...commands.map((command) => createListAction(core, list, command)),
         ...(favorite ? [createFavoriteAction(favorite)] : []),
+        ...(keepAction ? [keepAction] : []),
         ...extraActions,
       ]}
-    />,
+    />
   );
+}
+
+export function openCollectionMenu(core: Core, collection: Collection): void {
+  openOverlay(<CollectionMenu core={core} collection={collection} />);
 }

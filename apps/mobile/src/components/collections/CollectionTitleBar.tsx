@@ -17,12 +17,12 @@ import { showErrorToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, sizes, spacing } from '../../theme/tokens';
-import { DOWNLOAD } from '../items/itemCommands';
+import { useKeepAction } from '../downloads/KeepButton';
 import { Icon } from '../ui/Icon';
 import { ScalePressable } from '../ui/ScalePressable';
 import { Text } from '../ui/Text';
 import type { Collection, CollectionFavorite } from './Collection';
-import { createListAction, openCollectionMenu, type ListAction } from './CollectionMenu';
+import { openCollectionMenu, type ListAction } from './CollectionMenu';
 
 const DISC_SIZE = 36;
 /** Scroll offsets. The bar is opaque before the cover reaches the status bar. */
@@ -98,8 +98,6 @@ function FavoriteButton({
 
 interface CollectionTitleBarProps {
   collection: Collection;
-  /** The number of tracks that Download would fetch. */
-  remoteCount: number;
   scrollOffset: DerivedValue<number>;
   /** Delays the bar by this scroll distance, for a hero whose title is further down. */
   fadeOffset?: number;
@@ -108,18 +106,18 @@ interface CollectionTitleBarProps {
 /** Floats over a `CollectionHero`, and becomes an opaque bar as the hero scrolls away. */
 export function CollectionTitleBar({
   collection,
-  remoteCount,
   scrollOffset: listOffset,
   fadeOffset = 0,
 }: CollectionTitleBarProps): ReactNode {
   const core = useCore();
   const navigation = useNavigation();
+  const keepAction = useKeepAction(collection.keepable, collection.list.title);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const scrollOffset = useDerivedValue(() => listOffset.get() - fadeOffset);
   const backgroundStyle = useScrollFade(scrollOffset, BAR_FADE_RANGE);
   // Equal sides center the title. A long title takes the free space beside Back first.
-  const buttonCount = [remoteCount > 0, collection.favorite, true].filter(Boolean).length;
+  const buttonCount = [keepAction, collection.favorite, true].filter(Boolean).length;
   const sideStyle = { flexBasis: buttonCount * sizes.touchTarget };
   const titleStyle = useScrollFade(scrollOffset, TITLE_FADE_RANGE);
 
@@ -140,12 +138,7 @@ export function CollectionTitleBar({
         </Text>
       </Animated.View>
       <View style={[styles.side, styles.actions, sideStyle]}>
-        {remoteCount > 0 && (
-          <FloatingButton
-            {...createListAction(core, collection.list, DOWNLOAD)}
-            scrollOffset={scrollOffset}
-          />
-        )}
+        {keepAction && <FloatingButton {...keepAction} scrollOffset={scrollOffset} />}
         {collection.favorite && (
           <FavoriteButton {...collection.favorite} scrollOffset={scrollOffset} />
         )}

@@ -13,6 +13,7 @@ export function createAlbumCollection({ library }: Core, album: AlbumDetail): Co
       itemCount: countListedTracks(album, isOnDeviceOnly),
       loadItems: (range) => library.listAlbumReferences(album.id, range, isOnDeviceOnly),
     },
+    keepable: { type: 'album', id: album.id },
     subtitle: album.albumArtist,
     backdropPath: album.artworkPath,
     renderArtwork: (size, borderRadius) => (

@@ -3,6 +3,7 @@ import type { TrackSummary } from '@linnet/core/library';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import Cloud from 'lucide-react-native/icons/cloud';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import Heart from 'lucide-react-native/icons/heart';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -24,6 +25,7 @@ function LocationMark({ track }: { track: TrackSummary }): ReactNode {
   if (track.localCopyPath !== null)
     return <Mark label="Downloaded" icon={CircleArrowDown} color="accentText" />;
   if (track.missing) return <Mark label="File missing" icon={TriangleAlert} />;
+  if (track.cachedCopyPath !== null) return <Mark label="On a server, cached" icon={CloudCheck} />;
   return track.sourceType === 'webdav' && <Mark label="On a server" icon={Cloud} />;
 }
 

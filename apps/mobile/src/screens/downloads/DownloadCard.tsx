@@ -6,7 +6,6 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Artwork } from '../../components/Artwork';
 import {
@@ -14,18 +13,16 @@ import {
   requestDownloadRestart,
 } from '../../components/downloads/downloadActions';
 import { useDownloadConditions } from '../../components/downloads/useDownloadConditions';
-import { Card } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { ProgressBar } from '../../components/ui/ProgressBar';
-import { RowPressable } from '../../components/ui/RowPressable';
 import { Text } from '../../components/ui/Text';
 import { formatBytes } from '../../messages/formatValues';
 import { getErrorMessage } from '../../messages/getErrorMessage';
 import { showErrorToast, showToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
-import { spacing } from '../../theme/tokens';
+import { CARD_ARTWORK_SIZE, DownloadCardFrame } from './DownloadCardFrame';
 
-const WAIT_LABELS: Record<WaitReason, string> = {
+export const WAIT_LABELS: Record<WaitReason, string> = {
   premium: 'Waiting for Premium',
   network: 'Waiting for a network',
   wifi: 'Waiting for Wi-Fi',
@@ -48,7 +45,7 @@ function ActiveStatus({ download }: DownloadProps): ReactNode {
   const queuedLabel = waitReason ? WAIT_LABELS[waitReason] : `Queued · ${formatBytes(bytesTotal)}`;
 
   return (
-    <View style={styles.progress}>
+    <>
       <Text variant="caption" color="textSecondary" isTabular>
         {progress ? `${formatBytes(bytesDone)} / ${formatBytes(bytesTotal)}` : queuedLabel}
       </Text>
@@ -58,7 +55,7 @@ function ActiveStatus({ download }: DownloadProps): ReactNode {
         maxValue={bytesTotal}
         height={3}
       />
-    </View>
+    </>
   );
 }
 
@@ -86,10 +83,15 @@ async function playSingleSongsFrom({ downloads, playback }: Core, trackId: strin
   playback.playListFrom(list, trackIds.indexOf(trackId));
 }
 
-export function DownloadCard({ download }: DownloadProps): ReactNode {
+/** The image of a CUE sheet is one download, named after its album. */
+function getDownloadTitle({ title, albumTitle, trackCount }: ListedDownload): string {
+  return trackCount > 1 ? albumTitle : title;
+}
+
+function Buttons({ download }: DownloadProps): ReactNode {
   const core = useCore();
   const { state, trackId } = download;
-  const title = download.trackCount > 1 ? download.albumTitle : download.title;
+  const title = getDownloadTitle(download);
   const scope = { trackIds: [trackId] };
 
   function cancelDownload(): void {
@@ -98,40 +100,18 @@ export function DownloadCard({ download }: DownloadProps): ReactNode {
       .then(() => showToast('Download cancelled'), showErrorToast);
   }
 
-  const content = (
-    <>
-      <Artwork artworkPath={download.artworkPath} name={download.albumTitle} size={48} />
-      <View style={styles.labels}>
-        <Text variant="bodyMedium" numberOfLines={1}>
-          {title}
-        </Text>
-        <Status download={download} />
-      </View>
-    </>
-  );
-
-  if (state === 'done') {
+  if (state === 'done')
     return (
-      <Card style={styles.card}>
-        <RowPressable
-          onPress={() => void playSingleSongsFrom(core, trackId).catch(showErrorToast)}
-          style={styles.content}
-        >
-          {content}
-        </RowPressable>
-        <IconButton
-          icon={Trash}
-          size={18}
-          color="textSecondary"
-          label={`Delete ${title}`}
-          onPress={() => requestDownloadDeletion(core, trackId)}
-        />
-      </Card>
+      <IconButton
+        icon={Trash}
+        size={18}
+        color="textSecondary"
+        label={`Delete ${title}`}
+        onPress={() => requestDownloadDeletion(core, trackId)}
+      />
     );
-  }
   return (
-    <Card style={styles.card}>
-      <View style={styles.content}>{content}</View>
+    <>
       {state === 'failed' && (
         <IconButton
           icon={RotateCw}
@@ -148,25 +128,21 @@ export function DownloadCard({ download }: DownloadProps): ReactNode {
         label={`Cancel ${title}`}
         onPress={cancelDownload}
       />
-    </Card>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginBottom: spacing.sm,
-    paddingRight: spacing.xs,
-  },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    paddingRight: spacing.xs,
-  },
-  labels: { flex: 1, gap: 2 },
-  progress: { gap: 6 },
-});
+export function DownloadCard({ download }: DownloadProps): ReactNode {
+  const core = useCore();
+  const { albumTitle, artworkPath, state, trackId } = download;
+  const playSong = (): void => void playSingleSongsFrom(core, trackId).catch(showErrorToast);
+  return (
+    <DownloadCardFrame
+      title={getDownloadTitle(download)}
+      artwork={<Artwork artworkPath={artworkPath} name={albumTitle} size={CARD_ARTWORK_SIZE} />}
+      status={<Status download={download} />}
+      buttons={<Buttons download={download} />}
+      onPress={state === 'done' ? playSong : undefined}
+    />
+  );
+}

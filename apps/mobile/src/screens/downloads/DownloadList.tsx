@@ -1,12 +1,15 @@
 import type { DownloadSection } from '@linnet/core/transfers';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
+import { SectionHeader } from '../../components/ui/SectionHeader';
 import { useContentBottomPadding } from '../../hooks/useContentBottomPadding';
 import { formatInteger } from '../../messages/formatValues';
 import { spacing } from '../../theme/tokens';
 import { DownloadCard } from './DownloadCard';
 import { DownloadSectionHeader } from './DownloadSectionHeader';
+import { KeepRuleCard } from './KeepRuleCard';
 import { StorageSummary } from './StorageSummary';
 import { useDownloadTotals, type DownloadsBySection } from './useDownloadSections';
 import { WaitNotices } from './WaitNotices';
@@ -21,44 +24,53 @@ interface Row {
   content: ReactNode;
 }
 
+/** A section without rows has no header. */
+function buildSection(key: string, header: ReactNode, rows: Row[]): Row[] {
+  if (rows.length === 0) return [];
+  return [{ key, content: <View style={styles.header}>{header}</View> }, ...rows];
+}
+
 export function DownloadList({ downloads, onLoadMore }: DownloadListProps): ReactNode {
   const paddingBottom = useContentBottomPadding();
   const { data: totals } = useDownloadTotals();
 
-  function buildSection(section: DownloadSection, totalCount = 0): Row[] {
-    const cards = downloads[section].map((download) => ({
+  function buildDownloadSection(section: DownloadSection, totalCount = 0): Row[] {
+    const rows: Row[] = downloads[section].map((download) => ({
       key: `${section}-${download.id}`,
       content: <DownloadCard download={download} />,
     }));
-    if (cards.length === 0) return [];
-    const header = (
-      <View style={styles.header}>
-        <DownloadSectionHeader section={section} />
-      </View>
-    );
-    const footer = totalCount > cards.length && (
-      <Button
-        label={`Show ${formatInteger(totalCount - cards.length)} more`}
-        variant="text"
-        size="small"
-        onPress={() => onLoadMore(section)}
-      />
-    );
-    return [
-      { key: `${section}-header`, content: header },
-      ...cards,
-      { key: `${section}-footer`, content: footer },
-    ];
+    if (rows.length > 0 && totalCount > rows.length) {
+      const label = `${formatInteger(totalCount - rows.length)} more`;
+      rows.push({
+        key: `${section}-more`,
+        content: (
+          <Button
+            label={label}
+            variant="text"
+            size="small"
+            icon={ChevronDown}
+            onPress={() => onLoadMore(section)}
+          />
+        ),
+      });
+    }
+    return buildSection(section, <DownloadSectionHeader section={section} />, rows);
   }
+
+  const ruleRows = downloads.rules.map((rule) => ({
+    key: `rule-${rule.id}`,
+    content: <KeepRuleCard rule={rule} />,
+  }));
 
   return (
     <FlatList
       data={[
         { key: 'storage', content: <StorageSummary /> },
         { key: 'notices', content: <WaitNotices downloads={downloads.active} /> },
-        ...buildSection('active', totals?.activeCount),
-        ...buildSection('failed', totals?.failedCount),
-        ...buildSection('single'),
+        ...buildDownloadSection('active', totals?.activeCount),
+        ...buildDownloadSection('failed', totals?.failedCount),
+        ...buildSection('rules', <SectionHeader title="Kept on this phone" />, ruleRows),
+        ...buildDownloadSection('single'),
       ]}
       renderItem={({ item }) => <>{item.content}</>}
       onEndReached={() => onLoadMore('single')}

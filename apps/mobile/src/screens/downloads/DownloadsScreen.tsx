@@ -19,7 +19,7 @@ function NoDownloadsState(): ReactNode {
         isInline
         icon={Download}
         title="No downloads yet"
-        message="Download songs from your server to play them without a connection."
+        message="Keep albums, playlists or songs from your server on this phone to play them offline."
       >
         <Button label="Open servers" onPress={() => navigation.navigate('Servers')} />
       </EmptyState>

@@ -1,4 +1,5 @@
 import Pause from 'lucide-react-native/icons/pause';
+import Plane from 'lucide-react-native/icons/plane';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { formatBytes } from '../../messages/formatValues';
+import { openScreen } from '../../navigation/openScreen';
 import { showErrorToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import { useSettings } from '../../stores/useSettings';
@@ -16,7 +18,7 @@ import { usePalette } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 import { useDownloadTotals } from './useDownloadSections';
 
-function PauseButton(): ReactNode {
+export function PauseButton(): ReactNode {
   const { settings } = useCore();
   const isPaused = useSettings((state) => state.areDownloadsPaused);
   const activeCount = useDownloadTotals().data?.activeCount ?? 0;
@@ -63,6 +65,13 @@ export function StorageSummary(): ReactNode {
       </View>
       <View style={styles.buttons}>
         <PauseButton />
+        <Button
+          label="Fill for a trip"
+          size="small"
+          icon={Plane}
+          style={styles.button}
+          onPress={() => openScreen('TripPlan')}
+        />
       </View>
     </Card>
   );

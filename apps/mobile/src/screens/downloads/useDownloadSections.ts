@@ -1,4 +1,9 @@
-import type { DownloadSection, DownloadTotals, ListedDownload } from '@linnet/core/transfers';
+import type {
+  DownloadSection,
+  DownloadTotals,
+  ListedDownload,
+  ListedKeepRule,
+} from '@linnet/core/transfers';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { PAGE_SIZE } from '../../stores/paging';
@@ -8,7 +13,9 @@ import { useCoreQuery } from '../../stores/useCoreQuery';
 /** A long queue would otherwise push the other sections out of reach. */
 const PREVIEW_COUNT = 3;
 
-export type DownloadsBySection = Record<DownloadSection, ListedDownload[]>;
+export type DownloadsBySection = Record<DownloadSection, ListedDownload[]> & {
+  rules: ListedKeepRule[];
+};
 
 interface DownloadSections {
   query: UseQueryResult<DownloadsBySection>;
@@ -22,7 +29,7 @@ export function useDownloadTotals(): UseQueryResult<DownloadTotals> {
 
 /** Loads the start of each section. */
 export function useDownloadSections(): DownloadSections {
-  const { downloads } = useCore();
+  const { downloads, keepRules } = useCore();
   const [limits, setLimits] = useState({
     active: PREVIEW_COUNT,
     failed: PREVIEW_COUNT,
@@ -34,12 +41,13 @@ export function useDownloadSections(): DownloadSections {
     key: ['downloads', limits],
     topics: ['downloads'],
     async load() {
-      const [active, failed, single] = await Promise.all([
+      const [active, failed, single, rules] = await Promise.all([
         loadSection('active'),
         loadSection('failed'),
         loadSection('single'),
+        keepRules.listRules(),
       ]);
-      return { active, failed, single };
+      return { active, failed, single, rules };
     },
   });
 

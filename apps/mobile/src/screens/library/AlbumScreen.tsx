@@ -49,11 +49,7 @@ function AlbumContent({
   );
   return (
     <CoverTheme artworkPath={album.artworkPath}>
-      <CollectionTitleBar
-        collection={collection}
-        remoteCount={album.remoteCount}
-        scrollOffset={scrollOffset}
-      />
+      <CollectionTitleBar collection={collection} scrollOffset={scrollOffset} />
       <PagedList
         rows={rows}
         header={header}

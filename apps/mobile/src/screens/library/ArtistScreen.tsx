@@ -91,7 +91,6 @@ function ArtistContent({
     <CoverTheme artworkPath={artist.artworkPath}>
       <CollectionTitleBar
         collection={collection}
-        remoteCount={artist.remoteCount}
         scrollOffset={scrollOffset}
         fadeOffset={fadeOffset}
       />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ArtistArtwork } from '../../components/collections/ArtistArtwork';
+import { DownloadMark } from '../../components/downloads/DownloadMark';
 import { PagedList } from '../../components/lists/PagedList';
 import { ListRow } from '../../components/ui/ListRow';
 import { openScreen } from '../../navigation/openScreen';
@@ -28,6 +29,7 @@ export function ArtistsScreen(): ReactNode {
               title={artist.name}
               subtitle={formatArtistCounts(artist)}
               leading={<ArtistArtwork artist={artist} size={sizes.rowArtwork} />}
+              trailing={<DownloadMark collection={{ type: 'artist', id: artist.artistKey }} />}
               onPress={() => openScreen('Artist', { artistKey: artist.artistKey })}
             />
           )}

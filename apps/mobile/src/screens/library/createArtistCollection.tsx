@@ -14,6 +14,7 @@ export function createArtistCollection({ library }: Core, artist: ArtistDetail):
       itemCount: countListedTracks(artist, isOnDeviceOnly),
       loadItems: (range) => library.listArtistReferences(artist.artistKey, range, isOnDeviceOnly),
     },
+    keepable: { type: 'artist', id: artist.artistKey },
     subtitle: formatArtistCounts(artist),
     backdropPath: artist.artworkPath,
     renderArtwork: (size) => <ArtistArtwork artist={artist} size={size} />,

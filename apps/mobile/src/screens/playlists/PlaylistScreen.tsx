@@ -67,7 +67,7 @@ function PlaylistContent(contents: PlaylistContents): ReactNode {
   const insets = useSafeAreaInsets();
   const bottomPadding = useContentBottomPadding();
   const collection = createPlaylistCollection(useCore(), playlist, () => navigation.goBack());
-  const { durationMs = 0, remoteCount = 0 } = usePlaylistTotals(playlist) ?? {};
+  const { durationMs = 0 } = usePlaylistTotals(playlist) ?? {};
   const moveEntry = useMovePlaylistEntry(contents);
   const getItemIndex = useItemIndexLookup(contents);
   const scrollOffset = useSharedValue(0);
@@ -101,11 +101,7 @@ function PlaylistContent(contents: PlaylistContents): ReactNode {
   );
   return (
     <>
-      <CollectionTitleBar
-        collection={collection}
-        remoteCount={remoteCount}
-        scrollOffset={scrollOffset}
-      />
+      <CollectionTitleBar collection={collection} scrollOffset={scrollOffset} />
       <ReorderList
         rows={entryIds}
         getKey={String}

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { openCollectionMenu } from '../../components/collections/CollectionMenu';
+import { DownloadMark } from '../../components/downloads/DownloadMark';
 import { CoverCell } from '../../components/lists/CoverCell';
 import { PagedGrid, SkeletonGrid } from '../../components/lists/PagedGrid';
 import { useGridLayout } from '../../components/lists/useGridLayout';
@@ -49,6 +50,7 @@ function PlaylistCell({ playlist }: { playlist: PlaylistSummary }): ReactNode {
       cover={collection.renderArtwork(coverSize, radius.lg)}
       width={coverSize}
       title={playlist.name}
+      marks={<DownloadMark collection={collection.keepable} isOnCover />}
       subtitle={collection.subtitle}
       onPress={() => openScreen('Playlist', { playlistId: playlist.id })}
       onLongPress={() => openCollectionMenu(core, collection)}

@@ -37,6 +37,7 @@ export function createPlaylistCollection(
       loadItems: (range) => playlists.listReferences(playlist.id, range),
     },
     subtitle: formatItemCounts(playlist),
+    keepable: { type: 'playlist', id: playlist.id },
     backdropPath: playlist.artworkPaths[0] ?? null,
     renderArtwork: (size, borderRadius) => (
       <PlaylistArtwork playlist={playlist} size={size} borderRadius={borderRadius} />

@@ -9,6 +9,9 @@ import type { SqlDatabase, SqlStatement } from '../../platform';
 import { buildKeptTrackQuery } from '../../playlists';
 import type { KeepableCollection } from './KeepRule';
 
+const FAVORITE_TRACK_IDS = `SELECT id FROM tracks WHERE isFavorite = 1 UNION ALL
+  SELECT tracks.id FROM albums CROSS JOIN tracks ON albumId = albums.id WHERE albums.isFavorite = 1`;
+
 function restrictToLibrary({ sql, parameters }: SqlCondition): SqlCondition {
   return { sql: `${sql} AND +tracks.isInLibrary = 1`, parameters };
 }
@@ -47,7 +50,7 @@ async function buildTrackCondition(
     case 'playlist':
       return matchTrackIds(await buildKeptTrackQuery(database, collection.id));
     case 'favorites':
-      return { sql: 'isFavorite = 1', parameters: [] };
+      return matchTrackIds({ sql: FAVORITE_TRACK_IDS });
     case 'trip':
       return restrictToLibrary({
         sql: 'albumId IN (SELECT albumId FROM tripAlbums)',

@@ -1,0 +1,14 @@
+import type { CollectionStatus, KeepableCollection } from '@linnet/core/transfers';
+import { useCore } from '../../stores/useCore';
+import { useCoreQuery } from '../../stores/useCoreQuery';
+
+/** Returns undefined while loading, and for a collection that is not kept and has no server song. */
+export function useCollectionStatus(collection: KeepableCollection): CollectionStatus | undefined {
+  const { keepRules } = useCore();
+  const { data: status } = useCoreQuery({
+    key: ['collectionStatus', collection],
+    topics: ['downloads', 'playlists'],
+    load: () => keepRules.getStatus(collection),
+  });
+  return status && (status.isKept || status.trackCount > 0) ? status : undefined;
+}
