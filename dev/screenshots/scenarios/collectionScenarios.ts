@@ -66,11 +66,24 @@ export async function captureAlbum({ openPhone, captureScreen }: ScenarioTools):
   await captureScreen(phone, 'album-menu');
 }
 
+export async function captureMovement({ openPhone, captureScreen }: ScenarioTools): Promise<void> {
+  const phone = await openPhone({ hasDemoMusic: true });
+  await phone.page.getByRole('searchbox').fill('symphony');
+  await tapRow(phone.page, 'II.');
+  await openNowPlaying(phone.page);
+  await captureScreen(phone, 'now-playing-movement');
+}
+
 export async function captureWorks({ openPhone, captureScreen }: ScenarioTools): Promise<void> {
   const phone = await openPhone({ isPremium: true, initialTab: 'Home' });
   const { page } = phone;
   await seedTracks(page, CLASSICAL_TRACKS);
-  await updateLibrary(page, ["UPDATE tracks SET sourceType = 'webdav' WHERE discNo = 2"]);
+  await updateLibrary(page, [
+    "UPDATE tracks SET sourceType = 'webdav' WHERE discNo = 2",
+    'UPDATE albums SET artworkPath = NULL',
+  ]);
+  await openTab(page, 'Songs');
+  await captureScreen(phone, 'songs-movements');
   await openAlbum(page, 'Overtures');
   await captureScreen(phone, 'album-long-names');
   await scrollContent(page, 250);

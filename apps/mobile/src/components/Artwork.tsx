@@ -2,7 +2,7 @@ import { getThumbnailPath } from '@linnet/core/scanner';
 import type { LucideIcon } from 'lucide-react-native';
 import Music from 'lucide-react-native/icons/music';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNativeUi } from '../hooks/useNativeUi';
 import { useCore } from '../stores/useCore';
 import { getPlaceholderGradient } from '../theme/placeholderGradients';
@@ -60,11 +60,16 @@ export function Artwork({
           />
         </LinearGradient>
       )}
+      {borderRadius > 0 && (
+        <View style={[StyleSheet.absoluteFill, styles.edge, { borderRadius }]} />
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
   frame: { overflow: 'hidden', backgroundColor: palette.placeholder },
+  // Keeps a white or black cover distinct from the page.
+  edge: { borderWidth: StyleSheet.hairlineWidth, borderColor: palette.pressed },
   placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 }));

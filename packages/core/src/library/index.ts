@@ -1,5 +1,6 @@
 export { UNKNOWN_ALBUM, VARIOUS_ARTISTS, type Album, type AlbumDetail } from './albums/Album';
 export { ALBUM_COLUMNS, defineAlbumList, defineAlbumTrackList } from './albums/albumRepository';
+export { splitNumberedMovement } from './albums/works';
 export type { ArtistDetail, ArtistProfile, ArtistSummary } from './artists/Artist';
 export { selectArtistDetail } from './artists/artistDetailRepository';
 export { buildArtistTrackSelect, defineArtistList } from './artists/artistRepository';

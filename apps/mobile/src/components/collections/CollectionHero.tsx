@@ -10,11 +10,12 @@ import { Text } from '../ui/Text';
 import type { Collection } from './Collection';
 import { CollectionButtons } from './CollectionButtons';
 import { HeroBackdrop } from './HeroBackdrop';
+import { HeroDetails } from './HeroDetails';
 
 const MAX_COVER_SIZE = 148;
 const COVER_TO_SCREEN_RATIO = 0.38;
-/** Becomes a no-break space, so that "6 min" stays on one line. */
-const SPACE_AFTER_NUMBER = /(\d) /g;
+/** A longer title is set in a smaller size. */
+const MAX_LARGE_TITLE_LENGTH = 32;
 
 function useCoverSize(): number {
   return Math.min(MAX_COVER_SIZE, Math.round(useSafeAreaFrame().width * COVER_TO_SCREEN_RATIO));
@@ -47,7 +48,11 @@ export function CollectionHero({
           {renderArtwork(coverSize, coverRadius)}
         </View>
         <View style={styles.labels}>
-          <Text role="heading" variant="hero" numberOfLines={4}>
+          <Text
+            role="heading"
+            variant={list.title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'hero'}
+            numberOfLines={4}
+          >
             {list.title}
           </Text>
           {link && (
@@ -63,7 +68,7 @@ export function CollectionHero({
               <Icon icon={ChevronRight} size={16} color="heroLink" />
             </ScalePressable>
           )}
-          <Text variant="caption">{details.replace(SPACE_AFTER_NUMBER, '$1\u00a0')}</Text>
+          <HeroDetails details={details} />
         </View>
       </View>
       <CollectionButtons list={list} />
@@ -98,8 +103,7 @@ const useStyles = createThemedStyles((palette) => ({
     padding: spacing.page,
     paddingTop: spacing.sm,
   },
-  // The ring separates a black cover from a dark backdrop.
-  cover: { boxShadow: `${shadows.cover}, 0 0 0 1px ${palette.pressed}` },
+  cover: { boxShadow: shadows.cover },
   labels: { flex: 1, gap: spacing.xs },
   // The negative margin keeps the lines close while the touch target stays 44 high.
   link: {

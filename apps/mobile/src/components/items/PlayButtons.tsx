@@ -30,6 +30,7 @@ export function PlayButtons({ list, caption, children }: PlayButtonsProps): Reac
     <View style={styles.row}>
       <Button
         {...pillProps}
+        style={!isCompact && styles.playPill}
         label="Play"
         icon={Play}
         isIconFilled
@@ -74,5 +75,6 @@ const styles = StyleSheet.create({
   },
   group: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   widePill: { flexGrow: 1 },
+  playPill: { flexGrow: 4 },
   caption: { flex: 1, minWidth: sizes.touchTarget, textAlign: 'right' },
 });

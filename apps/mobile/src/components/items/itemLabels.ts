@@ -4,6 +4,8 @@ import type { TrackSummary } from '@linnet/core/library';
 import { getDisplayHost } from '@linnet/core/text';
 import { formatCount } from '../../messages/formatValues';
 
+export const DETAIL_SEPARATOR = ' · ';
+
 export function getItemTitle(item: LibraryItem): string {
   return item.itemType === 'track' ? item.track.title : item.station.name;
 }
@@ -20,7 +22,7 @@ export function formatTrackNumber({ trackSide, trackNo }: TrackSummary): string 
 
 /** Joins the parts that are present: "2024 · 8 songs". */
 export function joinDetails(parts: (string | number | null | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(DETAIL_SEPARATOR);
 }
 
 /** Returns "8 songs", "1 station" or "8 songs · 1 station". */

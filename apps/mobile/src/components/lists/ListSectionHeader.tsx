@@ -18,37 +18,37 @@ export interface ListSection {
 }
 
 export function getSectionHeight({ title, headline }: ListSection): number {
-  return (title ? TITLE_HEIGHT : 0) + (headline ? HEADLINE_HEIGHT : 0) || spacing.lg;
+  if (headline === undefined) return title === undefined ? spacing.lg : TITLE_HEIGHT;
+  return HEADLINE_HEIGHT + (title === undefined ? 0 : spacing.xl);
 }
 
 export function ListSectionHeader({ section }: { section: ListSection }): ReactNode {
   return (
     <View style={[styles.header, { height: getSectionHeight(section) }]}>
       {section.title !== undefined && (
-        <View style={styles.title}>
-          <Text role="heading" variant="secondaryStrong" color="textSecondary">
-            {section.title}
-          </Text>
-        </View>
+        <Text role="heading" variant="secondaryStrong" color="textSecondary">
+          {section.title}
+        </Text>
       )}
       {section.headline !== undefined && (
-        <View style={styles.headline}>
-          <Text
-            role="heading"
-            variant="subheading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
-          >
-            {section.headline}
-          </Text>
-        </View>
+        <Text
+          role="heading"
+          variant="subheading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
+        >
+          {section.headline}
+        </Text>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.page },
-  title: { height: TITLE_HEIGHT, justifyContent: 'flex-end', paddingBottom: spacing.sm },
-  headline: { height: HEADLINE_HEIGHT, justifyContent: 'flex-end', paddingBottom: spacing.xs },
+  header: {
+    justifyContent: 'flex-end',
+    gap: 2,
+    paddingHorizontal: spacing.page,
+    paddingBottom: spacing.xs,
+  },
 });

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, View, type GestureResponderEvent, type PressableProps } from 'react-native';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { DISABLED_OPACITY, sizes, spacing } from '../../theme/tokens';
+import { RowTitle } from './RowTitle';
 import { Text } from './Text';
 
 interface ListRowProps extends Omit<
@@ -52,13 +53,11 @@ export function ListRow({
       >
         {isDimmed ? <View style={styles.dimmed}>{leading}</View> : leading}
         <View style={styles.labels}>
-          <Text
+          <RowTitle
+            title={title}
             variant="bodyMedium"
             color={isDimmed ? 'textTertiary' : titleColor}
-            numberOfLines={1}
-          >
-            {title}
-          </Text>
+          />
           {subtitle !== undefined && (
             <Text
               variant="secondary"

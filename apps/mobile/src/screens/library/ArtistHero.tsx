@@ -10,23 +10,20 @@ import { Text } from '../../components/ui/Text';
 import { useNativeUi } from '../../hooks/useNativeUi';
 import { useIsScrolledPast } from '../../hooks/useScrollOffset';
 import { PICTURE_SCRIM } from '../../theme/palettes';
+import { getPlaceholderGradient } from '../../theme/placeholderGradients';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, sizes, spacing } from '../../theme/tokens';
 
+/** A longer name is set in a smaller size. */
+const MAX_LARGE_NAME_LENGTH = 32;
 const PICTURE_TO_SCREEN_RATIO = 0.42;
 /** The rounded top edge of the page covers this much of the picture. */
 const PAGE_OVERLAP = radius.xl;
-const FADE_HEIGHT = 96;
-/** Eases from clear to `PICTURE_SCRIM`, so that neither end of the fade shows as an edge. */
-const FADE_COLORS = [
-  '#00000000',
-  '#00000012',
-  '#0000003d',
-  '#0000006e',
-  '#0000008c',
-  PICTURE_SCRIM,
-];
-const STATUS_BAR_SCRIM_COLORS = ['#00000080', '#00000033', '#00000000'];
+/** Eases from clear to `PICTURE_SCRIM`, so that the start of the fade does not show as an edge. */
+const FADE_COLORS = ['#00000000', '#0000000f', '#00000033', '#00000066', PICTURE_SCRIM];
+const FADE_TO_PICTURE_RATIO = 0.34;
+const LABEL_SCRIM_COLORS = [PICTURE_SCRIM, '#000000c7', '#000000d9'];
+const STATUS_BAR_SCRIM_COLORS = ['#00000073', '#00000045', '#00000017', '#00000000'];
 
 /** Returns the picture's height, and the scroll offset at which the title bar starts to cover it. */
 export function useArtistHeroLayout(): { height: number; fadeOffset: number } {
@@ -60,23 +57,33 @@ export function ArtistHero({ artist, details, scrollOffset }: ArtistHeroProps): 
     <View style={[styles.hero, { height }]}>
       {isFocused && !isUnderTitleBar && <StatusBar barStyle="light-content" />}
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.picture, stretchStyle]}>
-        <Artwork
-          artworkPath={artist.artworkPath}
-          name={artist.name}
-          size={width}
-          borderRadius={0}
-          placeholderIcon={UserRound}
-        />
+        {artist.artworkPath === null ? (
+          <LinearGradient
+            colors={[...getPlaceholderGradient(artist.name)]}
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <Artwork
+            artworkPath={artist.artworkPath}
+            name={artist.name}
+            size={width}
+            borderRadius={0}
+            placeholderIcon={UserRound}
+          />
+        )}
         <LinearGradient
           colors={STATUS_BAR_SCRIM_COLORS}
           style={[styles.statusBarScrim, { height: barHeight }]}
         />
       </Animated.View>
-      <LinearGradient colors={FADE_COLORS} style={styles.fade} />
-      <View style={styles.labels}>
+      <LinearGradient
+        colors={FADE_COLORS}
+        style={{ height: Math.round(height * FADE_TO_PICTURE_RATIO) }}
+      />
+      <LinearGradient colors={LABEL_SCRIM_COLORS} style={styles.labels}>
         <Text
           role="heading"
-          variant="largeTitle"
+          variant={artist.name.length > MAX_LARGE_NAME_LENGTH ? 'hero' : 'largeTitle'}
           color="buttonText"
           numberOfLines={2}
           maxFontSizeMultiplier={1.2}
@@ -86,7 +93,7 @@ export function ArtistHero({ artist, details, scrollOffset }: ArtistHeroProps): 
         <Text variant="secondaryMedium" color="buttonText">
           {details}
         </Text>
-      </View>
+      </LinearGradient>
       <View style={styles.pageEdge} />
     </View>
   );
@@ -96,12 +103,10 @@ const useStyles = createThemedStyles((palette) => ({
   hero: { justifyContent: 'flex-end' },
   picture: { justifyContent: 'center', overflow: 'hidden', transformOrigin: 'center bottom' },
   statusBarScrim: { position: 'absolute', top: 0, right: 0, left: 0 },
-  fade: { height: FADE_HEIGHT },
   labels: {
     gap: 2,
     paddingHorizontal: spacing.page,
     paddingBottom: PAGE_OVERLAP + spacing.lg,
-    backgroundColor: PICTURE_SCRIM,
   },
   // It reaches one point past the picture, whose edge would otherwise show as a line.
   pageEdge: {

@@ -8,6 +8,7 @@ import { ItemArtwork } from '../../components/items/ItemArtwork';
 import { getItemSubtitle, getItemTitle } from '../../components/items/itemLabels';
 import { IconButton } from '../../components/ui/IconButton';
 import { ProgressBar } from '../../components/ui/ProgressBar';
+import { RowTitle } from '../../components/ui/RowTitle';
 import { ScalePressable } from '../../components/ui/ScalePressable';
 import { Text } from '../../components/ui/Text';
 import { SWIPE_DISTANCE, useSideSwipe } from '../../components/ui/useSideSwipe';
@@ -83,9 +84,7 @@ export function MiniPlayer(): ReactNode {
           <Animated.View style={[styles.summary, slideStyle]}>
             <ItemArtwork item={item} size={sizes.miniPlayerArtwork} borderRadius={radius.md} />
             <View style={styles.labels}>
-              <Text variant="bodyStrong" numberOfLines={1}>
-                {getItemTitle(item)}
-              </Text>
+              <RowTitle title={getItemTitle(item)} variant="bodyStrong" />
               <Subtitle item={item} />
             </View>
           </Animated.View>

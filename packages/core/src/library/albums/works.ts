@@ -22,14 +22,23 @@ export interface Work {
   movementTitles: string[];
 }
 
-function splitTitle(title: string): WorkTitles | null {
-  const colon = COLON_BEFORE_MOVEMENT_NUMBER.exec(title) ?? COLON.exec(title);
+function splitAtColon(title: string, colonPattern: RegExp): WorkTitles | null {
+  const colon = colonPattern.exec(title);
   if (!colon) return null;
   const titles = {
     title: title.slice(0, colon.index).trim(),
     movementTitle: title.slice(colon.index + 1).trim(),
   };
   return titles.title && titles.movementTitle ? titles : null;
+}
+
+/** Splits a title such as "Suite: II. Gigue", and returns null for any other. */
+export function splitNumberedMovement(title: string): WorkTitles | null {
+  return splitAtColon(title, COLON_BEFORE_MOVEMENT_NUMBER);
+}
+
+function splitTitle(title: string): WorkTitles | null {
+  return splitNumberedMovement(title) ?? splitAtColon(title, COLON);
 }
 
 function getMovementTitle(title: string, work: string, movement: string | null): string {

@@ -1,4 +1,5 @@
 import { isFavoriteItem, type LibraryItem } from '@linnet/core/items';
+import { splitNumberedMovement } from '@linnet/core/library';
 import Heart from 'lucide-react-native/icons/heart';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
@@ -58,11 +59,18 @@ function FavoriteButton({ item }: ItemProps): ReactNode {
 }
 
 export function ItemDetails({ item }: ItemProps): ReactNode {
+  const title = getItemTitle(item);
+  const work = splitNumberedMovement(title);
   return (
     <View style={styles.row}>
       <View style={styles.labels}>
+        {work && (
+          <Text variant="secondaryMedium" color="textSecondary" numberOfLines={1}>
+            {work.title}
+          </Text>
+        )}
         <Text role="heading" variant="hero" numberOfLines={2}>
-          {getItemTitle(item)}
+          {work?.movementTitle ?? title}
         </Text>
         <Subtitle item={item} />
       </View>

@@ -1,0 +1,109 @@
+import { createCore } from '@linnet/core';
+import { EMPTY_TAGS } from '@linnet/core/tags';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { seedLibrary } from '../../../../../bench/largeLibrary/seedLibrary';
+import { advanceTime } from '../../../../../test/harness/testPlayback';
+import {
+  createAppServices,
+  pressButton,
+  renderApp,
+  runAndSettle,
+} from '../../../../../test/ui/renderApp';
+import { createCoverPalettes } from '../../theme/coverColors';
+import { PALETTES } from '../../theme/palettes';
+import { durationsMs } from '../../theme/tokens';
+
+const TIDE = { ...EMPTY_TAGS, albumTitle: 'Tide', albumArtist: 'Ana', artist: 'Ana' };
+const TRACKS = [
+  { ...TIDE, title: 'Suite: I. Ebb', trackNo: 1 },
+  { ...TIDE, title: 'Suite: II. Flow', trackNo: 2 },
+  { ...TIDE, title: 'Duet', artist: 'Ana; Bo', trackNo: 3 },
+];
+
+function pressByRole(role: string, name: string) {
+  return runAndSettle(() => fireEvent.press(screen.getByRole(role, { name })));
+}
+
+async function renderTab(name: string, getColor = async (): Promise<string | null> => null) {
+  const services = await createAppServices();
+  const core = await createCore(services);
+  await seedLibrary(await services.openDatabase(), TRACKS);
+  renderApp({ ...core, covers: { getColor } });
+  await screen.findByRole('tab', { name });
+  await pressByRole('tab', name);
+}
+
+describe('an album', () => {
+  it('lists a movement under the heading of its work', async () => {
+    await renderTab('Albums');
+
+    await pressButton(/^Tide/);
+
+    expect(screen.getByRole('heading', { name: 'Suite' })).toBeOnTheScreen();
+    expect(screen.getByText('II. Flow')).toBeOnTheScreen();
+  });
+
+  it('takes its accent from the cover', async () => {
+    await renderTab('Albums', async () => '#ff0000');
+
+    await pressButton(/^Tide/);
+
+    const { accentText } = createCoverPalettes('#ff0000').light;
+    await waitFor(() => expect(screen.getByText('Shuffle')).toHaveStyle({ color: accentText }));
+  });
+
+  it('is green when its cover cannot be read', async () => {
+    await renderTab('Albums', () => Promise.reject(new Error('unreadable')));
+
+    await pressButton(/^Tide/);
+
+    const { accentText } = PALETTES.light;
+    await waitFor(() => expect(screen.getByText('Shuffle')).toHaveStyle({ color: accentText }));
+  });
+
+  it('is listed under Favorites after a tap on its heart', async () => {
+    await renderTab('Albums');
+    await pressButton(/^Tide/);
+
+    await pressButton('Add to Favorites');
+    await pressButton('Back');
+    await pressButton('Favorites');
+
+    expect(screen.queryByText('No favorites yet')).toBeNull();
+    expect(screen.getByRole('button', { name: /^Tide/ })).toBeOnTheScreen();
+  });
+});
+
+it('hides a guest artist with Album artists only', async () => {
+  await renderTab('Artists');
+  await pressButton('Sort and filter');
+
+  await pressByRole('switch', 'Album artists only');
+  await pressButton('Done');
+
+  expect(screen.getByText('1 artist')).toBeOnTheScreen();
+});
+
+describe('a song', () => {
+  it('leads to its second artist', async () => {
+    await renderTab('Songs');
+    await pressButton('Options for Duet');
+
+    await pressButton('Go to artist');
+    await advanceTime(durationsMs.open);
+    await pressButton('Bo');
+
+    expect(screen.getByRole('heading', { name: 'Bo' })).toBeOnTheScreen();
+  });
+
+  it('is added to the queue by a screen reader action', async () => {
+    await renderTab('Songs');
+    const row = screen.getByRole('button', { name: /^Duet/ });
+
+    await runAndSettle(() =>
+      fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'addToQueue' } }),
+    );
+
+    expect(screen.getByText('1 song added to the queue')).toBeOnTheScreen();
+  });
+});
