@@ -33,7 +33,8 @@ describe('a sideways swipe', () => {
     [-120, 'Salt and Cedar'],
     [120, 'Low Tide'],
   ])('of %i on the mini player skips to %s', async (deltaX, title) => {
-    const { miniPlayer } = await openPausedAlbum();
+    const { page, miniPlayer } = await openPausedAlbum();
+    await page.evaluate(async () => (await window.linnet.loadCore()).playback.seekTo(10_000));
 
     await dragByTouch(miniPlayer, { deltaX });
 
@@ -56,6 +57,16 @@ it('opens Now Playing with the cover at its size in the mini player', async () =
   const [firstWidth] = await recordCoverWidths(page);
 
   expect(firstWidth).toBeCloseTo(40);
+});
+
+it('does not grow the cover with reduced motion', async () => {
+  const { page } = await openPausedAlbum({
+    preparePage: (newPage) => newPage.emulateMedia({ reducedMotion: 'reduce' }),
+  });
+
+  const widths = await recordCoverWidths(page);
+
+  expect(widths.filter((width) => width > 41)).toEqual([]);
 });
 
 it('shows a toast just above the mini player', async () => {

@@ -51,7 +51,7 @@ export function createCoverPalettes(coverColor: string): Palettes {
       heroLink: brightAccent,
       playerSurface: getTone(11, 9),
       playerOutline: getTone(21, 10),
-      surface: getTone(8, 6),
+      surface: getTone(8, 4),
       controlBackground: getTone(12, 6),
       outline: getTone(20, 8),
       placeholder: getTone(20, 8),

@@ -21,4 +21,5 @@ export {
 } from './sqlBuilders';
 export { countRows, queryByValues, queryInChunks } from './sqlQueries';
 export { IS_LIBRARY_TRACK_ON_DEVICE } from './version2/homeTables';
+export { buildTrackOrderIndex } from './version2/libraryIndexes';
 export { createWriteQueue, type Database } from './writeQueue';

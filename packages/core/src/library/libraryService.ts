@@ -30,6 +30,7 @@ import {
   countTracks,
   defineTrackList,
   hasRemoteTracks,
+  prepareTrackList,
   selectListTrackReferences,
   selectListTracks,
 } from './tracks/trackListRepository';
@@ -96,9 +97,10 @@ const TAB_LISTS = {
 export function createLibraryService({ database }: CoreContext): LibraryService {
   return {
     countTracks: (query) => countTracks(database, query),
-    listTracks: (query, range) => selectListTracks(database, defineTrackList(query), range),
-    listTrackReferences: (query, range) =>
-      selectListTrackReferences(database, defineTrackList(query), range),
+    listTracks: async (query, range) =>
+      selectListTracks(database, await prepareTrackList(database, query), range),
+    listTrackReferences: async (query, range) =>
+      selectListTrackReferences(database, await prepareTrackList(database, query), range),
     hasRemoteTracks: () => hasRemoteTracks(database),
     findSortKeyIndex: (tab, query, sortKey) =>
       countListRowsBefore(database, TAB_LISTS[tab](query), sortKey),

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createSeededCore, FIRST_PAGE } from '../../../../test/harness/seededCore';
 import { DEFAULT_LIST_QUERY, type ListQuery } from './ListQuery';
+import { prepareTrackList } from './tracks/trackListRepository';
 
 const TIDE = { albumTitle: 'Tide', albumArtist: 'Ana', artist: 'Ana', year: 2011 };
 const WHARF = { albumTitle: 'Wharf', albumArtist: 'Bo', artist: 'Bo', year: 1984 };
@@ -101,6 +102,21 @@ describe('a reversed order', () => {
 
     expect(titles).toEqual(['Current', 'Dock', 'Breeze', 'Anchor']);
   });
+
+  it.each(['title', 'artist', 'year', 'dateAdded', 'playCount'])(
+    'by %s reads an index without sorting',
+    async (sortOrder) => {
+      const { database } = await createLibrary();
+      const query = { ...DEFAULT_LIST_QUERY, sortOrder, isReversed: true };
+      const { from, condition, orderTerms } = await prepareTrackList(database, query);
+
+      const plan = await database.query(
+        `EXPLAIN QUERY PLAN SELECT 1 FROM ${from} WHERE ${condition.sql} ORDER BY ${orderTerms.join()}`,
+      );
+
+      expect(plan).toMatchObject([{ detail: expect.stringContaining('COVERING INDEX') }]);
+    },
+  );
 
   it('lists the oldest album first', async () => {
     const { listAlbums } = await createLibrary();

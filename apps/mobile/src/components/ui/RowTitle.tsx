@@ -2,7 +2,7 @@ import { splitNumberedMovement } from '@linnet/core/library';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorToken } from '../../theme/palettes';
-import type { TextVariant } from '../../theme/tokens';
+import { spacing, type TextVariant } from '../../theme/tokens';
 import { Text } from './Text';
 
 /** A shorter name of a work leaves its movement visible in a row. */
@@ -26,7 +26,7 @@ export function RowTitle({ title, ...textProps }: RowTitleProps): ReactNode {
   return (
     <View style={styles.line}>
       <Text {...textProps} numberOfLines={1} style={styles.work}>
-        {`${work.title}:\u00a0`}
+        {work.title}:
       </Text>
       <Text {...textProps} numberOfLines={1} style={styles.movement}>
         {work.movementTitle}
@@ -36,7 +36,7 @@ export function RowTitle({ title, ...textProps }: RowTitleProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row' },
+  line: { flexDirection: 'row', gap: spacing.xs },
   work: { flexShrink: 1 },
   movement: { maxWidth: '50%', flexShrink: 0 },
 });

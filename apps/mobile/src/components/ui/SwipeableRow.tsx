@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 import { createThemedStyles } from '../../theme/ThemeContext';
@@ -36,18 +36,13 @@ interface SwipeableRowProps {
 
 /** Runs one action after a swipe to either side. */
 export function SwipeableRow({ icon, isEnabled, onSwipe, children }: SwipeableRowProps): ReactNode {
-  // Most rows are never swiped, so they do not mount the panels.
-  const [wasSwiped, setWasSwiped] = useState(false);
-  const { gesture, offsetX } = useSideSwipe({
-    isEnabled,
-    onSwipe,
-    onStart: () => setWasSwiped(true),
-  });
+  const styles = useStyles();
+  const { gesture, offsetX, isSwiping } = useSideSwipe({ isEnabled, onSwipe });
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <Animated.View style={slideStyle}>
-        {wasSwiped && <SwipeActions icon={icon} offsetX={offsetX} />}
+      <Animated.View style={[isSwiping && styles.swiping, slideStyle]}>
+        {isSwiping && <SwipeActions icon={icon} offsetX={offsetX} />}
         {children}
       </Animated.View>
     </GestureDetector>
@@ -55,6 +50,8 @@ export function SwipeableRow({ icon, isEnabled, onSwipe, children }: SwipeableRo
 }
 
 const useStyles = createThemedStyles((palette) => ({
+  // The end of a swipe must not count as a press.
+  swiping: { pointerEvents: 'box-only' },
   action: {
     position: 'absolute',
     top: 0,

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -14,15 +15,19 @@ const HIT_SLOP = { left: -spacing.page };
 
 interface SideSwipeOptions {
   isEnabled?: boolean;
-  onStart?: () => void;
   onSwipe: (isLeftward: boolean) => void;
 }
 
-/** Returns a horizontal gesture, and an offset that follows it and then returns to 0. */
-export function useSideSwipe({ isEnabled = true, onStart, onSwipe }: SideSwipeOptions): {
+interface SideSwipe {
   gesture: PanGesture;
+  /** Follows the gesture, and then returns to 0. */
   offsetX: SharedValue<number>;
-} {
+  /** True until `offsetX` has returned. */
+  isSwiping: boolean;
+}
+
+export function useSideSwipe({ isEnabled = true, onSwipe }: SideSwipeOptions): SideSwipe {
+  const [isSwiping, setIsSwiping] = useState(false);
   const { triggerHaptic } = useNativeUi();
   const offsetX = useSharedValue(0);
   const gesture = usePanGesture({
@@ -32,7 +37,7 @@ export function useSideSwipe({ isEnabled = true, onStart, onSwipe }: SideSwipeOp
     failOffsetY: [-FAILURE_DISTANCE, FAILURE_DISTANCE],
     onActivate: () => {
       'worklet';
-      if (onStart) scheduleOnRN(onStart);
+      scheduleOnRN(setIsSwiping, true);
     },
     onUpdate: ({ translationX }) => {
       'worklet';
@@ -44,8 +49,12 @@ export function useSideSwipe({ isEnabled = true, onStart, onSwipe }: SideSwipeOp
       'worklet';
       if (!canceled && Math.abs(translationX) >= SWIPE_DISTANCE)
         scheduleOnRN(onSwipe, translationX < 0);
-      offsetX.set(withTiming(0, { duration: durationsMs.open }));
+      offsetX.set(
+        withTiming(0, { duration: durationsMs.open }, (isFinished) => {
+          if (isFinished) scheduleOnRN(setIsSwiping, false);
+        }),
+      );
     },
   });
-  return { gesture, offsetX };
+  return { gesture, offsetX, isSwiping };
 }

@@ -2,8 +2,8 @@ import { createCore } from '@linnet/core';
 import { EMPTY_TAGS } from '@linnet/core/tags';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { seedLibrary } from '../../../../../bench/largeLibrary/seedLibrary';
-import { advanceTime } from '../../../../../test/harness/testPlayback';
 import {
+  advanceTime,
   createAppServices,
   pressButton,
   renderApp,

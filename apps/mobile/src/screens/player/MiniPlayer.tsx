@@ -54,8 +54,13 @@ export function MiniPlayer(): ReactNode {
   const item = usePlayback((state) => state.currentItem);
 
   function skipItem(isForward: boolean): void {
-    if (isForward) playback.skipToNext();
-    else playback.skipToPrevious();
+    if (isForward) {
+      playback.skipToNext();
+      return;
+    }
+    // Later in a track, Previous would only restart it.
+    playback.seekTo(0);
+    playback.skipToPrevious();
   }
 
   const swipeUpGesture = usePanGesture({
@@ -63,7 +68,7 @@ export function MiniPlayer(): ReactNode {
     runOnJS: true,
     onActivate: () => openNowPlaying(),
   });
-  const { gesture: skipGesture, offsetX } = useSideSwipe({ onSwipe: skipItem });
+  const { gesture: skipGesture, offsetX, isSwiping } = useSideSwipe({ onSwipe: skipItem });
   const gesture = useCompetingGestures(swipeUpGesture, skipGesture);
   const slideStyle = useAnimatedStyle(() => ({
     opacity: Math.max(0, 1 - Math.abs(offsetX.get()) / (2 * SWIPE_DISTANCE)),
@@ -78,7 +83,7 @@ export function MiniPlayer(): ReactNode {
           accessibilityHint="Opens Now Playing"
           accessibilityActions={SKIP_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) => skipItem(nativeEvent.actionName === 'next')}
-          onPress={openNowPlaying}
+          onPress={isSwiping ? undefined : openNowPlaying}
           style={styles.summaryFrame}
         >
           <Animated.View style={[styles.summary, slideStyle]}>

@@ -1,7 +1,6 @@
 import type { PreviewEntry } from '@linnet/core/radio';
-import Radio from 'lucide-react-native/icons/radio';
 import { memo, type ReactNode } from 'react';
-import { Artwork } from '../../components/Artwork';
+import { StationArtwork } from '../../components/items/StationArtwork';
 import { Badge } from '../../components/ui/Badge';
 import { CheckMark } from '../../components/ui/CheckMark';
 import { ListRow } from '../../components/ui/ListRow';
@@ -25,14 +24,7 @@ export const ImportPreviewRow = memo(function ImportPreviewRow({
       disabled={entry.isAlreadyAdded}
       title={entry.name}
       subtitle={entry.host}
-      leading={
-        <Artwork
-          artworkPath={null}
-          name={entry.name}
-          size={sizes.rowArtwork}
-          placeholderIcon={Radio}
-        />
-      }
+      leading={<StationArtwork name={entry.name} size={sizes.rowArtwork} />}
       trailing={
         entry.isAlreadyAdded ? <Badge label="Already added" /> : <CheckMark isChecked={isChecked} />
       }

@@ -2,10 +2,9 @@ import type { ErrorCode } from '@linnet/core/errors';
 import { MAX_STATION_NAME_LENGTH, type Station, type StationKind } from '@linnet/core/radio';
 import { getDisplayHost } from '@linnet/core/text';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Radio from 'lucide-react-native/icons/radio';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { Artwork } from '../../components/Artwork';
+import { StationArtwork } from '../../components/items/StationArtwork';
 import { Badge } from '../../components/ui/Badge';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -32,7 +31,7 @@ function StationSummary({ name, url, kind }: StationSummaryProps): ReactNode {
   const title = name.trim() || host || 'New station';
   return (
     <View style={styles.summary}>
-      <Artwork artworkPath={null} name={title} size={sizes.rowArtwork} placeholderIcon={Radio} />
+      <StationArtwork name={title} size={sizes.rowArtwork} />
       <View style={styles.labels}>
         <Text variant="title" numberOfLines={1}>
           {title}

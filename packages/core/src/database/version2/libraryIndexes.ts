@@ -33,3 +33,9 @@ export const LIBRARY_INDEXES = [
   'CREATE INDEX artistsInPlayOrder ON artists (playCount DESC, sortKey, artistKey, searchKey)',
   'CREATE INDEX artistsInNameOrder ON artists (sortKey, artistKey, searchKey)',
 ];
+
+/** Builds a track index like those above, for an order that few libraries need. */
+export function buildTrackOrderIndex(name: string, orderTerms: readonly string[]): string {
+  return `CREATE INDEX IF NOT EXISTS ${name}
+    ON tracks (isInLibrary, ${orderTerms.join(', ')}, searchKey, ${LOCATION})`;
+}

@@ -9,7 +9,7 @@ import type { PageRange, SqlDatabase } from '../../platform';
 import type { SortOrder } from '../../settings';
 import type { ListQuery } from '../ListQuery';
 import { buildListedTrackCondition, TRACK_TOTALS_COLUMNS } from '../tracks/trackListRepository';
-import type { Album, AlbumDetail, AlbumDisc } from './Album';
+import { UNKNOWN_ALBUM, type Album, type AlbumDetail, type AlbumDisc } from './Album';
 import { findWorks, type Work, type WorkTags } from './works';
 
 export const ALBUM_COLUMNS =
@@ -24,8 +24,6 @@ const ALBUM_ORDERS: Record<SortOrder, OrderedList['orderTerms']> = {
 };
 
 const DISC_NUMBER = 'COALESCE(discNo, 1)';
-/** More than a box set has. An Unknown Album can have 20,000 tracks. */
-const MAX_WORK_TRACK_COUNT = 1000;
 
 function buildAlbumTrackCondition(isOnDeviceOnly: boolean): string {
   return `albumId = ? AND ${buildListedTrackCondition(isOnDeviceOnly)}`;
@@ -88,8 +86,14 @@ function selectDiscs(
   );
 }
 
-async function selectWorks(database: SqlDatabase, list: OrderedList): Promise<Work[]> {
-  const range = { offset: 0, limit: MAX_WORK_TRACK_COUNT };
+/** An Unknown Album has no track order, and can hold most of a library. */
+async function selectWorks(
+  database: SqlDatabase,
+  list: OrderedList,
+  album: Pick<AlbumDetail, 'title' | 'trackCount'>,
+): Promise<Work[]> {
+  if (album.title === UNKNOWN_ALBUM) return [];
+  const range = { offset: 0, limit: album.trackCount };
   return findWorks(await selectListRows<WorkTags>(database, list, 'title, work, movement', range));
 }
 
@@ -100,7 +104,7 @@ export async function selectAlbumDetail(
   isOnDeviceOnly = false,
 ): Promise<AlbumDetail | null> {
   const list = defineAlbumTrackList(albumId, isOnDeviceOnly);
-  const [[album], discs, works] = await Promise.all([
+  const [[album], discs] = await Promise.all([
     database.query<SqlRow<Omit<AlbumDetail, 'discs' | 'works'>>>(
       `SELECT ${ALBUM_COLUMNS}, artistKey, isFavorite, totals.*
        FROM albums, (
@@ -112,9 +116,10 @@ export async function selectAlbumDetail(
       [albumId, albumId],
     ),
     selectDiscs(database, list),
-    selectWorks(database, list),
   ]);
-  return album ? { ...album, isFavorite: album.isFavorite === 1, discs, works } : null;
+  if (!album) return null;
+  const works = await selectWorks(database, list, album);
+  return { ...album, isFavorite: album.isFavorite === 1, discs, works };
 }
 
 export function updateAlbumFavorite(

@@ -1,6 +1,7 @@
 import { createTrackReference, type ItemReference } from '../../context';
 import {
   buildSearchCondition,
+  buildTrackOrderIndex,
   countListRows,
   reverseListIf,
   selectListRows,
@@ -61,10 +62,10 @@ const TRACK_ORDERS: Record<SortOrder, { index: string; orderTerms: OrderedList['
   playCount: { index: 'tracksInPlayOrder', orderTerms: MOST_PLAYED_FIRST },
 };
 
-export function defineTrackList(query: ListQuery): OrderedList {
+export function defineTrackList(query: Omit<ListQuery, 'isReversed'>): OrderedList {
   const { index, orderTerms } = TRACK_ORDERS[query.sortOrder];
   const search = buildSearchCondition('searchKey', query.searchText);
-  const list = {
+  return {
     // Naming the index also fixes the order of ties, so no row appears on two pages.
     from: `tracks INDEXED BY ${index}`,
     condition: {
@@ -73,7 +74,23 @@ export function defineTrackList(query: ListQuery): OrderedList {
     },
     orderTerms,
   };
-  return reverseListIf(list, query.isReversed);
+}
+
+/**
+ * A reversed order keeps each album in track order, which no index gives when it is read backward.
+ * Its own index is created on first use, because every index slows down scans.
+ */
+export async function prepareTrackList(
+  database: SqlDatabase,
+  query: ListQuery,
+): Promise<OrderedList> {
+  const list = reverseListIf(defineTrackList(query), query.isReversed);
+  if (!query.isReversed || list.orderTerms.length === 1) return list;
+  const index = `${TRACK_ORDERS[query.sortOrder].index}Reversed`;
+  const matches = await database.query('SELECT 1 FROM sqlite_master WHERE name = ?', [index]);
+  if (matches.length === 0)
+    await database.executeBatch([{ sql: buildTrackOrderIndex(index, list.orderTerms) }]);
+  return { ...list, from: `tracks INDEXED BY ${index}` };
 }
 
 /** SQLite counts a whole table page by page, but the rows that meet a condition one by one. */

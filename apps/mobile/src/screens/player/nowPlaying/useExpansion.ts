@@ -39,12 +39,14 @@ export function useExpansion(
   const size = Math.max(sizes.miniPlayerArtwork, cover.size * cover.scale);
 
   return {
-    screenStyle: useAnimatedStyle<ViewStyle>(() => ({
-      opacity: interpolate(progress.get(), [0, FADE_PROGRESS], [0, 1], Extrapolation.CLAMP),
-      transform: [
-        { translateY: interpolate(progress.get(), [0, 1], [miniPlayerTop, dragOffsetY.get()]) },
-      ],
-    })),
+    screenStyle: useAnimatedStyle<ViewStyle>(() => {
+      const translateY = interpolate(progress.get(), [0, 1], [miniPlayerTop, dragOffsetY.get()]);
+      return {
+        borderRadius: Math.min(radius.xxl, translateY),
+        opacity: interpolate(progress.get(), [0, FADE_PROGRESS], [0, 1], Extrapolation.CLAMP),
+        transform: [{ translateY }],
+      };
+    }),
     restingCoverStyle: useAnimatedStyle<ViewStyle>(() => ({ opacity: progress.get() < 1 ? 0 : 1 })),
     movingCoverStyle: useAnimatedStyle<ViewStyle>(() => {
       const blend = (start: number, end: number): number => start + (end - start) * progress.get();
