@@ -10,6 +10,7 @@ import { getErrorMessage } from '../messages/getErrorMessage';
 import { describeUnusedFile, getScanDetail, getScanHeadline } from '../messages/scanMessages';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { radius, spacing } from '../theme/tokens';
+import { PlaylistReports } from './playlists/PlaylistReports';
 import { Button } from './ui/Button';
 import { IconTile } from './ui/IconTile';
 import { Notice } from './ui/Notice';
@@ -64,8 +65,8 @@ interface ScanSummaryProps {
 /** What an import or scan added, and which files it left out. */
 export function ScanSummary({ result }: ScanSummaryProps): ReactNode {
   const styles = useStyles();
-  const { addedCount, attachedPaths, interruption } = result;
-  const hasAdditions = addedCount > 0 || attachedPaths.length > 0;
+  const { addedCount, attachedPaths, playlists, interruption } = result;
+  const hasAdditions = addedCount > 0 || attachedPaths.length > 0 || playlists.length > 0;
   useAnnouncement(getScanHeadline(result));
   return (
     <View style={styles.summary}>
@@ -86,6 +87,7 @@ export function ScanSummary({ result }: ScanSummaryProps): ReactNode {
       {interruption !== null && interruption !== 'cancelled' && (
         <Notice icon={CircleAlert} tone="error" message={getErrorMessage(interruption)} />
       )}
+      {playlists.length > 0 && <PlaylistReports initialReports={playlists} />}
       <FileGroup
         title="Lyrics and covers attached"
         files={result.attachedPaths.map((path) => ({ path }))}

@@ -26,8 +26,9 @@ export function describeUnusedFile(name: string): string {
     : 'Pick a cover together with the songs of one album that has none.';
 }
 
-export function getScanHeadline({ addedCount, attachedPaths }: ScanResult): string {
+export function getScanHeadline({ addedCount, attachedPaths, playlists }: ScanResult): string {
   if (addedCount > 0) return `${formatCount(addedCount, 'song')} added`;
+  if (playlists.length > 0) return `${formatCount(playlists.length, 'playlist')} imported`;
   return attachedPaths.length > 0
     ? `${formatCount(attachedPaths.length, 'file')} attached`
     : 'No new songs';
@@ -37,13 +38,17 @@ export function getScanDetail({
   addedCount,
   updatedCount,
   missingCount,
+  playlists,
   interruption,
 }: ScanResult): string {
   if (interruption === 'cancelled') return 'Cancelled before the rest were added.';
   if (interruption !== null) return 'Stopped before the rest were added.';
   const changes = joinCounts({ updated: updatedCount, missing: missingCount });
   return (
-    changes || (addedCount > 0 ? 'Ready to play in your library.' : 'Your library is unchanged.')
+    changes ||
+    (addedCount + playlists.length > 0
+      ? 'Ready to play in your library.'
+      : 'Your library is unchanged.')
   );
 }
 
@@ -52,6 +57,7 @@ export function getScanToastMessage({
   updatedCount,
   missingCount,
   failures,
+  playlists,
   interruption,
 }: ScanResult): string {
   if (interruption !== null) return getErrorMessage(interruption);
@@ -61,6 +67,9 @@ export function getScanToastMessage({
       updated: updatedCount,
       missing: missingCount,
       unreadable: failures.length,
-    }) || 'Everything is up to date'
+    }) ||
+    (playlists.length > 0
+      ? `${formatCount(playlists.length, 'playlist')} updated`
+      : 'Everything is up to date')
   );
 }

@@ -1,6 +1,7 @@
 import { HOME_ROUTES, HOME_TAB } from '../screens/home/homeRoutes';
 import { LIBRARY_ROUTES, LIBRARY_TABS } from '../screens/library/libraryRoutes';
 import { PLAYER_ROUTES } from '../screens/player/playerRoutes';
+import { PLAYLIST_ROUTES } from '../screens/playlists/playlistRoutes';
 import { PREMIUM_ROUTES } from '../screens/premium/premiumRoutes';
 import { RADIO_ROUTES } from '../screens/radio/radioRoutes';
 import { SERVER_ROUTES } from '../screens/servers/serverRoutes';
@@ -14,6 +15,7 @@ export const STACK_ROUTES: StackRoute[] = [
   ...HOME_ROUTES,
   ...LIBRARY_ROUTES,
   ...PLAYER_ROUTES,
+  ...PLAYLIST_ROUTES,
   ...PREMIUM_ROUTES,
   ...RADIO_ROUTES,
   ...SERVER_ROUTES,

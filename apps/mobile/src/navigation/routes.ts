@@ -1,3 +1,4 @@
+import type { PlaylistSummary } from '@linnet/core/playlists';
 import type { RouteProp } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
@@ -8,6 +9,7 @@ export type StackParams = Record<TabName, undefined> & {
   Album: { albumId: string };
   Artist: { artistKey: string };
   Playlist: { playlistId: string };
+  SmartPlaylistForm: { playlist: PlaylistSummary | null };
   Favorites: undefined;
   RecentlyPlayed: undefined;
   Folders: undefined;

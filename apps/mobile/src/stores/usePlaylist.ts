@@ -9,8 +9,8 @@ import { showErrorToast } from './toasts';
 import { useCore } from './useCore';
 import { useCoreQuery } from './useCoreQuery';
 
-/** Deleting a track or station also deletes its playlist entries. */
-export const PLAYLIST_TOPICS: DataTopic[] = ['playlists', 'tracks', 'stations'];
+/** Deleting a track or station also deletes its entries, and smart playlists count plays. */
+export const PLAYLIST_TOPICS: DataTopic[] = ['playlists', 'tracks', 'stations', 'history'];
 
 export interface PlaylistContents {
   playlist: PlaylistSummary;
@@ -57,12 +57,16 @@ export function useItemIndexLookup({
   return (entryIndex) => itemIndexes[entryIndex] ?? entryIndex;
 }
 
-export function usePlaylistTotals({ id, itemCount }: PlaylistSummary): TrackTotals | undefined {
+export function usePlaylistTotals({
+  id,
+  itemCount,
+  smartRules,
+}: PlaylistSummary): TrackTotals | undefined {
   const { playlists } = useCore();
   // With `itemCount` in the key and no 'playlists' topic, a move does not recompute the totals.
   return useCoreQuery({
-    key: ['playlistTotals', id, itemCount],
-    topics: ['tracks'],
+    key: ['playlistTotals', id, itemCount, smartRules],
+    topics: smartRules ? ['tracks', 'history'] : ['tracks'],
     load: () => playlists.getTotals(id),
   }).data;
 }

@@ -11,6 +11,21 @@ export {
   selectPlaylist,
 } from './playlistRepository';
 export { createPlaylistService, type PlaylistService } from './playlistService';
-export { getEntryName, listEntrySearchTexts } from './resolution/describeEntry';
+export { getEntryName, listEntrySearchTexts, splitEntryName } from './resolution/describeEntry';
 export { createEntryResolver, type EntryResolver } from './resolution/entryResolver';
 export { resolveWaitingEntries } from './resolution/resolveWaitingEntries';
+export {
+  createShuffleSeed,
+  MAX_CONDITION_COUNT,
+  MAX_NAMES_PER_CONDITION,
+  MAX_RULE_NUMBER,
+  parseSmartCondition,
+  type NameField,
+  type PeriodUnit,
+  type RuleDirectory,
+  type SmartCondition,
+  type SmartField,
+  type SmartOperator,
+  type SmartOrder,
+  type SmartRules,
+} from './smart/SmartRules';

@@ -6,13 +6,17 @@ import {
   type ColumnValues,
   type OrderedList,
 } from '../database';
-import type { ListQuery } from '../library';
+import { buildListedTrackCondition, type ListQuery } from '../library';
 import type { PageRange, SqlDatabase, SqlStatement } from '../platform';
 import { createSearchKey, createSortKey } from '../text';
 import { buildMosaicQuery, MOSAIC_RANGE, parseMosaic } from './mosaic';
 import type { PlaylistSummary } from './Playlist';
 import { UNRESOLVED_ITEMS } from './playlistItemRepository';
-import { buildSmartQuery, selectSmartSummary } from './smart/smartListRepository';
+import {
+  buildSmartQuery,
+  selectSmartSummary,
+  selectSmartTotals,
+} from './smart/smartListRepository';
 import { parseSmartRules, type SmartRules } from './smart/SmartRules';
 
 type PlaylistRow = Omit<PlaylistSummary, 'itemCount' | 'artworkPaths' | 'smartRules'> & {
@@ -22,8 +26,9 @@ type PlaylistRow = Omit<PlaylistSummary, 'itemCount' | 'artworkPaths' | 'smartRu
 };
 
 const OWN_ITEMS = 'playlistItems WHERE playlistId = playlists.id';
-const FIRST_COVERS = `SELECT artworkPath FROM playlistItems CROSS JOIN tracks ON tracks.id = trackId
-  WHERE playlistId = playlists.id ORDER BY position LIMIT ${MOSAIC_RANGE.limit}`;
+const OWN_TRACKS = `playlistItems CROSS JOIN tracks ON tracks.id = trackId
+  WHERE playlistId = playlists.id`;
+const FIRST_COVERS = `SELECT artworkPath FROM ${OWN_TRACKS} ORDER BY position LIMIT ${MOSAIC_RANGE.limit}`;
 const SUMMARY_COLUMNS = `id, name, createdAt, updatedAt, smartRules,
   (SELECT COUNT(*) FROM ${OWN_ITEMS}) AS entryCount,
   (SELECT COUNT(*) FROM ${OWN_ITEMS} AND stationId IS NOT NULL) AS stationCount,
@@ -56,12 +61,38 @@ export function definePlaylistList(query: ListQuery): OrderedList {
   };
 }
 
+async function selectRemoteSmartRowIds(database: SqlDatabase): Promise<number[]> {
+  const rows = await database.query<{ rowId: number; smartRules: string }>(
+    'SELECT rowid AS rowId, smartRules FROM playlists WHERE smartRules IS NOT NULL',
+  );
+  const rowIds: number[] = [];
+  for (const { rowId, smartRules } of rows) {
+    const totals = await selectSmartTotals(database, parseSmartRules(JSON.parse(smartRules)));
+    if (totals.remoteCount > 0 && totals.remoteCount === totals.trackCount) rowIds.push(rowId);
+  }
+  return rowIds;
+}
+
+/** Also applies `isOnDeviceOnly`, which hides a playlist that has items but none on the device. */
+export async function defineFilteredPlaylistList(
+  database: SqlDatabase,
+  query: ListQuery,
+): Promise<OrderedList> {
+  const list = definePlaylistList(query);
+  if (!query.isOnDeviceOnly) return list;
+  const sql = `${list.condition.sql}
+    AND rowid NOT IN (${(await selectRemoteSmartRowIds(database)).join(', ')})
+    AND (NOT EXISTS (SELECT 1 FROM ${OWN_ITEMS})
+      OR EXISTS (SELECT 1 FROM ${OWN_TRACKS} AND ${buildListedTrackCondition(true)}))`;
+  return { ...list, condition: { ...list.condition, sql } };
+}
+
 export async function selectPlaylists(
   database: SqlDatabase,
   query: ListQuery,
   range: PageRange,
 ): Promise<PlaylistSummary[]> {
-  const list = definePlaylistList(query);
+  const list = await defineFilteredPlaylistList(database, query);
   const rows = await selectListRows<PlaylistRow>(database, list, SUMMARY_COLUMNS, range);
   return Promise.all(rows.map((row) => completeSummary(database, row)));
 }

@@ -94,6 +94,27 @@ describe('the list of playlists', () => {
     expect(summaries.map(({ name }) => name)).toEqual(expectedNames);
   });
 
+  it('on this phone omits a playlist whose songs are all on a server', async () => {
+    const { playlists, itemsByTitle, updateTrack } = await createTestPlaylist('AB');
+    await updateTrack('A', "sourceType = 'webdav', isFavorite = 1");
+    await playlists.createPlaylist('Empty');
+    await playlists.createPlaylist('Remote', [itemsByTitle.A]);
+    await playlists.createSmartPlaylist('Remote favorites', {
+      match: 'all',
+      conditions: [{ field: 'favorite', operator: 'is' }],
+      order: 'title',
+      shuffleSeed: 1,
+      limit: null,
+    });
+
+    const summaries = await playlists.listPlaylists(
+      { ...DEFAULT_LIST_QUERY, isOnDeviceOnly: true },
+      FIRST_PAGE,
+    );
+
+    expect(summaries.map(({ name }) => name)).toEqual(['Empty', 'Mix']);
+  });
+
   it('omits a deleted playlist', async () => {
     const { playlists, playlistId } = await createTestPlaylist('AB');
 

@@ -22,7 +22,7 @@ import {
 } from './playlistItemRepository';
 import { isNameInUse } from './playlistNames';
 import {
-  definePlaylistList,
+  defineFilteredPlaylistList,
   selectPlaylist,
   selectPlaylists,
   selectSmartRules,
@@ -89,10 +89,11 @@ export function createPlaylistService({ database }: CoreContext): PlaylistServic
   return {
     ...createPlaylistEditor(database),
     ...createSmartPlaylistService(database),
-    countPlaylists: (query) => countListRows(database, definePlaylistList(query)),
+    countPlaylists: async (query) =>
+      countListRows(database, await defineFilteredPlaylistList(database, query)),
     listPlaylists: (query, range) => selectPlaylists(database, query, range),
-    findSortKeyIndex: (query, sortKey) =>
-      countListRowsBefore(database, definePlaylistList(query), sortKey),
+    findSortKeyIndex: async (query, sortKey) =>
+      countListRowsBefore(database, await defineFilteredPlaylistList(database, query), sortKey),
     getPlaylist: (playlistId) => selectPlaylist(database, playlistId),
     isNameInUse: (name, ownId) => isNameInUse(database, name, ownId),
     async getTotals(playlistId) {

@@ -53,15 +53,17 @@ function AddToPlaylistSheet({ items }: { items: readonly ItemReference[] }): Rea
       />
       <QueryView query={allPlaylists} skeleton={<SkeletonRow />}>
         {(summaries) =>
-          summaries.map((playlist) => (
-            <ListRow
-              key={playlist.id}
-              title={playlist.name}
-              subtitle={formatItemCounts(playlist)}
-              leading={<PlaylistArtwork playlist={playlist} size={sizes.rowArtwork} />}
-              onPress={() => void addToPlaylist(playlist).catch(showErrorToast)}
-            />
-          ))
+          summaries
+            .filter(({ smartRules }) => !smartRules)
+            .map((playlist) => (
+              <ListRow
+                key={playlist.id}
+                title={playlist.name}
+                subtitle={formatItemCounts(playlist)}
+                leading={<PlaylistArtwork playlist={playlist} size={sizes.rowArtwork} />}
+                onPress={() => void addToPlaylist(playlist).catch(showErrorToast)}
+              />
+            ))
         }
       </QueryView>
     </Sheet>

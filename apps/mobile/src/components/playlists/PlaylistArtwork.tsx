@@ -1,9 +1,12 @@
 import type { PlaylistSummary } from '@linnet/core/playlists';
 import ListMusic from 'lucide-react-native/icons/list-music';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius } from '../../theme/tokens';
+import { usePalette } from '../../theme/ThemeContext';
+import { radius, sizes } from '../../theme/tokens';
 import { Artwork } from '../Artwork';
+import { Icon } from '../ui/Icon';
 
 interface PlaylistArtworkProps {
   playlist: PlaylistSummary;
@@ -12,7 +15,7 @@ interface PlaylistArtworkProps {
 }
 
 /** A 2 x 2 mosaic of the playlist's first covers. Two or three covers repeat on the diagonals. */
-export function PlaylistArtwork({
+function Mosaic({
   playlist: { name, artworkPaths },
   size,
   borderRadius = radius.sm,
@@ -45,7 +48,26 @@ export function PlaylistArtwork({
   );
 }
 
+/** A smart playlist's mosaic carries a mark. */
+export function PlaylistArtwork(props: PlaylistArtworkProps): ReactNode {
+  const palette = usePalette();
+  if (!props.playlist.smartRules) return <Mosaic {...props} />;
+  const isSmall = props.size <= sizes.rowArtwork;
+  const inset = isSmall ? 3 : 6;
+  return (
+    <View>
+      <Mosaic {...props} />
+      <View
+        style={[styles.mark, { margin: inset, padding: inset, backgroundColor: palette.scrim }]}
+      >
+        <Icon icon={Sparkles} size={isSmall ? 11 : 14} color="buttonText" isFilled />
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  mark: { position: 'absolute', top: 0, left: 0, borderRadius: radius.pill },
   mosaic: { overflow: 'hidden' },
   row: { flexDirection: 'row' },
 });

@@ -9,25 +9,26 @@ import { showToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import { describeItems } from '../items/itemLabels';
 import { Dialog } from '../ui/Dialog';
-import { TextField } from '../ui/TextField';
 import { useOverlay } from '../ui/useOverlay';
+import { PlaylistNameField } from './PlaylistNameField';
 
 interface PlaylistNameDialogProps {
   title: string;
   confirmLabel: string;
-  initialName: string;
+  /** Null for a new playlist. */
+  playlist: Playlist | null;
   saveName: (core: Core, name: string) => Promise<void>;
 }
 
 function PlaylistNameDialog({
   title,
   confirmLabel,
-  initialName,
+  playlist,
   saveName,
 }: PlaylistNameDialogProps): ReactNode {
   const core = useCore();
   const { close } = useOverlay();
-  const [name, setName] = useState(initialName);
+  const [name, setName] = useState(playlist?.name ?? '');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const save = useMutation({
     mutationFn: () => saveName(core, name),
@@ -49,15 +50,15 @@ function PlaylistNameDialog({
       title={title}
       confirmButton={{ label: confirmLabel, isBusy: save.isPending, onPress: submitName }}
     >
-      <TextField
-        label="Playlist name"
+      <PlaylistNameField
+        playlistId={playlist?.id ?? null}
+        isSaving={save.isPending || save.isSuccess}
         value={name}
         errorMessage={errorMessage}
         onChangeText={changeName}
         onSubmitEditing={submitName}
         autoFocus
         selectTextOnFocus
-        enterKeyHint="done"
         submitBehavior="submit"
       />
     </Dialog>
@@ -76,7 +77,7 @@ export function openNewPlaylistDialog(items: readonly ItemReference[]): void {
     <PlaylistNameDialog
       title="New playlist"
       confirmLabel="Create"
-      initialName=""
+      playlist={null}
       saveName={createPlaylist}
     />,
   );
@@ -87,7 +88,7 @@ export function openRenamePlaylistDialog(playlist: Playlist): void {
     <PlaylistNameDialog
       title="Rename playlist"
       confirmLabel="Save"
-      initialName={playlist.name}
+      playlist={playlist}
       saveName={({ playlists }, name) => playlists.renamePlaylist(playlist.id, name)}
     />,
   );

@@ -38,7 +38,7 @@ export function ImportSheet({ onPick }: ImportSheetProps): ReactNode {
               <CardRow
                 icon={FileMusic}
                 title="Import files"
-                subtitle="Copy songs into Linnet"
+                subtitle="Copy songs or playlists into Linnet"
                 onPress={() => onPick(pickFileImport)}
               />
             </Card>

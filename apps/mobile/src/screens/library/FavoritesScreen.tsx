@@ -1,6 +1,7 @@
 import type { Core } from '@linnet/core';
 import type { ItemCounts, LibraryItem } from '@linnet/core/items';
 import type { Album, ArtistProfile } from '@linnet/core/library';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { AlbumRail } from '../../components/collections/AlbumRail';
@@ -11,7 +12,9 @@ import { formatItemCounts } from '../../components/items/itemLabels';
 import { ListItemRow } from '../../components/items/ListItemRow';
 import { PlayButtons } from '../../components/items/PlayButtons';
 import { PagedList } from '../../components/lists/PagedList';
+import { exportAsM3u } from '../../components/playlists/exportAsM3u';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { SkeletonRow } from '../../components/ui/SkeletonRows';
@@ -75,8 +78,15 @@ export function FavoritesScreen(): ReactNode {
     getRowCount: (favorites) => favorites.itemCount,
     loadRows: (range) => core.items.listFavoriteReferences(range).then(core.items.getItems),
   });
+  const exportButton = Boolean(query.data?.detail.itemCount) && (
+    <IconButton
+      icon={FileOutput}
+      label="Export as M3U8"
+      onPress={() => exportAsM3u(core, 'Favorites', () => core.playlists.exportFavorites('Favorites'))}
+    />
+  );
   return (
-    <Screen title="Favorites">
+    <Screen title="Favorites" actions={exportButton}>
       <QueryView query={query}>
         {(favorites) =>
           favorites ? (

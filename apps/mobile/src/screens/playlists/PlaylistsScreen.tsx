@@ -2,8 +2,8 @@ import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
 import type { PlaylistSummary } from '@linnet/core/playlists';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { openCollectionMenu } from '../../components/collections/CollectionMenu';
 import { DownloadMark } from '../../components/downloads/DownloadMark';
 import { CoverCell } from '../../components/lists/CoverCell';
@@ -12,34 +12,18 @@ import { useGridLayout } from '../../components/lists/useGridLayout';
 import { openNewPlaylistDialog } from '../../components/playlists/PlaylistNameDialog';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { IconTile } from '../../components/ui/IconTile';
 import { openScreen } from '../../navigation/openScreen';
+import { pickFileImport } from '../../stores/importStore';
 import { useCore } from '../../stores/useCore';
 import { useCoreQuery } from '../../stores/useCoreQuery';
 import { useLibraryTab } from '../../stores/useLibraryTab';
 import { PLAYLIST_TOPICS } from '../../stores/usePlaylist';
-import { createThemedStyles } from '../../theme/ThemeContext';
-import { radius, sizes } from '../../theme/tokens';
+import { radius } from '../../theme/tokens';
+import { startImport } from '../import/openImportSheet';
 import { LibraryTabScreen } from '../library/LibraryTabScreen';
 import { NoMusicState } from '../library/NoMusicState';
 import { createPlaylistCollection } from './createPlaylistCollection';
-
-function NewPlaylistCell(): ReactNode {
-  const styles = useStyles();
-  const { coverSize } = useGridLayout();
-  return (
-    <CoverCell
-      cover={
-        <View style={styles.dashedCover}>
-          <IconTile icon={Plus} size={sizes.rowArtwork} isRound />
-        </View>
-      }
-      width={coverSize}
-      title="New playlist"
-      onPress={() => openNewPlaylistDialog([])}
-    />
-  );
-}
+import { NewPlaylistCell } from './NewPlaylistCell';
 
 function PlaylistCell({ playlist }: { playlist: PlaylistSummary }): ReactNode {
   const core = useCore();
@@ -59,11 +43,11 @@ function PlaylistCell({ playlist }: { playlist: PlaylistSummary }): ReactNode {
 }
 
 function NoPlaylistsState(): ReactNode {
-  const { library } = useCore();
+  const core = useCore();
   const { data: trackCount, isPending } = useCoreQuery({
     key: ['trackCount'],
     topics: ['tracks'],
-    load: () => library.countTracks(DEFAULT_LIST_QUERY),
+    load: () => core.library.countTracks(DEFAULT_LIST_QUERY),
   });
   if (isPending) return null;
   if (trackCount === 0) return <NoMusicState />;
@@ -79,6 +63,16 @@ function NoPlaylistsState(): ReactNode {
         icon={Plus}
         variant="filled"
         onPress={() => openNewPlaylistDialog([])}
+      />
+      <Button
+        label="Smart playlist"
+        icon={Sparkles}
+        onPress={() => openScreen('SmartPlaylistForm', { playlist: null })}
+      />
+      <Button
+        label="Import M3U or PLS"
+        variant="text"
+        onPress={() => startImport(core, pickFileImport)}
       />
     </EmptyState>
   );
@@ -110,15 +104,3 @@ export function PlaylistsScreen(): ReactNode {
     </LibraryTabScreen>
   );
 }
-
-const useStyles = createThemedStyles((palette) => ({
-  dashedCover: {
-    aspectRatio: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.lg,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: palette.textTertiary,
-  },
-}));

@@ -1,9 +1,10 @@
-import { getEntryName, type UnresolvedEntry } from '@linnet/core/playlists';
+import { splitEntryName, type UnresolvedEntry } from '@linnet/core/playlists';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import ListMinus from 'lucide-react-native/icons/list-minus';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { joinDetails } from '../../components/items/itemLabels';
 import { DragHandle } from '../../components/lists/DragHandle';
 import { ActionSheet } from '../../components/ui/ActionSheet';
 import { Icon } from '../../components/ui/Icon';
@@ -27,7 +28,7 @@ export function UnresolvedRow({ playlistId, entry }: UnresolvedRowProps): ReactN
   const core = useCore();
   const styles = useStyles();
   const isSelecting = useSelectionStore(({ selectedItems }) => selectedItems !== null);
-  const title = getEntryName(entry);
+  const { artist, title } = splitEntryName(entry);
   const artwork = (
     <View style={styles.artwork}>
       <Icon icon={Search} size={20} />
@@ -60,7 +61,8 @@ export function UnresolvedRow({ playlistId, entry }: UnresolvedRowProps): ReactN
   return (
     <ListRow
       title={title}
-      subtitle="Not found · Tap to find song"
+      subtitle={joinDetails(['Not found', artist])}
+      accessibilityHint="Opens Find song"
       leading={artwork}
       isDimmed
       disabled={isSelecting}

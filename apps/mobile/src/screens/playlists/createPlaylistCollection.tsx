@@ -1,54 +1,97 @@
 import type { Core } from '@linnet/core';
-import type { PlaylistSummary } from '@linnet/core/playlists';
+import { createShuffleSeed, type PlaylistSummary } from '@linnet/core/playlists';
+import { getFileName } from '@linnet/core/text';
+import Dices from 'lucide-react-native/icons/dices';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import type { Collection } from '../../components/collections/Collection';
-import { formatItemCounts } from '../../components/items/itemLabels';
+import { formatItemCounts, joinDetails } from '../../components/items/itemLabels';
+import { exportAsM3u } from '../../components/playlists/exportAsM3u';
 import { PlaylistArtwork } from '../../components/playlists/PlaylistArtwork';
 import { openRenamePlaylistDialog } from '../../components/playlists/PlaylistNameDialog';
+import type { SheetAction } from '../../components/ui/ActionSheet';
 import { requestConfirmation } from '../../components/ui/requestConfirmation';
+import { formatInteger } from '../../messages/formatValues';
+import { openScreen } from '../../navigation/openScreen';
 import { openOverlay } from '../../stores/overlayStore';
 import { showErrorToast, showToast } from '../../stores/toasts';
 import { AddSongsSheet } from './AddSongsSheet';
 
-export function createPlaylistCollection(
-  { playlists }: Core,
-  playlist: PlaylistSummary,
-  onDeleted?: () => void,
-): Collection {
-  async function requestDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete “${playlist.name}”?`,
-      message: 'Its songs stay in your library.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await playlists.deletePlaylist(playlist.id);
-    onDeleted?.();
-    showToast('Playlist deleted');
-  }
-
-  return {
-    list: {
-      title: playlist.name,
-      itemCount: playlist.itemCount,
-      loadItems: (range) => playlists.listReferences(playlist.id, range),
-    },
-    subtitle: formatItemCounts(playlist),
-    keepable: { type: 'playlist', id: playlist.id },
-    backdropPath: playlist.artworkPaths[0] ?? null,
-    renderArtwork: (size, borderRadius) => (
-      <PlaylistArtwork playlist={playlist} size={size} borderRadius={borderRadius} />
-    ),
-    extraActions: [
+/** Returns the actions that change which songs the playlist has. */
+function listContentActions({ playlists }: Core, playlist: PlaylistSummary): SheetAction[] {
+  const { id, name, smartRules } = playlist;
+  if (!smartRules) {
+    return [
       {
         icon: Plus,
         label: 'Add songs',
         onPress: () => openOverlay(<AddSongsSheet playlist={playlist} />),
       },
+    ];
+  }
+  const editAction = {
+    icon: Sparkles,
+    label: 'Edit rules',
+    onPress: () => openScreen('SmartPlaylistForm', { playlist }),
+  };
+  const reshuffleAction = {
+    icon: Dices,
+    label: smartRules.limit === null ? 'New random order' : 'Pick other songs',
+    onPress: () =>
+      void playlists
+        .updateSmartPlaylist(id, name, { ...smartRules, shuffleSeed: createShuffleSeed() })
+        .catch(showErrorToast),
+  };
+  return smartRules.order === 'random' ? [editAction, reshuffleAction] : [editAction];
+}
+
+export function createPlaylistCollection(
+  core: Core,
+  playlist: PlaylistSummary,
+  onDeleted?: () => void,
+): Collection {
+  const { playlists } = core;
+  const { id, name, itemCount, unresolvedCount, filePath } = playlist;
+
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete “${name}”?`,
+      message:
+        filePath === null
+          ? 'Its songs stay in your library.'
+          : `Its songs stay in your library. The file “${getFileName(filePath)}” stays where it is, but Linnet won’t show it again.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await playlists.deletePlaylist(id);
+    onDeleted?.();
+    showToast('Playlist deleted');
+  }
+
+  const exportAction = {
+    icon: FileOutput,
+    label: 'Export as M3U8',
+    onPress: () => exportAsM3u(core, name, () => playlists.exportPlaylist(id, name)),
+  };
+
+  return {
+    list: { title: name, itemCount, loadItems: (range) => playlists.listReferences(id, range) },
+    subtitle: joinDetails([
+      formatItemCounts(playlist),
+      unresolvedCount > 0 && `${formatInteger(unresolvedCount)} not\u00a0found`,
+    ]),
+    backdropPath: playlist.artworkPaths[0] ?? null,
+    renderArtwork: (size, borderRadius) => (
+      <PlaylistArtwork playlist={playlist} size={size} borderRadius={borderRadius} />
+    ),
+    extraActions: [
+      ...listContentActions(core, playlist),
       { icon: Pencil, label: 'Rename', onPress: () => openRenamePlaylistDialog(playlist) },
+      ...(itemCount + unresolvedCount > 0 ? [exportAction] : []),
       {
         icon: Trash,
         label: 'Delete playlist',
