@@ -19,6 +19,7 @@ describe.each([
     ['when clean', text],
     ['without its header', text.slice(text.indexOf('\n'))],
     ['with CR line ends', text.replaceAll('\n', '\r')],
+    ['with NUL padding', `${text.replaceAll('\n', '\0\n')}\0\0`],
     ['with a BOM', `\ufeff${text}`],
   ])('gives locations, titles and durations in order %s', async (_variant, content) => {
     expect(await parseEntries(content)).toEqual([TIDE, WREN]);

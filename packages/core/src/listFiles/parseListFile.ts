@@ -11,7 +11,10 @@ const LINES_PER_CHUNK = 1000;
 const HEADER_LENGTH = 8192;
 
 /** A path can start with a brace, as in "{2004} Tide/01.flac". */
-const MARKUP_OR_BINARY = /^\s*(?:<|\{\s*["}])|\0/;
+const MARKUP = /^\s*(?:<|\{\s*["}])/;
+/** NUL characters that only pad the end of a line or of the file are not binary data. */
+// eslint-disable-next-line no-control-regex -- Control characters are what it detects.
+const BINARY_DATA = /[\x01-\x08]|^\0|\0[^\0\r\n]/;
 /** Lists of stations can contain other `#EXT-X-` tags, such as `#EXT-X-VERSION`. */
 const HLS_TAG = /^[ \t]*#EXT-X-(?:TARGETDURATION|MEDIA|STREAM-INF)/m;
 const PLS_LINE = /^[ \t]*(?:\[playlist\][ \t]*$|(?:file|title)\d+[ \t]*=)/im;
@@ -29,7 +32,7 @@ export function isListFileName(name: string): boolean {
 
 export function detectListFormat(text: string): 'm3u' | 'pls' | 'hls' | 'unsupported' {
   const header = text.slice(0, HEADER_LENGTH);
-  if (MARKUP_OR_BINARY.test(header)) return 'unsupported';
+  if (MARKUP.test(header) || BINARY_DATA.test(header)) return 'unsupported';
   if (HLS_TAG.test(header)) return 'hls';
   return PLS_LINE.test(header) ? 'pls' : 'm3u';
 }
@@ -58,7 +61,7 @@ export async function parseListFile(
 ): Promise<ListFile> {
   const parser = createLineParser(text, errorCodes);
   await processInChunks(
-    text.matchAll(/\S[^\r\n]*/g),
+    text.matchAll(/[^\s\0][^\r\n\0]*/g),
     (lineMatches) => {
       throwIfAborted(signal);
       for (const [line] of lineMatches) parser.readLine(line.trimEnd());

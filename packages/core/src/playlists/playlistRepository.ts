@@ -2,6 +2,7 @@ import {
   buildInsert,
   buildSearchCondition,
   buildUpdate,
+  reverseListIf,
   selectListRows,
   type ColumnValues,
   type OrderedList,
@@ -53,12 +54,13 @@ async function completeSummary(
 
 export function definePlaylistList(query: ListQuery): OrderedList {
   const search = buildSearchCondition('searchKey', query.searchText);
-  return {
+  const list: OrderedList = {
     from: 'playlists',
     condition: { ...search, sql: `NOT isHidden AND ${search.sql}` },
     orderTerms:
       query.sortOrder === 'dateAdded' ? ['createdAt DESC', 'rowid DESC'] : ['sortKey', 'rowid'],
   };
+  return reverseListIf(list, query.isReversed);
 }
 
 async function selectRemoteSmartRowIds(database: SqlDatabase): Promise<number[]> {

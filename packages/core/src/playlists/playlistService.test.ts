@@ -80,6 +80,7 @@ describe('the list of playlists', () => {
   it.each([
     [{ sortOrder: 'title' }, ['Été', 'Mix', 'Winter']],
     [{ sortOrder: 'dateAdded' }, ['Winter', 'Été', 'Mix']],
+    [{ isReversed: true }, ['Winter', 'Mix', 'Été']],
     [{ searchText: 'ete' }, ['Été']],
   ])('for %j is %j', async (overrides, expectedNames) => {
     const { playlists } = await createTestPlaylist();

@@ -82,7 +82,9 @@ export function FavoritesScreen(): ReactNode {
     <IconButton
       icon={FileOutput}
       label="Export as M3U8"
-      onPress={() => exportAsM3u(core, 'Favorites', () => core.playlists.exportFavorites('Favorites'))}
+      onPress={() =>
+        exportAsM3u(core, 'Favorites', () => core.playlists.exportFavorites('Favorites'))
+      }
     />
   );
   return (

@@ -4,7 +4,6 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnimatedScrollHandler, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getItemTitle } from '../../components/items/itemLabels';
 import { ListItemRow } from '../../components/items/ListItemRow';
@@ -17,6 +16,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { IconTile } from '../../components/ui/IconTile';
 import { Text } from '../../components/ui/Text';
 import { useContentBottomPadding } from '../../hooks/useContentBottomPadding';
+import type { ScrollTracking } from '../../hooks/useScrollOffset';
 import { openOverlay } from '../../stores/overlayStore';
 import { useCore } from '../../stores/useCore';
 import {
@@ -74,17 +74,16 @@ interface EntryListProps {
   contents: PlaylistContents;
   list: PlayableList;
   hero: ReactNode;
-  scrollOffset: SharedValue<number>;
+  onScroll: ScrollTracking['onScroll'];
 }
 
 /** The entries of a playlist, which the user can drag into another order. */
-export function EntryList({ contents, list, hero, scrollOffset }: EntryListProps): ReactNode {
+export function EntryList({ contents, list, hero, onScroll }: EntryListProps): ReactNode {
   const { playlist, entryIds } = contents;
   const insets = useSafeAreaInsets();
   const bottomPadding = useContentBottomPadding();
   const moveEntry = useMovePlaylistEntry(contents);
   const getItemIndex = useItemIndexLookup(contents);
-  const trackScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
 
   const header = (
     <>
@@ -123,7 +122,7 @@ export function EntryList({ contents, list, hero, scrollOffset }: EntryListProps
       header={header}
       topInset={insets.top + sizes.header}
       bottomPadding={bottomPadding}
-      onScroll={trackScroll}
+      onScroll={onScroll}
     />
   );
 }

@@ -1,11 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import type { ReactNode } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
 import { CollectionHero } from '../../components/collections/CollectionHero';
 import { CollectionQueryView } from '../../components/collections/CollectionQueryView';
 import { CollectionTitleBar } from '../../components/collections/CollectionTitleBar';
+import { CoverTheme } from '../../components/CoverTheme';
 import { joinDetails } from '../../components/items/itemLabels';
+import { useScrollOffset } from '../../hooks/useScrollOffset';
 import { formatTotalDuration } from '../../messages/formatValues';
 import type { RouteOf } from '../../navigation/routes';
 import { useSelectionSource } from '../../stores/selectionStore';
@@ -24,8 +25,8 @@ function PlaylistContent(contents: PlaylistContents): ReactNode {
   const { playlist } = contents;
   const navigation = useNavigation();
   const collection = createPlaylistCollection(useCore(), playlist, () => navigation.goBack());
-  const { durationMs = 0, remoteCount = 0 } = usePlaylistTotals(playlist) ?? {};
-  const scrollOffset = useSharedValue(0);
+  const { durationMs = 0 } = usePlaylistTotals(playlist) ?? {};
+  const { scrollOffset, onScroll } = useScrollOffset();
   useSelectionSource(
     collection.list,
     playlist.smartRules ? [] : [createRemoveCommand(playlist.id)],
@@ -33,7 +34,7 @@ function PlaylistContent(contents: PlaylistContents): ReactNode {
 
   const listProps = {
     list: collection.list,
-    scrollOffset,
+    onScroll,
     hero: (
       <CollectionHero
         collection={collection}
@@ -46,10 +47,10 @@ function PlaylistContent(contents: PlaylistContents): ReactNode {
   };
 
   return (
-    <>
+    <CoverTheme artworkPath={collection.backdropPath}>
       <CollectionTitleBar
         collection={collection}
-        remoteCount={remoteCount}
+
         scrollOffset={scrollOffset}
       />
       {playlist.smartRules ? (
@@ -57,7 +58,7 @@ function PlaylistContent(contents: PlaylistContents): ReactNode {
       ) : (
         <EntryList {...listProps} contents={contents} />
       )}
-    </>
+    </CoverTheme>
   );
 }
 

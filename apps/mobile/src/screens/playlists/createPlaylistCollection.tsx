@@ -80,6 +80,7 @@ export function createPlaylistCollection(
 
   return {
     list: { title: name, itemCount, loadItems: (range) => playlists.listReferences(id, range) },
+    keepable: { type: 'playlist', id },
     subtitle: joinDetails([
       formatItemCounts(playlist),
       unresolvedCount > 0 && `${formatInteger(unresolvedCount)} not\u00a0found`,

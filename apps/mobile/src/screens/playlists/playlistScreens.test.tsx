@@ -59,8 +59,9 @@ describe('an imported playlist', () => {
   it('replaces an unresolved entry with the song that Find song suggests', async () => {
     await renderImportedMix();
     await pressButton(/Not found/);
+    await screen.findByRole('button', { name: 'Flow' });
 
-    await pressButton(/^Flow\s*Ana/);
+    await pressButton('Flow');
 
     expect(screen.getByRole('button', { name: 'Options for Flow' })).toBeOnTheScreen();
   });

@@ -1,4 +1,5 @@
 import { isAudioFileName } from '../../tags';
+import { createNameKey } from '../../text';
 
 /** A drive letter has one character, so "D://Music" is not a URL. */
 const URL_PREFIX = /^(?:file:|[a-z][a-z\d+.-]+:\/\/[^/]*)/i;
@@ -42,11 +43,12 @@ export function listEntryPaths(location: string): string[] {
 
 /**
  * Returns the segments of `path` from the file name upwards, without differences in case, Unicode
- * form, separator and audio extension: `Lists\..\Ana\01.FLAC` gives ["01", "ana"]. A ".." that
- * leaves the start of the path stays.
+ * form, spacing, separator and audio extension: `Lists\..\Ana\01.FLAC` gives ["01", "ana"]. A
+ * ".." that leaves the start of the path stays.
  */
 export function splitPathKeys(path: string): string[] {
-  const key = path.normalize('NFC').toLowerCase();
+  // The slash keeps a leading space from being trimmed.
+  const key = createNameKey(`/${path}`);
   const hasAudioExtension = isAudioFileName(key) || OTHER_AUDIO_EXTENSION.test(key);
   const segments: string[] = [];
   for (const segment of (hasAudioExtension ? key.slice(0, key.lastIndexOf('.')) : key).split(

@@ -31,6 +31,12 @@ describe('a path', () => {
     },
   );
 
+  it('can have no-break spaces and curly apostrophes', async () => {
+    const files = { "Don't Go.flac": buildSong('Stay') };
+
+    expect(await resolveLines('Don’t\u00a0Go.flac', files)).toEqual(['Stay']);
+  });
+
   it('is read literally before it is percent-decoded', async () => {
     const files = { 'a%20b.flac': buildSong('Literal'), 'a b.flac': buildSong('Decoded') };
 

@@ -51,7 +51,6 @@ it.each([
 it.each([
   ['stations', '#EXTINF:-1,Jazz\nhttp://radio.test/live'],
   ['HLS segments', '#EXTM3U\n#EXT-X-TARGETDURATION:6\n#EXTINF:6,\n1.ts'],
-  ['nothing', ''],
 ])('neither shows nor reports a list of %s', async (_, text) => {
   const { scanResult } = await createTestLibrary({ 'a.m3u': text });
 
@@ -59,6 +58,7 @@ it.each([
 });
 
 it.each([
+  ['playlist_file_empty', () => ''],
   ['playlist_file_unsupported', () => '<html></html>'],
   ['playlist_file_too_large', () => Buffer.alloc(20 * 1024 * 1024 + 1)],
 ])('reports %s and scans the rest', async (code, buildContent) => {

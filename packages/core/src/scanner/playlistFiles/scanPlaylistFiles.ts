@@ -1,6 +1,6 @@
 import CRC32 from 'crc-32';
 import { splitIntoChunks } from '../../database';
-import { getErrorCode, throwIfAborted, type ErrorCode } from '../../errors';
+import { getErrorCode, throwIfAborted } from '../../errors';
 import { MAX_LIST_BYTES } from '../../listFiles';
 import { createEntryResolver, readPlaylistFile, type EntryResolver } from '../../playlists';
 import type { SourceEntry } from '../../sources';
@@ -13,8 +13,6 @@ import { savePlaylistFile, type ScannedPlaylistFile } from './savePlaylistFile';
 
 /** The phone decodes each read from base64 on the JavaScript thread. */
 const READ_SIZE_BYTES = 128 * 1024;
-/** Music folders often hold such lists, so a scan does not report them. */
-const NO_SONGS_CODES = new Set<ErrorCode>(['playlist_file_empty', 'playlist_file_is_streams']);
 
 /** Includes the language, so that choosing another one reads the file again. */
 function getSignature({ legacyTagEncoding }: ScanJob, { size, modifiedAt }: SourceEntry): string {
@@ -59,10 +57,11 @@ async function readFile(
     );
     return { ...version, checksum, content };
   } catch (error) {
-    if (NO_SONGS_CODES.has(getErrorCode(error)))
-      return { ...version, checksum, content: 'noSongs' };
-    recordEntryFailure(job.result, path, error);
-    return { ...version, checksum, content: 'damaged' };
+    const code = getErrorCode(error);
+    // Music folders often hold lists of streams, so a scan does not report them.
+    if (code !== 'playlist_file_is_streams') recordEntryFailure(job.result, path, error);
+    const hasNoSongs = code === 'playlist_file_is_streams' || code === 'playlist_file_empty';
+    return { ...version, checksum, content: hasNoSongs ? 'noSongs' : 'damaged' };
   }
 }
 

@@ -3,13 +3,13 @@ import type { PlaylistSummary, SmartRules } from '@linnet/core/playlists';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
-import type { SharedValue } from 'react-native-reanimated';
 import { ListItemRow } from '../../../components/items/ListItemRow';
 import { PagedList } from '../../../components/lists/PagedList';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { QueryView } from '../../../components/ui/QueryView';
 import { SkeletonRow, SkeletonRows } from '../../../components/ui/SkeletonRows';
+import type { ScrollTracking } from '../../../hooks/useScrollOffset';
 import { openScreen } from '../../../navigation/openScreen';
 import { useCore } from '../../../stores/useCore';
 import { usePagedRows } from '../../../stores/usePagedRows';
@@ -21,7 +21,7 @@ interface SmartSongListProps {
   rules: SmartRules;
   list: PlayableList;
   hero: ReactNode;
-  scrollOffset: SharedValue<number>;
+  onScroll: ScrollTracking['onScroll'];
 }
 
 /** The rules of a smart playlist, and the songs that they choose now. */
@@ -30,7 +30,7 @@ export function SmartSongList({
   rules,
   list,
   hero,
-  scrollOffset,
+  onScroll,
 }: SmartSongListProps): ReactNode {
   const { items, playlists } = useCore();
   const songs = usePagedRows({
@@ -75,7 +75,7 @@ export function SmartSongList({
           renderRow={(item, index) =>
             item ? <ListItemRow list={list} index={index} item={item} /> : <SkeletonRow />
           }
-          onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
+          onScroll={onScroll}
         />
       )}
     </QueryView>
