@@ -1,4 +1,5 @@
 import { getErrorCode, type ErrorCode } from '@linnet/core/errors';
+import { BACKUP_MESSAGES } from './backupMessages';
 import { DOWNLOAD_MESSAGES } from './downloadMessages';
 import { LIBRARY_MESSAGES } from './libraryMessages';
 import { PLAYBACK_MESSAGES } from './playbackMessages';
@@ -8,6 +9,7 @@ import { RADIO_MESSAGES } from './radioMessages';
 import { SERVER_MESSAGES } from './serverMessages';
 
 const ERROR_MESSAGES: Record<ErrorCode, string> = {
+  ...BACKUP_MESSAGES,
   ...DOWNLOAD_MESSAGES,
   ...LIBRARY_MESSAGES,
   ...PLAYBACK_MESSAGES,

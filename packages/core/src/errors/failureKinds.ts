@@ -13,6 +13,8 @@ const FAILURE_KINDS: Partial<Record<ErrorCode, FailureKind>> = {
   proxy_unavailable: 'transient',
   server_busy: 'transient',
   server_unreachable: 'transient',
+  // Icecast answers 404 while the source of a stream is disconnected.
+  station_address_not_found: 'transient',
   station_unreachable: 'transient',
   transfer_interrupted: 'transient',
 
