@@ -7,6 +7,8 @@ export const PURCHASE_OUTCOMES = ['approved', 'cancelled', 'pending', 'refused']
 export interface FakeBillingState {
   /** Whether the store account owns the product. Clearing it is a refund. */
   premium: boolean;
+  /** A purchase waits for payment. Clearing it without setting `premium` declines the purchase. */
+  isPending: boolean;
   /** Makes every call reject with `store_unavailable`. */
   isOffline: boolean;
   /** The time that each response takes to arrive. */
@@ -23,6 +25,7 @@ export interface FakeBilling extends Billing {
 export function createFakeBilling(initialState: Partial<FakeBillingState> = {}): FakeBilling {
   const store = createStore<FakeBillingState>(() => ({
     premium: false,
+    isPending: false,
     isOffline: false,
     delayMs: 0,
     nextPurchaseOutcome: 'approved',
@@ -38,7 +41,9 @@ export function createFakeBilling(initialState: Partial<FakeBillingState> = {}):
   }
 
   async function getEntitlement(): Promise<Entitlement> {
-    return { premium: (await requestState()).premium };
+    const { premium, isPending } = await requestState();
+    if (isPending && !premium) throw new LinnetError('purchase_pending', 'isPending is true');
+    return { premium };
   }
 
   return {
@@ -52,6 +57,7 @@ export function createFakeBilling(initialState: Partial<FakeBillingState> = {}):
     async buy() {
       const { nextPurchaseOutcome: outcome } = await requestState();
       store.setState({ nextPurchaseOutcome: 'approved' });
+      if (outcome !== 'cancelled') store.setState({ isPending: outcome === 'pending' });
       if (outcome !== 'approved') {
         throw new LinnetError(`purchase_${outcome}`, `nextPurchaseOutcome is ${outcome}`);
       }

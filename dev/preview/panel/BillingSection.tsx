@@ -12,10 +12,10 @@ const RESPONSE_DELAYS = [
 
 export function BillingSection({ services }: PreviewHandle): ReactNode {
   const { store } = services.billing;
-  const { premium, isOffline, delayMs, nextPurchaseOutcome } = useStore(store);
+  const { premium, isPending, isOffline, delayMs, nextPurchaseOutcome } = useStore(store);
 
   function setOwnership(isOwned: boolean): void {
-    store.setState({ premium: isOwned });
+    store.setState({ premium: isOwned, isPending: false });
     // The app learns of a refund or an approval when it next enters the foreground.
     services.appLifecycle.setForeground(true);
   }
@@ -26,6 +26,7 @@ export function BillingSection({ services }: PreviewHandle): ReactNode {
       <button onClick={() => setOwnership(!premium)}>
         {premium ? 'Refund the purchase' : 'Grant the purchase'}
       </button>
+      {isPending && <button onClick={() => setOwnership(false)}>Decline the purchase</button>}
       <Toggle
         label="Store is offline"
         isChecked={isOffline}

@@ -10,6 +10,7 @@ export interface Spec extends TurboModule {
   purchaseProduct(productId: string): Promise<boolean>;
   /** Can ask the user to sign in, so it may be called only from a Restore button. */
   restorePurchase(productId: string): Promise<boolean>;
+  /** On Android, this and `restorePurchase` reject with `purchase_pending` until payment. */
   isProductOwned(productId: string): Promise<boolean>;
 }
 

@@ -8,6 +8,8 @@ export interface Billing {
   getProduct: () => Promise<string>;
   /** Also rejects with `purchase_cancelled`, `purchase_pending` or `purchase_refused`. */
   buy: () => Promise<Entitlement>;
+  /** Like `getEntitlement`, but can ask the user to sign in. */
   restore: () => Promise<Entitlement>;
+  /** On Android, also rejects with `purchase_pending`. StoreKit cannot report that state. */
   getEntitlement: () => Promise<Entitlement>;
 }

@@ -194,6 +194,47 @@ describe('a pending purchase', () => {
     expect(premium.store.getState().isPurchasePending).toBe(true);
   });
 
+  it('ends on foreground after the store has declined it', async () => {
+    const { premium, configureStore, enterForeground } = await startPendingPurchase();
+    configureStore({ isPending: false });
+
+    await enterForeground();
+
+    expect(premium.store.getState().isPurchasePending).toBe(false);
+  });
+
+  it.each([
+    ['refused', false],
+    ['cancelled', true],
+  ] as const)('after a second purchase that is %s is pending: %s', async (outcome, isPending) => {
+    const { premium, configureStore } = await startPendingPurchase();
+    configureStore({ nextPurchaseOutcome: outcome });
+
+    await premium.buyPremium().catch(getErrorCode);
+
+    expect(premium.store.getState().isPurchasePending).toBe(isPending);
+  });
+
+  it('is still pending after a relaunch at which the store reports nothing', async () => {
+    const { configureStore, relaunchCore } = await startPendingPurchase();
+    configureStore({ isOffline: true });
+    vi.useRealTimers();
+
+    const { premium } = await relaunchCore();
+
+    expect(premium.store.getState().isPurchasePending).toBe(true);
+  });
+
+  it('ends after a day in which the store has not confirmed it', async () => {
+    const { premium, configureStore, enterForeground } = await startPendingPurchase();
+    configureStore({ isOffline: true });
+    vi.setSystemTime(Date.now() + 24 * 60 * 60 * 1000);
+
+    await enterForeground();
+
+    expect(premium.store.getState().isPurchasePending).toBe(false);
+  });
+
   it('completes on foreground after its approval', async () => {
     const { premium, configureStore, enterForeground, isUnlocked } = await startPendingPurchase();
     configureStore({ premium: true });

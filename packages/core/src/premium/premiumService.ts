@@ -1,14 +1,11 @@
-import { createStore } from 'zustand/vanilla';
 import { runInBackground, type CoreContext } from '../context';
-import { getErrorCode, LinnetError } from '../errors';
-import type { ReadonlyStore } from '../platform';
+import { getErrorCode, LinnetError, type ErrorCode } from '../errors';
+import type { Entitlement, ReadonlyStore } from '../platform';
+import { createPendingPurchase, type PurchaseState } from './pendingPurchase';
 
 const STORE_TIMEOUT_MS = 10_000;
 
-interface PurchaseState {
-  /** True from a purchase that needs approval or payment until premium is granted. */
-  isPurchasePending: boolean;
-}
+type Ownership = 'owned' | 'pending' | 'none';
 
 /** Keeps `Settings.premium` in agreement with the app store. */
 export interface PremiumService {
@@ -32,54 +29,69 @@ function rejectAfterTimeout<Result>(request: Promise<Result>): Promise<Result> {
   });
 }
 
+async function readOwnership(request: Promise<Entitlement>): Promise<Ownership> {
+  try {
+    return (await request).premium ? 'owned' : 'none';
+  } catch (error) {
+    if (getErrorCode(error) === 'purchase_pending') return 'pending';
+    if (getErrorCode(error) === 'purchase_refused') return 'none';
+    throw error;
+  }
+}
+
 export function createPremiumService(context: CoreContext): PremiumService {
-  const { billing, appLifecycle } = context.services;
-  const store = createStore<PurchaseState>(() => ({ isPurchasePending: false }));
+  const { billing, appLifecycle, keyValueStore } = context.services;
+  const pendingPurchase = createPendingPurchase(keyValueStore);
   // A check is numbered when it starts and a purchase when it ends. Closing the store's payment
   // sheet triggers a check, whose stale response therefore cannot undo the purchase.
   let nextSequenceNumber = 1;
   let savedSequenceNumber = 0;
 
-  async function saveEntitlement(premium: boolean, sequenceNumber: number): Promise<void> {
+  async function saveOwnership(ownership: Ownership, sequenceNumber: number): Promise<void> {
     if (sequenceNumber < savedSequenceNumber) return;
     savedSequenceNumber = sequenceNumber;
-    if (premium) store.setState({ isPurchasePending: false });
-    await context.settings.updateSettings({ premium, premiumCheckedAt: new Date().toISOString() });
+    await Promise.all([
+      pendingPurchase.saveState(ownership === 'pending'),
+      context.settings.updateSettings({
+        premium: ownership === 'owned',
+        premiumCheckedAt: new Date().toISOString(),
+      }),
+    ]);
   }
 
-  /** An unavailable store is not a failure: the stored value stays in effect. */
+  /** An unavailable store is not a failure: the stored values stay in effect. */
   async function checkEntitlement(): Promise<void> {
     const sequenceNumber = nextSequenceNumber++;
     try {
-      const { premium } = await rejectAfterTimeout(billing.getEntitlement());
-      await saveEntitlement(premium, sequenceNumber);
+      const [ownership] = await Promise.all([
+        readOwnership(rejectAfterTimeout(billing.getEntitlement())),
+        pendingPurchase.loadState(),
+      ]);
+      await saveOwnership(ownership, sequenceNumber);
     } catch (error) {
       if (getErrorCode(error) !== 'store_unavailable') throw error;
     }
   }
 
-  async function buyPremium(): Promise<void> {
-    try {
-      const { premium } = await billing.buy();
-      if (!premium) throw new LinnetError('purchase_refused', 'buy resolved with premium false');
-    } catch (error) {
-      if (getErrorCode(error) === 'purchase_pending') store.setState({ isPurchasePending: true });
-      throw error;
+  /** Rejects with `notOwnedCode` or `purchase_pending`. Only a check can lock premium again. */
+  async function unlockPremium(
+    request: Promise<Entitlement>,
+    notOwnedCode: ErrorCode,
+  ): Promise<void> {
+    const ownership = await readOwnership(request);
+    if (ownership === 'none') {
+      await pendingPurchase.saveState(false);
+      throw new LinnetError(notOwnedCode, 'the store account does not own the product');
     }
-    await saveEntitlement(true, nextSequenceNumber++);
-  }
-
-  async function restorePurchase(): Promise<void> {
-    const { premium } = await billing.restore();
-    if (!premium)
-      throw new LinnetError('purchase_not_found', 'restore resolved with premium false');
-    await saveEntitlement(true, nextSequenceNumber++);
+    await saveOwnership(ownership, nextSequenceNumber++);
+    if (ownership === 'pending')
+      throw new LinnetError('purchase_pending', 'the purchase waits for approval or payment');
   }
 
   return {
-    store,
-    buyPremium,
-    restorePurchase,
+    store: pendingPurchase.store,
+    buyPremium: () => unlockPremium(billing.buy(), 'purchase_refused'),
+    restorePurchase: () => unlockPremium(billing.restore(), 'purchase_not_found'),
     getPrice: () => rejectAfterTimeout(billing.getProduct()),
     startEntitlementChecks() {
       appLifecycle.subscribe((isForeground) => {

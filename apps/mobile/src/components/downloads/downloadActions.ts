@@ -1,7 +1,7 @@
 import type { Core } from '@linnet/core';
 import type { DownloadScope, DownloadSummary } from '@linnet/core/transfers';
 import { formatBytes, formatCount } from '../../messages/formatValues';
-import { openScreen } from '../../navigation/openScreen';
+import { runWhenPremium } from '../../navigation/runWhenPremium';
 import { createScreenAction } from '../../navigation/screenActions';
 import { showErrorToast, showToast } from '../../stores/toasts';
 import { requestConfirmation } from '../ui/requestConfirmation';
@@ -30,9 +30,8 @@ export function describeDeletion(summary: DownloadSummary): string {
 }
 
 /** Runs `action`, or opens the paywall while Premium is locked. */
-export function runPremiumAction({ settings }: Core, action: () => Promise<void>): void {
-  if (settings.store.getState().premium) action().catch(showErrorToast);
-  else openScreen('Paywall');
+export function runPremiumAction(core: Core, action: () => Promise<void>): void {
+  runWhenPremium(core, () => void action().catch(showErrorToast));
 }
 
 async function startDownloads({ downloads }: Core, trackIds: readonly string[]): Promise<void> {

@@ -1,7 +1,7 @@
 import type { Core } from '@linnet/core';
 import { getUnavailability, type LibraryItem } from '@linnet/core/items';
 import { getErrorMessage } from '../../messages/getErrorMessage';
-import { openScreen } from '../../navigation/openScreen';
+import { runWhenPremium } from '../../navigation/runWhenPremium';
 import { getRecoveryAction } from '../../navigation/screenActions';
 import { showToast } from '../../stores/toasts';
 
@@ -25,7 +25,7 @@ export async function playIfAvailable(
   ) {
     onPlay();
   } else if (code === 'premium_required') {
-    openScreen('Paywall');
+    runWhenPremium(core, onPlay);
   } else if (code === 'source_removed') {
     showToast(await describeRemovedSource(core, item.itemId), { tone: 'info' });
   } else {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
+import { takeDeferredAction } from '../../navigation/runWhenPremium';
 import { useSettings } from '../../stores/useSettings';
 import { Paywall } from './Paywall';
 
@@ -8,7 +9,11 @@ export function PaywallScreen(): ReactNode {
   const navigation = useNavigation();
   const isPremium = useSettings((settings) => settings.premium);
   useEffect(() => {
-    if (isPremium) navigation.goBack();
+    if (!isPremium) return;
+    navigation.goBack();
+    takeDeferredAction()?.();
   }, [isPremium, navigation]);
+  // A later purchase must not start what the user has left.
+  useEffect(() => () => void takeDeferredAction(), []);
   return <Paywall />;
 }

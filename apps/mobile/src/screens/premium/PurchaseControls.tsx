@@ -24,12 +24,8 @@ function reportPurchaseFailure(error: unknown): void {
   else showErrorToast(error);
 }
 
-function PurchaseStatus({ price }: { price: UseQueryResult<string> }): ReactNode {
-  const { isPurchasePending } = useStore(useCore().premium.store);
+function Price({ price }: { price: UseQueryResult<string> }): ReactNode {
   useAnnouncement(price.data);
-  if (isPurchasePending) {
-    return <Notice icon={Clock} tone="accent" message={getErrorMessage('purchase_pending')} />;
-  }
   if (price.isError) {
     return <Notice icon={CloudOff} tone="error" message={describeError(price.error)} />;
   }
@@ -45,6 +41,7 @@ function PurchaseStatus({ price }: { price: UseQueryResult<string> }): ReactNode
 
 export function PurchaseControls(): ReactNode {
   const { premium } = useCore();
+  const { isPurchasePending } = useStore(premium.store);
   const price = useCoreQuery({ key: ['premiumPrice'], topics: [], load: premium.getPrice });
   const purchase = useMutation({
     mutationFn: premium.buyPremium,
@@ -59,7 +56,10 @@ export function PurchaseControls(): ReactNode {
 
   return (
     <ScreenFooter>
-      <PurchaseStatus price={price} />
+      {isPurchasePending && (
+        <Notice icon={Clock} tone="accent" message={getErrorMessage('purchase_pending')} />
+      )}
+      <Price price={price} />
       <View>
         {price.isError ? (
           <Button
