@@ -5,15 +5,17 @@ export interface FakeStreamResponse {
   status?: number;
   contentType?: string | null;
   finalUrl?: string;
-  body?: string;
+  body?: string | Uint8Array;
+  /** The "username:password" without which the response has status 401. */
+  login?: string;
 }
 
 /** Answers from `responses`, whose keys are URLs. Any other URL is unreachable. */
 export function createFakeStreamProbe(responses: Record<string, FakeStreamResponse> = {}) {
-  const requests: { url: string; maxBodyBytes: number }[] = [];
+  const requests: { url: string; maxBodyBytes: number; headers?: Record<string, string> }[] = [];
   const streamProbe: StreamProbe = {
-    async requestStream(url, { maxBodyBytes }) {
-      requests.push({ url, maxBodyBytes });
+    async requestStream(url, { maxBodyBytes, headers }) {
+      requests.push({ url, maxBodyBytes, headers });
       if (!(url in responses))
         throw new LinnetError('station_unreachable', `${url} has no response`);
       const {
@@ -21,9 +23,12 @@ export function createFakeStreamProbe(responses: Record<string, FakeStreamRespon
         contentType = 'audio/mpeg',
         finalUrl = url,
         body = '',
+        login,
       } = responses[url];
-      const bytes = new TextEncoder().encode(body).subarray(0, maxBodyBytes);
-      return { status, contentType, finalUrl, body: bytes };
+      const bytes = Buffer.from(body).subarray(0, maxBodyBytes);
+      const isAuthorized =
+        !login || headers?.Authorization === `Basic ${Buffer.from(login).toString('base64')}`;
+      return { status: isAuthorized ? status : 401, contentType, finalUrl, body: bytes };
     },
   };
   return { ...streamProbe, requests, responses };

@@ -1,14 +1,19 @@
 import express from 'express';
 import { createServer } from 'node:http';
 import { closeServer, listenOnLoopback, LOOPBACK_HOST } from '../node/loopbackServer';
-import { DEMO_RADIO_PATHS, getDemoStations, type DemoStations } from './demoStations';
+import {
+  DEMO_RADIO_LOGIN,
+  DEMO_RADIO_PATHS,
+  getDemoStations,
+  type DemoStations,
+} from './demoStations';
 import { buildHlsPlaylist, buildHlsSegment } from './radio/hlsStream';
 import { serveIcyStream } from './radio/icyStream';
 import { loadRadioProgram } from './radio/radioProgram';
 
 const RESPONSE_HEADERS = {
   'Access-Control-Allow-Origin': '*',
-  'Access-Control-Allow-Headers': 'Icy-MetaData',
+  'Access-Control-Allow-Headers': 'Authorization, Icy-MetaData',
   'Access-Control-Expose-Headers': 'Icy-MetaInt',
   'Cache-Control': 'no-store',
 };
@@ -50,6 +55,11 @@ export async function startDemoRadioServer({ port = 0 } = {}): Promise<DemoRadio
     else response.sendStatus(503);
   });
   app.get(DEMO_RADIO_PATHS.icy, (request, response) => serveIcyStream(program, request, response));
+  app.get(DEMO_RADIO_PATHS.members, (request, response) => {
+    const isSignedIn = request.headers.authorization === `Basic ${btoa(DEMO_RADIO_LOGIN)}`;
+    if (isSignedIn) serveIcyStream(program, request, response);
+    else response.set('WWW-Authenticate', 'Basic realm="Members"').sendStatus(401);
+  });
   app.get(DEMO_RADIO_PATHS.hls, (_request, response) => {
     const playlist = buildHlsPlaylist(performance.now() - startedAtMs);
     response.type('application/vnd.apple.mpegurl').send(playlist);

@@ -3,8 +3,11 @@
 export const DEMO_RADIO_PATHS = {
   hls: '/harbor/live.m3u8',
   icy: '/lowtide',
+  members: '/members',
   stationList: '/stations.pls',
 };
+
+export const DEMO_RADIO_LOGIN = 'demo:songbird';
 
 interface DemoStation {
   name: string;
@@ -15,7 +18,9 @@ export interface DemoStations {
   hlsStation: DemoStation;
   /** A plain HTTP stream with ICY titles. */
   icyStation: DemoStation;
-  /** A PLS file with both stations, and a third entry that has no URL. */
+  /** The same stream behind Basic authentication. */
+  membersStation: DemoStation;
+  /** A PLS file with the first two stations, and a third entry that has no URL. */
   stationListUrl: string;
 }
 
@@ -24,6 +29,10 @@ export function getDemoStations(origin: string): DemoStations {
   return {
     hlsStation: { name: 'Harbor FM', url: origin + DEMO_RADIO_PATHS.hls },
     icyStation: { name: 'Low Tide Radio', url: origin + DEMO_RADIO_PATHS.icy },
+    membersStation: {
+      name: 'Members Only',
+      url: origin.replace('://', `://${DEMO_RADIO_LOGIN}@`) + DEMO_RADIO_PATHS.members,
+    },
     stationListUrl: origin + DEMO_RADIO_PATHS.stationList,
   };
 }

@@ -1,6 +1,7 @@
 import type { AudioPlayer, PlayerEvent, PlayerItem, PlayerMetadata } from '@linnet/core/platform';
 import Hls from 'hls.js';
 import { createNanoEvents } from 'nanoevents';
+import { openFetchedStream } from './browserFetchedStream';
 import { watchStreamTitles } from './browserStreamTitles';
 import { getBrowserUrl } from './deviceClient';
 
@@ -35,8 +36,12 @@ export function createBrowserAudioPlayer(): BrowserAudioPlayer {
     if (currentItem) sendEvent({ type, loadId: currentItem.loadId });
   }
 
-  function openHlsStream(url: string): () => void {
-    const hls = new Hls();
+  function openHlsStream({ url, headers = {} }: PlayerItem): () => void {
+    const hls = new Hls({
+      xhrSetup(request) {
+        for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
+      },
+    });
     hls.on(Hls.Events.ERROR, (_name, { fatal }) => {
       if (fatal) sendItemEvent('failed');
     });
@@ -56,7 +61,11 @@ export function createBrowserAudioPlayer(): BrowserAudioPlayer {
     closeItem();
     currentItem = item;
     if (item.isHls) {
-      closeStream = openHlsStream(item.url);
+      closeStream = openHlsStream(item);
+      return;
+    }
+    if (item.headers) {
+      closeStream = openFetchedStream(audio, item, () => sendItemEvent('failed'));
       return;
     }
     audio.src = getBrowserUrl(item.url);

@@ -66,6 +66,17 @@ describe('acceptance check 10: PLS import', () => {
   });
 });
 
+describe('a station with a password in its address', () => {
+  it('plays', async () => {
+    const page = await openRadioScreen();
+    await saveStations(page, [server.membersStation]);
+
+    await tapRow(page, server.membersStation.name);
+
+    await expect.poll(() => getPlayback(page)).toMatchObject({ isAudible: true });
+  });
+});
+
 describe('acceptance check 11: mixed queue', () => {
   const PLAYING_STATION = { itemType: 'station', status: 'playing', isAudible: true };
 

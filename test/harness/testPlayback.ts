@@ -133,7 +133,7 @@ export async function addTestPlayback<Base extends TestCore>(testCore: Base) {
 export async function createTestPlayback(services: TestCoreOptions['services'] = {}) {
   const streamProbe = createFakeStreamProbe({
     [STATION_URLS.Jazz]: {},
-    [STATION_URLS.News]: { body: '#EXTM3U\n#EXT-X-VERSION:3' },
+    [STATION_URLS.News]: { body: '#EXTM3U\n#EXT-X-TARGETDURATION:6' },
   });
   const testCore = await createTestCore({
     isPremium: true,

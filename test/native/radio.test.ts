@@ -27,12 +27,15 @@ describe('an Icecast mount', () => {
     expect(await addAndResolve(`${url}.m3u`)).toEqual({ kind: 'http', url, isHls: false });
   });
 
-  it('is unreachable without a source', async () => {
+  it.each([
+    ['a mount without a source', (url) => `${url}-absent`, 'station_address_not_found'],
+    ['a mistyped M3U link', (url) => `${url}-absent.m3u`, 'station_address_not_found'],
+    ['its XSPF link', (url) => `${url}.xspf`, 'station_is_xml'],
+    ['the front page', (url) => new URL('/status.xsl', url).href, 'station_not_audio'],
+  ])('is not confused with %s', async (_, getEnteredUrl, code) => {
     const { url } = await startIcecast();
 
-    await expect(addAndResolve(`${url}-absent`)).rejects.toMatchObject({
-      code: 'station_unreachable',
-    });
+    await expect(addAndResolve(getEnteredUrl(url))).rejects.toMatchObject({ code });
   });
 
   it('delivers a title outside Latin-1', async () => {

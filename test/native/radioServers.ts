@@ -44,7 +44,7 @@ function buildIcecastConfig(port: number, directoryPath: string) {
   return `<icecast>
     <authentication><source-password>${SOURCE_PASSWORD}</source-password></authentication>
     <listen-socket><port>${port}</port><bind-address>${LOOPBACK_HOST}</bind-address></listen-socket>
-    <paths><logdir>${directoryPath}</logdir><webroot>${directoryPath}</webroot></paths>
+    <paths><logdir>${directoryPath}</logdir><webroot>/usr/share/icecast2/web</webroot><adminroot>/usr/share/icecast2/admin</adminroot></paths>
     <logging><accesslog>-</accesslog><errorlog>-</errorlog></logging>
     <security>${security}</security>
   </icecast>`;

@@ -25,3 +25,14 @@ export async function renderRadio(...args: Parameters<typeof renderHome>) {
   await pressButton(/^Radio/);
   return app;
 }
+
+/** Makes the document picker answer with one file. */
+export async function setPickedFile(
+  { fileStorage, documentPicker }: PlatformServices,
+  name: string,
+  text: string,
+) {
+  await fileStorage.writeFile(`picked/${name}`, Buffer.from(text));
+  const file = { name, uri: fileStorage.getUri(`picked/${name}`), size: null };
+  jest.spyOn(documentPicker, 'pickFiles').mockResolvedValue([file]);
+}

@@ -9,7 +9,7 @@ interface RadioSectionProps extends PreviewHandle {
 }
 
 export function RadioSection({ loadCore, origin }: RadioSectionProps): ReactNode {
-  const { hlsStation, icyStation, stationListUrl } = getDemoStations(origin);
+  const { hlsStation, icyStation, membersStation, stationListUrl } = getDemoStations(origin);
 
   async function addDemoStations(): Promise<void> {
     const { premium, radio, settings } = await loadCore();
@@ -25,6 +25,9 @@ export function RadioSection({ loadCore, origin }: RadioSectionProps): ReactNode
         HLS: <code>{hlsStation.url}</code>
         <br />
         With song titles: <code>{icyStation.url}</code>
+      </p>
+      <p>
+        With a password: <code>{membersStation.url}</code>
       </p>
       <button onClick={() => void addDemoStations().catch(showErrorToast)}>
         Add demo stations

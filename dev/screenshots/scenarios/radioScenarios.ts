@@ -5,6 +5,7 @@ import {
   saveStations,
   submitStationForm,
 } from '../../automation/radioActions';
+import { DEMO_RADIO_PATHS } from '../../demo/demoStations';
 import { startDemoRadioServer } from '../../demo/demoRadioServer';
 import type { ScenarioTools } from '../Scenario';
 
@@ -84,6 +85,12 @@ export async function captureStationForm({
     await submitStationForm(page, { name: 'Harbor FM', url: 'harbor fm' });
     await captureScreen(phone, 'station-form-invalid');
 
+    await submitStationForm(page, {
+      name: 'Members Only',
+      url: server.origin + DEMO_RADIO_PATHS.members,
+    });
+    await page.getByText('username and password').waitFor();
+    await captureScreen(phone, 'station-form-password');
     server.setOnAir(false);
     await submitStationForm(page, server.hlsStation);
     await page.getByText('Save without checking').waitFor();
@@ -126,6 +133,15 @@ export async function captureStationImport({
   await pickStationList(page, 'My stations.m3u', `${buildM3u(STATIONS)}mms://old.example/live`);
   await page.getByRole('checkbox', { name: 'Coastal Classical' }).tap();
   await captureScreen(phone, 'station-import');
+  await tapButton(page, 'Back');
+
+  await saveStations(page, [{ name: 'Ðàäèî Çèìà', url: 'https://zima.example/stream' }]);
+  await pickStationList(page, 'My stations (corrected).m3u', buildM3u(STATIONS.slice(1, 4)));
+  await page.getByRole('switch', { name: 'Update names' }).tap();
+  await captureScreen(phone, 'station-import-names');
+  await tapRow(page, 'Language of this file');
+  await captureScreen(phone, 'station-import-language');
+  await page.getByRole('radio', { name: 'Cyrillic' }).tap();
   await tapButton(page, 'Back');
 
   const longList = Array.from({ length: LONG_LIST_COUNT / STATIONS.length }, (_, index) =>

@@ -156,6 +156,7 @@ export async function createCore(
     const tasks = [
       playback.restoreQueue(),
       premium.startEntitlementChecks(),
+      radio.moveStoredPasswords(),
       servers
         .startStatusChecks()
         .then(() => startOutdatedFileRereads({ ...rootDependencies, roots })),

@@ -1,5 +1,10 @@
 import type { Core } from '@linnet/core';
-import type { ImportProgress, StationListPreview } from '@linnet/core/radio';
+import type {
+  EncodedStationList,
+  ImportOptions,
+  ImportProgress,
+  StationListPreview,
+} from '@linnet/core/radio';
 import { create } from 'zustand';
 
 type StationImportState =
@@ -22,27 +27,39 @@ export function resetStationImport(): void {
   useStationImportStore.setState(useStationImportStore.getInitialState(), true);
 }
 
-/** Opens the picker and starts reading the picked list. Resolves with false when it is cancelled. */
-export async function pickStationList({ radio, services }: Core): Promise<boolean> {
-  const [file] = await services.documentPicker.pickFiles({ allowMultiple: false });
-  if (!file) return false;
+function startPreview(
+  fileName: string,
+  loadPreview: (options: ImportOptions) => Promise<StationListPreview>,
+): void {
   resetStationImport();
   const { signal } = abortController;
-  const fileName = file.name;
-
   function publishState(state: StationImportState): void {
     if (!signal.aborted) useStationImportStore.setState(state, true);
   }
 
   publishState({ step: 'reading', fileName, progress: null });
-  radio
-    .previewStationList(file, {
-      signal,
-      onProgress: (progress) => publishState({ step: 'reading', fileName, progress }),
-    })
-    .then(
-      (preview) => publishState({ step: 'ready', fileName, preview }),
-      (error: unknown) => publishState({ step: 'failed', fileName, error }),
-    );
+  loadPreview({
+    signal,
+    onProgress: (progress) => publishState({ step: 'reading', fileName, progress }),
+  }).then(
+    (preview) => publishState({ step: 'ready', fileName, preview }),
+    (error: unknown) => publishState({ step: 'failed', fileName, error }),
+  );
+}
+
+/** Opens the picker and starts reading the picked list. Resolves with false when it is cancelled. */
+export async function pickStationList({ radio, services }: Core): Promise<boolean> {
+  const [file] = await services.documentPicker.pickFiles({ allowMultiple: false });
+  if (!file) return false;
+  startPreview(file.name, (options) => radio.previewStationList(file, options));
   return true;
+}
+
+/** Replaces the preview with that of `list`, after the user has chosen another language. */
+export function decodeStationList(
+  { radio }: Core,
+  fileName: string,
+  list: EncodedStationList,
+): void {
+  startPreview(fileName, (options) => radio.previewEncodedList(list, options));
 }

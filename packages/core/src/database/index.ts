@@ -1,4 +1,4 @@
-export { migrateDatabase } from './migrateDatabase';
+export { enableSecureDelete, migrateDatabase } from './migrateDatabase';
 export {
   countListRows,
   countListRowsBefore,

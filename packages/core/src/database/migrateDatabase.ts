@@ -16,6 +16,11 @@ async function createSchema(database: SqlDatabase): Promise<void> {
   await database.executeBatch(statements.map((sql) => ({ sql })));
 }
 
+/** Makes the connection overwrite deleted content, which otherwise stays in the file on iOS. */
+export async function enableSecureDelete(database: SqlDatabase): Promise<void> {
+  await database.query('PRAGMA secure_delete = ON');
+}
+
 /** Brings a new or older database to the current schema. Never edit a released schema. */
 export async function migrateDatabase(
   database: SqlDatabase,
@@ -37,6 +42,8 @@ export async function migrateDatabase(
   if (storedVersion === 0) await createSchema(database);
   if (storedVersion === 1) {
     onMigrationStart?.();
+    // A version 1 station can have a password in its URL.
+    await enableSecureDelete(database);
     await migrateFromVersion1(database);
   }
 }

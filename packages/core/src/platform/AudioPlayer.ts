@@ -12,6 +12,7 @@ export interface PlayerItem {
   /** Increases with each item given to the player, so that a late event can be recognized. */
   loadId: number;
   url: string;
+  headers?: Record<string, string>;
   isHls: boolean;
   metadata: PlayerMetadata;
 }

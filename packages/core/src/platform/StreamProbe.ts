@@ -9,10 +9,11 @@ export interface StreamResponse {
 export interface StreamProbe {
   /**
    * Sends a GET and aborts it after `maxBodyBytes`, because a live stream never ends; 0 reads only
-   * the headers. Rejects with `station_unreachable`.
+   * the headers. A redirect to another origin drops `Authorization`. Rejects with
+   * `station_unreachable`.
    */
   requestStream: (
     url: string,
-    options: { maxBodyBytes: number; timeoutMs: number },
+    options: { headers?: Record<string, string>; maxBodyBytes: number; timeoutMs: number },
   ) => Promise<StreamResponse>;
 }

@@ -12,8 +12,10 @@ export interface Station {
 /** A validated station that has no id yet. */
 export interface StationDraft {
   name: string;
-  /** As entered, without surrounding spaces. */
+  /** As entered, without surrounding spaces and the password. */
   url: string;
+  /** As written in the entered URL, so it can be percent-encoded. */
+  password: string | null;
   /** Equal for two stations that are duplicates. */
   urlKey: string;
   host: string;

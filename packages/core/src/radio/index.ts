@@ -1,6 +1,12 @@
 export { createRadioService, type RadioService } from './radioService';
 export type { Station, StationKind } from './Station';
 export { createStationDraft, MAX_STATION_NAME_LENGTH, type StationInput } from './stationDraft';
-export type { ImportProgress, PreviewEntry, StationListPreview } from './stationImport';
+export type {
+  EncodedStationList,
+  ImportOptions,
+  ImportProgress,
+  PreviewEntry,
+  StationListPreview,
+} from './stationPreview';
 export { selectStations } from './stationRepository';
 export { parseStreamTitle } from './streamTitle';

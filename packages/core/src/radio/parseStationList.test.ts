@@ -5,7 +5,7 @@ import { createTestRadio, pickList } from '../../../../test/harness/testRadio';
 import { getErrorCode } from '../errors';
 import { parseHttpUrl } from '../text';
 import { parseStationList } from './parseStationList';
-import type { StationListPreview } from './stationImport';
+import type { StationListPreview } from './stationPreview';
 
 async function readStations(content: string | Uint8Array) {
   const { previewList } = await createTestRadio();

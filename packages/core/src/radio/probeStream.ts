@@ -1,48 +1,37 @@
-import { LinnetError } from '../errors';
-import type { StreamProbe, StreamResponse } from '../platform';
-import type { StreamFormat } from './Station';
+import type { StreamProbe } from '../platform';
 import {
-  getFormatFromContentType,
-  getFormatFromUrl,
-  getMediaType,
-  mergeFormats,
-} from './streamFormat';
+  assertNoDocumentSignature,
+  assertNoDocumentType,
+  getSignature,
+  SIGNATURE_BYTE_COUNT,
+} from './documentTypes';
+import type { StreamFormat } from './Station';
+import { getFormatFromContentType, getFormatFromUrl, mergeFormats } from './streamFormat';
+import { sendStreamRequest, type StreamRequest } from './streamRequest';
 
-const REQUEST_TIMEOUT_MS = 10_000;
-const SIGNATURE_BYTE_COUNT = 32;
-const PLAYLIST_SIGNATURE = /#EXTM3U|\[playlist\]|^https?:\/\//i;
+const PLAYLIST_SIGNATURE = /#EXTM3U|#EXTINF|\[playlist\]|^https?:\/\//i;
+/** An HTTP client that takes SHOUTcast's status line for HTTP/0.9 delivers it as the body. */
+const SHOUTCAST_SIGNATURE = 'ICY 200';
 
-/** Rejects with `station_unreachable` unless the response has a 2xx status. */
-export async function requestStream(
+/** Finds out whether `request` gives audio or a playlist, and rejects when it gives neither. */
+export async function probeStream(
   streamProbe: StreamProbe,
-  url: string,
-  maxBodyBytes: number,
-): Promise<StreamResponse> {
-  const response = await streamProbe.requestStream(url, {
-    maxBodyBytes,
-    timeoutMs: REQUEST_TIMEOUT_MS,
-  });
-  if (response.status < 200 || response.status > 299) {
-    throw new LinnetError('station_unreachable', `the response status is ${response.status}`);
-  }
-  return response;
-}
-
-/** Finds out what `url` serves. Rejects with `station_unreachable` or `station_not_audio`. */
-export async function probeStream(streamProbe: StreamProbe, url: string): Promise<StreamFormat> {
-  const { contentType, finalUrl } = await requestStream(streamProbe, url, 0);
+  request: StreamRequest,
+): Promise<StreamFormat> {
+  const { contentType, finalUrl } = await sendStreamRequest(streamProbe, request, 0);
   const format = mergeFormats([
-    getFormatFromUrl(url),
+    getFormatFromUrl(request.url),
     getFormatFromUrl(finalUrl),
     getFormatFromContentType(contentType),
   ]);
   if (format.kind !== 'unknown' || format.isPlaylist) return format;
 
+  const { body } = await sendStreamRequest(streamProbe, request, SIGNATURE_BYTE_COUNT);
+  assertNoDocumentSignature(body);
+  const signature = getSignature(body);
+  if (signature.startsWith(SHOUTCAST_SIGNATURE)) return { kind: 'http', isPlaylist: false };
   // A script such as "listen.php" often serves its playlist as text/plain or text/html.
-  const { body } = await requestStream(streamProbe, url, SIGNATURE_BYTE_COUNT);
-  const isPlaylist = PLAYLIST_SIGNATURE.test(String.fromCharCode(...body));
-  if (!isPlaylist && getMediaType(contentType) === 'text/html') {
-    throw new LinnetError('station_not_audio', 'the content type is text/html');
-  }
-  return { kind: 'unknown', isPlaylist };
+  if (PLAYLIST_SIGNATURE.test(signature)) return { kind: 'unknown', isPlaylist: true };
+  assertNoDocumentType(contentType);
+  return format;
 }

@@ -52,6 +52,7 @@ describe('after a refund', () => {
       async ({ radio }) => radio.previewStationList(await pickList(OTHER_URL)),
     ],
     ['importStations', ({ radio }) => radio.importStations([])],
+    ['renameStations', ({ radio }) => radio.renameStations([])],
     ['resolveStream', ({ radio, station }) => radio.resolveStream(station)],
   ])('rejects %s', async (_, runCommand) => {
     await expect(runCommand(await createRefundedRadio())).rejects.toMatchObject({

@@ -1,18 +1,21 @@
 import { createStationReference, type CoreContext, type ItemReference } from '../context';
-import { LinnetError } from '../errors';
 import type { PageRange, PickedFile } from '../platform';
-import { resolveStream, type StationStream } from './resolveStream';
+import type { StationStream } from './resolvePlaylist';
+import { resolveStream } from './resolveStream';
 import type { Station, StationDraft } from './Station';
 import { createStationEditor, type StationEditor } from './stationEditor';
+import { importStations, renameStations } from './stationImport';
+import { moveStoredPasswords } from './stationPasswords';
 import {
-  importStations,
+  previewEncodedList,
   previewStationList,
+  type EncodedStationList,
   type ImportOptions,
   type StationListPreview,
-} from './stationImport';
+} from './stationPreview';
 import {
   countStations,
-  selectStation,
+  requireStation,
   selectStationIds,
   selectStationPage,
 } from './stationRepository';
@@ -28,12 +31,18 @@ export interface RadioService extends StationEditor {
   getStation: (stationId: string) => Promise<Station>;
   /** Reads an M3U or PLS file without contacting any station. Rejects with `station_list_*`. */
   previewStationList: (file: PickedFile, options?: ImportOptions) => Promise<StationListPreview>;
+  /** Previews the bytes of an earlier preview in another encoding. */
+  previewEncodedList: (
+    list: EncodedStationList,
+    options?: ImportOptions,
+  ) => Promise<StationListPreview>;
   /** Saves entries of a preview, except those that are already saved. */
   importStations: (drafts: readonly StationDraft[], options?: ImportOptions) => Promise<void>;
-  /**
-   * Resolves with what the OS player should open. Rejects with `station_unreachable`,
-   * `station_not_audio` or `station_list_too_deep`.
-   */
+  /** Gives the saved stations of `drafts` the names of `drafts`. */
+  renameStations: (drafts: readonly StationDraft[], options?: ImportOptions) => Promise<void>;
+  /** Moves the passwords that version 1 stored in URLs to the keychain. */
+  moveStoredPasswords: () => Promise<void>;
+  /** Resolves with what the OS player should open. Rejects with a `station_*` code for the cause. */
   resolveStream: (station: Station) => Promise<StationStream>;
 }
 
@@ -45,13 +54,12 @@ export function createRadioService(context: CoreContext): RadioService {
     listStations: (searchText, range) => selectStationPage(database, searchText, range),
     listStationReferences: async (searchText, range) =>
       (await selectStationIds(database, searchText, range)).map(createStationReference),
-    async getStation(stationId) {
-      const station = await selectStation(database, 'id', stationId);
-      if (!station) throw new LinnetError('station_not_found', `no station has id ${stationId}`);
-      return station;
-    },
+    getStation: (stationId) => requireStation(database, 'id', stationId),
     previewStationList: (file, options) => previewStationList(context, file, options),
+    previewEncodedList: (list, options) => previewEncodedList(context, list, options),
     importStations: (drafts, options) => importStations(context, drafts, options),
+    renameStations: (drafts, options) => renameStations(context, drafts, options),
+    moveStoredPasswords: () => moveStoredPasswords(context),
     resolveStream: (station) => resolveStream(context, station),
   };
 }

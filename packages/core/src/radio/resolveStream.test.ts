@@ -59,7 +59,7 @@ describe('a playlist', () => {
     ['https://radio.test/a.m3u', 'text/plain'],
     [LISTEN_URL, 'audio/x-mpegurl'],
     [LISTEN_URL, 'text/html'],
-  ])('at %s with type %s is HLS when it contains #EXT-X-', async (url, contentType) => {
+  ])('at %s with type %s is HLS when it has a segment tag', async (url, contentType) => {
     expect(await resolveUrl(url, { [url]: { contentType, body: HLS_BODY } })).toEqual({
       url,
       isHls: true,
@@ -71,6 +71,7 @@ describe('a playlist', () => {
     [LISTEN_URL, 'audio/x-scpls', PLS_BODY],
     [LISTEN_URL, 'text/plain', LIVE_URL],
     ['https://radio.test/a.m3u', 'audio/x-mpegurl', LIVE_URL],
+    ['https://radio.test/version.m3u', 'audio/x-mpegurl', `#EXTM3U\n#EXT-X-VERSION:3\n${LIVE_URL}`],
     ['https://radio.test/a.m3u8', 'application/x-mpegURL', `#EXTM3U\n#EXTINF:-1,Jazz\n${LIVE_URL}`],
   ])('at %s with type %s resolves to its entry', async (url, contentType, body) => {
     const { radio } = await createTestRadio({ [url]: { contentType, body }, [LIVE_URL]: {} });
@@ -108,13 +109,22 @@ describe('a playlist', () => {
   });
 
   it.each([
-    ['has no entry', { body: '[playlist]' }, 'station_unreachable'],
+    ['has no entry', { body: '[playlist]' }, 'station_playlist_empty'],
     ['has no reachable entry', { body: PLS_BODY }, 'station_unreachable'],
-    ['names a local file', { body: 'File1=file:///music/a.mp3' }, 'station_unreachable'],
+    ['names a local file', { body: 'File1=file:///music/a.mp3' }, 'station_playlist_empty'],
     ['is a web page', { contentType: 'text/html', body: '<html>' }, 'station_not_audio'],
     ['names itself', { body: `File1=${PLS_URL}` }, 'station_list_too_deep'],
   ])('rejects when it %s', async (_, response, code) => {
     await expect(resolveUrl(PLS_URL, { [PLS_URL]: response })).rejects.toMatchObject({ code });
+  });
+
+  it('is unreachable when its stream is down and its other entry is a web page', async () => {
+    const resolution = resolveUrl(PLS_URL, {
+      [PLS_URL]: { body: `File1=https://home.test/\nFile2=${LIVE_URL}` },
+      'https://home.test/': { contentType: 'text/html' },
+    });
+
+    await expect(resolution).rejects.toMatchObject({ code: 'station_unreachable' });
   });
 
   it('has at most 20 entries tried', async () => {

@@ -7,6 +7,8 @@ export const MAX_STATION_NAME_LENGTH = 200;
 const MAX_URL_LENGTH = 8192;
 /** Captures everything before the path, then the rest without its leading slash. */
 const URL_PARTS = /^(https?:\/\/[^/?#]+)\/?(.*)$/is;
+/** Captures the scheme, the username and the password, which ends at the authority's last "@". */
+const USER_INFO = /^(https?:\/\/)([^:/?#]*):([^/?#]*)@/i;
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
 export interface StationInput {
@@ -15,17 +17,28 @@ export interface StationInput {
   url: string;
 }
 
+/** Splits "http://ana:secret@radio.test/" into "http://ana@radio.test/" and "secret". */
+export function splitPassword(text: string): Pick<StationDraft, 'url' | 'password'> {
+  const match = USER_INFO.exec(text);
+  if (!match) return { url: text, password: null };
+  const [userInfo, scheme = '', username = '', password = ''] = match;
+  return {
+    url: scheme + (username && `${username}@`) + text.slice(userInfo.length),
+    password: password || null,
+  };
+}
+
 function normalizeName(name: string): string {
-  return name
-    .trim()
-    .slice(0, MAX_STATION_NAME_LENGTH)
+  // Some players write the URL as the name.
+  return splitPassword(name.trim())
+    .url.slice(0, MAX_STATION_NAME_LENGTH)
     .replace(TRAILING_HIGH_SURROGATE, '')
     .replace(/\s+/g, ' ');
 }
 
 /** Returns null unless `input.url` is an http or https URL. Contacts nothing. */
 export function createStationDraft(input: StationInput): StationDraft | null {
-  const url = input.url.trim();
+  const { url, password } = splitPassword(input.url.trim());
   if (url.length > MAX_URL_LENGTH) return null;
   const [, urlRoot, resource = ''] = URL_PARTS.exec(url) ?? [];
   // Parsing only this part normalizes the scheme, host and default port, and nothing else.
@@ -36,14 +49,10 @@ export function createStationDraft(input: StationInput): StationDraft | null {
   return {
     name,
     url,
+    password,
     urlKey: root.href + resource,
     host,
     searchKey: createSearchKey([name, host]),
     ...getFormatFromUrl(url),
   };
-}
-
-/** A station's URL is stored as entered, but the OS rejects spaces and non-ASCII characters. */
-export function encodeStationUrl(url: string): string {
-  return parseHttpUrl(url)?.href ?? url;
 }

@@ -1,10 +1,14 @@
+import { createServer } from 'node:http';
 import { validate, version } from 'uuid';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { closeServer, listenOnLoopback, LOOPBACK_HOST } from '../../../../dev/node/loopbackServer';
+import { createTestCore } from '../../../../test/harness/testCore';
 import { createTestRadio, listStationNames } from '../../../../test/harness/testRadio';
 import { createStationReference } from '../context';
 
 const LIVE_URL = 'https://radio.test/live';
 const OTHER_URL = 'https://other.test/live';
+const HLS_BODY = '#EXT-X-TARGETDURATION:6';
 
 describe('addStation', () => {
   it('stores the URL as entered, without surrounding spaces', async () => {
@@ -72,14 +76,18 @@ describe('the probe', () => {
     [LIVE_URL, 'application/octet-stream', 'unknown'],
     [LIVE_URL, null, 'unknown'],
   ])('gives %s with type %s the kind %s', async (url, contentType, kind) => {
-    const { radio } = await createTestRadio({ [url]: { contentType } });
+    const { radio } = await createTestRadio({ [url]: { contentType, body: HLS_BODY } });
 
     expect(await radio.addStation({ name: 'Jazz', url })).toMatchObject({ kind });
   });
 
   it('detects HLS behind a redirect', async () => {
     const { radio } = await createTestRadio({
-      [LIVE_URL]: { contentType: 'text/plain', finalUrl: 'https://cdn.test/a.m3u8' },
+      [LIVE_URL]: {
+        contentType: 'text/plain',
+        finalUrl: 'https://cdn.test/a.m3u8',
+        body: HLS_BODY,
+      },
     });
 
     expect(await radio.addStation({ name: 'Jazz', url: LIVE_URL })).toMatchObject({
@@ -98,18 +106,72 @@ describe('the probe', () => {
 
   it.each([
     ['no response', {}, 'station_unreachable'],
-    ['status 404', { [LIVE_URL]: { status: 404 } }, 'station_unreachable'],
-    [
-      'a web page',
-      { [LIVE_URL]: { contentType: 'text/html', body: '<html>' } },
-      'station_not_audio',
-    ],
+    ['status 404', { [LIVE_URL]: { status: 404 } }, 'station_address_not_found'],
   ])('saves nothing after %s', async (_, responses, code) => {
     const { radio } = await createTestRadio(responses);
 
     await expect(radio.addStation({ name: 'Jazz', url: LIVE_URL })).rejects.toMatchObject({ code });
 
     expect(await radio.countStations('')).toBe(0);
+  });
+
+  it.each([
+    ['live', { status: 401 }, 'station_password_rejected'],
+    ['live', { status: 503 }, 'station_unreachable'],
+    ['live', { contentType: 'text/html', body: 'Off the air' }, 'station_not_audio'],
+    ['', { contentType: 'text/xml', body: '<?xml version="1.0"?>\n<html>' }, 'station_not_audio'],
+    ['a.pls', { contentType: 'audio/x-scpls', body: '\uFEFF<!DOCTYPE html>' }, 'station_not_audio'],
+    ['a.xspf', { contentType: 'application/xspf+xml', body: '<?xml ?>' }, 'station_is_xml'],
+    ['a.asx', { contentType: 'video/x-ms-asf', body: '<ASX version="3.0">' }, 'station_is_xml'],
+    ['status', { contentType: 'application/json', body: '[]' }, 'station_is_json'],
+    ['a.m3u', { contentType: 'text/plain', body: '[{"name": "Jazz"}]' }, 'station_is_json'],
+    ['logo', { contentType: 'image/webp', body: 'RIFF' }, 'station_is_image'],
+    ['logo', { contentType: 'application/octet-stream', body: 'GIF89a' }, 'station_is_image'],
+    ['a.m3u', { contentType: 'audio/x-mpegurl', body: '#EXTM3U\n' }, 'station_playlist_empty'],
+    ['a.m3u8', { contentType: 'text/plain', body: '' }, 'station_playlist_empty'],
+  ])('rejects /%s that answers %j with %s', async (path, response, code) => {
+    const url = `https://radio.test/${path}`;
+    const { radio } = await createTestRadio({ [url]: response });
+
+    await expect(radio.addStation({ name: 'Jazz', url })).rejects.toMatchObject({ code });
+  });
+
+  it('rejects the playlist that Icecast generates for a mistyped name', async () => {
+    const { radio } = await createTestRadio({
+      [`${LIVE_URL}.m3u`]: { contentType: 'audio/x-mpegurl', body: LIVE_URL },
+      [LIVE_URL]: { status: 404 },
+    });
+
+    await expect(radio.addStation({ name: 'Jazz', url: `${LIVE_URL}.m3u` })).rejects.toMatchObject({
+      code: 'station_address_not_found',
+    });
+  });
+
+  it('accepts untyped audio whose first byte is "<"', async () => {
+    const { radio } = await createTestRadio({
+      [LIVE_URL]: { contentType: null, body: new Uint8Array([0x3c, 0x61, 0xff, 0xfb]) },
+    });
+
+    expect(await radio.addStation({ name: 'Jazz', url: LIVE_URL })).toMatchObject({
+      kind: 'unknown',
+    });
+  });
+
+  it('accepts a SHOUTcast status line that arrives as the body', async () => {
+    const { radio } = await createTestRadio({
+      [LIVE_URL]: { contentType: null, body: 'ICY 200 OK\r\nicy-notice1:<BR>Winamp' },
+    });
+
+    expect(await radio.addStation({ name: 'Jazz', url: LIVE_URL })).toMatchObject({ kind: 'http' });
+  });
+
+  it('accepts a server that answers "ICY 200 OK"', async () => {
+    const server = createServer(({ socket }) => socket.end('ICY 200 OK\r\nicy-br:128\r\n\r\n'));
+    const url = `http://${LOOPBACK_HOST}:${await listenOnLoopback(server, 0)}/`;
+    onTestFinished(() => closeServer(server));
+    const { radio } = (await createTestCore({ isPremium: true })).core;
+
+    expect(await radio.addStation({ name: 'Jazz', url })).toMatchObject({ kind: 'http' });
   });
 
   it.each([
@@ -194,7 +256,7 @@ describe('editStation', () => {
 
   it('probes a changed URL', async () => {
     const { radio, saveStation } = await createTestRadio({
-      [OTHER_URL]: { contentType: 'application/x-mpegURL' },
+      [OTHER_URL]: { contentType: 'application/x-mpegURL', body: HLS_BODY },
     });
     const { id } = await saveStation('Jazz', LIVE_URL);
 

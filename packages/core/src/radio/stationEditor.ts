@@ -1,12 +1,24 @@
 import { createStationReference, type CoreContext, type ItemReference } from '../context';
 import { LinnetError, throwIfAborted } from '../errors';
+import type { SqlStatement } from '../platform';
 import { assertPremium } from '../premium';
 import { processInChunks } from '../scheduling';
+import { isSameOrigin } from '../sources';
+import { parseHttpUrl } from '../text';
 import { probeStream } from './probeStream';
+import { resolvePlaylist } from './resolvePlaylist';
 import type { Station, StationDraft, StreamFormat } from './Station';
-import { createStationDraft, encodeStationUrl, type StationInput } from './stationDraft';
-import { deleteStations, insertStations, selectStation, updateStation } from './stationRepository';
+import { createStationDraft, type StationInput } from './stationDraft';
+import { deleteUnusedPasswords, readStationPassword, saveWithPasswords } from './stationPasswords';
+import { requireStation, selectPasswordRefs, selectStation } from './stationRepository';
+import {
+  buildStationInserts,
+  buildStationUpdate,
+  deleteStations,
+  type StationRow,
+} from './stationWrites';
 import { getFormatFromUrl } from './streamFormat';
+import { createStreamRequest } from './streamRequest';
 
 interface SaveOptions {
   /** Saves without contacting the station, which is then probed at playback. */
@@ -17,11 +29,14 @@ interface SaveOptions {
 
 /**
  * Adding and editing reject with `station_url_invalid` or `station_already_added`, and their probe
- * with `station_unreachable` or `station_not_audio`.
+ * as `resolveStream` does.
  */
 export interface StationEditor {
   addStation: (input: StationInput, options?: SaveOptions) => Promise<Station>;
-  /** Keeps the station's id, and with it every link. Probes only a changed URL. */
+  /**
+   * Keeps the station's id, and with it every link. Probes only a changed URL or password. The
+   * saved password stays while the origin and the username do.
+   */
   editStation: (stationId: string, input: StationInput, options?: SaveOptions) => Promise<Station>;
   /** Also removes the stations from playlists, history and the queue. */
   deleteStations: (stationIds: readonly string[]) => Promise<void>;
@@ -31,6 +46,13 @@ function validateInput(input: StationInput): StationDraft {
   const draft = createStationDraft(input);
   if (!draft) throw new LinnetError('station_url_invalid', 'url must be an http or https URL');
   return draft;
+}
+
+function haveSameAccount(firstUrl: string, secondUrl: string): boolean {
+  return (
+    isSameOrigin(firstUrl, secondUrl) &&
+    parseHttpUrl(firstUrl)?.username === parseHttpUrl(secondUrl)?.username
+  );
 }
 
 export function createStationEditor(context: CoreContext): StationEditor {
@@ -46,44 +68,65 @@ export function createStationEditor(context: CoreContext): StationEditor {
   }
 
   async function detectFormat(
-    url: string,
+    { url, password }: StationDraft,
     { skipsProbe, signal }: SaveOptions,
   ): Promise<StreamFormat> {
     if (skipsProbe) return getFormatFromUrl(url);
-    const format = await probeStream(services.streamProbe, encodeStationUrl(url));
+    const request = createStreamRequest(url, password);
+    const format = await probeStream(services.streamProbe, request);
+    if (format.isPlaylist) await resolvePlaylist(services.streamProbe, request);
     throwIfAborted(signal);
     return format;
   }
 
-  async function saveStation(
+  async function writeStation(
     stationId: string | null,
-    input: StationInput,
-    options: SaveOptions = {},
+    draft: StationDraft,
+    buildStatements: (rows: StationRow[]) => SqlStatement[],
   ): Promise<Station> {
-    assertPremium(context);
-    const draft = validateInput(input);
-    const isUrlUnchanged = await checkUrlOwner(draft, stationId);
-    const format = isUrlUnchanged ? null : await detectFormat(draft.url, options);
-    await database.runExclusively(async (connection) => {
-      // Another save can take the URL while the probe runs.
-      await checkUrlOwner(draft, stationId);
-      if (stationId === null) await insertStations(connection, [{ ...draft, ...format }]);
-      else await updateStation(connection, stationId, draft, format);
-    });
-    const station = await selectStation(database, 'urlKey', draft.urlKey);
-    if (!station) throw new LinnetError('station_not_found', 'the station was deleted');
-    return station;
+    await saveWithPasswords(context, [draft], (rows) =>
+      database.runExclusively(async (connection) => {
+        // Another save can take the URL while the probe runs.
+        await checkUrlOwner(draft, stationId);
+        await connection.executeBatch(buildStatements(rows));
+      }),
+    );
+    return requireStation(database, 'urlKey', draft.urlKey);
   }
 
   return {
-    addStation: (input, options) => saveStation(null, input, options),
-    editStation: saveStation,
+    async addStation(input, options = {}) {
+      assertPremium(context);
+      const draft = validateInput(input);
+      await checkUrlOwner(draft, null);
+      const format = await detectFormat(draft, options);
+      return writeStation(null, { ...draft, ...format }, buildStationInserts);
+    },
+
+    async editStation(stationId, input, options = {}) {
+      assertPremium(context);
+      const draft = validateInput(input);
+      const { url: savedUrl } = await requireStation(database, 'id', stationId);
+      const savedRefs = await selectPasswordRefs(database, 'id', [stationId]);
+      const isAddressUnchanged = (await checkUrlOwner(draft, stationId)) && draft.password === null;
+      if (haveSameAccount(savedUrl, draft.url))
+        draft.password ??= await readStationPassword(context, stationId);
+      const format = isAddressUnchanged ? null : await detectFormat(draft, options);
+      const station = await writeStation(stationId, draft, (rows) =>
+        rows.map((row) => buildStationUpdate(stationId, row, format)),
+      );
+      await deleteUnusedPasswords(context, savedRefs);
+      return station;
+    },
+
     async deleteStations(stationIds) {
       const deletedItems: ItemReference[] = [];
       try {
         await processInChunks(stationIds, async (chunk) => {
+          const passwordRefs = await selectPasswordRefs(database, 'id', chunk);
           await deleteStations(database, chunk);
           deletedItems.push(...chunk.map(createStationReference));
+          await deleteUnusedPasswords(context, passwordRefs);
         });
       } finally {
         events.emit('itemsDeleted', deletedItems);

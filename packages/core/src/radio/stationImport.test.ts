@@ -1,4 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
+import { encodeText } from '../../../../test/builders/encodeText';
 import { buildUrlList, CAFE, M3U, NIGHT, PLS } from '../../../../test/fixtures/stationLists';
 import {
   createTestRadio,
@@ -9,6 +10,8 @@ import {
 import { getErrorCode } from '../errors';
 import { TEMPORARY_DIRECTORY } from '../platform';
 import { filterBySearchText } from '../text';
+
+const GREEK_LIST = encodeText(`#EXTINF:-1,Ω FM\n${CAFE.url}`, 'windows-1253');
 
 describe('the preview', () => {
   it('contacts no station', async () => {
@@ -26,6 +29,44 @@ describe('the preview', () => {
     const { entries } = await previewList(M3U);
 
     expect(entries.map((entry) => entry.isAlreadyAdded)).toEqual([true, false]);
+  });
+
+  it.each([
+    ['another name', 'Café', 'Caf?'],
+    ['the same name', 'Caf?', null],
+    ['no name', '', null],
+  ])('gives an entry with %s the right previous name', async (_, listedName, previousName) => {
+    const { previewList, saveStation } = await createTestRadio();
+    await saveStation('Caf?', CAFE.url);
+
+    const { entries } = await previewList(`#EXTINF:-1,${listedName}\n${CAFE.url}`);
+
+    expect(entries).toMatchObject([{ previousName }]);
+  });
+
+  it('reads a Windows-1251 name that follows thousands of ASCII entries', async () => {
+    const { previewList } = await createTestRadio();
+    const text = `${buildUrlList(3000)}\n#EXTINF:-1,Радио Зима\n${CAFE.url}`;
+
+    const { entries } = await previewList(encodeText(text, 'windows-1251'));
+
+    expect(entries.at(-1)?.name).toBe('Радио Зима');
+  });
+
+  it('reads the file in the language of older files', async () => {
+    const { core, previewList } = await createTestRadio();
+    await core.settings.updateSettings({ legacyTagEncoding: 'windows-1253' });
+
+    expect((await previewList(GREEK_LIST)).entries).toMatchObject([{ name: 'Ω FM' }]);
+  });
+
+  it('can be repeated in another language', async () => {
+    const { radio, previewList } = await createTestRadio();
+    const { bytes } = await previewList(GREEK_LIST);
+
+    const { entries } = await radio.previewEncodedList({ bytes, encoding: 'windows-1251' });
+
+    expect(entries).toMatchObject([{ name: 'Щ FM' }]);
   });
 
   it('counts the entries that have no http URL', async () => {
@@ -107,5 +148,16 @@ describe('importStations', () => {
     await radio.importStations((await previewList(buildUrlList(30_000))).entries);
 
     expect(await radio.countStations('')).toBe(30_000);
+  });
+});
+
+describe('renameStations', () => {
+  it('makes the listed name searchable, and keeps the id', async () => {
+    const { core, radio, previewList, saveStation } = await createTestRadio();
+    const { id } = await saveStation('Mine', CAFE.url);
+
+    await radio.renameStations((await previewList(M3U)).entries);
+
+    expect(await listStations(core, CAFE.name)).toMatchObject([{ id, name: CAFE.name }]);
   });
 });

@@ -1,25 +1,14 @@
 import {
-  buildForEachChunk,
   buildPlaceholders,
   buildSearchCondition,
-  buildUpdate,
   countRows,
+  queryByValues,
   queryInChunks,
-  splitIntoChunks,
   type SqlRow,
 } from '../database';
-import type { PageRange, SqlDatabase, SqlStatement } from '../platform';
-import { createSortKey } from '../text';
-import type { Station, StationDraft, StreamFormat } from './Station';
-
-/** Each row has 7 parameters, and a statement can have 999. */
-const ROWS_PER_INSERT = 125;
-
-/** A version 4 UUID. In JavaScript each one would cost a synchronous native call on the phone. */
-const RANDOM_UUID = `lower(
-  hex(randomblob(4)) || '-' || hex(randomblob(2)) || '-4' || substr(hex(randomblob(2)), 2) || '-' ||
-  substr('89ab', 1 + (random() & 3), 1) || substr(hex(randomblob(2)), 2) || '-' || hex(randomblob(6))
-)`;
+import { LinnetError } from '../errors';
+import type { PageRange, SqlDatabase } from '../platform';
+import type { Station } from './Station';
 
 const STATION_COLUMNS = 'id, name, url, kind, isFavorite, addedAt';
 
@@ -87,6 +76,17 @@ export async function selectStation(
   return row ? parseStation(row) : null;
 }
 
+/** Like `selectStation`, but rejects with `station_not_found`. */
+export async function requireStation(
+  database: SqlDatabase,
+  column: 'id' | 'urlKey',
+  value: string,
+): Promise<Station> {
+  const station = await selectStation(database, column, value);
+  if (!station) throw new LinnetError('station_not_found', `no station has the given ${column}`);
+  return station;
+}
+
 export async function selectIsPlaylist(database: SqlDatabase, stationId: string): Promise<boolean> {
   const rows = await database.query('SELECT 1 FROM stations WHERE id = ? AND isPlaylist = 1', [
     stationId,
@@ -94,84 +94,38 @@ export async function selectIsPlaylist(database: SqlDatabase, stationId: string)
   return rows.length > 0;
 }
 
-/** Resolves with those of `urlKeys` that belong to a saved station. */
-export async function selectSavedUrlKeys(
+/** Resolves with the name of the saved station for each of `urlKeys` that has one. */
+export async function selectNamesByUrlKey(
   database: SqlDatabase,
   urlKeys: readonly string[],
-): Promise<Set<string>> {
-  const rows = await queryInChunks<{ urlKey: string }>(database, urlKeys, (keys) => ({
-    sql: `SELECT urlKey FROM stations WHERE urlKey IN (${buildPlaceholders(keys)})`,
-    parameters: keys,
-  }));
-  return new Set(rows.map((row) => row.urlKey));
-}
-
-function buildStationInsert(drafts: readonly StationDraft[]): SqlStatement {
-  const rows = drafts.map(({ name, url, urlKey, searchKey, kind, isPlaylist }) => [
-    name,
-    url,
-    urlKey,
-    createSortKey(name),
-    searchKey,
-    kind,
-    Number(isPlaylist),
-  ]);
-  // Without a WHERE clause, SQLite would parse ON CONFLICT as the start of a join constraint.
-  return {
-    sql: `INSERT INTO stations (id, addedAt, name, url, urlKey, sortKey, searchKey, kind, isPlaylist)
-          SELECT ${RANDOM_UUID}, ?, *
-          FROM (VALUES ${rows.map((row) => `(${buildPlaceholders(row)})`).join(', ')})
-          WHERE 1 ON CONFLICT (urlKey) DO NOTHING`,
-    parameters: [new Date().toISOString(), ...rows.flat()],
-  };
-}
-
-/** Skips each draft whose `urlKey` is already saved. */
-export function insertStations(
-  database: SqlDatabase,
-  drafts: readonly StationDraft[],
-): Promise<void> {
-  return database.executeBatch(splitIntoChunks(drafts, ROWS_PER_INSERT).map(buildStationInsert));
-}
-
-/** Keeps the stored format when `format` is null. */
-export function updateStation(
-  database: SqlDatabase,
-  stationId: string,
-  { name, url, urlKey, searchKey }: StationDraft,
-  format: StreamFormat | null,
-): Promise<void> {
-  return database.executeBatch([
-    buildUpdate('stations', stationId, {
-      name,
-      url,
-      urlKey,
-      searchKey,
-      sortKey: createSortKey(name),
-      ...format,
-    }),
-  ]);
-}
-
-/** Does nothing when the station's URL has been edited since `station` was read. */
-export function updateStreamFormat(
-  database: SqlDatabase,
-  station: Station,
-  { kind, isPlaylist }: StreamFormat,
-): Promise<void> {
-  return database.executeBatch([
-    {
-      sql: 'UPDATE stations SET kind = ?, isPlaylist = ? WHERE id = ? AND url = ?',
-      parameters: [kind, Number(isPlaylist), station.id, station.url],
-    },
-  ]);
-}
-
-export function deleteStations(
-  database: SqlDatabase,
-  stationIds: readonly string[],
-): Promise<void> {
-  return database.executeBatch(
-    buildForEachChunk(stationIds, (ids) => `DELETE FROM stations WHERE id IN (${ids})`),
+): Promise<Map<string, string>> {
+  const rows = await queryByValues<{ urlKey: string; name: string }>(
+    database,
+    urlKeys,
+    (keys) => `SELECT urlKey, name FROM stations WHERE urlKey IN (${keys})`,
   );
+  return new Map(rows.map(({ urlKey, name }) => [urlKey, name]));
+}
+
+/** Resolves with the keychain keys of the stations whose `column` is one of `values`. */
+export async function selectPasswordRefs(
+  database: SqlDatabase,
+  column: 'id' | 'passwordRef',
+  values: readonly string[],
+): Promise<string[]> {
+  const rows = await queryByValues<{ passwordRef: string }>(
+    database,
+    values,
+    (placeholders) => `SELECT DISTINCT passwordRef FROM stations
+      WHERE ${column} IN (${placeholders}) AND passwordRef IS NOT NULL`,
+  );
+  return rows.map((row) => row.passwordRef);
+}
+
+/** Also returns a station with a port and an "@" in its path. */
+export async function selectStationsWithUserInfo(database: SqlDatabase): Promise<Station[]> {
+  const rows = await database.query<SqlRow<Station>>(
+    `SELECT ${STATION_COLUMNS} FROM stations WHERE url GLOB '*://*:*@*'`,
+  );
+  return rows.map(parseStation);
 }

@@ -59,7 +59,7 @@ export {
   type ConnectionPrompts,
   type ConnectionStep,
 } from './webdav/servers/connectionTest';
-export { isCleartextUrl } from './webdav/servers/serverAddress';
+export { isCleartextUrl, isSameOrigin } from './webdav/servers/serverAddress';
 export {
   extractUrlCredentials,
   MAX_SERVER_NAME_LENGTH,

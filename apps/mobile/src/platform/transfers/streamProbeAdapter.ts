@@ -14,7 +14,7 @@ export function createStreamProbeAdapter(fileStorage: FileStorage): StreamProbe 
   function receiveResponse(
     url: string,
     path: string,
-    { maxBodyBytes, timeoutMs }: ProbeOptions,
+    { headers = {}, maxBodyBytes, timeoutMs }: ProbeOptions,
   ): Promise<TransferResponse> {
     let response: TransferResponse | null = null;
     let hasReachedLimit = false;
@@ -29,7 +29,7 @@ export function createStreamProbeAdapter(fileStorage: FileStorage): StreamProbe 
     const { completion, abortTransfer } = startFileTransfer({
       url,
       path,
-      headers: {},
+      headers,
       onHeaders(receivedResponse) {
         response = receivedResponse;
         abortAtLimit().catch(abortTransfer);

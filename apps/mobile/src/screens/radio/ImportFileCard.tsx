@@ -10,34 +10,40 @@ interface ImportFileCardProps {
   fileName: string;
   status: string;
   children?: ReactNode;
+  /** A `CardRow` at the end of the card. */
+  footer?: ReactNode;
 }
 
-export function ImportFileCard({ fileName, status, children }: ImportFileCardProps): ReactNode {
+export function ImportFileCard({
+  fileName,
+  status,
+  children,
+  footer,
+}: ImportFileCardProps): ReactNode {
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <IconTile icon={FileMusic} size={40} />
-        <View style={styles.labels}>
-          <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
-            {fileName}
-          </Text>
-          <Text variant="secondary" color="textSecondary" isTabular>
-            {status}
-          </Text>
+      <View style={styles.content}>
+        <View style={styles.row}>
+          <IconTile icon={FileMusic} />
+          <View style={styles.labels}>
+            <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+              {fileName}
+            </Text>
+            <Text variant="secondary" color="textSecondary" isTabular>
+              {status}
+            </Text>
+          </View>
         </View>
+        {children}
       </View>
-      {children}
+      {footer}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: spacing.md,
-    marginHorizontal: spacing.page,
-    marginBottom: spacing.sm,
-    padding: spacing.md,
-  },
+  card: { marginHorizontal: spacing.page, marginBottom: spacing.sm },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1 },
 });

@@ -3,16 +3,20 @@ import { filterBySearchText } from '@linnet/core/text';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../components/items/itemLabels';
+import { LanguageRow } from '../../components/LanguageRow';
 import { LIST_WINDOW_PROPS } from '../../components/lists/listWindow';
 import { NoSearchResults } from '../../components/ui/NoSearchResults';
 import { SearchField } from '../../components/ui/SearchField';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { formatCount, formatInteger } from '../../messages/formatValues';
+import { decodeStationList } from '../../stores/stationImportStore';
+import { useCore } from '../../stores/useCore';
 import { sizes, spacing } from '../../theme/tokens';
 import { ImportFileCard } from './ImportFileCard';
 import { ImportFooter } from './ImportFooter';
-import { ImportPreviewRow } from './ImportPreviewRow';
+import { ImportPreviewRow, isCheckable } from './ImportPreviewRow';
 import { ListCaption } from './ListCaption';
+import { NewNamesCard } from './NewNamesCard';
 
 /** A shorter list needs no search field. */
 const MIN_SEARCHABLE_COUNT = 20;
@@ -34,6 +38,7 @@ interface ImportPreviewProps {
 }
 
 export function ImportPreview({ fileName, preview }: ImportPreviewProps): ReactNode {
+  const core = useCore();
   const { entries } = preview;
   const isKeyboardVisible = useIsKeyboardVisible();
   const [checkedEntries, setCheckedEntries] = useState(() => new Set(entries.filter(isNewEntry)));
@@ -43,7 +48,11 @@ export function ImportPreview({ fileName, preview }: ImportPreviewProps): ReactN
     () => filterBySearchText(entries, deferredSearchText),
     [entries, deferredSearchText],
   );
-  const checkableEntries = useMemo(() => listedEntries.filter(isNewEntry), [listedEntries]);
+  const checkableEntries = useMemo(() => listedEntries.filter(isCheckable), [listedEntries]);
+  const renamedEntries = useMemo(
+    () => entries.filter((entry) => entry.previousName !== null),
+    [entries],
+  );
   const areAllChecked = checkableEntries.every((entry) => checkedEntries.has(entry));
 
   const setChecked = useCallback((changedEntries: PreviewEntry[], isChecked: boolean) => {
@@ -66,7 +75,25 @@ export function ImportPreview({ fileName, preview }: ImportPreviewProps): ReactN
   return (
     <>
       {!isKeyboardVisible && (
-        <ImportFileCard fileName={fileName} status={describePreview(preview)} />
+        <ImportFileCard
+          fileName={fileName}
+          status={describePreview(preview)}
+          footer={
+            <LanguageRow
+              encoding={preview.encoding}
+              onChange={(encoding) =>
+                decodeStationList(core, fileName, { bytes: preview.bytes, encoding })
+              }
+            />
+          }
+        />
+      )}
+      {!isKeyboardVisible && (
+        <NewNamesCard
+          renamedEntries={renamedEntries}
+          checkedEntries={checkedEntries}
+          onCheckedChange={setChecked}
+        />
       )}
       {entries.length >= MIN_SEARCHABLE_COUNT && (
         <View style={styles.searchRow}>

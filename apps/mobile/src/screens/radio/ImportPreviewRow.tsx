@@ -12,6 +12,11 @@ interface ImportPreviewRowProps {
   onCheckedChange: (entries: PreviewEntry[], isChecked: boolean) => void;
 }
 
+/** A checked entry is added, or renames its saved station. */
+export function isCheckable(entry: PreviewEntry): boolean {
+  return !entry.isAlreadyAdded || entry.previousName !== null;
+}
+
 export const ImportPreviewRow = memo(function ImportPreviewRow({
   entry,
   isChecked,
@@ -21,12 +26,12 @@ export const ImportPreviewRow = memo(function ImportPreviewRow({
     <ListRow
       role="checkbox"
       aria-checked={isChecked}
-      disabled={entry.isAlreadyAdded}
+      disabled={!isCheckable(entry)}
       title={entry.name}
-      subtitle={entry.host}
+      subtitle={entry.previousName === null ? entry.host : `Saved as “${entry.previousName}”`}
       leading={<StationArtwork name={entry.name} size={sizes.rowArtwork} />}
       trailing={
-        entry.isAlreadyAdded ? <Badge label="Already added" /> : <CheckMark isChecked={isChecked} />
+        isCheckable(entry) ? <CheckMark isChecked={isChecked} /> : <Badge label="Already added" />
       }
       onPress={() => onCheckedChange([entry], !isChecked)}
     />

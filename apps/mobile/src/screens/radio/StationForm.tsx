@@ -17,7 +17,13 @@ import { sizes, spacing } from '../../theme/tokens';
 import { useStationForm } from './useStationForm';
 
 const URL_ERROR_CODES: ErrorCode[] = ['station_url_invalid', 'station_already_added'];
-const PROBE_ERROR_CODES: ErrorCode[] = ['station_unreachable', 'station_not_audio'];
+/** A station that is off the air can answer in any of these ways. */
+const PROBE_ERROR_CODES: ErrorCode[] = [
+  'station_unreachable',
+  'station_address_not_found',
+  'station_not_audio',
+  'station_playlist_empty',
+];
 
 interface StationSummaryProps {
   name: string;

@@ -1,7 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DEV_DEVICE_INFO } from '../../../../../dev/deviceInfo.fake';
 import { pressButton, runAndSettle } from '../../../../../test/ui/renderApp';
-import { renderHome, renderRadio } from '../../../../../test/ui/renderRadio';
+import { renderHome, renderRadio, setPickedFile } from '../../../../../test/ui/renderRadio';
+import { requestDownload } from '../../components/downloads/downloadActions';
+import { openScreen } from '../../navigation/openScreen';
+import { runWhenPremium } from '../../navigation/runWhenPremium';
 
 const JAZZ = { name: 'Jazz', url: 'http://radio.test/live' };
 
@@ -40,6 +43,36 @@ describe('the paywall', () => {
     await pressButton('Buy Premium');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('keeps the price beside the notice of a pending purchase', async () => {
+    await renderRadio({ nextPurchaseOutcome: 'pending' });
+
+    await pressButton('Buy Premium');
+
+    expect(screen.getByText('$9.99')).toBeOnTheScreen();
+  });
+
+  it('continues a download that was chosen while locked', async () => {
+    const { core } = await renderHome();
+    const planDownloads = jest.spyOn(core.downloads, 'planDownloads');
+    await runAndSettle(() => requestDownload(core, ['tide']));
+
+    await pressButton('Buy Premium');
+
+    expect(planDownloads).toHaveBeenCalledWith(['tide']);
+  });
+
+  it('forgets an action after the user has left it', async () => {
+    const { core } = await renderHome();
+    const action = jest.fn();
+    await runAndSettle(() => runWhenPremium(core, action));
+    await pressButton('Back');
+    await runAndSettle(() => openScreen('Paywall'));
+
+    await pressButton('Buy Premium');
+
+    expect(action).not.toHaveBeenCalled();
   });
 
   it('continues to Radio after Restore', async () => {
@@ -105,6 +138,20 @@ describe('the station form', () => {
     await pressButton('Discard');
 
     expect(screen.getByText('1 station')).toBeOnTheScreen();
+  });
+});
+
+describe('a corrected list', () => {
+  it('updates the name of a saved station', async () => {
+    const { core, fakes } = await renderRadio({ premium: true });
+    await runAndSettle(() => core.radio.addStation(JAZZ, { skipsProbe: true }));
+    await setPickedFile(fakes, 'list.m3u', `#EXTINF:-1,Soul\n${JAZZ.url}`);
+    await pressButton('Import stations');
+
+    fireEvent.press(await screen.findByRole('switch', { name: /Update names/ }));
+    await pressButton('Update 1 name');
+
+    expect(await screen.findByLabelText('Options for Soul')).toBeOnTheScreen();
   });
 });
 

@@ -6,6 +6,7 @@ export const STATION_TABLES = [
     name TEXT NOT NULL,
     url TEXT NOT NULL,
     urlKey TEXT NOT NULL UNIQUE,
+    passwordRef TEXT,
     kind TEXT NOT NULL CHECK (kind IN ('hls', 'http', 'unknown')),
     isPlaylist INTEGER NOT NULL DEFAULT 0,
     isFavorite INTEGER NOT NULL DEFAULT 0,
@@ -14,4 +15,5 @@ export const STATION_TABLES = [
     searchKey TEXT NOT NULL
   )`,
   'CREATE INDEX stationsInListOrder ON stations (isFavorite DESC, sortKey)',
+  'CREATE INDEX stationsByPasswordRef ON stations (passwordRef) WHERE passwordRef IS NOT NULL',
 ];
