@@ -5,5 +5,5 @@ import { useCoreQuery } from '../../stores/useCoreQuery';
 
 export function useStorageUsage(): UseQueryResult<StorageUsage> {
   const load = useCore().downloads.measureStorageUsage;
-  return useCoreQuery({ key: ['storageUsage'], topics: ['downloads', 'tracks'], load });
+  return useCoreQuery({ key: ['storageUsage'], topics: ['downloads', 'tracks', 'storage'], load });
 }

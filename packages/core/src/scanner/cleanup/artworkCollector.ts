@@ -8,6 +8,7 @@ export type RunWithoutCollection = <Result>(task: () => Promise<Result>) => Prom
 
 async function deleteUnusedArtwork({
   database,
+  events,
   services: { fileStorage },
 }: CoreContext): Promise<void> {
   if (!(await selectStaleKinds(database)).has('artwork')) return;
@@ -23,6 +24,7 @@ async function deleteUnusedArtwork({
     .filter((path) => !usedPaths.has(path))
     .sort((first, second) => first.length - second.length);
   for (const path of unusedPaths) await fileStorage.deleteFile(path);
+  if (unusedPaths.length > 0) events.emit('dataChanged', 'storage');
   await database.executeBatch([
     ...buildForEachChunk(
       unusedPaths,
