@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createSeededCore, FIRST_PAGE } from '../../../../test/harness/seededCore';
+import { createVersion1Device } from '../../../../test/harness/version1Data';
+import { createCore } from '../createCore';
 import { DEFAULT_LIST_QUERY, type ListQuery } from './ListQuery';
 import { prepareTrackList } from './tracks/trackListRepository';
 
@@ -73,6 +75,20 @@ describe('Most played', () => {
     await database.executeBatch([{ sql: "DELETE FROM tracks WHERE title = 'Dock'" }]);
 
     expect(await listAlbums(MOST_PLAYED)).toEqual(['Tide', 'Wharf']);
+  });
+
+  it('counts the plays of version 1', async () => {
+    const { services } = await createVersion1Device();
+    await createCore(services);
+    const database = await services.openDatabase();
+
+    const [{ expected, ...totals }] = await database.query(`SELECT
+      (SELECT SUM(playCount) FROM trackStats) AS expected,
+      (SELECT SUM(playSortKey) FROM tracks) AS tracks,
+      (SELECT SUM(playCount) FROM albums) AS albums,
+      (SELECT SUM(playCount) FROM artists) AS artists`);
+
+    expect(totals).toEqual({ tracks: expected, albums: expected, artists: expected });
   });
 
   it('lists an artist’s played tracks, guest appearances included', async () => {
