@@ -81,3 +81,15 @@ it('shows a toast just above the mini player', async () => {
 
   await expect.poll(getGap).toBe(12);
 });
+
+it('lets touches pass through a hidden toast', async () => {
+  const { page } = await openPausedAlbum();
+  await tapButton(page, 'Add to queue');
+  const message = page.getByText('added to the queue');
+
+  await message.tap();
+
+  await expect
+    .poll(() => message.evaluate((element) => getComputedStyle(element).pointerEvents))
+    .toBe('none');
+});

@@ -39,19 +39,14 @@ function ToastCard({
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       style={[styles.toast, !isVisible && styles.hidden]}
     >
-      <Pressable
-        accessible={false}
-        disabled={!isVisible}
-        onPress={() => Toast.hide()}
-        style={styles.content}
-      >
+      <Pressable accessible={false} onPress={() => Toast.hide()} style={styles.content}>
         <Icon icon={TONE_ICONS[tone]} size={16} color="toastText" />
         <Text variant="secondaryMedium" color="toastText" style={styles.message}>
           {text1}
         </Text>
       </Pressable>
       {action && (
-        <ScalePressable disabled={!isVisible} onPress={runAction} style={styles.action}>
+        <ScalePressable onPress={isVisible ? runAction : undefined} style={styles.action}>
           <Text variant="secondaryStrong" color="toastAction">
             {action.label}
           </Text>
