@@ -73,6 +73,7 @@ describe('acceptance check 4: rename keeps links', () => {
       join(deviceDirectory, BLUE_HOUR_PATH, '../Renamed.mp3'),
     );
     await openFromHome(page, 'Folders');
+    await tapButton(page, 'Options for Demo music');
     await tapButton(page, 'Rescan');
     await page.getByText('1 song updated', { exact: true }).waitFor();
 

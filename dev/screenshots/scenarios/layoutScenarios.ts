@@ -1,31 +1,13 @@
 import type { Page } from 'playwright-core';
 import { longPressElement, openTab, tapButton, tapRow } from '../../automation/phoneActions';
 import { openNowPlaying } from '../../automation/playerActions';
-import { REGULAR_PHONE, SMALL_PHONE, type PhoneSize } from '../../automation/previewSession';
+import type { PhoneSize } from '../../automation/previewSession';
 import { openRadio } from '../../automation/radioActions';
 import { openServers } from '../../automation/serverActions';
 import type { ScenarioTools } from '../Scenario';
+import { enlargeText, SIZES_WITH_KEYBOARD } from '../screenStates';
 
-const LARGE_TEXT_SCALE = 1.3;
-const KEYBOARD_HEIGHT = 300;
 const LARGE_PHONE: PhoneSize = { width: 430, height: 932, insets: { top: 59, bottom: 34 } };
-
-/** A browser has no text size setting. Unlike a phone, this ignores `maxFontSizeMultiplier`. */
-function enlargeText(page: Page): Promise<void> {
-  return page.evaluate((scale) => {
-    const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
-    for (const { style } of rules.filter((rule) => rule instanceof CSSStyleRule)) {
-      for (const property of ['fontSize', 'lineHeight'] as const) {
-        if (style[property].endsWith('px'))
-          style[property] = `${parseFloat(style[property]) * scale}px`;
-      }
-    }
-  }, LARGE_TEXT_SCALE);
-}
-
-function subtractKeyboard({ width, height, insets }: PhoneSize): PhoneSize {
-  return { width, height: height - KEYBOARD_HEIGHT, insets: { ...insets, bottom: 0 } };
-}
 
 /** Calls `capture` on each screen whose layout is most sensitive to the available space. */
 async function visitDenseScreens(
@@ -64,13 +46,12 @@ export async function captureLargePhone({
 
 export async function captureKeyboard({ openPhone, captureScreen }: ScenarioTools): Promise<void> {
   const { page } = await openPhone({ hasDemoMusic: true, isPremium: true });
-  const phoneSizes = [REGULAR_PHONE, SMALL_PHONE].map(subtractKeyboard);
   await openTab(page, 'Playlists');
   await tapButton(page, 'New playlist');
-  await captureScreen({ page }, 'keyboard-playlist-name', phoneSizes);
+  await captureScreen({ page }, 'keyboard-playlist-name', SIZES_WITH_KEYBOARD);
   await tapButton(page, 'Cancel');
   await openServers(page);
   await tapButton(page, 'Add server');
   await page.getByLabel('WebDAV address').tap();
-  await captureScreen({ page }, 'keyboard-server-form', phoneSizes);
+  await captureScreen({ page }, 'keyboard-server-form', SIZES_WITH_KEYBOARD);
 }

@@ -1,4 +1,4 @@
-import { rename, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { openFromHome, tapButton, tapRow } from '../../automation/phoneActions';
 import { stallServiceCalls } from '../../automation/serviceFaults';
@@ -41,25 +41,4 @@ export async function captureCleanup({ openPhone, captureScreen }: ScenarioTools
   await tapButton(page, 'Clean up');
   await page.getByText('3 removed, 1 kept').waitFor();
   await captureScreen(phone, 'cleanup-result');
-}
-
-export async function captureFolders({ openPhone, captureScreen }: ScenarioTools): Promise<void> {
-  const phone = await openPhone({ hasDemoMusic: true });
-  const { page, deviceDirectory } = phone;
-  await openFromHome(page, 'Folders');
-  await captureScreen(phone, 'folders');
-
-  const resumeReads = await stallServiceCalls(page, 'directoryAccess/readRange', 24);
-  await tapButton(page, 'Rescan');
-  await captureScreen(phone, 'folders-scanning');
-  await rename(join(deviceDirectory, 'picked'), join(deviceDirectory, 'unmounted'));
-  resumeReads();
-  await page.getByText('Reconnect folder').waitFor();
-  await captureScreen(phone, 'folders-disconnected');
-
-  await tapButton(page, 'Remove');
-  await captureScreen(phone, 'folders-remove');
-  await tapButton(page, 'Remove');
-  await page.getByText('No folders').waitFor();
-  await captureScreen(phone, 'folders-empty');
 }

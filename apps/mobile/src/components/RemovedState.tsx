@@ -5,7 +5,7 @@ import { Button } from './ui/Button';
 import { EmptyState } from './ui/EmptyState';
 
 export interface RemovedStateProps {
-  kind: 'Album' | 'Artist' | 'Playlist' | 'Server';
+  kind: 'Album' | 'Artist' | 'Composer' | 'Folder' | 'Genre' | 'Playlist' | 'Server';
   icon: LucideIcon;
 }
 

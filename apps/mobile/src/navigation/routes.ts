@@ -1,4 +1,6 @@
 import type { PlaylistSummary } from '@linnet/core/playlists';
+import type { RailName, SearchSection } from '@linnet/core/home';
+import type { CategoryKind, DirectoryLocation } from '@linnet/core/library';
 import type { RouteProp } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
@@ -12,7 +14,15 @@ export type StackParams = Record<TabName, undefined> & {
   SmartPlaylistForm: { playlist: PlaylistSummary | null };
   Favorites: undefined;
   RecentlyPlayed: undefined;
+  Mixes: undefined;
+  Rail: { rail: RailName };
+  Search: { searchText: string } | undefined;
+  SearchSection: { section: SearchSection; searchText: string };
+  Genres: undefined;
+  Composers: undefined;
+  Category: { kind: CategoryKind; categoryKey: string };
   Folders: undefined;
+  Directory: DirectoryLocation;
   Settings: undefined;
   Cleanup: undefined;
   About: undefined;

@@ -7,13 +7,21 @@ export interface CoreQuery<Data> {
   /** The query reloads when core reports a change to one of these. */
   topics: DataTopic[];
   load: () => Promise<Data>;
+  /** Defers loading and reloading until it is false again. */
+  isPaused?: boolean;
 }
 
 /** When `key` changes, the previous data stays on screen until the new data has loaded. */
-export function useCoreQuery<Data>({ key, topics, load }: CoreQuery<Data>): UseQueryResult<Data> {
+export function useCoreQuery<Data>({
+  key,
+  topics,
+  load,
+  isPaused,
+}: CoreQuery<Data>): UseQueryResult<Data> {
   return useQuery({
     queryKey: key,
     queryFn: load,
+    enabled: !isPaused,
     meta: { topics },
     placeholderData: keepPreviousData,
   });

@@ -3,7 +3,7 @@
  * can add a track to a collection or remove one, which a transfer cannot.
  */
 export type DataTopic =
-  'tracks' | 'playlists' | 'history' | 'downloads' | 'stations' | 'storage' | 'membership';
+  'tracks' | 'playlists' | 'history' | 'downloads' | 'stations' | 'searches' | 'storage' | 'membership';
 
 /** Includes the topics that a table changes through a trigger. Other tables have no reader. */
 const TOPICS_BY_TABLE: Partial<Record<string, DataTopic[]>> = {
@@ -17,6 +17,7 @@ const TOPICS_BY_TABLE: Partial<Record<string, DataTopic[]>> = {
   playEvents: ['history'],
   playlistItems: ['playlists', 'membership'],
   playlists: ['playlists', 'membership'],
+  recentSearches: ['searches'],
   stations: ['stations'],
   tracks: ['tracks', 'downloads', 'membership'],
   trackStats: ['history', 'membership'],

@@ -52,11 +52,8 @@ function buildRailClauses(
         FROM playEvents CROSS JOIN tracks ON tracks.id = trackId GROUP BY +albumId
       ) CROSS JOIN albums ON albums.id = playedAlbumId
       WHERE ${isPlayable} ORDER BY lastEventId DESC`,
-    mostPlayed: `FROM (
-        SELECT albumId AS playedAlbumId, SUM(trackStats.playCount) AS albumPlayCount
-        FROM trackStats CROSS JOIN tracks ON tracks.id = trackId GROUP BY +albumId
-      ) CROSS JOIN albums ON albums.id = playedAlbumId WHERE albumPlayCount > 0 AND ${isPlayable}
-      ORDER BY albumPlayCount DESC, titleSortKey, id`,
+    mostPlayed: `FROM albums WHERE playCount > 0 AND ${isPlayable}
+      ORDER BY playCount DESC, titleSortKey, id`,
   };
   return { sql: clauses[rail], parameters };
 }

@@ -1,4 +1,4 @@
-import { runInBackground, type CoreContext } from '../context';
+import type { CoreContext } from '../context';
 import { getStreamingError, type Availability } from '../items';
 import { countTracks, DEFAULT_LIST_QUERY, hasComposers, type Album } from '../library';
 import type { ReadonlyStore } from '../platform';
@@ -52,8 +52,9 @@ export function createHomeService(dependencies: HomeDependencies): HomeService {
   async function listAlbums(rail: RailName, limit = RAIL_LENGTH): Promise<Album[]> {
     const dayNumber = getDayNumber();
     const albums = await selectRailAlbums(database, rail, getPlayableTracks(), dayNumber, limit);
+    // After a failed write, a played album merely leaves the rail early. That needs no message.
     if (rail === 'rediscover')
-      runInBackground(dependencies, saveRediscoverAlbums(database, albums, dayNumber));
+      saveRediscoverAlbums(database, albums, dayNumber).catch(() => undefined);
     return albums;
   }
 

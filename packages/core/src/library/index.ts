@@ -1,15 +1,26 @@
 export { UNKNOWN_ALBUM, VARIOUS_ARTISTS, type Album, type AlbumDetail } from './albums/Album';
 export { ALBUM_COLUMNS, defineAlbumList, defineAlbumTrackList } from './albums/albumRepository';
-export { splitNumberedMovement } from './albums/works';
+export { getWork, splitNumberedMovement, type WorkTags } from './albums/works';
 export type { ArtistDetail, ArtistProfile, ArtistSummary } from './artists/Artist';
-export { selectArtistDetail } from './artists/artistDetailRepository';
-export { buildArtistTrackSelect, defineArtistList } from './artists/artistRepository';
+export {
+  buildArtistTrackSelect,
+  defineArtistList,
+  selectListArtists,
+} from './artists/artistRepository';
 export { IS_AUDIOBOOK } from './audiobooks';
-export type { Category, CategorySchema } from './categories/Category';
+export type { Category, CategoryDetail, CategoryKind, CategorySchema } from './categories/Category';
 export { defineCategoryList, selectListCategories } from './categories/categoryRepository';
 export { createCategoryService, type CategoryService } from './categories/categoryService';
 export { buildComposerCondition, COMPOSER_SCHEMA, hasComposers } from './categories/composers';
 export { buildGenreCondition, GENRE_SCHEMA } from './categories/genres';
+export type {
+  DirectoryChild,
+  DirectoryDetail,
+  DirectoryLocation,
+  DirectorySource,
+  DirectorySummary,
+  TopDirectory,
+} from './directories/Directory';
 export {
   buildSubtreeCondition,
   FILES_WITH_TRACKS,

@@ -3,7 +3,6 @@ export type { Folder } from './folders/folderRepository';
 export {
   createFolderService,
   type FolderService,
-  type MountedFolder,
   type OpenedFolder,
 } from './folders/folderService';
 export { createFolderSource } from './folders/folderSource';

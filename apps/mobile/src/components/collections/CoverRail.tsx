@@ -9,6 +9,7 @@ interface CoverRailProps<Row> {
   rows: Row[];
   getKey: (row: Row) => string;
   renderCell: (row: Row) => ReactElement;
+  onSeeAll?: () => void;
 }
 
 /** A titled horizontal list. It is absent when `rows` is empty. */
@@ -17,11 +18,12 @@ export function CoverRail<Row>({
   rows,
   getKey,
   renderCell,
+  onSeeAll,
 }: CoverRailProps<Row>): ReactNode {
   if (rows.length === 0) return null;
   return (
     <>
-      <SectionTitle title={title} />
+      <SectionTitle title={title} action={onSeeAll && { label: 'See all', onPress: onSeeAll }} />
       <FlatList
         {...LIST_WINDOW_PROPS}
         horizontal

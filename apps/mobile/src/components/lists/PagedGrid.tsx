@@ -2,29 +2,12 @@ import { useImperativeHandle, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
-import { FixedHeightList, type ListHandle, type ListOptions } from './FixedHeightList';
+import { FixedHeightGrid } from './FixedHeightGrid';
+import type { ListHandle, ListOptions } from './FixedHeightList';
 import { PagedRow, type PagedContent } from './PagedRow';
-import { GRID_GAP, useGridLayout } from './useGridLayout';
+import { useGridLayout } from './useGridLayout';
 
 const SKELETON_ROW_COUNT = 4;
-
-function GridRow({
-  renderColumn,
-}: {
-  renderColumn: (columnIndex: number) => ReactNode;
-}): ReactNode {
-  const styles = useStyles();
-  const { columnCount, coverSize, rowHeight } = useGridLayout();
-  return (
-    <View style={[styles.row, { height: rowHeight }]}>
-      {Array.from({ length: columnCount }, (_, columnIndex) => (
-        <View key={columnIndex} style={{ width: coverSize }}>
-          {renderColumn(columnIndex)}
-        </View>
-      ))}
-    </View>
-  );
-}
 
 function SkeletonCell(): ReactNode {
   const styles = useStyles();
@@ -38,12 +21,15 @@ function SkeletonCell(): ReactNode {
 }
 
 export function SkeletonGrid(): ReactNode {
+  const { columnCount, rowHeight } = useGridLayout();
   const styles = useStyles();
   return (
     <View accessible role="progressbar" aria-label="Loading" style={styles.skeletonGrid}>
-      {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
-        <GridRow key={rowIndex} renderColumn={() => <SkeletonCell />} />
-      ))}
+      <FixedHeightGrid
+        cellCount={SKELETON_ROW_COUNT * columnCount}
+        rowHeight={rowHeight}
+        renderCell={() => <SkeletonCell />}
+      />
     </View>
   );
 }
@@ -77,32 +63,23 @@ export function PagedGrid<Row>({
   function renderCell(cellIndex: number): ReactNode {
     const index = cellIndex - leadingCellCount;
     if (index < 0) return leadingCell;
-    if (index >= rows.rowCount) return null;
     return <PagedRow rows={rows} renderRow={renderRow} index={index} skeleton={<SkeletonCell />} />;
   }
 
   return (
-    <FixedHeightList
+    <FixedHeightGrid
       ref={listRef}
       header={header}
       onScroll={onScroll}
       refreshControl={refreshControl}
-      rowCount={Math.ceil((rows.rowCount + leadingCellCount) / columnCount)}
+      cellCount={rows.rowCount + leadingCellCount}
       rowHeight={rowHeight}
-      renderIndex={(rowIndex) => (
-        <GridRow renderColumn={(columnIndex) => renderCell(rowIndex * columnCount + columnIndex)} />
-      )}
+      renderCell={renderCell}
     />
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  row: {
-    flexDirection: 'row',
-    gap: GRID_GAP,
-    paddingHorizontal: spacing.page,
-    paddingTop: spacing.sm,
-  },
   skeletonGrid: { flex: 1, overflow: 'hidden' },
   skeletonCover: { aspectRatio: 1, borderRadius: radius.lg, backgroundColor: palette.placeholder },
   skeletonLine: {

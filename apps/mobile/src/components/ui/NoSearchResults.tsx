@@ -6,15 +6,23 @@ interface NoSearchResultsProps {
   /** What was searched, in the plural: "songs" or "albums on this phone". */
   subject: string;
   searchText: string;
+  /** Buttons. */
+  children?: ReactNode;
 }
 
-export function NoSearchResults({ subject, searchText }: NoSearchResultsProps): ReactNode {
+export function NoSearchResults({
+  subject,
+  searchText,
+  children,
+}: NoSearchResultsProps): ReactNode {
   return (
     <EmptyState
       icon={SearchX}
       tone="neutral"
       title="No results"
       message={`No ${subject} match “${searchText.trim()}”. Check the spelling, or try fewer words.`}
-    />
+    >
+      {children}
+    </EmptyState>
   );
 }

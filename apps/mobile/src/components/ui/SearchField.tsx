@@ -6,9 +6,9 @@ import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { TextInput } from './TextInput';
+import { TextInput, type TextInputProps } from './TextInput';
 
-interface SearchFieldProps {
+interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
   inputRef?: Ref<NativeTextInput>;
   label: string;
   value: string;
@@ -24,6 +24,7 @@ export function SearchField({
   value,
   onChangeText,
   isOnSurface,
+  ...inputProps
 }: SearchFieldProps): ReactNode {
   const styles = useStyles();
   return (
@@ -31,6 +32,7 @@ export function SearchField({
       <View style={[styles.background, isOnSurface && styles.controlFill]} />
       <Icon icon={Search} size={18} color="textTertiary" />
       <TextInput
+        {...inputProps}
         ref={inputRef}
         role="searchbox"
         aria-label={label}

@@ -1,3 +1,4 @@
+import type { TopDirectory } from '@linnet/core/library';
 import Folder from 'lucide-react-native/icons/folder';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -6,22 +7,34 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
+import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { Text } from '../../components/ui/Text';
 import { pickFolderImport } from '../../stores/importStore';
 import { useCore } from '../../stores/useCore';
+import { useCoreQuery } from '../../stores/useCoreQuery';
 import { startImport } from '../import/openImportSheet';
-import { FolderCard } from './FolderCard';
+import { TopDirectoryCard } from './TopDirectoryCard';
 
 export function FoldersScreen(): ReactNode {
   const core = useCore();
+  const { roots } = useStore(core.roots.store);
   const { folders } = useStore(core.folders.store);
+  const query = useCoreQuery({
+    key: [
+      'topDirectories',
+      roots.map(({ id }) => id),
+      folders.map(({ displayName }) => displayName),
+    ],
+    topics: ['tracks'],
+    load: core.directories.listTopDirectories,
+  });
   const addFolder = (): void => startImport(core, pickFolderImport);
 
-  if (folders.length === 0) {
-    return (
-      <Screen title="Folders">
+  function renderDirectories(directories: TopDirectory[]): ReactNode {
+    if (directories.length === 0)
+      return (
         <EmptyState
           icon={Folder}
           title="No folders yet"
@@ -29,22 +42,31 @@ export function FoldersScreen(): ReactNode {
         >
           <Button label="Add folder" icon={FolderPlus} variant="filled" onPress={addFolder} />
         </EmptyState>
-      </Screen>
+      );
+    return (
+      <ScrollContent>
+        {directories.map((directory) => (
+          <TopDirectoryCard key={directory.rootId ?? directory.sourceId} directory={directory} />
+        ))}
+        {folders.length > 0 && (
+          <Text variant="secondary" color="textSecondary" isCentered>
+            Linnet looks for changes each time it opens, and never alters your files.
+          </Text>
+        )}
+      </ScrollContent>
     );
   }
+
   return (
     <Screen
       title="Folders"
-      actions={<IconButton icon={Plus} label="Add folder" onPress={addFolder} />}
+      actions={
+        query.data?.length !== 0 && (
+          <IconButton icon={Plus} label="Add folder" onPress={addFolder} />
+        )
+      }
     >
-      <ScrollContent>
-        {folders.map((folder) => (
-          <FolderCard key={folder.id} folder={folder} />
-        ))}
-        <Text variant="secondary" color="textSecondary" isCentered>
-          Linnet looks for changes each time it opens, and never alters your files.
-        </Text>
-      </ScrollContent>
+      <QueryView query={query}>{renderDirectories}</QueryView>
     </Screen>
   );
 }

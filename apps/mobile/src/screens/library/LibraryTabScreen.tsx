@@ -13,6 +13,7 @@ import { formatCount } from '../../messages/formatValues';
 import { setOnDeviceOnly, type LibraryTabState } from '../../stores/useLibraryTab';
 import type { PagedRows } from '../../stores/usePagedRows';
 import { createThemedStyles } from '../../theme/ThemeContext';
+import { SearchEverythingButton } from '../search/SearchEverythingButton';
 import { LibraryHeader } from './LibraryHeader';
 import { LibraryList, type RenderLibraryList } from './LibraryList';
 import { LibrarySearchRow, SEARCH_ROW_HEIGHT } from './LibrarySearchRow';
@@ -74,7 +75,11 @@ export function LibraryTabScreen<Row>({
   function renderNoRows(): ReactNode {
     if (query.searchText !== '') {
       const subject = query.isOnDeviceOnly ? `${tab} on this phone` : tab;
-      return <NoSearchResults subject={subject} searchText={query.searchText} />;
+      return (
+        <NoSearchResults subject={subject} searchText={query.searchText}>
+          <SearchEverythingButton searchText={query.searchText} />
+        </NoSearchResults>
+      );
     }
     return query.isOnDeviceOnly ? <NothingOnDeviceState /> : isEmpty && emptyState;
   }

@@ -8,6 +8,7 @@ import { Artwork } from '../../components/Artwork';
 import { Button } from '../../components/ui/Button';
 import { IllustratedState } from '../../components/ui/EmptyState';
 import { SkeletonRows } from '../../components/ui/SkeletonRows';
+import { openScreen } from '../../navigation/openScreen';
 import { pickFileImport, pickFolderImport } from '../../stores/importStore';
 import { useCore } from '../../stores/useCore';
 import { useIsScanning } from '../../stores/useIsScanning';
@@ -58,6 +59,7 @@ export function NoMusicState({ isInline }: { isInline?: boolean }): ReactNode {
         icon={FolderPlus}
         onPress={() => startImport(core, pickFolderImport)}
       />
+      <Button label="Connect a server" variant="text" onPress={() => openScreen('Servers')} />
     </IllustratedState>
   );
 }

@@ -96,11 +96,12 @@ describe('the paywall', () => {
 
   it('closes after a purchase when it was opened on its own', async () => {
     await renderHome();
+    await pressButton('Settings');
     await pressButton(/Linnet Premium/);
 
     await pressButton('Buy Premium');
 
-    expect(screen.getByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });
 });
 

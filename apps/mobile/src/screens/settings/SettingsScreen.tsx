@@ -9,8 +9,10 @@ import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { useCore } from '../../stores/useCore';
+import { useSettings } from '../../stores/useSettings';
 import { AppearanceTiles } from './AppearanceTiles';
 import { CacheSection } from './CacheSection';
+import { PremiumCard } from './PremiumCard';
 import { ProtectionSwitch } from './ProtectionSwitch';
 import { StorageCard } from './StorageCard';
 import { TagEncodingRow } from './TagEncodingRow';
@@ -18,9 +20,11 @@ import { TagEncodingRow } from './TagEncodingRow';
 export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
   const { appVersion } = useCore().services.deviceInfo;
+  const isPremium = useSettings((settings) => settings.premium);
   return (
     <Screen title="Settings">
       <ScrollContent>
+        {!isPremium && <PremiumCard onPress={() => navigation.navigate('Paywall')} />}
         <View>
           <SectionHeader title="Appearance" />
           <AppearanceTiles />

@@ -1,6 +1,6 @@
 import { createTrackReference, type ItemReference } from '../../context';
 import type { SqlCondition } from '../../database';
-import { buildGenreCondition } from '../../library';
+import { buildGenreCondition, getWork } from '../../library';
 import type { SqlDatabase } from '../../platform';
 import { groupByKey } from '../../scheduling';
 import { getDayNumber, getUnplayedCutoff } from '../calendarDay';
@@ -51,9 +51,10 @@ function buildMixCondition(mix: Mix, dayNumber: number): SqlCondition {
 
 /** Maps the id of each movement to all movements of its work. */
 function groupMovements(tracks: readonly MixTrack[]): Map<string, MixTrack[]> {
-  const works = groupByKey(tracks, ({ albumId, work, title }) =>
-    [albumId, work ?? title.split(':')[0]].join(),
-  );
+  const works = groupByKey(tracks, (track) => {
+    const work = getWork(track);
+    return work ? [track.albumId, work.title].join() : track.id;
+  });
   return new Map([...works.values()].flatMap((work) => work.map(({ id }) => [id, work] as const)));
 }
 

@@ -6,19 +6,17 @@ import {
   IS_AUDIOBOOK,
   selectListTrackReferences,
   type Album,
+  type WorkTags,
 } from '../../library';
 import type { SqlDatabase } from '../../platform';
 import { buildMusicAlbumCondition, type PlayableTracks } from '../playableTracks';
 
 const MIX_TRACK_COLUMNS = 'tracks.id, tracks.title, tracks.artistKey, albumId, work, movement';
 
-export interface MixTrack {
+export interface MixTrack extends WorkTags {
   id: string;
-  title: string;
   artistKey: string;
   albumId: string | null;
-  work: string | null;
-  movement: string | null;
 }
 
 /** Returns up to `limit` playable music tracks that meet `condition`, in random order. */
@@ -47,7 +45,7 @@ export function selectPossibleMovements(
 ): Promise<MixTrack[]> {
   return queryInChunks<MixTrack>(database, albumIds, (ids) => ({
     sql: `SELECT ${MIX_TRACK_COLUMNS} FROM tracks INDEXED BY tracksOfAlbum
-      WHERE albumId IN (${buildPlaceholders(ids)}) AND (work IS NOT NULL OR instr(title, ':') > 0)
+      WHERE albumId IN (${buildPlaceholders(ids)}) AND (work IS NOT NULL OR title GLOB '*[:：]*')
         AND ${condition.sql} AND ${isPlayable.sql} AND NOT ${IS_AUDIOBOOK}
       ORDER BY albumId, albumOrderKey`,
     parameters: [...ids, ...condition.parameters, ...isPlayable.parameters],

@@ -10,7 +10,7 @@ import {
   defineCategoryList,
   defineTrackList,
   GENRE_SCHEMA,
-  selectArtistDetail,
+  selectListArtists,
   selectListCategories,
   selectListTrackReferences,
   type Album,
@@ -79,10 +79,7 @@ export const SECTION_QUERIES: Record<SearchSection, SectionQuery> = {
       sortKeyColumn: 'sortKey',
     }),
     async selectResults(database, list, range) {
-      const rows = await selectListRows<{ artistKey: string }>(database, list, 'artistKey', range);
-      const artists = (
-        await Promise.all(rows.map((row) => selectArtistDetail(database, row.artistKey)))
-      ).filter((artist) => artist !== null);
+      const artists = await selectListArtists(database, list, range);
       return artists.map((artist) => ({
         section: 'artists',
         id: artist.artistKey,

@@ -1,6 +1,8 @@
 import type { Album } from '../albums/Album';
 import type { TrackTotals } from '../tracks/Track';
 
+export type CategoryKind = 'genres' | 'composers';
+
 /** A genre or a composer: a name that a tag gives to tracks of any album. */
 export interface Category {
   key: string;

@@ -16,8 +16,8 @@ import { RemovedServerScreen } from '../RemovedServerScreen';
 import { useServerCondition } from '../serverCondition';
 import { getDirectoryTitle } from '../serverLabels';
 import { useServer } from '../useServer';
-import { Breadcrumb } from './Breadcrumb';
 import { DirectoryList } from './DirectoryList';
+import { RemoteBreadcrumb } from './RemoteBreadcrumb';
 import type { RemoteDirectory } from './RemoteDirectory';
 import { downloadFiles } from './remoteFileActions';
 import { ServerProblemState } from './ServerProblemState';
@@ -77,7 +77,7 @@ function RemoteBrowser({ server, location }: RemoteBrowserProps): ReactNode {
 
   return (
     <Screen title={getDirectoryTitle(server, location.path)} actions={actions}>
-      <Breadcrumb server={server} location={location} />
+      <RemoteBreadcrumb server={server} location={location} />
       {problem && !listing.isPending ? (
         <ServerProblemState server={server} problem={problem} listingError={listing.error} />
       ) : (

@@ -1,31 +1,24 @@
-import { getParentLocation, type SourceLocation, type WebDavServer } from '@linnet/core/sources';
+import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Server from 'lucide-react-native/icons/server';
 import { Fragment, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Icon } from '../../../components/ui/Icon';
-import { RowPressable } from '../../../components/ui/RowPressable';
-import { Text } from '../../../components/ui/Text';
-import { radius, sizes, spacing } from '../../../theme/tokens';
-import { formatServerAddress, getDirectoryTitle } from '../serverLabels';
-import { useOpenDirectory } from './useOpenDirectory';
-
-/** Returns the ancestors of `location`, from the top directory down. */
-function listAncestors(location: SourceLocation): SourceLocation[] {
-  if (location.path === '') return [];
-  const parent = getParentLocation(location);
-  return [...listAncestors(parent), parent];
-}
+import type { LabeledAction } from '../../navigation/screenActions';
+import { radius, sizes, spacing } from '../../theme/tokens';
+import { Icon } from './Icon';
+import { RowPressable } from './RowPressable';
+import { Text } from './Text';
 
 interface BreadcrumbProps {
-  server: WebDavServer;
-  location: SourceLocation;
+  icon: LucideIcon;
+  /** From the top directory down. */
+  ancestors: LabeledAction[];
+  currentLabel: string;
 }
 
-export function Breadcrumb({ server, location }: BreadcrumbProps): ReactNode {
-  const openDirectory = useOpenDirectory(server.id);
+export function Breadcrumb({ icon, ancestors, currentLabel }: BreadcrumbProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const showLastSegment = (): void => scrollRef.current?.scrollToEnd({ animated: false });
+
   return (
     <ScrollView
       ref={scrollRef}
@@ -38,26 +31,24 @@ export function Breadcrumb({ server, location }: BreadcrumbProps): ReactNode {
       style={styles.bar}
       contentContainerStyle={styles.content}
     >
-      <Icon icon={Server} size={15} color="textSecondary" />
-      {listAncestors(location).map((ancestor) => (
-        <Fragment key={ancestor.path}>
-          <RowPressable role="link" onPress={() => openDirectory(ancestor)} style={styles.link}>
+      <Icon icon={icon} size={15} color="textSecondary" />
+      {ancestors.map(({ label, onPress }, depth) => (
+        <Fragment key={depth}>
+          <RowPressable role="link" onPress={() => onPress()} style={styles.link}>
             <Text
               variant="secondaryStrong"
               color="accentText"
               numberOfLines={1}
               style={styles.label}
             >
-              {getDirectoryTitle(server, ancestor.path)}
+              {label}
             </Text>
           </RowPressable>
           <Icon icon={ChevronRight} size={14} color="textTertiary" />
         </Fragment>
       ))}
       <Text variant="secondaryMedium" color="textSecondary" numberOfLines={1} style={styles.label}>
-        {location.path === ''
-          ? formatServerAddress(server)
-          : getDirectoryTitle(server, location.path)}
+        {currentLabel}
       </Text>
     </ScrollView>
   );

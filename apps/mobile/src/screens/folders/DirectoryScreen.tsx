@@ -1,0 +1,164 @@
+import { createTrackItem, type PlayableList } from '@linnet/core/items';
+import type {
+  DirectoryChild,
+  DirectoryDetail,
+  DirectoryLocation,
+  DirectorySource,
+  DirectorySummary,
+} from '@linnet/core/library';
+import { getFileName } from '@linnet/core/text';
+import { useRoute } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Folder from 'lucide-react-native/icons/folder';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CollectionButtons } from '../../components/collections/CollectionButtons';
+import { openCollectionMenu } from '../../components/collections/CollectionMenu';
+import { DownloadMark } from '../../components/downloads/DownloadMark';
+import { KeepButton } from '../../components/downloads/KeepButton';
+import { ListItemRow } from '../../components/items/ListItemRow';
+import { PagedList } from '../../components/lists/PagedList';
+import { RemovedState } from '../../components/RemovedState';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { ListRow } from '../../components/ui/ListRow';
+import { MenuButton } from '../../components/ui/MenuButton';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { SkeletonRows } from '../../components/ui/SkeletonRows';
+import { openScreen } from '../../navigation/openScreen';
+import type { RouteOf } from '../../navigation/routes';
+import { useSelectionSource } from '../../stores/selectionStore';
+import { useCore } from '../../stores/useCore';
+import { useIsScanningRoot } from '../../stores/useIsScanning';
+import { usePagedCollection, type PagedCollection } from '../../stores/usePagedRows';
+import { spacing } from '../../theme/tokens';
+import { createDirectoryCollection } from './createDirectoryCollection';
+import { createRootActions } from './createRootActions';
+import { DirectoryArtwork } from './DirectoryArtwork';
+import { DirectoryBreadcrumb } from './DirectoryBreadcrumb';
+
+function truncateList({ title, loadItems }: PlayableList, itemCount: number): PlayableList {
+  return {
+    title,
+    itemCount,
+    loadItems: ({ offset, limit }) =>
+      loadItems({ offset, limit: Math.max(0, Math.min(limit, itemCount - offset)) }),
+  };
+}
+
+function SubdirectoryRow({
+  directory,
+}: {
+  directory: DirectorySummary & DirectorySource;
+}): ReactNode {
+  const core = useCore();
+  const { sourceId, path, artworkPath } = directory;
+  const collection = createDirectoryCollection(core, directory);
+  const { title } = collection.list;
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={collection.subtitle}
+      leading={<DirectoryArtwork artworkPath={artworkPath} icon={Folder} />}
+      trailing={<DownloadMark collection={collection.keepable} />}
+      buttons={<MenuButton name={title} onPress={() => openCollectionMenu(core, collection)} />}
+      onPress={() => openScreen('Directory', { sourceId, path })}
+    />
+  );
+}
+
+function EmptyDirectoryState({ location }: { location: DirectoryLocation }): ReactNode {
+  const [rescanAction] = createRootActions(useCore(), location);
+  const isScanning = useIsScanningRoot((root) => root.sourceId === location.sourceId);
+  if (isScanning) return <SkeletonRows />;
+  return (
+    <EmptyState
+      icon={FolderOpen}
+      title="No songs here"
+      message="Put music into this folder, and it appears after the next scan."
+    >
+      {rescanAction && <Button {...rescanAction} variant="filled" />}
+    </EmptyState>
+  );
+}
+
+function DirectoryContent({
+  detail: directory,
+  rows,
+}: PagedCollection<DirectoryDetail, DirectoryChild>): ReactNode {
+  const core = useCore();
+  const collection = createDirectoryCollection(core, directory, createRootActions(core, directory));
+  // The list starts with the directory's own tracks, which are the ones that have a row here.
+  const ownTracks = truncateList(collection.list, directory.ownTrackCount);
+  useSelectionSource(ownTracks);
+
+  function renderChild(child: DirectoryChild, index: number): ReactNode {
+    if (child.childType === 'directory')
+      return <SubdirectoryRow directory={{ ...directory, ...child.directory }} />;
+    return (
+      <ListItemRow
+        list={ownTracks}
+        index={index - directory.subdirectoryCount}
+        item={createTrackItem(child.track)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={collection.list.title}
+      actions={
+        <>
+          <KeepButton collection={collection.keepable} name={collection.list.title} />
+          <IconButton
+            icon={Ellipsis}
+            label="More options"
+            onPress={() => openCollectionMenu(core, collection)}
+          />
+        </>
+      }
+    >
+      <DirectoryBreadcrumb directory={directory} />
+      {rows.rowCount > 0 ? (
+        <PagedList
+          rows={rows}
+          header={
+            <View style={styles.buttons}>
+              <CollectionButtons list={collection.list} />
+            </View>
+          }
+          renderRow={renderChild}
+        />
+      ) : (
+        <EmptyDirectoryState location={directory} />
+      )}
+    </Screen>
+  );
+}
+
+export function DirectoryScreen(): ReactNode {
+  const location = useRoute<RouteOf<'Directory'>>().params;
+  const { directories } = useCore();
+  const query = usePagedCollection({
+    key: ['directory', location],
+    topics: ['tracks'],
+    loadDetail: () => directories.getDirectory(location),
+    getRowCount: (directory) => directory.subdirectoryCount + directory.ownTrackCount,
+    loadRows: (range) => directories.listChildren(location, range),
+  });
+
+  if (query.isSuccess && query.data !== null) return <DirectoryContent {...query.data} />;
+  return (
+    <Screen title={getFileName(location.path) || 'Folder'}>
+      <QueryView query={query}>{() => <RemovedState kind="Folder" icon={Folder} />}</QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { paddingBottom: spacing.sm },
+});

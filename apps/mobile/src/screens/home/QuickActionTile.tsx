@@ -1,0 +1,84 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { Icon } from '../../components/ui/Icon';
+import { IconTile } from '../../components/ui/IconTile';
+import { ScalePressable } from '../../components/ui/ScalePressable';
+import { Text } from '../../components/ui/Text';
+import { openScreen } from '../../navigation/openScreen';
+import type { ColorToken } from '../../theme/palettes';
+import { createThemedStyles, usePalette } from '../../theme/ThemeContext';
+import { radius, spacing } from '../../theme/tokens';
+
+const DOT_SIZE = 12;
+/** Holds the longest label, so the tiles of a row are equally wide unless the text is enlarged. */
+const MIN_TILE_WIDTH = 74;
+/** Four such tiles do not fit a narrower screen, where each takes the width of its label. */
+const MIN_REGULAR_SCREEN_WIDTH = 360;
+
+export interface TileStatus {
+  /** Read by screen readers after the name. */
+  label: string;
+  color: ColorToken;
+}
+
+interface QuickActionTileProps {
+  /** Both the label and the screen that the tile opens. */
+  name: 'Favorites' | 'Genres' | 'Folders' | 'Composers' | 'Servers' | 'Radio' | 'Downloads';
+  icon: LucideIcon;
+  isLocked?: boolean;
+  status?: TileStatus | null;
+}
+
+export function QuickActionTile({ name, icon, isLocked, status }: QuickActionTileProps): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  const minWidth = useSafeAreaFrame().width < MIN_REGULAR_SCREEN_WIDTH ? 0 : MIN_TILE_WIDTH;
+  const stateLabel = isLocked ? 'locked' : status?.label;
+
+  return (
+    <ScalePressable
+      aria-label={stateLabel ? `${name}, ${stateLabel}` : name}
+      onPress={() => openScreen(name)}
+      style={styles.tile}
+    >
+      <View style={[styles.content, { minWidth }]}>
+        <View>
+          <IconTile icon={icon} size={34} isRound />
+          {status && !isLocked && (
+            <View style={[styles.dot, { backgroundColor: palette[status.color] }]} />
+          )}
+        </View>
+        <Text variant="label">{name}</Text>
+      </View>
+      {isLocked && (
+        <View style={styles.lock}>
+          <Icon icon={Lock} size={12} color="textTertiary" />
+        </View>
+      )}
+    </ScalePressable>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  tile: { flexGrow: 1, borderRadius: radius.lg, backgroundColor: palette.surface },
+  content: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 9,
+  },
+  dot: {
+    position: 'absolute',
+    top: -1,
+    right: -2,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderWidth: 2,
+    borderColor: palette.surface,
+    borderRadius: radius.pill,
+  },
+  lock: { position: 'absolute', top: 10, right: 10 },
+}));

@@ -1,0 +1,77 @@
+import type { LibraryRoot, ScanProgress } from '@linnet/core/scanner';
+import FolderSearch from 'lucide-react-native/icons/folder-search';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { formatCount, formatInteger } from '../../../messages/formatValues';
+import { openScreen } from '../../../navigation/openScreen';
+import { useImportStore } from '../../../stores/importStore';
+import { useCore } from '../../../stores/useCore';
+import { openImportSheet } from '../../import/openImportSheet';
+import { StatusCard } from './StatusCard';
+
+interface ProgressCardProps {
+  title: string;
+  progress: ScanProgress;
+  onPress: () => void;
+}
+
+function describeScanProgress({ processedCount, totalCount }: ScanProgress): string {
+  if (!totalCount) return 'Looking for music…';
+  return `${formatInteger(processedCount)} of ${formatCount(totalCount, 'song')}`;
+}
+
+function ProgressCard({ progress, ...cardProps }: ProgressCardProps): ReactNode {
+  return (
+    <StatusCard
+      {...cardProps}
+      icon={FolderSearch}
+      tone="accent"
+      message={describeScanProgress(progress)}
+    >
+      <ProgressBar
+        label="Scan progress"
+        value={progress.processedCount}
+        maxValue={progress.totalCount}
+        height={3}
+      />
+    </StatusCard>
+  );
+}
+
+/** The check at each launch usually reads no file, and a card for it would only make Home jump. */
+function isNotableScan(root: LibraryRoot, progress: ScanProgress | undefined): boolean {
+  return progress !== undefined && (root.lastScanAt === null || progress.processedCount > 0);
+}
+
+/** Shows the running import, or else the first running scan. */
+export function ScanStatusCard(): ReactNode {
+  const core = useCore();
+  const importState = useImportStore();
+  const { roots } = useStore(core.roots.store);
+  const progressByRootId = useStore(core.roots.progressStore);
+  const { folders } = useStore(core.folders.store);
+  const { servers } = useStore(core.servers.store);
+  if (importState.step === 'running')
+    return (
+      <ProgressCard
+        title="Adding music"
+        progress={importState.progress}
+        onPress={() => openImportSheet(core)}
+      />
+    );
+
+  const root = roots.find((candidate) => isNotableScan(candidate, progressByRootId[candidate.id]));
+  const progress = root && progressByRootId[root.id];
+  if (!progress) return null;
+  const sourceName =
+    folders.find(({ id }) => id === root.sourceId)?.displayName ??
+    servers.find(({ id }) => id === root.sourceId)?.name;
+  return (
+    <ProgressCard
+      title={`Scanning ${sourceName ?? 'your music'}`}
+      progress={progress}
+      onPress={() => openScreen('Folders')}
+    />
+  );
+}

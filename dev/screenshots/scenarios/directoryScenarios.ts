@@ -1,0 +1,95 @@
+import { cp, mkdir, rename } from 'node:fs/promises';
+import { join } from 'node:path';
+import { seedTracks } from '../../automation/libraryData';
+import { tapButton, tapRow } from '../../automation/phoneActions';
+import { connectToServer } from '../../automation/serverActions';
+import { stallServiceCalls } from '../../automation/serviceFaults';
+import { startDemoWebDavServer } from '../../demo/demoWebDavServer';
+import { openUsedPhone, visitSampleLibraries } from '../sampleLibraries';
+import type { ScenarioTools } from '../Scenario';
+import { captureLoadingAndError, setConnected, waitUntilLoaded } from '../screenStates';
+
+export async function captureDirectorySources(tools: ScenarioTools): Promise<void> {
+  const { captureScreen } = tools;
+  const { page, deviceDirectory } = await openUsedPhone(tools, true);
+  const server = await startDemoWebDavServer();
+  try {
+    const bookmark = join(deviceDirectory, 'picked', 'New rips');
+    await mkdir(bookmark);
+    await page.evaluate(
+      async (directory) => (await window.linnet.loadCore()).roots.addFolder(directory),
+      { bookmark },
+    );
+    await connectToServer(page, server, { scanPaths: ['Vera Okafor'] });
+    await seedTracks(page, [{ title: 'Voice memo' }]);
+    await tapButton(page, 'Folders');
+    await waitUntilLoaded(page);
+    await captureScreen({ page }, 'directory-roots');
+    await tapRow(page, 'New rips');
+    await captureScreen({ page }, 'directory-empty');
+  } finally {
+    await server.close();
+  }
+}
+
+export async function captureDirectoryOnServer({
+  openPhone,
+  captureScreen,
+}: ScenarioTools): Promise<void> {
+  const { page } = await openPhone({ isPremium: true, initialTab: 'Home' });
+  const server = await startDemoWebDavServer();
+  try {
+    await connectToServer(page, server, { scanPaths: ['Vera Okafor'] });
+    await tapButton(page, 'Folders');
+    await tapRow(page, 'Vera Okafor');
+    await tapRow(page, 'Velvet Room');
+    await waitUntilLoaded(page);
+    await captureScreen({ page }, 'directory-server');
+    await setConnected(page, false);
+    await tapButton(page, 'More options');
+    await captureScreen({ page }, 'directory-offline-menu');
+  } finally {
+    await server.close();
+  }
+}
+
+export async function captureDirectoryStates(tools: ScenarioTools): Promise<void> {
+  const { captureScreen } = tools;
+  const { page, deviceDirectory } = await openUsedPhone(tools);
+  const artistDirectory = join(deviceDirectory, 'picked/Demo music/Ana Marlow');
+  await cp(join(artistDirectory, 'Low Tide/04 Blue Hour.mp3'), join(artistDirectory, 'Single.mp3'));
+  await page.evaluate(async () => (await window.linnet.loadCore()).roots.rescanFolders());
+  await tapButton(page, 'Folders');
+  await waitUntilLoaded(page);
+  await captureLoadingAndError(tools, page, 'directory', () => tapRow(page, 'Demo music'));
+  await captureScreen({ page }, 'directory');
+  await tapRow(page, 'Ana Marlow');
+  await captureScreen({ page }, 'directory-nested');
+
+  await page.getByRole('link', { name: 'Folders' }).tap();
+  await tapButton(page, 'Options for Demo music');
+  await captureScreen({ page }, 'directory-root-menu');
+  const resumeReads = await stallServiceCalls(page, 'directoryAccess/readRange', 40);
+  await tapButton(page, 'Rescan');
+  await captureScreen({ page }, 'directory-scanning');
+  await rename(join(deviceDirectory, 'picked'), join(deviceDirectory, 'unmounted'));
+  resumeReads();
+  await page.getByRole('button', { name: 'Reconnect folder' }).waitFor();
+  await captureScreen({ page }, 'directory-disconnected');
+
+  await tapButton(page, 'Options for Demo music');
+  await tapButton(page, 'Remove');
+  await captureScreen({ page }, 'directory-remove');
+  await tapButton(page, 'Remove');
+  await page.getByText('No folders').waitFor();
+  await captureScreen({ page }, 'directory-no-roots');
+}
+
+export function captureDirectoryLibraries(tools: ScenarioTools): Promise<void> {
+  return visitSampleLibraries(tools, async (page, name) => {
+    await tapButton(page, 'Folders');
+    await tapRow(page, ' song');
+    await waitUntilLoaded(page);
+    await tools.captureScreen({ page }, `directory-${name}`);
+  });
+}

@@ -1,0 +1,10 @@
+import { captureCategoryLibraries, captureCategoryStates } from '../categoryScreens';
+import type { ScenarioTools } from '../Scenario';
+
+export function captureGenreStates(tools: ScenarioTools): Promise<void> {
+  return captureCategoryStates(tools, 'Genre', 'Jazz');
+}
+
+export function captureGenreLibraries(tools: ScenarioTools): Promise<void> {
+  return captureCategoryLibraries(tools, 'Genre');
+}
