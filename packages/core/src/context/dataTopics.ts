@@ -3,7 +3,14 @@
  * can add a track to a collection or remove one, which a transfer cannot.
  */
 export type DataTopic =
-  'tracks' | 'playlists' | 'history' | 'downloads' | 'stations' | 'searches' | 'storage' | 'membership';
+  | 'tracks'
+  | 'playlists'
+  | 'history'
+  | 'downloads'
+  | 'stations'
+  | 'searches'
+  | 'storage'
+  | 'membership';
 
 /** Includes the topics that a table changes through a trigger. Other tables have no reader. */
 const TOPICS_BY_TABLE: Partial<Record<string, DataTopic[]>> = {

@@ -3,7 +3,13 @@ import { dirname } from 'node:path';
 import { createCore, type Core } from '@linnet/core';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
-import { createAppServices, pressButton, renderApp, resolveTemporaryPath, runAndSettle } from '../../../../../test/ui/renderApp';
+import {
+  createAppServices,
+  pressButton,
+  renderApp,
+  resolveTemporaryPath,
+  runAndSettle,
+} from '../../../../../test/ui/renderApp';
 
 const FILES = {
   'Ana/Tide/1.flac': { title: 'Shore', artist: 'Ana', album: 'Tide', genre: 'Folk' },
