@@ -77,6 +77,7 @@ export const BROWSER_UI: NativeUi = {
   BlurredImage,
   LinearGradient,
   triggerHaptic: () => undefined,
+  setKeepAwake: () => undefined,
   setNativeTheme: () => undefined,
   subscribeToBackButton(listener) {
     backListeners.add(listener);

@@ -14,6 +14,7 @@ const NATIVE_UI = {
   BlurredImage: View,
   LinearGradient: View,
   triggerHaptic: () => undefined,
+  setKeepAwake: () => undefined,
   setNativeTheme: () => undefined,
   subscribeToBackButton: () => () => undefined,
 };

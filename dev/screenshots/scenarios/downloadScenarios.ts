@@ -163,6 +163,19 @@ export function captureTrip(tools: ScenarioTools): Promise<void> {
     await tapButton(page, 'Back');
     await tapButton(page, 'Fill for a trip');
     await capture('trip-nothing-left');
+    await tapButton(page, 'Back');
+    await tapRow(page, 'Your trip');
+    await page.evaluate(async (query) => {
+      const { downloads, library } = await window.linnet.loadCore();
+      const tracks = await library.listTracks(query, { offset: 0, limit: 3 });
+      await downloads.deleteDownloads({ trackIds: tracks.map(({ id }) => id) });
+    }, DEFAULT_LIST_QUERY);
+    await page.getByText('Some songs are missing').waitFor();
+    await capture('trip-incomplete');
+    await tapButton(page, 'Free the space');
+    await tapButton(page, 'Delete');
+    await page.getByText('No trip packed').waitFor();
+    await capture('trip-empty');
   });
 }
 

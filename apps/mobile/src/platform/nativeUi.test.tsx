@@ -1,8 +1,14 @@
 import { nativeHapticFeedback } from '../../../../test/libraryFakes/hapticFeedback.fake';
 
+import nativeKeepAwake from '@sayem314/react-native-keep-awake/NativeKCKeepAwake';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Appearance, DeviceEventEmitter, Text } from 'react-native';
 import { NATIVE_UI } from './nativeUi';
+
+jest.mock('@sayem314/react-native-keep-awake/NativeKCKeepAwake', () => ({
+  activate: jest.fn(),
+  deactivate: jest.fn(),
+}));
 
 // Jest resolves the iOS file, which never emits.
 jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
@@ -54,6 +60,15 @@ describe('NATIVE_UI', () => {
     NATIVE_UI.setNativeTheme(theme);
 
     expect(setColorScheme).toHaveBeenLastCalledWith(expectedColorScheme);
+  });
+
+  it.each([
+    [true, 'activate'],
+    [false, 'deactivate'],
+  ])('maps setKeepAwake(%s) to the native %s', (isOn, methodName) => {
+    NATIVE_UI.setKeepAwake(isOn);
+
+    expect(nativeKeepAwake[methodName]).toHaveBeenCalledTimes(1);
   });
 
   it('triggers a light haptic', () => {

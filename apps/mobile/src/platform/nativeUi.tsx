@@ -1,4 +1,5 @@
 import FastImage from '@d11/react-native-fast-image';
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import type { ReactNode } from 'react';
 import { Appearance, BackHandler, Image, StyleSheet, View } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
@@ -33,6 +34,7 @@ export const NATIVE_UI: NativeUi = {
   BlurredImage,
   LinearGradient,
   triggerHaptic: () => HapticFeedback.trigger('impactLight'),
+  setKeepAwake: (isOn) => (isOn ? activateKeepAwake() : deactivateKeepAwake()),
   setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   subscribeToBackButton(listener) {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -1,6 +1,3 @@
-import type { Core } from '@linnet/core';
-import type { ItemReference } from '@linnet/core/context';
-import { loadAllItems } from '@linnet/core/items';
 import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, type ReactNode } from 'react';
@@ -13,12 +10,7 @@ import { useHasRemoteTracks } from '../../stores/useHasRemoteTracks';
 import { requestDownloadRemoval, requestKeep } from '../downloads/keepActions';
 import { ITEM_COMMANDS } from '../items/itemCommands';
 import { SelectionToolbar } from '../items/SelectionToolbar';
-import { createAlbumCollection } from './createAlbumCollection';
-
-async function loadAlbumItems(core: Core, albumId: string): Promise<ItemReference[]> {
-  const album = await core.library.getAlbum(albumId);
-  return album ? loadAllItems(createAlbumCollection(core, album).list) : [];
-}
+import { loadAlbumItems } from './loadAlbumItems';
 
 /** The count and commands of the selected albums. Render it only while one is selected. */
 export function AlbumSelectionBar(): ReactNode {
@@ -32,8 +24,8 @@ export function AlbumSelectionBar(): ReactNode {
   const itemActions = ITEM_COMMANDS.map(({ run, ...labels }) => ({
     ...labels,
     onPress() {
-      Promise.all(albumIds.map((albumId) => loadAlbumItems(core, albumId)))
-        .then((items) => run(core, items.flat()))
+      loadAlbumItems(core, albumIds)
+        .then((items) => run(core, items))
         .catch(showErrorToast);
     },
   }));

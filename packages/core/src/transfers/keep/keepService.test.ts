@@ -21,6 +21,26 @@ describe('keepCollections', () => {
     expect(await library.listDownloaded()).toEqual(['A', 'B']);
   });
 
+  it('downloads the songs of a smart playlist, within its limit', async () => {
+    const { core, keep, listDownloaded } = await createKeepLibrary();
+    const rules = { match: 'all', conditions: [], order: 'title', shuffleSeed: 1, limit: 2 };
+
+    await keep({ type: 'playlist', id: await core.playlists.createSmartPlaylist('Two', rules) });
+
+    expect(await listDownloaded()).toEqual(['A', 'B']);
+  });
+
+  it('transfers a file that holds several tracks once', async () => {
+    const { database, itemA, tide, keep, listTransferredPaths } = await createKeepLibrary();
+    const sql = `UPDATE trackFiles SET (fileId, durationMs) =
+      (SELECT fileId, durationMs FROM tracks WHERE id = ?)`;
+    await database.executeBatch([{ sql, parameters: [itemA.itemId] }]);
+
+    await keep(tide);
+
+    expect(listTransferredPaths()).toEqual(['Tide/A.flac']);
+  });
+
   it('downloads no song that has a file on the phone', async () => {
     const { core, tide, keep, listDownloaded } = await createKeepLibrary();
     await core.roots.addFolder(await createTestDirectory({ 'A.flac': buildAlbumFile('A') }));

@@ -14,6 +14,15 @@ describe('a song that joins a kept collection', () => {
     await expect.poll(listDownloaded).toEqual(['A']);
   });
 
+  it('downloads when its album becomes a favorite', async () => {
+    const { core, wren, keep, listDownloaded } = await createKeepLibrary();
+    await keep(FAVORITES);
+
+    await core.library.setAlbumFavorite(wren.id, true);
+
+    await expect.poll(listDownloaded).toEqual(['C']);
+  });
+
   it('downloads when it is added to a playlist', async () => {
     const { core, itemA, keep, listDownloaded } = await createKeepLibrary();
     const id = await core.playlists.createPlaylist('Run');

@@ -1,9 +1,10 @@
 import type { Album } from '../../library';
 
 const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
 const GIGABYTE = 1e9;
 /** An unplayed album counts as new for this long after it was added. */
-const NEW_ALBUM_AGE_MS = 30 * 24 * HOUR_MS;
+const NEW_ALBUM_AGE_MS = 30 * DAY_MS;
 
 /** An album with at least one track that is only on a server. */
 export interface TripCandidate extends Album {
@@ -52,7 +53,9 @@ function getReason(album: TripCandidate, nowMs: number): TripAlbum['reason'] {
 /** Within one reason, an album with a lower score is proposed first. */
 function getScore({ reason, favoriteCount, addedAt, lastPlayedAt }: TripAlbum): number {
   if (reason === 'favorite') return -favoriteCount;
-  return reason === 'new' ? -Date.parse(addedAt) : Date.parse(lastPlayedAt ?? addedAt);
+  // Finer than days, the albums of one scan would be proposed artist by artist.
+  const dayNumber = Math.floor(Date.parse(lastPlayedAt ?? addedAt) / DAY_MS);
+  return reason === 'new' ? -dayNumber : dayNumber;
 }
 
 /** Alternates between a favorite, a new and a long-unplayed album. */
