@@ -124,8 +124,9 @@ export function captureKeep(tools: ScenarioTools): Promise<void> {
     await capture('keep-remove');
     await tapButton(page, 'Cancel');
 
-    await setNetwork(page, { isCellular: true });
+    await page.reload();
     await openTab(page, 'Artists');
+    await setNetwork(page, { isCellular: true });
     await tapRow(page, 'Ana Marlow');
     await tapButton(page, 'Keep on this phone');
     await page.getByRole('switch', { name: 'Keep on this phone' }).tap();

@@ -3,11 +3,13 @@ import type { Query, QueryClient } from '@tanstack/react-query';
 
 /** A scan reports a change after every batch. Later changes wait for the end of this interval. */
 const MIN_REFRESH_INTERVAL_MS = 300;
+/** For a query with `meta.isCostly`, whose reloads would otherwise keep the database busy. */
+const COSTLY_REFRESH_INTERVAL_MS = 3000;
 
-/** Reloads the queries of each topic that changes, and returns a function that unsubscribes. */
-export function subscribeToDataChanges(
+function subscribeQueries(
   events: CoreContext['events'],
   queryClient: QueryClient,
+  { isCostly }: { isCostly: boolean },
 ): () => void {
   const changedTopics = new Set<DataTopic>();
   let throttleTimer: ReturnType<typeof setTimeout> | undefined;
@@ -17,9 +19,13 @@ export function subscribeToDataChanges(
     if (changedTopics.size === 0) return;
     const topics = new Set(changedTopics);
     changedTopics.clear();
-    throttleTimer = setTimeout(refreshQueries, MIN_REFRESH_INTERVAL_MS);
+    throttleTimer = setTimeout(
+      refreshQueries,
+      isCostly ? COSTLY_REFRESH_INTERVAL_MS : MIN_REFRESH_INTERVAL_MS,
+    );
 
     const predicate = (query: Query): boolean => {
+      if (Boolean(query.meta?.isCostly) !== isCostly) return false;
       const queryTopics = query.meta?.topics as DataTopic[] | undefined;
       return queryTopics?.some((topic) => topics.has(topic)) ?? false;
     };
@@ -36,5 +42,18 @@ export function subscribeToDataChanges(
   return () => {
     unsubscribe();
     clearTimeout(throttleTimer);
+  };
+}
+
+/** Reloads the queries of each topic that changes, and returns a function that unsubscribes. */
+export function subscribeToDataChanges(
+  events: CoreContext['events'],
+  queryClient: QueryClient,
+): () => void {
+  const unsubscribeCheap = subscribeQueries(events, queryClient, { isCostly: false });
+  const unsubscribeCostly = subscribeQueries(events, queryClient, { isCostly: true });
+  return () => {
+    unsubscribeCheap();
+    unsubscribeCostly();
   };
 }

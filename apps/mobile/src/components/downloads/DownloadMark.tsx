@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useCore } from '../../stores/useCore';
-import { useCoreQuery } from '../../stores/useCoreQuery';
 import { createThemedStyles, usePalette } from '../../theme/ThemeContext';
 import { radius, shadows, spacing } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
+import { useDownloadQuery } from './useDownloadQuery';
 
 const MARK_SIZE = 22;
 const CENTER = MARK_SIZE / 2;
@@ -41,7 +41,7 @@ interface DownloadMarkProps {
 export function DownloadMark({ collection, isOnCover }: DownloadMarkProps): ReactNode {
   const styles = useStyles();
   // All marks share one query.
-  const { data: fractions } = useCoreQuery({
+  const { data: fractions } = useDownloadQuery({
     key: ['downloadedFractions'],
     topics: ['downloads'],
     load: useCore().keepRules.getDownloadedFractions,

@@ -40,7 +40,7 @@ function KeepOptions({
       <SwitchRow
         icon={Smartphone}
         title="Keep on this phone"
-        subtitle="New songs download on Wi-Fi"
+        subtitle="Adds new songs on Wi-Fi"
         isOn={isKept}
         onChange={(isOn) =>
           isOn ? requestKeep(core, [collection]) : requestRelease(core, collection)

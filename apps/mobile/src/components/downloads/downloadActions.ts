@@ -6,7 +6,7 @@ import { createScreenAction } from '../../navigation/screenActions';
 import { showErrorToast, showToast } from '../../stores/toasts';
 import { requestConfirmation } from '../ui/requestConfirmation';
 
-export function confirmMobileData(trackCount: number, byteCount: number): Promise<boolean> {
+function confirmMobileData(trackCount: number, byteCount: number): Promise<boolean> {
   return requestConfirmation({
     title: 'Use mobile data?',
     message: `Downloading ${formatCount(trackCount, 'song')} will use ${formatBytes(byteCount)} of mobile data.`,

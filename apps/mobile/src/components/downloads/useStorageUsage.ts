@@ -1,9 +1,13 @@
 import type { StorageUsage } from '@linnet/core/transfers';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCore } from '../../stores/useCore';
-import { useCoreQuery } from '../../stores/useCoreQuery';
+import { useDownloadQuery } from './useDownloadQuery';
 
 export function useStorageUsage(): UseQueryResult<StorageUsage> {
   const load = useCore().downloads.measureStorageUsage;
-  return useCoreQuery({ key: ['storageUsage'], topics: ['downloads', 'tracks', 'storage'], load });
+  return useDownloadQuery({
+    key: ['storageUsage'],
+    topics: ['downloads', 'tracks', 'storage'],
+    load,
+  });
 }

@@ -2,6 +2,7 @@ import type { DownloadSection } from '@linnet/core/transfers';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useDownloadTotals } from '../../components/downloads/useDownloadQuery';
 import { Button } from '../../components/ui/Button';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { useContentBottomPadding } from '../../hooks/useContentBottomPadding';
@@ -11,7 +12,7 @@ import { DownloadCard } from './DownloadCard';
 import { DownloadSectionHeader } from './DownloadSectionHeader';
 import { KeepRuleCard } from './KeepRuleCard';
 import { StorageSummary } from './StorageSummary';
-import { useDownloadTotals, type DownloadsBySection } from './useDownloadSections';
+import type { DownloadsBySection } from './useDownloadSections';
 import { useKeepAwake } from './useKeepAwake';
 import { WaitNotices } from './WaitNotices';
 

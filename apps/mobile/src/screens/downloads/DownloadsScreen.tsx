@@ -19,7 +19,7 @@ function NoDownloadsState(): ReactNode {
         isInline
         icon={Download}
         title="No downloads yet"
-        message="Keep albums, playlists or songs from your server on this phone to play them offline."
+        message="Keep music from your server on this phone to play it offline."
       >
         <Button label="Open servers" onPress={() => navigation.navigate('Servers')} />
       </EmptyState>

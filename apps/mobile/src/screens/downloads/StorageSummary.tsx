@@ -4,6 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LegendDot, StorageBar } from '../../components/downloads/StorageBar';
+import { useDownloadTotals } from '../../components/downloads/useDownloadQuery';
 import { useStorageUsage } from '../../components/downloads/useStorageUsage';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -16,7 +17,6 @@ import { useSettings } from '../../stores/useSettings';
 import { CHART_COLORS } from '../../theme/palettes';
 import { usePalette } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
-import { useDownloadTotals } from './useDownloadSections';
 
 export function PauseButton(): ReactNode {
   const { settings } = useCore();

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { requestDownloadRestart } from '../../components/downloads/downloadActions';
 import { useDownloadConditions } from '../../components/downloads/useDownloadConditions';
+import { useDownloadTotals } from '../../components/downloads/useDownloadQuery';
 import { Card } from '../../components/ui/Card';
 import { CardRow } from '../../components/ui/CardRow';
 import { formatBytes } from '../../messages/formatValues';
@@ -13,7 +14,6 @@ import { useCore } from '../../stores/useCore';
 import { spacing } from '../../theme/tokens';
 import { useServerCondition } from '../servers/serverCondition';
 import { useServerRecovery } from '../servers/useServerRecovery';
-import { useDownloadTotals } from './useDownloadSections';
 
 function MobileDataNotice(): ReactNode {
   const core = useCore();

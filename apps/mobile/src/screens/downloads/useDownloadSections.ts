@@ -1,14 +1,9 @@
-import type {
-  DownloadSection,
-  DownloadTotals,
-  ListedDownload,
-  ListedKeepRule,
-} from '@linnet/core/transfers';
+import type { DownloadSection, ListedDownload, ListedKeepRule } from '@linnet/core/transfers';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useDownloadQuery } from '../../components/downloads/useDownloadQuery';
 import { PAGE_SIZE } from '../../stores/paging';
 import { useCore } from '../../stores/useCore';
-import { useCoreQuery } from '../../stores/useCoreQuery';
 
 /** A long queue would otherwise push the other sections out of reach. */
 const PREVIEW_COUNT = 3;
@@ -22,11 +17,6 @@ interface DownloadSections {
   loadMore: (section: DownloadSection) => void;
 }
 
-export function useDownloadTotals(): UseQueryResult<DownloadTotals> {
-  const load = useCore().downloads.getTotals;
-  return useCoreQuery({ key: ['downloadTotals'], topics: ['downloads'], load });
-}
-
 /** Loads the start of each section. */
 export function useDownloadSections(): DownloadSections {
   const { downloads, keepRules } = useCore();
@@ -37,7 +27,7 @@ export function useDownloadSections(): DownloadSections {
   });
   const loadSection = (section: DownloadSection): Promise<ListedDownload[]> =>
     downloads.listDownloads(section, { offset: 0, limit: limits[section] });
-  const query = useCoreQuery({
+  const query = useDownloadQuery({
     key: ['downloads', limits],
     topics: ['downloads'],
     async load() {

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { AlbumRail } from '../../components/collections/AlbumRail';
 import { ArtistRail } from '../../components/collections/ArtistRail';
 import { SectionTitle } from '../../components/collections/SectionTitle';
+import { KeepButton } from '../../components/downloads/KeepButton';
 import { UNFAVORITE } from '../../components/items/itemCommands';
 import { formatItemCounts } from '../../components/items/itemLabels';
 import { ListItemRow } from '../../components/items/ListItemRow';
@@ -88,7 +89,15 @@ export function FavoritesScreen(): ReactNode {
     />
   );
   return (
-    <Screen title="Favorites" actions={exportButton}>
+    <Screen
+      title="Favorites"
+      actions={
+        <>
+          <KeepButton collection={{ type: 'favorites' }} name="Favorites" />
+          {exportButton}
+        </>
+      }
+    >
       <QueryView query={query}>
         {(favorites) =>
           favorites ? (

@@ -58,9 +58,7 @@ export function CacheSection(): ReactNode {
           icon={HardDrive}
           title="Cache size"
           subtitle={
-            cacheSizeBytes === 0
-              ? 'Songs stop when the signal drops'
-              : 'Keeps the next hour of your queue ready'
+            cacheSizeBytes === 0 ? 'Songs stop when the signal drops' : 'Keeps the next hour ready'
           }
           trailing={
             <Text variant="bodyMedium" color="accentText">
@@ -81,7 +79,7 @@ export function CacheSection(): ReactNode {
         <CardRow
           icon={Eraser}
           title="Clear cache"
-          subtitle="Downloads and the playing song stay"
+          subtitle="Your downloads stay"
           trailing={
             <Text color="textSecondary" isTabular>
               {usage && formatBytes(usage.cachedBytes)}
