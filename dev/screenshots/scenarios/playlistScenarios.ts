@@ -1,12 +1,6 @@
 import type { Page } from 'playwright-core';
 import { createPlaylist, searchSongs, updateLibrary } from '../../automation/libraryData';
-import {
-  openFromHome,
-  openTab,
-  pickWithButton,
-  tapButton,
-  tapRow,
-} from '../../automation/phoneActions';
+import { openTab, pickWithButton, tapButton, tapRow } from '../../automation/phoneActions';
 import type { ScenarioTools } from '../Scenario';
 
 export async function capturePlaylists({ openPhone, captureScreen }: ScenarioTools): Promise<void> {
@@ -110,7 +104,8 @@ export async function capturePlaylistFiles({
   await captureScreen(phone, 'playlist-exported');
 
   await updateLibrary(page, ["UPDATE tracks SET isFavorite = 1 WHERE title LIKE 'L%'"]);
-  await openFromHome(page, 'Favorites');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Favorites');
   await captureScreen(phone, 'favorites-export');
 }
 
