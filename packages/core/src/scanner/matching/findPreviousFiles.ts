@@ -11,16 +11,17 @@ import {
 
 type GetKey = (file: FileIdentity) => string | null;
 
+type CanPair = (file: FileIdentity, stored: StoredFile) => boolean;
+
 interface Rule {
   getKey: GetKey;
-  /** `trackFiles` are all stored files of the track of `stored`. */
-  accepts: (file: FileIdentity, stored: StoredFile, trackFiles: readonly StoredFile[]) => boolean;
+  accepts: CanPair;
   /** Files with the same content are interchangeable, so they are paired in order. */
   allowsTies?: boolean;
 }
 
-/** In order of precedence. */
-const RULES: Rule[] = [
+/** In order of precedence. The path alone is the last rule. */
+const CONTENT_RULES: Rule[] = [
   {
     getKey: (file) => `${getLocationKey(file)}\n${file.contentHash}`,
     accepts: canHaveSameAudio,
@@ -29,14 +30,6 @@ const RULES: Rule[] = [
   { getKey: (file) => file.contentHash, accepts: canHaveSameAudio, allowsTies: true },
   { getKey: (file) => file.audioKey, accepts: canHaveSameAudio, allowsTies: true },
   { getKey: (file) => file.tagKey, accepts: haveSameDuration },
-  {
-    getKey: getLocationKey,
-    // Other audio cannot take over a track that still has its own audio in another source.
-    accepts: (file, stored, trackFiles) =>
-      !stored.isAbsent &&
-      (canHaveSameAudio(file, stored) ||
-        trackFiles.every((other) => other === stored || other.isAbsent)),
-  },
 ];
 
 /** Each rule is tried with each of these, so that the more similar of two candidates is chosen. */
@@ -60,7 +53,7 @@ function combineKeys(getKey: GetKey, getTieBreaker: GetKey): GetKey {
 export function findPreviousFiles<Stored extends StoredFile>(
   files: readonly FileIdentity[],
   candidates: readonly Stored[],
-  filesByTrackId: ReadonlyMap<string, readonly StoredFile[]>,
+  canPairByPath: CanPair,
 ): Map<FileIdentity, Stored> {
   const previousFiles = new Map<FileIdentity, Stored>();
   const matchedTrackIds = new Set<string>();
@@ -71,8 +64,7 @@ export function findPreviousFiles<Stored extends StoredFile>(
     storedGroup: readonly Stored[],
   ): void {
     const canPair = (file: FileIdentity, stored: Stored): boolean =>
-      !matchedTrackIds.has(stored.trackId) &&
-      rule.accepts(file, stored, filesByTrackId.get(stored.trackId) ?? []);
+      !matchedTrackIds.has(stored.trackId) && rule.accepts(file, stored);
     const isTie = (file: FileIdentity, stored: Stored): boolean =>
       group.some((other) => other !== file && canPair(other, stored)) ||
       storedGroup.some((other) => other.trackId !== stored.trackId && canPair(file, other));
@@ -85,7 +77,7 @@ export function findPreviousFiles<Stored extends StoredFile>(
     }
   }
 
-  for (const rule of RULES) {
+  for (const rule of [...CONTENT_RULES, { getKey: getLocationKey, accepts: canPairByPath }]) {
     for (const getTieBreaker of TIE_BREAKERS) {
       const unmatchedFiles = files.filter((file) => !previousFiles.has(file));
       if (unmatchedFiles.length === 0 || candidates.length === 0) return previousFiles;

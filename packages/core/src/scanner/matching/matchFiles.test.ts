@@ -158,3 +158,9 @@ describe('across sources', () => {
     expect(matchTrackIds([file], [buildStored('a'), buildStored('a', SERVER)])).toEqual([[]]);
   });
 });
+
+it('does not merge the track of an overwritten file with the song that replaced it', () => {
+  const file = buildFile('b', { path: 'a.flac' });
+
+  expect(matchTrackIds([file], [buildStored('a'), buildStored('b', SERVER)])).toEqual([['b']]);
+});

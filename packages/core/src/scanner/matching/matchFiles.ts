@@ -1,6 +1,7 @@
 import { groupByKey } from '../../scheduling';
 import {
   areCompatible,
+  canHaveSameAudio,
   getLocationKey,
   haveSameAudio,
   haveSameTags,
@@ -84,13 +85,22 @@ export function matchFiles<File extends FileIdentity, Stored extends StoredFile>
   const candidates = [...displacedFiles].filter(
     (stored) => stored.sourceId === sourceId || !getSourceIds(stored.trackId).includes(sourceId),
   );
-  const previousFiles = findPreviousFiles(files, candidates, filesByTrackId);
 
   const presentFiles = storedFiles.filter((stored) => !displacedFiles.has(stored));
   const trackIdsByFile = new Map<FileIdentity, string>(
     presentFiles.map((stored) => [stored, stored.trackId]),
   );
   const findCounterparts = createCounterpartLookup([...files, ...presentFiles]);
+
+  // Other audio at a path is a different song when another source holds the old or the new one.
+  function canPairByPath(file: FileIdentity, stored: StoredFile): boolean {
+    if (stored.isAbsent) return false;
+    const trackFiles = filesByTrackId.get(stored.trackId) ?? [];
+    const isOnlyFile = trackFiles.every((other) => other === stored || other.isAbsent);
+    return canHaveSameAudio(file, stored) || (isOnlyFile && findCounterparts(file).length === 0);
+  }
+
+  const previousFiles = findPreviousFiles(files, candidates, canPairByPath);
   const matchedTrackIds = new Set([...previousFiles.values()].map(({ trackId }) => trackId));
 
   return files.map((file) => {
