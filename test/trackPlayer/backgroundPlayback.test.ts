@@ -60,6 +60,29 @@ describe.each(['android', 'ios'] as const)('on %s with no screen mounted', (oper
     expect(app.native.queue).toMatchObject([{ type: 'hls', isLiveStream: true }]);
   });
 
+  it('notices disconnected headphones while a station reconnects', async () => {
+    const app = await playOnPhone(['Jazz']);
+    app.native.failTrack();
+    await advanceTime();
+
+    app.native.setPlayWhenReady(false);
+    await advanceTime(60_000);
+
+    expect(app.getState().status).toBe('paused');
+  });
+
+  it('stops repeating once a track replaces the silence', async () => {
+    const app = await playOnPhone(['Jazz', 'A', 'B']);
+    app.playback.pause();
+    app.playback.skipToNext();
+    await advanceTime();
+
+    app.native.finishTrack();
+    await advanceTime();
+
+    expect(app.getAudibleTitle()).toBe('B');
+  });
+
   it('skips a track that fails', async () => {
     const app = await playOnPhone(['A', 'B', 'C']);
 

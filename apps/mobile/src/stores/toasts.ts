@@ -1,6 +1,8 @@
 import { getErrorCode } from '@linnet/core/errors';
+import { SkippedItemError } from '@linnet/core/playback';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { getItemTitle } from '../components/items/itemLabels';
 import { getErrorMessage } from '../messages/getErrorMessage';
 import { getRecoveryAction, type LabeledAction } from '../navigation/screenActions';
 
@@ -25,5 +27,7 @@ export function showErrorToast(error: unknown): void {
   const code = getErrorCode(error);
   if (code === 'unexpected') console.error(error);
   if (code === 'cancelled') return;
-  showToast(getErrorMessage(code), { tone: 'error', action: getRecoveryAction(code) });
+  const prefix =
+    error instanceof SkippedItemError ? `Couldn’t play “${getItemTitle(error.item)}”. ` : '';
+  showToast(prefix + getErrorMessage(code), { tone: 'error', action: getRecoveryAction(code) });
 }

@@ -5,6 +5,8 @@ import type { LibraryItem } from '../items';
 export interface QueueEntry extends ItemReference {
   /** Unique within the queue, where an item can appear twice. */
   entryId: number;
+  /** The id of the row that the entry was made from, in a list that can hold an item twice. */
+  listEntryId?: number;
   /** Set by Play next. Turning shuffle on leaves such an entry after the current one. */
   isPlayNext?: boolean;
 }

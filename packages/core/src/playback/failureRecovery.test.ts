@@ -72,6 +72,28 @@ describe('unplayable tracks', () => {
     expect(app.reportedCodes).toEqual(['playback_failed']);
   });
 
+  it('are named in the report', async () => {
+    const app = await createTestPlayback();
+    const onFailure = vi.fn();
+    app.core.events.on('backgroundFailure', onFailure);
+    await app.playTitles(['A', 'B']);
+
+    await app.failItem();
+
+    expect(onFailure.mock.calls).toMatchObject([[{ item: { track: { title: 'A' } } }]]);
+  });
+
+  it('are skipped backward by Previous when only the player finds the damage', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B', 'C'], 2);
+    app.playback.skipToPrevious();
+    await advanceTime();
+
+    await app.failItem();
+
+    expect(app.getAudibleTitle()).toBe('A');
+  });
+
   it('do not include a track whose load the player refused', async () => {
     const app = await createTestPlayback();
     vi.spyOn(app.player, 'load').mockRejectedValue(new LinnetError('playback_failed', 'no setup'));

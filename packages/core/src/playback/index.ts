@@ -8,3 +8,6 @@ export {
   type QueueState,
 } from './PlaybackState';
 export { playRemoteFiles } from './playRemoteFiles';
+export type { OfflineCoverage } from './queue/offlineCoverage';
+export { getCurrentEntry, listUpcomingEntries } from './queue/queueNavigation';
+export { SkippedItemError } from './SkippedItemError';

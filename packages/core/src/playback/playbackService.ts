@@ -4,6 +4,7 @@ import { createInitialState } from './machine/MachineState';
 import { createPlaybackCommands, type PlaybackCommands } from './playbackCommands';
 import type { PlaybackDependencies } from './PlaybackDependencies';
 import { createPlaybackStores, type PlaybackStores } from './playbackStores';
+import { readOfflineCoverage, type OfflineCoverage } from './queue/offlineCoverage';
 import { createQueueStorage } from './queue/queueStorage';
 import { startEffectRunner } from './runner/effectRunner';
 import { forwardExternalEvents, readEnvironment } from './runner/externalEvents';
@@ -11,6 +12,8 @@ import { forwardExternalEvents, readEnvironment } from './runner/externalEvents'
 export interface PlaybackService extends PlaybackCommands, PlaybackStores, PlayHistory {
   /** Restores the saved queue, paused, and resolves when all of it has been read. */
   restoreQueue: () => Promise<void>;
+  /** Resolves with null when no upcoming track is from a server. */
+  getOfflineCoverage: () => Promise<OfflineCoverage | null>;
 }
 
 export function createPlaybackService(dependencies: PlaybackDependencies): PlaybackService {
@@ -40,5 +43,6 @@ export function createPlaybackService(dependencies: PlaybackDependencies): Playb
     ...createPlaybackStores(machineStore),
     ...createPlayHistory(dependencies.database),
     restoreQueue,
+    getOfflineCoverage: () => readOfflineCoverage(dependencies, machineStore.getState().queue),
   };
 }

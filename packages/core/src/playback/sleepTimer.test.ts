@@ -86,6 +86,14 @@ describe('a sleep deadline', () => {
     expect(app.getAudibleTitle()).toBeNull();
   });
 
+  it('is cancelled by clearing the queue', async () => {
+    const app = await playWithOneMinuteTimer();
+
+    app.playback.clearQueue();
+
+    expect(app.core.settings.store.getState().sleepEndsAt).toBeNull();
+  });
+
   it('is discarded at launch when it has expired', async () => {
     const app = await playWithOneMinuteTimer();
 
@@ -140,6 +148,19 @@ describe('End of current track', () => {
     await app.finishItem();
 
     expect(app.core.settings.store.getState().sleepEndOfTrack).toBe(false);
+  });
+
+  it('does not stop an album that is played after a relaunch', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A']);
+    app.playback.sleepAtEndOfTrack();
+    const relaunched = await app.relaunch();
+    await relaunched.playTitles(['B', 'C']);
+
+    relaunched.player.finishItem();
+    await advanceTime();
+
+    expect([relaunched.getCurrentTitle(), relaunched.getState().status]).toEqual(['C', 'playing']);
   });
 
   it('cannot be set for a station', async () => {

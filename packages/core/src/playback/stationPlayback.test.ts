@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { advanceTime, createTestPlayback } from '../../../../test/harness/testPlayback';
 
 describe('a station in the queue', () => {
@@ -39,6 +39,41 @@ describe('a station in the queue', () => {
     await advanceTime();
 
     expect(app.player.state).toMatchObject({ loadCount: 2, positionMs: 0, isPlaying: true });
+  });
+
+  it('is disconnected by a pause, and stays on the lock screen', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['Jazz']);
+
+    app.playback.pause();
+
+    expect(app.player.state).toMatchObject({
+      currentItem: null,
+      silenceMetadata: { title: 'Jazz' },
+      isPlaying: false,
+    });
+  });
+
+  it('stops playback when it is deleted', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['Jazz', 'News']);
+
+    await app.core.radio.deleteStations([app.getItemId('Jazz')]);
+    await advanceTime();
+
+    expect([app.getState().status, app.getAudibleTitle()]).toEqual(['paused', null]);
+  });
+
+  it('moves to its new address when it is edited', async () => {
+    const app = await createTestPlayback();
+    const url = 'http://radio.test/jazz-hq';
+    app.streamProbe.responses[url] = {};
+    await app.playTitles(['Jazz']);
+
+    await app.core.radio.editStation(app.getItemId('Jazz'), { name: 'Jazz', url });
+    await advanceTime();
+
+    expect(app.player.state).toMatchObject({ currentItem: { url }, isPlaying: true });
   });
 
   it('ignores a seek', async () => {
@@ -139,6 +174,20 @@ describe('without premium', () => {
     await app.playTitles(['Jazz', 'A']);
 
     expect(app.getState()).toMatchObject({ status: 'failed', errorCode: 'premium_required' });
+  });
+
+  it('stops a station that is still connecting', async () => {
+    const app = await createTestPlayback();
+    const stream = { url: 'http://radio.test/jazz', isHls: false };
+    vi.spyOn(app.core.radio, 'resolveStream').mockReturnValue(
+      new Promise((resolve) => setTimeout(resolve, 1000, stream)),
+    );
+    await app.playTitles(['Jazz']);
+
+    await app.core.settings.updateSettings({ premium: false });
+    await advanceTime(1000);
+
+    expect([app.getState().errorCode, app.getAudibleTitle()]).toEqual(['premium_required', null]);
   });
 
   it('stops the station that is playing', async () => {

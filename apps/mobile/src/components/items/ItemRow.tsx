@@ -8,7 +8,7 @@ import type { SelectableItem } from '../../stores/ItemCommand';
 import { getSelectionKey, toggleSelection, useSelectionStore } from '../../stores/selectionStore';
 import { showErrorToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
-import { usePlayback } from '../../stores/usePlayback';
+import { useIsCurrentItem } from '../../stores/usePlayback';
 import { useUnavailability } from '../../stores/useUnavailability';
 import { sizes } from '../../theme/tokens';
 import type { SheetAction } from '../ui/ActionSheet';
@@ -71,7 +71,8 @@ function ItemRowContent({
 }: ItemRowProps): ReactNode {
   const core = useCore();
   const { triggerHaptic } = useNativeUi();
-  const isPlaying = usePlayback((state) => isCurrent ?? state.currentItem?.itemId === item.itemId);
+  const isCurrentItem = useIsCurrentItem(item);
+  const isPlaying = isCurrent ?? isCurrentItem;
   const unavailability = useUnavailability(item);
   // Undefined outside selection mode.
   const isSelected = useSelectionStore(({ selectedItems }) =>

@@ -1,4 +1,4 @@
-import { createContext, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import ReorderableList, {
@@ -8,6 +8,7 @@ import ReorderableList, {
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { shadows, sizes, spacing } from '../../theme/tokens';
 import { LIST_WINDOW_PROPS } from './listWindow';
+import { useDragSnapshot } from './useDragSnapshot';
 
 const HANDLE_COLUMN_WIDTH = sizes.touchTarget + spacing.page;
 /** Replaces the library's translucent, scaled row. */
@@ -45,6 +46,9 @@ interface ReorderListProps<Row> {
   /** Must update `rows` at once, and save afterwards. */
   onMove: (fromIndex: number, toIndex: number) => void;
   header?: ReactNode;
+  footer?: ReactElement;
+  /** The row that is at the top when the list appears. */
+  initialIndex?: number;
   /** The height that other views cover at the top of the list. */
   topInset?: number;
   /** The height that other views cover at the bottom of the list. */
@@ -54,15 +58,17 @@ interface ReorderListProps<Row> {
 
 /** A virtualized list whose rows are dragged by a handle. It scrolls when a row nears an edge. */
 export function ReorderList<Row>({
-  rows,
   getKey,
-  renderRow,
-  onMove,
   header,
+  footer,
+  initialIndex,
   topInset = 0,
   bottomPadding = 0,
   onScroll,
+  ...rowProps
 }: ReorderListProps<Row>): ReactNode {
+  const { snapshot, releaseSnapshot, ...dragHandlers } = useDragSnapshot(rowProps);
+  const { rows, renderRow, onMove } = snapshot;
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panGesture] = useState(createHandleColumnGesture);
   const autoscrollOffset = useMemo(
@@ -90,7 +96,13 @@ export function ReorderList<Row>({
       ListHeaderComponent={
         <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
       }
-      onReorder={({ from, to }) => onMove(from, to)}
+      ListFooterComponent={footer}
+      initialScrollIndex={initialIndex}
+      {...dragHandlers}
+      onReorder={({ from, to }) => {
+        onMove(from, to);
+        releaseSnapshot();
+      }}
       onScroll={onScroll}
       panGesture={panGesture}
       autoscrollThresholdOffset={autoscrollOffset}

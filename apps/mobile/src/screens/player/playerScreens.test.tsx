@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { FlatList, VirtualizedList } from 'react-native';
 import { advanceTime, pressButton, runAndSettle } from '../../../../../test/ui/renderApp';
 import { renderPlayer, swipeToLyrics } from '../../../../../test/ui/renderPlayer';
@@ -8,7 +8,7 @@ const TIMED_LYRICS = '[00:00.00]one\n[00:10.00]two\n[00:20.00]three';
 
 afterEach(() => jest.restoreAllMocks());
 
-function listUpcomingTitles() {
+function listQueueTitles() {
   return screen
     .queryAllByRole('button', { name: /^Reorder / })
     .map((handle) => handle.props['aria-label'].replace('Reorder ', ''));
@@ -38,6 +38,14 @@ describe('Now Playing', () => {
     await pressButton('Add to Favorites');
 
     expect(screen.getByRole('button', { name: 'Remove from Favorites' })).toBeOnTheScreen();
+  });
+
+  it('names a skipped song in a toast', async () => {
+    const { audioPlayer } = await renderPlayer();
+
+    await runAndSettle(() => audioPlayer.sendItemEvent('failed'));
+
+    expect(screen.getByText(/^Couldn’t play “Alder”/)).toBeOnTheScreen();
   });
 
   it('cycles through the repeat modes', async () => {
@@ -135,18 +143,48 @@ describe('the lyrics page', () => {
 
 describe('the queue sheet', () => {
   it.each([
-    ['Remove Birch', ['Cedar']],
-    ['Clear', []],
+    ['Remove Birch', ['Alder', 'Cedar']],
+    ['Clear', ['Alder']],
   ])('can undo "%s"', async (buttonName, expectedTitles) => {
     await renderPlayer();
     await pressButton('Queue');
     await pressButton(buttonName);
-    const titlesBeforeUndo = listUpcomingTitles();
+    const titlesBeforeUndo = listQueueTitles();
 
     await pressButton('Undo');
 
     expect(titlesBeforeUndo).toEqual(expectedTitles);
-    expect(listUpcomingTitles()).toEqual(['Birch', 'Cedar']);
+    expect(listQueueTitles()).toEqual(['Alder', 'Birch', 'Cedar']);
+  });
+
+  it('removes one song on a double tap', async () => {
+    await renderPlayer();
+    await pressButton('Queue');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Remove Birch' }));
+    await pressButton('Remove Cedar');
+
+    expect(listQueueTitles()).toEqual(['Alder', 'Cedar']);
+  });
+
+  it('keeps a song that has played', async () => {
+    const { audioPlayer } = await renderPlayer();
+    await pressButton('Queue');
+
+    await runAndSettle(audioPlayer.finishItem);
+
+    expect(listQueueTitles()).toEqual(['Alder', 'Birch', 'Cedar']);
+  });
+
+  it('says how many of the next minutes are on the phone', async () => {
+    const { core } = await renderPlayer();
+    jest
+      .spyOn(core.playback, 'getOfflineCoverage')
+      .mockResolvedValue({ durationMs: 47 * 60_000, reachesQueueEnd: false });
+
+    await pressButton('Queue');
+
+    expect(await screen.findByText('Next 47 min are on this phone')).toBeOnTheScreen();
   });
 
   it('loads only the first page of 50,000 entries', async () => {
@@ -156,7 +194,7 @@ describe('the queue sheet', () => {
 
     await pressButton('Queue');
 
-    expect(screen.getByText('49,999 items up next')).toBeOnTheScreen();
+    expect(screen.getByText('50,000 songs · 49,999 up next')).toBeOnTheScreen();
     expect(getItems.mock.calls.flat(2)).toHaveLength(20);
   });
 
@@ -182,6 +220,18 @@ describe('the sleep timer sheet', () => {
     await advanceTime(2000);
 
     expect(screen.getByRole('button', { name: 'Sleep timer, 14:58' })).toBeOnTheScreen();
+  });
+
+  it('starts a timer that the mini player shows', async () => {
+    await renderPlayer();
+    await pressButton('Sleep timer');
+
+    await pressButton('End of current track');
+
+    const miniPlayer = within(
+      screen.getByLabelText('Mini player', { includeHiddenElements: true }),
+    );
+    expect(miniPlayer.getByText('End of track', { includeHiddenElements: true })).toBeTruthy();
   });
 
   it('cancels a timer', async () => {

@@ -1,4 +1,5 @@
 import { ITEM_REFERENCE_COLUMNS, JOIN_EXISTING_ITEM, type ItemReference } from '../../context';
+import { buildPlaceholders } from '../../database';
 import type { SqlDatabase } from '../../platform';
 
 interface PlayEvent extends ItemReference {
@@ -41,10 +42,9 @@ export function selectPlayEvents(database: SqlDatabase): Promise<PlayEvent[]> {
   );
 }
 
-export function deletePlayEvent(database: SqlDatabase, playId: number): Promise<void> {
-  return database.executeBatch([
-    { sql: 'DELETE FROM playEvents WHERE id = ?', parameters: [playId] },
-  ]);
+export function deletePlayEvents(database: SqlDatabase, playIds: number[]): Promise<void> {
+  const sql = `DELETE FROM playEvents WHERE id IN (${buildPlaceholders(playIds)})`;
+  return database.executeBatch([{ sql, parameters: playIds }]);
 }
 
 export function deleteAllPlayEvents(database: SqlDatabase): Promise<void> {

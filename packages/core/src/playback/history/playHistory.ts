@@ -1,6 +1,6 @@
 import { selectItems, type LibraryItem } from '../../items';
 import type { SqlDatabase } from '../../platform';
-import { deleteAllPlayEvents, deletePlayEvent, selectPlayEvents } from './historyRepository';
+import { deleteAllPlayEvents, deletePlayEvents, selectPlayEvents } from './historyRepository';
 
 export interface RecentPlay {
   id: number;
@@ -12,7 +12,7 @@ export interface RecentPlay {
 export interface PlayHistory {
   /** Resolves with the last 100 plays, newest first. */
   listRecentlyPlayed: () => Promise<RecentPlay[]>;
-  removeRecentPlay: (playId: number) => Promise<void>;
+  removeRecentPlays: (playIds: number[]) => Promise<void>;
   clearRecentlyPlayed: () => Promise<void>;
 }
 
@@ -26,7 +26,7 @@ export function createPlayHistory(database: SqlDatabase): PlayHistory {
         return item ? [{ id, playedAt, item }] : [];
       });
     },
-    removeRecentPlay: (playId) => deletePlayEvent(database, playId),
+    removeRecentPlays: (playIds) => deletePlayEvents(database, playIds),
     clearRecentlyPlayed: () => deleteAllPlayEvents(database),
   };
 }

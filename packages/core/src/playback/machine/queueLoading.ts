@@ -1,6 +1,7 @@
 // A new or restored queue starts with its current entry, which plays while the rest is read.
 import type { ItemReference } from '../../context';
 import type { QueueState } from '../PlaybackState';
+import { createEntry } from '../queue/listEntries';
 import { EMPTY_QUEUE, findEntryIndex, getCurrentEntry } from '../queue/queueNavigation';
 import type { QueueCursor } from '../queue/queueRepository';
 import { shuffleQueue } from '../queue/queueShuffle';
@@ -23,9 +24,9 @@ function replaceQueue(
 function startList(
   state: MachineState,
   request: ListRequest,
-  { itemType, itemId }: ItemReference,
+  startItem: ItemReference,
 ): MachineState {
-  const entry = { entryId: state.lastEntryId + 1, itemType, itemId };
+  const entry = createEntry(startItem, state.lastEntryId + 1);
   const queue = {
     ...EMPTY_QUEUE,
     entries: [entry],

@@ -80,8 +80,8 @@ function applyEvent(state: MachineState, event: PlaybackEvent): MachineState {
   return callHandler(state, event.type, event);
 }
 
+/** An event that still needs more of the queue is deferred again. */
 function applyDeferredEvents(state: MachineState): MachineState {
-  if (state.queueJob) return state;
   const nextState = state.deferredEvents.reduce(applyEvent, { ...state, deferredEvents: [] });
   return nextState.loadStep?.type === 'awaitQueue' ? advanceQueue(nextState) : nextState;
 }

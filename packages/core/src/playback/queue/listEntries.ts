@@ -6,13 +6,16 @@ import type { QueueEntry } from '../PlaybackState';
 /** Small enough that no page blocks a frame. */
 const ITEMS_PER_PAGE = 1000;
 
+export function createEntry(
+  item: ItemReference & { entryId?: number },
+  entryId: number,
+): QueueEntry {
+  return { entryId, itemType: item.itemType, itemId: item.itemId, listEntryId: item.entryId };
+}
+
 /** The new entries get the ids that follow `lastEntryId`. */
 export function createEntries(items: readonly ItemReference[], lastEntryId: number): QueueEntry[] {
-  return items.map(({ itemType, itemId }, index) => ({
-    entryId: lastEntryId + index + 1,
-    itemType,
-    itemId,
-  }));
+  return items.map((item, index) => createEntry(item, lastEntryId + index + 1));
 }
 
 /**

@@ -5,6 +5,7 @@ import {
   LONG_LIST,
   TEN_TITLES,
 } from '../../../../../test/harness/testPlayback';
+import { isQueueShuffled } from '../PlaybackState';
 
 describe('shuffle', () => {
   it('keeps the current entry playing and puts it first', async () => {
@@ -50,6 +51,36 @@ describe('shuffle', () => {
     expect(app.getAudibleTitle()).toBe('J');
   });
 
+  it('leaves earlier Play next items next', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(Array(200).fill('A'));
+    app.playback.playNext(app.getItems(['I', 'J']));
+
+    app.playback.setShuffle(true);
+
+    expect(app.getQueueTitles().slice(0, 3)).toEqual(['A', 'I', 'J']);
+  });
+
+  it('ends with the queue when a Shuffle button started it', async () => {
+    const app = await createTestPlayback();
+    app.playback.playList(app.getList(TEN_TITLES), { isShuffled: true });
+    await advanceTime();
+
+    await app.playTitles(TEN_TITLES);
+
+    expect(app.getQueueTitles()).toEqual(TEN_TITLES);
+  });
+
+  it('applies to the next list when the toggle started it', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A']);
+    app.playback.setShuffle(true);
+
+    await app.playTitles(TEN_TITLES);
+
+    expect(isQueueShuffled(app.playback.queueStore.getState())).toBe(true);
+  });
+
   it('restores the original order with the additions when turned off', async () => {
     const app = await createTestPlayback();
     app.playback.setShuffle(true);
@@ -93,6 +124,30 @@ describe('queue edits', () => {
       expect(app.playback.queueStore.getState().currentIndex).toBe(expectedIndex);
     },
   );
+
+  it('plays a Play next item first after the queue has ended', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B'], 1);
+    await app.finishItem();
+
+    app.playback.playNext(app.getItems(['J']));
+    app.playback.play();
+    await advanceTime();
+
+    expect(app.getAudibleTitle()).toBe('J');
+  });
+
+  it('keeps no hidden entry after Clear, also in the order before shuffling', async () => {
+    const app = await createTestPlayback();
+    app.playback.setShuffle(true);
+    await app.playTitles(TEN_TITLES, 7);
+
+    app.playback.clearOtherEntries();
+    app.playback.addToQueue(app.getItems(['A', 'B']));
+    app.playback.setShuffle(false);
+
+    expect(app.getQueueTitles()).toEqual(['H', 'A', 'B']);
+  });
 
   it('removes one of two entries of the same track', async () => {
     const app = await createTestPlayback();

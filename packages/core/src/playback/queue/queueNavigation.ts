@@ -11,12 +11,20 @@ export const EMPTY_QUEUE: QueueState = {
   hasEnded: false,
 };
 
+/** Several hours of music, which is more than prefetch keeps. */
+const LOOKAHEAD_ENTRY_COUNT = 100;
+
 export function getCurrentEntry({ entries, currentIndex }: QueueState): QueueEntry | undefined {
   return entries[currentIndex];
 }
 
 export function isTrackCurrent(queue: QueueState): boolean {
   return getCurrentEntry(queue)?.itemType === 'track';
+}
+
+/** Returns the first entries after the current one. */
+export function listUpcomingEntries({ entries, currentIndex }: QueueState): QueueEntry[] {
+  return entries.slice(currentIndex + 1, currentIndex + 1 + LOOKAHEAD_ENTRY_COUNT);
 }
 
 /** Returns -1 when the entry is not in the queue. */

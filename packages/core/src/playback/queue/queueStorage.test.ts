@@ -84,6 +84,21 @@ describe('after a relaunch', () => {
     expect(relaunched.getCurrentTitle()).toBe('A');
   });
 
+  it('skips to the next song before the rest of the queue has been read', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(LONG_LIST, 1500);
+    const { query } = app.database;
+    vi.spyOn(app.database, 'query').mockImplementation((sql, parameters) =>
+      sql.includes('queuePages') ? new Promise(() => undefined) : query(sql, parameters),
+    );
+    const relaunched = await app.relaunch();
+
+    relaunched.playback.skipToNext();
+    await advanceTime();
+
+    expect(relaunched.player.state.currentItem.metadata.title).toBe('B');
+  });
+
   it('prefers a song that is tapped during the restoration', async () => {
     const app = await createTestPlayback();
     await app.playTitles(LONG_LIST);

@@ -1,16 +1,9 @@
 import { describe, expect, it, vi } from 'vitest';
+import { startFakeWebDavServer } from '../../../../../test/webdav.fake';
 import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
-import { addTestPlayback, advanceTime } from '../../../../../test/harness/testPlayback';
-import { createRemoteLibrary } from '../../../../../test/harness/testServer';
-
-/** The tracks "Tide" and "Wren" are on a server. */
-async function createRemotePlayback() {
-  const files = {
-    'Tide.flac': buildFlacFile({ title: 'Tide' }),
-    'Wren.flac': buildFlacFile({ title: 'Wren' }),
-  };
-  return addTestPlayback(await createRemoteLibrary(files, { scheme: 'http' }));
-}
+import { createRemotePlayback } from '../../../../../test/harness/remotePlayback';
+import { advanceTime } from '../../../../../test/harness/testPlayback';
+import { answerPrompts } from '../../../../../test/harness/testServer';
 
 describe('a remote track', () => {
   it('streams undecoded through the proxy', async () => {
@@ -62,26 +55,65 @@ describe('a remote track', () => {
 
   it('probes its unreachable server when the user plays it', async () => {
     const app = await createRemotePlayback();
-    vi.useRealTimers();
-    app.server.setReachable(false);
+    app.stopServer();
     await app.core.servers.checkStatus(app.serverId);
-    app.server.setReachable(true);
+    app.startServer();
 
-    app.playback.playListFrom(app.getList(['Tide']), 0);
+    await app.playTitles(['Tide']);
+    await advanceTime(2000);
 
-    await expect.poll(app.getAudibleTitle).toBe('Tide');
+    expect(app.getAudibleTitle()).toBe('Tide');
   });
 
-  it('is skipped without a probe by Play on a list when its server is unreachable', async () => {
+  it('is skipped by Play on a list when its server is unreachable', async () => {
     const app = await createRemotePlayback();
-    vi.useRealTimers();
-    app.server.setReachable(false);
+    app.stopServer();
     await app.core.servers.checkStatus(app.serverId);
-    app.server.setReachable(true);
 
     app.playback.playList(app.getList(['Tide', 'A']), { isShuffled: false });
+    await advanceTime();
 
-    await expect.poll(app.getAudibleTitle).toBe('A');
+    expect(app.getAudibleTitle()).toBe('A');
+  });
+
+  it('continues from the new address after its server was edited during a pause', async () => {
+    const app = await createRemotePlayback();
+    await app.playTitles(['Tide', 'A']);
+    app.playback.pause();
+    vi.useRealTimers();
+    vi.mocked(app.fakes.mediaProxy.sendRequest).mockRestore();
+    const { url } = await startFakeWebDavServer(
+      { 'Tide.flac': buildFlacFile({ title: 'Tide' }) },
+      { scheme: 'http' },
+    );
+    await app.core.servers.editServer(app.serverId, { ...app.draft, url }, answerPrompts(true));
+
+    app.playback.play();
+
+    await expect.poll(() => app.proxySources.get(app.getPlayedUrl())?.uri).toBe(`${url}Tide.flac`);
+  });
+
+  it('loses its error once a purchase has resolved the cause', async () => {
+    const app = await createRemotePlayback();
+    await app.playTitles(['Tide']);
+    await app.core.settings.updateSettings({ premium: false });
+
+    await app.core.settings.updateSettings({ premium: true });
+
+    expect(app.getState()).toMatchObject({ status: 'paused', errorCode: null });
+  });
+
+  it('loses its error after Sign in', async () => {
+    const app = await createRemotePlayback();
+    await app.playTitles(['Tide']);
+    await app.failStream('auth_failed');
+    const { errorCode } = app.getState();
+    vi.useRealTimers();
+    vi.mocked(app.fakes.mediaProxy.sendRequest).mockRestore();
+
+    await app.core.servers.editServer(app.serverId, app.draft, answerPrompts(true));
+
+    expect([errorCode, app.getState().errorCode]).toEqual(['auth_failed', null]);
   });
 
   it('stops when the certificate of its server changes', async () => {

@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@linnet/core/errors';
 import type { LibraryItem } from '@linnet/core/items';
+import { getCurrentEntry } from '@linnet/core/playback';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Radio from 'lucide-react-native/icons/radio';
 import type { ReactNode } from 'react';
@@ -12,7 +13,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { getErrorMessage } from '../../../messages/getErrorMessage';
 import { getRecoveryAction } from '../../../navigation/screenActions';
 import { useCore } from '../../../stores/useCore';
-import { usePlayback } from '../../../stores/usePlayback';
+import { usePlayback, useQueue } from '../../../stores/usePlayback';
 import { useUnavailability } from '../../../stores/useUnavailability';
 import { radius, spacing } from '../../../theme/tokens';
 import { BACKDROP_COLORS } from '../backdropColors';
@@ -20,6 +21,7 @@ import { useLoadingLabel } from '../useLoadingLabel';
 import { useTrack } from '../useTrack';
 import { formatAudioFormat } from './formatAudioFormat';
 import { SeekBar } from './SeekBar';
+import { WaitNotice } from './WaitNotice';
 
 function FormatChip({ trackId }: { trackId: string }): ReactNode {
   const track = useTrack(trackId).data;
@@ -72,15 +74,19 @@ interface TimelineProps {
   item: LibraryItem;
 }
 
-/** The seek bar, or what replaces it at the same height for a station or after a failure. */
+/** The seek bar, or what replaces it at the same height for a station, a wait or a failure. */
 export function Timeline({ item }: TimelineProps): ReactNode {
   const errorCode = usePlayback((state) => state.errorCode);
+  const waitLabel = usePlayback((state) => state.waitLabel);
+  const entryId = useQueue((queue) => getCurrentEntry(queue)?.entryId);
 
   function renderContent(): ReactNode {
     if (errorCode) return <PlaybackError item={item} errorCode={errorCode} />;
     if (item.itemType === 'station') return <LiveStatus />;
+    if (waitLabel) return <WaitNotice label={waitLabel} />;
+    // The key ends a drag at a track change, so that it cannot seek in the next song.
     return (
-      <SeekBar>
+      <SeekBar key={entryId}>
         <FormatChip trackId={item.itemId} />
       </SeekBar>
     );

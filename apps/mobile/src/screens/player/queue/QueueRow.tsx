@@ -8,34 +8,33 @@ import { DragHandle } from '../../../components/lists/DragHandle';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ListRow } from '../../../components/ui/ListRow';
 import { SkeletonRow } from '../../../components/ui/SkeletonRows';
-import { showToast } from '../../../stores/toasts';
 import { useCore } from '../../../stores/useCore';
 import { sizes } from '../../../theme/tokens';
+import type { RemoveEntry } from './useEntryRemoval';
 import { useQueueItem } from './useQueueItem';
 
-interface UpcomingRowProps {
+interface QueueRowProps {
   entry: QueueEntry;
-  upcomingEntries: readonly QueueEntry[];
+  entries: readonly QueueEntry[];
+  /** The index of `entry` in `entries`. */
   index: number;
+  isCurrent: boolean;
+  onRemove: RemoveEntry;
 }
 
-export function UpcomingRow({ entry, upcomingEntries, index }: UpcomingRowProps): ReactNode {
+export function QueueRow({ entry, entries, index, isCurrent, onRemove }: QueueRowProps): ReactNode {
   const { playback } = useCore();
-  const item = useQueueItem(upcomingEntries, index);
+  const item = useQueueItem(entries, index);
   if (item === undefined) return <SkeletonRow />;
 
   const title = item ? getItemTitle(item) : 'No longer available';
-  function removeEntry(): void {
-    const undoRemoval = playback.removeEntry(entry.entryId);
-    showToast(`Removed “${title}”`, { action: { label: 'Undo', onPress: undoRemoval } });
-  }
   const removeButton = (
     <IconButton
       icon={X}
       size={18}
       color="textTertiary"
       label={`Remove ${title}`}
-      onPress={removeEntry}
+      onPress={() => onRemove(entry.entryId, title)}
     />
   );
 
@@ -46,11 +45,11 @@ export function UpcomingRow({ entry, upcomingEntries, index }: UpcomingRowProps)
   return (
     <ItemRow
       item={item}
-      isCurrent={false}
+      isCurrent={isCurrent}
       hidesMenu
       extraButton={removeButton}
       dragHandle={<DragHandle title={title} />}
-      onPlay={() => playback.playEntry(entry.entryId)}
+      onPlay={isCurrent ? playback.play : () => playback.playEntry(entry.entryId)}
     />
   );
 }
