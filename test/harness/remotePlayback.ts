@@ -21,9 +21,14 @@ export async function createRemotePlayback() {
   const getSourceFailure = vi.spyOn(mediaProxy, 'getSourceFailure').mockResolvedValue(null);
   await library.core.servers.checkStatus(library.serverId);
   const probeResponse = await sendRequest.mock.results[0].value;
-  const signInResponse = await mediaProxy.sendRequest({ ...sendRequest.mock.calls[0][0], serverId: library.serverId });
+  const signInResponse = await mediaProxy.sendRequest({
+    ...sendRequest.mock.calls[0][0],
+    serverId: library.serverId,
+  });
   const startServer = () =>
-    sendRequest.mockImplementation(async ({ serverId }) => (serverId === library.serverId ? signInResponse : probeResponse));
+    sendRequest.mockImplementation(async ({ serverId }) =>
+      serverId === library.serverId ? signInResponse : probeResponse,
+    );
   startServer();
   const app = await addTestPlayback(library);
   await app.updateTracks(REMOTE_TITLES, `durationMs = ${TRACK_DURATION_MS}`);
@@ -31,6 +36,7 @@ export async function createRemotePlayback() {
   return {
     ...app,
     getSourceFailure,
+    prefetchTracks: vi.spyOn(app.core.cache, 'prefetchTracks').mockReturnValue(),
     /** Without a network event. */
     stopServer: () => sendRequest.mockRejectedValue(new LinnetError('server_unreachable', 'reset')),
     startServer,

@@ -141,6 +141,7 @@ export async function createCore(
 
   const playback = createPlaybackService({
     ...context,
+    cache: transfers.cache,
     availability,
     getSource,
     servers,

@@ -1,10 +1,9 @@
 import { createTrackReference } from '../context';
 import { splitIntoChunks } from '../database';
-import { getErrorCode, throwIfAborted } from '../errors';
+import { getErrorCode, getFailureKind, throwIfAborted } from '../errors';
 import { createPlayableList } from '../items';
 import type { LibraryService } from '../library';
 import { SCAN_CONCURRENCY, type FileSelection, type RemoteBrowser } from '../scanner';
-import type { ServerService } from '../sources';
 import type { PlaybackService } from './playbackService';
 
 /** A directory can hold thousands of files, so tags are read only this far ahead of playback. */
@@ -16,7 +15,6 @@ interface Services {
   library: LibraryService;
   playback: PlaybackService;
   remoteBrowser: RemoteBrowser;
-  servers: ServerService;
 }
 
 interface RemoteFileList {
@@ -37,7 +35,7 @@ function readTrackIds(
 
 /** Appends `list` to the queue in batches, until the queue is replaced or cleared. */
 function startQueueRefill(
-  { playback, remoteBrowser, servers }: Services,
+  { playback, remoteBrowser }: Services,
   list: RemoteFileList,
   startTrackId: string,
   signal: AbortSignal,
@@ -66,9 +64,7 @@ function startQueueRefill(
 
   /** Playback reports an unavailable server itself. The batch is then retried at the next track. */
   function handleFailure(error: unknown): void {
-    const server = servers.store.getState().servers.find(({ id }) => id === list.serverId);
-    const isServerUsable = server?.status === 'ok' && getErrorCode(error) !== 'offline';
-    if (isServerUsable) appendBatch([]);
+    if (getFailureKind(getErrorCode(error)) === 'permanent') appendBatch([]);
     else isReading = false;
   }
 

@@ -1,3 +1,4 @@
+export { PREFETCH_TRACK_LIMIT, type CacheService } from './cache/cacheService';
 export type { StorageUsage } from './copies/storageUsage';
 export { createTransferServices, type TransferServices } from './createTransferServices';
 export type {

@@ -1,4 +1,3 @@
-import type { LibraryItem } from '@linnet/core/items';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

@@ -94,6 +94,7 @@ export interface MachineState extends Environment {
   progress: PlaybackProgress;
   /** The listened time of this play. A pause, a seek or a reload continues the play. */
   listenedMs: number;
+  isPrefetching: boolean;
 
   loadStep: LoadStep | null;
   recovery: Recovery;
@@ -144,6 +145,7 @@ export function createInitialState(environment: Environment): MachineState {
     streamTitle: null,
     progress: { positionMs: 0, bufferedMs: 0, durationMs: 0 },
     listenedMs: 0,
+    isPrefetching: false,
     loadStep: null,
     recovery: INITIAL_RECOVERY,
     wait: null,

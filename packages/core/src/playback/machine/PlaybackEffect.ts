@@ -23,6 +23,8 @@ export type PlaybackEffect =
   | { type: 'replaceJob'; slot: JobSlot; job: PlaybackJob | null }
   | { type: 'closeSource'; source: PlaybackSource }
   | { type: 'checkProxy'; loadId: number }
+  | { type: 'prefetchTracks'; trackIds: string[] }
+  | { type: 'discardCachedCopy'; trackId: string }
   | { type: 'saveQueue'; queue: QueueState; positionMs: number }
   | { type: 'saveSettings'; changes: Partial<Environment['settings']> }
   | { type: 'recordPlay'; item: ItemReference }

@@ -4,7 +4,7 @@ import { isPlayRequested } from '../PlaybackState';
 import { chooseLocation, isTransientFailure, type AudioLocation } from '../sources/audioLocations';
 import type { LoadedSource, MachineState } from './MachineState';
 import type { EventHandlers } from './PlaybackEvent';
-import { failEntry, loadEntry, unloadEntry } from './transitions';
+import { addEffect, failEntry, loadEntry, unloadEntry } from './transitions';
 
 function reconnectStation(state: MachineState): MachineState {
   const { attemptCount } = state.recovery;
@@ -20,11 +20,15 @@ function reconnectStation(state: MachineState): MachineState {
 /** The load that follows uses another location of the track, waits for this one, or skips. */
 function rejectLocation(
   state: MachineState,
-  { key }: AudioLocation,
+  { key, file, copyPath, isFormatUnknown }: AudioLocation,
   errorCode: ErrorCode,
 ): MachineState {
   const locationFailures = { ...state.recovery.locationFailures, [key]: errorCode };
-  return loadEntry({ ...state, recovery: { ...state.recovery, locationFailures } });
+  const nextState = loadEntry({ ...state, recovery: { ...state.recovery, locationFailures } });
+  // Decoding is the last way to play a copy.
+  const isCopyUnusable = isFormatUnknown && !isTransientFailure(errorCode);
+  if (!isCopyUnusable || copyPath !== file.cachedCopyPath || !state.currentItem) return nextState;
+  return addEffect(nextState, { type: 'discardCachedCopy', trackId: state.currentItem.itemId });
 }
 
 function recoverSource(state: MachineState, errorCode: ErrorCode | null): MachineState {

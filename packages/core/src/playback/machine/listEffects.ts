@@ -3,6 +3,7 @@ import type { MachineState } from './MachineState';
 import type { PlaybackEffect } from './PlaybackEffect';
 import type { JobSlot } from './PlaybackJob';
 import { listPlayerCommands } from './playerCommands';
+import { listPrefetchChanges } from './prefetch';
 import { REQUIRED_JOBS } from './requiredJobs';
 
 /** The most playback that is repeated after the OS terminates the app. */
@@ -44,6 +45,7 @@ export function listEffects(previous: MachineState, state: MachineState): Playba
     ...state.effects,
     ...listSourceClosures(previous, state),
     ...listJobChanges(previous, state),
+    ...listPrefetchChanges(previous, state),
     ...listQueueSaves(previous, state),
   ];
 }

@@ -3,6 +3,7 @@ import { isPlayRequested, type PlaybackProgress } from '../PlaybackState';
 import { getCurrentEntry, getFollowingIndex } from '../queue/queueNavigation';
 import { handlePlayerFailure } from './failures';
 import type { LoadedSource, MachineState } from './MachineState';
+import { PREFETCH_DELAY_MS } from './prefetch';
 import { addEffect, selectEntry, unloadEntry } from './transitions';
 import { advanceQueue } from './transport';
 import { endWait } from './waiting';
@@ -34,6 +35,7 @@ function addListenedTime(state: MachineState, stepMs: number): MachineState {
     ...(listenedMs >= MIN_RECORDED_PLAY_MS ? recordPlayOnce(state) : state),
     listenedMs,
     listenedSinceLoadMs,
+    isPrefetching: state.isPrefetching || listenedMs >= PREFETCH_DELAY_MS,
     recovery: {
       ...state.recovery,
       ...(isStable && { attemptCount: 0, hasReloaded: false }),

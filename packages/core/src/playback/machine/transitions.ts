@@ -88,12 +88,14 @@ export function startEntry(
       status: 'paused',
       currentItem: null,
       isPlayerStarted: false,
+      isPrefetching: false,
     };
   }
   return loadEntry({
     ...selectEntry(state, index, positionMs ?? getStartPositionMs(state, entry.entryId)),
     status: shouldPlay ? 'buffering' : 'paused',
     recovery: { ...INITIAL_RECOVERY, ...recovery },
+    isPrefetching: false,
   });
 }
 

@@ -18,7 +18,7 @@ export function startEffectRunner(
   initialState: MachineState,
   onStateChange: (state: MachineState) => void,
 ): DispatchEvent {
-  const { database, events, queueStorage, services, settings } = context;
+  const { cache, database, events, queueStorage, services, settings } = context;
   const abortControllers = new Map<JobSlot, AbortController>();
   const pendingEvents: PlaybackEvent[] = [];
   let state = initialState;
@@ -63,6 +63,11 @@ export function startEffectRunner(
         return settings.updateSettings(effect.changes);
       case 'recordPlay':
         return insertPlayEvent(database, effect.item, new Date().toISOString());
+      case 'discardCachedCopy':
+        return cache.discardCopy(effect.trackId);
+      case 'prefetchTracks':
+        cache.prefetchTracks(effect.trackIds);
+        break;
       case 'saveQueue':
         queueStorage.saveQueue(effect.queue, effect.positionMs);
         break;

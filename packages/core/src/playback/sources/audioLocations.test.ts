@@ -63,6 +63,18 @@ describe('a cached song', () => {
     expect(app.proxySources.get(app.getPlayedUrl()).serverId).toBe(app.serverId);
   });
 
+  it('loses a copy that cannot be read', async () => {
+    const app = await createRemotePlayback();
+    const discardCopy = vi.spyOn(app.core.cache, 'discardCopy');
+    await app.cacheTrack('Tide');
+    await app.playTitles(['Tide']);
+
+    await app.failItem();
+    await app.failStream('decode_failed');
+
+    expect(discardCopy.mock.calls).toEqual([[app.getItemId('Tide')]]);
+  });
+
   it('stops after a refund', async () => {
     const app = await createRemotePlayback();
     await app.cacheTrack('Tide');
