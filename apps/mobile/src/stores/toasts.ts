@@ -2,7 +2,6 @@ import { getErrorCode } from '@linnet/core/errors';
 import { SkippedItemError } from '@linnet/core/playback';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { getItemTitle } from '../components/items/itemLabels';
 import { getErrorMessage } from '../messages/getErrorMessage';
 import { getRecoveryAction, type LabeledAction } from '../navigation/screenActions';
 
@@ -27,7 +26,6 @@ export function showErrorToast(error: unknown): void {
   const code = getErrorCode(error);
   if (code === 'unexpected') console.error(error);
   if (code === 'cancelled') return;
-  const prefix =
-    error instanceof SkippedItemError ? `Couldn’t play “${getItemTitle(error.item)}”. ` : '';
+  const prefix = error instanceof SkippedItemError ? `Couldn’t play “${error.itemTitle}”. ` : '';
   showToast(prefix + getErrorMessage(code), { tone: 'error', action: getRecoveryAction(code) });
 }

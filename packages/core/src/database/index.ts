@@ -1,11 +1,13 @@
 export { enableSecureDelete, migrateDatabase } from './migrateDatabase';
 export {
+  buildListSelect,
   countListRows,
   countListRowsBefore,
   reverseListIf,
   selectListRows,
   type OrderedList,
 } from './orderedList';
+export { queryColumn } from './queryColumn';
 export {
   buildForEachChunk,
   buildInsert,

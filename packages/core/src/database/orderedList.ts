@@ -1,4 +1,4 @@
-import type { PageRange, SqlDatabase } from '../platform';
+import type { PageRange, SqlDatabase, SqlStatement } from '../platform';
 import type { SqlCondition } from './sqlBuilders';
 import { countRows } from './sqlQueries';
 
@@ -34,15 +34,24 @@ export function countListRowsBefore(
   return countListRows(database, { ...list, condition });
 }
 
-export function selectListRows<Row>(
-  database: SqlDatabase,
+export function buildListSelect(
   { from, condition, orderTerms }: OrderedList,
   columns: string,
   range: PageRange,
+): SqlStatement {
+  return {
+    sql: `SELECT ${columns} FROM ${from} WHERE ${condition.sql}
+      ORDER BY ${orderTerms.join(', ')} LIMIT ? OFFSET ?`,
+    parameters: [...condition.parameters, range.limit, range.offset],
+  };
+}
+
+export function selectListRows<Row>(
+  database: SqlDatabase,
+  list: OrderedList,
+  columns: string,
+  range: PageRange,
 ): Promise<Row[]> {
-  return database.query<Row>(
-    `SELECT ${columns} FROM ${from} WHERE ${condition.sql}
-     ORDER BY ${orderTerms.join(', ')} LIMIT ? OFFSET ?`,
-    [...condition.parameters, range.limit, range.offset],
-  );
+  const { sql, parameters } = buildListSelect(list, columns, range);
+  return database.query<Row>(sql, parameters);
 }

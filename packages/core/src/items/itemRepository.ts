@@ -1,5 +1,5 @@
 import type { ItemReference, ItemType } from '../context';
-import { buildPlaceholders, splitIntoChunks } from '../database';
+import { buildPlaceholders, queryColumn, splitIntoChunks } from '../database';
 import { selectTrackSummaries } from '../library';
 import type { PageRange, SqlDatabase, SqlStatement } from '../platform';
 import { selectStations } from '../radio';
@@ -55,14 +55,15 @@ export function selectFavoriteReferences(
   database: SqlDatabase,
   range: PageRange,
 ): Promise<ItemReference[]> {
-  return database.query<ItemReference>(
-    `SELECT itemType, itemId FROM (
+  const sql = `SELECT itemType || ' ' || itemId AS value FROM (
        SELECT 'track' AS itemType, titleSortKey AS sortKey, id AS itemId FROM tracks
        WHERE isFavorite = 1
        UNION ALL
        SELECT 'station', sortKey, id FROM stations WHERE isFavorite = 1
        ORDER BY itemType DESC, sortKey, itemId LIMIT ? OFFSET ?
-     )`,
-    [range.limit, range.offset],
-  );
+     )`;
+  return queryColumn(database, { sql, parameters: [range.limit, range.offset] }, (value) => {
+    const [itemType, itemId] = value.split(' ') as [ItemType, string];
+    return { itemType, itemId };
+  });
 }

@@ -1,13 +1,11 @@
 import type { ItemReference } from '../context';
 import type { PageRange } from '../platform';
 
-/** Small enough that parsing one page does not block touches. */
-const REFERENCES_PER_PAGE = 2000;
-
-/** A list that is read in pages, so that playback can start before all of it is loaded. */
+/** A list that is read on demand, so that playback can start before all of it is loaded. */
 export interface PlayableList {
   title: string;
   itemCount: number;
+  /** `range` can be the whole list, so read it with `queryColumn`. */
   loadItems: (range: PageRange) => Promise<readonly ItemReference[]>;
 }
 
@@ -20,9 +18,5 @@ export function createPlayableList(title: string, items: readonly ItemReference[
 }
 
 export async function loadAllItems(list: PlayableList): Promise<ItemReference[]> {
-  const items: ItemReference[] = [];
-  for (let offset = 0; offset < list.itemCount; offset += REFERENCES_PER_PAGE) {
-    items.push(...(await list.loadItems({ offset, limit: REFERENCES_PER_PAGE })));
-  }
-  return items;
+  return (await list.loadItems({ offset: 0, limit: list.itemCount })).slice();
 }

@@ -3,10 +3,10 @@ import type { LibraryItem } from '../items';
 
 /** Reported as a `backgroundFailure` for the first of consecutive entries that cannot play. */
 export class SkippedItemError extends LinnetError {
-  readonly item: LibraryItem;
+  readonly itemTitle: string;
 
   constructor(code: ErrorCode, item: LibraryItem) {
     super(code, `itemId ${item.itemId} cannot be played`);
-    this.item = item;
+    this.itemTitle = item.itemType === 'track' ? item.track.title : item.station.name;
   }
 }

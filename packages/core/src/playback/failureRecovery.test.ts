@@ -80,7 +80,7 @@ describe('unplayable tracks', () => {
 
     await app.failItem();
 
-    expect(onFailure.mock.calls).toMatchObject([[{ item: { track: { title: 'A' } } }]]);
+    expect(onFailure.mock.calls).toMatchObject([[{ itemTitle: 'A' }]]);
   });
 
   it('are skipped backward by Previous when only the player finds the damage', async () => {

@@ -1,5 +1,5 @@
-import { ITEM_REFERENCE_COLUMNS } from '../context';
-import { queryByValues } from '../database';
+import { ITEM_REFERENCE_COLUMNS, type ItemType } from '../context';
+import { queryByValues, queryColumn } from '../database';
 import { TRACK_TOTALS_COLUMNS, type TrackTotals } from '../library';
 import type { PageRange, SqlDatabase } from '../platform';
 import type { PlaylistEntryReference, PlaylistItem } from './Playlist';
@@ -20,12 +20,15 @@ export function selectEntryReferences(
   playlistId: string,
   range: PageRange,
 ): Promise<PlaylistEntryReference[]> {
-  return database.query<PlaylistEntryReference>(
-    `SELECT entryId, ${ITEM_REFERENCE_COLUMNS} FROM playlistItems
+  const sql = `SELECT entryId || ' ' || itemType || ' ' || itemId AS value FROM (
+     SELECT entryId, ${ITEM_REFERENCE_COLUMNS} FROM playlistItems
      WHERE playlistId = ? AND entryId NOT IN (SELECT entryId FROM ${UNRESOLVED_ITEMS} AND playlistId = ?)
-     ORDER BY position LIMIT ? OFFSET ?`,
-    [playlistId, playlistId, range.limit, range.offset],
-  );
+     ORDER BY position LIMIT ? OFFSET ?)`;
+  const parameters = [playlistId, playlistId, range.limit, range.offset];
+  return queryColumn(database, { sql, parameters }, (value) => {
+    const [entryId, itemType, itemId] = value.split(' ') as [string, ItemType, string];
+    return { entryId: Number(entryId), itemType, itemId };
+  });
 }
 
 /** Both bounds are inclusive. */

@@ -1,9 +1,13 @@
 import {
+  buildListSelect,
   buildPlaceholders,
   buildSearchCondition,
   countRows,
   queryByValues,
+  queryColumn,
   queryInChunks,
+  selectListRows,
+  type OrderedList,
   type SqlRow,
 } from '../database';
 import { LinnetError } from '../errors';
@@ -28,18 +32,12 @@ export async function selectStations(
   return rows.map(parseStation);
 }
 
-function selectPage<Row>(
-  database: SqlDatabase,
-  columns: string,
-  searchText: string,
-  range: PageRange,
-): Promise<Row[]> {
-  const { sql, parameters } = buildSearchCondition('searchKey', searchText);
-  return database.query<Row>(
-    `SELECT ${columns} FROM stations WHERE ${sql}
-     ORDER BY isFavorite DESC, sortKey, rowid LIMIT ? OFFSET ?`,
-    [...parameters, range.limit, range.offset],
-  );
+function defineStationList(searchText: string): OrderedList {
+  return {
+    from: 'stations',
+    condition: buildSearchCondition('searchKey', searchText),
+    orderTerms: ['isFavorite DESC', 'sortKey', 'rowid'],
+  };
 }
 
 export function countStations(database: SqlDatabase, searchText: string): Promise<number> {
@@ -51,17 +49,25 @@ export async function selectStationPage(
   searchText: string,
   range: PageRange,
 ): Promise<Station[]> {
-  const rows = await selectPage<SqlRow<Station>>(database, STATION_COLUMNS, searchText, range);
+  const rows = await selectListRows<SqlRow<Station>>(
+    database,
+    defineStationList(searchText),
+    STATION_COLUMNS,
+    range,
+  );
   return rows.map(parseStation);
 }
 
-export async function selectStationIds(
+export function selectStationIds(
   database: SqlDatabase,
   searchText: string,
   range: PageRange,
 ): Promise<string[]> {
-  const rows = await selectPage<{ id: string }>(database, 'id', searchText, range);
-  return rows.map((row) => row.id);
+  return queryColumn(
+    database,
+    buildListSelect(defineStationList(searchText), 'id AS value', range),
+    String,
+  );
 }
 
 export async function selectStation(

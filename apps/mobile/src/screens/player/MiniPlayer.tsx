@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { GestureDetector, useCompetingGestures, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { ItemArtwork } from '../../components/items/ItemArtwork';
-import { getItemSubtitle, getItemTitle } from '../../components/items/itemLabels';
+import { getItemTitle } from '../../components/items/itemLabels';
 import { IconButton } from '../../components/ui/IconButton';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { RowTitle } from '../../components/ui/RowTitle';
@@ -16,9 +16,9 @@ import { useCore } from '../../stores/useCore';
 import { usePlayback, usePlaybackProgress } from '../../stores/usePlayback';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, shadows, sizes, spacing } from '../../theme/tokens';
+import { MiniPlayerStatus } from './MiniPlayerStatus';
 import { NowPlaying } from './nowPlaying/NowPlaying';
 import { PlayPauseButton } from './PlayPauseButton';
-import { useLoadingLabel } from './useLoadingLabel';
 
 const OPEN_SWIPE_DISTANCE = 20;
 const SKIP_ACTIONS = [
@@ -33,17 +33,6 @@ function openNowPlaying(): void {
 function ProgressLine(): ReactNode {
   const { positionMs, durationMs } = usePlaybackProgress((progress) => progress);
   return <ProgressBar label="Song progress" value={positionMs} maxValue={durationMs} height={2} />;
-}
-
-function Subtitle({ item }: { item: LibraryItem }): ReactNode {
-  const hasFailed = usePlayback((state) => state.status === 'failed');
-  const streamTitle = usePlayback((state) => state.streamTitle);
-  const subtitle = useLoadingLabel() ?? streamTitle ?? getItemSubtitle(item);
-  return (
-    <Text variant="caption" color={hasFailed ? 'errorText' : 'textSecondary'} numberOfLines={1}>
-      {hasFailed ? 'Couldn’t play. Tap for details' : subtitle}
-    </Text>
-  );
 }
 
 /** A swipe up opens Now Playing, and a swipe to the left or right skips forward or back. */
@@ -89,7 +78,7 @@ export function MiniPlayer(): ReactNode {
             <ItemArtwork item={item} size={sizes.miniPlayerArtwork} borderRadius={radius.md} />
             <View style={styles.labels}>
               <RowTitle title={getItemTitle(item)} variant="bodyStrong" />
-              <Subtitle item={item} />
+              <MiniPlayerStatus item={item} />
             </View>
           </Animated.View>
         </ScalePressable>

@@ -12,13 +12,17 @@ import { useLoadingLabel } from './useLoadingLabel';
 
 function SleepTimerMark(): ReactNode {
   const label = useSleepTimerLabel();
+  // A wait or a failure needs the whole line.
+  const showsTime = usePlayback(({ status }) => status !== 'waiting' && status !== 'failed');
   if (label === null) return null;
   return (
     <View aria-label={`Sleep timer: ${label}`} style={styles.timer}>
       <Icon icon={Moon} size={12} color="accentText" isFilled />
-      <Text variant="caption" color="accentText" isTabular numberOfLines={1}>
-        {label}
-      </Text>
+      {showsTime && (
+        <Text variant="caption" color="accentText" isTabular numberOfLines={1}>
+          {label}
+        </Text>
+      )}
     </View>
   );
 }

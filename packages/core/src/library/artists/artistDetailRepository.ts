@@ -1,3 +1,4 @@
+import { queryColumn } from '../../database';
 import type { PageRange, SqlDatabase } from '../../platform';
 import type { Album } from '../albums/Album';
 import { ALBUM_COLUMNS, buildListedAlbumCondition } from '../albums/albumRepository';
@@ -20,7 +21,7 @@ import {
 
 const MOST_PLAYED_RANGE = { offset: 0, limit: 5 };
 
-export async function selectArtistTrackIds(
+export function selectArtistTrackIds(
   database: SqlDatabase,
   artistKey: string,
   range: PageRange,
@@ -28,13 +29,11 @@ export async function selectArtistTrackIds(
 ): Promise<string[]> {
   const indexedColumns =
     'tracks.rowid AS trackRowId, tracks.year AS year, albumTitle, albumOrderKey';
-  const rows = await database.query<{ id: string }>(
-    `SELECT (SELECT id FROM tracks WHERE rowid = trackRowId) AS id
+  const sql = `SELECT (SELECT id FROM tracks WHERE rowid = trackRowId) AS value
      FROM (${buildArtistTrackSelect(indexedColumns, '?', isOnDeviceOnly)}
-           ORDER BY ${NEWEST_ALBUM_FIRST.join(', ')} LIMIT ? OFFSET ?)`,
-    [artistKey, artistKey, artistKey, range.limit, range.offset],
-  );
-  return rows.map((row) => row.id);
+           ORDER BY ${NEWEST_ALBUM_FIRST.join(', ')} LIMIT ? OFFSET ?)`;
+  const parameters = [artistKey, artistKey, artistKey, range.limit, range.offset];
+  return queryColumn(database, { sql, parameters }, String);
 }
 
 function selectArtistAlbums(

@@ -1,8 +1,10 @@
 import { createTrackReference, type ItemReference } from '../../context';
 import {
+  buildListSelect,
   buildSearchCondition,
   buildTrackOrderIndex,
   countListRows,
+  queryColumn,
   reverseListIf,
   selectListRows,
   type OrderedList,
@@ -38,13 +40,16 @@ export async function selectListTracks(
   return rows.map(parseTrackSummary);
 }
 
-export async function selectListTrackReferences(
+export function selectListTrackReferences(
   database: SqlDatabase,
   list: OrderedList,
   range: PageRange,
 ): Promise<ItemReference[]> {
-  const rows = await selectListRows<{ id: string }>(database, list, 'tracks.id', range);
-  return rows.map((row) => createTrackReference(row.id));
+  return queryColumn(
+    database,
+    buildListSelect(list, 'tracks.id AS value', range),
+    createTrackReference,
+  );
 }
 
 export const NEWEST_ALBUM_FIRST = ['year DESC', 'albumTitle', 'albumOrderKey'] as const;

@@ -74,7 +74,9 @@ export const FAILURE_HANDLERS = {
     const { loadStep } = state;
     if (!loadStep) return state;
     if (!isPlayRequested(state)) return unloadEntry(state);
-    if (loadStep.type !== 'openSource') return failEntry(state, errorCode);
+    // An unforeseen error says nothing about the song, so it must not skip it.
+    if (loadStep.type !== 'openSource' || errorCode === 'unexpected')
+      return failEntry(state, errorCode);
     const { location } = loadStep.request;
     if (location) return rejectLocation(state, location, errorCode);
     return isTransientFailure(errorCode) ? reconnectStation(state) : failEntry(state, errorCode);

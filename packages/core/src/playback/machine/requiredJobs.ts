@@ -37,7 +37,7 @@ export const REQUIRED_JOBS: Record<JobSlot, (state: MachineState) => PlaybackJob
     return entry ? { type: 'readCurrentItem', entry, itemRevision } : null;
   },
   load: getLoadJob,
-  queue: (state) => state.queueJob,
+  queue: ({ queueJob }) => queueJob,
   followingItem(state) {
     const entry = getEntryToPreload(state);
     return entry && { type: 'readFollowingItem', entry, itemRevision: state.itemRevision };

@@ -1,10 +1,11 @@
 import type { ItemReference } from '../../context';
 import { throwIfAborted } from '../../errors';
-import type { PlayableList } from '../../items';
+import { loadAllItems, type PlayableList } from '../../items';
+import { processInChunks } from '../../scheduling';
 import type { QueueEntry } from '../PlaybackState';
 
-/** Small enough that no page blocks a frame. */
-const ITEMS_PER_PAGE = 1000;
+/** Small enough that no step blocks a frame. */
+const ENTRIES_PER_STEP = 10_000;
 
 export function createEntry(
   item: ItemReference & { entryId?: number },
@@ -28,11 +29,11 @@ export async function readListEntries(
   signal: AbortSignal,
 ): Promise<QueueEntry[]> {
   const entries: QueueEntry[] = [];
-  for (let offset = 0; offset < list.itemCount; offset += ITEMS_PER_PAGE) {
-    const items = await list.loadItems({ offset, limit: ITEMS_PER_PAGE });
+  function appendEntries(items: ItemReference[]): void {
     throwIfAborted(signal);
     entries.push(...createEntries(items, startEntry.entryId + entries.length));
   }
+  await processInChunks(await loadAllItems(list), appendEntries, { chunkSize: ENTRIES_PER_STEP });
   const isStartItem = (item?: ItemReference): boolean => item?.itemId === startEntry.itemId;
   const index = isStartItem(entries[startIndex]) ? startIndex : entries.findIndex(isStartItem);
   if (index === -1) entries.unshift(startEntry);

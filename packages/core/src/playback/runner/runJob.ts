@@ -30,6 +30,8 @@ export async function runJob(
     }
     case 'readList': {
       const { list, startIndex } = job.request;
+      // SQLite answers in order, so the list's long query must follow those of the first item.
+      await readPlaybackItem(database, job.startEntry);
       const entries = await readListEntries(list, { ...job, startIndex }, signal);
       return { type: 'queueRead', orders: { entries, originalEntries: null } };
     }

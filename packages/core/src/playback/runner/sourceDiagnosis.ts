@@ -1,3 +1,4 @@
+import { runInBackground } from '../../context';
 import { throwIfAborted, waitForDelay, type ErrorCode } from '../../errors';
 import type { PlaybackDependencies } from '../PlaybackDependencies';
 import { getStreamingServerId, type PlaybackSource } from '../sources/playbackSource';
@@ -40,7 +41,8 @@ export async function detectStall(
   source: PlaybackSource,
   signal: AbortSignal,
 ): Promise<ErrorCode> {
-  if (getStreamingServerId(source) === null) {
+  const serverId = getStreamingServerId(source);
+  if (serverId === null) {
     await waitForDelay(STALL_TIMEOUT_MS, signal);
     return 'playback_stalled';
   }
@@ -52,6 +54,8 @@ export async function detectStall(
     await waitForDelay(STREAM_CHECK_INTERVAL_MS, signal);
     const errorCode = await readRecordedFailure(dependencies, source, signal);
     if (errorCode !== null) return errorCode;
+    // Each retry of the player clears the recorded cause, so a probe notices an outage sooner.
+    if (elapsedMs === 0) runInBackground(dependencies, dependencies.servers.checkStatus(serverId));
   }
   return 'playback_stalled';
 }

@@ -160,7 +160,9 @@ describe('a download from the server of the playing stream', () => {
     await app.playTitles(['Tide']);
     app.player.state.bufferAheadMs = bufferAheadMs;
     app.player.advancePosition(1000);
-    const attempt = vi.fn((_signal: AbortSignal) => new Promise(() => undefined));
+    const attempt = vi.fn<(signal: AbortSignal) => Promise<void>>(
+      () => new Promise(() => undefined),
+    );
     void app.core.servers.runRequest(app.serverId, { priority: 'download' }, attempt);
     await advanceTime();
     return { ...app, isRunning: () => attempt.mock.lastCall?.[0].aborted === false };
