@@ -50,6 +50,15 @@ export const truncateBody: Fault = async (request, getReply) => {
   return { ...reply, body: body.slice(0, body.length / 2) };
 };
 
+/** Applies `fault` to the first `requestCount` requests only. */
+export function limitFault(requestCount: number, fault: Fault): Fault {
+  let remainingCount = requestCount;
+  return (request, getReply) =>
+    remainingCount-- > 0 ? fault(request, getReply) : getReply(request);
+}
+
+export const neverReply: Fault = () => new Promise(() => undefined);
+
 export const ignoreRange: Fault = (request, getReply) =>
   getReply({ ...request, headers: { ...request.headers, range: undefined } });
 
@@ -69,7 +78,12 @@ export async function startFakeWebDavServer(
   const { tree, ...treeControls } = createMemoryTree();
   for (const [path, content] of Object.entries(files)) treeControls.writeFile(path, content);
   /** Changing a field takes effect with the next request. */
-  const account = { realm: 'Test NAS', username: 'ana', password: 'pässword-7Kq' };
+  const account = {
+    realm: 'Test NAS',
+    username: 'ana',
+    password: 'pässword-7Kq',
+    usesDigest: false,
+  };
   const requests: ServerRequest[] = [];
   const faults = new Set<RequestFilter & { fault: Fault }>();
   const firstCertificate = await createSelfSignedCertificate();

@@ -34,9 +34,11 @@ export function createFakeMediaProxy({
   const token = randomBytes(TOKEN_BYTES).toString('hex');
   const clientsByServerId = new Map<string, ServerClient>();
   const sourcesByPath = new Map<string, RegisteredSource>();
+  const abortControllersByRequestId = new Map<string | undefined, AbortController>();
   const listener = createServer(express().use(serveSource));
   let port: Promise<number> | undefined;
   let sourceCount = 0;
+  let isClosed = false;
 
   function getClient(serverId: string): ServerClient {
     const client = clientsByServerId.get(serverId);
@@ -65,6 +67,7 @@ export function createFakeMediaProxy({
 
   return {
     registerServer(server) {
+      if (isClosed) return Promise.reject(new LinnetError('proxy_unavailable', 'isClosed is true'));
       const client = clientsByServerId.get(server.serverId);
       if (client) client.updateServer(server);
       else {
@@ -78,7 +81,25 @@ export function createFakeMediaProxy({
       clientsByServerId.delete(serverId);
       return Promise.resolve();
     },
-    sendRequest: async (request) => sendBufferedRequest(getClient(request.serverId), request),
+    async sendRequest(request) {
+      const abortController = new AbortController();
+      abortControllersByRequestId.set(request.requestId, abortController);
+      try {
+        return await sendBufferedRequest(
+          getClient(request.serverId),
+          request,
+          abortController.signal,
+        );
+      } finally {
+        abortControllersByRequestId.delete(request.requestId);
+      }
+    },
+
+    cancelRequest(requestId) {
+      const reason = new LinnetError('proxy_unavailable', 'the transfer was cancelled');
+      abortControllersByRequestId.get(requestId)?.abort(reason);
+      return Promise.resolve();
+    },
     async registerSource(source) {
       const path = `/${token}/sources/${++sourceCount}.${source.extension}`;
       sourcesByPath.set(path, { ...source, failure: null });
@@ -93,6 +114,7 @@ export function createFakeMediaProxy({
       Promise.resolve(sourcesByPath.get(new URL(sourceUrl).pathname)?.failure ?? null),
     ensureListening: () => Promise.resolve({ wasRestarted: false }),
     async close() {
+      isClosed = true;
       for (const client of clientsByServerId.values()) client.close();
       clientsByServerId.clear();
       await port;

@@ -1,5 +1,7 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import { escapeUTF8 } from 'entities';
+
+import { computeDigestResponse, parseDigestHeader } from './digestAuthentication';
 import { encodePath } from '../../packages/core/src/sources/webdav/protocol/hrefs';
 
 export const BASE_PATH = '/music/';
@@ -110,18 +112,27 @@ export interface ServerAccount {
   realm: string;
   username: string;
   password: string;
+  /** Requires Digest authentication in place of Basic. */
+  usesDigest?: boolean;
+}
+
+function isAuthorized(account: ServerAccount, { method, url, headers }: ServerRequest): boolean {
+  const { realm, username, password, usesDigest } = account;
+  if (!usesDigest)
+    return (
+      headers.authorization === `Basic ${Buffer.from(`${username}:${password}`).toString('base64')}`
+    );
+  const answer = parseDigestHeader(headers.authorization);
+  return (
+    answer?.response === computeDigestResponse(account, method, { ...answer, realm, uri: url })
+  );
 }
 
 /** Returns the 401 reply for `request`, or null when it has the credentials of `account`. */
-export function buildChallenge(
-  { realm, username, password }: ServerAccount,
-  request: ServerRequest,
-): ServerReply | null {
-  const authorization = `Basic ${Buffer.from(`${username}:${password}`).toString('base64')}`;
-  if (request.headers.authorization === authorization) return null;
-  return {
-    status: 401,
-    headers: { 'WWW-Authenticate': `Basic realm="${realm}"` },
-    body: 'Unauthorized',
-  };
+export function buildChallenge(account: ServerAccount, request: ServerRequest): ServerReply | null {
+  if (isAuthorized(account, request)) return null;
+  const challenge = account.usesDigest
+    ? `Digest realm="${account.realm}", nonce="${crypto.randomUUID()}", qop="auth"`
+    : `Basic realm="${account.realm}"`;
+  return { status: 401, headers: { 'WWW-Authenticate': challenge }, body: 'Unauthorized' };
 }

@@ -18,13 +18,13 @@ export const sendHalfBody: RequestHandler = (_request, response) =>
 /** Registers `origin` with credentials, and returns the calls that a test makes on it. */
 export async function connectOrigin(
   proxy: MediaProxy,
-  origin: OriginServer,
+  origin: Pick<OriginServer, 'url'>,
   server: Partial<ProxyServer> = {},
 ) {
   await proxy.registerServer({
     serverId: SERVER_ID,
     baseUrl: origin.url,
-    credentials: { username: 'ana', password: 'secret' },
+    credentials: { username: 'ana', password: 'secret', scheme: 'basic' },
     pinnedFingerprint: null,
     ...server,
   });

@@ -1,3 +1,4 @@
+import { describeDigestContract } from './digestContract';
 import type { StartProxy } from './proxyActions';
 import { describeRequestContract } from './requestContract';
 import { describeSourceContract } from './sourceContract';
@@ -7,5 +8,6 @@ import { describeTrustContract } from './trustContract';
 export function describeProxyContract(startProxy: StartProxy) {
   describeTrustContract(startProxy);
   describeRequestContract(startProxy);
+  describeDigestContract(startProxy);
   describeSourceContract(startProxy);
 }

@@ -1,3 +1,5 @@
+import { gzipSync } from 'node:zlib';
+
 import { describe, expect, it } from 'vitest';
 import { startOrigin } from './originServer';
 import { connectOrigin, sendHalfBody, sendText, SERVER_ID, type StartProxy } from './proxyActions';
@@ -20,7 +22,10 @@ export function describeRequestContract(startProxy: StartProxy) {
     });
 
     it.each([
-      [{ username: 'zoë', password: 'p:%40 密' }, 'Basic em/DqzpwOiU0MCDlr4Y='],
+      [
+        { username: 'zoë', password: 'p:%40 密', scheme: 'basic' as const },
+        'Basic em/DqzpwOiU0MCDlr4Y=',
+      ],
       [null, undefined],
     ])('sends the credentials %j as %s', async (credentials, authorization) => {
       const origin = await startOrigin(sendText);
@@ -90,6 +95,38 @@ export function describeRequestContract(startProxy: StartProxy) {
       origin.closeConnections();
 
       expect(await sendRequest()).toMatchObject({ status: 200 });
+    });
+
+    it('decompresses a listing', async () => {
+      const origin = await startOrigin((_request, response) =>
+        response.status(207).set('Content-Encoding', 'gzip').end(gzipSync('<multistatus/>')),
+      );
+      const { sendRequest } = await connectOrigin(startProxy(), origin);
+
+      const { body } = await sendRequest({ method: 'PROPFIND' });
+
+      expect(new TextDecoder().decode(body)).toBe('<multistatus/>');
+    });
+
+    it('closes the connection of a cancelled request', async () => {
+      const origin = await startOrigin(sendHalfBody);
+      const { proxy, sendRequest } = await connectOrigin(startProxy(), origin);
+      const outcome = sendRequest({ requestId: 'first' }).catch((error) => error);
+      await expect.poll(() => origin.requests.length).toBe(1);
+
+      await proxy.cancelRequest('first');
+
+      expect(await outcome).toMatchObject({ code: 'proxy_unavailable' });
+      await expect.poll(() => origin.requests[0].socket.destroyed).toBe(true);
+    });
+
+    it('sends nothing to the previous address of a server', async () => {
+      const previousOrigin = await startOrigin(sendText);
+      const { proxy, sendRequest } = await connectOrigin(startProxy(), previousOrigin);
+      await connectOrigin(proxy, await startOrigin(sendText));
+
+      await expect(sendRequest()).rejects.toMatchObject({ code: 'server_unreachable' });
+      expect(previousOrigin.requests).toEqual([]);
     });
 
     it('aborts a request when its server is unregistered', async () => {

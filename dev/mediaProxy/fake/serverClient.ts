@@ -1,7 +1,9 @@
 import { setMaxListeners } from 'node:events';
 import { Agent } from 'node:http';
+import { buffer } from 'node:stream/consumers';
 import { getErrorCode, LinnetError } from '@linnet/core/errors';
 import type { ProxyServer } from '@linnet/core/platform';
+import { buildDigestAuthorization, parseDigestHeader } from '../../webdav/digestAuthentication';
 import { openExchange, type UpstreamRequest, type UpstreamResponse } from './httpExchange';
 import { createVerifyingAgent, type TrustPolicy } from './verifyingAgent';
 
@@ -11,11 +13,23 @@ const FORWARDED_HEADERS = ['depth', 'content-type', 'range', 'if-range'];
 
 export interface ServerClient {
   /** Follows redirects, and resolves when the final response's headers have arrived. */
-  openResponse: (request: UpstreamRequest) => Promise<UpstreamResponse>;
+  openResponse: (request: UpstreamRequest, signal?: AbortSignal) => Promise<UpstreamResponse>;
   isOwnOrigin: (url: string) => boolean;
   /** Running transfers continue. */
   updateServer: (server: ProxyServer) => void;
   close: () => void;
+}
+
+function buildHeaders(
+  { method, headers }: UpstreamRequest,
+  authorization: string | undefined,
+): Record<string, string> {
+  const entries = Object.entries(headers).filter(([name]) =>
+    FORWARDED_HEADERS.includes(name.toLowerCase()),
+  );
+  if (method === 'PROPFIND') entries.push(['Accept-Encoding', 'gzip']);
+  if (authorization) entries.push(['Authorization', authorization]);
+  return Object.fromEntries(entries);
 }
 
 export function createServerClient(
@@ -41,30 +55,39 @@ export function createServerClient(
     return agent;
   }
 
-  function buildHeaders({ url, headers }: UpstreamRequest): Record<string, string> {
-    const entries = Object.entries(headers).filter(([name]) =>
-      FORWARDED_HEADERS.includes(name.toLowerCase()),
-    );
-    if (server.credentials && isOwnOrigin(url)) {
-      const { username, password } = server.credentials;
-      const encodedCredentials = Buffer.from(`${username}:${password}`).toString('base64');
-      entries.push(['Authorization', `Basic ${encodedCredentials}`]);
-    }
-    return Object.fromEntries(entries);
-  }
-
-  async function sendOnce(request: UpstreamRequest): Promise<UpstreamResponse> {
+  async function sendOnce(
+    request: UpstreamRequest,
+    signal: AbortSignal,
+    authorization?: string,
+  ): Promise<UpstreamResponse> {
     const url = Object.assign(new URL(request.url), { username: '', password: '' });
     try {
       return await openExchange(
-        { ...request, url: url.href, headers: buildHeaders(request) },
-        { agent: getAgent(url), timeoutMs: options.timeoutMs, signal: abortController.signal },
+        { ...request, url: url.href, headers: buildHeaders(request, authorization) },
+        { agent: getAgent(url), timeoutMs: options.timeoutMs, signal },
       );
     } catch (cause) {
       // Another origin's fingerprint must never be offered as this server's.
       if (isOwnOrigin(url.href) || getErrorCode(cause) !== 'certificate_untrusted') throw cause;
       throw new LinnetError('redirect_refused', 'the redirect target is not trusted', { cause });
     }
+  }
+
+  async function sendWithCredentials(
+    request: UpstreamRequest,
+    signal: AbortSignal,
+  ): Promise<UpstreamResponse> {
+    const credentials = isOwnOrigin(request.url) ? server.credentials : null;
+    if (credentials?.scheme === 'basic') {
+      const token = Buffer.from(`${credentials.username}:${credentials.password}`);
+      return sendOnce(request, signal, `Basic ${token.toString('base64')}`);
+    }
+    const response = await sendOnce(request, signal);
+    const challenge = parseDigestHeader(response.headers['www-authenticate']);
+    if (!credentials || !challenge || response.status !== 401) return response;
+    // Reading the body keeps the connection open for the answer.
+    await buffer(response.body);
+    return sendOnce(request, signal, buildDigestAuthorization(credentials, request, challenge));
   }
 
   function isRedirectAllowed({ method, url }: UpstreamRequest, location: string): boolean {
@@ -74,11 +97,12 @@ export function createServerClient(
     return ['https:', new URL(url).protocol].includes(target.protocol);
   }
 
-  async function openResponse(
+  async function followRedirects(
     request: UpstreamRequest,
+    signal: AbortSignal,
     redirectCount = 0,
   ): Promise<UpstreamResponse> {
-    const response = await sendOnce(request);
+    const response = await sendWithCredentials(request, signal);
     const { location } = response.headers;
     if (!REDIRECT_STATUSES.includes(response.status) || location === undefined) return response;
     response.close();
@@ -89,14 +113,21 @@ export function createServerClient(
       throw new LinnetError('redirect_refused', `the ${request.method} redirect is not allowed`);
     }
     const url = new URL(location, request.url).href;
-    return openResponse({ ...request, url }, redirectCount + 1);
+    return followRedirects({ ...request, url }, signal, redirectCount + 1);
   }
 
   return {
-    openResponse,
+    async openResponse(request, signal = abortController.signal) {
+      if (!isOwnOrigin(request.url))
+        throw new LinnetError('server_unreachable', 'the server has another address now');
+      return followRedirects(request, AbortSignal.any([signal, abortController.signal]));
+    },
     isOwnOrigin,
     updateServer(updatedServer) {
       server = updatedServer;
+      for (const { freeSockets } of [httpAgent, ...httpsAgentsByPin.values()]) {
+        for (const socket of Object.values(freeSockets).flat()) socket?.destroy();
+      }
     },
     close() {
       const message = `server ${server.serverId} was unregistered`;

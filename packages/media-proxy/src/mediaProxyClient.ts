@@ -59,6 +59,8 @@ export function createMediaProxyClient(transport: ProxyTransport): MediaProxy {
   return {
     registerServer: (server) => runCommand('registerServer', server),
     unregisterServer: (serverId) => runCommand('unregisterServer', { serverId }),
+    cancelRequest: (requestId) => runCommand('cancelRequest', { requestId }),
+
     async sendRequest(request) {
       // JSON has no Infinity.
       const maxBodyBytes = Math.min(request.maxBodyBytes, Number.MAX_SAFE_INTEGER);

@@ -1,8 +1,11 @@
+/** With `digest`, the password itself is never sent, even to a server that asks for Basic. */
+export type AuthScheme = 'basic' | 'digest';
+
 export interface ProxyServer {
   serverId: string;
   /** `credentials` and `pinnedFingerprint` apply only to this URL's scheme, host and port. */
   baseUrl: string;
-  credentials: { username: string; password: string } | null;
+  credentials: { username: string; password: string; scheme: AuthScheme } | null;
   /** The leaf certificate's SHA-256 as 64 lowercase hexadecimal digits; null uses system trust. */
   pinnedFingerprint: string | null;
 }
@@ -16,6 +19,8 @@ export interface ProxyRequest {
   body: string | null;
   /** The transfer stops after this many bytes, and `isTruncated` is set when more remained. */
   maxBodyBytes: number;
+  /** Identifies the request to `cancelRequest`. */
+  requestId?: string;
 }
 
 export interface ProxyResponse {
@@ -66,7 +71,10 @@ export interface ProxyFailure {
  * reject with `proxy_unavailable`, which says nothing about the remote server.
  */
 export interface MediaProxy {
-  /** Replaces an earlier registration of the same `serverId`. */
+  /**
+   * Replaces an earlier registration of the same `serverId`, and drops its idle connections. A
+   * source on another origin than `baseUrl` then fails with `server_unreachable`.
+   */
   registerServer: (server: ProxyServer) => Promise<void>;
   /** Aborts the server's transfers. Its sources fail until it is registered again. */
   unregisterServer: (serverId: string) => Promise<void>;
@@ -75,6 +83,8 @@ export interface MediaProxy {
    * a certificate failure carries `details.fingerprint`.
    */
   sendRequest: (request: ProxyRequest) => Promise<ProxyResponse>;
+  /** Closes the request's connection. Does nothing once the request has ended. */
+  cancelRequest: (requestId: string) => Promise<void>;
   /**
    * Resolves with a loopback URL that serves the source and honors Range. An undecoded remote source
    * also forwards If-Range, ETag and Last-Modified. A failure is a 502 with an empty body.

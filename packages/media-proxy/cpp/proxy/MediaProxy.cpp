@@ -11,6 +11,17 @@ using Json = nlohmann::json;
 
 constexpr size_t kReadSize = 64 * 1024;
 
+// The message of a parse error would quote the input, which can contain a password.
+Json parseArguments(const std::string& argumentsJson) {
+  return Json::parse(argumentsJson, nullptr, /*allow_exceptions=*/false);
+}
+
+std::string parseRequestId(const Json& arguments) {
+  const auto requestId = arguments.find("requestId");
+  const bool isPresent = requestId != arguments.end() && requestId->is_string();
+  return isPresent ? requestId->get<std::string>() : "";
+}
+
 std::optional<std::string> parseNullableString(const Json& value) {
   if (value.is_null()) return std::nullopt;
   return value.get<std::string>();
@@ -21,7 +32,8 @@ ServerSettings parseServerSettings(const Json& arguments) {
   settings.origin = parseUrl(arguments.at("baseUrl")).origin;
   settings.pinnedFingerprint = parseNullableString(arguments.at("pinnedFingerprint"));
   if (const Json& credentials = arguments.at("credentials"); !credentials.is_null()) {
-    settings.credentials = Credentials{credentials.at("username"), credentials.at("password")};
+    settings.credentials = Credentials{credentials.at("username"), credentials.at("password"),
+                                       credentials.at("scheme") == "digest"};
   }
   return settings;
 }
@@ -93,27 +105,37 @@ MediaProxy::MediaProxy(NetworkOptions options)
 }
 
 MediaProxy::~MediaProxy() {
-  isStopping_ = true;
+  for (RunningCommand& command : runningCommands_) command.isCancelled = true;
 }
 
 void MediaProxy::runCommand(const std::string& name, const std::string& argumentsJson,
                             std::function<void(CommandReply)> onReply) {
-  const auto run = [=, this] { onReply(executeCommand(name, argumentsJson)); };
-  if (name != "sendRequest" && name != "ensureListening") return run();
-  runningCommands_.remove_if([](const std::future<void>& command) {
-    return command.wait_for(std::chrono::seconds(0)) == std::future_status::ready;
+  if (name != "sendRequest" && name != "ensureListening") {
+    return onReply(executeCommand(name, argumentsJson, [] { return false; }));
+  }
+  runningCommands_.remove_if([](const RunningCommand& command) {
+    return command.completion.wait_for(std::chrono::seconds(0)) == std::future_status::ready;
   });
-  runningCommands_.push_back(std::async(std::launch::async, run));
+  RunningCommand& command = runningCommands_.emplace_back();
+  command.requestId = parseRequestId(parseArguments(argumentsJson));
+  command.completion = std::async(std::launch::async, [=, this, &command] {
+    onReply(executeCommand(name, argumentsJson, [&command] { return command.isCancelled.load(); }));
+  });
 }
 
-CommandReply MediaProxy::executeCommand(const std::string& name, const std::string& argumentsJson) {
+void MediaProxy::cancelRequest(const std::string& requestId) {
+  for (RunningCommand& command : runningCommands_) {
+    if (command.requestId == requestId) command.isCancelled = true;
+  }
+}
+
+CommandReply MediaProxy::executeCommand(const std::string& name, const std::string& argumentsJson,
+                                        const CancellationCheck& isCancelled) {
   try {
-    // The message of a parse error would quote the input, which can contain a password.
-    const Json arguments = Json::parse(argumentsJson, nullptr, /*allow_exceptions=*/false);
+    const Json arguments = parseArguments(argumentsJson);
     if (name == "sendRequest") {
-      const auto transfer =
-          servers_->openTransfer(arguments.at("serverId"), parseHttpRequest(arguments),
-                                 [this] { return isStopping_.load(); });
+      const auto transfer = servers_->openTransfer(arguments.at("serverId"),
+                                                   parseHttpRequest(arguments), isCancelled);
       return readResponse(*transfer, arguments.at("maxBodyBytes"));
     }
     Json result;
@@ -121,6 +143,8 @@ CommandReply MediaProxy::executeCommand(const std::string& name, const std::stri
       servers_->registerServer(arguments.at("serverId"), parseServerSettings(arguments));
     } else if (name == "unregisterServer") {
       servers_->unregisterServer(arguments.at("serverId"));
+    } else if (name == "cancelRequest") {
+      cancelRequest(arguments.at("requestId"));
     } else if (name == "registerSource") {
       result = sources_.registerSource(parseSourceSettings(arguments, servers_));
     } else if (name == "unregisterSource") {

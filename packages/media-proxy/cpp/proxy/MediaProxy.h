@@ -29,13 +29,21 @@ class MediaProxy {
                   std::function<void(CommandReply)> onReply);
 
  private:
-  CommandReply executeCommand(const std::string& name, const std::string& argumentsJson);
+  struct RunningCommand {
+    // Empty for a command that cannot be cancelled.
+    std::string requestId;
+    std::atomic_bool isCancelled = false;
+    std::future<void> completion;
+  };
+
+  CommandReply executeCommand(const std::string& name, const std::string& argumentsJson,
+                              const CancellationCheck& isCancelled);
+  void cancelRequest(const std::string& requestId);
 
   std::shared_ptr<RemoteServers> servers_;
   SourceServer sources_;
-  std::atomic_bool isStopping_ = false;
   // Declared last: destroying a future waits for its command, which uses the members above.
-  std::list<std::future<void>> runningCommands_;
+  std::list<RunningCommand> runningCommands_;
 };
 
 }  // namespace linnet

@@ -65,7 +65,11 @@ void HttpTransfer::configureRequest() {
   setCurlOption(easy, CURLOPT_WRITEFUNCTION, &receiveBody);
   setCurlOption(easy, CURLOPT_WRITEDATA, this);
   if (request_.body) setCurlOption(easy, CURLOPT_POSTFIELDS, request_.body->c_str());
+  // A file is never requested compressed, because its byte offsets would change.
+  if (request_.method == "PROPFIND") setCurlOption(easy, CURLOPT_ACCEPT_ENCODING, "gzip");
   if (options_.credentials) {
+    setCurlOption<long>(easy, CURLOPT_HTTPAUTH,
+                        options_.credentials->usesDigest ? CURLAUTH_DIGEST : CURLAUTH_BASIC);
     setCurlOption(easy, CURLOPT_USERNAME, options_.credentials->username.c_str());
     setCurlOption(easy, CURLOPT_PASSWORD, options_.credentials->password.c_str());
   }
@@ -75,6 +79,7 @@ void HttpTransfer::waitForHeaders() {
   runUntil([this] { return hasHeaders_; });
   if (hasHeaders_) return;
   throwIfFailed();
+  if (getStatus() == httpStatus::kUnauthorized) return;
   throw ConnectionError("the connection closed within the response headers");
 }
 
@@ -130,6 +135,9 @@ void HttpTransfer::runUntil(const std::function<bool()>& isReady) {
 void HttpTransfer::throwIfFailed() const {
   if (result_ == CURLE_OK) return;
   verifier_.throwIfRejected(result_.value());
+  if (result_ == CURLE_BAD_CONTENT_ENCODING || result_ == CURLE_AUTH_ERROR) {
+    throw ProxyError(errorCode::kServerError, curl_easy_strerror(result_.value()));
+  }
   throw ConnectionError(curl_easy_strerror(result_.value()));
 }
 
@@ -137,14 +145,18 @@ size_t HttpTransfer::receiveHeaderLine(char* data, size_t, size_t byteCount, voi
   auto* self = static_cast<HttpTransfer*>(transfer);
   const std::string_view line(data, byteCount);
   // The blank line after a 1xx status does not end the headers.
-  if ((line == "\r\n" || line == "\n") && self->getStatus() >= httpStatus::kOk) {
-    self->hasHeaders_ = true;
-  }
+  if ((line != "\r\n" && line != "\n") || self->getStatus() < httpStatus::kOk) return byteCount;
+  // libcurl answers a Digest challenge itself. Only a body, or the end, shows that a 401 is final.
+  const auto& credentials = self->options_.credentials;
+  const bool usesDigest = credentials && credentials->usesDigest;
+  self->hasHeaders_ = !usesDigest || self->getStatus() != httpStatus::kUnauthorized;
   return byteCount;
 }
 
 size_t HttpTransfer::receiveBody(char* data, size_t, size_t byteCount, void* transfer) {
-  static_cast<HttpTransfer*>(transfer)->buffer_.append(data, byteCount);
+  auto* self = static_cast<HttpTransfer*>(transfer);
+  self->hasHeaders_ = true;
+  self->buffer_.append(data, byteCount);
   return byteCount;
 }
 

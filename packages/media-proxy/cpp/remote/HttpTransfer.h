@@ -24,6 +24,7 @@ struct HttpRequest {
 struct Credentials {
   std::string username;
   std::string password;
+  bool usesDigest = false;
 };
 
 struct TransferOptions {

@@ -30,11 +30,8 @@ RemoteServers::RemoteServers(NetworkOptions options) : options_(std::move(option
 void RemoteServers::registerServer(const std::string& serverId, ServerSettings settings) {
   const std::lock_guard lock(mutex_);
   Server& server = serversById_[serverId];
-  // A pooled connection was verified with the previous pin.
-  if (settings.origin != server.settings.origin ||
-      settings.pinnedFingerprint != server.settings.pinnedFingerprint) {
-    server.pool = std::make_shared<ConnectionPool>();
-  }
+  // A pooled connection was verified with the previous pin, or belongs to the previous network.
+  server.pool = std::make_shared<ConnectionPool>();
   server.settings = std::move(settings);
 }
 
@@ -55,6 +52,9 @@ bool RemoteServers::isOwnOrigin(const std::string& serverId, const Url& url) con
 std::unique_ptr<HttpTransfer> RemoteServers::openTransfer(
     const std::string& serverId, HttpRequest request, const CancellationCheck& isCancelled) const {
   const Server server = getServer(serverId);
+  if (request.url.origin != server.settings.origin) {
+    throw ProxyError(errorCode::kServerUnreachable, "the server has another address now");
+  }
   for (int redirectCount = 0; redirectCount <= kMaxRedirects; redirectCount++) {
     auto transfer = sendOnce(server, request, isCancelled);
     if (!isRedirect(*transfer)) return transfer;
