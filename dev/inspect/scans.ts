@@ -1,8 +1,9 @@
 import type { Core } from '@linnet/core';
 import { getErrorCode } from '@linnet/core/errors';
 import type { ScanResult } from '@linnet/core/scanner';
-import { SOURCE_ROOT, type ConnectionPrompts } from '@linnet/core/sources';
-import { parseServerAddress } from '../../packages/core/src/sources/webdav/servers/serverAddress';
+import { parseServerAddress, SOURCE_ROOT, type ConnectionPrompts } from '@linnet/core/sources';
+
+const MAX_OUTAGE_MS = 60_000;
 
 export interface ScanReport {
   unsupportedPaths: string[];
@@ -10,6 +11,22 @@ export interface ScanReport {
 }
 
 export type RunScan = () => Promise<ScanResult>;
+
+/** The app waits for an absent server indefinitely, which a command must not. */
+async function scanServer(roots: Core['roots'], serverId: string): Promise<ScanResult> {
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  let waitTimer: ReturnType<typeof setTimeout> | undefined;
+  const result = await roots.addServerDirectory(serverId, SOURCE_ROOT, {
+    signal,
+    onProgress({ waitReason }) {
+      clearTimeout(waitTimer);
+      if (waitReason) waitTimer = setTimeout(() => abortController.abort(), MAX_OUTAGE_MS);
+    },
+  });
+  clearTimeout(waitTimer);
+  return signal.aborted ? { ...result, interruption: 'server_unreachable' } : result;
+}
 
 export async function prepareServerScan(
   { roots, servers, settings }: Core,
@@ -34,7 +51,7 @@ export async function prepareServerScan(
     const { id } = await (savedServer
       ? servers.editServer(savedServer.id, draft, { prompts })
       : servers.addServer(draft, { prompts }));
-    return () => roots.addServerDirectory(id, SOURCE_ROOT);
+    return () => scanServer(roots, id);
   } catch (cause) {
     const code = getErrorCode(cause);
     const hint = code === 'certificate_untrusted' ? '; pass it as --fingerprint to trust it' : '';

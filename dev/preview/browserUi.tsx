@@ -78,6 +78,12 @@ export const BROWSER_UI: NativeUi = {
   LinearGradient,
   triggerHaptic: () => undefined,
   setKeepAwake: () => undefined,
+  // A desktop browser has no share sheet, so the text is downloaded.
+  shareText(title, text) {
+    const href = `data:text/plain;charset=utf-8,${encodeURIComponent(text)}`;
+    Object.assign(document.createElement('a'), { href, download: `${title}.txt` }).click();
+    return Promise.resolve();
+  },
   setNativeTheme: () => undefined,
   subscribeToBackButton(listener) {
     backListeners.add(listener);

@@ -118,6 +118,26 @@ describe('a server', () => {
 });
 
 describe('the server form', () => {
+  it('saves an away address, which is in use while the home address is down', async () => {
+    const { page, server } = await openServersScreen();
+    const awayServer = await startDemoWebDavServer();
+    onTestFinished(awayServer.close);
+    await connectToServer(page, server);
+    server.setReachable(false);
+    await tapRow(page, 'Home NAS');
+    await tapButton(page, 'Edit server');
+
+    await tapRow(page, 'Add an away address');
+    await page.getByLabel('Away address', { exact: true }).fill(awayServer.url);
+    await tapButton(page, 'Save');
+    await tapButton(page, 'Trust');
+    await tapButton(page, 'Continue');
+
+    await expect
+      .poll(() => page.getByRole('button', { name: /Away address.*In use/ }).isVisible())
+      .toBe(true);
+  });
+
   it('keeps the typed text when the question after Back is declined', async () => {
     const { page, server } = await openServersScreen();
     await tapButton(page, 'Add server');

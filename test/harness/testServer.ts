@@ -25,6 +25,8 @@ export function answerPrompts(answer: boolean) {
     prompts: {
       confirmCertificate: vi.fn(async () => answer),
       confirmCleartextPassword: vi.fn(async () => answer),
+      confirmSavedPassword: vi.fn(async () => answer),
+      confirmMissingFiles: vi.fn(async () => answer),
     },
   };
 }
@@ -65,4 +67,18 @@ export async function createRemoteLibrary(files: FileTree, options?: TestServerO
   const rootId = roots.store.getState().roots[0].id;
   connectedServer.server.requests.length = 0;
   return { ...connectedServer, scanResult, rootId, rescanRoot: () => roots.rescanRoot(rootId) };
+}
+
+/** Like `createConnectedServer`. `server` is the preferred address, and `awayServer` has the same files. */
+export async function createServerWithTwoAddresses(files: FileTree, options?: TestServerOptions) {
+  const connectedServer = await createConnectedServer(files, options);
+  const { core, server, serverId } = connectedServer;
+  const awayServer = await startFakeWebDavServer(files);
+  const draft = { ...connectedServer.draft, fallbackUrls: [awayServer.url] };
+  await core.servers.editServer(serverId, draft, answerPrompts(true));
+  await core.servers.checkStatus(serverId);
+  server.requests.length = 0;
+  awayServer.requests.length = 0;
+  const getAddressInUse = () => core.servers.store.getState().servers[0].baseUrl;
+  return { ...connectedServer, draft, awayServer, getAddressInUse };
 }

@@ -1,35 +1,15 @@
 import { cp, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Page } from 'playwright-core';
 import { tapButton, tapRow } from '../../automation/phoneActions';
 import { connectToServer, fillServerForm, openServers } from '../../automation/serverActions';
 import { DEMO_MUSIC_DIRECTORY } from '../../demo/demoAlbums';
-import { startDemoWebDavServer, type DemoWebDavServer } from '../../demo/demoWebDavServer';
+import { startDemoWebDavServer } from '../../demo/demoWebDavServer';
 import { startControllableServer } from '../../webdav/controllableServer';
+import { runWithServer, type ServerScene } from '../runWithServer';
 import type { ScenarioTools } from '../Scenario';
 
 const LONG_NAME = 'Симфонии и концерты — Berliner Philharmoniker (1962–1989) 北方的春天';
-
-interface ServerScene {
-  page: Page;
-  server: DemoWebDavServer;
-  capture: (name: string) => Promise<void>;
-}
-
-async function runWithServer(
-  { openPhone, captureScreen }: ScenarioTools,
-  runScene: (scene: ServerScene) => Promise<void>,
-  rootDirectory?: string,
-): Promise<void> {
-  const server = await startDemoWebDavServer({ rootDirectory });
-  try {
-    const { page } = await openPhone({ isPremium: true });
-    await runScene({ page, server, capture: (name) => captureScreen({ page }, `servers-${name}`) });
-  } finally {
-    await server.close();
-  }
-}
 
 export function captureServerForm(tools: ScenarioTools): Promise<void> {
   return runWithServer(tools, async ({ page, server, capture }) => {

@@ -1,6 +1,11 @@
 import { createNanoEvents } from 'nanoevents';
 import { createStore } from 'zustand/vanilla';
-import { getChangedTopics, type CoreContext, type CoreEvents } from './context';
+import {
+  createDiagnosticLog,
+  getChangedTopics,
+  type CoreContext,
+  type CoreEvents,
+} from './context';
 import { createCoverService, type CoverService } from './covers';
 import { createWriteQueue, migrateDatabase } from './database';
 import {
@@ -42,6 +47,7 @@ import {
   createRootService,
   createScannerService,
   reindexTracks,
+  startAutomaticScans,
   startOutdatedFileRereads,
   type CleanupService,
   type ReindexProgress,
@@ -90,9 +96,10 @@ async function createContext(
   services: PlatformServices,
   onMigrationProgress?: MigrationListener,
 ): Promise<CoreContext> {
-  const [connection, settings] = await Promise.all([
+  const [connection, settings, log] = await Promise.all([
     services.openDatabase(),
     createSettingsService(services.keyValueStore),
+    createDiagnosticLog(services.keyValueStore),
   ]);
   await migrateDatabase(connection, () => onMigrationProgress?.(null));
   const events = createNanoEvents<CoreEvents>();
@@ -102,7 +109,8 @@ async function createContext(
   await reindexTracks(database, onMigrationProgress);
   const network = createStore<NetworkState>(() => ({ isConnected: true, isCellular: false }));
   services.networkMonitor.subscribe((state) => network.setState(state));
-  return { services, database, settings, network, events };
+  events.on('backgroundFailure', (error) => log.recordEvent('Background work failed', error));
+  return { services, database, settings, network, events, log };
 }
 
 async function deleteTemporaryFiles(fileStorage: FileStorage): Promise<void> {
@@ -120,7 +128,7 @@ export async function createCore(
     createContext(services, onMigrationProgress),
     deleteTemporaryFiles(services.fileStorage),
   ]);
-  const { events, settings, network } = context;
+  const { events, log, settings, network } = context;
   const premium = createPremiumService(context);
   const [folders, servers] = await Promise.all([
     createFolderService(context),
@@ -153,14 +161,18 @@ export async function createCore(
     await roots.rescanFolders();
   }
 
+  async function refreshServers(): Promise<void> {
+    await servers.startStatusChecks();
+    startAutomaticScans({ ...rootDependencies, roots });
+    await startOutdatedFileRereads({ ...rootDependencies, roots });
+  }
+
   async function runLaunchTasks(): Promise<void> {
     const tasks = [
       playback.restoreQueue(),
       premium.startEntitlementChecks(),
       radio.moveStoredPasswords(),
-      servers
-        .startStatusChecks()
-        .then(() => startOutdatedFileRereads({ ...rootDependencies, roots })),
+      refreshServers(),
       resumeTransfers(),
       refreshLocalSources(),
     ];
@@ -172,6 +184,7 @@ export async function createCore(
   return {
     services,
     events,
+    log,
     settings,
     network,
     availability,

@@ -1,17 +1,19 @@
 import type { ScanProgress } from '@linnet/core/scanner';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { formatCount, formatInteger } from '../messages/formatValues';
+import { SCAN_WAIT_LABELS } from '../messages/scanMessages';
+import { useCore } from '../stores/useCore';
 import { spacing } from '../theme/tokens';
+import { joinDetails } from './items/itemLabels';
 import { Button } from './ui/Button';
 import { ProgressBar } from './ui/ProgressBar';
 import { Text } from './ui/Text';
 
-function describeProgress({ processedCount, totalCount }: ScanProgress): string {
+function describeProgress({ processedCount, totalCount }: ScanProgress): string | null {
   if (totalCount) return `${formatInteger(processedCount)} of ${formatCount(totalCount, 'song')}`;
-  return processedCount > 0
-    ? `${formatCount(processedCount, 'song')} so far`
-    : 'Looking for music…';
+  return processedCount > 0 ? `${formatCount(processedCount, 'song')} so far` : null;
 }
 
 interface ScanProgressViewProps {
@@ -20,22 +22,40 @@ interface ScanProgressViewProps {
 }
 
 export function ScanProgressView({ progress, onCancel }: ScanProgressViewProps): ReactNode {
-  const { processedCount, totalCount, fileName } = progress;
+  const { roots } = useCore();
+  const { processedCount, totalCount, fileName, waitReason } = progress;
+  const counts = describeProgress(progress);
+  const waitLabel = waitReason ? SCAN_WAIT_LABELS[waitReason] : null;
+  useAnnouncement(waitLabel);
+
   return (
     <View style={styles.container}>
       <Text variant="bodyStrong" isTabular>
-        {describeProgress(progress)}
+        {waitLabel ?? counts ?? 'Looking for music…'}
       </Text>
-      <ProgressBar label="Scan progress" value={processedCount} maxValue={totalCount} />
+      {/* An indeterminate bar would keep moving while the scan waits. */}
+      <ProgressBar
+        label="Scan progress"
+        value={processedCount}
+        maxValue={waitReason ? (totalCount ?? 0) : totalCount}
+      />
       <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-        {fileName || 'You can keep listening while this runs.'}
+        {waitReason
+          ? joinDetails([counts, 'Continues by itself'])
+          : fileName || 'You can keep listening while this runs.'}
       </Text>
-      <Button label="Cancel" onPress={onCancel} style={styles.button} />
+      <View style={styles.buttons}>
+        {waitReason === 'wifi' && (
+          <Button label="Use mobile data" onPress={roots.allowMobileData} style={styles.button} />
+        )}
+        <Button label="Cancel" onPress={onCancel} style={styles.button} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  button: { marginTop: spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+  button: { flexGrow: 1 },
 });

@@ -67,6 +67,10 @@ export function ScanSummary({ result }: ScanSummaryProps): ReactNode {
   const styles = useStyles();
   const { addedCount, attachedPaths, playlists, interruption } = result;
   const hasAdditions = addedCount > 0 || attachedPaths.length > 0 || playlists.length > 0;
+  const failures = result.failures.map((failure) => ({
+    ...failure,
+    reason: getErrorMessage(failure.code),
+  }));
   useAnnouncement(getScanHeadline(result));
   return (
     <View style={styles.summary}>
@@ -102,9 +106,10 @@ export function ScanSummary({ result }: ScanSummaryProps): ReactNode {
       />
       <FileGroup title="Unsupported" files={result.unsupportedPaths.map((path) => ({ path }))} />
       <FileGroup
-        title="Unreadable"
-        files={result.failures.map(({ path, code }) => ({ path, reason: getErrorMessage(code) }))}
+        title="Folders not opened"
+        files={failures.filter(({ isDirectory }) => isDirectory)}
       />
+      <FileGroup title="Unreadable" files={failures.filter(({ isDirectory }) => !isDirectory)} />
     </View>
   );
 }

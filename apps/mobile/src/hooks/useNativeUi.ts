@@ -32,6 +32,8 @@ export interface NativeUi {
   triggerHaptic: () => void;
   /** While on, the display does not dim or lock by itself. */
   setKeepAwake: (isOn: boolean) => void;
+  /** Opens the system's share sheet. */
+  shareText: (title: string, text: string) => Promise<void>;
   /** Applies `theme` to what the OS draws, such as pickers, text menus and the navigation bar. */
   setNativeTheme: (theme: Settings['theme']) => void;
   /** The newest listener receives Android's Back button. Returns a function that unsubscribes. */

@@ -1,4 +1,4 @@
-import type { ScanResult } from '@linnet/core/scanner';
+import type { ScanResult, ScanWaitReason } from '@linnet/core/scanner';
 import { isLyricsFileName } from '@linnet/core/sources';
 import { formatTimeAgo } from './formatTimeAgo';
 import { formatCount, formatInteger } from './formatValues';
@@ -18,6 +18,18 @@ function joinCounts(countsByLabel: Record<string, number>): string {
 export function describeLastScan(lastScanAt: string | null, isScanning: boolean): string {
   if (isScanning) return 'Scanning…';
   return lastScanAt === null ? 'Not fully scanned' : `Scanned ${formatTimeAgo(lastScanAt)}`;
+}
+
+export const SCAN_WAIT_LABELS: Record<ScanWaitReason, string> = {
+  network: 'Waiting for network',
+  wifi: 'Waiting for Wi-Fi',
+  server: 'Waiting for the server',
+};
+
+/** Returns '' when removing a folder deletes no missing song. */
+export function describeMissingTrackRemoval(missingCount: number): string {
+  if (missingCount === 0) return '';
+  return `${formatCount(missingCount, 'missing song')} will be removed for good, including play history.`;
 }
 
 export function describeUnusedFile(name: string): string {
@@ -61,13 +73,18 @@ export function getScanToastMessage({
   interruption,
 }: ScanResult): string {
   if (interruption !== null) return getErrorMessage(interruption);
-  return (
+  const directoryCount = failures.filter(({ isDirectory }) => isDirectory).length;
+  const changes = [
     joinCounts({
       added: addedCount,
       updated: updatedCount,
       missing: missingCount,
-      unreadable: failures.length,
-    }) ||
+      unreadable: failures.length - directoryCount,
+    }),
+    directoryCount > 0 && `${formatCount(directoryCount, 'folder')} couldn’t be opened`,
+  ];
+  return (
+    changes.filter(Boolean).join(', ') ||
     (playlists.length > 0
       ? `${formatCount(playlists.length, 'playlist')} updated`
       : 'Everything is up to date')

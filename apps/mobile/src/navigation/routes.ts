@@ -27,6 +27,7 @@ export type StackParams = Record<TabName, undefined> & {
   Cleanup: undefined;
   About: undefined;
   Licenses: undefined;
+  DiagnosticLog: undefined;
   Paywall: undefined;
   Servers: undefined;
   Server: { serverId: string };

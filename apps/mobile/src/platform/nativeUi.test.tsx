@@ -2,7 +2,7 @@ import { nativeHapticFeedback } from '../../../../test/libraryFakes/hapticFeedba
 
 import nativeKeepAwake from '@sayem314/react-native-keep-awake/NativeKCKeepAwake';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Appearance, DeviceEventEmitter, Text } from 'react-native';
+import { Appearance, DeviceEventEmitter, Share, Text } from 'react-native';
 import { NATIVE_UI } from './nativeUi';
 
 jest.mock('@sayem314/react-native-keep-awake/NativeKCKeepAwake', () => ({
@@ -26,6 +26,14 @@ describe('NATIVE_UI', () => {
     fireEvent(screen.UNSAFE_getByType('FastImageView'), 'fastImageError');
 
     expect(onError).toHaveBeenCalledTimes(1);
+  });
+
+  it('opens the share sheet with the text', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+
+    await NATIVE_UI.shareText('Linnet log', 'Probe failed');
+
+    expect(share.mock.calls[0][0]).toEqual({ title: 'Linnet log', message: 'Probe failed' });
   });
 
   it('blurs an image by blurRadius', () => {

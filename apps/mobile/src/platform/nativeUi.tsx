@@ -1,7 +1,7 @@
 import FastImage from '@d11/react-native-fast-image';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import type { ReactNode } from 'react';
-import { Appearance, BackHandler, Image, StyleSheet, View } from 'react-native';
+import { Appearance, BackHandler, Image, Share, StyleSheet, View } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 import NativeLinearGradient from 'react-native-linear-gradient';
 import type {
@@ -35,6 +35,9 @@ export const NATIVE_UI: NativeUi = {
   LinearGradient,
   triggerHaptic: () => HapticFeedback.trigger('impactLight'),
   setKeepAwake: (isOn) => (isOn ? activateKeepAwake() : deactivateKeepAwake()),
+  async shareText(title, text) {
+    await Share.share({ title, message: text }, { subject: title });
+  },
   setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   subscribeToBackButton(listener) {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -11,11 +11,15 @@ export function useScanProgress(rootId: string | undefined): ScanProgress | unde
   );
 }
 
+/** A scan that is waiting does not count. */
 export function useIsScanningRoot(isMatch: (root: LibraryRoot) => boolean): boolean {
   const { store, progressStore } = useCore().roots;
   const { roots } = useStore(store);
   return useStore(progressStore, (progressByRootId) =>
-    roots.some((root) => isMatch(root) && progressByRootId[root.id] !== undefined),
+    roots.some((root) => {
+      const progress = progressByRootId[root.id];
+      return isMatch(root) && progress !== undefined && !progress.waitReason;
+    }),
   );
 }
 

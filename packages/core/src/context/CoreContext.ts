@@ -3,6 +3,7 @@ import type { Database } from '../database';
 import type { NetworkState, PlatformServices, ReadonlyStore } from '../platform';
 import type { SettingsService } from '../settings';
 import type { DataTopic } from './dataTopics';
+import type { DiagnosticLog } from './diagnosticLog';
 import type { ItemReference } from './ItemReference';
 
 export interface CoreEvents {
@@ -23,6 +24,7 @@ export interface CoreContext {
   services: PlatformServices;
   database: Database;
   events: Emitter<CoreEvents>;
+  log: DiagnosticLog;
   settings: SettingsService;
   network: ReadonlyStore<NetworkState>;
 }

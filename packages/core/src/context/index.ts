@@ -1,5 +1,6 @@
 export { runInBackground, type CoreContext, type CoreEvents } from './CoreContext';
 export { getChangedTopics, type DataTopic } from './dataTopics';
+export { createDiagnosticLog, formatLogEntries, type LogEntry } from './diagnosticLog';
 export {
   createStationReference,
   createTrackReference,

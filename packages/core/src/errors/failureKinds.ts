@@ -8,6 +8,7 @@ import type { ErrorCode } from './errorCodes';
 export type FailureKind = 'transient' | 'needsUser' | 'permanent';
 
 const FAILURE_KINDS: Partial<Record<ErrorCode, FailureKind>> = {
+  connection_lost: 'transient',
   offline: 'transient',
   playback_stalled: 'transient',
   proxy_unavailable: 'transient',
@@ -27,6 +28,7 @@ const FAILURE_KINDS: Partial<Record<ErrorCode, FailureKind>> = {
   file_copy_failed: 'permanent',
   file_io_failed: 'permanent',
   file_not_found: 'permanent',
+  file_type_blocked: 'permanent',
   listing_invalid: 'permanent',
   listing_too_large: 'permanent',
   local_copy_missing: 'permanent',

@@ -27,6 +27,8 @@ export interface WebDavClient {
   propfind: (url: string, depth: 0 | 1) => Promise<PropfindResult>;
   /** `end` is exclusive. Rejects with `file_io_failed` when the file ends before it. */
   getRange: (url: string, start: number, end: number) => Promise<Uint8Array>;
+  /** Finds the size of a file whose listing omits it. */
+  getSize: (url: string) => Promise<number>;
   /** Reads a whole file into memory. Audio is streamed through `MediaProxy` instead. */
   get: (url: string) => Promise<Uint8Array>;
 }

@@ -22,6 +22,7 @@ export {
 } from './FileStorage';
 export type { KeyValueStore } from './KeyValueStore';
 export type {
+  AuthScheme,
   MediaProxy,
   ProxyFailure,
   ProxyFailureCode,

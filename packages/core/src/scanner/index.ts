@@ -1,4 +1,8 @@
-export { createRemoteBrowser, type RemoteBrowser } from './browser/remoteBrowser';
+export {
+  createRemoteBrowser,
+  type RemoteBrowser,
+  type RemoteListing,
+} from './browser/remoteBrowser';
 export { changeTagEncoding } from './changeTagEncoding';
 export type { MissingTrack, MissingTrackCounts } from './cleanup/cleanupRepository';
 export {
@@ -13,12 +17,15 @@ export { SCAN_CONCURRENCY } from './jobs/ScanJob';
 export {
   createInterruptedResult,
   INITIAL_SCAN_PROGRESS,
+  mergeScanResults,
   type ScanOptions,
   type ScanProgress,
   type ScanResult,
+  type ScanWaitReason,
 } from './jobs/ScanResult';
 export type { FileSelection } from './jobs/scanSelectedFiles';
 export { getThumbnailPath } from './reading/artworkStorage';
+export { startAutomaticScans } from './roots/automaticScans';
 export { startOutdatedFileRereads } from './roots/outdatedRemoteFiles';
 export type { LibraryRoot } from './roots/rootRepository';
 export { findContainingRoot } from './roots/rootScans';

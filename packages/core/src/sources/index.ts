@@ -24,7 +24,7 @@ export {
 } from './LibrarySource';
 export { isSystemName } from './listing/classifyEntries';
 export { listDeletedDirectoriesAsEmpty } from './listing/deletedDirectories';
-export { parseDiscLabel } from './listing/discLabels';
+export { isDiscDirectory, parseDiscLabel } from './listing/discLabels';
 export {
   addDiscCover,
   inheritImages,
@@ -38,10 +38,12 @@ export {
   createLyricsLookup,
   findCover,
   findCoverNamedAfter,
+  isArtworkDirectoryName,
   isImageFileName,
   isLyricsFileName,
 } from './listing/sidecars';
 export { createSourceLookup } from './sourceLookup';
+export { selectSampleFiles } from './sourceRepository';
 export { decodePath } from './webdav/protocol/hrefs';
 export {
   assertSuccessStatus,
@@ -66,9 +68,29 @@ export {
   type ServerDraft,
   type ServerDraftErrors,
 } from './webdav/servers/serverDraft';
+export { isCleartextUrl, parseServerAddress } from './webdav/servers/serverAddress';
 export {
   SERVER_STATUS_ERRORS,
+  type ServerEndpoint,
   type ServerStatus,
   type WebDavServer,
 } from './webdav/servers/WebDavServer';
 export { createServerService, type ServerService } from './webdav/serverService';
+export type { SetupOptions } from './webdav/setup/addressVerifier';
+export {
+  CONNECTION_STEPS,
+  getFailedStep,
+  type ConnectionStep,
+} from './webdav/setup/connectionSteps';
+export type { CertificatePrompt, ConnectionPrompts } from './webdav/setup/connectionTest';
+export {
+  extractUrlCredentials,
+  findDraftError,
+  listDraftUrls,
+  MAX_SERVER_ADDRESSES,
+  MAX_SERVER_NAME_LENGTH,
+  validateServerDraft,
+  type ServerDraft,
+  type ServerDraftErrors,
+} from './webdav/setup/serverDraft';
+export { createServerDraft } from './webdav/setup/serverSetup';

@@ -2,6 +2,7 @@ import type { Core } from '@linnet/core';
 import type { Folder } from '@linnet/core/sources';
 import { showScanToast } from '../../components/showScanToast';
 import { requestConfirmation } from '../../components/ui/requestConfirmation';
+import { describeMissingTrackRemoval } from '../../messages/scanMessages';
 import { showErrorToast, showToast } from '../../stores/toasts';
 
 export function requestFolderRescan({ roots }: Core, folder: Folder): void {
@@ -28,10 +29,11 @@ export function requestFolderReconnection({ roots, services }: Core, folder: Fol
 
 export function requestFolderRemoval({ roots }: Core, folder: Folder): void {
   async function removeFolder(): Promise<void> {
+    const missingCount = await roots.countMissingTracks(folder.id, '');
     const isConfirmed = await requestConfirmation({
       title: `Remove “${folder.displayName}”?`,
       message:
-        'Its songs leave your library, and the files stay where they are. Favorites and playlist songs stay listed, and play again if you add the folder back.',
+        `Its songs leave your library, and the files stay where they are. Favorites and playlist songs stay listed, and play again if you add the folder back. ${describeMissingTrackRemoval(missingCount)}`.trim(),
       confirmLabel: 'Remove',
       isDestructive: true,
     });

@@ -17,6 +17,7 @@ import type { PagedRows } from '../../stores/usePagedRows';
 import { usePalette } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 import { SEARCH_ROW_HEIGHT } from './LibrarySearchRow';
+import { requestServerRescans } from '../servers/serverScanActions';
 
 /** A shorter list is quicker to scroll than to jump in. */
 const MIN_INDEXED_ROW_COUNT = 50;
@@ -54,7 +55,8 @@ export function LibraryList<Row>({
   scrollOffset,
   renderList,
 }: LibraryListProps<Row>): ReactNode {
-  const { library, playlists, roots } = useCore();
+  const core = useCore();
+  const { library, playlists, roots } = core;
   const palette = usePalette();
   // `rescan.isPending` is set one render late, which stops and restarts the native spinner.
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -90,6 +92,7 @@ export function LibraryList<Row>({
   function startRescan(): void {
     setIsRefreshing(true);
     rescan.mutate();
+    requestServerRescans(core);
   }
 
   const refreshControl = (

@@ -7,18 +7,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../components/items/itemLabels';
 import { ScanControls } from '../../components/ScanControls';
-import { showScanToast } from '../../components/showScanToast';
 import { Card } from '../../components/ui/Card';
 import { CardRow } from '../../components/ui/CardRow';
 import { formatCount } from '../../messages/formatValues';
 import { describeLastScan } from '../../messages/scanMessages';
-import { showErrorToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import { useDirectoryTotals } from '../../stores/useDirectoryTotals';
 import { useScanProgress } from '../../stores/useIsScanning';
 import { spacing } from '../../theme/tokens';
 import { requestRootRemoval } from './dialogs/removalDialogs';
 import { getDirectoryTitle } from './serverLabels';
+import { requestServerScan } from './serverScanActions';
 
 interface ScanRootCardProps {
   server: WebDavServer;
@@ -42,7 +41,7 @@ export function ScanRootCard({ server, root }: ScanRootCardProps): ReactNode {
         title={title}
         subtitle={joinDetails([
           totals && formatCount(totals.trackCount, 'song'),
-          describeLastScan(root.lastScanAt, progress !== null),
+          describeLastScan(root.lastScanAt, progress !== null && !progress.waitReason),
         ])}
         onPress={() => navigation.navigate('RemoteBrowser', { serverId, path, documentId })}
       />
@@ -50,7 +49,7 @@ export function ScanRootCard({ server, root }: ScanRootCardProps): ReactNode {
         <ScanControls
           progress={progress}
           isRemoving={removal.isPending}
-          onRescan={() => void roots.rescanRoot(id).then(showScanToast, showErrorToast)}
+          onRescan={() => requestServerScan(core, serverId, root)}
           onCancel={() => roots.cancelScan(id)}
           onRemove={removal.mutate}
         />

@@ -25,7 +25,7 @@ interface ServerCondition {
   problem: ServerProblem | null;
 }
 
-const CONDITIONS: Record<ServerStatus | 'offline', ServerCondition> = {
+const CONDITIONS: Record<ServerStatus | 'offline' | 'restored', ServerCondition> = {
   ok: { label: 'Connected', icon: Check, tone: 'accent', problem: null },
   offline: {
     label: 'Offline',
@@ -58,6 +58,17 @@ const CONDITIONS: Record<ServerStatus | 'offline', ServerCondition> = {
       actionLabel: 'Sign in',
     },
   },
+  restored: {
+    label: 'Signed out',
+    icon: KeyRound,
+    tone: 'neutral',
+    problem: {
+      title: 'Sign in to this server',
+      message:
+        'This server comes from a backup, which holds no passwords. Sign in to bring its music back.',
+      actionLabel: 'Sign in',
+    },
+  },
   cert_changed: {
     label: 'Certificate changed',
     icon: ShieldAlert,
@@ -70,7 +81,13 @@ const CONDITIONS: Record<ServerStatus | 'offline', ServerCondition> = {
   },
 };
 
-export function useServerCondition({ status }: WebDavServer): ServerCondition {
+/** Returns true for a server from a backup, until its first sign-in. */
+export function isRestoredServer({ endpoints }: WebDavServer): boolean {
+  return !endpoints.some(({ isVerified }) => isVerified);
+}
+
+export function useServerCondition(server: WebDavServer): ServerCondition {
   const isConnected = useStore(useCore().network, (network) => network.isConnected);
-  return CONDITIONS[isConnected ? status : 'offline'];
+  if (!isConnected) return CONDITIONS.offline;
+  return CONDITIONS[isRestoredServer(server) ? 'restored' : server.status];
 }

@@ -6,6 +6,7 @@ import { showToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import { createConnectionPrompts } from './dialogs/connectionPrompts';
 import { openSignInDialog } from './dialogs/SignInDialog';
+import { isRestoredServer } from './serverCondition';
 
 interface ServerRecovery {
   /** Probes the server, then asks for the password or about the certificate if its status needs it. */
@@ -16,11 +17,12 @@ interface ServerRecovery {
 async function recoverServer({ servers }: Core, server: WebDavServer): Promise<void> {
   const prompts = createConnectionPrompts();
   const status = await servers.checkStatus(server.id);
+  const needsNoPassword = isRestoredServer(server) && server.username === '';
   if (status === 'unreachable') {
     showToast(`“${server.name}” still can’t be reached`, { tone: 'info' });
-  } else if (status === 'auth_failed') {
+  } else if (status === 'auth_failed' && !needsNoPassword) {
     openSignInDialog(server, prompts);
-  } else if (status === 'cert_changed') {
+  } else if (status === 'cert_changed' || needsNoPassword) {
     await servers.reconnectServer(server.id, { prompts }).catch((error: unknown) => {
       const code = getErrorCode(error);
       // A reinstalled server can have a new password as well as a new certificate.

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Activity from 'lucide-react-native/icons/activity';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Star from 'lucide-react-native/icons/star';
@@ -47,6 +48,12 @@ export function AboutScreen(): ReactNode {
             title="Rate Linnet"
             trailing={<Icon icon={ExternalLink} size={16} color="textTertiary" />}
             onPress={openReviewPage}
+          />
+          <CardRow
+            icon={Activity}
+            title="Problem log"
+            subtitle="Share it when you ask for help"
+            onPress={() => navigation.navigate('DiagnosticLog')}
           />
           <CardRow
             icon={ScrollText}

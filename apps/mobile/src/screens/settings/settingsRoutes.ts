@@ -4,6 +4,7 @@ import { TripPlanScreen } from '../downloads/trip/TripPlanScreen';
 import { TripScreen } from '../downloads/trip/TripScreen';
 import { AboutScreen } from './AboutScreen';
 import { CleanupScreen } from './CleanupScreen';
+import { DiagnosticLogScreen } from './DiagnosticLogScreen';
 import { LicensesScreen } from './LicensesScreen';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -15,4 +16,5 @@ export const SETTINGS_ROUTES: StackRoute[] = [
   { name: 'Cleanup', component: CleanupScreen, isFullScreen: true },
   { name: 'About', component: AboutScreen },
   { name: 'Licenses', component: LicensesScreen },
+  { name: 'DiagnosticLog', component: DiagnosticLogScreen, isFullScreen: true },
 ];

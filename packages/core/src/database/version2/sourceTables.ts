@@ -26,6 +26,8 @@ export const SOURCE_TABLES = [
     baseUrl TEXT NOT NULL,
     pinnedFingerprint TEXT,
     realm TEXT,
+    authScheme TEXT NOT NULL DEFAULT 'basic' CHECK (authScheme IN ('basic', 'digest')),
+    isVerified INTEGER NOT NULL DEFAULT 1,
     PRIMARY KEY (serverId, position)
   )`,
   // The one root of a folder has the folder's id.
@@ -35,6 +37,7 @@ export const SOURCE_TABLES = [
     path TEXT NOT NULL,
     documentId TEXT,
     lastScanAt TEXT,
+    isScanPending INTEGER NOT NULL DEFAULT 0,
     UNIQUE (sourceId, path)
   )`,
 ];

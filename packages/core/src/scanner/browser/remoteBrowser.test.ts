@@ -188,3 +188,26 @@ describe('the remote browser', () => {
     expect([errorCode, await listQueuedTitles()]).toEqual(['cancelled', []]);
   });
 });
+
+describe('a directory that holds only discs', () => {
+  it('resolves the tracks of every disc in order', async () => {
+    const { core, serverId } = await createConnectedServer({
+      'CD10/01.flac': buildFlacFile({ title: 'Anchor' }),
+      'CD2/01.flac': buildFlacFile({ title: 'Buoy' }),
+      'Scans/back.txt': '',
+    });
+    const { discs } = await core.remoteBrowser.listDirectory(serverId, SOURCE_ROOT);
+    const trackFiles = await core.remoteBrowser.listDiscFiles(serverId, discs);
+
+    const trackIds = await core.remoteBrowser.resolveTrackIds(serverId, {
+      directoryPath: '',
+      trackFiles,
+      isInLibrary: false,
+    });
+
+    expect(await Promise.all(trackIds.map(core.library.getTrack))).toMatchObject([
+      { title: 'Buoy' },
+      { title: 'Anchor' },
+    ]);
+  });
+});

@@ -1,11 +1,15 @@
 import { getErrorCode, getFailureKind, type ErrorCode } from '../../errors';
 import type { ImportedPlaylist, PlaylistReport } from '../../playlists';
 
+export type ScanWaitReason = 'network' | 'wifi' | 'server';
+
 export interface ScanProgress {
   processedCount: number;
   /** Null until every directory has been listed. */
   totalCount: number | null;
   fileName: string;
+  /** Set while a server's scan cannot continue. */
+  waitReason?: ScanWaitReason | null;
 }
 
 export const INITIAL_SCAN_PROGRESS: ScanProgress = {
@@ -21,8 +25,9 @@ export interface ScanOptions {
   onProgress?: (progress: ScanProgress) => void;
 }
 
-interface ScanFailure {
+export interface ScanFailure {
   path: string;
+  isDirectory?: true;
   code: ErrorCode;
 }
 
@@ -66,8 +71,30 @@ export function createInterruptedResult(error: unknown): ScanResult {
 }
 
 /** Adds `error` to `result.failures` if it concerns only `path`, and otherwise rethrows it. */
-export function recordEntryFailure(result: ScanResult, path: string, error: unknown): void {
+export function recordEntryFailure(
+  result: ScanResult,
+  path: string,
+  error: unknown,
+  { isDirectory }: Pick<ScanFailure, 'isDirectory'> = {},
+): void {
   const code = getErrorCode(error);
   if (getFailureKind(code) !== 'permanent') throw error;
-  result.failures.push({ path, code });
+  result.failures.push({ path, code, isDirectory });
+}
+
+/** Adds up scans of several roots, which attach no files. */
+export function mergeScanResults(results: readonly ScanResult[]): ScanResult {
+  const total = createScanResult();
+  for (const result of results) {
+    total.addedCount += result.addedCount;
+    total.updatedCount += result.updatedCount;
+    total.missingCount += result.missingCount;
+    total.interruption ??= result.interruption;
+  }
+  return {
+    ...total,
+    failures: results.flatMap(({ failures }) => failures),
+    playlists: results.flatMap(({ playlists }) => playlists),
+    unsupportedPaths: results.flatMap(({ unsupportedPaths }) => unsupportedPaths),
+  };
 }

@@ -5,19 +5,24 @@ import {
   listDeletedDirectoriesAsEmpty,
   listDirectoryContents,
   type DirectoryContents,
-  type DirectoryImages,
   type SourceEntry,
   type SourceLocation,
   type TrackFiles,
 } from '../../sources';
-import { isPathWithin } from '../../text';
+import { getExtension, isPathWithin } from '../../text';
 import { scanPlaylistFiles } from '../playlistFiles/scanPlaylistFiles';
 import { createFileReconciler } from './fileReconciler';
 import { insertUnreadFiles, selectDirectoryPaths } from './fileRepository';
+import { computeListingSignature, identifyBlockedFileTypes } from './listingChecks';
 import { SCAN_CONCURRENCY, type ScanJob } from './ScanJob';
 import { recordEntryFailure } from './ScanResult';
 
 const MAX_DIRECTORY_DEPTH = 64;
+
+interface Listing extends DirectoryContents {
+  signature: string | null;
+}
+type Ancestor = Pick<Listing, 'images' | 'signature'>;
 
 /**
  * Scans `root` and its descendants. Listing runs ahead of reading, so the total is known early. An
@@ -32,6 +37,7 @@ export async function scanTree(job: ScanJob, root: SourceLocation): Promise<void
   const listedPaths = new Set<string>();
   const failedPaths: string[] = [];
   const playlistFiles: SourceEntry[] = [];
+  const listedCountsByExtension = new Map<string, number>();
   let totalCount = 0;
 
   async function listContents(
@@ -49,7 +55,7 @@ export async function scanTree(job: ScanJob, root: SourceLocation): Promise<void
         );
       return await listDirectoryContents(source, directory);
     } catch (error) {
-      recordEntryFailure(result, directory.path, error);
+      recordEntryFailure(result, directory.path, error, { isDirectory: true });
       failedPaths.push(directory.path);
       return null;
     }
@@ -57,6 +63,8 @@ export async function scanTree(job: ScanJob, root: SourceLocation): Promise<void
 
   async function startReading(directoryPath: string, trackFiles: TrackFiles[]): Promise<void> {
     listedPaths.add(directoryPath);
+    for (const extension of trackFiles.map(({ audio }) => getExtension(audio.name)))
+      listedCountsByExtension.set(extension, (listedCountsByExtension.get(extension) ?? 0) + 1);
     const { filesToRead, newFiles } = await reconciler.addListing(directoryPath, trackFiles, {
       isComplete: true,
       isInLibrary: true,
@@ -68,23 +76,33 @@ export async function scanTree(job: ScanJob, root: SourceLocation): Promise<void
     );
   }
 
-  /** `ancestorImages` has one element per ancestor, starting with the parent. */
-  async function listSubtree(
+  /** Resolves with null for a directory that failed or is a link loop. */
+  async function scanDirectory(
     directory: SourceLocation,
-    ancestorImages: DirectoryImages[],
-  ): Promise<void> {
-    const contents = await limitListings(async () => {
-      const listing = await job.limitRequests(listContents, directory, ancestorImages.length);
-      if (listing)
-        await startReading(directory.path, inheritImages(listing.trackFiles, ancestorImages));
-      return listing;
-    }).catch(job.stopWithError);
-    if (!contents) return;
+    ancestors: Ancestor[],
+  ): Promise<Listing | null> {
+    const contents = await job.limitRequests(listContents, directory, ancestors.length);
+    if (!contents) return null;
+    const signature = computeListingSignature(contents);
+    if (signature !== null && ancestors.some((ancestor) => ancestor.signature === signature))
+      return null;
+    const ancestorImages = ancestors.map(({ images }) => images);
+    await startReading(directory.path, inheritImages(contents.trackFiles, ancestorImages));
+    return { ...contents, signature };
+  }
 
-    for (const file of contents.unsupportedFiles) result.unsupportedPaths.push(file.path);
-    for (const file of contents.playlistFiles) playlistFiles.push(file);
-    const images = [contents.images, ...ancestorImages];
-    await Promise.all(contents.directories.map((child) => listSubtree(child, images)));
+  /** `ancestors` starts with the parent. */
+  async function listSubtree(directory: SourceLocation, ancestors: Ancestor[]): Promise<void> {
+    const listing = await limitListings(scanDirectory, directory, ancestors).catch(
+      job.stopWithError,
+    );
+    if (!listing) return;
+    const { directories, images, signature, unsupportedFiles } = listing;
+    for (const file of unsupportedFiles) result.unsupportedPaths.push(file.path);
+    for (const file of listing.playlistFiles) playlistFiles.push(file);
+    await Promise.all(
+      directories.map((child) => listSubtree(child, [{ images, signature }, ...ancestors])),
+    );
   }
 
   function isCoveredByScan(path: string): boolean {
@@ -97,6 +115,8 @@ export async function scanTree(job: ScanJob, root: SourceLocation): Promise<void
   await listSubtree(root, []);
   if (!job.signal.aborted) job.reportTotalCount(totalCount);
   await Promise.all(directoryReads);
+  if (source.sourceType === 'webdav')
+    result.failures = identifyBlockedFileTypes(result.failures, listedCountsByExtension);
   throwIfAborted(job.signal);
 
   const storedPaths = await selectDirectoryPaths(database, source.sourceId);

@@ -1,8 +1,10 @@
-import { buildInsert, buildUpdate } from '../../database';
+import { buildInsert, buildUpdate, countRows } from '../../database';
+import { buildSubtreeCondition, FILES_WITH_TRACKS } from '../../library';
 import type { SqlDatabase, SqlStatement } from '../../platform';
 import type { Folder, SourceLocation } from '../../sources';
 import { joinPath } from '../../text';
 import { selectDirectoryPaths } from '../jobs/fileRepository';
+import { IS_PROTECTED } from '../saving/removeFiles';
 import { buildDirectoryInserts } from '../saving/writeStatements';
 
 /** A mounted folder, or a server directory that was added. Roots never overlap. */
@@ -11,6 +13,8 @@ export interface LibraryRoot extends SourceLocation {
   sourceId: string;
   sourceType: 'folder' | 'webdav';
   lastScanAt: string | null;
+  /** 1 for a server root whose scan has started, and has neither ended nor been cancelled. */
+  isScanPending: number;
 }
 
 export function selectRoots(database: SqlDatabase): Promise<LibraryRoot[]> {
@@ -31,16 +35,16 @@ export function insertRoot(
 ): Promise<void> {
   return database.executeBatch([
     ...replacedRootIds.map(buildRootDeletion),
-    buildInsert('libraryRoots', root),
+    buildInsert('libraryRoots', { ...root, isScanPending: 1 }),
   ]);
 }
 
-export function updateLastScanTime(
+export function updateRoot(
   database: SqlDatabase,
   rootId: string,
-  lastScanAt: string,
+  changes: Partial<Pick<LibraryRoot, 'lastScanAt' | 'isScanPending'>>,
 ): Promise<void> {
-  return database.executeBatch([buildUpdate('libraryRoots', rootId, { lastScanAt })]);
+  return database.executeBatch([buildUpdate('libraryRoots', rootId, changes)]);
 }
 
 /** Moves the files of `child` to `parent`, which contains it. The next scan reads them again. */
@@ -68,14 +72,15 @@ export async function moveNestedFolderFiles(
   ]);
 }
 
-/** Returns up to `limit` of the source's present files, chosen at random. */
-export function selectSampleFiles(
+/** Counts the missing tracks that removing the directory from the library deletes. */
+export function countRemovableMissingTracks(
   database: SqlDatabase,
   sourceId: string,
-  limit: number,
-): Promise<SourceLocation[]> {
-  return database.query<SourceLocation>(
-    'SELECT path, documentId FROM files WHERE sourceId = ? AND NOT isAbsent ORDER BY random() LIMIT ?',
-    [sourceId, limit],
-  );
+  path: string,
+): Promise<number> {
+  const { sql, parameters } = buildSubtreeCondition(sourceId, path);
+  return countRows(database, FILES_WITH_TRACKS, {
+    sql: `${sql} AND files.id = tracks.fileId AND tracks.isInLibrary AND missing AND NOT ${IS_PROTECTED}`,
+    parameters,
+  });
 }

@@ -1,12 +1,13 @@
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CoreContext } from '../../context';
-import { createLinkedAbortController, LinnetError } from '../../errors';
+import { createLinkedAbortController, LinnetError, type ErrorCode } from '../../errors';
 import type { ReadonlyStore } from '../../platform';
 import {
   createAbortableSource,
   type FolderService,
   type GetSource,
   type ServerService,
+  type SourceLocation,
 } from '../../sources';
 import { isPathWithin } from '../../text';
 import {
@@ -17,7 +18,8 @@ import {
   type ScanResult,
 } from '../jobs/ScanResult';
 import type { ScannerService } from '../scannerService';
-import { selectRoots, updateLastScanTime, type LibraryRoot } from './rootRepository';
+import { selectRoots, updateRoot, type LibraryRoot } from './rootRepository';
+import { scanServerDirectory } from './serverScan';
 
 export interface RootDependencies extends CoreContext {
   folders: FolderService;
@@ -26,14 +28,38 @@ export interface RootDependencies extends CoreContext {
   servers: ServerService;
 }
 
+/** The scan stays pending after these, and continues once the user has resolved them. */
+const RESUMABLE_INTERRUPTIONS: readonly (ErrorCode | null)[] = [
+  'auth_failed',
+  'certificate_changed',
+  'premium_required',
+];
+
+export interface RootScanOptions extends ScanOptions {
+  /** By default, only a rescan that starts on mobile data may use it. */
+  allowsMobileData?: boolean;
+  /** Limits a server's scan to this part of the root. */
+  subdirectory?: SourceLocation;
+}
+
+interface RunningScan {
+  rootId: string;
+  abortController: AbortController;
+  approvalStore: StoreApi<boolean>;
+}
+
 /** A scan outlives the screen that started it, and is observed through the stores. */
 export interface RootScans {
   store: ReadonlyStore<{ roots: LibraryRoot[] }>;
   /** Has an entry for each root whose scan is running or queued. */
   progressStore: ReadonlyStore<Partial<Record<string, ScanProgress>>>;
-  /** Reads only new and changed files. */
-  rescanRoot: (rootId: string, options?: ScanOptions) => Promise<ScanResult>;
+  /** Reads only new and changed files. A server's scan waits out outages and mobile data. */
+  rescanRoot: (rootId: string, options?: RootScanOptions) => Promise<ScanResult>;
   rescanFolders: () => Promise<ScanResult[]>;
+  /** Returns the roots of usable servers that are not being scanned. */
+  listIdleServerRoots: () => LibraryRoot[];
+  /** Lets the running scans continue on mobile data. */
+  allowMobileData: () => void;
   cancelScan: (rootId: string) => void;
 }
 
@@ -56,18 +82,14 @@ function hasChanges({ addedCount, updatedCount, missingCount }: ScanResult): boo
   return addedCount + updatedCount + missingCount > 0;
 }
 
-export async function createRootRegistry({
-  database,
-  folders,
-  getSource,
-  scanner,
-  services,
-}: RootDependencies): Promise<RootRegistry> {
+export async function createRootRegistry(dependencies: RootDependencies): Promise<RootRegistry> {
+  const { database, folders, getSource, log, network, scanner, servers, services, settings } =
+    dependencies;
   const store = createStore<{ roots: LibraryRoot[] }>(() => ({ roots: [] }));
   const progressStore = createStore<Partial<Record<string, ScanProgress>>>(() => ({}));
-  /** The scan times of this process by root id, including those that were not stored. */
+  /** The folder scan times of this process by root id, including those that were not stored. */
   const scanTimes = new Map<string, string>();
-  const runningScans = new Set<{ rootId: string; abortController: AbortController }>();
+  const runningScans = new Set<RunningScan>();
 
   function getRoot(rootId: string): LibraryRoot {
     const root = store.getState().roots.find(({ id }) => id === rootId);
@@ -92,12 +114,11 @@ export async function createRootRegistry({
     }
   }
 
-  async function scanRoot(
-    rootId: string,
+  async function scanFolder(
+    root: LibraryRoot,
     options: ScanOptions & { signal: AbortSignal },
   ): Promise<ScanResult> {
-    const root = getRoot(rootId);
-    if (root.sourceType === 'folder') await folders.renewAccess(root.sourceId);
+    await folders.renewAccess(root.sourceId);
     const result = await scanner.scanTree(
       createAbortableSource(getSource(root.sourceId), options.signal),
       root,
@@ -106,21 +127,59 @@ export async function createRootRegistry({
     if (result.interruption === null) {
       const lastScanAt = new Date().toISOString();
       // Each launch scans the folders again, and writes nothing when they are unchanged.
-      if (root.sourceType !== 'folder' || root.lastScanAt === null || hasChanges(result))
-        await updateLastScanTime(database, rootId, lastScanAt);
-      scanTimes.set(rootId, lastScanAt);
+      if (root.lastScanAt === null || hasChanges(result))
+        await updateRoot(database, root.id, { lastScanAt });
+      scanTimes.set(root.id, lastScanAt);
       await reloadRoots();
     }
     return result;
   }
 
-  async function rescanRoot(rootId: string, options: ScanOptions = {}): Promise<ScanResult> {
-    const scan = { rootId, abortController: createLinkedAbortController(options.signal) };
+  async function scanServerRoot(
+    root: LibraryRoot,
+    { approvalStore }: RunningScan,
+    { allowsMobileData, subdirectory, ...options }: RootScanOptions & { signal: AbortSignal },
+  ): Promise<ScanResult> {
+    const { id, sourceId, lastScanAt } = root;
+    approvalStore.setState(
+      allowsMobileData ?? (lastScanAt !== null && network.getState().isCellular),
+    );
+    await updateRoot(database, id, { isScanPending: 1 });
+    const directory = { ...(subdirectory ?? root), sourceId };
+    const result = await scanServerDirectory(dependencies, directory, {
+      ...options,
+      approvalStore,
+    });
+    const isComplete = result.interruption === null && !subdirectory;
+    await updateRoot(database, id, {
+      isScanPending: Number(RESUMABLE_INTERRUPTIONS.includes(result.interruption)),
+      ...(isComplete && { lastScanAt: new Date().toISOString() }),
+    });
+    await reloadRoots();
+    return result;
+  }
+
+  async function scanRoot(
+    scan: RunningScan,
+    options: RootScanOptions & { signal: AbortSignal },
+  ): Promise<ScanResult> {
+    const root = getRoot(scan.rootId);
+    return root.sourceType === 'folder'
+      ? scanFolder(root, options)
+      : scanServerRoot(root, scan, options);
+  }
+
+  async function rescanRoot(rootId: string, options: RootScanOptions = {}): Promise<ScanResult> {
+    const scan = {
+      rootId,
+      abortController: createLinkedAbortController(options.signal),
+      approvalStore: createStore(() => false),
+    };
     const endBackgroundTask = services.backgroundTasks.beginTask('scan');
     runningScans.add(scan);
     progressStore.setState((state) => ({ [rootId]: state[rootId] ?? INITIAL_SCAN_PROGRESS }));
 
-    const result = await scanRoot(rootId, {
+    const result = await scanRoot(scan, {
       ...options,
       signal: scan.abortController.signal,
       onProgress(progress) {
@@ -130,6 +189,8 @@ export async function createRootRegistry({
     }).catch(createInterruptedResult);
 
     endBackgroundTask();
+    if (result.interruption !== null && result.interruption !== 'cancelled')
+      log.recordEvent(`A scan stopped with ${result.interruption}`);
     runningScans.delete(scan);
     if (result.interruption === 'folder_access_revoked') folders.markDisconnected(rootId);
     if (![...runningScans].some((other) => other.rootId === rootId))
@@ -143,6 +204,29 @@ export async function createRootRegistry({
     return results;
   }
 
+  function listIdleServerRoots(): LibraryRoot[] {
+    if (!settings.store.getState().premium || !network.getState().isConnected) return [];
+    return servers.store
+      .getState()
+      .servers.filter(({ status }) => status === 'ok')
+      .flatMap(({ id }) => store.getState().roots.filter(({ sourceId }) => sourceId === id))
+      .filter(({ id }) => !progressStore.getState()[id]);
+  }
+
+  function allowMobileData(): void {
+    for (const { approvalStore } of runningScans) approvalStore.setState(true);
+  }
+
   await reloadRoots();
-  return { store, progressStore, getRoot, reloadRoots, rescanRoot, rescanFolders, cancelScan };
+  return {
+    store,
+    progressStore,
+    getRoot,
+    reloadRoots,
+    rescanRoot,
+    rescanFolders,
+    listIdleServerRoots,
+    allowMobileData,
+    cancelScan,
+  };
 }

@@ -6,6 +6,7 @@ import {
   createFolderSource,
   groupByParent,
   listDeletedDirectoriesAsEmpty,
+  selectSampleFiles,
   SOURCE_ROOT,
   type Folder,
   type OpenedFolder,
@@ -15,15 +16,16 @@ import { isPathWithin } from '../../text';
 import type { ScanOptions, ScanResult } from '../jobs/ScanResult';
 import {
   buildRootDeletion,
+  countRemovableMissingTracks,
   insertRoot,
   moveNestedFolderFiles,
   selectRoots,
-  selectSampleFiles,
 } from './rootRepository';
 import {
   createRootRegistry,
   findContainingRoot,
   type RootDependencies,
+  type RootScanOptions,
   type RootScans,
 } from './rootScans';
 
@@ -31,17 +33,21 @@ const SAMPLED_FILE_COUNT = 20;
 
 /** Adds, scans and removes mounted folders and server directories. */
 export interface RootService extends RootScans {
-  /** Both functions replace the roots within the directory, or rescan the root that contains it. */
+  /** Both functions replace the roots within the directory. Within a root, they only scan it. */
   addFolder: (directory: PickedDirectory, options?: ScanOptions) => Promise<ScanResult>;
   addServerDirectory: (
     serverId: string,
     directory: SourceLocation,
-    options?: ScanOptions,
+    options?: RootScanOptions,
   ) => Promise<ScanResult>;
+  /** Saves a root from a backup. Its scan starts by itself once the server is usable. */
+  restoreServerRoot: (serverId: string, directory: SourceLocation) => Promise<void>;
   /** Resolves with whether at least half of a sample of the folder's files are in `directory`. */
   hasFolderFiles: (folderId: string, directory: PickedDirectory) => Promise<boolean>;
   /** Points the folder to `directory`, keeping its id and tracks. */
   reconnectFolder: (folderId: string, directory: PickedDirectory) => Promise<ScanResult>;
+  /** Resolves with the number of missing tracks that removing the directory would delete. */
+  countMissingTracks: (sourceId: string, path: string) => Promise<number>;
   /** Both functions keep downloaded tracks, and keep favorites and playlist tracks as missing. */
   removeRoot: (rootId: string) => Promise<void>;
   removeServer: (serverId: string) => Promise<void>;
@@ -96,6 +102,7 @@ export async function createRootService(dependencies: RootDependencies): Promise
 
   return {
     ...scans,
+    countMissingTracks: (sourceId, path) => countRemovableMissingTracks(database, sourceId, path),
     async addFolder(directory, options) {
       const opened = await folders.openDirectory(directory);
       const folder = findContainingFolder(opened);
@@ -112,7 +119,19 @@ export async function createRootService(dependencies: RootDependencies): Promise
         saveServerRoot(connection, serverId, directory),
       );
       await reloadRoots();
-      return rescanRoot(rootId, options);
+      const { path, lastScanAt } = getRoot(rootId);
+      const isSubdirectory = lastScanAt !== null && path !== directory.path;
+      return rescanRoot(rootId, {
+        ...options,
+        subdirectory: isSubdirectory ? directory : undefined,
+      });
+    },
+
+    async restoreServerRoot(serverId, directory) {
+      await database.runExclusively((connection) =>
+        saveServerRoot(connection, serverId, directory),
+      );
+      await reloadRoots();
     },
 
     async hasFolderFiles(folderId, directory) {

@@ -190,6 +190,15 @@ describe('removing a scan root', () => {
     expect(await listTitles(core)).toEqual(['Harbor']);
   });
 
+  it('first counts the missing tracks that it will delete', async () => {
+    const { core, server, serverId, rescanRoot } = await createRemoteLibrary(FILES);
+    await core.items.setFavorite([createTrackReference((await findTrack(core, 'Ebb')).id)], true);
+    server.deletePath('Ana');
+    await rescanRoot();
+
+    expect(await core.roots.countMissingTracks(serverId, '')).toBe(1);
+  });
+
   it('keeps a playlist track as missing', async () => {
     const library = await createRemoteLibrary(FILES);
     const { id } = await findTrack(library.core, 'Harbor');

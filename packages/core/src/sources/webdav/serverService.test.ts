@@ -1,10 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
-import { findTrack, listTracks } from '../../../../../test/harness/testCore';
+import { findTrack, listTitles, listTracks } from '../../../../../test/harness/testCore';
 import {
   answerPrompts,
   createConnectedServer,
   createRemoteLibrary,
+  createTestServer,
 } from '../../../../../test/harness/testServer';
 import { startFakeWebDavServer } from '../../../../../test/webdav.fake';
 import { createTrackReference } from '../../context';
@@ -45,6 +46,35 @@ describe('editing a server', () => {
       .getPlaybackUri(await findTrack(core, 'Tide'));
     expect(uri).toBe(`${movedServer.url}Tide/01.flac`);
   });
+
+  it('sends the saved password to a new origin only after a confirmation', async () => {
+    const { core, serverId, draft } = await createConnectedServer(FILES);
+    const otherServer = await startFakeWebDavServer(FILES);
+    const options = answerPrompts(true);
+    options.prompts.confirmSavedPassword.mockResolvedValue(false);
+
+    const errorCode = await core.servers
+      .editServer(serverId, { ...draft, url: otherServer.url, password: null }, options)
+      .catch(getErrorCode);
+
+    expect([errorCode, otherServer.countCredentialRequests()]).toEqual(['new_origin_declined', 0]);
+  });
+
+  it.each([
+    [false, 'server_files_not_found'],
+    [true, 'saved'],
+  ])(
+    'asks about an address without the tracks, and for %s ends as %s',
+    async (answer, expected) => {
+      const { core, serverId, draft } = await createRemoteLibrary(FILES);
+
+      const outcome = await core.servers
+        .editServer(serverId, { ...draft, url: `${draft.url}Tide` }, answerPrompts(answer))
+        .then(() => 'saved', getErrorCode);
+
+      expect(outcome).toBe(expected);
+    },
+  );
 
   it('renames a server that is unreachable', async () => {
     const { core, server, serverId, draft } = await createConnectedServer();
@@ -176,5 +206,46 @@ describe('removing a server', () => {
     await core.roots.removeServer(serverId);
 
     expect(await scan).toMatchObject({ interruption: 'cancelled', addedCount: 0 });
+  });
+});
+
+describe('a restored server', () => {
+  async function restoreTestServer() {
+    const testServer = await createTestServer(FILES);
+    const { core, server, draft } = testServer;
+    const restoredServer = {
+      ...draft,
+      endpoints: [{ baseUrl: server.url, authScheme: 'basic' as const }],
+    };
+    const serverId = await core.servers.restoreServer(restoredServer);
+    await core.roots.restoreServerRoot(serverId, SOURCE_ROOT);
+    await core.runLaunchTasks();
+    return { ...testServer, restoredServer, serverId };
+  }
+
+  it('is not added twice', async () => {
+    const { core, restoredServer, serverId } = await restoreTestServer();
+
+    expect(await core.servers.restoreServer(restoredServer)).toBe(serverId);
+  });
+
+  it('gets no request until its certificate is trusted', async () => {
+    const { core, server, serverId, draft } = await restoreTestServer();
+    const options = answerPrompts(false);
+
+    await core.servers.editServer(serverId, draft, options).catch(getErrorCode);
+
+    expect(options.prompts.confirmCertificate.mock.calls).toMatchObject([
+      [{ previousTrust: null }],
+    ]);
+    expect(server.requests).toEqual([]);
+  });
+
+  it('has its roots scanned after the sign-in', async () => {
+    const { core, serverId, draft } = await restoreTestServer();
+
+    await core.servers.editServer(serverId, draft, answerPrompts(true));
+
+    await expect.poll(() => listTitles(core)).toEqual(['Tide']);
   });
 });

@@ -4,20 +4,20 @@ import type { LibrarySource } from '../LibrarySource';
 import { createProxyError } from './protocol/httpStatus';
 import type { RequestAttempt, RequestOptions, StreamLease } from './requests/RequestOptions';
 import { createServerSession, type ServerSession } from './servers/serverSession';
-import { createServerSetup, type ServerSetup } from './servers/serverSetup';
 import { createServerStore } from './servers/serverStore';
 import { createStatusChecks, type StatusChecks } from './servers/statusChecks';
 import type { WebDavServer } from './servers/WebDavServer';
-import { createWebDavSource } from './webDavSource';
+import { restoreServer, type RestoredServer } from './setup/restoreServer';
+import { createServerSetup, type ServerSetup } from './setup/serverSetup';
 
 /** Unless stated otherwise, a function fails with `source_removed` when the server was removed. */
 export interface ServerService extends ServerSetup, StatusChecks {
   store: ReadonlyStore<{ servers: WebDavServer[] }>;
   /**
-   * Once the source's `getPlaybackUri` resolves, the media proxy has the server's credentials and
-   * pin under `serverId`.
+   * The source's requests pass through `runRequest`, by default as `browsing`. Once its
+   * `getPlaybackUri` resolves, the media proxy has the server's credentials and pin under `serverId`.
    */
-  getSource: (serverId: string) => LibrarySource;
+  getSource: (serverId: string, options?: RequestOptions) => LibrarySource;
   /**
    * Runs a request or a transfer in the order of `options.priority`, and repeats it after a
    * preemption or a transient failure. Its failures update the server's status.
@@ -37,6 +37,7 @@ export interface ServerService extends ServerSetup, StatusChecks {
    * probed meanwhile, also in the background.
    */
   waitUntilReachable: (serverId: string, signal: AbortSignal) => Promise<void>;
+  restoreServer: (server: RestoredServer) => Promise<string>;
   /** Deletes the server's addresses and password. `RootService.removeServer` calls it last. */
   deleteServer: (serverId: string) => Promise<void>;
 }
@@ -57,13 +58,16 @@ export async function createServerService(context: CoreContext): Promise<ServerS
     ...createServerSetup(context, serverStore, (serverId) => getSession(serverId).connection),
     ...createStatusChecks(context, serverStore, getSession),
     store: serverStore.store,
-    getSource: (serverId) => createWebDavSource(serverId, getSession(serverId).connection),
+    restoreServer: (server) => restoreServer(serverStore, server),
+    getSource: (serverId, options = { priority: 'browsing' }) =>
+      getSession(serverId).createSource(options),
     runRequest: async (serverId, options, attempt) =>
       getSession(serverId).runRequest(options, attempt),
     reorderRequests: (serverId) => sessions.get(serverId)?.scheduler.reorderRequests(),
-    openStream: (serverId) => getSession(serverId).scheduler.openStream(),
-    reportFailure: async (serverId, failure) =>
-      sessions.get(serverId)?.reportStreamFailure(createProxyError(failure)),
+    openStream: (serverId) => getSession(serverId).openStream(),
+    async reportFailure(serverId, failure) {
+      await sessions.get(serverId)?.reportFailure(createProxyError(failure));
+    },
     waitUntilReachable: async (serverId, signal) => getSession(serverId).waitUntilReachable(signal),
 
     async deleteServer(serverId) {
@@ -72,7 +76,7 @@ export async function createServerService(context: CoreContext): Promise<ServerS
       await serverStore.removeServer(serverId);
       sessions.delete(serverId);
       await Promise.all([
-        connection.revokeCredentials(),
+        connection.disconnectServer(),
         services.secretStore.deleteSecret(passwordRef),
       ]);
     },

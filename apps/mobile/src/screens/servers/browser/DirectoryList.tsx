@@ -13,6 +13,7 @@ import { useCore } from '../../../stores/useCore';
 import { useCoreQuery } from '../../../stores/useCoreQuery';
 import { sizes, spacing } from '../../../theme/tokens';
 import { DirectoryRow } from './DirectoryRow';
+import { DiscActions } from './DiscActions';
 import { LibraryPanel } from './LibraryPanel';
 import type { RemoteDirectory, RemoteFile } from './RemoteDirectory';
 import { RemoteFileRow } from './RemoteFileRow';
@@ -69,7 +70,12 @@ export function DirectoryList({ directory }: DirectoryListProps): ReactNode {
           <SearchField label="Search this folder" value={searchText} onChangeText={setSearchText} />
         </View>
       )}
-      {searchTerms.length === 0 && <LibraryPanel directory={directory} />}
+      {searchTerms.length === 0 && (
+        <LibraryPanel directory={directory} tracksByPath={tracksByPath} />
+      )}
+      {searchTerms.length === 0 && directory.discs.length > 0 && (
+        <DiscActions directory={directory} />
+      )}
       {matchingRows.length === 0 ? (
         <NoSearchResults subject="songs or folders" searchText={searchText} />
       ) : (

@@ -10,6 +10,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { ListRow } from '../../../components/ui/ListRow';
 import { useCore } from '../../../stores/useCore';
 import { useCoreQuery } from '../../../stores/useCoreQuery';
+import { useIsScanningRoot } from '../../../stores/useIsScanning';
 import { EntryArtwork } from './EntryArtwork';
 import { useOpenDirectory } from './useOpenDirectory';
 
@@ -19,25 +20,30 @@ interface DirectoryRowProps {
 }
 
 export function DirectoryRow({ serverId, entry }: DirectoryRowProps): ReactNode {
-  const { library, roots } = useCore();
+  const { library, remoteBrowser, roots } = useCore();
   const openDirectory = useOpenDirectory(serverId);
   const lastScanAt = useStore(
     roots.store,
     ({ roots }) => findContainingRoot(roots, serverId, entry.path)?.lastScanAt,
   );
-  // A running scan changes the tracks several times a second, so only its end reloads the cover.
-  const { data: artworkPath } = useCoreQuery({
-    key: ['remoteDirectoryArtwork', serverId, entry.path, lastScanAt],
+  const isScanning = useIsScanningRoot((root) => root.sourceId === serverId);
+  // A running scan changes the tracks several times a second, so only its start and end reload the row.
+  const { data } = useCoreQuery({
+    key: ['remoteDirectoryRow', serverId, entry.path, lastScanAt, isScanning],
     topics: [],
-    load: () => library.getDirectoryArtwork(serverId, entry.path),
+    load: async () => ({
+      artworkPath: await library.getDirectoryArtwork(serverId, entry.path),
+      isInLibrary:
+        Boolean(lastScanAt) && (await remoteBrowser.hasLibraryTracks(serverId, entry.path)),
+    }),
   });
   return (
     <ListRow
       title={entry.name}
-      leading={<EntryArtwork artworkPath={artworkPath} icon={Folder} tone="accent" />}
+      leading={<EntryArtwork artworkPath={data?.artworkPath} icon={Folder} tone="accent" />}
       trailing={
         <>
-          {Boolean(lastScanAt) && <Mark label="In your library" icon={Check} size={16} />}
+          {data?.isInLibrary && <Mark label="In your library" icon={Check} size={16} />}
           <Icon icon={ChevronRight} size={18} color="textTertiary" />
         </>
       }

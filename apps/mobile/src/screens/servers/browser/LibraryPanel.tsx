@@ -1,3 +1,4 @@
+import type { TrackSummary } from '@linnet/core/library';
 import { findContainingRoot } from '@linnet/core/scanner';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
@@ -6,31 +7,41 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { joinDetails } from '../../../components/items/itemLabels';
 import { ScanProgressView } from '../../../components/ScanProgressView';
-import { showScanToast } from '../../../components/showScanToast';
 import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
 import { formatCount } from '../../../messages/formatValues';
-import { showErrorToast } from '../../../stores/toasts';
 import { useCore } from '../../../stores/useCore';
+import { useCoreQuery } from '../../../stores/useCoreQuery';
 import { useScanProgress } from '../../../stores/useIsScanning';
 import { sizes, spacing } from '../../../theme/tokens';
+import { requestServerScan } from '../serverScanActions';
 import type { RemoteDirectory } from './RemoteDirectory';
 
 interface LibraryPanelProps {
   directory: RemoteDirectory;
+  /** Undefined during the first load. */
+  tracksByPath: ReadonlyMap<string, TrackSummary> | undefined;
 }
 
 /** Adds the directory to the library, and shows the progress of the scan that covers it. */
-export function LibraryPanel({ directory }: LibraryPanelProps): ReactNode {
+export function LibraryPanel({ directory, tracksByPath }: LibraryPanelProps): ReactNode {
   const { server, location, directories, trackFiles } = directory;
-  const { roots } = useCore();
+  const core = useCore();
+  const { roots } = core;
   const root = useStore(roots.store, ({ roots }) =>
     findContainingRoot(roots, server.id, location.path),
   );
 
   const progress = useScanProgress(root?.id);
+  const { data: hasLibraryTracks = true } = useCoreQuery({
+    key: ['hasLibraryTracks', server.id, location.path],
+    topics: ['tracks'],
+    load: () => core.remoteBrowser.hasLibraryTracks(server.id, location.path),
+  });
+  const hasNewFiles =
+    tracksByPath && trackFiles.some(({ audio }) => !tracksByPath.get(audio.path)?.isInLibrary);
 
   if (root && progress) {
     return (
@@ -47,17 +58,15 @@ export function LibraryPanel({ directory }: LibraryPanelProps): ReactNode {
           trackFiles.length > 0 && formatCount(trackFiles.length, 'song'),
         ])}
       </Text>
-      {root?.lastScanAt ? (
+      {root?.lastScanAt && hasLibraryTracks && !hasNewFiles ? (
         <Badge label="In your library" icon={Check} tone="accent" />
       ) : (
         <Button
-          label={root ? 'Finish adding' : 'Add to library'}
+          label={root?.lastScanAt === null ? 'Finish adding' : 'Add to library'}
           icon={Plus}
           variant="filled"
           size="small"
-          onPress={() =>
-            void roots.addServerDirectory(server.id, location).then(showScanToast, showErrorToast)
-          }
+          onPress={() => requestServerScan(core, server.id, location)}
         />
       )}
     </View>

@@ -1,7 +1,8 @@
+import type { RemoteListing } from '@linnet/core/scanner';
 import type { DirectoryContents, SourceLocation, WebDavServer } from '@linnet/core/sources';
 
 /** The directory that the remote browser shows. */
-export interface RemoteDirectory extends DirectoryContents {
+export interface RemoteDirectory extends RemoteListing {
   server: WebDavServer;
   location: SourceLocation;
 }

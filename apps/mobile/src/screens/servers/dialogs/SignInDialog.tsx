@@ -1,4 +1,4 @@
-import type { ConnectionPrompts, WebDavServer } from '@linnet/core/sources';
+import { createServerDraft, type ConnectionPrompts, type WebDavServer } from '@linnet/core/sources';
 import { useMutation } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactNode } from 'react';
@@ -9,6 +9,7 @@ import { describeError } from '../../../messages/getErrorMessage';
 import { openOverlay } from '../../../stores/overlayStore';
 import { useCore } from '../../../stores/useCore';
 import { CredentialFields } from '../form/CredentialFields';
+import { isRestoredServer } from '../serverCondition';
 
 interface SignInDialogProps {
   server: WebDavServer;
@@ -22,22 +23,23 @@ function SignInDialog({ server, prompts }: SignInDialogProps): ReactNode {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { mutate: signIn, isPending } = useMutation({
     mutationFn: () =>
-      servers.editServer(
-        server.id,
-        { ...credentials, name: server.name, url: server.baseUrl },
-        { prompts },
-      ),
+      servers.editServer(server.id, { ...createServerDraft(server), ...credentials }, { prompts }),
     onMutate: () => setErrorMessage(null),
     onSuccess: close,
     onError: (error) => setErrorMessage(describeError(error)),
   });
+  const isRestored = isRestoredServer(server);
   // An accidental empty attempt would count toward the server's lockout.
   const hasPassword = credentials.password !== '';
 
   return (
     <Dialog
-      title="Sign in again"
-      message={`“${server.name}” didn’t accept the saved password.`}
+      title={isRestored ? 'Sign in' : 'Sign in again'}
+      message={
+        isRestored
+          ? `Enter your password for “${server.name}”.`
+          : `“${server.name}” didn’t accept the saved password.`
+      }
       confirmButton={{
         label: 'Sign in',
         isBusy: isPending,

@@ -1,12 +1,13 @@
-import type { CertificateQuestion, ConnectionPrompts } from '@linnet/core/sources';
+import type { CertificatePrompt, ConnectionPrompts } from '@linnet/core/sources';
 import { requestConfirmation } from '../../../components/ui/requestConfirmation';
+import { formatServerAddress } from '../serverLabels';
 import { Fingerprint } from './Fingerprint';
 
-function askAboutCertificate({
+function confirmCertificate({
   host,
   fingerprint,
   previousTrust,
-}: CertificateQuestion): Promise<boolean> {
+}: CertificatePrompt): Promise<boolean> {
   if (!previousTrust) {
     return requestConfirmation({
       title: 'Trust this server?',
@@ -33,7 +34,7 @@ function askAboutCertificate({
   });
 }
 
-function askAboutCleartextPassword(host: string): Promise<boolean> {
+function confirmCleartextPassword(host: string): Promise<boolean> {
   return requestConfirmation({
     title: 'Send your password unencrypted?',
     message: `${host} uses http, so other devices on the network can read your password. Continue only on a network that you trust.`,
@@ -41,7 +42,24 @@ function askAboutCleartextPassword(host: string): Promise<boolean> {
   });
 }
 
-/** The prompts remember what was confirmed, so correcting a password does not repeat a question. */
+function confirmSavedPassword(host: string): Promise<boolean> {
+  return requestConfirmation({
+    title: 'Use your saved password?',
+    message: `Linnet will send this server’s password to ${host}. Continue only if that is your server.`,
+    confirmLabel: 'Continue',
+  });
+}
+
+function confirmMissingFiles(baseUrl: string): Promise<boolean> {
+  return requestConfirmation({
+    title: 'Your songs aren’t there',
+    message: `${formatServerAddress({ baseUrl })} leads to another folder than the one your library was scanned from. Its songs won’t play from this address until you scan it.`,
+    confirmLabel: 'Use anyway',
+    isDestructive: true,
+  });
+}
+
+/** The prompts remember what was confirmed, so correcting a password does not repeat one. */
 export function createConnectionPrompts(): ConnectionPrompts {
   const confirmedKeys = new Set<string>();
 
@@ -51,8 +69,13 @@ export function createConnectionPrompts(): ConnectionPrompts {
   }
 
   return {
-    confirmCertificate: (question) =>
-      confirmOnce(`${question.host} ${question.fingerprint}`, () => askAboutCertificate(question)),
-    confirmCleartextPassword: (host) => confirmOnce(host, () => askAboutCleartextPassword(host)),
+    confirmCertificate: (prompt) =>
+      confirmOnce(`${prompt.host} ${prompt.fingerprint}`, () => confirmCertificate(prompt)),
+    confirmCleartextPassword: (host) =>
+      confirmOnce(`cleartext ${host}`, () => confirmCleartextPassword(host)),
+    confirmSavedPassword: (host) =>
+      confirmOnce(`password ${host}`, () => confirmSavedPassword(host)),
+    confirmMissingFiles: (baseUrl) =>
+      confirmOnce(`files ${baseUrl}`, () => confirmMissingFiles(baseUrl)),
   };
 }

@@ -3,6 +3,7 @@ import type { LibraryRoot } from '@linnet/core/scanner';
 import type { WebDavServer } from '@linnet/core/sources';
 import { requestConfirmation } from '../../../components/ui/requestConfirmation';
 import { formatBytes, formatCount } from '../../../messages/formatValues';
+import { describeMissingTrackRemoval } from '../../../messages/scanMessages';
 import { showToast } from '../../../stores/toasts';
 import { getDirectoryTitle } from '../serverLabels';
 
@@ -32,17 +33,25 @@ async function offerDownloadDeletion(
   if (shouldDelete) await downloads.deleteDownloads({ trackIds });
 }
 
-function describeTrackRemoval(trackCount: number): string {
-  if (trackCount === 0) return 'Nothing changes on the server.';
-  return `${formatCount(trackCount, 'song')} will leave your library.\n\nFavorites and playlist songs stay listed, and play again if you add them back. Nothing changes on the server.`;
+async function describeTrackRemoval(
+  { library, roots }: Core,
+  serverId: string,
+  path: string,
+): Promise<string> {
+  const { trackCount } = await library.getDirectoryTotals(serverId, path);
+  const missingCount = await roots.countMissingTracks(serverId, path);
+  if (trackCount + missingCount === 0) return 'Nothing changes on the server.';
+  const removal =
+    trackCount > 0 ? `${formatCount(trackCount, 'song')} will leave your library.` : '';
+  const changes = `${removal} ${describeMissingTrackRemoval(missingCount)}`.trim();
+  return `${changes}\n\nFavorites and playlist songs stay listed, and play again if you add them back. Nothing changes on the server.`;
 }
 
 /** Resolves with whether the server was removed. */
 export async function requestServerRemoval(core: Core, server: WebDavServer): Promise<boolean> {
-  const { trackCount } = await core.library.getDirectoryTotals(server.id, '');
   const isConfirmed = await requestConfirmation({
     title: `Remove “${server.name}”?`,
-    message: `Its address and password will be deleted from this phone. ${describeTrackRemoval(trackCount)}`,
+    message: `Its address and password will be deleted from this phone. ${await describeTrackRemoval(core, server.id, '')}`,
     confirmLabel: 'Remove',
     isDestructive: true,
   });
@@ -58,10 +67,9 @@ export async function requestRootRemoval(
   server: WebDavServer,
   root: LibraryRoot,
 ): Promise<void> {
-  const { trackCount } = await core.library.getDirectoryTotals(server.id, root.path);
   const isConfirmed = await requestConfirmation({
     title: `Remove “${getDirectoryTitle(server, root.path)}” from your library?`,
-    message: describeTrackRemoval(trackCount),
+    message: await describeTrackRemoval(core, server.id, root.path),
     confirmLabel: 'Remove',
     isDestructive: true,
   });

@@ -1,60 +1,64 @@
-import { MAX_SERVER_NAME_LENGTH } from '@linnet/core/sources';
+import { MAX_SERVER_ADDRESSES, MAX_SERVER_NAME_LENGTH } from '@linnet/core/sources';
 import { useRoute } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Globe from 'lucide-react-native/icons/globe';
+import Plus from 'lucide-react-native/icons/plus';
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollView, type TextInput } from 'react-native';
+import type { ScrollView, TextInput } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
+import { CardRow } from '../../../components/ui/CardRow';
+import { Icon } from '../../../components/ui/Icon';
+import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Text } from '../../../components/ui/Text';
 import { TextField } from '../../../components/ui/TextField';
 import { getErrorMessage } from '../../../messages/getErrorMessage';
 import type { RouteOf } from '../../../navigation/routes';
-import { spacing } from '../../../theme/tokens';
 import { useServer } from '../useServer';
-import { ConnectionFailure } from './ConnectionFailure';
+import { AddressCard } from './AddressCard';
+import { AddressField } from './AddressField';
 import { CredentialFields } from './CredentialFields';
 import { useServerForm } from './useServerForm';
 
+/** Keeps the fields above a failed test's result in view. */
+const RESULT_SCROLL_MARGIN = 240;
+
 export function ServerFormScreen(): ReactNode {
   const server = useServer(useRoute<RouteOf<'ServerForm'>>().params.serverId);
-  const { draft, updateDraft, fieldErrors, submitDraft, isConnecting, errorCode } =
-    useServerForm(server);
+  const form = useServerForm(server);
+  const { draft, urls, updateDraft, fieldErrors, submitDraft, isBusy, isSubmitting } = form;
   const scrollRef = useRef<ScrollView>(null);
   const urlRef = useRef<TextInput>(null);
   const usernameRef = useRef<TextInput>(null);
   const submitLabel = server ? 'Save' : 'Connect';
 
+  function scrollToResult(offsetY: number): void {
+    scrollRef.current?.scrollTo({ y: Math.max(0, offsetY - RESULT_SCROLL_MARGIN) });
+  }
+
   return (
     <Screen title={server ? 'Edit server' : 'Add server'}>
       <ScrollContent ref={scrollRef}>
-        <Card style={styles.card}>
+        <AddressCard form={form} index={0} onFailureShown={scrollToResult}>
           <TextField
             label="Name"
             placeholder="Optional"
             value={draft.name}
             onChangeText={(name) => updateDraft({ name })}
-            readOnly={isConnecting}
+            readOnly={isBusy}
             maxLength={MAX_SERVER_NAME_LENGTH}
             autoCapitalize="words"
             enterKeyHint="next"
             submitBehavior="submit"
             onSubmitEditing={() => urlRef.current?.focus()}
           />
-          <TextField
+          <AddressField
+            form={form}
+            index={0}
             ref={urlRef}
-            label="WebDAV address"
-            placeholder="https://nas.local:5006/music"
-            errorMessage={fieldErrors.url && getErrorMessage(fieldErrors.url)}
-            value={draft.url}
-            onChangeText={(url) => updateDraft({ url })}
-            readOnly={isConnecting}
-            inputMode="url"
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => usernameRef.current?.focus()}
+            onSubmit={() => usernameRef.current?.focus()}
           />
           <CredentialFields
             username={draft.username}
@@ -64,34 +68,43 @@ export function ServerFormScreen(): ReactNode {
               updateDraft(changes.password === '' ? { password: null } : changes)
             }
             onSubmit={submitDraft}
-            isReadOnly={isConnecting}
+            isReadOnly={isBusy}
             usernameRef={usernameRef}
-            usernameError={fieldErrors.username && getErrorMessage(fieldErrors.username)}
+            usernameError={fieldErrors?.username && getErrorMessage(fieldErrors.username)}
             passwordPlaceholder={server && 'Unchanged'}
           />
-        </Card>
-        {errorCode && (
-          <View onLayout={() => scrollRef.current?.scrollToEnd()}>
-            <ConnectionFailure errorCode={errorCode} />
-          </View>
+        </AddressCard>
+        {[...urls.keys()].slice(1).map((index) => (
+          <AddressCard key={index} form={form} index={index} onFailureShown={scrollToResult}>
+            <AddressField form={form} index={index} onSubmit={() => form.testAddress(index)} />
+          </AddressCard>
+        ))}
+        {urls.length < MAX_SERVER_ADDRESSES && (
+          <Card>
+            <CardRow
+              icon={Globe}
+              title={urls.length === 1 ? 'Add an away address' : 'Add a third address'}
+              subtitle="Linnet uses whichever address answers."
+              trailing={<Icon icon={Plus} size={18} color="accentText" />}
+              onPress={() => form.setUrls([...urls, ''])}
+            />
+          </Card>
+        )}
+        {form.errorCode && (
+          <Notice icon={CircleAlert} tone="error" message={getErrorMessage(form.errorCode)} />
         )}
         <Button
-          label={isConnecting ? 'Testing the connection…' : submitLabel}
+          label={isSubmitting ? 'Testing the connection…' : submitLabel}
           variant="filled"
           size="large"
-          isBusy={isConnecting}
+          isBusy={isSubmitting}
+          isDisabled={isBusy && !isSubmitting}
           onPress={submitDraft}
         />
-        {!errorCode && (
-          <Text variant="secondary" color="textSecondary" isCentered>
-            Your password is kept in this phone’s secure storage, and is sent only to this server.
-          </Text>
-        )}
+        <Text variant="secondary" color="textSecondary" isCentered>
+          Your password is kept in this phone’s secure storage, and is sent only to this server.
+        </Text>
       </ScrollContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.lg, padding: spacing.lg },
-});

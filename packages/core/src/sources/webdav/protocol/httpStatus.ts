@@ -27,11 +27,19 @@ function parseRetryAfterMs(value: string | undefined = ''): number | undefined {
   return delayMs >= 0 ? delayMs : undefined;
 }
 
-export function assertSuccessStatus(status: number, headers: Record<string, string> = {}): void {
+export function isTransientStatus(status: number): boolean {
+  return STATUS_ERRORS[status] === 'server_busy';
+}
+
+export function assertSuccessStatus(
+  status: number,
+  headers: Record<string, string> = {},
+  requestLine = 'the request',
+): void {
   if (SUCCESS_STATUSES.has(status)) return;
   throw new LinnetError(
     STATUS_ERRORS[status] ?? 'server_error',
-    `the server gave status ${status}`,
+    `${requestLine} gave status ${status}`,
     { retryAfterMs: parseRetryAfterMs(headers['retry-after']) },
   );
 }

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { getErrorCode } from '../../../errors';
 import { SOURCE_ROOT, type SourceLocation } from '../../LibrarySource';
-import type { ServerConnection } from '../servers/serverConnection';
 import { createWebDavSource } from '../webDavSource';
 import { parseMultistatus } from './parseMultistatus';
 import { getParentLocation } from './remoteLocations';
@@ -41,7 +40,7 @@ function createSource(body: string | Uint8Array, { isTruncated = false } = {}) {
     getServer: () => ({ baseUrl: BASE_URL }),
     ensureAuthorized: async () => undefined,
     runRequest: (send) => send(client),
-  } as ServerConnection);
+  });
 }
 
 async function listPaths(responses: string[], directory: SourceLocation = SOURCE_ROOT) {

@@ -1,5 +1,6 @@
 import { LinnetError } from '../../../errors';
-import type { ProxyRequest, ProxyResponse, WebDavClient } from '../../../platform';
+import type { MediaProxy, ProxyRequest, ProxyResponse, WebDavClient } from '../../../platform';
+import { sendCancellableRequest } from '../requests/sendCancellableRequest';
 import { isSameOrigin } from '../servers/serverAddress';
 import { assertSuccessStatus, HTTP_PARTIAL_CONTENT, HTTP_UNAUTHORIZED } from './httpStatus';
 import { parseMultistatus } from './parseMultistatus';
@@ -41,7 +42,7 @@ export function createWebDavClient(sendRequest: SendRequest): WebDavClient {
       throw new LinnetError('access_denied', `the redirect target of ${url} gave status ${status}`);
     if (method === 'PROPFIND' && UNSUPPORTED_METHOD_STATUSES.has(status))
       throw new LinnetError('listing_invalid', `PROPFIND ${url} gave status ${status}`);
-    assertSuccessStatus(status, response.headers);
+    assertSuccessStatus(status, response.headers, `${method} ${url}`);
     return response;
   }
 
@@ -79,6 +80,22 @@ export function createWebDavClient(sendRequest: SendRequest): WebDavClient {
       return body.subarray(offset, offset + end - start);
     },
 
+    async getSize(url) {
+      const { status, headers } = await sendAndCheckStatus({
+        method: 'GET',
+        url,
+        // sabre/dav 1.8 sends the whole file for "bytes=0-0".
+        headers: { Range: 'bytes=0-1' },
+        body: null,
+        maxBodyBytes: 2,
+      });
+      const sizeHeader =
+        headers[status === HTTP_PARTIAL_CONTENT ? 'content-range' : 'content-length'];
+      const [size] = /\d+$/.exec(sizeHeader ?? '') ?? [];
+      if (size === undefined) throw new LinnetError('file_io_failed', `${url} reports no size`);
+      return Number(size);
+    },
+
     async get(url) {
       const { body, isTruncated } = await sendAndCheckStatus({
         method: 'GET',
@@ -92,4 +109,15 @@ export function createWebDavClient(sendRequest: SendRequest): WebDavClient {
       return body;
     },
   };
+}
+
+/** Returns a client of the registered server `serverId`, whose requests end when `signal` aborts. */
+export function createServerClient(
+  mediaProxy: MediaProxy,
+  serverId: string,
+  signal: AbortSignal,
+): WebDavClient {
+  return createWebDavClient((request) =>
+    sendCancellableRequest(mediaProxy, { ...request, serverId }, signal),
+  );
 }

@@ -14,7 +14,11 @@ const createRefusal = (retryAfterMs?: number) =>
 
 function createTestScheduler() {
   const scheduler = createRequestScheduler();
-  const dependencies = { scheduler, recordFailure: vi.fn(), waitUntilReachable: vi.fn() };
+  const dependencies = {
+    scheduler,
+    diagnoseFailure: async (error) => error,
+    waitUntilReachable: vi.fn(),
+  };
   const runningNames = new Set<string>();
   const runRequest = (options: RequestOptions, attempt) =>
     retryRequest(dependencies, options, attempt).then(() => 'done', getErrorCode);

@@ -25,8 +25,11 @@ export interface RequestScheduler {
     options: RequestOptions,
     attempt: RequestAttempt<Result>,
   ) => Promise<Result>;
-  openStream: () => StreamLease;
+  /** `onStarved` is called each time that the stream becomes starved, including now. */
+  openStream: (onStarved?: () => void) => StreamLease;
   reorderRequests: () => void;
+  /** Preempts every running request. */
+  restartRequests: () => void;
   /** Slows down if `error` is `server_busy`. A scheduled request's failure needs no call. */
   recordFailure: (error: unknown) => void;
   getStartDelayMs: () => number;
@@ -122,15 +125,18 @@ export function createRequestScheduler(): RequestScheduler {
     return scheduleRequest(options, attempt);
   }
 
-  function openStream(): StreamLease {
-    const stream = { isStarved: true };
+  function openStream(onStarved?: () => void): StreamLease {
+    const stream = { isStarved: false };
+    function setStarved(isStarved: boolean): void {
+      if (isStarved === stream.isStarved) return;
+      stream.isStarved = isStarved;
+      reorderRequests();
+      if (isStarved) onStarved?.();
+    }
     streams.add(stream);
-    reorderRequests();
+    setStarved(true);
     return {
-      setStarved(isStarved) {
-        stream.isStarved = isStarved;
-        reorderRequests();
-      },
+      setStarved,
       close() {
         streams.delete(stream);
         reorderRequests();
@@ -142,6 +148,7 @@ export function createRequestScheduler(): RequestScheduler {
     scheduleRequest,
     openStream,
     reorderRequests,
+    restartRequests: () => runningTurns.forEach(({ abortController }) => abortController.abort()),
     recordFailure,
     getStartDelayMs: limits.getStartDelayMs,
   };

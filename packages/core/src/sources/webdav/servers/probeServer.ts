@@ -1,12 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 import { LinnetError } from '../../../errors';
-import type { MediaProxy, ProxyServer } from '../../../platform';
-import { HTTP_UNAUTHORIZED } from '../protocol/httpStatus';
+import type { AuthScheme, MediaProxy, ProxyServer } from '../../../platform';
+import { assertSuccessStatus, HTTP_UNAUTHORIZED, isTransientStatus } from '../protocol/httpStatus';
 import { buildPropfindRequest, type SendRequest } from '../protocol/webDavClient';
+import { sendCancellableRequest } from '../requests/sendCancellableRequest';
 import { isCleartextUrl } from './serverAddress';
+import type { ServerEndpoint } from './WebDavServer';
 
-/** What a reverse proxy answers while the server behind it is down. */
-const GATEWAY_FAILURE_STATUSES = new Set([502, 503, 504]);
 const MAX_PROBE_BYTES = 64_000;
 const REALM_PARAMETER = /\brealm=(?:"((?:[^"\\]|\\.)*)"|([^\s,]*))/i;
 
@@ -21,12 +21,13 @@ export interface ProbeResult {
 export function createUnsavedServerSender(
   mediaProxy: MediaProxy,
   server: Omit<ProxyServer, 'serverId'>,
+  signal: AbortSignal,
 ): SendRequest {
   return async (request) => {
     const serverId = createUuid();
     await mediaProxy.registerServer({ ...server, serverId });
     try {
-      return await mediaProxy.sendRequest({ ...request, serverId });
+      return await sendCancellableRequest(mediaProxy, { ...request, serverId }, signal);
     } finally {
       await mediaProxy.unregisterServer(serverId);
     }
@@ -37,19 +38,15 @@ export function createUnsavedServerSender(
 export async function probeServer(
   mediaProxy: MediaProxy,
   { baseUrl, pinnedFingerprint }: Pick<ProxyServer, 'baseUrl' | 'pinnedFingerprint'>,
+  signal: AbortSignal,
 ): Promise<ProbeResult> {
-  const sendRequest = createUnsavedServerSender(mediaProxy, {
-    baseUrl,
-    pinnedFingerprint,
-    credentials: null,
-  });
+  const server = { baseUrl, pinnedFingerprint, credentials: null };
+  const sendRequest = createUnsavedServerSender(mediaProxy, server, signal);
   const { status, headers } = await sendRequest({
     ...buildPropfindRequest(baseUrl, 0),
     maxBodyBytes: MAX_PROBE_BYTES,
   });
-  if (GATEWAY_FAILURE_STATUSES.has(status))
-    throw new LinnetError('server_unreachable', `probe of ${baseUrl} gave status ${status}`);
-
+  if (isTransientStatus(status)) assertSuccessStatus(status, headers);
   const challenge = headers['www-authenticate'] ?? '';
   const [, quotedRealm, bareRealm] = REALM_PARAMETER.exec(challenge) ?? [];
   return {
@@ -58,11 +55,36 @@ export async function probeServer(
   };
 }
 
+export function isSchemeOffered(challenge: string, scheme: AuthScheme): boolean {
+  return new RegExp(`(?:^|,)\\s*${scheme}\\b`, 'i').test(challenge);
+}
+
+/**
+ * Rejects unless the saved server answers at `endpoint`. On another network, a private address
+ * belongs to another device, which over http only its realm reveals.
+ */
+export async function verifyIdentity(
+  mediaProxy: MediaProxy,
+  endpoint: ServerEndpoint,
+  signal: AbortSignal,
+  onOtherRealm?: () => Promise<void>,
+): Promise<void> {
+  const { realm } = await probeServer(mediaProxy, endpoint, signal);
+  if (!endpoint.isVerified)
+    throw new LinnetError('certificate_untrusted', `${endpoint.baseUrl} has not been verified`);
+  if (!isCleartextUrl(endpoint.baseUrl) || endpoint.realm === null || endpoint.realm === realm)
+    return;
+  await onOtherRealm?.();
+  throw new LinnetError('server_unreachable', `the realm of ${endpoint.baseUrl} has changed`);
+}
+
 /** Over http, a server without a realm gets no credentials, because nothing identifies it. */
 export function selectCredentials(
-  { baseUrl, realm, username }: { baseUrl: string; realm: string | null; username: string },
+  { baseUrl, realm, authScheme }: ServerEndpoint,
+  username: string,
   password: string,
 ): ProxyServer['credentials'] {
   const isAnonymous = username === '' && password === '';
-  return isAnonymous || (isCleartextUrl(baseUrl) && realm === null) ? null : { username, password };
+  if (isAnonymous || (isCleartextUrl(baseUrl) && realm === null)) return null;
+  return { username, password, scheme: authScheme };
 }

@@ -1,167 +1,204 @@
 import type { CoreContext } from '../../../context';
-import { getErrorCode, LinnetError, type ErrorCode } from '../../../errors';
-import type { WebDavClient } from '../../../platform';
+import {
+  getErrorCode,
+  LinnetError,
+  throwIfAborted,
+  waitForDelay,
+  type ErrorCode,
+} from '../../../errors';
 import { assertPremium } from '../../../premium';
-import { createWebDavClient } from '../protocol/webDavClient';
 import { assertOnline } from './assertOnline';
-import { probeServer, selectCredentials } from './probeServer';
+import { verifyIdentity } from './probeServer';
+import { selectEndpoint } from './selectEndpoint';
 import { isCleartextUrl } from './serverAddress';
-import type { ServerStore } from './serverStore';
-import { SERVER_STATUS_ERRORS, type ServerStatus, type WebDavServer } from './WebDavServer';
+import { createServerAuthorization } from './serverAuthorization';
+import type { StatusTracker } from './statusTracker';
+import {
+  FAILURE_STATUSES,
+  SERVER_STATUS_ERRORS,
+  type ServerEndpoint,
+  type WebDavServer,
+} from './WebDavServer';
 
-/** Any other failure, such as one file's 404 or a loopback error, says nothing about the server. */
-const FAILURE_STATUSES: Partial<Record<ErrorCode, ServerStatus>> = {
-  auth_failed: 'auth_failed',
-  server_unreachable: 'unreachable',
-  certificate_changed: 'cert_changed',
-  certificate_untrusted: 'cert_changed',
-};
+/** After a failed request, the server counts as unreachable unless a probe passes within this time. */
+const DIAGNOSIS_TIMEOUT_MS = 1000;
 
-function isConnectionFailure(error: unknown): error is LinnetError {
-  const code = getErrorCode(error);
-  return code in FAILURE_STATUSES || code === 'proxy_unavailable';
-}
-
-/** Decides when the media proxy may hold one server's credentials, and keeps its status current. */
+/** Chooses one server's endpoint, signs in there, and keeps the status current. */
 export interface ServerConnection {
   getServer: () => WebDavServer;
   /** Resolves once the media proxy holds credentials that the server has accepted. */
   ensureAuthorized: () => Promise<void>;
-  runRequest: <Result>(send: (client: WebDavClient) => Promise<Result>) => Promise<Result>;
-  /** Probes without credentials, and rejects with the reason when the server is not usable. */
-  probeStatus: () => Promise<void>;
-  recordFailure: (code: ErrorCode) => Promise<void>;
+  /** Probes every endpoint without credentials. The outcome is the status, so it never rejects. */
+  checkStatus: () => Promise<void>;
+  /** Updates the status after a request failed, and resolves with the error to report for it. */
+  diagnoseFailure: (error: unknown) => Promise<unknown>;
   handleNetworkChange: () => Promise<void>;
-  /** Withdraws the credentials from the media proxy, which stops the server's transfers. */
-  revokeCredentials: () => Promise<void>;
+  /** Stops the server's probes and transfers, because its settings are changing. */
+  disconnectServer: () => Promise<void>;
 }
 
+/** `restartRequests` is called when the running requests can be waiting on dead connections. */
 export function createServerConnection(
   context: CoreContext,
-  serverStore: ServerStore,
-  serverId: string,
+  getServer: () => WebDavServer,
+  statusTracker: StatusTracker,
+  restartRequests: () => void,
 ): ServerConnection {
-  const { mediaProxy, secretStore } = context.services;
-  const client = createWebDavClient((request) => mediaProxy.sendRequest({ ...request, serverId }));
-  const getServer = (): WebDavServer => serverStore.getServer(serverId);
-  let authorization: Promise<void> | null = null;
-  let isRegistered = false;
-  /** Changes with the network and the credentials. An older request's outcome sets no status. */
-  let generation = 0;
-
-  /** Only a new sign-in clears `auth_failed`, or the rejected password would be sent again. */
-  async function saveStatus(status: ServerStatus): Promise<void> {
-    await serverStore.updateServer(serverId, {
-      status: getServer().status === 'auth_failed' ? 'auth_failed' : status,
-      lastCheckedAt: new Date().toISOString(),
-    });
-  }
-
-  async function revokeCredentials(): Promise<void> {
-    generation++;
-    authorization = null;
-    if (!isRegistered) return;
-    isRegistered = false;
-    await mediaProxy.unregisterServer(serverId);
-  }
-
-  async function recordFailure(code: ErrorCode): Promise<void> {
-    const status = FAILURE_STATUSES[code];
-    if (status === undefined) return;
-    authorization = null;
-    // One dropped connection must not abort the server's other transfers.
-    await Promise.all([saveStatus(status), status === 'unreachable' ? null : revokeCredentials()]);
-  }
-
-  /** A request aborted by a revocation fails as `proxy_unavailable`. The status has the cause. */
-  function explainFailure(cause: unknown): unknown {
-    if (!isConnectionFailure(cause)) return cause;
-    const code = SERVER_STATUS_ERRORS[getServer().status];
-    return code ? new LinnetError(code, cause.message, { ...cause.details, cause }) : cause;
-  }
-
-  async function trackStatus<Result>(contactServer: () => Promise<Result>): Promise<Result> {
-    const startGeneration = generation;
-    try {
-      const result = await contactServer();
-      if (generation === startGeneration && getServer().status !== 'ok') await saveStatus('ok');
-      return result;
-    } catch (error) {
-      if (generation === startGeneration) await recordFailure(getErrorCode(error));
-      throw explainFailure(error);
-    }
-  }
+  const { log, services } = context;
+  const authorization = createServerAuthorization(services, getServer, verifyEndpointInUse);
+  let probeController = new AbortController();
+  let latestProbe: Promise<void> | null = null;
+  let isEndpointVerified = false;
 
   function assertUsable(): void {
     assertPremium(context);
     assertOnline(context);
     if (getServer().status === 'auth_failed')
-      throw new LinnetError('auth_failed', `server ${serverId} has rejected its password`);
+      throw new LinnetError('auth_failed', 'the server has rejected its password');
   }
 
-  /** On another network, the same private address belongs to another device. */
-  async function verifyIdentity(): Promise<void> {
-    const server = getServer();
-    const { realm } = await probeServer(mediaProxy, server);
-    if (!isCleartextUrl(server.baseUrl) || server.realm === null || realm === server.realm) return;
-    await Promise.all([saveStatus('unreachable'), revokeCredentials()]);
-    throw new LinnetError('server_unreachable', `the realm of ${server.baseUrl} has changed`);
+  /** Discards what began under earlier conditions, so that its late failure sets no status. */
+  function resetConnection(): void {
+    isEndpointVerified = false;
+    latestProbe = null;
+    probeController.abort();
+    probeController = new AbortController();
+    authorization.invalidateSignIn();
+    restartRequests();
   }
 
-  async function signIn(): Promise<void> {
-    const startGeneration = generation;
-    const server = getServer();
-    const { baseUrl, pinnedFingerprint } = server;
-    const password = (await secretStore.getSecret(server.passwordRef)) ?? '';
-    const credentials = selectCredentials(server, password);
-    if (credentials && isCleartextUrl(baseUrl)) await verifyIdentity();
-    if (generation !== startGeneration)
-      throw new LinnetError('server_unreachable', 'the network or server changed during sign-in');
-
-    isRegistered = true;
-    await mediaProxy.registerServer({ serverId, baseUrl, pinnedFingerprint, credentials });
-    // Every other request waits for this one, so a wrong password is sent only once.
-    await client.propfind(baseUrl, 0).catch((error: unknown) => {
-      if (isConnectionFailure(error)) throw error;
+  async function verifyEndpoint(endpoint: ServerEndpoint, signal: AbortSignal): Promise<void> {
+    await verifyIdentity(services.mediaProxy, endpoint, signal, async () => {
+      if (endpoint.baseUrl !== getServer().baseUrl) return;
+      isEndpointVerified = false;
+      await authorization.revokeCredentials();
     });
+  }
+
+  async function recordFailure(code: ErrorCode, endpoint?: ServerEndpoint): Promise<void> {
+    if (code === 'server_busy') await statusTracker.recordRefusal();
+    const status = FAILURE_STATUSES[code];
+    if (status === undefined) return;
+    isEndpointVerified = false;
+    // A failed probe must not abort a stream that is still receiving bytes.
+    if (status === 'unreachable') return statusTracker.saveStatus(status);
+    await Promise.all([
+      statusTracker.saveStatus(status, endpoint),
+      authorization.revokeCredentials(),
+    ]);
+  }
+
+  /** Rejects with the reason when no endpoint is usable. */
+  async function probeEndpoints(): Promise<void> {
+    assertUsable();
+    const { signal } = probeController;
+    const { endpoint, error } = await selectEndpoint(getServer().endpoints, (candidate) =>
+      verifyEndpoint(candidate, signal),
+    );
+    throwIfAborted(signal);
+    if (error !== null) {
+      await recordFailure(getErrorCode(error), endpoint);
+      throw convertToStatusError(error);
+    }
+    const isSwitch = endpoint.baseUrl !== getServer().baseUrl;
+    if (isSwitch || getServer().status !== 'ok') resetConnection();
+    isEndpointVerified = true;
+    await Promise.all([
+      isSwitch ? authorization.revokeCredentials() : null,
+      statusTracker.saveStatus('ok', endpoint),
+    ]);
+  }
+
+  function startProbe(): Promise<void> {
+    const probe = probeEndpoints().finally(() => {
+      if (latestProbe === probe) latestProbe = null;
+    });
+    latestProbe = probe;
+    return probe;
+  }
+
+  async function checkStatus(): Promise<void> {
+    await Promise.allSettled([startProbe()]);
+  }
+
+  /** A single https endpoint needs no probe, because each connection checks its certificate. */
+  async function verifyEndpointInUse(): Promise<void> {
+    const { baseUrl, endpoints, realm, status } = getServer();
+    const needsProbe =
+      status !== 'ok' || endpoints.length > 1 || (isCleartextUrl(baseUrl) && realm !== null);
+    if (needsProbe && !isEndpointVerified) await (latestProbe ?? startProbe());
+  }
+
+  /** A request that a revocation aborted fails as `proxy_unavailable`. The status has the cause. */
+  function convertToStatusError(cause: unknown): unknown {
+    if (!(cause instanceof LinnetError)) return cause;
+    const isServerFailure = cause.code in FAILURE_STATUSES;
+    if (!isServerFailure && cause.code !== 'proxy_unavailable') return cause;
+    const code =
+      SERVER_STATUS_ERRORS[getServer().status] ??
+      (isServerFailure ? 'connection_lost' : cause.code);
+    if (code === cause.code) return cause;
+    return new LinnetError(code, `status is ${getServer().status}`, { ...cause.details, cause });
+  }
+
+  /** One dropped connection does not mean that the server is down, and another endpoint may work. */
+  async function confirmOutage(): Promise<void> {
+    const timerController = new AbortController();
+    const hasTimedOut = await Promise.race([
+      checkStatus().then(() => false),
+      waitForDelay(DIAGNOSIS_TIMEOUT_MS, timerController.signal).then(() => true),
+    ]);
+    timerController.abort();
+    if (hasTimedOut) await recordFailure('server_unreachable');
+  }
+
+  async function diagnoseFailure(error: unknown): Promise<unknown> {
+    const code = getErrorCode(error);
+    const { endpoints, name, status } = getServer();
+    const failureStatus = FAILURE_STATUSES[code];
+    if (code !== 'offline') log.recordEvent(`A request to ${name} failed`, error);
+    const needsProbe =
+      failureStatus === 'unreachable' || (failureStatus === 'cert_changed' && endpoints.length > 1);
+    if (!needsProbe) await recordFailure(code);
+    else if (status === 'ok') await confirmOutage();
+    return convertToStatusError(error);
   }
 
   async function ensureAuthorized(): Promise<void> {
     assertUsable();
-    const attempt = (authorization ??= trackStatus(signIn));
     try {
-      await attempt;
+      // During an outage, another device can have taken over the address.
+      await verifyEndpointInUse();
+      await authorization.ensureAuthorized();
     } catch (error) {
-      if (authorization === attempt) authorization = null;
-      throw error;
+      if (getErrorCode(error) !== 'cancelled') throw error;
+      await ensureAuthorized();
     }
   }
 
-  async function probeStatus(): Promise<void> {
-    assertUsable();
-    await trackStatus(verifyIdentity);
-    await saveStatus(getServer().status);
+  async function disconnectServer(): Promise<void> {
+    resetConnection();
+    await authorization.revokeCredentials();
   }
 
   async function handleNetworkChange(): Promise<void> {
-    generation++;
-    authorization = null;
-    if (!isRegistered || !isCleartextUrl(getServer().baseUrl)) return probeStatus();
+    const mustRevoke = authorization.isRegistered() && isCleartextUrl(getServer().baseUrl);
+    if (!mustRevoke) {
+      resetConnection();
+      return checkStatus();
+    }
     // Queued streams keep their proxy sources, so the credentials return once the realm matches.
-    await revokeCredentials();
-    return ensureAuthorized();
+    await disconnectServer();
+    await checkStatus();
+    if (getServer().status === 'ok') await ensureAuthorized();
   }
 
   return {
     getServer,
     ensureAuthorized,
-    probeStatus,
-    recordFailure,
+    checkStatus,
+    diagnoseFailure,
     handleNetworkChange,
-    revokeCredentials,
-    async runRequest(send) {
-      await ensureAuthorized();
-      return trackStatus(() => send(client));
-    },
+    disconnectServer,
   };
 }

@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { connectToServer } from '../../../../../../test/harness/testConnection';
-import { getErrorCode } from '../../../errors';
+import { getErrorCode, LinnetError } from '../../../errors';
 
 afterEach(() => vi.useRealTimers());
 
@@ -14,7 +14,10 @@ async function waitForAbsentServer() {
   await core.servers.checkStatus(serverId);
   server.setReachable(true);
   const sendRequest = vi.spyOn(fakes.mediaProxy, 'sendRequest');
-  sendRequest.mockReturnValue(new Promise(() => undefined));
+  const timeoutError = new LinnetError('server_unreachable', 'the connection timed out');
+  sendRequest.mockImplementation(
+    () => new Promise((_resolve, reject) => setTimeout(reject, 15_000, timeoutError)),
+  );
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });
   const outcome = core.servers
     .waitUntilReachable(serverId, abortController.signal)

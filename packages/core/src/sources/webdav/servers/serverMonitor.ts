@@ -25,7 +25,7 @@ export function createServerMonitor(
   { network }: Pick<CoreContext, 'network'>,
   serverStore: ServerStore,
   serverId: string,
-  probeServer: () => void,
+  { isBusy, startProbe }: { isBusy: () => boolean; startProbe: () => void },
 ): ServerMonitor {
   const waiters = new Set<() => void>();
   let isForeground = false;
@@ -38,7 +38,7 @@ export function createServerMonitor(
     if (!network.getState().isConnected) return false;
     // A captive portal presents its own certificate until the user has signed in to it.
     if (waiters.size > 0) return status === 'unreachable' || status === 'cert_changed';
-    return isForeground && status === 'unreachable';
+    return isForeground && (status === 'unreachable' || (status === 'ok' && isBusy()));
   }
 
   function getSchedule(): ProbeSchedule {
@@ -52,7 +52,7 @@ export function createServerMonitor(
     probeTimer = setTimeout(
       () => {
         scheduleProbe();
-        probeServer();
+        startProbe();
       },
       Math.min(firstDelayMs * 2 ** probeCount++, maxDelayMs),
     );

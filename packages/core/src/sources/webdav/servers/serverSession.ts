@@ -1,21 +1,27 @@
 import type { CoreContext } from '../../../context';
-import { getErrorCode, waitForDelay } from '../../../errors';
-import type { RequestAttempt, RequestOptions } from '../requests/RequestOptions';
+import { waitForDelay, waitUnlessAborted } from '../../../errors';
+import type { LibrarySource } from '../../LibrarySource';
+import { createServerClient } from '../protocol/webDavClient';
+import type { RequestAttempt, RequestOptions, StreamLease } from '../requests/RequestOptions';
 import { createRequestScheduler, type RequestScheduler } from '../requests/requestScheduler';
 import { retryRequest } from '../requests/retryRequest';
+import { createWebDavSource } from '../webDavSource';
 import { createServerConnection, type ServerConnection } from './serverConnection';
 import { createServerMonitor, type ServerMonitor } from './serverMonitor';
 import type { ServerStore } from './serverStore';
+import { createStatusTracker } from './statusTracker';
+import type { WebDavServer } from './WebDavServer';
 
 /** What the app holds in memory for one saved server. `ServerService` documents its functions. */
 export interface ServerSession {
   connection: ServerConnection;
   monitor: ServerMonitor;
   scheduler: RequestScheduler;
-  /** The outcome of the probe is the server's status, so this never rejects. */
-  checkStatus: () => Promise<void>;
+  openStream: () => StreamLease;
+  createSource: (options: RequestOptions) => LibrarySource;
   runRequest: <Result>(options: RequestOptions, attempt: RequestAttempt<Result>) => Promise<Result>;
-  reportStreamFailure: (error: unknown) => Promise<void>;
+  /** For a request that did not pass through `runRequest`. Resolves with the error to report. */
+  reportFailure: (error: unknown) => Promise<unknown>;
   waitUntilReachable: (signal: AbortSignal) => Promise<void>;
 }
 
@@ -24,19 +30,20 @@ export function createServerSession(
   serverStore: ServerStore,
   serverId: string,
 ): ServerSession {
-  const connection = createServerConnection(context, serverStore, serverId);
-  const monitor = createServerMonitor(context, serverStore, serverId, () => void checkStatus());
+  const getServer = (): WebDavServer => serverStore.getServer(serverId);
   const scheduler = createRequestScheduler();
-
-  async function checkStatus(): Promise<void> {
-    await Promise.allSettled([connection.probeStatus()]);
-  }
-
-  async function recordFailure(error: unknown): Promise<void> {
-    // A changed certificate aborts the server's other transfers, which then look unreachable.
-    if (serverStore.findServer(serverId)?.status === 'ok')
-      await connection.recordFailure(getErrorCode(error));
-  }
+  const statusTracker = createStatusTracker(context, serverStore, serverId);
+  const connection = createServerConnection(
+    context,
+    getServer,
+    statusTracker,
+    scheduler.restartRequests,
+  );
+  const { diagnoseFailure, ensureAuthorized } = connection;
+  const monitor = createServerMonitor(context, serverStore, serverId, {
+    isBusy: statusTracker.isBusy,
+    startProbe: () => void connection.checkStatus(),
+  });
 
   async function waitUntilReachable(signal: AbortSignal): Promise<void> {
     const delayMs = scheduler.getStartDelayMs();
@@ -44,21 +51,49 @@ export function createServerSession(
     await monitor.waitUntilUsable(signal);
   }
 
+  function reportFailure(error: unknown): Promise<unknown> {
+    scheduler.recordFailure(error);
+    return diagnoseFailure(error);
+  }
+
+  const runRequest: ServerSession['runRequest'] = (options, attempt) =>
+    retryRequest({ scheduler, diagnoseFailure, waitUntilReachable }, options, attempt);
+
+  /** An address can fall silent without a network event, which a stream would show only after 15 s. */
+  function openStream(): StreamLease {
+    return scheduler.openStream(() => {
+      const endpoints = serverStore.findServer(serverId)?.endpoints ?? [];
+      if (endpoints.length > 1) void connection.checkStatus();
+    });
+  }
+
+  function createSource(options: RequestOptions): LibrarySource {
+    return createWebDavSource(serverId, {
+      getServer,
+      ensureAuthorized: () =>
+        ensureAuthorized().catch(async (error: unknown) => {
+          throw await reportFailure(error);
+        }),
+      runRequest: (sendRequest) =>
+        runRequest(options, async (signal) => {
+          await waitUnlessAborted(ensureAuthorized(), signal);
+          const result = await sendRequest(
+            createServerClient(context.services.mediaProxy, serverId, signal),
+          );
+          await statusTracker.recordSuccess();
+          return result;
+        }),
+    });
+  }
+
   return {
     connection,
     monitor,
     scheduler,
-    checkStatus,
+    openStream,
+    createSource,
+    runRequest,
+    reportFailure,
     waitUntilReachable,
-
-    runRequest: (options, attempt) =>
-      retryRequest({ scheduler, recordFailure, waitUntilReachable }, options, attempt),
-
-    async reportStreamFailure(error) {
-      scheduler.recordFailure(error);
-      await recordFailure(error);
-      // One dropped connection does not mean that the server is down.
-      if (getErrorCode(error) === 'server_unreachable') await checkStatus();
-    },
   };
 }

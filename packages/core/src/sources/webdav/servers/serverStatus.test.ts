@@ -4,7 +4,12 @@ import {
   DIGITS,
   SERVED_FILES,
 } from '../../../../../../test/harness/testConnection';
-import { replyWithStatus, startFakeWebDavServer } from '../../../../../../test/webdav.fake';
+import {
+  dropAfterBytes,
+  limitFault,
+  replyWithStatus,
+  startFakeWebDavServer,
+} from '../../../../../../test/webdav.fake';
 import { getErrorCode, LinnetError } from '../../../errors';
 
 afterEach(() => vi.useRealTimers());
@@ -41,6 +46,29 @@ describe('the status after a request', () => {
     const errorCode = await source.readRange(DIGITS, 0, 1).catch(getErrorCode);
 
     expect([errorCode, getServerStatus()]).toEqual(['access_denied', 'ok']);
+  });
+
+  it('stays ok when one connection is dropped', async () => {
+    const { core, server, browseServer } = await connectToServer();
+    const statuses = new Set<string>();
+    core.servers.store.subscribe(({ servers }) => statuses.add(servers[0].status));
+    server.addFault({}, limitFault(1, dropAfterBytes(100)));
+
+    expect([await browseServer(), ...statuses]).toEqual(['listed', 'ok']);
+  });
+
+  it.each([
+    ['ok', 14_000],
+    ['unreachable', 15_000],
+  ])('is %s after %i ms of 503', async (expectedStatus, durationMs) => {
+    const { core, server, serverId } = await connectToServer();
+    vi.useFakeTimers({ toFake: ['Date'] });
+    server.addFault({}, replyWithStatus(503));
+    await core.servers.checkStatus(serverId);
+
+    vi.advanceTimersByTime(durationMs);
+
+    expect(await core.servers.checkStatus(serverId)).toBe(expectedStatus);
   });
 
   it('stays ok when the loopback proxy fails', async () => {
@@ -167,8 +195,9 @@ describe('the status probe', () => {
     const { core, fakes, serverId, waitForNextStatus } = await connectToServer();
     let rejectProbe: (error: Error) => void;
     const stalledProbe = new Promise<never>((_resolve, reject) => (rejectProbe = reject));
-    vi.spyOn(fakes.mediaProxy, 'sendRequest').mockReturnValueOnce(stalledProbe);
+    const sendRequest = vi.spyOn(fakes.mediaProxy, 'sendRequest').mockReturnValueOnce(stalledProbe);
     const statusCheck = core.servers.checkStatus(serverId);
+    await expect.poll(() => sendRequest).toHaveBeenCalled();
     fakes.networkMonitor.store.setState({ isCellular: true });
     await waitForNextStatus();
 

@@ -11,6 +11,8 @@ export interface ServerStore {
   findServer: (serverId: string) => WebDavServer | undefined;
   /** Throws `source_removed` when the server was removed. */
   getServer: (serverId: string) => WebDavServer;
+  /** Returns the servers of `username` that have one of `baseUrls`. */
+  listServersAt: (baseUrls: readonly string[], username: string) => WebDavServer[];
   addServer: (server: WebDavServer) => Promise<void>;
   /** Changes `store` before it returns, so that a new status stops the very next request. */
   updateServer: (serverId: string, changes: Partial<Omit<WebDavServer, 'id'>>) => Promise<void>;
@@ -31,6 +33,15 @@ export async function createServerStore(database: Database): Promise<ServerStore
       if (!server) throw new LinnetError('source_removed', `serverId ${serverId} does not exist`);
       return server;
     },
+    listServersAt: (baseUrls, username) =>
+      store
+        .getState()
+        .servers.filter(
+          (server) =>
+            server.username === username &&
+            server.endpoints.some(({ baseUrl }) => baseUrls.includes(baseUrl)),
+        ),
+
     async addServer(server) {
       await upsertServer(database, server);
       store.setState(({ servers }) => ({ servers: [...servers, server] }));

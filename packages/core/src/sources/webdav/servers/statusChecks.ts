@@ -23,7 +23,7 @@ export function createStatusChecks(
   let isForeground = true;
 
   async function probeServers(): Promise<void> {
-    await Promise.all(getSessions().map((session) => session.checkStatus()));
+    await Promise.all(getSessions().map(({ connection }) => connection.checkStatus()));
   }
 
   function updateMonitors(): void {
@@ -32,7 +32,7 @@ export function createStatusChecks(
 
   return {
     async checkStatus(serverId) {
-      if (serverStore.findServer(serverId)) await getSession(serverId).checkStatus();
+      if (serverStore.findServer(serverId)) await getSession(serverId).connection.checkStatus();
       return serverStore.findServer(serverId)?.status ?? null;
     },
 

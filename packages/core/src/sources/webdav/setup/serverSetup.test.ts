@@ -13,8 +13,8 @@ import {
 } from '../../../../../../test/webdav.fake';
 import { getErrorCode } from '../../../errors';
 import { SOURCE_ROOT } from '../../LibrarySource';
-import { getFailedStep } from './connectionTest';
-import { parseServerAddress } from './serverAddress';
+import { getFailedStep } from './connectionSteps';
+import { parseServerAddress } from '../servers/serverAddress';
 import { extractUrlCredentials, validateServerDraft } from './serverDraft';
 
 const FILES = { 'Tide/01.flac': buildFlacFile({ title: 'Tide' }) };
@@ -39,7 +39,7 @@ describe('a server address', () => {
     '%j is invalid',
     (url) => {
       expect(validateServerDraft({ name: '', url, username: '', password: '' })).toEqual({
-        url: 'server_url_invalid',
+        urls: ['server_url_invalid'],
       });
     },
   );
@@ -182,7 +182,7 @@ describe('adding a server', () => {
 
 describe('the connection test', () => {
   it.each([
-    ['a 502 from a reverse proxy', 'server_unreachable', 'connection', replyWithStatus(502)],
+    ['a 502 from a reverse proxy', 'server_busy', 'connection', replyWithStatus(502)],
     [
       'a redirect loop',
       'too_many_redirects',
@@ -196,10 +196,10 @@ describe('the connection test', () => {
       replyWithStatus(401, { 'WWW-Authenticate': 'Negotiate, Basic realm="a"' }),
     ],
     [
-      'a Digest challenge',
+      'an NTLM challenge',
       'auth_unsupported',
       'signIn',
-      replyWithStatus(401, { 'WWW-Authenticate': 'Digest realm="a"' }),
+      replyWithStatus(401, { 'WWW-Authenticate': 'NTLM' }),
     ],
     ['a 403', 'access_denied', 'listing', replyWithStatus(403)],
     ['a 404', 'server_path_not_found', 'listing', replyWithStatus(404)],

@@ -56,6 +56,44 @@ describe('a password over http', () => {
   });
 });
 
+describe('a server with Digest authentication', () => {
+  async function addDigestServer(scheme: 'http' | 'https') {
+    const testServer = await createTestServer(FILES, { scheme });
+    testServer.server.account.usesDigest = true;
+    const { id } = await testServer.core.servers.addServer(testServer.draft, answerPrompts(true));
+    testServer.server.requests.length = 0;
+    return { ...testServer, serverId: id };
+  }
+
+  it.each(['http', 'https'] as const)('is scanned over %s after a relaunch', async (scheme) => {
+    const { serverId, relaunchCore } = await addDigestServer(scheme);
+
+    const result = await (await relaunchCore()).roots.addServerDirectory(serverId, SOURCE_ROOT);
+
+    expect(result).toMatchObject({ addedCount: 1, interruption: null });
+  });
+
+  it.each([
+    [
+      'a listing',
+      'auth_failed',
+      ({ core, serverId }) => core.remoteBrowser.listDirectory(serverId, SOURCE_ROOT),
+    ],
+    [
+      'a new sign-in',
+      'auth_downgraded',
+      ({ core, serverId, draft }) => core.servers.editServer(serverId, draft, answerPrompts(true)),
+    ],
+  ])('gets no Basic password over http from %s', async (_description, expectedCode, useServer) => {
+    const testServer = await addDigestServer('http');
+    testServer.server.account.usesDigest = false;
+
+    const errorCode = await useServer(testServer).catch(getErrorCode);
+
+    expect([errorCode, testServer.server.countCredentialRequests()]).toEqual([expectedCode, 0]);
+  });
+});
+
 describe('a certificate that the system trusts', () => {
   async function createServerWithTrustedCertificates() {
     const certificates = [
@@ -152,6 +190,20 @@ describe('reviewing a changed certificate', () => {
     expect(await core.remoteBrowser.listDirectory(serverId, SOURCE_ROOT)).toMatchObject({
       directories: [{ name: 'Tide' }],
     });
+  });
+
+  it('keeps the trust when the password has changed too, and sends that password once', async () => {
+    const { core, server, serverId, relaunchCore } = await createServerWithChangedCertificate();
+    server.account.password = 'renewed';
+    await core.servers.reconnectServer(serverId, answerPrompts(true)).catch(getErrorCode);
+
+    const { remoteBrowser, servers } = await relaunchCore();
+    await remoteBrowser.listDirectory(serverId, SOURCE_ROOT).catch(getErrorCode);
+
+    expect(servers.store.getState().servers).toMatchObject([
+      { status: 'auth_failed', pinnedFingerprint: server.getFingerprint() },
+    ]);
+    expect(server.countCredentialRequests()).toBe(1);
   });
 
   it('keeps the old pin after Cancel', async () => {
