@@ -1,104 +1,7 @@
-import { createHash } from 'node:crypto';
-
 // The paths of programs and modules are those of Debian's packages.
-
-interface ServerSettings {
-  rootDirectory: string;
-  /** Holds the configuration, the account, and for https `certificate.pem` and `key.pem`. */
-  stateDirectory: string;
-  host: string;
-  port: number;
-  isHttps: boolean;
-  username: string;
-  password: string;
-}
-
-interface ServerProgram {
-  /** Runs in the foreground, and serves `rootDirectory` at "/dav/". */
-  command: [string, ...string[]];
-  /** The content of each file to create in `stateDirectory`. */
-  files: Record<string, string>;
-}
-
-const APACHE_MODULES = [
-  'mpm_event',
-  'alias',
-  'authn_core',
-  'authn_file',
-  'authz_core',
-  'authz_user',
-  'auth_basic',
-  'dav',
-  'dav_fs',
-  'ssl',
-];
-
-function buildHtpasswd({ username, password }: ServerSettings): string {
-  return `${username}:{SHA}${createHash('sha1').update(password).digest('base64')}\n`;
-}
-
-function describeApache(settings: ServerSettings): ServerProgram {
-  const { rootDirectory, stateDirectory, host, port, isHttps } = settings;
-  const configuration = [
-    ...APACHE_MODULES.map(
-      (name) => `LoadModule ${name}_module /usr/lib/apache2/modules/mod_${name}.so`,
-    ),
-    `ServerName ${host}`,
-    `Listen ${host}:${port}`,
-    'User nobody',
-    'Group nogroup',
-    'PidFile server.pid',
-    'DefaultRuntimeDir .',
-    'ErrorLog error.log',
-    'MaxKeepAliveRequests 0',
-    `Alias /dav "${rootDirectory}"`,
-    '<Location /dav>',
-    'Dav On',
-    'AuthType Basic',
-    'AuthName Music',
-    'AuthUserFile users',
-    'Require valid-user',
-    '</Location>',
-    ...(isHttps
-      ? ['SSLEngine on', 'SSLCertificateFile certificate.pem', 'SSLCertificateKeyFile key.pem']
-      : []),
-  ];
-  return {
-    command: ['/usr/sbin/apache2', '-DFOREGROUND', '-d', stateDirectory, '-f', 'server.conf'],
-    files: { 'server.conf': configuration.join('\n'), users: buildHtpasswd(settings) },
-  };
-}
-
-function describeNginx(settings: ServerSettings): ServerProgram {
-  const { rootDirectory, stateDirectory, host, port, isHttps } = settings;
-  const temporaryPaths = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'].map(
-    (name) => `${name}_temp_path ${name};`,
-  );
-  const configuration = `
-    load_module /usr/lib/nginx/modules/ngx_http_dav_ext_module.so;
-    daemon off;
-    pid server.pid;
-    events {}
-    http {
-      access_log off;
-      ${temporaryPaths.join('\n')}
-      server {
-        listen ${host}:${port} ${isHttps ? 'ssl' : ''};
-        ssl_certificate certificate.pem;
-        ssl_certificate_key key.pem;
-        location /dav/ {
-          alias "${rootDirectory}/";
-          dav_ext_methods PROPFIND OPTIONS;
-          auth_basic Music;
-          auth_basic_user_file users;
-        }
-      }
-    }`;
-  return {
-    command: ['/usr/sbin/nginx', '-e', 'stderr', '-p', stateDirectory, '-c', 'server.conf'],
-    files: { 'server.conf': configuration, users: buildHtpasswd(settings) },
-  };
-}
+import { describeApache, describeApacheWithDigest, describeSabreDav } from './programs/apache';
+import { describeNginx, NGINX_CONNECTION_LIMIT, NGINX_RATE_LIMIT } from './programs/nginx';
+import { buildHtpasswd, type ServerProgram, type ServerSettings } from './programs/ServerProgram';
 
 function describeLighttpd(settings: ServerSettings): ServerProgram {
   const { rootDirectory, stateDirectory, host, port, isHttps, username, password } = settings;
@@ -148,7 +51,13 @@ function describeRclone(settings: ServerSettings): ServerProgram {
 
 export const SERVER_PROGRAMS = {
   apache: describeApache,
+  apacheWithDigest: describeApacheWithDigest,
+  sabreDav: describeSabreDav,
   nginx: describeNginx,
+  nginxWithRateLimit: (settings: ServerSettings): ServerProgram =>
+    describeNginx(settings, NGINX_RATE_LIMIT),
+  nginxWithConnectionLimit: (settings: ServerSettings): ServerProgram =>
+    describeNginx(settings, NGINX_CONNECTION_LIMIT),
   lighttpd: describeLighttpd,
   rclone: describeRclone,
 };

@@ -47,7 +47,7 @@ async function waitUntilListening(child: ChildProcess, port: number): Promise<vo
   }
 }
 
-/** Runs a WebDAV server of this machine on a free loopback port, with Basic authentication. */
+/** Runs a WebDAV server of this machine on a free loopback port. */
 export async function startInstalledServer(
   programName: keyof typeof SERVER_PROGRAMS,
   { rootDirectory, scheme = 'https' }: InstalledServerOptions,

@@ -40,7 +40,7 @@ const TRACK_CONTENTS = TRACK_PATHS.map((path, index) =>
 
 const encodeHex = (bytes: Uint8Array | ArrayBuffer) => Buffer.from(bytes).toString('hex');
 
-describe.each(['apache', 'nginx', 'lighttpd', 'rclone'] as const)(
+describe.each(['apache', 'apacheWithDigest', 'nginx', 'lighttpd', 'rclone', 'sabreDav'] as const)(
   '%s through the native proxy',
   (programName) => {
     async function connectToServer(scheme: 'http' | 'https' = 'https') {

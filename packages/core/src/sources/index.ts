@@ -53,22 +53,7 @@ export {
 } from './webdav/protocol/httpStatus';
 export { getParentLocation } from './webdav/protocol/remoteLocations';
 export type { RequestPriority } from './webdav/requests/RequestOptions';
-export {
-  CONNECTION_STEPS,
-  getFailedStep,
-  type CertificateQuestion,
-  type ConnectionPrompts,
-  type ConnectionStep,
-} from './webdav/servers/connectionTest';
-export { isCleartextUrl, isSameOrigin } from './webdav/servers/serverAddress';
-export {
-  extractUrlCredentials,
-  MAX_SERVER_NAME_LENGTH,
-  validateServerDraft,
-  type ServerDraft,
-  type ServerDraftErrors,
-} from './webdav/servers/serverDraft';
-export { isCleartextUrl, parseServerAddress } from './webdav/servers/serverAddress';
+export { isCleartextUrl, isSameOrigin, parseServerAddress } from './webdav/servers/serverAddress';
 export {
   SERVER_STATUS_ERRORS,
   type ServerEndpoint,

@@ -3,7 +3,13 @@ import { playIfAvailable } from './playIfAvailable';
 const ITEM = {
   itemType: 'track',
   itemId: 'tide',
-  track: { sourceId: 'nas', alternateSourceIds: [], localCopyPath: null, cachedCopyPath: null, missing: false },
+  track: {
+    sourceId: 'nas',
+    alternateSourceIds: [],
+    localCopyPath: null,
+    cachedCopyPath: null,
+    missing: false,
+  },
 };
 
 /** A core whose server is stored as unreachable, but answers a probe. */
