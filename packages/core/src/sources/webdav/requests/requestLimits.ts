@@ -39,8 +39,15 @@ export function createRequestLimits(): RequestLimits {
   return {
     getConcurrency: () => concurrency,
 
-    getStartDelayMs: () =>
-      Math.max(0, Math.max(pauseEndMs, lastStartMs + Math.floor(intervalMs)) - Date.now()),
+    getStartDelayMs() {
+      const nowMs = Date.now();
+      // After the clock was set back, both times would hold every request for the difference.
+      if (nowMs < lastStartMs) {
+        lastStartMs = 0;
+        pauseEndMs = 0;
+      }
+      return Math.max(0, Math.max(pauseEndMs, lastStartMs + Math.floor(intervalMs)) - nowMs);
+    },
 
     recordStart() {
       lastStartMs = Date.now();

@@ -109,6 +109,16 @@ describe('the order of requests', () => {
     expect(await getRunningNames()).toEqual(['song']);
   });
 
+  it('holds nothing after the clock is set back', async () => {
+    const { startTransfer, getRunningNames } = createTestScheduler();
+    void startTransfer('scan');
+    vi.setSystemTime(Date.now() - 3_600_000);
+
+    void startTransfer('download');
+
+    expect(await getRunningNames()).toEqual(['download', 'scan']);
+  });
+
   it('rejects a held request when it is cancelled', async () => {
     const { startTransfer, openStream } = createTestScheduler();
     const abortController = new AbortController();
