@@ -1,5 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { buildWebDavReply } from '../../../../../dev/webdav/webDavResponses';
+import { createMemoryTree } from '../../../../../test/memoryTree.fake';
 import { encodeText } from '../../../../../test/builders/encodeText';
 import { createTestCore, createTestLibrary, findTrack } from '../../../../../test/harness/testCore';
 import { createTestDirectory } from '../../../../../test/harness/testDirectory';
