@@ -1,7 +1,7 @@
 import type { Core } from '@linnet/core';
 import type { ItemCounts, LibraryItem } from '@linnet/core/items';
 import type { Album, ArtistProfile } from '@linnet/core/library';
-import FileOutput from 'lucide-react-native/icons/file-output';
+import Share from 'lucide-react-native/icons/share';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { AlbumRail } from '../../components/collections/AlbumRail';
@@ -81,7 +81,7 @@ export function FavoritesScreen(): ReactNode {
   });
   const exportButton = Boolean(query.data?.detail.itemCount) && (
     <IconButton
-      icon={FileOutput}
+      icon={Share}
       label="Export as M3U8"
       onPress={() =>
         exportAsM3u(core, 'Favorites', () => core.playlists.exportFavorites('Favorites'))

@@ -2,7 +2,7 @@ import type { Core } from '@linnet/core';
 import { createShuffleSeed, type PlaylistSummary } from '@linnet/core/playlists';
 import { getFileName } from '@linnet/core/text';
 import Dices from 'lucide-react-native/icons/dices';
-import FileOutput from 'lucide-react-native/icons/file-output';
+import Share from 'lucide-react-native/icons/share';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -73,7 +73,7 @@ export function createPlaylistCollection(
   }
 
   const exportAction = {
-    icon: FileOutput,
+    icon: Share,
     label: 'Export as M3U8',
     onPress: () => exportAsM3u(core, name, () => playlists.exportPlaylist(id, name)),
   };

@@ -61,7 +61,8 @@ async function readFile(
     // Music folders often hold lists of streams, so a scan does not report them.
     if (code !== 'playlist_file_is_streams') recordEntryFailure(job.result, path, error);
     const hasNoSongs = code === 'playlist_file_is_streams' || code === 'playlist_file_empty';
-    return { ...version, checksum, content: hasNoSongs ? 'noSongs' : 'damaged' };
+    // A server lists a file that it cannot open with size 0, which must not delete the playlist.
+    return { ...version, checksum, content: hasNoSongs && file.size > 0 ? 'noSongs' : 'damaged' };
   }
 }
 
