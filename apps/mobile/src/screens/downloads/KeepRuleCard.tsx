@@ -37,6 +37,13 @@ function openCollection(collection: KeepableCollection): void {
     case 'artist':
       openScreen('Artist', { artistKey: collection.id });
       break;
+    case 'composer':
+    case 'genre':
+      openScreen('Category', { kind: `${collection.type}s`, categoryKey: collection.id });
+      break;
+    case 'directory':
+      openScreen('Directory', { sourceId: collection.sourceId, path: collection.path });
+      break;
     case 'playlist':
       openScreen('Playlist', { playlistId: collection.id });
       break;
@@ -45,9 +52,6 @@ function openCollection(collection: KeepableCollection): void {
       break;
     case 'trip':
       openScreen('Trip');
-      break;
-    default:
-      openScreen('Folders');
       break;
   }
 }
