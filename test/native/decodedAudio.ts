@@ -1,7 +1,8 @@
-import express from 'express';
 import { execFileSync } from 'node:child_process';
 import { basename, dirname } from 'node:path';
+import express from 'express';
 import { createSelfSignedCertificate, getFingerprint } from '../../dev/webdav/serverCertificate';
+import type { SampleRange } from '../../packages/core/src/platform/MediaProxy';
 import { startOrigin } from '../mediaProxy/originServer';
 import { connectOrigin, fetchBytes, registerFile } from '../mediaProxy/proxyActions';
 import { startNativeProxy } from './startNativeProxy';
@@ -11,18 +12,22 @@ const WAV_HEADER_BYTES = 44;
 
 const certificate = await createSelfSignedCertificate();
 
-export async function openLocalAudio(path: string, durationMs = 0) {
+export async function openLocalAudio(path: string, durationMs = 0, sampleRange?: SampleRange) {
   const proxy = startNativeProxy();
-  return { proxy, sourceUrl: await registerFile(proxy, path, { durationMs }) };
+  return { proxy, sourceUrl: await registerFile(proxy, path, { durationMs, sampleRange }) };
 }
 
 /** Serves the file from a pinned HTTPS server. */
-export async function openRemoteAudio(path: string, durationMs = 0) {
+export async function openRemoteAudio(path: string, durationMs = 0, sampleRange?: SampleRange) {
   const origin = await startOrigin(express.static(dirname(path)), certificate);
   const { proxy, registerSource } = await connectOrigin(startNativeProxy(), origin, {
     pinnedFingerprint: getFingerprint(certificate),
   });
-  return { proxy, origin, sourceUrl: await registerSource(basename(path), { durationMs }) };
+  return {
+    proxy,
+    origin,
+    sourceUrl: await registerSource(basename(path), { durationMs, sampleRange }),
+  };
 }
 
 export async function fetchWavFormat(sourceUrl: string) {

@@ -33,14 +33,30 @@ export interface ProxyResponse {
   finalUrl: string;
 }
 
+/** The part of a file that one track of a CUE sheet covers. */
+export interface SampleRange {
+  start: number;
+  /** Exclusive. Null extends the range to the end of the file. */
+  end: number | null;
+  /** The rate at which `start` and `end` are counted. */
+  sampleRate: number;
+}
+
+export interface ProxyDecoding {
+  /** The time in the file at which the served audio ends, according to the tags. */
+  durationMs: number;
+  /** Without it, the whole file is served. */
+  sampleRange?: SampleRange;
+}
+
 export interface ProxySource {
   /** A `file://` or `content://` URI, or a URL on the server `serverId`. */
   uri: string;
   serverId: string | null;
   /** The lowercase file extension without a dot. */
   extension: string;
-  /** When set, the source is decoded and served as WAV. `durationMs` comes from the tags. */
-  decoding: { durationMs: number } | null;
+  /** When set, the source is decoded and served as WAV. */
+  decoding: ProxyDecoding | null;
 }
 
 export type ProxyFailureCode =

@@ -21,7 +21,9 @@ int64_t getMaxSampleCount(const WavFormat& format) {
 
 void halveSampleRate(WavFormat& format) {
   format.sampleRate /= 2;
-  format.sampleCount /= 2;
+  // Rounding both ends down keeps consecutive ranges adjacent.
+  format.sampleCount = format.getEndSample() / 2 - format.startSample / 2;
+  format.startSample /= 2;
   format.decimationFactor *= 2;
 }
 
@@ -43,9 +45,9 @@ void appendLittleEndian(std::string& output, int64_t value) {
 
 }  // namespace
 
-WavFormat chooseWavFormat(const AudioDecoder& decoder, int64_t sourceSampleCount) {
-  if (sourceSampleCount <= 0) {
-    throw ProxyError(errorCode::kDecodeFailed, "the duration of the file is invalid");
+WavFormat chooseWavFormat(const AudioDecoder& decoder, int64_t startPosition, int64_t endPosition) {
+  if (startPosition < 0 || endPosition <= startPosition) {
+    throw ProxyError(errorCode::kDecodeFailed, "the duration or the sample range is invalid");
   }
   const AVCodecContext& codec = decoder.getCodec();
   const bool isHighResolution =
@@ -54,7 +56,8 @@ WavFormat chooseWavFormat(const AudioDecoder& decoder, int64_t sourceSampleCount
       .sampleRate = decoder.getSampleRate(),
       .channelCount = std::clamp(decoder.getFrame().ch_layout.nb_channels, 1, kMaxChannelCount),
       .bytesPerSample = isHighResolution ? kBytesFor24Bit : kBytesFor16Bit,
-      .sampleCount = sourceSampleCount};
+      .startSample = startPosition,
+      .sampleCount = endPosition - startPosition};
   const int maxSampleRate = isDsd(codec.codec_id) ? kMaxDsdSampleRate : kMaxPcmSampleRate;
   while (format.sampleRate > maxSampleRate) halveSampleRate(format);
   fitSizeLimit(format);

@@ -22,20 +22,20 @@ size_t writeSilence(std::span<char> output, int64_t maxByteCount) {
 }  // namespace
 
 WavSource::WavSource(std::unique_ptr<ByteSource> encoded, std::string extension,
-                     int64_t tagDurationMs, CancellationCheck isCancelled)
+                     const DecodingSettings& settings, CancellationCheck isCancelled)
     : encoded_(std::move(encoded)),
       extension_(std::move(extension)),
       isCancelled_(std::move(isCancelled)) {
   openDecoder();
-  const int64_t sampleCount = measureSampleCount(tagDurationMs);
-  format_ = chooseWavFormat(*decoder_, sampleCount);
+  format_ = chooseFormat(settings);
   restartConversion();
 }
 
 size_t WavSource::readAt(int64_t offset, std::span<char> output) {
   if (offset >= getSize()) return 0;
   if (offset < kWavHeaderSize) return copyBytes(buildWavHeader(format_).substr(offset), output);
-  const int64_t dataOffset = offset - kWavHeaderSize;
+  const int64_t dataOffset =
+      format_.startSample * format_.getBlockAlign() + offset - kWavHeaderSize;
   const size_t byteCount =
       readData(dataOffset, output.first(std::min<size_t>(output.size(), getSize() - offset)));
   nextReadOffset_ = dataOffset + byteCount;
@@ -44,19 +44,31 @@ size_t WavSource::readAt(int64_t offset, std::span<char> output) {
 
 size_t WavSource::readData(int64_t dataOffset, std::span<char> output) {
   const int64_t bytesPerSecond = format_.sampleRate * format_.getBlockAlign();
+  const int64_t endOffset = format_.getEndSample() * format_.getBlockAlign();
   const bool isNearChunk = dataOffset >= chunkOffset_ &&
                            dataOffset < getChunkEndOffset() + kMinSeekSeconds * bytesPerSecond;
   if (dataOffset != nextReadOffset_ && !isNearChunk) seekTo(dataOffset);
   while (dataOffset >= getChunkEndOffset()) {
     if (convertNextChunk()) continue;
-    if (format_.getDataSize() - getChunkEndOffset() > kMaxPaddingSeconds * bytesPerSecond) {
+    if (endOffset - getChunkEndOffset() > kMaxPaddingSeconds * bytesPerSecond) {
       throw ProxyError(errorCode::kDecodeFailed, "the audio ends before its stated duration");
     }
-    return writeSilence(output, format_.getDataSize() - dataOffset);
+    return writeSilence(output, endOffset - dataOffset);
   }
   // A damaged packet leaves a gap before the chunk.
   if (dataOffset < chunkOffset_) return writeSilence(output, chunkOffset_ - dataOffset);
   return copyBytes(std::span(chunk_).subspan(dataOffset - chunkOffset_), output);
+}
+
+WavFormat WavSource::chooseFormat(const DecodingSettings& settings) {
+  const std::optional<SampleRange>& range = settings.sampleRange;
+  const auto getPosition = [&](int64_t sample) {
+    return av_rescale(sample, decoder_->getSampleRate(), range->sampleRate);
+  };
+  const int64_t startPosition = range ? getPosition(range->start) : 0;
+  const int64_t endPosition =
+      range && range->end ? getPosition(*range->end) : measureSampleCount(settings.tagDurationMs);
+  return chooseWavFormat(*decoder_, startPosition, endPosition);
 }
 
 int64_t WavSource::measureSampleCount(int64_t tagDurationMs) {
@@ -101,8 +113,8 @@ void WavSource::restartConversion() {
   // Starting at a multiple of the factor gives the same samples as conversion from the start.
   const int64_t position = decoder_->getFramePosition();
   converter_.emplace(format_, static_cast<int>(position % format_.decimationFactor));
-  chunkOffset_ =
-      std::min(position / format_.decimationFactor, format_.sampleCount) * format_.getBlockAlign();
+  chunkOffset_ = std::min(position / format_.decimationFactor, format_.getEndSample()) *
+                 format_.getBlockAlign();
   chunk_ = converter_->convertFrame(decoder_->getFrame());
 }
 

@@ -3,6 +3,7 @@
 #include <memory>
 
 #include "decoding/AudioDecoder.h"
+#include "decoding/DecodingSettings.h"
 #include "decoding/PcmConverter.h"
 #include "decoding/UntaggedSource.h"
 
@@ -11,14 +12,14 @@ namespace linnet {
 // Presents encoded audio as a WAV file. Reading at a distant offset seeks in the encoded file.
 class WavSource : public ByteSource {
  public:
-  // `tagDurationMs` is used if the container states no duration; 0 means unknown.
-  WavSource(std::unique_ptr<ByteSource> encoded, std::string extension, int64_t tagDurationMs,
-            CancellationCheck isCancelled);
+  WavSource(std::unique_ptr<ByteSource> encoded, std::string extension,
+            const DecodingSettings& settings, CancellationCheck isCancelled);
 
   int64_t getSize() const override { return kWavHeaderSize + format_.getDataSize(); }
   size_t readAt(int64_t offset, std::span<char> output) override;
 
  private:
+  WavFormat chooseFormat(const DecodingSettings& settings);
   int64_t measureSampleCount(int64_t tagDurationMs);
   void openDecoder();
   void seekTo(int64_t dataOffset);
@@ -34,7 +35,8 @@ class WavSource : public ByteSource {
   std::optional<AudioDecoder> decoder_;
   WavFormat format_;
   std::optional<PcmConverter> converter_;
-  // The samples that were converted last. Both offsets are relative to the WAV's data chunk.
+  // The samples that were converted last. A data offset counts the bytes of converted samples from
+  // the start of the encoded file, also when only a range is served.
   std::vector<char> chunk_;
   int64_t chunkOffset_ = 0;
   int64_t nextReadOffset_ = 0;

@@ -46,13 +46,29 @@ SourceLocation parseLocation(const Json& location, std::shared_ptr<const RemoteS
   return RemoteFile{std::move(servers), location.at("serverId"), parseUrl(location.at("url"))};
 }
 
+SampleRange parseSampleRange(const Json& range) {
+  const Json& end = range.at("end");
+  return {.start = range.at("start").get<int64_t>(),
+          .end = end.is_null() ? std::nullopt : std::optional(end.get<int64_t>()),
+          .sampleRate = range.at("sampleRate").get<int>()};
+}
+
+DecodingSettings parseDecodingSettings(const Json& decoding) {
+  DecodingSettings settings;
+  settings.tagDurationMs = decoding.at("durationMs").get<int64_t>();
+  if (decoding.contains("sampleRange")) {
+    settings.sampleRange = parseSampleRange(decoding.at("sampleRange"));
+  }
+  return settings;
+}
+
 SourceSettings parseSourceSettings(const Json& arguments,
                                    std::shared_ptr<const RemoteServers> servers) {
   SourceSettings settings;
   settings.location = parseLocation(arguments.at("location"), std::move(servers));
   settings.extension = arguments.at("extension").get<std::string>();
   if (const Json& decoding = arguments.at("decoding"); !decoding.is_null()) {
-    settings.decodingDurationMs = decoding.at("durationMs").get<int64_t>();
+    settings.decoding = parseDecodingSettings(decoding);
   }
   return settings;
 }

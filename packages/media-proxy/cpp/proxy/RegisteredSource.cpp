@@ -51,7 +51,7 @@ struct RegisteredSource::Decoder : ByteSource {
 };
 
 std::string RegisteredSource::getServedExtension() const {
-  return settings_.decodingDurationMs ? "wav" : settings_.extension;
+  return settings_.decoding ? "wav" : settings_.extension;
 }
 
 LoopbackResponse RegisteredSource::handleRequest(LoopbackRequest request) {
@@ -93,7 +93,7 @@ std::optional<ProxyError> RegisteredSource::getFailure() const {
 }
 
 LoopbackResponse RegisteredSource::openResponse(const LoopbackRequest& request) {
-  if (settings_.decodingDurationMs) return serveBytes(acquireDecoder(request.isCancelled), request);
+  if (settings_.decoding) return serveBytes(acquireDecoder(request.isCancelled), request);
   if (const auto* file = std::get_if<RemoteFile>(&settings_.location)) {
     return relayRemoteFile(*file, request);
   }
@@ -125,7 +125,7 @@ std::shared_ptr<ByteSource> RegisteredSource::acquireDecoder(const CancellationC
       return owner->isRequestCancelled();
     };
     decoder->wav = std::make_unique<WavSource>(openEncodedSource(isCurrentRequestCancelled),
-                                               settings_.extension, *settings_.decodingDurationMs,
+                                               settings_.extension, *settings_.decoding,
                                                isCurrentRequestCancelled);
   }
   const auto releaseDecoder = [self = shared_from_this(), decoder](ByteSource*) {

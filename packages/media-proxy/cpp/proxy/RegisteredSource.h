@@ -4,6 +4,7 @@
 #include <mutex>
 #include <variant>
 
+#include "decoding/DecodingSettings.h"
 #include "file/FileSource.h"
 #include "proxy/LoopbackListener.h"
 #include "remote/RemoteStream.h"
@@ -20,7 +21,7 @@ struct SourceSettings {
   SourceLocation location;
   std::string extension;
   // When set, the source is decoded and served as WAV.
-  std::optional<int64_t> decodingDurationMs;
+  std::optional<DecodingSettings> decoding;
 };
 
 // Answers the requests for one source, and records why the last one failed. Thread-safe.

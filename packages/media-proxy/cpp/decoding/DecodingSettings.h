@@ -1,0 +1,24 @@
+#pragma once
+
+#include <cstdint>
+#include <optional>
+
+namespace linnet {
+
+// The part of a file that one track of a CUE sheet covers.
+struct SampleRange {
+  int64_t start = 0;
+  // Exclusive. Without it, the range extends to the end of the file.
+  std::optional<int64_t> end;
+  // The rate at which both are counted. For DSD, it is eight times the decoder's.
+  int sampleRate = 0;
+};
+
+struct DecodingSettings {
+  // The duration of the whole file, used if the container states none; 0 means unknown.
+  int64_t tagDurationMs = 0;
+  // Without it, the whole file is decoded.
+  std::optional<SampleRange> sampleRange;
+};
+
+}  // namespace linnet
