@@ -46,11 +46,11 @@ describe('acceptance check 8: offline download', () => {
   it('greys out the other remote tracks', async () => {
     const page = await downloadThenGoOffline();
 
-    const getOpacities = () =>
+    const getArtworkOpacities = () =>
       page
         .getByRole('button', { name: 'Ana Marlow' })
-        .evaluateAll((rows) => rows.map((row) => getComputedStyle(row).opacity));
-    await expect.poll(getOpacities).toEqual(['1', '0.42', '0.42', '0.42']);
+        .evaluateAll((rows) => rows.map((row) => getComputedStyle(row.firstElementChild).opacity));
+    await expect.poll(getArtworkOpacities).toEqual(['1', '0.42', '0.42', '0.42']);
   });
 });
 
