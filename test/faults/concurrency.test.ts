@@ -1,10 +1,10 @@
 import { createTrackReference } from '@linnet/core/context';
 import { createWriteQueue } from '@linnet/core/database';
 import { createPlayableList } from '@linnet/core/items';
+import { deleteMissingTracks } from '@linnet/core/scanner';
 import { listDirectoryContents, SOURCE_ROOT } from '@linnet/core/sources';
 import { describe, expect, it, vi } from 'vitest';
 import { createNodeDirectoryAccess } from '../../dev/node/nodeDirectoryAccess';
-import { deleteMissingTracks } from '../../packages/core/src/scanner/saving/removeFiles';
 import { buildFlacFile } from '../builders/buildFlacFile';
 import { createTestLibrary, findTrack, listTracks } from '../harness/testCore';
 import { createTestDirectory, type FileTree } from '../harness/testDirectory';

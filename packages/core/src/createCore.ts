@@ -1,5 +1,6 @@
 import { createNanoEvents } from 'nanoevents';
 import { createStore } from 'zustand/vanilla';
+import { createBackupService, type BackupService } from './backup';
 import {
   createDiagnosticLog,
   getChangedTopics,
@@ -67,6 +68,7 @@ import { createTransferServices, type TransferServices } from './transfers';
 
 export interface Core extends Omit<CoreContext, 'database'>, TransferServices {
   availability: ReadonlyStore<Availability>;
+  backup: BackupService;
   cleanup: CleanupService;
   composers: CategoryService;
   covers: CoverService;
@@ -197,6 +199,7 @@ export async function createCore(
     scanner,
     servers,
     runLaunchTasks,
+    backup: createBackupService({ ...rootDependencies, roots }),
     cleanup: createCleanupService({ ...rootDependencies, roots }),
     remoteBrowser: createRemoteBrowser(rootDependencies, servers.getSource),
     composers: createCategoryService(context, COMPOSER_SCHEMA),

@@ -1,3 +1,4 @@
+import { BACKUP_ROUTES } from '../screens/backup/backupRoutes';
 import { HOME_ROUTES, HOME_TAB } from '../screens/home/homeRoutes';
 import { LIBRARY_ROUTES, LIBRARY_TABS } from '../screens/library/libraryRoutes';
 import { PLAYER_ROUTES } from '../screens/player/playerRoutes';
@@ -12,6 +13,7 @@ export const TAB_ROUTES: TabRoute[] = [HOME_TAB, ...LIBRARY_TABS];
 
 /** The screens that the stack of every tab can push. */
 export const STACK_ROUTES: StackRoute[] = [
+  ...BACKUP_ROUTES,
   ...HOME_ROUTES,
   ...LIBRARY_ROUTES,
   ...PLAYER_ROUTES,

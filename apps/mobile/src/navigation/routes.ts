@@ -1,3 +1,4 @@
+import type { PickedFile } from '@linnet/core/platform';
 import type { PlaylistSummary } from '@linnet/core/playlists';
 import type { RailName, SearchSection } from '@linnet/core/home';
 import type { CategoryKind, DirectoryLocation } from '@linnet/core/library';
@@ -25,6 +26,9 @@ export type StackParams = Record<TabName, undefined> & {
   Directory: DirectoryLocation;
   Settings: undefined;
   Cleanup: undefined;
+  BackUp: undefined;
+  Restore: PickedFile;
+  WaitingTracks: undefined;
   About: undefined;
   Licenses: undefined;
   DiagnosticLog: undefined;

@@ -22,6 +22,7 @@ export {
   type SqlRow,
 } from './sqlBuilders';
 export { countRows, queryByValues, queryInChunks } from './sqlQueries';
+export { IS_WAITING } from './version2/backupTables';
 export { IS_LIBRARY_TRACK_ON_DEVICE } from './version2/homeTables';
 export { buildTrackOrderIndex } from './version2/libraryIndexes';
 export { createWriteQueue, type Database } from './writeQueue';

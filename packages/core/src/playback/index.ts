@@ -1,3 +1,8 @@
+export {
+  buildPlayEventInsert,
+  MAX_PLAY_EVENTS,
+  selectPlayEvents,
+} from './history/historyRepository';
 export { createPlaybackService, type PlaybackService } from './playbackService';
 export {
   isPlayRequested,

@@ -2,24 +2,37 @@ export { importPlaylistFile, type ImportedPlaylist } from './files/importPlaylis
 export { readPlaylistFile, type PlaylistContent } from './files/readPlaylistFile';
 export { savePlaylistContent, type PlaylistReport } from './files/savePlaylistContent';
 export { hasEqualPlaylist, keepKnownTracks } from './files/storedContent';
-export type { Playlist, PlaylistEntry, PlaylistSummary, UnresolvedEntry } from './Playlist';
-export { IS_IN_PLAYLIST, selectAllItems } from './playlistItemRepository';
+export {
+  getItemReference,
+  getListEntry,
+  type Playlist,
+  type PlaylistEntry,
+  type PlaylistItem,
+  type PlaylistSummary,
+  type UnresolvedEntry,
+} from './Playlist';
+export { IS_IN_PLAYLIST, selectAllItems, selectNextPosition } from './playlistItemRepository';
+export { buildRowInserts, type PlaylistItemRow } from './playlistItemStatements';
+export { truncatePlaylistName } from './playlistNames';
 export {
   buildKeptTrackQuery,
   buildPlaylistInsert,
   definePlaylistList,
   selectPlaylist,
+  selectSmartRules,
 } from './playlistRepository';
 export { createPlaylistService, type PlaylistService } from './playlistService';
 export { getEntryName, listEntrySearchTexts, splitEntryName } from './resolution/describeEntry';
 export { createEntryResolver, type EntryResolver } from './resolution/entryResolver';
-export { resolveWaitingEntries } from './resolution/resolveWaitingEntries';
+export { buildMissedFileCheck, resolveWaitingEntries } from './resolution/resolveWaitingEntries';
+export { selectAllPages } from './selectAllPages';
 export {
   createShuffleSeed,
   MAX_CONDITION_COUNT,
   MAX_NAMES_PER_CONDITION,
   MAX_RULE_NUMBER,
   parseSmartCondition,
+  SMART_RULES_SCHEMA,
   type NameField,
   type PeriodUnit,
   type RuleDirectory,

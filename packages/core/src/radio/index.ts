@@ -1,6 +1,12 @@
 export { createRadioService, type RadioService } from './radioService';
 export type { Station, StationKind } from './Station';
-export { createStationDraft, MAX_STATION_NAME_LENGTH, type StationInput } from './stationDraft';
+export {
+  createStationDraft,
+  MAX_STATION_NAME_LENGTH,
+  parseStationInput,
+  splitPassword,
+  type StationInput,
+} from './stationDraft';
 export type {
   EncodedStationList,
   ImportOptions,
@@ -9,4 +15,5 @@ export type {
   StationListPreview,
 } from './stationPreview';
 export { selectStations } from './stationRepository';
+export { buildStationInserts } from './stationWrites';
 export { parseStreamTitle } from './streamTitle';

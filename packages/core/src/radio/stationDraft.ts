@@ -1,3 +1,4 @@
+import { LinnetError } from '../errors';
 import { createSearchKey, parseHttpUrl } from '../text';
 import type { StationDraft } from './Station';
 import { getFormatFromUrl } from './streamFormat';
@@ -55,4 +56,11 @@ export function createStationDraft(input: StationInput): StationDraft | null {
     searchKey: createSearchKey([name, host]),
     ...getFormatFromUrl(url),
   };
+}
+
+/** Like `createStationDraft`, but throws `station_url_invalid`. */
+export function parseStationInput(input: StationInput): StationDraft {
+  const draft = createStationDraft(input);
+  if (!draft) throw new LinnetError('station_url_invalid', 'url must be an http or https URL');
+  return draft;
 }

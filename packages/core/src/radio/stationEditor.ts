@@ -8,7 +8,7 @@ import { parseHttpUrl } from '../text';
 import { probeStream } from './probeStream';
 import { resolvePlaylist } from './resolvePlaylist';
 import type { Station, StationDraft, StreamFormat } from './Station';
-import { createStationDraft, type StationInput } from './stationDraft';
+import { parseStationInput, type StationInput } from './stationDraft';
 import { deleteUnusedPasswords, readStationPassword, saveWithPasswords } from './stationPasswords';
 import { requireStation, selectPasswordRefs, selectStation } from './stationRepository';
 import {
@@ -40,12 +40,6 @@ export interface StationEditor {
   editStation: (stationId: string, input: StationInput, options?: SaveOptions) => Promise<Station>;
   /** Also removes the stations from playlists, history and the queue. */
   deleteStations: (stationIds: readonly string[]) => Promise<void>;
-}
-
-function validateInput(input: StationInput): StationDraft {
-  const draft = createStationDraft(input);
-  if (!draft) throw new LinnetError('station_url_invalid', 'url must be an http or https URL');
-  return draft;
 }
 
 function haveSameAccount(firstUrl: string, secondUrl: string): boolean {
@@ -97,7 +91,7 @@ export function createStationEditor(context: CoreContext): StationEditor {
   return {
     async addStation(input, options = {}) {
       assertPremium(context);
-      const draft = validateInput(input);
+      const draft = parseStationInput(input);
       await checkUrlOwner(draft, null);
       const format = await detectFormat(draft, options);
       return writeStation(null, { ...draft, ...format }, buildStationInserts);
@@ -105,7 +99,7 @@ export function createStationEditor(context: CoreContext): StationEditor {
 
     async editStation(stationId, input, options = {}) {
       assertPremium(context);
-      const draft = validateInput(input);
+      const draft = parseStationInput(input);
       const { url: savedUrl } = await requireStation(database, 'id', stationId);
       const savedRefs = await selectPasswordRefs(database, 'id', [stationId]);
       const isAddressUnchanged = (await checkUrlOwner(draft, stationId)) && draft.password === null;

@@ -12,7 +12,9 @@ export {
   type CleanupService,
   type CleanupWarnings,
 } from './cleanup/cleanupService';
+export { createNameColumns } from './grouping/nameUpdates';
 export { reindexTracks, type ReindexProgress } from './grouping/reindexTracks';
+export { planSaveBatches } from './jobs/planSaveBatches';
 export { SCAN_CONCURRENCY } from './jobs/ScanJob';
 export {
   createInterruptedResult,
@@ -24,10 +26,23 @@ export {
   type ScanWaitReason,
 } from './jobs/ScanResult';
 export type { FileSelection } from './jobs/scanSelectedFiles';
+export type { FileIdentity } from './matching/FileIdentity';
+export { matchFiles } from './matching/matchFiles';
+export { selectMatchCandidates } from './matching/matchRepository';
+export {
+  buildFollowingPlaylistDeletion,
+  type StoredPlaylistFile,
+} from './playlistFiles/playlistFileRepository';
+export { refreshPlaylistEntries } from './playlistFiles/refreshPlaylistEntries';
 export { getThumbnailPath } from './reading/artworkStorage';
+export { createTagKey, describeFile } from './reading/interpretTags';
+export type { ScannedFile } from './reading/ScannedFile';
 export { startAutomaticScans } from './roots/automaticScans';
 export { startOutdatedFileRereads } from './roots/outdatedRemoteFiles';
 export type { LibraryRoot } from './roots/rootRepository';
 export { findContainingRoot } from './roots/rootScans';
 export { createRootService, type RootService } from './roots/rootService';
+export { planFileWrites } from './saving/planFileWrites';
+export { deleteMissingTracks } from './saving/removeFiles';
+export { buildWriteStatements } from './saving/writeStatements';
 export { createScannerService, type ScannerService } from './scannerService';

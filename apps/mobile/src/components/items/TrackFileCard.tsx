@@ -26,9 +26,10 @@ interface TrackFileCardProps {
 
 export function TrackFileCard({ file, isInUse }: TrackFileCardProps): ReactNode {
   const styles = useStyles();
-  const { icon, label } = SOURCE_KINDS[file.sourceType];
+  const { icon, label } = SOURCE_KINDS[file.awaitedType ?? file.sourceType];
+  const absenceLabel = file.awaitedType ? 'From your backup' : `${label} removed`;
   const status = joinDetails([
-    file.isSourceRemoved ? `${label} removed` : file.sourceName !== '' && label,
+    file.isSourceRemoved ? absenceLabel : file.sourceName !== '' && label,
     file.localCopyPath !== null && 'Downloaded',
   ]);
 

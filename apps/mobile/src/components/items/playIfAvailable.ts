@@ -15,6 +15,10 @@ let tapCount = 0;
 
 async function describeRemovedSource({ library }: Core, trackId: string): Promise<string> {
   const [file] = await library.listTrackFiles(trackId);
+  if (file?.awaitedType === 'imported')
+    return 'This song is from your backup. Import its file to play it.';
+  if (file?.awaitedType)
+    return `This song is from your backup. Connect “${file.sourceName}” to play it.`;
   if (!file?.sourceName) return getErrorMessage('source_removed');
   const sourceKind = file.sourceType === 'webdav' ? 'server' : 'folder';
   return `You removed the ${sourceKind} “${file.sourceName}”. Add it again to play this song.`;

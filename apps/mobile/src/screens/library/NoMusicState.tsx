@@ -14,6 +14,7 @@ import { useCore } from '../../stores/useCore';
 import { useIsScanning } from '../../stores/useIsScanning';
 import { ICON_CORNER_RATIO } from '../../theme/appMark';
 import { radius, shadows, spacing } from '../../theme/tokens';
+import { startRestore } from '../backup/pickBackup';
 import { startImport } from '../import/openImportSheet';
 
 const APP_ICON_SIZE = 108;
@@ -59,7 +60,10 @@ export function NoMusicState({ isInline }: { isInline?: boolean }): ReactNode {
         icon={FolderPlus}
         onPress={() => startImport(core, pickFolderImport)}
       />
-      <Button label="Connect a server" variant="text" onPress={() => openScreen('Servers')} />
+      <View>
+        <Button label="Connect a server" variant="text" onPress={() => openScreen('Servers')} />
+        <Button label="Restore a backup" variant="text" onPress={() => startRestore(core)} />
+      </View>
     </IllustratedState>
   );
 }

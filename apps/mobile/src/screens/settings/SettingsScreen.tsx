@@ -10,6 +10,7 @@ import { ScrollContent } from '../../components/ui/ScrollContent';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { useCore } from '../../stores/useCore';
 import { useSettings } from '../../stores/useSettings';
+import { BackupCard } from '../backup/BackupCard';
 import { AppearanceTiles } from './AppearanceTiles';
 import { CacheSection } from './CacheSection';
 import { PremiumCard } from './PremiumCard';
@@ -41,6 +42,10 @@ export function SettingsScreen(): ReactNode {
             <ProtectionSwitch />
             <TagEncodingRow />
           </Card>
+        </View>
+        <View>
+          <SectionHeader title="Backup" />
+          <BackupCard />
         </View>
         <CacheSection />
         <View>

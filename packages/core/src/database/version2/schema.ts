@@ -1,3 +1,4 @@
+import { BACKUP_TABLES } from './backupTables';
 import { COVER_TABLES } from './coverTables';
 import { FILE_TABLES } from './fileTables';
 import { HOME_TABLES } from './homeTables';
@@ -22,6 +23,7 @@ export const VERSION_2_TABLES = [
   ...PLAYBACK_TABLES,
   ...HOME_TABLES,
   ...COVER_TABLES,
+  ...BACKUP_TABLES,
   ...STALE_KEY_TABLES,
 ];
 

@@ -65,6 +65,8 @@ export interface TrackFile extends FileSummary, FileDetails {
   /** Empty for an imported file, and for a source whose name was not recorded. */
   sourceName: string;
   isSourceRemoved: boolean;
+  /** For a file that only a restored backup knows: the type of its source on the other phone. */
+  awaitedType: SourceType | null;
 }
 
 export interface Track extends TrackSummary, FileDetails {

@@ -66,6 +66,7 @@ export async function selectTrackFiles(
   const rows = await database.query<SqlRow<TrackFile>>(
     `SELECT fileId, sourceType, trackLocations.sourceId, sources.name AS sourceName,
       isRemoved AS isSourceRemoved, localCopyPath, cachedCopyPath, missing, durationMs,
+      (SELECT awaitedType FROM awaitedSources WHERE awaitedSources.id = sources.id) AS awaitedType,
       files.format, files.fileSize, ${FILE_COLUMNS}
     FROM trackLocations CROSS JOIN files ON files.id = fileId
     CROSS JOIN sources ON sources.id = files.sourceId

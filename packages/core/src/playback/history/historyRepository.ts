@@ -1,13 +1,22 @@
 import { ITEM_REFERENCE_COLUMNS, JOIN_EXISTING_ITEM, type ItemReference } from '../../context';
 import { buildPlaceholders } from '../../database';
-import type { SqlDatabase } from '../../platform';
+import type { SqlDatabase, SqlStatement } from '../../platform';
 
 interface PlayEvent extends ItemReference {
   id: number;
   playedAt: string;
 }
 
-const MAX_PLAY_EVENTS = 100;
+export const MAX_PLAY_EVENTS = 100;
+
+/** Skips an item that no longer exists. */
+export function buildPlayEventInsert(itemId: string, playedAt: string): SqlStatement {
+  return {
+    sql: `INSERT INTO playEvents (playedAt, trackId, stationId)
+          SELECT ?, tracks.id, stations.id FROM (SELECT ? AS itemId) ${JOIN_EXISTING_ITEM}`,
+    parameters: [playedAt, itemId],
+  };
+}
 
 /** Also counts the play of a track, and deletes the oldest events beyond `MAX_PLAY_EVENTS`. */
 export function insertPlayEvent(
@@ -16,11 +25,7 @@ export function insertPlayEvent(
   playedAt: string,
 ): Promise<void> {
   return database.executeBatch([
-    {
-      sql: `INSERT INTO playEvents (playedAt, trackId, stationId)
-        SELECT ?, tracks.id, stations.id FROM (SELECT ? AS itemId) ${JOIN_EXISTING_ITEM}`,
-      parameters: [playedAt, itemId],
-    },
+    buildPlayEventInsert(itemId, playedAt),
     {
       sql: `INSERT INTO trackStats (lastPlayedAt, trackId, playCount)
         SELECT ?, id, 1 FROM tracks WHERE id = ?

@@ -23,7 +23,9 @@ interface WaitingPlaylist {
 }
 
 /** Asks for another pass if a concurrent scan has saved a file that `resolver` does not have. */
-export function buildMissedFileCheck({ lastRowId }: EntryResolver): SqlStatement {
+export function buildMissedFileCheck({
+  lastRowId,
+}: Pick<EntryResolver, 'lastRowId'>): SqlStatement {
   return {
     sql: `INSERT OR IGNORE INTO staleKeys SELECT 'playlistEntries', 'pending'
       WHERE EXISTS (SELECT 1 FROM trackFiles WHERE rowid > ?)`,

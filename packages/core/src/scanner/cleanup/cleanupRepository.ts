@@ -1,4 +1,4 @@
-import { countRows, type SqlRow } from '../../database';
+import { countRows, IS_WAITING, type SqlRow } from '../../database';
 import { buildSubtreeCondition, FILES_WITH_TRACKS, type TrackSummary } from '../../library';
 import type { PageRange, SqlDatabase } from '../../platform';
 import { IS_IN_PLAYLIST } from '../../playlists';
@@ -8,6 +8,9 @@ import { selectFilesOfTracks, selectMatchCandidates } from '../matching/matchRep
 import type { LibraryRoot } from '../roots/rootRepository';
 import { IS_PROTECTED } from '../saving/removeFiles';
 import { buildTrackMerge } from '../saving/trackMerge';
+
+/** A restored track that waits for its source has not lost its file, so Cleanup leaves it alone. */
+const IS_CANDIDATE = `missing = 1 AND NOT ${IS_WAITING}`;
 
 export interface MissingTrack extends Pick<
   TrackSummary,
@@ -26,7 +29,7 @@ export interface MissingTrackCounts {
 export async function countMissingTracks(database: SqlDatabase): Promise<MissingTrackCounts> {
   const [counts] = await database.query<MissingTrackCounts>(
     `SELECT COUNT(*) AS missingCount, TOTAL(${IS_PROTECTED}) AS protectedCount
-    FROM tracks WHERE missing = 1`,
+    FROM tracks WHERE ${IS_CANDIDATE}`,
   );
   return counts ?? { missingCount: 0, protectedCount: 0 };
 }
@@ -55,7 +58,7 @@ export async function selectMissingTracks(
   const rows = await database.query<SqlRow<Omit<MissingTrack, 'match'>>>(
     `SELECT id, title, artist, albumTitle, artworkPath, isFavorite,
       ${IS_IN_PLAYLIST} AS isInPlaylist
-    FROM tracks WHERE missing = 1
+    FROM tracks WHERE ${IS_CANDIDATE}
     ORDER BY NOT (isFavorite OR isInPlaylist), titleSortKey, rowid LIMIT ? OFFSET ?`,
     [limit, offset],
   );
@@ -70,7 +73,7 @@ export async function selectMissingTracks(
 }
 
 export async function selectMissingTrackIds(database: SqlDatabase): Promise<string[]> {
-  const rows = await database.query<{ id: string }>('SELECT id FROM tracks WHERE missing = 1');
+  const rows = await database.query<{ id: string }>(`SELECT id FROM tracks WHERE ${IS_CANDIDATE}`);
   return rows.map(({ id }) => id);
 }
 

@@ -1,19 +1,23 @@
 import { createKeyLinks, forEachInChunks } from '../../scheduling';
-import { getLocationKey, listMatchKeys, type StoredFile } from '../matching/FileIdentity';
-import type { ScannedFile } from '../reading/ScannedFile';
+import {
+  getLocationKey,
+  listMatchKeys,
+  type FileIdentity,
+  type StoredFile,
+} from '../matching/FileIdentity';
 import { SAVE_BATCH_SIZE } from './ScanJob';
 
 /** Splits `files` into batches, and keeps files that compete for a stored track in the same one. */
-export async function planSaveBatches(
-  files: readonly ScannedFile[],
+export async function planSaveBatches<File extends FileIdentity>(
+  files: readonly File[],
   candidates: readonly StoredFile[],
-): Promise<ScannedFile[][]> {
+): Promise<File[][]> {
   const links = createKeyLinks();
   await forEachInChunks(candidates, (stored) =>
     links.linkKeys([stored.trackId, ...listMatchKeys(stored)]),
   );
   await forEachInChunks(files, (file) => links.linkKeys(listMatchKeys(file)));
-  const groupsByRoot = new Map<string, ScannedFile[]>();
+  const groupsByRoot = new Map<string, File[]>();
   await forEachInChunks(files, (file) => {
     const root = links.findRoot(getLocationKey(file));
     const group = groupsByRoot.get(root) ?? [];
@@ -21,7 +25,7 @@ export async function planSaveBatches(
     groupsByRoot.set(root, group);
   });
 
-  const batches: ScannedFile[][] = [];
+  const batches: File[][] = [];
   await forEachInChunks(groupsByRoot.values(), (group) => {
     const batch = batches.at(-1);
     if (batch && batch.length + group.length <= SAVE_BATCH_SIZE) batch.push(...group);

@@ -64,7 +64,11 @@ function getDiscNumber(directoryPath: string, tags: AudioTags): number | null {
   return label?.discNo ?? tags.discNo;
 }
 
-function createTagKey({ title, artist, albumTitle }: AudioTags): string | null {
+export function createTagKey({
+  title,
+  artist,
+  albumTitle,
+}: Pick<AudioTags, 'title' | 'artist' | 'albumTitle'>): string | null {
   const keys = [title, artist, albumTitle].map((tag) => normalizeText(tag ?? ''));
   return keys.some((key) => FALLBACK_KEYS.includes(key)) ? null : keys.join('\n');
 }
@@ -129,7 +133,7 @@ export function interpretTags(file: FileLocation, tags: AudioTags): InterpretedT
 /** Describes the file without its artwork and lyrics. */
 export function describeFile(
   { sourceId, sourceType }: Pick<LibrarySource, 'sourceId' | 'sourceType'>,
-  { audio, directoryPath }: TrackFiles,
+  { audio, directoryPath }: Pick<TrackFiles, 'audio' | 'directoryPath'>,
   tags: AudioTags,
   contentHash: string,
 ): ScannedFile {

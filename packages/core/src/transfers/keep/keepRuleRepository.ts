@@ -35,11 +35,15 @@ const PROGRESS_COLUMNS = `TOTAL(fileTrackCount) AS trackCount,
 
 type RuleRow<Rule> = Omit<Rule, 'collection'> & CollectionColumns;
 
-/** Matches a rule whose collection was deleted. An artist or a genre can return with the same key. */
+/**
+ * Matches a rule whose collection was deleted. An artist or a genre can return with the same key,
+ * and the directory of a restored rule appears with its root's first scan.
+ */
 export const IS_OBSOLETE_RULE = `CASE type
   WHEN 'album' THEN collectionId NOT IN (SELECT id FROM albums)
   WHEN 'playlist' THEN collectionId NOT IN (SELECT id FROM playlists)
   WHEN 'directory' THEN (collectionId, keepRules.path) NOT IN (SELECT sourceId, path FROM directories)
+    AND collectionId NOT IN (SELECT sourceId FROM libraryRoots WHERE lastScanAt IS NULL)
   WHEN 'trip' THEN NOT EXISTS (SELECT 1 FROM tripAlbums)
 END`;
 

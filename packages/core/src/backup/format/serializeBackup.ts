@@ -1,0 +1,31 @@
+import { utf8fromString } from '@exodus/bytes/utf8.js';
+import { LinnetError } from '../../errors';
+import { mapInChunks } from '../../scheduling';
+import { MAX_BACKUP_BYTES, type Backup } from './Backup';
+
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+async function serializeValue(value: unknown): Promise<string> {
+  if (!Array.isArray(value) || value.length === 0) return JSON.stringify(value);
+  const lines = await mapInChunks(value, (element) => JSON.stringify(element));
+  return `[\n${lines.join(',\n')}\n]`;
+}
+
+/** Encoding is slow, so it is left out for text that fits in any case. */
+function isTooLarge(text: string): boolean {
+  return (
+    text.length * MAX_BYTES_PER_CODE_UNIT > MAX_BACKUP_BYTES &&
+    utf8fromString(text).length > MAX_BACKUP_BYTES
+  );
+}
+
+/** Writes one list element per line. Rejects a backup that would be too large to restore. */
+export async function serializeBackup(backup: Backup): Promise<string> {
+  const members: string[] = [];
+  for (const [key, value] of Object.entries(backup))
+    members.push(`"${key}": ${await serializeValue(value)}`);
+  const text = `{\n${members.join(',\n')}\n}\n`;
+  if (isTooLarge(text))
+    throw new LinnetError('backup_too_large', `the backup exceeds ${MAX_BACKUP_BYTES} bytes`);
+  return text;
+}

@@ -1,0 +1,85 @@
+import { countRows } from '../../database';
+import type { SqlDatabase } from '../../platform';
+import {
+  buildMissedFileCheck,
+  buildPlaylistInsert,
+  buildRowInserts,
+  selectAllItems,
+  selectNextPosition,
+  type PlaylistItem,
+  type PlaylistItemRow,
+} from '../../playlists';
+import { groupByKey, mapInChunks } from '../../scheduling';
+import type { BackupEntry, BackupItem, BackupPlaylist } from '../format/Backup';
+
+/** Returns the id that the track or station has on this phone. */
+export type GetItemId = (item: BackupItem) => string;
+
+type EntryColumns = Omit<PlaylistItemRow, 'entryId' | 'position'>;
+
+const EMPTY_COLUMNS: EntryColumns = {
+  trackId: null,
+  stationId: null,
+  entryLocation: null,
+  entryTitle: null,
+  entryDurationMs: null,
+};
+
+function createEntryColumns(entry: BackupEntry, getItemId: GetItemId): EntryColumns {
+  if ('track' in entry) return { ...EMPTY_COLUMNS, trackId: getItemId(entry) };
+  if ('station' in entry) return { ...EMPTY_COLUMNS, stationId: getItemId(entry) };
+  const { location: entryLocation, title: entryTitle, durationMs: entryDurationMs } = entry;
+  return { ...EMPTY_COLUMNS, entryLocation, entryTitle, entryDurationMs };
+}
+
+/**
+ * Each stored item accounts for one entry, because a playlist can hold a track twice. Locations
+ * come first, because an unresolved entry can have been resolved since an earlier restore.
+ */
+function omitStoredEntries(
+  entries: readonly EntryColumns[],
+  storedItems: readonly PlaylistItem[],
+): EntryColumns[] {
+  const newEntries = new Set(entries);
+  const unpairedItems = new Set(storedItems);
+  for (const column of ['entryLocation', 'trackId', 'stationId'] as const) {
+    const itemsByValue = groupByKey([...unpairedItems], (item) => item[column]);
+    itemsByValue.delete(null);
+    for (const entry of newEntries) {
+      const item = itemsByValue.get(entry[column])?.pop();
+      if (!item) continue;
+      unpairedItems.delete(item);
+      newEntries.delete(entry);
+    }
+  }
+  return [...newEntries];
+}
+
+/** A playlist that exists keeps its name, rules and entries, and gains the entries that it lacks. */
+export async function restorePlaylist(
+  connection: SqlDatabase,
+  { id, name, createdAt, updatedAt, smartRules, entries }: BackupPlaylist,
+  getItemId: GetItemId,
+): Promise<void> {
+  const isNew =
+    (await countRows(connection, 'playlists', { sql: 'id = ?', parameters: [id] })) === 0;
+  const newEntries = omitStoredEntries(
+    await mapInChunks(entries, (entry) => createEntryColumns(entry, getItemId)),
+    await selectAllItems(connection, id),
+  );
+  const firstPosition = await selectNextPosition(connection, id);
+  const rows = await mapInChunks(newEntries.entries(), ([index, columns]) => ({
+    ...columns,
+    entryId: null,
+    position: firstPosition + index,
+  }));
+  const columns = { createdAt, updatedAt, smartRules: smartRules && JSON.stringify(smartRules) };
+  await connection.executeBatch([
+    ...(isNew ? [buildPlaylistInsert(id, name, columns)] : []),
+    ...buildRowInserts(id, rows),
+    // This phone can have the song of an entry that was unresolved on the other one.
+    ...(rows.some((row) => row.entryLocation !== null)
+      ? [buildMissedFileCheck({ lastRowId: 0 })]
+      : []),
+  ]);
+}
