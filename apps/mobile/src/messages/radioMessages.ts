@@ -8,7 +8,7 @@ export const RADIO_MESSAGES = {
   station_address_not_found:
     'The server has no stream at this address. Check it for typing mistakes. The station may also be off the air.',
   station_password_rejected:
-    'This station needs the right username and password. Put them in its address, as in http://name:password@example.com/live',
+    'This station needs the right username and password. Start its address with http://name:password@',
   station_not_audio:
     'This address is a web page, not an audio stream. Look for the stream link on the station’s site.',
   station_is_xml:

@@ -88,13 +88,6 @@ export function ImportPreview({ fileName, preview }: ImportPreviewProps): ReactN
           }
         />
       )}
-      {!isKeyboardVisible && (
-        <NewNamesCard
-          renamedEntries={renamedEntries}
-          checkedEntries={checkedEntries}
-          onCheckedChange={setChecked}
-        />
-      )}
       {entries.length >= MIN_SEARCHABLE_COUNT && (
         <View style={styles.searchRow}>
           <SearchField label="Search this list" value={searchText} onChangeText={setSearchText} />
@@ -120,6 +113,13 @@ export function ImportPreview({ fileName, preview }: ImportPreviewProps): ReactN
               onCheckedChange={setChecked}
             />
           )}
+          ListHeaderComponent={
+            <NewNamesCard
+              renamedEntries={renamedEntries}
+              checkedEntries={checkedEntries}
+              onCheckedChange={setChecked}
+            />
+          }
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
         />
