@@ -3,7 +3,7 @@ import { LinnetError, throwIfAborted } from '../errors';
 import { MAX_LIST_BYTES } from '../listFiles';
 import type { PickedFile } from '../platform';
 import { assertPremium } from '../premium';
-import { processInChunks } from '../scheduling';
+import { processInChunks, yieldToEventLoop } from '../scheduling';
 import { readPickedFile } from '../sources';
 import { isAudioFileName } from '../tags';
 import { decodeText, type LegacyTagEncoding } from '../text';
@@ -63,7 +63,9 @@ export async function previewEncodedList(
   { bytes, encoding }: EncodedStationList,
   { signal, onProgress }: ImportOptions = {},
 ): Promise<StationListPreview> {
-  const inputs = await parseStationList(decodeText(bytes, encoding), signal);
+  const text = decodeText(bytes, encoding);
+  await yieldToEventLoop();
+  const inputs = await parseStationList(text, signal);
 
   const entriesByUrlKey = new Map<string, PreviewEntry>();
   let unsupportedCount = 0;

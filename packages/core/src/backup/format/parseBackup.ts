@@ -65,6 +65,7 @@ function assertIndexes(backup: Backup): void {
 
 /** Validates all of `text`, so that a restore cannot stop halfway on bad input. Rejects with `backup_*`. */
 export async function parseBackup(text: string): Promise<Backup> {
+  await yieldToEventLoop();
   const json = parseJson(text);
   if (!v.is(HEADER_SCHEMA, json))
     throw new LinnetError('backup_unsupported', `format is not ${BACKUP_FORMAT}`);
