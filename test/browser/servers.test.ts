@@ -127,7 +127,7 @@ describe('the server form', () => {
     await tapRow(page, 'Home NAS');
     await tapButton(page, 'Edit server');
 
-    await tapRow(page, 'Add an away address');
+    await tapButton(page, 'Add an away address');
     await page.getByLabel('Away address', { exact: true }).fill(awayServer.url);
     await tapButton(page, 'Save');
     await tapButton(page, 'Trust');

@@ -9,13 +9,13 @@ import { useOverlayStore } from '../../apps/mobile/src/stores/overlayStore';
 import { createNodeServices } from '../../dev/node/createNodeServices';
 import { openSqlJsDatabase } from '../../dev/node/sqlJsDatabase';
 
-export const FAKE_NATIVE_UI = {
+const NATIVE_UI = {
   CoverImage: View,
   BlurredImage: View,
   LinearGradient: View,
   triggerHaptic: () => undefined,
   setKeepAwake: () => undefined,
-  shareText: jest.fn(() => Promise.resolve()),
+  shareText: () => Promise.resolve(),
   setNativeTheme: () => undefined,
   subscribeToBackButton: () => () => undefined,
 };
@@ -60,5 +60,5 @@ export async function createAppServices() {
 /** Renders the whole app, and replaces the clock with a fake one. */
 export function renderApp(core: Core) {
   jest.useFakeTimers();
-  render(<App loadCore={() => Promise.resolve(core)} nativeUi={FAKE_NATIVE_UI} />);
+  render(<App loadCore={() => Promise.resolve(core)} nativeUi={NATIVE_UI} />);
 }

@@ -17,8 +17,15 @@ export async function captureServerAddresses(tools: ScenarioTools): Promise<void
     await openServers(page);
     await tapRow(page, 'Home NAS');
     await tapButton(page, 'Edit server');
-    await tapRow(page, 'Add an away address');
-    await page.getByLabel('Away address', { exact: true }).fill(`${awayServer.url}Kilometer Nine`);
+    await page.getByLabel('WebDAV address').fill(`${server.url}Ana Marlow`);
+    await tapButton(page, 'Save');
+    await page.getByText('Your songs aren’t there').waitFor();
+    await capture('missing-files-dialog');
+    await tapButton(page, 'Cancel');
+
+    await page.getByLabel('WebDAV address').fill(server.url);
+    await tapButton(page, 'Add an away address');
+    await page.getByLabel('Away address', { exact: true }).fill(awayServer.url);
     awayServer.setReachable(false);
     await tapButton(page, 'Test address 2');
     await page.getByLabel('Server failed').waitFor();
@@ -30,13 +37,7 @@ export async function captureServerAddresses(tools: ScenarioTools): Promise<void
     await page.getByText('Use your saved password?').waitFor();
     await capture('saved-password-dialog');
     await tapButton(page, 'Continue');
-    await page.getByText('Your songs aren’t there').waitFor();
-    await capture('missing-files-dialog');
-    await tapButton(page, 'Cancel');
-
-    await page.getByLabel('Away address', { exact: true }).fill(awayServer.url);
     await tapButton(page, 'Test address 1');
-    await tapButton(page, 'Test address 2');
     await page.getByText('This address works.').nth(1).waitFor();
     await capture('form-addresses-tested');
     server.setReachable(false);
@@ -92,6 +93,22 @@ export async function captureServerScans(tools: ScenarioTools): Promise<void> {
   await runWithServer(tools, runScene, rootDirectory).finally(() =>
     rm(rootDirectory, { recursive: true }),
   );
+}
+
+export function captureRestoredServer(tools: ScenarioTools): Promise<void> {
+  return runWithServer(tools, async ({ page, server, capture }) => {
+    await page.evaluate(async (baseUrl) => {
+      const { servers } = await window.linnet.loadCore();
+      await servers.restoreServer({
+        name: 'Home NAS',
+        username: 'demo',
+        endpoints: [{ baseUrl, authScheme: 'basic' }],
+      });
+    }, server.url);
+    await openServers(page);
+    await tapRow(page, 'Home NAS');
+    await capture('details-restored');
+  });
 }
 
 export function captureDiagnosticLog(tools: ScenarioTools): Promise<void> {

@@ -76,6 +76,15 @@ describe('editing a server', () => {
     },
   );
 
+  it('refuses an away address without the tracks', async () => {
+    const { core, serverId, draft } = await createRemoteLibrary(FILES);
+    const fallbackUrls = [`${draft.url}Tide`];
+
+    const edit = core.servers.editServer(serverId, { ...draft, fallbackUrls }, answerPrompts(true));
+
+    await expect(edit).rejects.toMatchObject({ code: 'server_files_not_found' });
+  });
+
   it('renames a server that is unreachable', async () => {
     const { core, server, serverId, draft } = await createConnectedServer();
     server.setReachable(false);

@@ -1,14 +1,10 @@
 import { MAX_SERVER_ADDRESSES, MAX_SERVER_NAME_LENGTH } from '@linnet/core/sources';
 import { useRoute } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Globe from 'lucide-react-native/icons/globe';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, type ReactNode } from 'react';
-import type { ScrollView, TextInput } from 'react-native';
+import { StyleSheet, type ScrollView, type TextInput } from 'react-native';
 import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
-import { CardRow } from '../../../components/ui/CardRow';
-import { Icon } from '../../../components/ui/Icon';
 import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
@@ -16,6 +12,7 @@ import { Text } from '../../../components/ui/Text';
 import { TextField } from '../../../components/ui/TextField';
 import { getErrorMessage } from '../../../messages/getErrorMessage';
 import type { RouteOf } from '../../../navigation/routes';
+import { spacing } from '../../../theme/tokens';
 import { useServer } from '../useServer';
 import { AddressCard } from './AddressCard';
 import { AddressField } from './AddressField';
@@ -80,15 +77,14 @@ export function ServerFormScreen(): ReactNode {
           </AddressCard>
         ))}
         {urls.length < MAX_SERVER_ADDRESSES && (
-          <Card>
-            <CardRow
-              icon={Globe}
-              title={urls.length === 1 ? 'Add an away address' : 'Add a third address'}
-              subtitle="Linnet uses whichever address answers."
-              trailing={<Icon icon={Plus} size={18} color="accentText" />}
-              onPress={() => form.setUrls([...urls, ''])}
-            />
-          </Card>
+          <Button
+            label={urls.length === 1 ? 'Add an away address' : 'Add a third address'}
+            icon={Plus}
+            variant="text"
+            isDisabled={isBusy}
+            onPress={() => form.setUrls([...urls, ''])}
+            style={styles.addButton}
+          />
         )}
         {form.errorCode && (
           <Notice icon={CircleAlert} tone="error" message={getErrorMessage(form.errorCode)} />
@@ -108,3 +104,8 @@ export function ServerFormScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps Connect on the screen of a small phone.
+  addButton: { marginVertical: -spacing.sm },
+});

@@ -36,6 +36,11 @@ export interface AddressVerifier {
   verifyAddresses: (request: SetupRequest) => Promise<Map<string, ServerEndpoint>>;
 }
 
+/** If two addresses led to different files, a scan at either would mark the other's as missing. */
+export function requireSameFiles(prompts: ConnectionPrompts): ConnectionPrompts {
+  return { ...prompts, confirmMissingFiles: undefined };
+}
+
 export function createAddressVerifier(
   context: CoreContext,
   serverStore: ServerStore,
@@ -83,7 +88,7 @@ export function createAddressVerifier(
         savedServer && isNewAddress
           ? await selectSampleFiles(database, savedServer.id, EXPECTED_FILE_COUNT)
           : [],
-      prompts,
+      prompts: settings.baseUrls.length > 1 ? requireSameFiles(prompts) : prompts,
       signal,
       async onCertificateTrusted(pinnedFingerprint) {
         if (savedServer) await savePin(savedServer.id, baseUrl, pinnedFingerprint);

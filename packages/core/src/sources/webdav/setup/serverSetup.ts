@@ -4,7 +4,12 @@ import { LinnetError } from '../../../errors';
 import type { ServerConnection } from '../servers/serverConnection';
 import type { ServerStore } from '../servers/serverStore';
 import type { ServerEndpoint, WebDavServer } from '../servers/WebDavServer';
-import { createAddressVerifier, type SetupOptions, type SetupRequest } from './addressVerifier';
+import {
+  createAddressVerifier,
+  requireSameFiles,
+  type SetupOptions,
+  type SetupRequest,
+} from './addressVerifier';
 import { parseServerDraft, type ServerDraft, type ServerSettings } from './serverDraft';
 
 /** Each function tests the connection first. When that test rejects, only a trusted pin is saved. */
@@ -162,6 +167,7 @@ export function createServerSetup(
       const settings = parseServerDraft({ ...draft, fallbackUrls: [] }, savedServer);
       await verifier.verifyAddress(settings.baseUrls[0] ?? '', {
         ...options,
+        prompts: requireSameFiles(options.prompts),
         settings,
         savedServer,
       });
