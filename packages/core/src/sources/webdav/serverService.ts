@@ -27,6 +27,8 @@ export interface ServerService extends ServerSetup, StatusChecks {
     options: RequestOptions,
     attempt: RequestAttempt<Result>,
   ) => Promise<Result>;
+  /** An attempt calls this before its second request, which a rate limit would always refuse. */
+  waitBetweenRequests: (serverId: string, signal: AbortSignal) => Promise<void>;
   /** Call it when the value of a priority function has changed. Ignores a removed server. */
   reorderRequests: (serverId: string) => void;
   openStream: (serverId: string) => StreamLease;
@@ -63,6 +65,8 @@ export async function createServerService(context: CoreContext): Promise<ServerS
       getSession(serverId).createSource(options),
     runRequest: async (serverId, options, attempt) =>
       getSession(serverId).runRequest(options, attempt),
+    waitBetweenRequests: async (serverId, signal) =>
+      getSession(serverId).scheduler.waitBetweenRequests(signal),
     reorderRequests: (serverId) => sessions.get(serverId)?.scheduler.reorderRequests(),
     openStream: (serverId) => getSession(serverId).openStream(),
     async reportFailure(serverId, failure) {

@@ -70,6 +70,7 @@ export async function transferFile(
   await progress.reserveSpace(copyId, { bytesDone: startOffset, bytesTotal });
   await updateCopy(database, copyId, { bytesDone: startOffset, bytesTotal, validator });
   if (startOffset < bytesTotal) {
+    await servers.waitBetweenRequests(source.sourceId, signal);
     await receiveBytes(services, file, plan, {
       path: partialPath,
       signal,

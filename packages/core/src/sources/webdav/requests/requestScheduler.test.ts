@@ -199,3 +199,19 @@ describe('900 requests of 20 ms, six at a time', () => {
     expect(refusalCount).toBeLessThan(90);
   });
 });
+
+describe('an attempt with two requests', () => {
+  it('completes on a server that allows 10 requests a second', async () => {
+    const { runRequest, waitBetweenRequests } = createTestScheduler();
+    async function sendTwoRequests(signal) {
+      const firstRequestMs = Date.now();
+      await waitBetweenRequests(signal);
+      if (Date.now() - firstRequestMs < 100) throw createRefusal();
+    }
+
+    const outcome = runRequest({ priority: 'download' }, sendTwoRequests);
+    await vi.runAllTimersAsync();
+
+    expect(await outcome).toBe('done');
+  });
+});

@@ -1,4 +1,4 @@
-import { LinnetError, throwIfAborted } from '../../../errors';
+import { LinnetError, throwIfAborted, waitForDelay } from '../../../errors';
 import { createRequestLimits } from './requestLimits';
 import {
   getPriority,
@@ -27,6 +27,7 @@ export interface RequestScheduler {
   ) => Promise<Result>;
   /** `onStarved` is called each time that the stream becomes starved, including now. */
   openStream: (onStarved?: () => void) => StreamLease;
+  waitBetweenRequests: (signal: AbortSignal) => Promise<void>;
   reorderRequests: () => void;
   /** Preempts every running request. */
   restartRequests: () => void;
@@ -125,6 +126,12 @@ export function createRequestScheduler(): RequestScheduler {
     return scheduleRequest(options, attempt);
   }
 
+  async function waitBetweenRequests(signal: AbortSignal): Promise<void> {
+    limits.recordSuccess();
+    while (limits.getStartDelayMs() > 0) await waitForDelay(limits.getStartDelayMs(), signal);
+    limits.recordStart();
+  }
+
   function openStream(onStarved?: () => void): StreamLease {
     const stream = { isStarved: false };
     function setStarved(isStarved: boolean): void {
@@ -146,6 +153,7 @@ export function createRequestScheduler(): RequestScheduler {
 
   return {
     scheduleRequest,
+    waitBetweenRequests,
     openStream,
     reorderRequests,
     restartRequests: () => runningTurns.forEach(({ abortController }) => abortController.abort()),
