@@ -1,4 +1,10 @@
-import type { AudioPlayer, PlayerEvent, PlayerItem, PlayerMetadata } from '@linnet/core/platform';
+import type {
+  AudioPlayer,
+  JumpIntervalsMs,
+  PlayerEvent,
+  PlayerItem,
+  PlayerMetadata,
+} from '@linnet/core/platform';
 import { createNanoEvents } from 'nanoevents';
 
 const PROGRESS_INTERVAL_MS = 1000;
@@ -19,6 +25,8 @@ interface FakePlayerState {
   /** How far the buffered audio reaches past `positionMs`. */
   bufferAheadMs: number;
   volume: number;
+  speed: number;
+  jumpIntervalsMs: JumpIntervalsMs | null;
   loadCount: number;
   /** The event that follows each `load`. */
   loadOutcome: 'ready' | 'buffering' | 'failed';
@@ -29,7 +37,7 @@ interface FakeAudioPlayer extends AudioPlayer {
   sendEvent: (event: PlayerEvent) => void;
   /** Sends an event about the current item. */
   sendItemEvent: (type: 'buffering' | 'ready' | 'activated' | 'ended' | 'failed') => void;
-  /** Sends the progress events of `durationMs` of playback. */
+  /** Sends the progress events of `durationMs` of the item. */
   advancePosition: (durationMs: number) => void;
   /** Ends the current item, and continues with the next one if it is set. */
   finishItem: () => void;
@@ -42,6 +50,8 @@ export function createFakeAudioPlayer(): FakeAudioPlayer {
     positionMs: 0,
     bufferAheadMs: 50_000,
     volume: 1,
+    speed: 1,
+    jumpIntervalsMs: null,
     loadCount: 0,
     loadOutcome: 'ready',
   };
@@ -66,6 +76,8 @@ export function createFakeAudioPlayer(): FakeAudioPlayer {
     stop: () => updateState(NOTHING_LOADED),
     seekTo: (positionMs) => updateState({ positionMs }),
     setVolume: (volume) => updateState({ volume }),
+    setSpeed: (speed) => updateState({ speed }),
+    setJumpButtons: (jumpIntervalsMs) => updateState({ jumpIntervalsMs }),
     updateMetadata: (loadId, metadata) =>
       updateState(
         state.currentItem?.loadId === loadId
@@ -80,7 +92,10 @@ export function createFakeAudioPlayer(): FakeAudioPlayer {
     advancePosition(durationMs) {
       const endPositionMs = state.positionMs + durationMs;
       while (state.currentItem && state.isPlaying && state.positionMs < endPositionMs) {
-        state.positionMs = Math.min(endPositionMs, state.positionMs + PROGRESS_INTERVAL_MS);
+        state.positionMs = Math.min(
+          endPositionMs,
+          state.positionMs + PROGRESS_INTERVAL_MS * state.speed,
+        );
         player.sendEvent({
           type: 'progress',
           loadId: state.currentItem.loadId,

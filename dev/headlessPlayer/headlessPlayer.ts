@@ -29,6 +29,7 @@ export function createHeadlessPlayer({
   let next: ItemBuffer | null = null;
   let state: 'buffering' | 'ready' | 'ended' | 'failed' = 'ended';
   let isPlaying = false;
+  let playbackSpeed = 1;
   let positionMs = 0;
   let reportedPositionMs = 0;
   let lastUpdateMs = performance.now();
@@ -67,7 +68,7 @@ export function createHeadlessPlayer({
 
   function updatePlayback(): void {
     const nowMs = performance.now();
-    const elapsedMs = (nowMs - lastUpdateMs) * speed;
+    const elapsedMs = (nowMs - lastUpdateMs) * speed * playbackSpeed;
     lastUpdateMs = nowMs;
     if (!current) return;
     if (current.state === 'complete' && next?.state === 'idle') next.startReading(0, hasRoom);
@@ -125,6 +126,8 @@ export function createHeadlessPlayer({
     pause: () => runCommand(() => (isPlaying = false)),
     seekTo: (newPositionMs) => runCommand(() => seekTo(newPositionMs)),
     setVolume: () => Promise.resolve(),
+    setSpeed: (newSpeed) => runCommand(() => (playbackSpeed = newSpeed)),
+    setJumpButtons: () => Promise.resolve(),
     updateMetadata: () => Promise.resolve(),
     subscribe: (listener) => events.on('event', listener),
     close() {

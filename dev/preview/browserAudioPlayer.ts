@@ -125,6 +125,9 @@ export function createBrowserAudioPlayer(): BrowserAudioPlayer {
     stop: () => runCommand(closeItem),
     seekTo: (positionMs) => runCommand(() => (audio.currentTime = positionMs / MS_PER_SECOND)),
     setVolume: (volume) => runCommand(() => (audio.volume = volume)),
+    // Loading an item resets `playbackRate` to the default rate.
+    setSpeed: (speed) => runCommand(() => (audio.playbackRate = audio.defaultPlaybackRate = speed)),
+    setJumpButtons: () => Promise.resolve(),
     updateMetadata: (loadId, metadata) =>
       runCommand(() => {
         if (currentItem?.loadId === loadId) currentItem = { ...currentItem, metadata };

@@ -13,6 +13,8 @@ export const Capability = {
   Play: 'play',
   Pause: 'pause',
   SeekTo: 'seek',
+  JumpBackward: 'jumpBackward',
+  JumpForward: 'jumpForward',
   SkipToNext: 'next',
   SkipToPrevious: 'previous',
 };
@@ -38,6 +40,7 @@ function createNativePlayer(operatingSystem: 'android' | 'ios') {
     activeIndex: 0,
     position: 0,
     volume: 1,
+    rate: 1,
     repeatMode: RepeatMode.Off,
     playWhenReady: false,
     /** False after the active track ended or failed. */
@@ -192,6 +195,7 @@ export default {
   pause: defineCommand(() => native.setPlayWhenReady(false)),
   seekTo: defineCommand((position: number) => (native.position = position)),
   setRepeatMode: defineCommand((repeatMode: number) => (native.repeatMode = repeatMode)),
+  setRate: defineCommand((rate: number) => (native.rate = rate)),
   setVolume: defineCommand((volume: number) => (native.volume = volume)),
   updateMetadataForTrack: defineCommand((index: number, metadata: Partial<Track>) => {
     if (!native.queue[index]) throw createNativeError('index_out_of_bounds');

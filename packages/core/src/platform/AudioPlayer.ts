@@ -17,6 +17,9 @@ export interface PlayerItem {
   metadata: PlayerMetadata;
 }
 
+/** How far the lock screen's jump buttons say that they move. */
+export type JumpIntervalsMs = Record<'backward' | 'forward', number>;
+
 /** Can arrive after the item `loadId` was replaced. */
 export type PlayerItemEvent = { loadId: number } & (
   | { type: 'buffering' }
@@ -32,6 +35,7 @@ export type PlayerItemEvent = { loadId: number } & (
 
 export type PlayerSystemEvent =
   | { type: 'remotePlay' | 'remotePause' | 'remoteNext' | 'remotePrevious' }
+  | { type: 'remoteJumpBackward' | 'remoteJumpForward' }
   | { type: 'remoteSeek'; positionMs: number }
   | { type: 'streamTitle'; title: string | null }
   /** Headphones were disconnected, or another app took over the audio output. */
@@ -63,6 +67,10 @@ export interface AudioPlayer {
   seekTo: (positionMs: number) => Promise<void>;
   /** `volume` is from 0 to 1, and persists across items. */
   setVolume: (volume: number) => Promise<void>;
+  /** `speed` is a factor of the normal speed. It keeps the pitch, and persists across items. */
+  setSpeed: (speed: number) => Promise<void>;
+  /** Shows jump buttons on the lock screen, or removes them when `intervalsMs` is null. */
+  setJumpButtons: (intervalsMs: JumpIntervalsMs | null) => Promise<void>;
   updateMetadata: (loadId: number, metadata: PlayerMetadata) => Promise<void>;
   subscribe: (listener: (event: PlayerEvent) => void) => () => void;
 }

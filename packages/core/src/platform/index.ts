@@ -1,6 +1,7 @@
 export type { AppLifecycle } from './AppLifecycle';
 export type {
   AudioPlayer,
+  JumpIntervalsMs,
   PlayerEvent,
   PlayerItem,
   PlayerItemEvent,

@@ -2,6 +2,7 @@ import { LinnetError } from '@linnet/core/errors';
 import type {
   AudioPlayer,
   DeviceInfo,
+  JumpIntervalsMs,
   PlayerEvent,
   PlayerItem,
   PlayerMetadata,
@@ -10,7 +11,7 @@ import { createNanoEvents } from 'nanoevents';
 import pLimit from 'p-limit';
 import TrackPlayer, { Event, RepeatMode, type Track } from 'react-native-track-player';
 import { buildNativeMetadata, buildNativeTrack, getLoadId, MS_PER_SECOND } from './nativeTracks';
-import { setUpTrackPlayer } from './setUpTrackPlayer';
+import { setUpTrackPlayer, updatePlayerOptions } from './setUpTrackPlayer';
 import {
   forwardIosInterruptions,
   forwardItemEvents,
@@ -38,6 +39,7 @@ export function createTrackPlayerAdapter(
   let pendingSeekCount = 0;
   let silenceUri: string | null = null;
   let repeatMode = RepeatMode.Off;
+  let jumpIntervalsMs: JumpIntervalsMs | null = null;
 
   function emitEvent(event: PlayerEvent): void {
     // Progress that was measured before a seek would move the seek bar back.
@@ -64,7 +66,7 @@ export function createTrackPlayerAdapter(
   }
 
   async function replaceTracks(track: Track, newRepeatMode: RepeatMode): Promise<void> {
-    if (!isSetUp) await setUpTrackPlayer(operatingSystem);
+    if (!isSetUp) await setUpTrackPlayer(operatingSystem, jumpIntervalsMs);
     isSetUp = true;
     await pausePlayer();
     await removeInactiveTracks();
@@ -128,6 +130,13 @@ export function createTrackPlayerAdapter(
       );
     },
     setVolume: (volume) => runIfSetUp(() => TrackPlayer.setVolume(volume)),
+    // Both players keep the pitch by default: ExoPlayer with Sonic, and AVPlayer with `timeDomain`.
+    setSpeed: (speed) => runIfSetUp(() => TrackPlayer.setRate(speed)),
+    setJumpButtons: (intervalsMs) =>
+      runCommand(async () => {
+        jumpIntervalsMs = intervalsMs;
+        if (isSetUp) await updatePlayerOptions(operatingSystem, intervalsMs);
+      }),
     updateMetadata: (loadId, metadata) =>
       runIfSetUp(async () => {
         const index = (await TrackPlayer.getQueue()).map(getLoadId).indexOf(loadId);

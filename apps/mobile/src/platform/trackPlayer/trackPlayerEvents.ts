@@ -64,6 +64,12 @@ export function forwardRemoteCommands(emitEvent: EmitEvent): void {
   TrackPlayer.addEventListener(Event.RemoteStop, () => emitEvent({ type: 'remotePause' }));
   TrackPlayer.addEventListener(Event.RemoteNext, () => emitEvent({ type: 'remoteNext' }));
   TrackPlayer.addEventListener(Event.RemotePrevious, () => emitEvent({ type: 'remotePrevious' }));
+  TrackPlayer.addEventListener(Event.RemoteJumpBackward, () =>
+    emitEvent({ type: 'remoteJumpBackward' }),
+  );
+  TrackPlayer.addEventListener(Event.RemoteJumpForward, () =>
+    emitEvent({ type: 'remoteJumpForward' }),
+  );
   TrackPlayer.addEventListener(Event.RemoteSeek, ({ position }) =>
     emitEvent({ type: 'remoteSeek', positionMs: convertToMs(position) }),
   );

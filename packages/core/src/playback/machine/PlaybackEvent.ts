@@ -22,6 +22,7 @@ type UserCommand =
   | { type: 'play' }
   | { type: 'pause' }
   | { type: 'skip'; direction: Direction }
+  | { type: 'jump'; direction: Direction }
   | { type: 'seek'; positionMs: number }
   | { type: 'playEntry'; entryId: number }
   | { type: 'setRepeat'; repeat: RepeatMode }

@@ -21,6 +21,10 @@ export function convertPlayerEvent(event: PlayerEvent): PlaybackEvent {
       return { type: 'skip', direction: 'forward' };
     case 'remotePrevious':
       return { type: 'skip', direction: 'backward' };
+    case 'remoteJumpBackward':
+      return { type: 'jump', direction: 'backward' };
+    case 'remoteJumpForward':
+      return { type: 'jump', direction: 'forward' };
     case 'remoteSeek':
       return { type: 'seek', positionMs: event.positionMs };
     default:

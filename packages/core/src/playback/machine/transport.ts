@@ -1,3 +1,4 @@
+import type { JumpIntervalsMs } from '../../platform';
 import { isPlayRequested } from '../PlaybackState';
 import {
   findEntryIndex,
@@ -20,6 +21,7 @@ import {
 
 /** Previous restarts a track that has played for longer than this. */
 const RESTART_THRESHOLD_MS = 3000;
+export const JUMP_INTERVALS_MS: JumpIntervalsMs = { backward: 15_000, forward: 30_000 };
 
 /** iOS closes the media proxy's listener during suspension, which breaks the loaded items. */
 function checkProxy(state: MachineState): MachineState {
@@ -90,6 +92,10 @@ export const TRANSPORT_HANDLERS = {
   pause: pausePlayback,
   skip: (state, { direction }) => skipEntry(state, direction),
   seek: (state, { positionMs }) => seekTo(state, positionMs),
+  jump(state, { direction }) {
+    const sign = direction === 'forward' ? 1 : -1;
+    return seekTo(state, state.progress.positionMs + sign * JUMP_INTERVALS_MS[direction]);
+  },
   setRepeat: (state, { repeat }) => changeSettings(state, { repeat }),
   playEntry(state, { entryId }) {
     const index = findEntryIndex(state.queue, entryId);
