@@ -12,6 +12,8 @@ export interface DemoAlbum {
   cover: CoverName;
   trackTitles: string[];
   composer?: string;
+  /** Saves the album as one file with a CUE sheet. */
+  isImage?: boolean;
   /** Maps a track's title to its second artist. */
   guestArtists?: Partial<Record<string, string>>;
 }
@@ -137,6 +139,16 @@ export const DEMO_ALBUMS: DemoAlbum[] = [
     trackTitles: ['I. Allegro moderato', 'II. Adagio', 'III. Scherzo', 'IV. Finale'].map(
       (movement) => `Symphony No. 2 in E minor: ${movement}`,
     ),
+  },
+  {
+    title: 'Yardley Hall',
+    artist: 'Theo Brandt',
+    year: 1958,
+    genre: 'Jazz',
+    extension: 'opus',
+    cover: 'record',
+    isImage: true,
+    trackTitles: ['Velvet Rope', 'Waltz for the Ushers', 'Yardley Stomp'],
   },
 ];
 

@@ -136,6 +136,14 @@ const COVER_SHAPES = {
     drawPine(120, 420, 0.7, '#5f86a8') +
     drawPine(500, 450, 1.1, '#33597c') +
     drawPine(350, 500, 1.9, '#16324f'),
+  record: () =>
+    `${drawSky('#d9482b', '#b52f24')}<circle cx="380" cy="360" r="300" fill="#1b1718"/>` +
+    repeatShape(
+      8,
+      (index) =>
+        `<circle cx="380" cy="360" r="${130 + index * 21}" fill="none" stroke="#3d3536" stroke-width="3"/>`,
+    ) +
+    '<circle cx="380" cy="360" r="100" fill="#f5dfae"/><circle cx="380" cy="360" r="12" fill="#1b1718"/><path d="M60 0V250L190 420" fill="none" stroke="#f5dfae" stroke-width="16" stroke-linecap="round" stroke-linejoin="round"/>',
   shorePortrait: () =>
     `${drawSky('#f4a582', '#ffe3bf')}<circle cx="470" cy="190" r="70" fill="#fff4dc"/>${drawRidges(['#4fb0ad', '#2f8f9d', '#1f6c85'], 370, 9, 52)}` +
     drawSinger(

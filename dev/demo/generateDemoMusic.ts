@@ -2,7 +2,7 @@
 // Rewrites dev/demo/music. Requires ffmpeg.
 import { execFileSync } from 'node:child_process';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import sharp from 'sharp';
 import { getCoverArguments, getMetadataArguments } from '../sampleAudio/audioTools';
 import {
@@ -18,6 +18,7 @@ import { SAMPLE_RATE, synthesizeTrack } from './synthesizeTrack';
 const FADE_SECONDS = 4;
 const SECONDS_PER_LYRIC_LINE = 3;
 const DURATION_SPREAD_SECONDS = 9;
+const IMAGE_TRACK_SECONDS = 28;
 
 const ENCODINGS = {
   mp3: { options: '-c:a libmp3lame -ar 22050 -q:a 8', minSeconds: 40, embedsCover: true },
@@ -70,11 +71,35 @@ async function writePicture(name: CoverName, outputPath: string): Promise<void> 
     .toFile(outputPath);
 }
 
+async function writeImage(album: DemoAlbum, firstSeed: number, basePath: string): Promise<void> {
+  const tracks = album.trackTitles.map((_, index) =>
+    Buffer.from(synthesizeTrack(firstSeed + index, IMAGE_TRACK_SECONDS).buffer),
+  );
+  const options = `-v error -f f32le -ar ${SAMPLE_RATE} -ac 1 -i - ${ENCODINGS[album.extension].options} -fflags +bitexact`;
+  execFileSync('ffmpeg', [...options.split(' '), `${basePath}.${album.extension}`], {
+    input: Buffer.concat(tracks),
+  });
+  const lines = [
+    `REM GENRE ${album.genre}`,
+    `REM DATE ${album.year}`,
+    `PERFORMER "${album.artist}"`,
+    `TITLE "${album.title}"`,
+    `FILE "${basename(basePath)}.wav" WAVE`,
+    ...album.trackTitles.flatMap((title, index) => [
+      `  TRACK 0${index + 1} AUDIO`,
+      `    TITLE "${title}"`,
+      `    INDEX 01 00:${String(index * IMAGE_TRACK_SECONDS).padStart(2, '0')}:00`,
+    ]),
+  ];
+  await writeFile(`${basePath}.cue`, `${lines.join('\n')}\n`);
+}
+
 async function writeAlbum(album: DemoAlbum, firstSeed: number): Promise<void> {
   const albumDirectory = join(DEMO_MUSIC_DIRECTORY, album.artist, album.title);
   const coverPath = join(albumDirectory, 'cover.jpg');
   await mkdir(albumDirectory, { recursive: true });
   await writePicture(album.cover, coverPath);
+  if (album.isImage) return writeImage(album, firstSeed, join(albumDirectory, 'CDImage'));
 
   for (const [index, title] of album.trackTitles.entries()) {
     const guestArtist = album.guestArtists?.[title];

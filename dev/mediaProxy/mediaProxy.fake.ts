@@ -26,6 +26,13 @@ interface RegisteredSource extends ProxySource {
   failure: ProxyFailure | null;
 }
 
+/** The preview's player reads it, and plays only that part of the undecoded file. */
+function formatClipFragment({ decoding }: ProxySource): string {
+  if (!decoding?.sampleRange) return '';
+  const { start, end, sampleRate } = decoding.sampleRange;
+  return `#t=${start / sampleRate}${end === null ? '' : `,${end / sampleRate}`}`;
+}
+
 /** Relays bytes and checks certificates, but serves every source undecoded. Listens on first use. */
 export function createFakeMediaProxy({
   timeoutMs = DEFAULT_TIMEOUT_MS,
@@ -104,7 +111,7 @@ export function createFakeMediaProxy({
       const path = `/${token}/sources/${++sourceCount}.${source.extension}`;
       sourcesByPath.set(path, { ...source, failure: null });
       port ??= listenOnLoopback(listener.unref());
-      return `http://${LOOPBACK_HOST}:${await port}${path}`;
+      return `http://${LOOPBACK_HOST}:${await port}${path}${formatClipFragment(source)}`;
     },
     unregisterSource(sourceUrl) {
       sourcesByPath.delete(new URL(sourceUrl).pathname);

@@ -1,6 +1,7 @@
 import type { AudioPlayer, PlayerEvent, PlayerItem, PlayerMetadata } from '@linnet/core/platform';
 import Hls from 'hls.js';
 import { createNanoEvents } from 'nanoevents';
+import { splitClipUrl, watchClipEnd, WHOLE_MEDIA } from './audioClip';
 import { openFetchedStream } from './browserFetchedStream';
 import { watchStreamTitles } from './browserStreamTitles';
 import { getBrowserUrl } from './deviceClient';
@@ -30,6 +31,7 @@ export function createBrowserAudioPlayer(): BrowserAudioPlayer {
   let currentItem: PlayerItem | null = null;
   let nextItem: PlayerItem | null = null;
   let silenceMetadata: PlayerMetadata | null = null;
+  let clip = WHOLE_MEDIA;
   let closeStream: (() => void) | null = null;
 
   function sendItemEvent(type: 'buffering' | 'ready' | 'activated' | 'ended' | 'failed'): void {
@@ -53,8 +55,13 @@ export function createBrowserAudioPlayer(): BrowserAudioPlayer {
   function closeItem(): void {
     closeStream?.();
     closeStream = currentItem = nextItem = silenceMetadata = null;
+    clip = WHOLE_MEDIA;
     audio.removeAttribute('src');
     audio.load();
+  }
+
+  function seekTo(positionMs: number): void {
+    audio.currentTime = clip.startSeconds + positionMs / MS_PER_SECOND;
   }
 
   function openItem(item: PlayerItem, positionMs: number): void {
@@ -68,8 +75,10 @@ export function createBrowserAudioPlayer(): BrowserAudioPlayer {
       closeStream = openFetchedStream(audio, item, () => sendItemEvent('failed'));
       return;
     }
-    audio.src = getBrowserUrl(item.url);
-    audio.currentTime = positionMs / MS_PER_SECOND;
+    const source = splitClipUrl(item.url);
+    clip = source.clip;
+    audio.src = getBrowserUrl(source.url);
+    seekTo(positionMs);
     if (item.metadata.durationMs === null) {
       closeStream = watchStreamTitles(item.url, (title) =>
         sendEvent({ type: 'streamTitle', title }),
@@ -86,27 +95,34 @@ export function createBrowserAudioPlayer(): BrowserAudioPlayer {
     });
   }
 
-  audio.addEventListener('waiting', () => sendItemEvent('buffering'));
-  audio.addEventListener('canplay', () => sendItemEvent('ready'));
-  audio.addEventListener('playing', () => sendItemEvent('ready'));
-  audio.addEventListener('error', () => sendItemEvent('failed'));
-  audio.addEventListener('ended', () => {
+  function finishItem(): void {
     const item = nextItem;
     if (item) {
       openItem(item, 0);
       playAudio();
     }
     sendItemEvent(item ? 'activated' : 'ended');
-  });
+  }
+
+  function getClipTimeMs(mediaSeconds: number): number {
+    return Math.max(0, convertToMs(Math.min(mediaSeconds, clip.endSeconds) - clip.startSeconds));
+  }
+
+  audio.addEventListener('waiting', () => sendItemEvent('buffering'));
+  audio.addEventListener('canplay', () => sendItemEvent('ready'));
+  audio.addEventListener('playing', () => sendItemEvent('ready'));
+  audio.addEventListener('error', () => sendItemEvent('failed'));
+  audio.addEventListener('ended', finishItem);
+  watchClipEnd(audio, () => clip, finishItem);
   audio.addEventListener('timeupdate', () => {
     const { buffered, currentTime, duration } = audio;
     if (!currentItem || buffered.length === 0) return;
     sendEvent({
       type: 'progress',
       loadId: currentItem.loadId,
-      positionMs: convertToMs(currentTime),
-      bufferedMs: convertToMs(buffered.end(buffered.length - 1)),
-      durationMs: convertToMs(duration),
+      positionMs: getClipTimeMs(currentTime),
+      bufferedMs: getClipTimeMs(buffered.end(buffered.length - 1)),
+      durationMs: getClipTimeMs(duration),
     });
   });
 
@@ -123,7 +139,7 @@ export function createBrowserAudioPlayer(): BrowserAudioPlayer {
     play: () => runCommand(playAudio),
     pause: () => runCommand(() => audio.pause()),
     stop: () => runCommand(closeItem),
-    seekTo: (positionMs) => runCommand(() => (audio.currentTime = positionMs / MS_PER_SECOND)),
+    seekTo: (positionMs) => runCommand(() => seekTo(positionMs)),
     setVolume: (volume) => runCommand(() => (audio.volume = volume)),
     // Loading an item resets `playbackRate` to the default rate.
     setSpeed: (speed) => runCommand(() => (audio.playbackRate = audio.defaultPlaybackRate = speed)),

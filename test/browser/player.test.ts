@@ -229,3 +229,24 @@ describe('Recently played', () => {
       .toContainEqual(expect.stringContaining('Low Tide'));
   });
 });
+
+describe('a CUE track', () => {
+  async function playSecondCueTrack() {
+    const { page } = await openPhone({ hasDemoMusic: true });
+    await playItems(page, await findSongsByTitle(page, ['Waltz for the Ushers', 'Wren']));
+    await waitUntilPlaying(page);
+    return page;
+  }
+
+  it('ends where the next track of its image starts', async () => {
+    const page = await playSecondCueTrack();
+
+    await page.evaluate(async () => (await window.linnet.loadCore()).playback.seekTo(27_500));
+
+    await expect
+      .poll(() => page.getByRole('region', { name: 'Mini player' }).innerText(), {
+        timeout: 10_000,
+      })
+      .toMatch(/^Wren/);
+  });
+});

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { encodeUint32, FRONT_COVER } from './buildId3Tag';
 
 const SAMPLE_RATE = 44_100;
-const BLOCK_TYPES = { streamInfo: 0, padding: 1, comments: 4, picture: 6 };
+const BLOCK_TYPES = { streamInfo: 0, padding: 1, comments: 4, cueSheet: 5, picture: 6 };
 const LAST_BLOCK_FLAG = 0x80;
 
 /** An array gives one comment per value. */
@@ -11,6 +11,7 @@ export type FlacTags = Record<string, string | number | string[]>;
 interface FlacOptions {
   durationMs?: number;
   cover?: Uint8Array;
+  cueBlock?: Buffer;
   /** Follows the metadata in place of audio frames. Without it, the file has no `audioKey`. */
   audio?: Uint8Array | string;
 }
@@ -64,12 +65,13 @@ export function encodeFlacPicture(image: Uint8Array) {
 /** Builds a FLAC file that has valid metadata but does not play. `tags` are Vorbis comments. */
 export function buildFlacFile(
   tags: FlacTags = {},
-  { durationMs = 180_000, cover, audio }: FlacOptions = {},
+  { durationMs = 180_000, cover, cueBlock, audio }: FlacOptions = {},
 ) {
   return Buffer.concat([
     Buffer.from('fLaC'),
     encodeBlock(BLOCK_TYPES.streamInfo, encodeStreamInfo(durationMs, audio)),
     encodeBlock(BLOCK_TYPES.comments, encodeComments(tags)),
+    cueBlock ? encodeBlock(BLOCK_TYPES.cueSheet, cueBlock) : Buffer.alloc(0),
     cover ? encodeBlock(BLOCK_TYPES.picture, encodeFlacPicture(cover)) : Buffer.alloc(0),
     encodeBlock(BLOCK_TYPES.padding | LAST_BLOCK_FLAG, Buffer.alloc(16)),
     Buffer.from(audio ?? 'audio'),

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, it, vi } from 'vitest';
 import { runCommand } from '../../dev/inspect/commands/decode';
 import { generateSample } from '../../dev/sampleAudio/generateSample';
+import { buildCueSheet } from '../builders/buildCueSheet';
 import { createTestDirectory } from '../harness/testDirectory';
 import { decodeWithFfmpeg, SAMPLE_SECONDS } from './decodedAudio';
 
@@ -35,4 +36,36 @@ it('names the failure and leaves no output for a truncated file', async () => {
 
 it('refuses to overwrite its input', async () => {
   await expect(runCommand(['song.wav', './song.wav'])).rejects.toThrow('must differ');
+});
+
+async function createImageDirectory() {
+  return createTestDirectory({
+    'a.wav': await readFile(await generateSample('pcm.wav', SAMPLE_SECONDS)),
+    'a.cue': buildCueSheet('a.ape', { Dawn: '00:00:00', Noon: '00:02:00', Tide: '00:05:00' }),
+  });
+}
+
+it('writes the samples of one CUE track', async () => {
+  const { resolvePath } = await createImageDirectory();
+  const bytesPerSecond = 176_400;
+
+  await runCommand([resolvePath('a.cue'), resolvePath('output.wav'), '--track', '2']);
+
+  const expected = decodeWithFfmpeg(resolvePath('a.wav')).subarray(
+    2 * bytesPerSecond,
+    5 * bytesPerSecond,
+  );
+  expect(decodeWithFfmpeg(resolvePath('output.wav')).equals(expected)).toBe(true);
+});
+
+it.each([
+  ['output.wav', [], '--track N is required'],
+  ['output.wav', ['--track', '4'], 'no audio track 4'],
+  ['a.wav', ['--track', '1'], 'must differ from the image'],
+])('rejects a sheet with the output %s and %j', async (outputName, options, message) => {
+  const { resolvePath } = await createImageDirectory();
+
+  await expect(
+    runCommand([resolvePath('a.cue'), resolvePath(outputName), ...options]),
+  ).rejects.toThrow(message);
 });

@@ -116,7 +116,7 @@ export function captureServerDetails(tools: ScenarioTools): Promise<void> {
       const { downloads, library } = await window.linnet.loadCore();
       const tracks = await library.getTracksByPath(id, 'Ana Marlow/Low Tide');
       await downloads.startDownloads(
-        await downloads.planDownloads([...tracks.values()].map((track) => track.id)),
+        await downloads.planDownloads([...tracks.values()].flat().map((track) => track.id)),
       );
     }, serverId);
     await openServers(page);

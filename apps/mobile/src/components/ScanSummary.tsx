@@ -1,4 +1,5 @@
 import type { ScanResult } from '@linnet/core/scanner';
+import { isCueSheetName } from '@linnet/core/tags';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
@@ -7,7 +8,12 @@ import { View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { formatInteger } from '../messages/formatValues';
 import { getErrorMessage } from '../messages/getErrorMessage';
-import { describeUnusedFile, getScanDetail, getScanHeadline } from '../messages/scanMessages';
+import {
+  describeUnusedFile,
+  getScanDetail,
+  getScanHeadline,
+  isCueSheetFailure,
+} from '../messages/scanMessages';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { radius, spacing } from '../theme/tokens';
 import { PlaylistReports } from './playlists/PlaylistReports';
@@ -71,6 +77,7 @@ export function ScanSummary({ result }: ScanSummaryProps): ReactNode {
     ...failure,
     reason: getErrorMessage(failure.code),
   }));
+  const attachments = attachedPaths.map((path) => ({ path }));
   useAnnouncement(getScanHeadline(result));
   return (
     <View style={styles.summary}>
@@ -94,8 +101,13 @@ export function ScanSummary({ result }: ScanSummaryProps): ReactNode {
       {playlists.length > 0 && <PlaylistReports initialReports={playlists} />}
       <FileGroup
         title="Lyrics and covers attached"
-        files={result.attachedPaths.map((path) => ({ path }))}
+        files={attachments.filter(({ path }) => !isCueSheetName(path))}
       />
+      <FileGroup
+        title="CUE sheets used"
+        files={attachments.filter(({ path }) => isCueSheetName(path))}
+      />
+      <FileGroup title="CUE sheets not used" files={failures.filter(isCueSheetFailure)} />
       <FileGroup
         title="Already in your library"
         files={result.duplicatePaths.map((path) => ({ path }))}
@@ -109,7 +121,10 @@ export function ScanSummary({ result }: ScanSummaryProps): ReactNode {
         title="Folders not opened"
         files={failures.filter(({ isDirectory }) => isDirectory)}
       />
-      <FileGroup title="Unreadable" files={failures.filter(({ isDirectory }) => !isDirectory)} />
+      <FileGroup
+        title="Unreadable"
+        files={failures.filter((failure) => !failure.isDirectory && !isCueSheetFailure(failure))}
+      />
     </View>
   );
 }

@@ -19,6 +19,13 @@ export const LIBRARY_MESSAGES = {
   tags_too_large: 'This file’s tags are larger than 32 MB, so only part of them was read.',
   artwork_unreadable: 'The cover is damaged, so it was left out.',
   artwork_too_large: 'The cover is larger than 20 MB, so it was left out.',
+  cue_sheet_invalid:
+    'The CUE sheet has no tracks, or a track has no start time, so the album stays one song.',
+  cue_sheet_too_large: 'The CUE sheet is larger than 1 MB, so the album stays one song.',
+  cue_index_out_of_order:
+    'The times in the CUE sheet are out of order, so the album stays one song.',
+  cue_index_past_end:
+    'A track in the CUE sheet starts after the audio ends, so the album stays one song.',
   lyrics_too_large: 'The lyrics are larger than 1 MB, so they were left out.',
   playlist_name_invalid: 'Enter a name of 1 to 100 characters.',
 } satisfies Partial<Record<ErrorCode, string>>;

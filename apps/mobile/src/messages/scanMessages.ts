@@ -1,5 +1,7 @@
+import type { ErrorCode } from '@linnet/core/errors';
 import type { ScanResult, ScanWaitReason } from '@linnet/core/scanner';
 import { isLyricsFileName } from '@linnet/core/sources';
+import { isCueSheetName } from '@linnet/core/tags';
 import { formatTimeAgo } from './formatTimeAgo';
 import { formatCount, formatInteger } from './formatValues';
 import { getErrorMessage } from './getErrorMessage';
@@ -32,7 +34,14 @@ export function describeMissingTrackRemoval(missingCount: number): string {
   return `${formatCount(missingCount, 'missing song')} will be removed for good, including play history.`;
 }
 
+/** The image of a sheet that failed is still added. */
+export function isCueSheetFailure({ code }: { code: ErrorCode }): boolean {
+  return code.startsWith('cue_');
+}
+
 export function describeUnusedFile(name: string): string {
+  if (isCueSheetName(name))
+    return 'Pick a CUE sheet together with the one file that holds its whole album.';
   return isLyricsFileName(name)
     ? 'Lyrics need one imported song with the same file name and no lyrics of its own.'
     : 'Pick a cover together with the songs of one album that has none.';
@@ -74,14 +83,16 @@ export function getScanToastMessage({
 }: ScanResult): string {
   if (interruption !== null) return getErrorMessage(interruption);
   const directoryCount = failures.filter(({ isDirectory }) => isDirectory).length;
+  const sheetCount = failures.filter(isCueSheetFailure).length;
   const changes = [
     joinCounts({
       added: addedCount,
       updated: updatedCount,
       missing: missingCount,
-      unreadable: failures.length - directoryCount,
+      unreadable: failures.length - directoryCount - sheetCount,
     }),
     directoryCount > 0 && `${formatCount(directoryCount, 'folder')} couldn’t be opened`,
+    sheetCount > 0 && `${formatCount(sheetCount, 'CUE sheet')} not used`,
   ];
   return (
     changes.filter(Boolean).join(', ') ||

@@ -17,6 +17,10 @@ export type ErrorCode =
   | 'artwork_unreadable'
   | 'artwork_too_large'
   | 'lyrics_too_large'
+  | 'cue_sheet_invalid'
+  | 'cue_sheet_too_large'
+  | 'cue_index_out_of_order'
+  | 'cue_index_past_end'
   // Playlists
   | 'playlist_name_invalid'
   | 'playlist_file_empty'

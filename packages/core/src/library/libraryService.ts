@@ -80,7 +80,10 @@ export interface LibraryService {
   getDirectoryTotals: (sourceId: string, directoryPath: string) => Promise<DirectoryTotals>;
   getDirectoryArtwork: (sourceId: string, directoryPath: string) => Promise<string | null>;
   /** Maps the path of each file in the directory whose tags have been read to its track. */
-  getTracksByPath: (sourceId: string, directoryPath: string) => Promise<Map<string, TrackSummary>>;
+  getTracksByPath: (
+    sourceId: string,
+    directoryPath: string,
+  ) => Promise<Map<string, TrackSummary[]>>;
 
   getTrack: (trackId: string) => Promise<Track | null>;
   /** Resolves with the preferred file first. */

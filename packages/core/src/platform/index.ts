@@ -25,6 +25,7 @@ export type { KeyValueStore } from './KeyValueStore';
 export type {
   AuthScheme,
   MediaProxy,
+  ProxyDecoding,
   ProxyFailure,
   ProxyFailureCode,
   ProxyRequest,

@@ -95,26 +95,28 @@ export async function playRemoteFiles(
 ): Promise<void> {
   const { library, playback, remoteBrowser } = services;
   const { trackFiles } = list;
-  const [startTrackId] = await readTrackIds(
+  const startTrackIds = await readTrackIds(
     remoteBrowser,
     list,
     trackFiles.slice(startIndex, startIndex + 1),
   );
   const knownTracks = await library.getTracksByPath(list.serverId, list.directoryPath);
   throwIfAborted(signal);
-  if (startTrackId === undefined)
+  const lastTrackId = startTrackIds.at(-1);
+  if (lastTrackId === undefined)
     throw new RangeError(`startIndex ${startIndex} is not in list.trackFiles`);
 
   // Previous can reach the earlier files whose tags have already been read.
   const earlierTrackIds = trackFiles
     .slice(0, startIndex)
-    .flatMap(({ audio }) => knownTracks.get(audio.path)?.id ?? []);
-  const items = [...earlierTrackIds, startTrackId].map(createTrackReference);
+    .flatMap(({ audio }) => knownTracks.get(audio.path) ?? [])
+    .map(({ id }) => id);
+  const items = [...earlierTrackIds, ...startTrackIds].map(createTrackReference);
   playback.playListFrom(createPlayableList(list.title, items), earlierTrackIds.length);
   startQueueRefill(
     services,
     { ...list, trackFiles: trackFiles.slice(startIndex + 1) },
-    startTrackId,
+    lastTrackId,
     signal,
   );
 }

@@ -12,7 +12,11 @@ export {
   type UnresolvedEntry,
 } from './Playlist';
 export { IS_IN_PLAYLIST, selectAllItems, selectNextPosition } from './playlistItemRepository';
-export { buildRowInserts, type PlaylistItemRow } from './playlistItemStatements';
+export {
+  buildEntryExpansion,
+  buildRowInserts,
+  type PlaylistItemRow,
+} from './playlistItemStatements';
 export { truncatePlaylistName } from './playlistNames';
 export {
   buildKeptTrackQuery,

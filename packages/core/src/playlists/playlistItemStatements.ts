@@ -91,3 +91,24 @@ export function buildItemResolution(entryId: number, itemId: string): SqlStateme
     parameters: [itemId, itemId, entryId],
   };
 }
+
+/** Replaces an entry with one for each of `trackIds`, and shifts the entries after it. */
+export function buildEntryExpansion(entryId: number, trackIds: readonly string[]): SqlStatement[] {
+  return [
+    {
+      sql: `UPDATE playlistItems SET position = position + ?
+        WHERE playlistId = (SELECT playlistId FROM playlistItems WHERE entryId = ?)
+          AND position > (SELECT position FROM playlistItems WHERE entryId = ?)`,
+      parameters: [trackIds.length - 1, entryId, entryId],
+    },
+    // With its title, an entry that was read from a file can find the same track again.
+    ...trackIds.map((trackId, index) => ({
+      sql: `INSERT INTO playlistItems (playlistId, trackId, position, entryLocation, entryTitle)
+        SELECT playlistId, tracks.id, position + ?, entryLocation,
+          CASE WHEN entryLocation IS NOT NULL THEN artist || ' - ' || title END
+        FROM playlistItems CROSS JOIN tracks WHERE entryId = ? AND tracks.id = ?`,
+      parameters: [index, entryId, trackId],
+    })),
+    ...buildItemRemovals([entryId]),
+  ];
+}

@@ -13,6 +13,7 @@ import { createArtworkCollector } from './cleanup/artworkCollector';
 import { refreshDerivedRows } from './grouping/refreshDerivedRows';
 import { importFiles } from './import/importFiles';
 import { rescanImports } from './import/rescanImports';
+import { getStoredSheetPath } from './import/storedSheets';
 import { invalidateNonAsciiTags, selectImportedFiles } from './jobs/fileRepository';
 import { createScanJob, type ScanJob } from './jobs/ScanJob';
 import type { ScanOptions, ScanResult } from './jobs/ScanResult';
@@ -111,8 +112,10 @@ export function createScannerService(context: CoreContext, getSource: GetSource)
 
   /** The file goes first, because a stored file without a row would be imported again. */
   async function deleteImportedFiles(trackIds: readonly string[]): Promise<void> {
-    for (const file of await selectImportedFiles(database, trackIds))
+    for (const file of await selectImportedFiles(database, trackIds)) {
       await fileStorage.deleteFile(getStoragePath(file));
+      await fileStorage.deleteFile(getStoredSheetPath(file));
+    }
   }
 
   const recheckSourceFiles: ScannerService['recheckFiles'] = (source, files, options = {}) =>

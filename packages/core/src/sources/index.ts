@@ -23,6 +23,7 @@ export {
   type SourceType,
 } from './LibrarySource';
 export { isSystemName } from './listing/classifyEntries';
+export { createCueSheetLookup, type CueSheetFiles } from './listing/cueSheetFiles';
 export { listDeletedDirectoriesAsEmpty } from './listing/deletedDirectories';
 export { isDiscDirectory, parseDiscLabel } from './listing/discLabels';
 export {

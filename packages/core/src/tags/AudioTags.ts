@@ -1,4 +1,5 @@
 import type { ErrorCode } from '../errors';
+import type { EmbeddedSheets } from './cue/embeddedSheets';
 
 export interface EmbeddedCover {
   /** Equal for equal covers, and available without reading the whole cover. */
@@ -54,6 +55,7 @@ export interface TagFields {
 export interface AudioTags extends TagFields, StreamInfo {
   lyricsText: string | null;
   cover: EmbeddedCover | null;
+  embeddedSheets: EmbeddedSheets;
   /** One code for each size limit that left part of the tags unread. */
   exceededLimits: ErrorCode[];
 }
@@ -104,5 +106,6 @@ export const EMPTY_TAGS: AudioTags = {
   albumPeak: null,
   lyricsText: null,
   cover: null,
+  embeddedSheets: { text: null, block: null },
   exceededLimits: [],
 };

@@ -1,6 +1,7 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { concatBytes, encodeBigEndian, readLatin1, readLittleEndian } from './bytes/byteArrays';
 import { createMemorySource, readAllBytes, sliceSource, type ByteSource } from './bytes/ByteSource';
+import { isCueSheetId } from './cue/embeddedSheets';
 import { isLyricsId } from './embeddedLyrics';
 import type { ParsedTag, Picture } from './ParsedTag';
 import { parseMetadata } from './parseMetadata';
@@ -99,10 +100,13 @@ export async function readApeTag(source: ByteSource): Promise<ParsedTag | null> 
   const items = await listItems(tag.itemList);
   const isOversized = (item: ApeItem): boolean => item.value.size > MAX_LYRICS_BYTES;
   const coverItem = items.find(({ key }) => key.toLowerCase() === 'cover art (front)');
-  const hasOversizedLyrics = items.some((item) => isLyricsId(item.key) && isOversized(item));
+  const oversizedKeys = items.filter(isOversized).map(({ key }) => key);
+  const exceededLimits: ParsedTag['exceededLimits'] = [];
+  if (oversizedKeys.some(isLyricsId)) exceededLimits.push('lyrics_too_large');
+  if (oversizedKeys.some(isCueSheetId)) exceededLimits.push('cue_sheet_too_large');
   return {
     ...(await parseTextItems(items.filter((item) => item.isText && !isOversized(item)))),
     pictures: coverItem ? [await locateFrontCover(coverItem)] : [],
-    exceededLimits: hasOversizedLyrics ? ['lyrics_too_large'] : [],
+    exceededLimits,
   };
 }

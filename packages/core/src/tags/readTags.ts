@@ -5,6 +5,7 @@ import { sliceSource, type ByteSource } from './bytes/ByteSource';
 import { createCachedSource, type CachedSource } from './bytes/cachedSource';
 import { findContent } from './containers/findContent';
 import { readContainer } from './containers/readContainer';
+import { selectEmbeddedSheets } from './cue/embeddedSheets';
 import { selectCover } from './embeddedCover';
 import { selectLyrics } from './embeddedLyrics';
 import { readId3v2Tag } from './id3/readId3v2Tag';
@@ -65,6 +66,7 @@ async function parseAudioTags(
     ...(stream ?? UNKNOWN_STREAM),
     ...mergeTagFields(tags),
     cover,
+    embeddedSheets: selectEmbeddedSheets(tags, stream?.sampleRate ?? null),
     lyricsText: lyrics.lyricsText,
     exceededLimits: [...exceededLimits],
   };

@@ -4,7 +4,7 @@ import Server from 'lucide-react-native/icons/server';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatBytes } from '../../messages/formatValues';
+import { formatBytes, formatClockTime } from '../../messages/formatValues';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { Badge } from '../ui/Badge';
@@ -24,10 +24,18 @@ interface TrackFileCardProps {
   isInUse: boolean;
 }
 
+/** Returns null for a file that is one song. */
+function describeRange({ startSample, sampleRate, durationMs }: TrackFile): string | null {
+  if (startSample === null || sampleRate === null) return null;
+  const startMs = (startSample * 1000) / sampleRate;
+  return `CUE sheet · ${formatClockTime(startMs)} to ${formatClockTime(startMs + durationMs)} of this file`;
+}
+
 export function TrackFileCard({ file, isInUse }: TrackFileCardProps): ReactNode {
   const styles = useStyles();
   const { icon, label } = SOURCE_KINDS[file.awaitedType ?? file.sourceType];
   const absenceLabel = file.awaitedType ? 'From your backup' : `${label} removed`;
+  const range = describeRange(file);
   const status = joinDetails([
     file.isSourceRemoved ? absenceLabel : file.sourceName !== '' && label,
     file.localCopyPath !== null && 'Downloaded',
@@ -58,6 +66,11 @@ export function TrackFileCard({ file, isInUse }: TrackFileCardProps): ReactNode 
           formatBytes(file.fileSize),
         ])}
       </Text>
+      {range !== null && (
+        <Text variant="caption" color="textSecondary" isTabular>
+          {range}
+        </Text>
+      )}
       <Text variant="caption" color="textSecondary" selectable>
         {file.path}
       </Text>

@@ -19,13 +19,16 @@ const HAS_USER_DATA = `tracks.isFavorite OR trackStats.trackId IS NOT NULL
     WHERE playlistItems.trackId = tracks.id AND ${IS_EXPORTED_PLAYLIST})`;
 
 export interface ExportedTrackRow extends SqlRow<
-  Omit<BackupTrack, 'tags' | 'file'> & BackupTrack['tags'] & Omit<BackupTrack['file'], 'source'>
+  Omit<BackupTrack, 'tags' | 'file'> &
+    BackupTrack['tags'] &
+    Omit<BackupTrack['file'], 'source' | 'startSample'>
 > {
   rowId: number;
   id: string;
   albumId: string | null;
   sourceId: string;
   hasTagKey: number;
+  startSample: number | null;
 }
 
 /** A track that waits for a restored server counts as that server's. */
@@ -35,7 +38,8 @@ export function selectExportedTracks(database: SqlDatabase): Promise<ExportedTra
       `SELECT tracks.rowid AS rowId, tracks.id, albumId, title, artist, albumTitle, albumArtist, year,
         tracks.discNo, tracks.trackNo, tracks.durationMs, tagKey IS NOT NULL AS hasTagKey,
         COALESCE(serverId, files.sourceId) AS sourceId, path, files.fileSize, modifiedAt, contentHash,
-        audioKey, isFavorite, COALESCE(playCount, 0) AS playCount, lastPlayedAt, resumePositionMs
+        audioKey, startSample, isFavorite, COALESCE(playCount, 0) AS playCount,
+        lastPlayedAt, resumePositionMs
        FROM tracks CROSS JOIN files ON files.id = tracks.fileId
          CROSS JOIN trackFiles ON trackFiles.trackId = tracks.id AND trackFiles.fileId = files.id
          LEFT JOIN trackStats ON trackStats.trackId = tracks.id
@@ -50,6 +54,7 @@ export function selectExportedTracks(database: SqlDatabase): Promise<ExportedTra
 export function createBackupTrack(row: ExportedTrackRow, source: number): BackupTrack {
   const { title, artist, albumTitle, albumArtist, year, discNo, trackNo } = row;
   const { path, fileSize, modifiedAt, contentHash, audioKey } = row;
+  const startSample = row.startSample ?? undefined;
   const hasFallbackTitle = !row.hasTagKey && title === getBaseName(path).normalize('NFC');
   return {
     tags: {
@@ -62,7 +67,7 @@ export function createBackupTrack(row: ExportedTrackRow, source: number): Backup
       trackNo,
     },
     durationMs: row.durationMs,
-    file: { source, path, fileSize, modifiedAt, contentHash, audioKey },
+    file: { source, path, fileSize, modifiedAt, contentHash, audioKey, startSample },
     isFavorite: row.isFavorite === 1,
     playCount: row.playCount,
     lastPlayedAt: row.lastPlayedAt,

@@ -61,6 +61,8 @@ export const TRACK_SCHEMA = v.object({
     modifiedAt: v.string(),
     contentHash: v.string(),
     audioKey: v.nullable(v.string()),
+    // Present for a CUE track.
+    startSample: v.optional(COUNT),
   }),
   isFavorite: v.boolean(),
   playCount: COUNT,

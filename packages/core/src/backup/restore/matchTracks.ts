@@ -32,6 +32,8 @@ function createBackupFile(track: BackupTrack, trackIndex: number): BackupFile {
     isInLibrary: false,
     tagKey: createTagKey(tags),
     durationMs,
+    startSample: file.startSample ?? null,
+    endSample: null,
     albumTitleKey: null,
     discNo: tags.discNo,
     trackNo: tags.trackNo,

@@ -3,6 +3,7 @@ import { buildWavFile } from '../../../../../test/builders/buildAudioFiles';
 import { buildId3Tag, buildTextFrame } from '../../../../../test/builders/buildId3Tag';
 import { encodeText } from '../../../../../test/builders/encodeText';
 import { findInconsistencies } from '../../../../../test/faults/findInconsistencies';
+import { CUE_ALBUM } from '../../../../../test/harness/cueAlbum';
 import { linkTrack, readLinks } from '../../../../../test/harness/libraryLinks';
 import { buildTaggedFiles, importFileTree } from '../../../../../test/harness/taggedLibrary';
 import {
@@ -263,5 +264,33 @@ describe('settings', () => {
     const newPhone = await scanThenRestore(oldPhone, { 'a.wav': buildWavFile({}, tag) });
 
     expect(await listTitles(newPhone.core)).toEqual(['Зима']);
+  });
+});
+
+describe('a favorite CUE track', () => {
+  async function createPhoneWithFavorites() {
+    const phone = await createTestLibrary(CUE_ALBUM);
+    const favorites = [
+      await findTrackReference(phone, 'Noon'),
+      await findTrackReference(phone, 'Tide'),
+    ];
+    await phone.core.items.setFavorite(favorites, true);
+    return phone;
+  }
+
+  const EXPECTED_TRACKS = [false, true, true].map((isFavorite) => ({ isFavorite, missing: false }));
+
+  it('is restored to its own part of a scanned image', async () => {
+    const newPhone = await createTestLibrary(CUE_ALBUM);
+
+    await transferBackup(await createPhoneWithFavorites(), newPhone);
+
+    expect(await listTracks(newPhone.core)).toMatchObject(EXPECTED_TRACKS);
+  });
+
+  it('waits for an image that is scanned later', async () => {
+    const newPhone = await restoreThenScan(await createPhoneWithFavorites(), CUE_ALBUM);
+
+    expect(await listTracks(newPhone.core)).toMatchObject(EXPECTED_TRACKS);
   });
 });

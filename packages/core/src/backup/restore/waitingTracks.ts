@@ -16,7 +16,10 @@ function createList(value: string | null): string[] {
 }
 
 /** The file is not in the library, so only favorites, playlists and the history show its track. */
-function describeWaitingFile({ track, directoryPath }: BackupFile, sourceId: string): ScannedFile {
+function describeWaitingFile(
+  { track, directoryPath, startSample }: BackupFile,
+  sourceId: string,
+): ScannedFile {
   const { tags, durationMs, file } = track;
   const { path, fileSize: size, modifiedAt, contentHash, audioKey } = file;
   const audio: SourceEntry = {
@@ -41,7 +44,7 @@ function describeWaitingFile({ track, directoryPath }: BackupFile, sourceId: str
     },
     contentHash,
   );
-  return { ...scannedFile, isInLibrary: false };
+  return { ...scannedFile, startSample, isInLibrary: false };
 }
 
 /**

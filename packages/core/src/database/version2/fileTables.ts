@@ -31,11 +31,14 @@ export const FILE_TABLES = [
   'CREATE INDEX filesByLocation ON files (sourceId, directoryPath, path)',
   'CREATE INDEX filesByContentHash ON files (contentHash) WHERE contentHash IS NOT NULL',
   'CREATE INDEX filesByAudioKey ON files (audioKey) WHERE audioKey IS NOT NULL',
-  // What each file says about its track, which can differ between the files of one track.
+  // What each file says about its track, which can differ between the files of one track. An
+  // image has one row per track of its CUE sheet, with a `TrackRange`.
   `CREATE TABLE trackFiles (
     trackId TEXT NOT NULL REFERENCES tracks (id) ON DELETE CASCADE,
     fileId INTEGER NOT NULL REFERENCES files (id) ON DELETE CASCADE,
     durationMs INTEGER NOT NULL,
+    startSample INTEGER,
+    endSample INTEGER,
     tagKey TEXT,
     checksum INTEGER,
     albumTitleKey TEXT,

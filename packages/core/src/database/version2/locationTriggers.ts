@@ -10,7 +10,7 @@ const CACHE_PATH =
 
 /** One row per file of a track. The row with the lowest `preference` is the preferred file. */
 const TRACK_LOCATIONS = `CREATE VIEW trackLocations AS
-  SELECT trackFiles.trackId, trackFiles.fileId, format, fileSize, durationMs,
+  SELECT trackFiles.trackId, trackFiles.fileId, format, fileSize, durationMs, startSample, endSample,
     sources.type AS sourceType, NULLIF(files.sourceId, 'imported') AS sourceId,
     ${DOWNLOAD_PATH} AS localCopyPath, ${CACHE_PATH} AS cachedCopyPath,
     isAbsent AND ${DOWNLOAD_PATH} IS NULL AS missing,
@@ -50,7 +50,11 @@ function selectTracksWhere(condition: string): string {
 export const LOCATION_TRIGGERS = [
   TRACK_LOCATIONS,
   buildTrigger('locateLinkedTrack', 'INSERT ON trackFiles', 'NEW.trackId'),
-  buildTrigger('locateRelinkedTrack', 'UPDATE OF trackId, durationMs ON trackFiles', 'NEW.trackId'),
+  buildTrigger(
+    'locateRelinkedTrack',
+    'UPDATE OF trackId, fileId, durationMs ON trackFiles',
+    'NEW.trackId',
+  ),
   buildTrigger(
     'locateUnlinkedTrack',
     'DELETE ON trackFiles',

@@ -1,5 +1,6 @@
 import { countRows, type SqlCondition } from '../../database';
 import type { SqlDatabase } from '../../platform';
+import { groupByKey } from '../../scheduling';
 import type { TrackSummary } from '../tracks/Track';
 import { parseTrackSummary, TRACK_SUMMARY_COLUMNS, type TrackRow } from '../tracks/trackRepository';
 
@@ -34,31 +35,34 @@ export async function selectDirectoryTotals(
     sql: `${sql} AND files.isInLibrary = 1 AND missing = 0`,
     parameters,
   });
-  const downloads = await database.query<{ trackId: string; fileSize: number }>(
-    `SELECT trackId, fileSize FROM localCopies CROSS JOIN files ON files.id = localCopies.fileId
+  const downloads = await database.query<{ trackId: string; id: number; fileSize: number }>(
+    `SELECT trackId, files.id, fileSize
+    FROM localCopies CROSS JOIN files ON files.id = localCopies.fileId
     CROSS JOIN trackFiles ON trackFiles.fileId = files.id
     WHERE ${sql} AND kind = 'download' AND localCopies.path IS NOT NULL`,
     parameters,
   );
+  const sizesByFileId = new Map(downloads.map(({ id, fileSize }) => [id, fileSize]));
   return {
     trackCount,
     downloadedTrackIds: downloads.map(({ trackId }) => trackId),
-    downloadedBytes: downloads.reduce((sum, { fileSize }) => sum + fileSize, 0),
+    downloadedBytes: [...sizesByFileId.values()].reduce((sum, fileSize) => sum + fileSize, 0),
   };
 }
 
-/** Maps the path of each present file in the directory whose tags have been read to its track. */
+/** Maps the path of each present file in the directory whose tags have been read to its tracks. */
 export async function selectTracksByPath(
   database: SqlDatabase,
   sourceId: string,
   directoryPath: string,
-): Promise<Map<string, TrackSummary>> {
+): Promise<Map<string, TrackSummary[]>> {
   const rows = await database.query<TrackRow<TrackSummary> & { path: string }>(
     `SELECT ${TRACK_SUMMARY_COLUMNS}, path FROM ${FILES_WITH_TRACKS}
-    WHERE files.sourceId = ? AND directoryPath = ? AND isAbsent = 0`,
+    WHERE files.sourceId = ? AND directoryPath = ? AND isAbsent = 0 ORDER BY startSample`,
     [sourceId, directoryPath],
   );
-  return new Map(rows.map(({ path, ...row }) => [path, parseTrackSummary(row)]));
+  const rowsByPath = groupByKey(rows, ({ path }) => path);
+  return new Map([...rowsByPath].map(([path, group]) => [path, group.map(parseTrackSummary)]));
 }
 
 /** Returns the cover of the first track within the directory that has one. */

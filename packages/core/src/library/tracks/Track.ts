@@ -1,4 +1,5 @@
 import type { SourceType } from '../../sources';
+import type { TrackRange } from '../../tags';
 
 export const UNKNOWN_ARTIST = 'Unknown Artist';
 
@@ -34,7 +35,7 @@ export interface TrackSummary {
   isInLibrary: boolean;
 }
 
-interface FileDetails {
+interface FileDetails extends TrackRange {
   /** Decoded and relative to the source, without a leading slash. */
   path: string;
   /** The source's own identifier of the file, where `path` is not enough to open it. */

@@ -9,7 +9,8 @@ export const TRACK_SUMMARY_COLUMNS = `
   tracks.artworkPath, tracks.localCopyPath, tracks.cachedCopyPath, tracks.missing,
   tracks.isFavorite, tracks.isInLibrary`;
 
-const FILE_COLUMNS = 'path, documentId, modifiedAt, contentHash, codec, sampleRate, bitDepth';
+const FILE_COLUMNS = `path, documentId, modifiedAt, contentHash, codec, sampleRate, bitDepth,
+  startSample, endSample`;
 
 /** One array for all tracks with one file, so that two reads of a track are shallowly equal. */
 const NO_SOURCE_IDS: readonly string[] = [];
@@ -36,7 +37,8 @@ export async function selectTrack(database: SqlDatabase, trackId: string): Promi
   const [row] = await database.query<TrackRow<Track>>(
     `SELECT ${TRACK_SUMMARY_COLUMNS}, ${FILE_COLUMNS}, albumArtist, year, genre, composer, addedAt,
       lyricsText, lyricsTimed, COALESCE(playCount, 0) AS playCount, lastPlayedAt
-    FROM tracks CROSS JOIN files ON files.id = fileId
+    FROM tracks CROSS JOIN files ON files.id = tracks.fileId
+    LEFT JOIN trackFiles ON trackFiles.trackId = tracks.id AND trackFiles.fileId = files.id
     LEFT JOIN trackLyrics ON trackLyrics.trackId = tracks.id
     LEFT JOIN trackStats ON trackStats.trackId = tracks.id
     WHERE tracks.id = ?`,

@@ -4,6 +4,7 @@ import type { PlaybackDependencies } from '../PlaybackDependencies';
 import type { AudioLocation } from './audioLocations';
 import { isNativelyDecodable } from './formatRouting';
 import type { PlaybackItem, PlaybackTrack } from './PlaybackItem';
+import { getProxyDecoding } from './proxyDecoding';
 
 /** What to open for the queue entry `entryId`. */
 export type SourceRequest = { entryId: number } & (
@@ -33,7 +34,10 @@ async function openTrackRoute(
     copyPath === null
       ? await getSource(file.sourceId).getPlaybackUri(file)
       : fileStorage.getUri(copyPath);
-  const needsDecoding = isFormatUnknown || !isNativelyDecodable(file, deviceInfo.operatingSystem);
+  const needsDecoding =
+    isFormatUnknown ||
+    file.startSample !== null ||
+    !isNativelyDecodable(file, deviceInfo.operatingSystem);
   if (serverId === null && !needsDecoding)
     return { stream: { url: uri, isHls: false }, isProxied: false };
 
@@ -42,7 +46,7 @@ async function openTrackRoute(
     uri,
     serverId,
     extension: getExtension(copyPath ?? file.path),
-    decoding: needsDecoding ? { durationMs: file.durationMs } : null,
+    decoding: needsDecoding ? getProxyDecoding(file) : null,
   });
   return { stream: { url, isHls: false }, isProxied: true };
 }

@@ -4,7 +4,12 @@ import { forEachInChunks } from '../../scheduling';
 import { decodeText, getBaseName, type LegacyTagEncoding } from '../../text';
 import { truncatePlaylistName } from '../playlistNames';
 import { isNetworkUrl } from '../resolution/entryPaths';
-import { isResolved, type EntryResolver, type MatchedEntry } from '../resolution/entryResolver';
+import {
+  expandImageEntry,
+  isResolved,
+  type EntryResolver,
+  type MatchedEntry,
+} from '../resolution/entryResolver';
 import type { ListDirectory } from '../resolution/matchByPath';
 
 const ERROR_CODES: ListErrorCodes = {
@@ -59,7 +64,10 @@ export async function readPlaylistFile(
   });
   if (listedEntries.length === 0)
     throw new LinnetError('playlist_file_empty', `${fileName} has no entry`);
-  const entries = await resolver.resolveEntries(listedEntries, directory);
+  const entries: MatchedEntry[] = [];
+  await forEachInChunks(await resolver.resolveEntries(listedEntries, directory), (entry) =>
+    entries.push(...expandImageEntry(entry)),
+  );
   if (entries.every(isUnknownStream))
     throw new LinnetError('playlist_file_is_streams', `each entry of ${fileName} is a stream`);
   const name = list.name || getBaseName(fileName).normalize('NFC').trim() || fileName;

@@ -16,6 +16,8 @@ export interface Candidate {
   title: string;
   albumTitle: string;
   durationMs: number;
+  /** Null unless the track is part of an image. */
+  startSample: number | null;
 }
 
 /** Orders the result by `rowId`. */
@@ -23,7 +25,7 @@ export function selectCandidates(database: SqlDatabase): Promise<Candidate[]> {
   return selectAllPages<Candidate>(({ limit }, lastCandidate) =>
     database.query(
       `SELECT trackFiles.rowid AS rowId, trackId, path, isAbsent, artist, title, albumTitle,
-         trackFiles.durationMs,
+         trackFiles.durationMs, startSample,
          CASE files.sourceId WHEN 'imported' THEN directoryPath ELSE files.sourceId END AS scopeId
        FROM trackFiles CROSS JOIN files ON files.id = trackFiles.fileId
        CROSS JOIN tracks ON tracks.id = trackId

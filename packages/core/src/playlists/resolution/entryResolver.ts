@@ -10,6 +10,7 @@ import {
 } from './candidateRepository';
 import {
   createDescriptionIndex,
+  DURATION_TOLERANCE_MS,
   matchByDescription,
   type DescriptionIndex,
 } from './matchByDescription';
@@ -20,6 +21,8 @@ import { createSuffixTree } from './suffixTree';
 export interface MatchedEntry extends ListEntry {
   trackId: string | null;
   stationId: string | null;
+  /** Set when the entry names a whole image, which stands for all of its CUE tracks. */
+  imageTracks?: Candidate[];
 }
 
 /** A snapshot of the library. Creating one reads every track, so several lists should share it. */
@@ -42,6 +45,36 @@ function findOnlyTrackId(candidates: readonly Candidate[]): string | null {
   const presentCandidates = candidates.filter(({ isAbsent }) => !isAbsent);
   const [first, ...others] = presentCandidates.length > 0 ? presentCandidates : candidates;
   return first && others.every(({ trackId }) => trackId === first.trackId) ? first.trackId : null;
+}
+
+/** Returns `candidates` in playing order if they are one image, and the entry means all of it. */
+function findImageTracks(
+  { durationMs }: ListEntry,
+  candidates: readonly Candidate[],
+): Candidate[] | undefined {
+  const tracks = candidates.filter(({ isAbsent }) => !isAbsent);
+  const [first] = tracks;
+  const isOneFile = tracks.every(
+    ({ scopeId, path, startSample }) =>
+      scopeId === first?.scopeId && path === first.path && startSample !== null,
+  );
+  const isLongerThanTracks = tracks.every(
+    (track) => (durationMs ?? Infinity) > track.durationMs + DURATION_TOLERANCE_MS,
+  );
+  if (!first || !isOneFile || !isLongerThanTracks) return undefined;
+  return tracks.sort((earlier, later) => (earlier.startSample ?? 0) - (later.startSample ?? 0));
+}
+
+/** Gives one entry per CUE track for an entry that names a whole image. */
+export function expandImageEntry(entry: MatchedEntry): MatchedEntry[] {
+  if (!entry.imageTracks) return [entry];
+  return entry.imageTracks.map(({ trackId, artist, title, durationMs }) => ({
+    location: entry.location,
+    title: `${artist} - ${title}`,
+    durationMs,
+    trackId,
+    stationId: null,
+  }));
 }
 
 export async function createEntryResolver(
@@ -78,11 +111,12 @@ export async function createEntryResolver(
     }));
     if (matches.some(({ entry, pathMatches }) => entry.title && !findOnlyTrackId(pathMatches)))
       descriptionIndex ??= await createDescriptionIndex(candidates);
-    return matches.map(({ entry, stationId, pathMatches }) => ({
-      ...entry,
-      stationId,
-      trackId: stationId === null ? findTrackId(entry, pathMatches) : null,
-    }));
+    return matches.map(({ entry, stationId, pathMatches }) => {
+      if (stationId !== null) return { ...entry, stationId, trackId: null };
+      const trackId = findTrackId(entry, pathMatches);
+      const imageTracks = trackId === null ? findImageTracks(entry, pathMatches) : undefined;
+      return { ...entry, stationId, trackId, imageTracks };
+    });
   }
 
   return {

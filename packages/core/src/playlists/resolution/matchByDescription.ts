@@ -5,7 +5,7 @@ import { normalizeText } from '../../text';
 import type { Candidate } from './candidateRepository';
 
 /** A list has whole seconds, and two encodings of one song differ by up to another second. */
-const DURATION_TOLERANCE_MS = 2000;
+export const DURATION_TOLERANCE_MS = 2000;
 /** An entry with more candidates is ambiguous. The bound keeps the work per entry constant. */
 export const MAX_CANDIDATE_COUNT = 64;
 

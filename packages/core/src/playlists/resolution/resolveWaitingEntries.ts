@@ -8,8 +8,8 @@ import {
   selectUnresolvedEntryIds,
   UNRESOLVED_ITEMS,
 } from '../playlistItemRepository';
-import { buildItemResolution } from '../playlistItemStatements';
-import { createEntryResolver, type EntryResolver } from './entryResolver';
+import { buildEntryExpansion, buildItemResolution } from '../playlistItemStatements';
+import { createEntryResolver, type EntryResolver, type MatchedEntry } from './entryResolver';
 
 // Triggers add the stale key 'pending' when a file arrives while an entry is unresolved. It becomes
 // 'running' during a pass, so neither a termination nor a file that arrives meanwhile is forgotten.
@@ -33,6 +33,13 @@ export function buildMissedFileCheck({
   };
 }
 
+function buildResolution(entryId: number, match: MatchedEntry | undefined): SqlStatement[] {
+  const imageTrackIds = match?.imageTracks?.map(({ trackId }) => trackId);
+  if (imageTrackIds) return buildEntryExpansion(entryId, imageTrackIds);
+  const itemId = match?.trackId ?? match?.stationId;
+  return itemId ? [buildItemResolution(entryId, itemId)] : [];
+}
+
 /** Resolves with the number of entries that stay unresolved. */
 async function resolvePlaylist(
   database: SqlDatabase,
@@ -44,12 +51,9 @@ async function resolvePlaylist(
   await processInChunks(await selectUnresolvedEntryIds(database, id), async (entryIds) => {
     const items = await selectPlaylistItems(database, entryIds);
     const matches = await resolver.resolveEntries(items.map(getListEntry), directory);
-    const resolutions = items.flatMap(({ entryId }, index) => {
-      const itemId = matches[index]?.trackId ?? matches[index]?.stationId;
-      return itemId ? buildItemResolution(entryId, itemId) : [];
-    });
-    await database.executeBatch(resolutions);
-    unresolvedCount += items.length - resolutions.length;
+    const resolutions = items.map(({ entryId }, index) => buildResolution(entryId, matches[index]));
+    await database.executeBatch(resolutions.flat());
+    unresolvedCount += resolutions.filter((statements) => statements.length === 0).length;
   });
   return unresolvedCount;
 }

@@ -119,7 +119,8 @@ export function createRemoteBrowser(
         if (interruption) throw new LinnetError(interruption, `reading "${directoryPath}" failed`);
         failureCode ??= failures[0]?.code;
         const tracksByPath = await selectTracksByPath(database, serverId, directoryPath);
-        trackIds.push(...trackFiles.flatMap(({ audio }) => tracksByPath.get(audio.path)?.id ?? []));
+        const tracks = trackFiles.flatMap(({ audio }) => tracksByPath.get(audio.path) ?? []);
+        trackIds.push(...tracks.map(({ id }) => id));
       }
       const [firstFiles] = selection.trackFiles;
       if (trackIds.length > 0 || !failureCode || !firstFiles) return trackIds;

@@ -6,6 +6,7 @@ import type { SourceLocation } from '../../sources';
 import { haveSameAudio, haveSameTags } from '../matching/FileIdentity';
 import { selectFilesOfTracks, selectMatchCandidates } from '../matching/matchRepository';
 import type { LibraryRoot } from '../roots/rootRepository';
+import { buildLinkDeletions, buildUnlinkedFileUpdates } from '../saving/imageStatements';
 import { IS_PROTECTED } from '../saving/removeFiles';
 import { buildTrackMerge } from '../saving/trackMerge';
 
@@ -83,7 +84,8 @@ export function selectMissingFiles(
 ): Promise<SourceLocation[]> {
   const { sql, parameters } = buildSubtreeCondition(root.sourceId, root.path);
   return database.query<SourceLocation>(
-    `SELECT path, documentId FROM ${FILES_WITH_TRACKS} WHERE ${sql} AND isAbsent AND missing`,
+    `SELECT DISTINCT path, documentId FROM ${FILES_WITH_TRACKS}
+    WHERE ${sql} AND isAbsent AND missing`,
     parameters,
   );
 }
@@ -109,11 +111,10 @@ export async function moveMissingTrackLinks(
     parameters: [missingId, matchId],
   });
   if (trackCount < 2) return false;
+  const missingFiles = await selectFilesOfTracks(database, [missingId]);
   await database.executeBatch([
-    {
-      sql: 'DELETE FROM files WHERE id IN (SELECT fileId FROM trackFiles WHERE trackId = ?)',
-      parameters: [missingId],
-    },
+    ...buildLinkDeletions(missingFiles),
+    ...buildUnlinkedFileUpdates(missingFiles.map(({ fileId }) => fileId)),
     ...buildTrackMerge(missingId, matchId),
   ]);
   return true;

@@ -19,17 +19,19 @@ import {
 import { SAVE_BATCH_SIZE, type ScanJob } from '../jobs/ScanJob';
 import type { FileIdentity } from '../matching/FileIdentity';
 import { PARSER_VERSION } from '../reading/ScannedFile';
+import { describeStoredSheet, getStoredSheetPath } from './storedSheets';
 
 export type ImportedLocation = Pick<
   FileIdentity,
   'directoryPath' | 'path' | 'documentId' | 'fileSize' | 'modifiedAt'
 >;
 
-/** Describes a stored import for reading it again. */
-export function createImportedFiles(file: ImportedLocation): TrackFiles {
+/** Describes a stored import for reading it again. See `describeStoredSheet` for `sheetSize`. */
+export function createImportedFiles(file: ImportedLocation, sheetSize: number | null): TrackFiles {
   const { directoryPath, path, fileSize, modifiedAt } = file;
   const audio = { ...createImportedEntry(path, getStoragePath(file), fileSize), modifiedAt };
-  return { directoryPath, audio, lyrics: null, images: NO_IMAGES };
+  const cueSheets = describeStoredSheet(file, sheetSize);
+  return { directoryPath, audio, lyrics: null, cueSheets, images: NO_IMAGES };
 }
 
 /**
@@ -40,9 +42,9 @@ export async function rescanImports(job: ScanJob): Promise<void> {
   const { database } = job;
   const storedFiles = await selectFileVersions(database, IMPORTED_SOURCE_ID);
   const entries = await job.source.listDirectory(SOURCE_ROOT);
-  const listedPaths = new Set(entries.map(getStoragePath));
+  const sizesByPath = new Map(entries.map((entry) => [getStoragePath(entry), entry.size]));
   const knownPaths = new Set(storedFiles.map(getStoragePath));
-  const isListed = (file: FileVersion): boolean => listedPaths.has(getStoragePath(file));
+  const isListed = (file: FileVersion): boolean => sizesByPath.has(getStoragePath(file));
 
   await markFilesPresent(
     database,
@@ -58,11 +60,9 @@ export async function rescanImports(job: ScanJob): Promise<void> {
   const filesToRead = [
     ...entries
       .filter((entry) => isAudioFileName(entry.name) && !knownPaths.has(getStoragePath(entry)))
-      .map((audio) => ({ directoryPath, audio, lyrics: null, images: NO_IMAGES })),
-    ...storedFiles
-      .filter((file) => file.parserVersion < PARSER_VERSION && isListed(file))
-      .map(createImportedFiles),
-  ];
+      .map((entry) => ({ ...entry, directoryPath, fileSize: entry.size })),
+    ...storedFiles.filter((file) => file.parserVersion < PARSER_VERSION && isListed(file)),
+  ].map((file) => createImportedFiles(file, sizesByPath.get(getStoredSheetPath(file)) ?? null));
   for (const batch of splitIntoChunks(filesToRead, SAVE_BATCH_SIZE)) {
     throwIfAborted(job.signal);
     await job.saveFiles(await job.readFiles(batch));

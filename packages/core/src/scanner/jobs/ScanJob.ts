@@ -84,12 +84,12 @@ export function createScanJob(
     abortController.abort();
   }
 
-  async function readOrRecordFailure(files: TrackFiles): Promise<ScannedFile | undefined> {
-    const file = await readFile(files).catch((error: unknown) =>
+  async function readOrRecordFailure(files: TrackFiles): Promise<ScannedFile[]> {
+    const tracks = await readFile(files).catch((error: unknown) =>
       recordEntryFailure(result, files.audio.path, error),
     );
     reportProcessedFile(files.audio.name);
-    return file ?? undefined;
+    return tracks ?? [];
   }
 
   return {
@@ -107,7 +107,7 @@ export function createScanJob(
       const files = await limitFileReads.map(trackFiles, (entry) =>
         readOrRecordFailure(entry).catch(stopWithError),
       );
-      return files.filter((file) => file !== undefined);
+      return files.flatMap((tracks) => tracks ?? []);
     },
     async saveFiles(files, omittedPaths) {
       const writes = await saveFiles(context, files, { addedAt, omittedPaths });

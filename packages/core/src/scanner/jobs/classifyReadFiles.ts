@@ -3,6 +3,7 @@ import {
   canHaveSameAudio,
   getLocationKey,
   getPathSuffix,
+  isCueTrack,
   listMatchKeys,
 } from '../matching/FileIdentity';
 import type { MatchCandidate } from '../matching/matchRepository';
@@ -42,6 +43,29 @@ function isReaddedFile(file: ScannedFile, stored: MatchCandidate): boolean {
   );
 }
 
+/** `tracks` are those of one file, which are saved together. */
+function classifyFile(
+  tracks: readonly ScannedFile[],
+  matches: readonly MatchCandidate[],
+): keyof ClassifiedFiles {
+  const [file] = tracks;
+  if (!file) return 'savedFiles';
+  const ownFile =
+    matches.find((stored) => !stored.isAbsent && isSameContent(file, stored)) ??
+    matches.find((stored) => isSameContent(file, stored)) ??
+    matches.find((stored) => isReaddedFile(file, stored));
+  const ownTracks = matches.filter(({ fileId }) => fileId === ownFile?.fileId);
+  // An image keeps its stored tracks while its sheet is out of reach.
+  if (file.hasUnreadSheet && ownTracks.some((stored) => isCueTrack(stored) && !stored.isAbsent))
+    return 'savedFiles';
+  if (tracks.every((track) => ownTracks.some((stored) => isSaved(track, stored))))
+    return 'savedFiles';
+  const ownTrackIds = new Set(ownTracks.map(({ trackId }) => trackId));
+  return matches.every(({ trackId }) => ownTrackIds.has(trackId))
+    ? 'certainFiles'
+    : 'uncertainFiles';
+}
+
 /** `candidates` omits the stored files that are known to be at their paths. */
 export function classifyReadFiles(
   files: readonly ScannedFile[],
@@ -52,17 +76,11 @@ export function classifyReadFiles(
     ({ key }) => key,
   );
   const result: ClassifiedFiles = { savedFiles: [], certainFiles: [], uncertainFiles: [] };
-  for (const file of files) {
-    const matches = listMatchKeys(file)
+  for (const tracks of groupByKey(files, getLocationKey).values()) {
+    const matches = [...new Set(tracks.flatMap(listMatchKeys))]
       .flatMap((key) => candidatesByKey.get(key) ?? [])
       .map(({ stored }) => stored);
-    const ownFile =
-      matches.find((stored) => isSameContent(file, stored)) ??
-      matches.find((stored) => isReaddedFile(file, stored));
-    if (ownFile && isSaved(file, ownFile)) result.savedFiles.push(file);
-    else if (matches.every(({ trackId }) => trackId === ownFile?.trackId))
-      result.certainFiles.push(file);
-    else result.uncertainFiles.push(file);
+    result[classifyFile(tracks, matches)].push(...tracks);
   }
   return result;
 }

@@ -1,6 +1,6 @@
 import { splitIntoChunks } from '../../database';
 import { throwIfAborted } from '../../errors';
-import { forEachInChunks } from '../../scheduling';
+import { forEachInChunks, groupByKey } from '../../scheduling';
 import {
   addDiscCover,
   groupByParent,
@@ -52,7 +52,8 @@ export function createFileReconciler(job: ScanJob): FileReconciler {
   /** Paths that are known to hold their stored file. */
   const confirmedPaths = new Set<string>();
   const omittedFiles: FileVersion[] = [];
-  const deferredFilesByPath = new Map<string, ScannedFile>();
+  const deferredFilesByPath = new Map<string, ScannedFile[]>();
+  const listDeferredFiles = (): ScannedFile[] => [...deferredFilesByPath.values()].flat();
 
   const addListing: FileReconciler['addListing'] = async (
     directoryPath,
@@ -92,7 +93,8 @@ export function createFileReconciler(job: ScanJob): FileReconciler {
     );
     const { savedFiles, certainFiles, uncertainFiles } = classifyReadFiles(files, candidates);
     for (const { path } of savedFiles) confirmedPaths.add(path);
-    for (const file of uncertainFiles) deferredFilesByPath.set(file.path, file);
+    for (const [path, tracks] of groupByKey(uncertainFiles, (file) => file.path))
+      deferredFilesByPath.set(path, tracks);
     await job.saveFiles(certainFiles);
     for (const { path } of certainFiles) confirmedPaths.add(path);
   }
@@ -122,7 +124,7 @@ export function createFileReconciler(job: ScanJob): FileReconciler {
       const stored = candidatesByPath.get(audio.path);
       if (!stored) return false;
       const hasChanged = stored.fileSize !== audio.size || stored.modifiedAt !== audio.modifiedAt;
-      return hasChanged && deferredFilesByPath.get(audio.path)?.audioKey !== stored.audioKey;
+      return hasChanged && deferredFilesByPath.get(audio.path)?.[0]?.audioKey !== stored.audioKey;
     };
     const replacedFiles = filesToRead.filter(mayHaveOtherAudio);
     if (replacedFiles.length === 0) return;
@@ -136,7 +138,7 @@ export function createFileReconciler(job: ScanJob): FileReconciler {
   /** An inspection can defer more files, whose candidates are then inspected too. */
   async function inspectCandidates(): Promise<MatchCandidate[]> {
     const deferredCount = deferredFilesByPath.size;
-    const candidates = await selectMatchCandidates(database, [...deferredFilesByPath.values()]);
+    const candidates = await selectMatchCandidates(database, listDeferredFiles());
     const unlistedFiles = candidates.filter(
       (stored) =>
         stored.sourceId === sourceId &&
@@ -158,7 +160,7 @@ export function createFileReconciler(job: ScanJob): FileReconciler {
 
     const omittedPaths = new Set<string>();
     await forEachInChunks(omittedFiles, ({ path }) => omittedPaths.add(path));
-    for (const batch of await planSaveBatches([...deferredFilesByPath.values()], candidates))
+    for (const batch of await planSaveBatches(listDeferredFiles(), candidates))
       await job.saveFiles(batch, omittedPaths);
     result.missingCount = await markFilesAbsent(database, omittedFiles);
   }

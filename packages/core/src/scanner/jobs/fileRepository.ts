@@ -7,7 +7,7 @@ import {
 } from '../../database';
 import { FILES_WITH_TRACKS } from '../../library';
 import type { SqlDatabase } from '../../platform';
-import { forEachInChunks, mapInChunks, processInChunks } from '../../scheduling';
+import { forEachInChunks, groupByKey, mapInChunks, processInChunks } from '../../scheduling';
 import { IMPORTED_SOURCE_ID, type SourceLocation, type TrackFiles } from '../../sources';
 import { PARSER_VERSION } from '../reading/ScannedFile';
 import { getSidecarSignature } from '../reading/sidecarSignature';
@@ -90,15 +90,21 @@ export async function selectDirectoryPaths(
   return rows.map(({ path }) => path);
 }
 
-export function selectImportedFiles(
+/** Returns the imported files that hold no track outside `trackIds`. */
+export async function selectImportedFiles(
   database: SqlDatabase,
   trackIds: readonly string[],
 ): Promise<SourceLocation[]> {
-  return queryByValues<SourceLocation>(
+  const rows = await queryByValues<SourceLocation & { id: number; trackCount: number }>(
     database,
-    trackIds,
-    (ids) => `SELECT path, documentId FROM trackFiles CROSS JOIN files ON files.id = fileId
+    [...new Set(trackIds)],
+    (ids) => `SELECT id, path, documentId,
+        (SELECT COUNT(*) FROM trackFiles WHERE fileId = files.id) AS trackCount
+      FROM trackFiles CROSS JOIN files ON files.id = fileId
       WHERE trackId IN (${ids}) AND sourceId = '${IMPORTED_SOURCE_ID}'`,
+  );
+  return [...groupByKey(rows, ({ id }) => id).values()].flatMap((group) =>
+    group.length === group[0]?.trackCount ? group[0] : [],
   );
 }
 

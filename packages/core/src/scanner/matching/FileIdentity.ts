@@ -1,12 +1,13 @@
 import type { SourceLocation, SourceType } from '../../sources';
+import type { TrackRange } from '../../tags';
 import { getFileName } from '../../text';
 
 const DURATION_TOLERANCE_MS = 1000;
 /** Two files with equal tags and durations this far apart can both match a third. */
 export const CANDIDATE_RANGE_MS = 2 * DURATION_TOLERANCE_MS;
 
-/** What `matchFiles` knows about a file. */
-export interface FileIdentity extends SourceLocation {
+/** What `matchFiles` knows about a file, or about one CUE track of an image. */
+export interface FileIdentity extends SourceLocation, TrackRange {
   sourceId: string;
   sourceType: SourceType;
   directoryPath: string;
@@ -31,6 +32,10 @@ export interface StoredFile extends FileIdentity {
   trackId: string;
   /** True when an earlier scan found that the file is not at its path. */
   isAbsent: boolean;
+}
+
+export function isCueTrack({ startSample }: TrackRange): boolean {
+  return startSample !== null;
 }
 
 /** Two imported files can have the same `path`, which is their picked name. */
@@ -66,7 +71,11 @@ export function haveSameDuration(first: FileIdentity, second: FileIdentity): boo
 }
 
 export function haveSameAudio(first: FileIdentity, second: FileIdentity): boolean {
-  return first.audioKey !== null && first.audioKey === second.audioKey;
+  return (
+    first.audioKey !== null &&
+    first.audioKey === second.audioKey &&
+    first.startSample === second.startSample
+  );
 }
 
 export function haveSameTags(first: FileIdentity, second: FileIdentity): boolean {

@@ -5,6 +5,7 @@ import {
   getLocationKey,
   getPathSuffix,
   haveSameDuration,
+  isCueTrack,
   type FileIdentity,
   type StoredFile,
 } from './FileIdentity';
@@ -20,7 +21,7 @@ interface Rule {
   allowsTies?: boolean;
 }
 
-/** In order of precedence. The path alone is the last rule. */
+/** In order of precedence. The tags follow, and the path alone is the last rule. */
 const CONTENT_RULES: Rule[] = [
   {
     getKey: (file) => `${getLocationKey(file)}\n${file.contentHash}`,
@@ -29,7 +30,14 @@ const CONTENT_RULES: Rule[] = [
   },
   { getKey: (file) => file.contentHash, accepts: canHaveSameAudio, allowsTies: true },
   { getKey: (file) => file.audioKey, accepts: canHaveSameAudio, allowsTies: true },
-  { getKey: (file) => file.tagKey, accepts: haveSameDuration },
+];
+const TAG_RULE: Rule = { getKey: (file) => file.tagKey, accepts: haveSameDuration };
+
+/** Within an image, links follow the audio. A track whose index moved has its tags or its number. */
+const TRACK_KEYS: GetKey[] = [
+  (file) => String(file.startSample),
+  (file) => (isCueTrack(file) ? file.tagKey : null),
+  (file) => (isCueTrack(file) ? String(file.trackNo) : null),
 ];
 
 /** Each rule is tried with each of these, so that the more similar of two candidates is chosen. */
@@ -47,6 +55,18 @@ function combineKeys(getKey: GetKey, getTieBreaker: GetKey): GetKey {
     const keys = [getKey(file), getTieBreaker(file)];
     return keys.includes(null) ? null : keys.join('\0');
   };
+}
+
+/** Turns each rule that recognizes a file into rules that recognize one of its tracks. */
+function listRules(files: readonly FileIdentity[], canPairByPath: CanPair): Rule[] {
+  const trackKeys = files.some(isCueTrack) ? TRACK_KEYS : TRACK_KEYS.slice(0, 1);
+  const addTrackKeys = (rule: Rule): Rule[] =>
+    trackKeys.map((getTrackKey) => ({ ...rule, getKey: combineKeys(rule.getKey, getTrackKey) }));
+  return [
+    ...CONTENT_RULES.flatMap(addTrackKeys),
+    TAG_RULE,
+    ...addTrackKeys({ getKey: getLocationKey, accepts: canPairByPath }),
+  ];
 }
 
 /** Pairs `files` one to one with the tracks of `candidates`, of which earlier ones are preferred. */
@@ -77,7 +97,7 @@ export function findPreviousFiles<Stored extends StoredFile>(
     }
   }
 
-  for (const rule of [...CONTENT_RULES, { getKey: getLocationKey, accepts: canPairByPath }]) {
+  for (const rule of listRules(files, canPairByPath)) {
     for (const getTieBreaker of TIE_BREAKERS) {
       const unmatchedFiles = files.filter((file) => !previousFiles.has(file));
       if (unmatchedFiles.length === 0 || candidates.length === 0) return previousFiles;

@@ -19,6 +19,8 @@ function buildFile(name: string, overrides: Partial<FileIdentity> = {}): FileIde
     audioKey: `audio ${name}`,
     tagKey: `tags ${name}`,
     durationMs: 180_000,
+    startSample: null,
+    endSample: null,
     albumTitleKey: 'tide',
     discNo: 1,
     trackNo: 1,

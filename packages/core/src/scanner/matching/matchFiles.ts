@@ -9,11 +9,14 @@ import {
   type StoredFile,
 } from './FileIdentity';
 import { findPreviousFiles } from './findPreviousFiles';
+import { findRedividedFiles } from './findRedividedFiles';
 
 export interface FileMatch<File, Stored> {
   file: File;
   /** The stored file that `file` continues, after a move, a rename or a change. */
   previousFile: Stored | undefined;
+  /** See `findRedividedFiles`. */
+  redividedFile?: Stored;
   /** The stored tracks that `file` holds. With none it is a new track; several are one track. */
   trackIds: string[];
 }
@@ -102,6 +105,10 @@ export function matchFiles<File extends FileIdentity, Stored extends StoredFile>
 
   const previousFiles = findPreviousFiles(files, candidates, canPairByPath);
   const matchedTrackIds = new Set([...previousFiles.values()].map(({ trackId }) => trackId));
+  const redividedFiles = findRedividedFiles(
+    files,
+    candidates.filter(({ trackId }) => !matchedTrackIds.has(trackId)),
+  );
 
   return files.map((file) => {
     const previousFile = previousFiles.get(file);
@@ -115,6 +122,6 @@ export function matchFiles<File extends FileIdentity, Stored extends StoredFile>
       matchedTrackIds.add(trackId);
       trackIds.push(trackId);
     }
-    return { file, previousFile, trackIds };
+    return { file, previousFile, redividedFile: redividedFiles.get(file), trackIds };
   });
 }

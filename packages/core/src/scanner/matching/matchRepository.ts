@@ -26,7 +26,7 @@ async function selectFilesWhere(
     `SELECT trackId, files.id AS fileId, files.sourceId, sources.type AS sourceType, directoryPath,
       path, documentId, files.fileSize, modifiedAt, files.isInLibrary, isAbsent, contentHash,
       audioKey, tagKey, trackFiles.durationMs, albumTitleKey, trackFiles.discNo, trackFiles.trackNo,
-      checksum, parserVersion, files.format, artworkPath, artistImagePath,
+      startSample, endSample, checksum, parserVersion, files.format, artworkPath, artistImagePath,
       isRemoved AS isSourceRemoved,
       EXISTS (SELECT 1 FROM localCopies WHERE localCopies.fileId = files.id) AS hasLocalCopy
     FROM tracks CROSS JOIN trackFiles ON trackId = tracks.id
@@ -86,10 +86,10 @@ export async function selectMatchCandidates(
   database: SqlDatabase,
   files: readonly FileIdentity[],
 ): Promise<MatchCandidate[]> {
-  const candidatesById = new Map<number, MatchCandidate>();
+  const candidatesById = new Map<string, MatchCandidate>();
   for (const chunk of splitIntoChunks(files, FILES_PER_QUERY)) {
     for (const candidate of await selectFilesWhere(database, buildCandidateSelect(chunk)))
-      candidatesById.set(candidate.fileId, candidate);
+      candidatesById.set(`${candidate.fileId} ${candidate.trackId}`, candidate);
   }
   return [...candidatesById.values()];
 }

@@ -23,7 +23,10 @@ export interface TrackDescription {
   genres: string[];
 }
 
-/** Everything that a scan learns from one file, before the file is matched with a track. */
+/**
+ * Everything that a scan learns from one file, before the file is matched with a track. An image
+ * gives one for each track of its CUE sheet.
+ */
 export interface ScannedFile extends FileIdentity {
   /** See `getSidecarSignature`. Null forces a reread. */
   sidecarSignature: string | null;
@@ -37,6 +40,8 @@ export interface ScannedFile extends FileIdentity {
   artworkPath: string | null;
   artistImagePath: string | null;
   lyricsText: string | null;
-  /** The lyrics and cover files that supplied a value. */
+  /** The lyrics, cover and sheet files that supplied a value. */
   usedSidecars: SourceEntry[];
+  /** True when a sheet that could divide the file was out of reach. */
+  hasUnreadSheet: boolean;
 }

@@ -39,7 +39,7 @@ function createTestReader(files: Record<string, Uint8Array>) {
         audio: findEntry(name),
         images: { ...NO_IMAGES, coverGroups: [[findEntry('cover.jpg')].filter(Boolean)] },
         lyrics: null,
-      }),
+      }).then(([file]) => file),
     countReadBytes: () =>
       readRange.mock.calls.reduce((total, [, start, end]) => total + end - start, 0),
   };

@@ -14,6 +14,7 @@ import {
 import { decodeText, type LegacyTagEncoding } from '../../text';
 import { recordEntryFailure, type ScanResult } from '../jobs/ScanResult';
 import type { ArtworkStorage } from './artworkStorage';
+import { createCueSheetReader } from './cueSheetReader';
 import { describeFile } from './interpretTags';
 import type { ScannedFile } from './ScannedFile';
 import { getSidecarSignature } from './sidecarSignature';
@@ -46,7 +47,8 @@ interface FileReaderOptions {
   signal: AbortSignal | undefined;
 }
 
-export type ReadFile = (files: TrackFiles) => Promise<ScannedFile>;
+/** Resolves with one element per track of the audio file. */
+export type ReadFile = (files: TrackFiles) => Promise<ScannedFile[]>;
 
 /** Creates the reader for one scan. It reads each distinct cover once. */
 export function createFileReader({
@@ -58,6 +60,7 @@ export function createFileReader({
   signal,
 }: FileReaderOptions): ReadFile {
   const coversByKey = new Map<string, Promise<OptionalValue>>();
+  const readFileTracks = createCueSheetReader({ readWholeFile, legacyTagEncoding, result });
 
   function readRange(file: SourceEntry, start: number, end: number): Promise<Uint8Array> {
     return limitRequests(() => {
@@ -138,7 +141,7 @@ export function createFileReader({
     const { audio } = files;
     // A scan never downloads an iCloud file, so its tags are read once it is on the device.
     if (audio.isPlaceholder)
-      return describeFile(source, files, EMPTY_TAGS, `placeholder:${audio.path}`);
+      return [describeFile(source, files, EMPTY_TAGS, `placeholder:${audio.path}`)];
 
     const head = await readRange(audio, 0, Math.min(HEAD_BYTES, audio.size));
     const tags = await readTags({
@@ -150,20 +153,31 @@ export function createFileReader({
     });
     for (const code of tags.exceededLimits) result.failures.push({ path: audio.path, code });
 
-    const artwork = await readArtwork(files, tags);
+    const { tracks, usedSheet, hasUnreadSheet } = await readFileTracks(files, tags);
+    const artwork = await readArtwork(files, tracks[0]?.tags ?? tags);
     const artistImage = await saveImageFile(files.images.artistImage);
-    const lyrics = await readLyrics(files.lyrics, tags);
-    const needsRetry = artwork.needsRetry || artistImage.needsRetry || lyrics.needsRetry;
-    const file = {
-      ...describeFile(source, files, tags, computeContentHash(head, audio.size)),
+    // The lyrics of a whole image fit none of its tracks.
+    const lyrics = tracks.length > 1 ? ABSENT_VALUE : await readLyrics(files.lyrics, tags);
+    const needsRetry =
+      artwork.needsRetry || artistImage.needsRetry || lyrics.needsRetry || hasUnreadSheet;
+    const contentHash = computeContentHash(head, audio.size);
+    const sidecarFields = {
       sidecarSignature: needsRetry ? null : getSidecarSignature(files),
       artworkPath: artwork.value,
       artistImagePath: artistImage.value,
       lyricsText: lyrics.value,
-      usedSidecars: [artwork, lyrics].flatMap(({ value, sidecar }) =>
-        value !== null && sidecar ? sidecar : [],
-      ),
+      usedSidecars: [artwork, lyrics]
+        .flatMap(({ value, sidecar }) => (value !== null && sidecar ? sidecar : []))
+        .concat(usedSheet ?? []),
+      hasUnreadSheet,
     };
-    return { ...file, checksum: CRC32.str(JSON.stringify(file)) };
+    return tracks.map((track) => {
+      const file = {
+        ...describeFile(source, files, track.tags, contentHash),
+        ...track.range,
+        ...sidecarFields,
+      };
+      return { ...file, checksum: CRC32.str(JSON.stringify(file)) };
+    });
   };
 }

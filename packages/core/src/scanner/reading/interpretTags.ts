@@ -1,6 +1,6 @@
 import { UNKNOWN_ALBUM, UNKNOWN_ARTIST } from '../../library';
 import { parseDiscLabel, type LibrarySource, type TrackFiles } from '../../sources';
-import { getFormatName, type AudioTags } from '../../tags';
+import { getFormatName, WHOLE_FILE, type AudioTags } from '../../tags';
 import {
   createSearchKey,
   createSortKey,
@@ -152,6 +152,7 @@ export function describeFile(
     contentHash,
     audioKey,
     durationMs,
+    ...WHOLE_FILE,
     isInLibrary: true,
     stream: { format: getFormatName(audio.name, tags.format), codec, sampleRate, bitDepth },
     loudness: { trackGainDb, trackPeak, albumGainDb, albumPeak },
@@ -161,5 +162,6 @@ export function describeFile(
     artistImagePath: null,
     lyricsText: null,
     usedSidecars: [],
+    hasUnreadSheet: false,
   };
 }

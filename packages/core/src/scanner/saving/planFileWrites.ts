@@ -1,13 +1,19 @@
 import { v7 as createUuid } from 'uuid';
 import { groupByKey } from '../../scheduling';
+import { isCueTrack } from '../matching/FileIdentity';
 import type { FileMatch } from '../matching/matchFiles';
 import type { MatchCandidate } from '../matching/matchRepository';
 import { PARSER_VERSION, type ScannedFile } from '../reading/ScannedFile';
+import type { TrackLink } from './imageStatements';
+import { canReplaceFile, planFileRows, type FileRow } from './planFileRows';
 
-export interface FileWrite {
+export interface FileWrite extends FileRow {
   file: ScannedFile;
-  fileId: number;
   trackId: string;
+  /** The stored file that held the track before `file`. Usually it is `fileId`. */
+  replacedFileId: number | null;
+  /** Set for the first track of an image that was stored as one track. */
+  splitTrack: (TrackLink & { hasOtherFile: boolean }) | null;
   /** Newer tracks that turned out to be `trackId`. */
   mergedTrackIds: string[];
   /** True when the track was not in the library before. */
@@ -18,13 +24,6 @@ export interface FileWrite {
   replacesLyrics: boolean;
 }
 
-/** The file of another live source keeps its row, because it can return. So does another download. */
-function canReuseRow(file: ScannedFile, previous: MatchCandidate): boolean {
-  if (previous.sourceId === file.sourceId) return true;
-  const canTakeOverCopy = file.sourceType === 'webdav' && file.contentHash === previous.contentHash;
-  return previous.isSourceRemoved && (!previous.hasLocalCopy || canTakeOverCopy);
-}
-
 /** False for a file that was read again only because it moved or a sidecar changed. */
 function canHaveNewTags(file: ScannedFile, previous: MatchCandidate): boolean {
   return (
@@ -32,6 +31,8 @@ function canHaveNewTags(file: ScannedFile, previous: MatchCandidate): boolean {
     file.modifiedAt !== previous.modifiedAt ||
     file.tagKey !== previous.tagKey ||
     previous.parserVersion < PARSER_VERSION ||
+    // A sidecar supplies the tags of a CUE track.
+    isCueTrack(file) ||
     // The path supplies the fallback title.
     (file.tagKey === null && file.path !== previous.path)
   );
@@ -50,6 +51,15 @@ function shouldReplaceTags(
   return previousFile !== undefined && canHaveNewTags(file, previousFile);
 }
 
+function findSplitTrack(
+  { file, redividedFile }: FileMatch<ScannedFile, MatchCandidate>,
+  filesByTrackId: ReadonlyMap<string, readonly MatchCandidate[]>,
+): FileWrite['splitTrack'] {
+  if (!redividedFile || !isCueTrack(file) || !canReplaceFile(file, redividedFile)) return null;
+  const { trackId, fileId } = redividedFile;
+  return { trackId, fileId, hasOtherFile: (filesByTrackId.get(trackId)?.length ?? 0) > 1 };
+}
+
 /** `candidates` has the oldest track first, and `lastFileId` is the highest id in use. */
 export function planFileWrites(
   matches: readonly FileMatch<ScannedFile, MatchCandidate>[],
@@ -58,7 +68,8 @@ export function planFileWrites(
 ): FileWrite[] {
   const filesByTrackId = groupByKey(candidates, ({ trackId }) => trackId);
   const ranksById = new Map([...filesByTrackId.keys()].map((id, rank) => [id, rank]));
-  return matches.map(({ file, previousFile, trackIds }, index) => {
+  return planFileRows(matches, lastFileId).map((match) => {
+    const { file, previousFile, trackIds, fileId, absentCopyId } = match;
     const storedFiles = [...trackIds]
       .sort((first, second) => (ranksById.get(first) ?? 0) - (ranksById.get(second) ?? 0))
       .flatMap((id) => filesByTrackId.get(id) ?? []);
@@ -81,10 +92,11 @@ export function planFileWrites(
         artworkPath: getImagePath('artworkPath'),
         artistImagePath: getImagePath('artistImagePath'),
       },
-      fileId:
-        previousFile && canReuseRow(file, previousFile)
-          ? previousFile.fileId
-          : lastFileId + 1 + index,
+      fileId,
+      absentCopyId,
+      replacedFileId:
+        previousFile && canReplaceFile(file, previousFile) ? previousFile.fileId : null,
+      splitTrack: findSplitTrack(match, filesByTrackId),
       trackId,
       mergedTrackIds: trackIds.filter((id) => id !== trackId),
       isAdded:

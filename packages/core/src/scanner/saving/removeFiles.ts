@@ -4,6 +4,7 @@ import { buildSubtreeCondition, FILES_WITH_TRACKS } from '../../library';
 import type { SqlDatabase, SqlStatement } from '../../platform';
 import { IS_IN_PLAYLIST } from '../../playlists';
 import type { SourceType } from '../../sources';
+import { buildLinkDeletions, buildUnlinkedFileUpdates, type TrackLink } from './imageStatements';
 
 export const IS_PROTECTED = `(tracks.isFavorite = 1 OR ${IS_IN_PLAYLIST})`;
 
@@ -19,14 +20,15 @@ const HAS_DOWNLOAD = `EXISTS (SELECT 1 FROM localCopies
 
 type WriteContext = Pick<CoreContext, 'database' | 'events'>;
 
-interface RemovedFile {
-  fileId: number;
-  trackId: string;
+interface RemovedFile extends TrackLink {
   /** 1 when the track stays, because it has another file. */
   keepsTrack: number;
 }
 
-/** Deletes the files, and each track that has no other with its links. */
+/**
+ * Deletes the files, and each track that has no other with its links. An image stays while it holds
+ * a track that is not among `files`.
+ */
 async function deleteFiles(
   { events }: WriteContext,
   connection: SqlDatabase,
@@ -38,10 +40,8 @@ async function deleteFiles(
   ];
   await connection.executeBatch([
     ...buildForEachChunk(trackIds, (ids) => `DELETE FROM tracks WHERE id IN (${ids})`),
-    ...buildForEachChunk(
-      files.map(({ fileId }) => fileId),
-      (ids) => `DELETE FROM files WHERE id IN (${ids})`,
-    ),
+    ...buildLinkDeletions(files.filter((file) => file.keepsTrack)),
+    ...buildUnlinkedFileUpdates(files.map(({ fileId }) => fileId)),
     ...furtherStatements,
   ]);
   if (trackIds.length > 0) events.emit('itemsDeleted', trackIds.map(createTrackReference));

@@ -6,6 +6,7 @@ import { getLocationKey } from '../matching/FileIdentity';
 import { matchFiles } from '../matching/matchFiles';
 import { selectMatchCandidates, type MatchCandidate } from '../matching/matchRepository';
 import type { ScannedFile } from '../reading/ScannedFile';
+import { buildImageSplits } from './imageStatements';
 import { planFileWrites, type FileWrite } from './planFileWrites';
 import { buildWriteStatements } from './writeStatements';
 
@@ -39,7 +40,8 @@ function findReplacedFileIds(
 
 /**
  * Matches `files`, which are of one source, and saves them in one transaction. Every file enters the
- * library through here. Call `refreshDerivedRows` afterwards.
+ * library through here. Pass all tracks of an image together, and call `refreshDerivedRows`
+ * afterwards.
  */
 export async function saveFiles(
   { database, events }: Pick<CoreContext, 'database' | 'events'>,
@@ -59,13 +61,16 @@ export async function saveFiles(
     );
     await connection.executeBatch([
       ...buildWriteStatements(sourceId, writes, addedAt),
+      ...(await buildImageSplits(connection, writes)),
       ...buildForEachChunk(
         findReplacedFileIds(writes, candidates),
         (ids) => `UPDATE files SET isAbsent = 1 WHERE id IN (${ids})`,
       ),
     ]);
-    for (const { trackId, mergedTrackIds } of writes) {
+    for (const { trackId, mergedTrackIds, splitTrack } of writes) {
       for (const droppedId of mergedTrackIds) events.emit('tracksMerged', droppedId, trackId);
+      if (splitTrack?.hasOtherFile === false)
+        events.emit('tracksMerged', splitTrack.trackId, trackId);
     }
     return writes;
   });

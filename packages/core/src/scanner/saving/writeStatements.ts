@@ -11,6 +11,7 @@ import type { SqlStatement } from '../../platform';
 import { groupByKey } from '../../scheduling';
 import { createNameKey, getParentPath, hasTimestamps } from '../../text';
 import { PARSER_VERSION, type ScannedFile, type TrackDescription } from '../reading/ScannedFile';
+import { buildImageDetachments, buildReplacedLinkDeletions } from './imageStatements';
 import type { FileWrite } from './planFileWrites';
 import { buildTrackMerge } from './trackMerge';
 
@@ -127,6 +128,8 @@ function createTrackFileRow({ trackId, fileId, file }: FileWrite): ColumnValues 
     trackId,
     fileId,
     durationMs,
+    startSample: file.startSample,
+    endSample: file.endSample,
     tagKey,
     checksum,
     albumTitleKey,
@@ -156,6 +159,7 @@ export function buildWriteStatements(
   addedAt: string,
 ): SqlStatement[] {
   const files = writes.map(({ file }) => file);
+  const writesByFileId = new Map(writes.map((write) => [write.fileId, write]));
   return [
     ...writes.flatMap(({ trackId, mergedTrackIds }) =>
       mergedTrackIds.flatMap((droppedId) => buildTrackMerge(droppedId, trackId)),
@@ -165,7 +169,8 @@ export function buildWriteStatements(
       files.map(({ directoryPath }) => directoryPath),
     ),
     ...buildUnreadFileDeletions(sourceId, files),
-    ...buildUpserts('files', writes.map(createFileRow), ['id']),
+    ...buildImageDetachments(writes),
+    ...buildUpserts('files', [...writesByFileId.values()].map(createFileRow), ['id']),
     ...buildTagStatements(
       writes.filter(({ replacesTags }) => replacesTags),
       addedAt,
@@ -176,6 +181,7 @@ export function buildWriteStatements(
         buildUpdate('tracks', trackId, { artworkPath, artistImagePath }),
       ),
     ...buildUpserts('trackFiles', writes.map(createTrackFileRow), ['trackId', 'fileId']),
+    ...buildReplacedLinkDeletions(writes),
     ...buildLyricsStatements(writes),
   ];
 }

@@ -3,6 +3,7 @@ import { forEachInChunks, mapInChunks } from '../../scheduling';
 import { isAudioFileName } from '../../tags';
 import type { LibrarySource, SourceEntry, SourceLocation } from '../LibrarySource';
 import { isSystemName, isUnsupportedFileName } from './classifyEntries';
+import { createCueSheetLookup, type CueSheetFiles } from './cueSheetFiles';
 import { isDiscDirectory } from './discLabels';
 import {
   createLyricsLookup,
@@ -27,6 +28,8 @@ export interface TrackFiles {
   directoryPath: string;
   audio: SourceEntry;
   lyrics: SourceEntry | null;
+  /** Absent in a directory without a CUE sheet. */
+  cueSheets?: CueSheetFiles<SourceEntry>;
   /** One object for all files of a directory. */
   images: DirectoryImages;
 }
@@ -85,6 +88,7 @@ export async function listDirectoryContents(
     artistImage: findArtistImage(ownImages),
   };
   const findLyrics = createLyricsLookup(otherFiles.filter(isReadableSidecar));
+  const findCueSheets = createCueSheetLookup(audioFiles, otherFiles);
   return {
     directories,
     images,
@@ -92,6 +96,7 @@ export async function listDirectoryContents(
       directoryPath: directory.path,
       audio,
       lyrics: findLyrics(audio.name),
+      cueSheets: findCueSheets(audio.name),
       images,
     })),
     playlistFiles: otherFiles.filter((file) => isListFileName(file.name)),

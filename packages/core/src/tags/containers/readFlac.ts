@@ -6,8 +6,10 @@ import {
   sliceSource,
   type ByteSource,
 } from '../bytes/ByteSource';
+import { MAX_CUE_SHEET_BYTES } from '../cue/CueSheet';
+import { FLAC_SHEET_ID } from '../cue/embeddedSheets';
 import { getRoleOfPictureType } from '../embeddedCover';
-import type { Picture } from '../ParsedTag';
+import type { ParsedTag, Picture } from '../ParsedTag';
 import { parseMetadata } from '../parseMetadata';
 import { MAX_ENTRY_COUNT } from '../tagLimits';
 import type { ParsedContainer } from './ParsedContainer';
@@ -16,7 +18,7 @@ const SIGNATURE = 'fLaC';
 /** One byte of type and three of size. */
 const BLOCK_HEADER_BYTES = 4;
 const LAST_BLOCK_FLAG = 0x80;
-const BLOCK_TYPES = { streamInfo: 0, padding: 1, comments: 4, picture: 6 };
+const BLOCK_TYPES = { streamInfo: 0, padding: 1, comments: 4, cueSheet: 5, picture: 6 };
 const EMPTY_LAST_BLOCK = [BLOCK_TYPES.padding | LAST_BLOCK_FLAG, 0, 0, 0];
 const FIELD_BYTES = 4;
 /** Width, height, color depth and color count. */
@@ -74,13 +76,20 @@ async function locatePicture(body: ByteSource): Promise<Picture> {
 export async function readFlac(audio: ByteSource): Promise<ParsedContainer> {
   const parts: ArrayLike<number>[] = [utf8fromStringLoose(SIGNATURE)];
   const pictures: Picture[] = [];
+  const sheetEntries: ParsedTag['entries'] = [];
   for (const { type, body } of await listBlocks(audio)) {
     if (type === BLOCK_TYPES.picture) pictures.push(await locatePicture(body));
+    if (type === BLOCK_TYPES.cueSheet && body.size <= MAX_CUE_SHEET_BYTES)
+      sheetEntries.push({ id: FLAC_SHEET_ID, value: await readAllBytes(body) });
     if (type === BLOCK_TYPES.streamInfo || type === BLOCK_TYPES.comments)
       parts.push([type], encodeBigEndian(body.size, 3), await readAllBytes(body));
   }
   const { format, tag } = await parseMetadata(
     createMemorySource(concatBytes([...parts, EMPTY_LAST_BLOCK])),
   );
-  return { properties: format, tags: [{ ...tag, pictures: [...pictures, ...tag.pictures] }] };
+  const entries = [...tag.entries, ...sheetEntries];
+  return {
+    properties: format,
+    tags: [{ ...tag, entries, pictures: [...pictures, ...tag.pictures] }],
+  };
 }

@@ -17,7 +17,7 @@ type FileLocation = Pick<
   | 'missing'
   | 'fileSize'
   | 'durationMs'
-> & { trackId: string };
+> & { trackId: string; fileDurationMs: number };
 
 /** Chooses each track's file as playback does, in the order of `trackIds`. */
 export async function selectUpcomingFiles(
@@ -29,7 +29,8 @@ export async function selectUpcomingFiles(
     database,
     trackIds,
     (ids) => `SELECT trackId, fileId, sourceType, sourceId, localCopyPath, cachedCopyPath, missing,
-        fileSize, durationMs
+        fileSize, durationMs,
+        (SELECT SUM(durationMs) FROM trackFiles WHERE fileId = trackLocations.fileId) AS fileDurationMs
       FROM trackLocations WHERE trackId IN (${ids}) ORDER BY preference, fileId`,
   );
   const filesByTrackId = groupByKey(

@@ -10,6 +10,7 @@ function buildFiles(fileCount: number) {
     serverId: 'nas',
     fileSize: 30e6,
     durationMs: 240_000,
+    fileDurationMs: 240_000,
   }));
 }
 
@@ -22,6 +23,21 @@ describe('selectPrefetchWindow', () => {
     const files = selectPrefetchWindow(buildFiles(100), CACHE_SIZE_BYTES);
 
     expect(files.filter((file) => file.isWithinCellularWindow)).toHaveLength(1 + 4);
+  });
+
+  it.each([
+    ['leaves out an image with one queued track', 1, false],
+    ['allows an image whose album is queued', 10, true],
+  ])('%s on mobile data', (_name, trackCount, isWithinCellularWindow) => {
+    const tracks = buildFiles(trackCount).map((file) => ({
+      ...file,
+      fileId: 0,
+      fileDurationMs: 2_400_000,
+    }));
+
+    expect(selectPrefetchWindow(tracks, CACHE_SIZE_BYTES)).toMatchObject([
+      { isWithinCellularWindow },
+    ]);
   });
 
   it('marks the current song and the next one as urgent', () => {

@@ -2,6 +2,8 @@ const WIFI_WINDOW_MS = 60 * 60_000;
 const CELLULAR_WINDOW_MS = 15 * 60_000;
 /** The current track and the next one. */
 const URGENT_TRACK_COUNT = 2;
+/** On mobile data, an image is fetched only when more than this share of it is about to play. */
+const MIN_QUEUED_SHARE = 0.5;
 
 /** The file from which an upcoming track would play. */
 export interface UpcomingFile {
@@ -10,6 +12,8 @@ export interface UpcomingFile {
   serverId: string | null;
   fileSize: number;
   durationMs: number;
+  /** Exceeds `durationMs` for an image, of which the track is a part. */
+  fileDurationMs: number;
 }
 
 export interface WindowFile {
@@ -17,6 +21,18 @@ export interface WindowFile {
   serverId: string;
   isUrgent: boolean;
   isWithinCellularWindow: boolean;
+}
+
+/** One shuffled track of an image is streamed instead. */
+function isMostlyQueued(
+  files: readonly UpcomingFile[],
+  { fileId, durationMs, fileDurationMs }: UpcomingFile,
+): boolean {
+  if (durationMs === fileDurationMs) return true;
+  const queuedMs = files
+    .filter((file) => file.fileId === fileId)
+    .reduce((sum, file) => sum + file.durationMs, 0);
+  return queuedMs > fileDurationMs * MIN_QUEUED_SHARE;
 }
 
 /**
@@ -30,7 +46,8 @@ export function selectPrefetchWindow(
   const windowFiles = new Map<number, WindowFile>();
   let startMs = 0;
   let totalBytes = 0;
-  for (const [index, { fileId, serverId, fileSize, durationMs }] of files.entries()) {
+  for (const [index, file] of files.entries()) {
+    const { fileId, serverId, fileSize, durationMs } = file;
     if (startMs >= WIFI_WINDOW_MS) break;
     if (serverId !== null && !windowFiles.has(fileId) && totalBytes + fileSize <= cacheSizeBytes) {
       totalBytes += fileSize;
@@ -38,7 +55,7 @@ export function selectPrefetchWindow(
         fileId,
         serverId,
         isUrgent: index < URGENT_TRACK_COUNT,
-        isWithinCellularWindow: startMs < CELLULAR_WINDOW_MS,
+        isWithinCellularWindow: startMs < CELLULAR_WINDOW_MS && isMostlyQueued(files, file),
       });
     }
     if (index > 0) startMs += durationMs;

@@ -89,7 +89,7 @@ export function DirectoryList({ directory }: DirectoryListProps): ReactNode {
               <RemoteFileRow
                 directory={directory}
                 file={file}
-                track={tracksByPath?.get(entry.path)}
+                tracks={tracksByPath?.get(entry.path) ?? []}
               />
             ) : (
               <DirectoryRow serverId={server.id} entry={entry} />

@@ -22,7 +22,7 @@ import type { RemoteDirectory } from './RemoteDirectory';
 interface LibraryPanelProps {
   directory: RemoteDirectory;
   /** Undefined during the first load. */
-  tracksByPath: ReadonlyMap<string, TrackSummary> | undefined;
+  tracksByPath: ReadonlyMap<string, TrackSummary[]> | undefined;
 }
 
 /** Adds the directory to the library, and shows the progress of the scan that covers it. */
@@ -41,7 +41,11 @@ export function LibraryPanel({ directory, tracksByPath }: LibraryPanelProps): Re
     load: () => core.remoteBrowser.hasLibraryTracks(server.id, location.path),
   });
   const hasNewFiles =
-    tracksByPath && trackFiles.some(({ audio }) => !tracksByPath.get(audio.path)?.isInLibrary);
+    tracksByPath && trackFiles.some(({ audio }) => !tracksByPath.get(audio.path)?.[0]?.isInLibrary);
+  const songCount = trackFiles.reduce(
+    (sum, { audio }) => sum + (tracksByPath?.get(audio.path)?.length ?? 1),
+    0,
+  );
 
   if (root && progress) {
     return (
@@ -55,7 +59,7 @@ export function LibraryPanel({ directory, tracksByPath }: LibraryPanelProps): Re
       <Text variant="secondary" color="textSecondary" style={styles.counts}>
         {joinDetails([
           directories.length > 0 && formatCount(directories.length, 'folder'),
-          trackFiles.length > 0 && formatCount(trackFiles.length, 'song'),
+          songCount > 0 && formatCount(songCount, 'song'),
         ])}
       </Text>
       {root?.lastScanAt && hasLibraryTracks && !hasNewFiles ? (

@@ -14,7 +14,7 @@ import { Mark } from '../../../components/items/ItemMarks';
 import { ActionSheet } from '../../../components/ui/ActionSheet';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ListRow } from '../../../components/ui/ListRow';
-import { formatBytes } from '../../../messages/formatValues';
+import { formatBytes, formatCount } from '../../../messages/formatValues';
 import { openOverlay } from '../../../stores/overlayStore';
 import { useCore } from '../../../stores/useCore';
 import { usePlayback } from '../../../stores/usePlayback';
@@ -26,21 +26,22 @@ import { getFileActions, streamFile } from './remoteFileActions';
 interface RemoteFileRowProps {
   directory: RemoteDirectory;
   file: RemoteFile;
-  /** Undefined until the file's tags have been read. */
-  track: TrackSummary | undefined;
+  /** Empty until the file's tags have been read. An image has several. */
+  tracks: readonly TrackSummary[];
 }
 
-function LibraryMark({ track }: Pick<RemoteFileRowProps, 'track'>): ReactNode {
+function LibraryMark({ tracks: [track] }: Pick<RemoteFileRowProps, 'tracks'>): ReactNode {
   if (track?.localCopyPath)
     return <Mark label="Downloaded" icon={CircleArrowDown} size={16} color="accentText" />;
   return track?.isInLibrary && <Mark label="In your library" icon={Check} size={16} />;
 }
 
-export function RemoteFileRow({ directory, file, track }: RemoteFileRowProps): ReactNode {
+export function RemoteFileRow({ directory, file, tracks }: RemoteFileRowProps): ReactNode {
   const core = useCore();
   const palette = usePalette();
-  const isCurrent = usePlayback(
-    ({ currentItem }) => track !== undefined && currentItem?.itemId === track.id,
+  const [track] = tracks;
+  const isCurrent = usePlayback(({ currentItem }) =>
+    tracks.some(({ id }) => id === currentItem?.itemId),
   );
   const { mutate: startStream, isPending } = useMutation({
     mutationFn: () => streamFile(core, directory, file),
@@ -48,7 +49,11 @@ export function RemoteFileRow({ directory, file, track }: RemoteFileRowProps): R
 
   const { name, size } = file.audio;
   const title = getBaseName(name);
-  const subtitle = joinDetails([getExtension(name).toUpperCase(), formatBytes(size)]);
+  const subtitle = joinDetails([
+    getExtension(name).toUpperCase(),
+    formatBytes(size),
+    tracks.length > 1 && formatCount(tracks.length, 'song'),
+  ]);
   const artwork = <EntryArtwork artworkPath={track?.artworkPath} icon={Music} tone="neutral" />;
 
   function openMenu(): void {
@@ -70,7 +75,7 @@ export function RemoteFileRow({ directory, file, track }: RemoteFileRowProps): R
         <>
           {isPending && <ActivityIndicator aria-label="Opening" color={palette.accentText} />}
           {isCurrent && <Mark label="Playing" icon={AudioLines} size={16} color="accentText" />}
-          <LibraryMark track={track} />
+          <LibraryMark tracks={tracks} />
         </>
       }
       buttons={

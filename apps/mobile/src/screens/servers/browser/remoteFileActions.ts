@@ -88,7 +88,10 @@ export function getFileActions(
   const libraryAction = {
     icon: Plus,
     label: 'Add to library',
-    onPress: () => runWithTrack(true, () => showToast('1 song added to your library')),
+    onPress: () =>
+      runWithTrack(true, ({ length }) =>
+        showToast(`${formatCount(length, 'song')} added to your library`),
+      ),
   };
   const downloadAction = track?.localCopyPath
     ? {

@@ -1,0 +1,85 @@
+import { describe, expect, it } from 'vitest';
+import { buildImage } from '../../../../../test/builders/buildImage';
+import { encodeText } from '../../../../../test/builders/encodeText';
+import {
+  CUE_ALBUM,
+  CUE_IMAGE,
+  CUE_SHEET,
+  CUE_TITLES,
+  listPresentTitles,
+  listPresentTrackIds,
+} from '../../../../../test/harness/cueAlbum';
+import { importFileTree } from '../../../../../test/harness/taggedLibrary';
+import {
+  createTestCore,
+  findTrack,
+  listTitles,
+  listTracks,
+} from '../../../../../test/harness/testCore';
+import type { FileTree } from '../../../../../test/harness/testDirectory';
+import { changeTagEncoding } from '../changeTagEncoding';
+
+async function importAlbum(files: FileTree = CUE_ALBUM) {
+  const testCore = await createTestCore();
+  return { ...testCore, result: await importFileTree(testCore.core, files) };
+}
+
+describe('an imported image', () => {
+  it('is divided by the sheet that was picked with it', async () => {
+    const { result } = await importAlbum();
+
+    expect(result).toMatchObject({ addedCount: 3, attachedPaths: ['a.cue'], unsupportedPaths: [] });
+  });
+
+  it.each([
+    ['alone', { 'a.cue': CUE_SHEET }],
+    ['with the image', CUE_ALBUM],
+  ])('is divided by a sheet that is picked later, %s', async (_name, files) => {
+    const { core } = await importAlbum({ 'a.flac': CUE_IMAGE });
+
+    await importFileTree(core, files);
+
+    expect(await listTitles(core)).toEqual(CUE_TITLES);
+  });
+
+  it('gives a picked cover to all of its tracks', async () => {
+    const { core } = await importAlbum({ ...CUE_ALBUM, 'cover.jpg': await buildImage('red') });
+
+    expect(await listTracks(core)).toMatchObject(
+      CUE_TITLES.map((title) => ({ title, artworkPath: expect.any(String) })),
+    );
+  });
+
+  it('has its sheet decoded again when the language changes', async () => {
+    const sheet = encodeText(CUE_SHEET.replace('Tide', 'Ω'), 'windows-1253');
+    const { core } = await importAlbum({ ...CUE_ALBUM, 'a.cue': sheet });
+
+    await changeTagEncoding(core, 'windows-1253');
+
+    expect(await listTitles(core)).toEqual(['Dawn', 'Noon', 'Ω']);
+  });
+
+  it('stays when one of its tracks is deleted', async () => {
+    const { core, storage } = await importAlbum();
+
+    await core.scanner.deleteTrackFiles([(await findTrack(core, 'Noon')).id], 'imported');
+    await core.scanner.rescanImports();
+
+    expect(await listPresentTitles(core)).toEqual(['Dawn', 'Tide']);
+    expect(storage.listNames('imports')).toHaveLength(2);
+  });
+
+  it('is deleted with its sheet when its last track is', async () => {
+    const { core, storage } = await importAlbum();
+
+    await core.scanner.deleteTrackFiles(await listPresentTrackIds(core), 'imported');
+
+    expect(storage.listNames('imports')).toEqual([]);
+  });
+});
+
+it('reports a picked sheet that fits no image', async () => {
+  const { result } = await importAlbum({ 'a.cue': CUE_SHEET });
+
+  expect(result.unusedPaths).toEqual(['a.cue']);
+});

@@ -1,0 +1,44 @@
+import { describe, expect, it } from 'vitest';
+import {
+  CUE_ALBUM,
+  CUE_IMAGE,
+  CUE_TITLES,
+  listPresentTrackIds,
+} from '../../../../../test/harness/cueAlbum';
+import { createTransferLibrary } from '../../../../../test/harness/testDownloads';
+
+async function downloadImage() {
+  const library = await createTransferLibrary(CUE_ALBUM);
+  await library.startDownloads();
+  await library.waitForStates('done');
+  return library;
+}
+
+describe('an image on a server', () => {
+  it('is downloaded once for all of its tracks', async () => {
+    const { storage, listTitlesWith } = await downloadImage();
+
+    expect(await listTitlesWith('localCopyPath')).toEqual(CUE_TITLES);
+    expect(storage.listNames('downloads')).toHaveLength(1);
+  });
+
+  it('counts once in the downloaded size of its directory', async () => {
+    const { core, serverId } = await downloadImage();
+
+    expect(await core.library.getDirectoryTotals(serverId, '')).toMatchObject({
+      trackCount: 3,
+      downloadedBytes: CUE_IMAGE.length,
+    });
+  });
+
+  it('keeps its tracks while the server fails to send its sheet', async () => {
+    const { core, server, database, trackIds } = await createTransferLibrary(CUE_ALBUM);
+    await database.executeBatch([{ sql: 'UPDATE files SET parserVersion = 0' }]);
+    server.addFault({ method: 'GET', path: 'a.cue' }, async () => ({ status: 403 }));
+
+    const { failures } = await core.roots.rescanRoot(core.roots.store.getState().roots[0].id);
+
+    expect(failures).toMatchObject([{ path: 'a.cue', code: 'access_denied' }]);
+    expect(await listPresentTrackIds(core)).toEqual(trackIds);
+  });
+});
