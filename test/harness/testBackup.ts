@@ -49,7 +49,7 @@ export async function readUserData({ database }: Phone) {
     ),
     entries: await selectValues(
       `SELECT playlists.name, COALESCE(${itemName}, entryLocation) FROM playlistItems
-       JOIN playlists ON playlists.id = playlistId ${items} ORDER BY playlistId, position`,
+       JOIN playlists ON playlists.id = playlistId ${items} ORDER BY playlists.name, playlistId, position`,
     ),
     favorites: await selectValues(
       'SELECT title FROM tracks WHERE isFavorite AND NOT missing ORDER BY title',

@@ -20,7 +20,7 @@ const FILES = {
     'Tide/02.flac': { title: 'Flow', artist: 'Ana', album: 'Tide' },
     'Wren/01.flac': { title: 'Nest', artist: 'Bo', album: 'Wren' },
   }),
-  'Mix.m3u': 'Tide/02.flac',
+  'Road.m3u': 'Tide/02.flac',
 };
 
 async function restoreToNewPhone(oldPhone) {
