@@ -38,7 +38,7 @@ target_link_libraries(linnet_media_proxy
   z)
 
 # Gradle packages imported shared libraries with the app.
-foreach(LIBRARY avformat avcodec swresample avutil)
+foreach(LIBRARY avfilter avformat avcodec swresample avutil)
   add_library(${LIBRARY} SHARED IMPORTED GLOBAL)
   set_target_properties(${LIBRARY} PROPERTIES
     IMPORTED_LOCATION ${LIBRARY_PREFIX}/lib/lib${LIBRARY}.so)

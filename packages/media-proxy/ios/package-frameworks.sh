@@ -6,7 +6,7 @@ cd "$(dirname "$0")/../build"
 
 readonly DEVICE_TRIPLET=arm64-ios
 readonly SIMULATOR_TRIPLET=arm64-ios-simulator
-readonly FFMPEG_LIBRARIES=(libavcodec libavformat libavutil libswresample)
+readonly FFMPEG_LIBRARIES=(libavcodec libavfilter libavformat libavutil libswresample)
 
 create_framework() {
   local triplet=$1 library=$2 platform=$3

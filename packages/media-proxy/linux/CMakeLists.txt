@@ -6,7 +6,8 @@ option(LINNET_SANITIZE "Build with AddressSanitizer and UndefinedBehaviorSanitiz
 find_package(Threads REQUIRED)
 find_package(PkgConfig REQUIRED)
 pkg_check_modules(LIBRARIES REQUIRED IMPORTED_TARGET
-  libavcodec>=59.37 libavformat libavutil libswresample libcurl>=7.87 openssl>=3 nlohmann_json)
+  libavcodec>=59.37 libavfilter libavformat libavutil libswresample
+  libcurl>=7.87 openssl>=3 nlohmann_json)
 
 set(PACKAGE_DIRECTORY ${CMAKE_CURRENT_SOURCE_DIR}/..)
 

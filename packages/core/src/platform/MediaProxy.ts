@@ -47,6 +47,8 @@ export interface ProxyDecoding {
   durationMs: number;
   /** Without it, the whole file is served. */
   sampleRange?: SampleRange;
+  /** The gains of the ten octaves from 31.25 Hz to 16 kHz. A gain above 0 can clip. */
+  equalizerGainsDb?: readonly number[];
 }
 
 export interface ProxySource {

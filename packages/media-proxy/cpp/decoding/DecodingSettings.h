@@ -1,5 +1,6 @@
 #pragma once
 
+#include <array>
 #include <cstdint>
 #include <optional>
 
@@ -14,11 +15,16 @@ struct SampleRange {
   int sampleRate = 0;
 };
 
+inline constexpr int kEqualizerBandCount = 10;
+// In dB, for the octaves from 31.25 Hz to 16 kHz.
+using EqualizerGains = std::array<double, kEqualizerBandCount>;
+
 struct DecodingSettings {
   // The duration of the whole file, used if the container states none; 0 means unknown.
   int64_t tagDurationMs = 0;
   // Without it, the whole file is decoded.
   std::optional<SampleRange> sampleRange;
+  EqualizerGains equalizerGainsDb{};
 };
 
 }  // namespace linnet

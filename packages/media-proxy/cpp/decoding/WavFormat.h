@@ -23,6 +23,10 @@ struct WavFormat {
   int getBlockAlign() const { return channelCount * bytesPerSample; }
   int64_t getDataSize() const { return sampleCount * getBlockAlign(); }
   int64_t getEndSample() const { return startSample + sampleCount; }
+  // Converts an offset in the served file to one in the samples of the whole source.
+  int64_t getDataOffset(int64_t fileOffset) const {
+    return startSample * getBlockAlign() + fileOffset - kWavHeaderSize;
+  }
 };
 
 // `startPosition` and the exclusive `endPosition` count the samples of `decoder`.

@@ -34,10 +34,12 @@ WavSource::WavSource(std::unique_ptr<ByteSource> encoded, std::string extension,
 size_t WavSource::readAt(int64_t offset, std::span<char> output) {
   if (offset >= getSize()) return 0;
   if (offset < kWavHeaderSize) return copyBytes(buildWavHeader(format_).substr(offset), output);
-  const int64_t dataOffset =
-      format_.startSample * format_.getBlockAlign() + offset - kWavHeaderSize;
-  const size_t byteCount =
-      readData(dataOffset, output.first(std::min<size_t>(output.size(), getSize() - offset)));
+  return readPcm(format_.getDataOffset(offset),
+                 output.first(std::min<size_t>(output.size(), getSize() - offset)));
+}
+
+size_t WavSource::readPcm(int64_t dataOffset, std::span<char> output) {
+  const size_t byteCount = readData(dataOffset, output);
   nextReadOffset_ = dataOffset + byteCount;
   return byteCount;
 }
@@ -53,7 +55,7 @@ size_t WavSource::readData(int64_t dataOffset, std::span<char> output) {
     if (endOffset - getChunkEndOffset() > kMaxPaddingSeconds * bytesPerSecond) {
       throw ProxyError(errorCode::kDecodeFailed, "the audio ends before its stated duration");
     }
-    return writeSilence(output, endOffset - dataOffset);
+    return writeSilence(output, std::ssize(output));
   }
   // A damaged packet leaves a gap before the chunk.
   if (dataOffset < chunkOffset_) return writeSilence(output, chunkOffset_ - dataOffset);

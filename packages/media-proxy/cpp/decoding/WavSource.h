@@ -17,6 +17,9 @@ class WavSource : public ByteSource {
 
   int64_t getSize() const override { return kWavHeaderSize + format_.getDataSize(); }
   size_t readAt(int64_t offset, std::span<char> output) override;
+  const WavFormat& getFormat() const { return format_; }
+  // Also reads outside the served range. Silence follows the end of the audio.
+  size_t readPcm(int64_t dataOffset, std::span<char> output);
 
  private:
   WavFormat chooseFormat(const DecodingSettings& settings);

@@ -59,6 +59,7 @@ DecodingSettings parseDecodingSettings(const Json& decoding) {
   if (decoding.contains("sampleRange")) {
     settings.sampleRange = parseSampleRange(decoding.at("sampleRange"));
   }
+  settings.equalizerGainsDb = decoding.value("equalizerGainsDb", EqualizerGains{});
   return settings;
 }
 

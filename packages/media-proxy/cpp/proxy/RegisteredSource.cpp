@@ -1,6 +1,6 @@
 #include "proxy/RegisteredSource.h"
 
-#include "decoding/WavSource.h"
+#include "decoding/EqualizedSource.h"
 #include "proxy/ContentTypes.h"
 #include "remote/HttpStatus.h"
 #include "remote/RemoteSource.h"
@@ -33,7 +33,7 @@ LoopbackResponse relayRemoteFile(const RemoteFile& file, const LoopbackRequest& 
 
 }  // namespace
 
-// A WavSource that several requests use in turn.
+// A decoded source that several requests use in turn.
 struct RegisteredSource::Decoder : ByteSource {
   int64_t getSize() const override { return wav->getSize(); }
 
@@ -46,7 +46,7 @@ struct RegisteredSource::Decoder : ByteSource {
   }
 
   CancellationCheck isRequestCancelled;
-  std::unique_ptr<WavSource> wav;
+  std::unique_ptr<ByteSource> wav;
   bool isReusable = true;
 };
 
@@ -124,9 +124,10 @@ std::shared_ptr<ByteSource> RegisteredSource::acquireDecoder(const CancellationC
     const auto isCurrentRequestCancelled = [owner = decoder.get()] {
       return owner->isRequestCancelled();
     };
-    decoder->wav = std::make_unique<WavSource>(openEncodedSource(isCurrentRequestCancelled),
-                                               settings_.extension, *settings_.decoding,
-                                               isCurrentRequestCancelled);
+    auto wav = std::make_unique<WavSource>(openEncodedSource(isCurrentRequestCancelled),
+                                           settings_.extension, *settings_.decoding,
+                                           isCurrentRequestCancelled);
+    decoder->wav = applyEqualizer(std::move(wav), settings_.decoding->equalizerGainsDb);
   }
   const auto releaseDecoder = [self = shared_from_this(), decoder](ByteSource*) {
     const std::lock_guard lock(self->mutex_);
