@@ -48,7 +48,10 @@ export async function openNowPlaying(page: Page): Promise<Locator> {
 }
 
 /** Opens a sheet from the toolbar of Now Playing. */
-export async function openPlayerSheet(page: Page, name: 'Queue' | 'Sleep timer'): Promise<Locator> {
+export async function openPlayerSheet(
+  page: Page,
+  name: 'Queue' | 'Sleep timer' | 'Sound',
+): Promise<Locator> {
   await tapButton(page, new RegExp(`^${name}`));
   return page.getByRole('dialog', { name });
 }

@@ -4,6 +4,7 @@ import { LinnetError } from '@linnet/core/errors';
 import type { MediaProxy, ProxyFailure, ProxySource } from '@linnet/core/platform';
 import express from 'express';
 import { closeServer, listenOnLoopback, LOOPBACK_HOST } from '../node/loopbackServer';
+import { formatEqualizerQuery } from './fake/equalizerQuery';
 import { relayFileSource, relayRemoteSource, convertToProxyFailure } from './fake/relaySource';
 import { sendBufferedRequest } from './fake/sendBufferedRequest';
 import { createServerClient, type ServerClient } from './fake/serverClient';
@@ -60,6 +61,8 @@ export function createFakeMediaProxy({
       return;
     }
     source.failure = null;
+    // The preview's equalizer can read the audio only with this header.
+    if (source.decoding?.equalizerGainsDb) response.set('Access-Control-Allow-Origin', '*');
     try {
       if (source.serverId === null) await relayFileSource(source, response);
       else await relayRemoteSource(getClient(source.serverId), source, request, response);
@@ -111,7 +114,8 @@ export function createFakeMediaProxy({
       const path = `/${token}/sources/${++sourceCount}.${source.extension}`;
       sourcesByPath.set(path, { ...source, failure: null });
       port ??= listenOnLoopback(listener.unref());
-      return `http://${LOOPBACK_HOST}:${await port}${path}${formatClipFragment(source)}`;
+      const suffix = formatEqualizerQuery(source) + formatClipFragment(source);
+      return `http://${LOOPBACK_HOST}:${await port}${path}${suffix}`;
     },
     unregisterSource(sourceUrl) {
       sourcesByPath.delete(new URL(sourceUrl).pathname);

@@ -2,6 +2,7 @@ import type { AudioPlayer, PlayerEvent, PlayerItem, PlayerMetadata } from '@linn
 import Hls from 'hls.js';
 import { createNanoEvents } from 'nanoevents';
 import { splitClipUrl, watchClipEnd, WHOLE_MEDIA } from './audioClip';
+import { attachEqualizer } from './browserEqualizer';
 import { openFetchedStream } from './browserFetchedStream';
 import { watchStreamTitles } from './browserStreamTitles';
 import { getBrowserUrl } from './deviceClient';
@@ -77,6 +78,7 @@ export function createBrowserAudioPlayer(): BrowserAudioPlayer {
     }
     const source = splitClipUrl(item.url);
     clip = source.clip;
+    closeStream = attachEqualizer(audio, source.url);
     audio.src = getBrowserUrl(source.url);
     seekTo(positionMs);
     if (item.metadata.durationMs === null) {

@@ -5,6 +5,7 @@ import { generateSample } from '../../dev/sampleAudio/generateSample';
 import { buildCueSheet } from '../builders/buildCueSheet';
 import { createTestDirectory } from '../harness/testDirectory';
 import { decodeWithFfmpeg, SAMPLE_SECONDS } from './decodedAudio';
+import { measureToneGainDb, writeTones } from './testTones';
 
 // The sanitized executable is already built, and a second build would take a minute.
 vi.mock('../../dev/mediaProxy/buildNativeProxy', async (importOriginal) => {
@@ -19,6 +20,15 @@ it('writes a WAV file with the samples of the input', async () => {
   await runCommand([inputPath, outputPath]);
 
   expect(decodeWithFfmpeg(outputPath).equals(decodeWithFfmpeg(inputPath))).toBe(true);
+});
+
+it('applies --equalizer with the automatic preamp', async () => {
+  const inputPath = await writeTones([1000]);
+  const outputPath = (await createTestDirectory()).resolvePath('output.wav');
+
+  await runCommand([inputPath, outputPath, '--equalizer=-3,6,0,0,0,2,0,0,0,0']);
+
+  expect(measureToneGainDb(decodeWithFfmpeg(outputPath), 1000)).toBeCloseTo(-4, 1);
 });
 
 it('names the failure and leaves no output for a truncated file', async () => {

@@ -1,4 +1,4 @@
-// Usage: npm run -s inspect -- decode FILE OUTPUT_WAV [--track N]
+// Usage: npm run -s inspect -- decode FILE OUTPUT_WAV [--track N] [--equalizer=G1,...,G10]
 import { rename, rm, stat, writeFile } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -7,16 +7,18 @@ import { isCueSheetName } from '@linnet/core/tags';
 import { buildNativeProxy } from '../../mediaProxy/buildNativeProxy';
 import { createNativeMediaProxy } from '../../mediaProxy/nativeMediaProxy';
 import { describeAudioFile, describeCueTrack } from '../decodingSource';
+import { parseEqualizerOption } from '../parseEqualizerOption';
 
 export async function runCommand(args: string[]): Promise<{ outputPath: string; size: number }> {
   const { positionals, values } = parseArgs({
     args,
     allowPositionals: true,
-    options: { track: { type: 'string' } },
+    options: { track: { type: 'string' }, equalizer: { type: 'string' } },
   });
+  const equalizerGainsDb = parseEqualizerOption(values.equalizer);
   const [inputPath, outputPath] = positionals.map((path) => resolve(path));
   if (inputPath === undefined || outputPath === undefined || positionals.length > 2) {
-    throw new Error('usage: inspect decode FILE OUTPUT_WAV [--track N]');
+    throw new Error('usage: inspect decode FILE OUTPUT_WAV [--track N] [--equalizer=G1,...,G10]');
   }
   if (inputPath === outputPath) throw new Error('OUTPUT_WAV must differ from FILE');
   if (!(await stat(inputPath)).isFile()) throw new Error(`${inputPath} is not a file`);
@@ -30,7 +32,8 @@ export async function runCommand(args: string[]): Promise<{ outputPath: string; 
     throw new Error('OUTPUT_WAV must differ from the image of FILE');
 
   const proxy = createNativeMediaProxy(await buildNativeProxy());
-  const sourceUrl = await proxy.registerSource(source);
+  const decoding = source.decoding && { ...source.decoding, equalizerGainsDb };
+  const sourceUrl = await proxy.registerSource({ ...source, decoding });
   const partialPath = `${outputPath}.${process.pid}.partial`;
   try {
     const response = await fetch(sourceUrl);

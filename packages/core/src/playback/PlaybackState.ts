@@ -25,6 +25,8 @@ export interface PlaybackState {
   waitLabel: string | null;
   /** What the station says that it is playing. */
   streamTitle: string | null;
+  /** True when the loaded track plays without the equalizer although that is on. */
+  isEqualizerBypassed: boolean;
 }
 
 export interface QueueState {

@@ -16,3 +16,17 @@ export { playRemoteFiles } from './playRemoteFiles';
 export type { OfflineCoverage } from './queue/offlineCoverage';
 export { getCurrentEntry, listUpcomingEntries } from './queue/queueNavigation';
 export { SkippedItemError } from './SkippedItemError';
+export {
+  getBandFrequencyHz,
+  getEqualizerPreampDb,
+  getResponseDb,
+  MAX_BAND_GAIN_DB,
+} from './sound/equalizerCurve';
+export {
+  BUILT_IN_PRESETS,
+  findPresetByGains,
+  findPresetByName,
+  isPresetNameValid,
+  MAX_PRESET_NAME_LENGTH,
+} from './sound/equalizerPresets';
+export { MAX_LEVELING_PREAMP_DB, type AppliedGain } from './sound/leveling';

@@ -8,10 +8,16 @@ import { readOfflineCoverage, type OfflineCoverage } from './queue/offlineCovera
 import { createQueueStorage } from './queue/queueStorage';
 import { startEffectRunner } from './runner/effectRunner';
 import { forwardExternalEvents, readEnvironment } from './runner/externalEvents';
+import { createEqualizerCommands, type EqualizerCommands } from './sound/equalizerCommands';
+import type { AppliedGain } from './sound/leveling';
+import { readAppliedGain } from './sound/readAppliedGain';
 
-export interface PlaybackService extends PlaybackCommands, PlaybackStores, PlayHistory {
+export interface PlaybackService
+  extends EqualizerCommands, PlaybackCommands, PlaybackStores, PlayHistory {
   /** Restores the saved queue, paused, and resolves when all of it has been read. */
   restoreQueue: () => Promise<void>;
+  /** Resolves with null when volume leveling does not apply to the track. */
+  getAppliedGain: (trackId: string) => Promise<AppliedGain | null>;
   /** Resolves with null when no upcoming track is from a server. */
   getOfflineCoverage: () => Promise<OfflineCoverage | null>;
 }
@@ -40,9 +46,12 @@ export function createPlaybackService(dependencies: PlaybackDependencies): Playb
 
   return {
     ...createPlaybackCommands(dependencies.settings, dispatchEvent),
+    ...createEqualizerCommands(dependencies.settings),
     ...createPlaybackStores(machineStore),
     ...createPlayHistory(dependencies.database),
     restoreQueue,
+    getAppliedGain: (trackId) =>
+      readAppliedGain(dependencies.database, machineStore.getState(), trackId),
     getOfflineCoverage: () => readOfflineCoverage(dependencies, machineStore.getState().queue),
   };
 }

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { ReadonlyStore } from '../platform';
+import { isEqualizerBypassed } from './machine/equalizer';
 import type { MachineState } from './machine/MachineState';
 import { getWaitLabel } from './machine/waiting';
 import type { PlaybackProgress, PlaybackState, QueueState } from './PlaybackState';
@@ -14,7 +15,14 @@ export interface PlaybackStores {
 
 function selectPlaybackState(state: MachineState): PlaybackState {
   const { currentItem, status, errorCode, streamTitle } = state;
-  return { currentItem, status, errorCode, streamTitle, waitLabel: getWaitLabel(state) };
+  return {
+    currentItem,
+    status,
+    errorCode,
+    streamTitle,
+    waitLabel: getWaitLabel(state),
+    isEqualizerBypassed: isEqualizerBypassed(state),
+  };
 }
 
 export function createPlaybackStores(machineStore: StoreApi<MachineState>): PlaybackStores {

@@ -6,3 +6,11 @@ export {
   type SettingsService,
   type SortOrder,
 } from './settingsService';
+export {
+  FLAT_GAINS_DB,
+  LEVELING_MODES,
+  type EqualizerGains,
+  type EqualizerPreset,
+  type LevelingMode,
+  type SoundSettings,
+} from './soundSettings';

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { KeyValueStore, ReadonlyStore } from '../platform';
 import type { LegacyTagEncoding } from '../text';
+import { DEFAULT_SOUND_SETTINGS, type SoundSettings } from './soundSettings';
 
 export type RepeatMode = 'off' | 'all' | 'one';
 
@@ -9,7 +10,7 @@ export type LibraryTab = 'songs' | 'albums' | 'artists' | 'playlists';
 
 export type SortOrder = 'title' | 'artist' | 'year' | 'dateAdded' | 'playCount';
 
-export interface Settings {
+export interface Settings extends SoundSettings {
   theme: 'system' | 'light' | 'dark';
   protectOnCleanup: boolean;
   areDownloadsPaused: boolean;
@@ -37,6 +38,7 @@ export interface SettingsService {
 const STORAGE_KEY = 'settings';
 
 const DEFAULT_SETTINGS: Settings = {
+  ...DEFAULT_SOUND_SETTINGS,
   theme: 'system',
   protectOnCleanup: true,
   areDownloadsPaused: false,

@@ -1,9 +1,11 @@
 import type { Core } from '@linnet/core';
 import { getFileUnavailability } from '@linnet/core/items';
 import type { Track, TrackFile } from '@linnet/core/library';
+import type { AppliedGain } from '@linnet/core/playback';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { formatAppliedGain } from '../../messages/formatGain';
 import { formatClockTime, formatCount, formatInteger } from '../../messages/formatValues';
 import { openOverlay } from '../../stores/overlayStore';
 import { useCore } from '../../stores/useCore';
@@ -49,9 +51,10 @@ function FieldGroup({ fields }: FieldGroupProps): ReactNode {
 interface TrackInfoSheetProps {
   track: Track;
   files: TrackFile[];
+  gain: AppliedGain | null;
 }
 
-function TrackInfoSheet({ track, files }: TrackInfoSheetProps): ReactNode {
+function TrackInfoSheet({ track, files, gain }: TrackInfoSheetProps): ReactNode {
   const styles = useStyles();
   const fileInUse = useStore(useCore().availability, (availability) =>
     files.find((file) => getFileUnavailability(file, availability) === null),
@@ -79,6 +82,7 @@ function TrackInfoSheet({ track, files }: TrackInfoSheetProps): ReactNode {
           Track: formatTrackNumber(track),
           Disc: track.discNo,
           Length: formatClockTime(track.durationMs),
+          Leveling: gain && formatAppliedGain(gain),
         }}
       />
       <FieldGroup
@@ -103,12 +107,16 @@ function TrackInfoSheet({ track, files }: TrackInfoSheetProps): ReactNode {
 }
 
 /** Reads the track first, so that the sheet opens at its final height. */
-export async function openTrackInfoSheet({ library }: Core, trackId: string): Promise<void> {
-  const [track, files] = await Promise.all([
+export async function openTrackInfoSheet(
+  { library, playback }: Core,
+  trackId: string,
+): Promise<void> {
+  const [track, files, gain] = await Promise.all([
     library.getTrack(trackId),
     library.listTrackFiles(trackId),
+    playback.getAppliedGain(trackId),
   ]);
-  if (track) openOverlay(<TrackInfoSheet track={track} files={files} />);
+  if (track) openOverlay(<TrackInfoSheet track={track} files={files} gain={gain} />);
 }
 
 const useStyles = createThemedStyles((palette) => ({

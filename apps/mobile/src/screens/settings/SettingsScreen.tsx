@@ -11,6 +11,7 @@ import { SectionHeader } from '../../components/ui/SectionHeader';
 import { useCore } from '../../stores/useCore';
 import { useSettings } from '../../stores/useSettings';
 import { BackupCard } from '../backup/BackupCard';
+import { SoundSection } from '../sound/SoundSection';
 import { AppearanceTiles } from './AppearanceTiles';
 import { CacheSection } from './CacheSection';
 import { PremiumCard } from './PremiumCard';
@@ -30,6 +31,7 @@ export function SettingsScreen(): ReactNode {
           <SectionHeader title="Appearance" />
           <AppearanceTiles />
         </View>
+        <SoundSection />
         <View>
           <SectionHeader title="Library" />
           <Card>

@@ -52,5 +52,6 @@ export const FILE_TABLES = [
     PRIMARY KEY (trackId, fileId)
   )`,
   'CREATE INDEX trackFilesByFile ON trackFiles (fileId, trackId)',
+  'CREATE INDEX trackFilesByGain ON trackFiles (trackGainDb) WHERE trackGainDb IS NOT NULL',
   'CREATE INDEX trackFilesByTagKey ON trackFiles (tagKey, durationMs) WHERE tagKey IS NOT NULL',
 ];

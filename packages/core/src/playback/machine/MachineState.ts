@@ -1,9 +1,10 @@
 import type { ErrorCode } from '../../errors';
 import type { Availability } from '../../items';
-import type { Settings } from '../../settings';
+import type { Settings, SoundSettings } from '../../settings';
 import type { WebDavServer } from '../../sources';
 import type { PlaybackProgress, PlaybackStatus, QueueState } from '../PlaybackState';
 import { EMPTY_QUEUE, type Direction } from '../queue/queueNavigation';
+import type { AlbumOrder } from '../sound/albumOrder';
 import type { LocationFailures } from '../sources/audioLocations';
 import type { PlaybackItem } from '../sources/PlaybackItem';
 import type { PlaybackSource, SourceRequest } from '../sources/playbackSource';
@@ -16,7 +17,8 @@ export type LoadedSource = PlaybackSource & { loadId: number };
 
 /** Copies of the stores that other services own. */
 export interface Environment {
-  settings: Pick<Settings, 'repeat' | 'shuffle' | 'sleepEndsAt' | 'sleepEndOfTrack'>;
+  settings: SoundSettings &
+    Pick<Settings, 'repeat' | 'shuffle' | 'sleepEndsAt' | 'sleepEndOfTrack'>;
   availability: Availability;
   servers: readonly Pick<WebDavServer, 'id' | 'name' | 'baseUrl'>[];
 }
@@ -41,6 +43,7 @@ export interface Recovery {
   attemptCount: number;
   /** True after a reload for a failure without a known cause. */
   hasReloaded: boolean;
+  hasEqualizerFailed: boolean;
 }
 
 interface Wait {
@@ -82,6 +85,8 @@ export interface MachineState extends Environment {
   lastRemoval: Removal | null;
   /** The servers that have been unavailable since the list started. Their tracks are skipped. */
   skippedServerIds: readonly string[];
+  /** Covers the current and the following entry, once it has been read. */
+  albumOrder: AlbumOrder;
 
   status: PlaybackStatus;
   errorCode: ErrorCode | null;
@@ -92,6 +97,8 @@ export interface MachineState extends Environment {
   itemRevision: number;
   streamTitle: string | null;
   progress: PlaybackProgress;
+  /** The time of the player's latest progress event. */
+  progressTimeMs: number;
   /** The listened time of this play. A pause, a seek or a reload continues the play. */
   listenedMs: number;
   isPrefetching: boolean;
@@ -122,6 +129,7 @@ export const INITIAL_RECOVERY: Recovery = {
   trigger: 'tap',
   direction: 'forward',
   skippedItemIds: [],
+  hasEqualizerFailed: false,
 };
 
 /** Requires no job, so a stored sleep timer starts with the 'launched' event. */
@@ -137,6 +145,7 @@ export function createInitialState(environment: Environment): MachineState {
     lastEntryId: 0,
     lastRemoval: null,
     skippedServerIds: [],
+    albumOrder: new Map(),
     status: 'paused',
     errorCode: null,
     currentItem: null,
@@ -144,6 +153,7 @@ export function createInitialState(environment: Environment): MachineState {
     itemRevision: 0,
     streamTitle: null,
     progress: { positionMs: 0, bufferedMs: 0, durationMs: 0 },
+    progressTimeMs: 0,
     listenedMs: 0,
     isPrefetching: false,
     loadStep: null,

@@ -6,6 +6,7 @@ import type { RepeatMode } from '../../settings';
 import type { Direction } from '../queue/queueNavigation';
 import type { QueueCursor } from '../queue/queueRepository';
 import type { QueueOrders } from '../queue/queueStorage';
+import type { AlbumOrder } from '../sound/albumOrder';
 import type { PlaybackItem } from '../sources/PlaybackItem';
 import type { PlaybackSource } from '../sources/playbackSource';
 import type { Environment, MachineState } from './MachineState';
@@ -47,6 +48,7 @@ type JobResult =
   | { type: 'queueReadFailed'; error: unknown }
   | { type: 'currentItemRead'; item: PlaybackItem | null }
   | { type: 'followingItemRead'; item: PlaybackItem | null }
+  | { type: 'albumOrderRead'; albumOrder: AlbumOrder }
   | { type: 'sourceOpened'; source: PlaybackSource }
   | { type: 'nextSourceOpened'; source: PlaybackSource }
   | { type: 'loadStepFailed'; errorCode: ErrorCode }

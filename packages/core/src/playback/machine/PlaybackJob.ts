@@ -23,6 +23,7 @@ export type PlaybackJob =
   | LoadJob
   | { type: 'readCurrentItem'; entry: QueueEntry; itemRevision: number }
   | { type: 'readFollowingItem'; entry: QueueEntry; itemRevision: number }
+  | { type: 'readAlbumOrder'; queue: QueueState; followingIndex: number }
   | { type: 'openNextSource'; request: SourceRequest }
   | {
       type: 'findFallback';
@@ -43,6 +44,7 @@ export type JobSlot =
   | 'currentItem'
   | 'load'
   | 'queue'
+  | 'albumOrder'
   | 'followingItem'
   | 'preload'
   | 'stream'

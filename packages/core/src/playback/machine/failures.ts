@@ -2,6 +2,7 @@
 import type { ErrorCode } from '../../errors';
 import { isPlayRequested } from '../PlaybackState';
 import { chooseLocation, isTransientFailure, type AudioLocation } from '../sources/audioLocations';
+import { isEqualizerFailure, loadWithoutEqualizer } from './equalizer';
 import type { LoadedSource, MachineState } from './MachineState';
 import type { EventHandlers } from './PlaybackEvent';
 import { addEffect, failEntry, loadEntry, unloadEntry } from './transitions';
@@ -39,6 +40,8 @@ function recoverSource(state: MachineState, errorCode: ErrorCode | null): Machin
   // Without a recorded cause, the player may have lost its connection to the proxy itself.
   if ((errorCode === null || isLocalStall) && !state.recovery.hasReloaded)
     return loadEntry({ ...state, recovery: { ...state.recovery, hasReloaded: true } });
+  if (isEqualizerFailure(state.source, errorCode ?? 'playback_failed'))
+    return loadWithoutEqualizer(state);
   if (isLocalStall) return failEntry(state, errorCode);
   return rejectLocation(state, location, errorCode ?? 'playback_failed');
 }
@@ -74,6 +77,8 @@ export const FAILURE_HANDLERS = {
     const { loadStep } = state;
     if (!loadStep) return state;
     if (!isPlayRequested(state)) return unloadEntry(state);
+    if (loadStep.type === 'openSource' && isEqualizerFailure(loadStep.request, errorCode))
+      return loadWithoutEqualizer(state);
     // An unforeseen error says nothing about the song, so it must not skip it.
     if (loadStep.type !== 'openSource' || errorCode === 'unexpected')
       return failEntry(state, errorCode);

@@ -5,6 +5,7 @@ import { getCurrentEntry } from '../queue/queueNavigation';
 import { chooseLocation, getAwaitedServerId } from '../sources/audioLocations';
 import { reuseEqualItem, type PlaybackItem, type PlaybackTrack } from '../sources/PlaybackItem';
 import type { SourceRequest } from '../sources/playbackSource';
+import { getCurrentEqualizerGains } from './equalizer';
 import { INITIAL_RECOVERY, type MachineState } from './MachineState';
 import type { EventHandlers } from './PlaybackEvent';
 import { removeItems } from './queueEditing';
@@ -19,12 +20,14 @@ function openSource(state: MachineState, request: SourceRequest): MachineState {
 function openTrack(state: MachineState, entryId: number, item: PlaybackTrack): MachineState {
   const { availability, recovery, skippedServerIds, postponement } = state;
   const { location, errorCode } = chooseLocation(item, availability, recovery.locationFailures);
+  const equalizerGainsDb = getCurrentEqualizerGains(state, item);
+  const request = { entryId, item, location, equalizerGainsDb };
   if (!isPlayRequested(state)) {
     // A paused track is loaded only to replace the previous one on the lock screen.
     const shouldOpen = state.isPlayerStarted && errorCode === null;
-    return shouldOpen ? openSource(state, { entryId, item, location }) : unloadEntry(state);
+    return shouldOpen ? openSource(state, request) : unloadEntry(state);
   }
-  if (errorCode === null) return openSource(state, { entryId, item, location });
+  if (errorCode === null) return openSource(state, request);
 
   const serverId = getAwaitedServerId({ location, errorCode });
   const wasChosen = recovery.trigger === 'tap' || postponement?.entryId === entryId;

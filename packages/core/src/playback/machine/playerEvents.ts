@@ -90,7 +90,7 @@ export function handlePlayerItemEvent(state: MachineState, event: PlayerItemEven
     case 'ready':
       return setBuffering(state, event.type === 'buffering');
     case 'progress':
-      return updateProgress(state, source, event);
+      return updateProgress({ ...state, progressTimeMs: state.timeMs }, source, event);
     case 'failed':
       return handlePlayerFailure(state, source);
     case 'ended':

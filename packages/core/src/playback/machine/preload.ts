@@ -1,10 +1,12 @@
 // Keeps the following track in the OS player, for gapless playback. A station or an unplayable
 // track is not preloaded: the current track then ends, and the ordinary load handles it.
+import { shallow } from 'zustand/vanilla/shallow';
 import type { QueueEntry } from '../PlaybackState';
 import { getFollowingIndex } from '../queue/queueNavigation';
 import { chooseLocation } from '../sources/audioLocations';
 import { reuseEqualItem } from '../sources/PlaybackItem';
 import type { SourceRequest } from '../sources/playbackSource';
+import { getEqualizerGains } from './equalizer';
 import type { MachineState } from './MachineState';
 import type { EventHandlers } from './PlaybackEvent';
 import { getStartPositionMs } from './transitions';
@@ -23,7 +25,8 @@ function buildPreloadRequest(state: MachineState): SourceRequest | null {
   const entry = getEntryToPreload(state);
   if (!entry || item?.itemType !== 'track' || item.itemId !== entry.itemId) return null;
   const { location, errorCode } = chooseLocation(item, availability);
-  return errorCode === null ? { entryId: entry.entryId, item, location } : null;
+  const equalizerGainsDb = getEqualizerGains(state, item);
+  return errorCode === null ? { entryId: entry.entryId, item, location, equalizerGainsDb } : null;
 }
 
 /** Discards the preloaded source when another entry, or another location of it, should follow. */
@@ -33,7 +36,8 @@ export function updatePreload(state: MachineState): MachineState {
   const isUnchanged =
     request?.entryId === preloadRequest?.entryId &&
     request?.item === preloadRequest?.item &&
-    request?.location?.key === preloadRequest?.location?.key;
+    request?.location?.key === preloadRequest?.location?.key &&
+    shallow(request?.equalizerGainsDb, preloadRequest?.equalizerGainsDb);
   return isUnchanged ? state : { ...state, preloadRequest: request, nextSource: null };
 }
 

@@ -1,5 +1,6 @@
 import { getAdjacentIndex } from '../queue/queueNavigation';
 import { ENVIRONMENT_HANDLERS } from './environment';
+import { applyEqualizerChange } from './equalizer';
 import { FAILURE_HANDLERS, leaveStarvedStream } from './failures';
 import { listEffects } from './listEffects';
 import { LOADING_HANDLERS } from './loading';
@@ -36,6 +37,7 @@ const HANDLERS: EventHandlers = {
   ...WAITING_HANDLERS,
   playerItemEvent: (state, { event }) => handlePlayerItemEvent(state, event),
   playerSystemEvent: (state, { event }) => handleSystemEvent(state, event),
+  albumOrderRead: (state, { albumOrder }) => ({ ...state, albumOrder }),
   deadlineReached: (state) => state,
 };
 
@@ -45,6 +47,7 @@ const RULES_BEFORE_EVENT: Rule[] = [applySleepDeadline, applyWaitTimeout];
 const RULES_AFTER_EVENT: Rule[] = [
   applyDeferredEvents,
   leaveStarvedStream,
+  applyEqualizerChange,
   cancelEndOfTrackWithoutTrack,
   clearSystemPause,
   updatePreload,

@@ -6,6 +6,7 @@ import type { JobSlot, PlaybackJob } from './PlaybackJob';
 import { isHoldingSilence } from './playerCommands';
 import { getEntryToPreload } from './preload';
 import { getNextSleepStepMs } from './sleepTimer';
+import { getAlbumOrderJob } from './volume';
 
 function getLoadJob(state: MachineState): PlaybackJob | null {
   const { loadStep, queue, queueJob, recovery, settings } = state;
@@ -38,6 +39,7 @@ export const REQUIRED_JOBS: Record<JobSlot, (state: MachineState) => PlaybackJob
   },
   load: getLoadJob,
   queue: ({ queueJob }) => queueJob,
+  albumOrder: getAlbumOrderJob,
   followingItem(state) {
     const entry = getEntryToPreload(state);
     return entry && { type: 'readFollowingItem', entry, itemRevision: state.itemRevision };

@@ -6,6 +6,7 @@ import { readListEntries } from '../queue/listEntries';
 import { listFallbackEntries } from '../queue/queueNavigation';
 import { selectQueueCursor } from '../queue/queueRepository';
 import type { QueueStorage } from '../queue/queueStorage';
+import { readAlbumOrder } from '../sound/albumOrder';
 import { findPlayableEntry } from '../sources/findPlayableEntry';
 import { readPlaybackItem } from '../sources/PlaybackItem';
 import { openSource } from '../sources/playbackSource';
@@ -43,6 +44,12 @@ export async function runJob(
       return { type: 'currentItemRead', item: await readPlaybackItem(database, job.entry) };
     case 'readFollowingItem':
       return { type: 'followingItemRead', item: await readPlaybackItem(database, job.entry) };
+    case 'readAlbumOrder': {
+      const { entries, currentIndex } = job.queue;
+      const indexes = [currentIndex, job.followingIndex];
+      const albumOrder = await readAlbumOrder(database, entries, indexes);
+      return { type: 'albumOrderRead', albumOrder };
+    }
     case 'openSource':
       return { type: 'sourceOpened', source: await openSource(context, job.request) };
     case 'openNextSource':

@@ -4,6 +4,8 @@ import { selectItems } from '../../items';
 import { selectTrack, selectTrackFiles, type Track, type TrackFile } from '../../library';
 import type { SqlDatabase } from '../../platform';
 import type { Station } from '../../radio';
+import type { FileLoudness } from '../sound/leveling';
+import { selectFileLoudness } from '../sound/loudnessRepository';
 
 /** A track stands for its own file when it has only one. */
 export type PlayableFile = Track | TrackFile;
@@ -14,6 +16,7 @@ export interface PlaybackTrack {
   track: Track;
   /** The preferred file is first. */
   files: PlayableFile[];
+  loudness: FileLoudness[];
 }
 
 /** A `LibraryItem` whose track also has the fields that locate and route its files. */
@@ -33,7 +36,8 @@ export async function readPlaybackItem(
   if (!track) return null;
   const hasOneFile = track.alternateSourceIds.length === 0;
   const files = hasOneFile ? [track] : await selectTrackFiles(database, track.id);
-  return { itemType: 'track', itemId: track.id, track, files };
+  const loudness = await selectFileLoudness(database, track.id);
+  return { itemType: 'track', itemId: track.id, track, files, loudness };
 }
 
 /** `alternateSourceIds` is a new array in each read, and `files` holds the same information. */

@@ -1,4 +1,5 @@
 import type { PlayerItem } from '../../platform';
+import type { EqualizerGains } from '../../settings';
 import { getExtension } from '../../text';
 import type { PlaybackDependencies } from '../PlaybackDependencies';
 import type { AudioLocation } from './audioLocations';
@@ -7,7 +8,7 @@ import type { PlaybackItem, PlaybackTrack } from './PlaybackItem';
 import { getProxyDecoding } from './proxyDecoding';
 
 /** What to open for the queue entry `entryId`. */
-export type SourceRequest = { entryId: number } & (
+export type SourceRequest = { entryId: number; equalizerGainsDb?: EqualizerGains } & (
   | { item: PlaybackTrack; location: AudioLocation }
   | { item: Exclude<PlaybackItem, PlaybackTrack>; location: null }
 );
@@ -19,15 +20,12 @@ interface Route {
 }
 
 /** An item with the URL that the OS player opens. Pass it to `closeSource` after use. */
-export type PlaybackSource = SourceRequest &
-  Route & {
-    /** The item's own factor of the volume, from 0 to 1. */
-    gain: number;
-  };
+export type PlaybackSource = SourceRequest & Route;
 
 async function openTrackRoute(
   { services, getSource }: PlaybackDependencies,
   { file, copyPath, isFormatUnknown, serverId }: AudioLocation,
+  equalizerGainsDb: EqualizerGains | undefined,
 ): Promise<Route> {
   const { deviceInfo, fileStorage, mediaProxy } = services;
   const uri =
@@ -35,6 +33,7 @@ async function openTrackRoute(
       ? await getSource(file.sourceId).getPlaybackUri(file)
       : fileStorage.getUri(copyPath);
   const needsDecoding =
+    equalizerGainsDb !== undefined ||
     isFormatUnknown ||
     file.startSample !== null ||
     !isNativelyDecodable(file, deviceInfo.operatingSystem);
@@ -46,7 +45,7 @@ async function openTrackRoute(
     uri,
     serverId,
     extension: getExtension(copyPath ?? file.path),
-    decoding: needsDecoding ? getProxyDecoding(file) : null,
+    decoding: needsDecoding ? { ...getProxyDecoding(file), equalizerGainsDb } : null,
   });
   return { stream: { url, isHls: false }, isProxied: true };
 }
@@ -58,8 +57,8 @@ export async function openSource(
   const route =
     request.location === null
       ? { isProxied: false, stream: await dependencies.radio.resolveStream(request.item.station) }
-      : await openTrackRoute(dependencies, request.location);
-  return { ...request, ...route, gain: 1 };
+      : await openTrackRoute(dependencies, request.location, request.equalizerGainsDb);
+  return { ...request, ...route };
 }
 
 export async function closeSource(

@@ -2,13 +2,16 @@ import type { LucideIcon } from 'lucide-react-native';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
 import Moon from 'lucide-react-native/icons/moon';
+import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
 import { ScalePressable } from '../../../components/ui/ScalePressable';
 import { Text } from '../../../components/ui/Text';
 import { openOverlay } from '../../../stores/overlayStore';
+import { useSettings } from '../../../stores/useSettings';
 import { spacing } from '../../../theme/tokens';
+import { SoundSheet } from '../../sound/SoundSheet';
 import { QueueSheet } from '../queue/QueueSheet';
 import { SleepTimerSheet } from '../sleepTimer/SleepTimerSheet';
 import { useSleepTimerLabel } from '../sleepTimer/useSleepTimerLabel';
@@ -52,6 +55,18 @@ function SleepTimerButton(): ReactNode {
   );
 }
 
+function SoundButton(): ReactNode {
+  const isEqualizerEnabled = useSettings((settings) => settings.isEqualizerEnabled);
+  return (
+    <ToolbarButton
+      icon={SlidersVertical}
+      label="Sound"
+      isActive={isEqualizerEnabled}
+      onPress={() => openOverlay(<SoundSheet />)}
+    />
+  );
+}
+
 interface NowPlayingToolbarProps {
   isLyricsVisible: boolean;
   onToggleLyrics: () => void;
@@ -69,6 +84,7 @@ export function NowPlayingToolbar({
         isActive={isLyricsVisible}
         onPress={onToggleLyrics}
       />
+      <SoundButton />
       <SleepTimerButton />
       <ToolbarButton icon={ListMusic} label="Queue" onPress={() => openOverlay(<QueueSheet />)} />
     </View>

@@ -1,0 +1,59 @@
+import type { Page } from 'playwright-core';
+import { expect, it } from 'vitest';
+import { dragByTouch } from '../../dev/automation/phoneActions';
+import {
+  findSongsByTitle,
+  openNowPlaying,
+  openPlayerSheet,
+  playItems,
+  waitUntilPlaying,
+} from '../../dev/automation/playerActions';
+import { openPhone } from './openPhone';
+
+/** Resolves with a function that reads the peak of what the page sends to Web Audio's output. */
+async function monitorAudioOutput(page: Page) {
+  const monitor = await page.evaluateHandle(() => {
+    const analysers: AnalyserNode[] = [];
+    const { connect } = AudioNode.prototype;
+    Object.assign(GainNode.prototype, {
+      connect(this: GainNode, destination: AudioNode) {
+        analysers.push(new AnalyserNode(this.context));
+        Reflect.apply(connect, this, [analysers.at(-1)]);
+        return Reflect.apply(connect, this, [destination]);
+      },
+    });
+    return analysers;
+  });
+  return () =>
+    monitor.evaluate((analysers) => {
+      const samples = new Float32Array(2048);
+      analysers.at(-1)?.getFloatTimeDomainData(samples);
+      return Math.max(...samples);
+    });
+}
+
+it('plays the song through the equalizer after a slider is dragged', async () => {
+  const { page } = await openPhone({ hasDemoMusic: true });
+  await playItems(page, await findSongsByTitle(page, ['Low Tide']));
+  await waitUntilPlaying(page);
+  await openNowPlaying(page);
+  const slider = (await openPlayerSheet(page, 'Sound')).getByRole('slider', { name: '125 Hz' });
+  const readOutputPeak = await monitorAudioOutput(page);
+  await page.evaluate(() => {
+    const a = document.querySelector('audio')!;
+    const w = window as any;
+    w.L = [];
+    for (const n of ['pointerup', 'playing'])
+      document.addEventListener(
+        n,
+        () => w.L.push([n, Math.round(performance.now()), a.currentTime]),
+        true,
+      );
+  }); // TEMP
+
+  await dragByTouch(slider, { deltaY: -100 });
+
+  await expect.poll(() => slider.getAttribute('aria-valuetext')).toBe('+12 dB');
+  await expect.poll(readOutputPeak).toBeGreaterThan(0.01);
+  console.log(await page.evaluate(() => JSON.stringify((window as any).L))); // TEMP
+});
