@@ -1,8 +1,6 @@
+import { areEqualizerGainsValid } from '@linnet/core/playback';
 import type { EqualizerGains } from '@linnet/core/settings';
-import {
-  addEqualizerPreamp,
-  areEqualizerGainsValid,
-} from '../../packages/core/src/playback/sound/equalizerCurve';
+import { addEqualizerPreamp } from '../../packages/core/src/playback/sound/equalizerCurve';
 
 /** Returns the gains of `--equalizer` with the automatic preamp. */
 export function parseEqualizerOption(text: string | undefined): EqualizerGains | undefined {

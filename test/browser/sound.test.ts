@@ -39,21 +39,9 @@ it('plays the song through the equalizer after a slider is dragged', async () =>
   await openNowPlaying(page);
   const slider = (await openPlayerSheet(page, 'Sound')).getByRole('slider', { name: '125 Hz' });
   const readOutputPeak = await monitorAudioOutput(page);
-  await page.evaluate(() => {
-    const a = document.querySelector('audio')!;
-    const w = window as any;
-    w.L = [];
-    for (const n of ['pointerup', 'playing'])
-      document.addEventListener(
-        n,
-        () => w.L.push([n, Math.round(performance.now()), a.currentTime]),
-        true,
-      );
-  }); // TEMP
 
   await dragByTouch(slider, { deltaY: -100 });
 
   await expect.poll(() => slider.getAttribute('aria-valuetext')).toBe('+12 dB');
   await expect.poll(readOutputPeak).toBeGreaterThan(0.01);
-  console.log(await page.evaluate(() => JSON.stringify((window as any).L))); // TEMP
 });

@@ -17,6 +17,7 @@ export type { OfflineCoverage } from './queue/offlineCoverage';
 export { getCurrentEntry, listUpcomingEntries } from './queue/queueNavigation';
 export { SkippedItemError } from './SkippedItemError';
 export {
+  areEqualizerGainsValid,
   getBandFrequencyHz,
   getEqualizerPreampDb,
   getResponseDb,
@@ -28,5 +29,6 @@ export {
   findPresetByName,
   isPresetNameValid,
   MAX_PRESET_NAME_LENGTH,
+  mergePresets,
 } from './sound/equalizerPresets';
 export { MAX_LEVELING_PREAMP_DB, type AppliedGain } from './sound/leveling';

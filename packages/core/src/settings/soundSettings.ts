@@ -14,7 +14,7 @@ export interface SoundSettings {
   isEqualizerEnabled: boolean;
   equalizerGainsDb: EqualizerGains;
   /** The user's own, newest first. */
-  equalizerPresets: readonly EqualizerPreset[];
+  equalizerPresets: EqualizerPreset[];
   levelingMode: LevelingMode;
   levelingPreampDb: number;
 }

@@ -57,7 +57,7 @@ export function BandSlider({
     roundGain(gainDb - distanceY / HEIGHT_PER_DB);
   const dragGesture = usePanGesture({
     minDistance: MIN_DRAG_DISTANCE,
-    runOnJS: true,
+    disableReanimated: true,
     onUpdate: (event) => onDrag(getMovedGainDb(event.translationY)),
     onDeactivate: (event) => {
       if (!event.canceled) onChange(getMovedGainDb(event.translationY));
@@ -65,7 +65,7 @@ export function BandSlider({
     },
   });
   const tapGesture = useTapGesture({
-    runOnJS: true,
+    disableReanimated: true,
     onActivate: (event) => onChange(getMovedGainDb(event.y - LABEL_HEIGHT - getPlotY(gainDb))),
   });
   const gesture = useCompetingGestures(dragGesture, tapGesture);

@@ -1,5 +1,11 @@
 import * as v from 'valibot';
-import type { LibraryTab, Settings } from '../../settings';
+import { areEqualizerGainsValid, isPresetNameValid, MAX_LEVELING_PREAMP_DB } from '../../playback';
+import {
+  LEVELING_MODES,
+  type EqualizerGains,
+  type LibraryTab,
+  type Settings,
+} from '../../settings';
 import { LEGACY_ENCODINGS } from '../../text';
 
 /** Purchase state, and state that is true only of one phone at one time. */
@@ -12,6 +18,14 @@ function createTabSchema<Value>(
 ): v.GenericSchema<Record<LibraryTab, Value>> {
   return v.object({ songs: schema, albums: schema, artists: schema, playlists: schema });
 }
+
+const GAINS_SCHEMA = v.custom<EqualizerGains>(
+  (value) => v.is(v.array(v.number()), value) && areEqualizerGainsValid(value),
+);
+const PRESET_SCHEMA = v.object({
+  name: v.pipe(v.string(), v.check(isPresetNameValid)),
+  gainsDb: GAINS_SCHEMA,
+});
 
 /**
  * A new setting does not compile until it is listed here or in `DeviceSettingKey`. Each is optional,
@@ -29,6 +43,16 @@ export const SETTINGS_SCHEMA = v.partial(
     sortOrders: createTabSchema(v.picklist(['title', 'artist', 'year', 'dateAdded', 'playCount'])),
     reversedSorts: createTabSchema(v.boolean()),
     showsAlbumArtistsOnly: v.boolean(),
+    isEqualizerEnabled: v.boolean(),
+    equalizerGainsDb: GAINS_SCHEMA,
+    equalizerPresets: v.array(PRESET_SCHEMA),
+    levelingMode: v.picklist(LEVELING_MODES),
+    levelingPreampDb: v.pipe(
+      v.number(),
+      v.integer(),
+      v.minValue(-MAX_LEVELING_PREAMP_DB),
+      v.maxValue(MAX_LEVELING_PREAMP_DB),
+    ),
   } satisfies { [Key in keyof PortableSettings]: v.GenericSchema<PortableSettings[Key]> }),
 );
 

@@ -1,3 +1,4 @@
+import { mergePresets } from '../../playback';
 import type { ImportOptions } from '../../radio';
 import { changeTagEncoding, refreshPlaylistEntries } from '../../scanner';
 import { createAwaitedSource, type AwaitedSource } from '../awaitedSources';
@@ -100,7 +101,15 @@ export async function restoreBackup(
     unsubscribe,
   );
 
-  if (includesSettings) await restoreSettings(dependencies, backup.settings);
+  // Presets are the user's own work, so they are merged like playlists.
+  const equalizerPresets = mergePresets(
+    dependencies.settings.store.getState().equalizerPresets,
+    backup.settings.equalizerPresets ?? [],
+  );
+  await restoreSettings(dependencies, {
+    ...(includesSettings && backup.settings),
+    equalizerPresets,
+  });
   // Whether the tracks of a folder were found shows better than its name whether it is connected.
   const usedIndexes = new Set(backup.tracks.map(({ file }) => file.source));
   return sources.filter(({ serverId }, index) => serverId !== null || !usedIndexes.has(index));
