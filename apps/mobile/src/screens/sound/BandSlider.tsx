@@ -16,7 +16,6 @@ import { getPlotY, HEIGHT_PER_DB, LABEL_HEIGHT, PLOT_HEIGHT, PLOT_INSET } from '
 
 const THUMB_SIZE = 18;
 const MIN_DRAG_DISTANCE = 2;
-const DRAG_STEP_DB = 0.5;
 const HZ_PER_KHZ = 1000;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** A column is a tenth of the sheet, which larger text would overflow. */
@@ -33,11 +32,7 @@ interface BandSliderProps {
 }
 
 function roundGain(gainDb: number): number {
-  return clamp(
-    Math.round(gainDb / DRAG_STEP_DB) * DRAG_STEP_DB,
-    -MAX_BAND_GAIN_DB,
-    MAX_BAND_GAIN_DB,
-  );
+  return clamp(Math.round(gainDb), -MAX_BAND_GAIN_DB, MAX_BAND_GAIN_DB);
 }
 
 export function BandSlider({
@@ -113,7 +108,6 @@ const useStyles = createThemedStyles((palette) => ({
   label: {
     width: 36,
     height: LABEL_HEIGHT,
-    fontSize: 10,
     lineHeight: LABEL_HEIGHT,
     pointerEvents: 'none',
   },

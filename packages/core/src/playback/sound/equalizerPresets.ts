@@ -4,17 +4,17 @@ export const MAX_PRESET_NAME_LENGTH = 24;
 
 const BUILT_IN_GAINS_DB = {
   Flat: FLAT_GAINS_DB,
-  'More bass': [6, 5.5, 4, 2, 0.5, 0, 0, 0, 0, 0],
-  'Less bass': [-6, -5.5, -4, -2, -0.5, 0, 0, 0, 0, 0],
-  'More treble': [0, 0, 0, 0, 0, 0.5, 1.5, 3, 4.5, 5.5],
-  'Less treble': [0, 0, 0, 0, 0, -0.5, -1.5, -3, -4.5, -5.5],
-  Rock: [4.5, 4, 2.5, 0, -1.5, -1, 1, 2.5, 3.5, 4],
+  'More bass': [6, 6, 4, 2, 0, 0, 0, 0, 0, 0],
+  'Less bass': [-6, -6, -4, -2, 0, 0, 0, 0, 0, 0],
+  'More treble': [0, 0, 0, 0, 0, 0, 1, 3, 5, 6],
+  'Less treble': [0, 0, 0, 0, 0, 0, -1, -3, -5, -6],
+  Rock: [4, 4, 2, 0, -2, -1, 1, 2, 3, 4],
   Pop: [-1, 0, 1, 2, 3, 3, 2, 1, 0, -1],
-  Jazz: [3, 2.5, 1.5, 1, -1, -1, 0, 1, 2, 3],
-  Classical: [3, 2.5, 2, 1, 0, 0, 0, 1, 2, 2.5],
+  Jazz: [3, 3, 2, 1, -1, -1, 0, 1, 2, 3],
+  Classical: [2, 2, 1, 0, 0, 0, 0, 0, 1, 2],
   Electronic: [5, 5, 2, 0, -2, 0, 1, 2, 4, 5],
-  Speech: [-8, -6, -3, 0, 1.5, 3, 3.5, 3, 0, -3],
-  Quiet: [7, 6, 4, 1.5, 0, 0, 0, 0.5, 2.5, 4],
+  Speech: [-8, -6, -3, 0, 1, 2, 3, 3, 0, -3],
+  Loudness: [7, 6, 4, 1, 0, 0, 0, 0, 2, 4],
 };
 
 export const BUILT_IN_PRESETS: readonly EqualizerPreset[] = Object.entries(BUILT_IN_GAINS_DB).map(
