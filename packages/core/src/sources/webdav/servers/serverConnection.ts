@@ -121,11 +121,12 @@ export function createServerConnection(
     await Promise.allSettled([startProbe()]);
   }
 
-  /** A single https endpoint needs no probe, because each connection checks its certificate. */
+  /** A single trusted https endpoint needs no probe, because each connection checks its certificate. */
   async function verifyEndpointInUse(): Promise<void> {
-    const { baseUrl, endpoints, realm, status } = getServer();
+    const { baseUrl, endpoints, isVerified, realm, status } = getServer();
+    const isIdentifiedByRealm = isCleartextUrl(baseUrl) && realm !== null;
     const needsProbe =
-      status !== 'ok' || endpoints.length > 1 || (isCleartextUrl(baseUrl) && realm !== null);
+      status !== 'ok' || endpoints.length > 1 || !isVerified || isIdentifiedByRealm;
     if (needsProbe && !isEndpointVerified) await (latestProbe ?? startProbe());
   }
 

@@ -10,6 +10,7 @@ import {
   createConnectedServer,
   createTestServer,
 } from '../../../../../../test/harness/testServer';
+import { startFakeWebDavServer } from '../../../../../../test/webdav.fake';
 import { getErrorCode } from '../../../errors';
 import { SOURCE_ROOT } from '../../LibrarySource';
 
@@ -121,6 +122,32 @@ describe('a certificate that the system trusts', () => {
     const { savedServer } = await addTrustedServer();
 
     expect(savedServer.pinnedFingerprint).toBeNull();
+  });
+
+  it('does not get the password at an untested address from a backup', async () => {
+    const { core, server, draft, certificates } = await createServerWithTrustedCertificates();
+    const untestedServer = await startFakeWebDavServer();
+    await untestedServer.replaceCertificate(certificates[0]);
+    const serverId = await core.servers.restoreServer({
+      ...draft,
+      endpoints: [server, untestedServer].map(({ url }) => ({ baseUrl: url, authScheme: 'basic' })),
+    });
+    await core.servers.editServer(
+      serverId,
+      { ...draft, fallbackUrls: [untestedServer.url] },
+      answerPrompts(true),
+    );
+
+    await Promise.allSettled([
+      core.servers.editServer(
+        serverId,
+        { ...draft, url: untestedServer.url, password: null },
+        answerPrompts(false),
+      ),
+      core.remoteBrowser.listDirectory(serverId, SOURCE_ROOT),
+    ]);
+
+    expect(untestedServer.countCredentialRequests()).toBe(0);
   });
 
   it('can be renewed without a change of status', async () => {
