@@ -27,7 +27,7 @@ export interface ServerService extends ServerSetup, StatusChecks {
     options: RequestOptions,
     attempt: RequestAttempt<Result>,
   ) => Promise<Result>;
-  /** An attempt calls this before its second request, which a rate limit would always refuse. */
+  /** Records that an attempt's first request succeeded, and delays its second for a rate limit. */
   waitBetweenRequests: (serverId: string, signal: AbortSignal) => Promise<void>;
   /** Call it when the value of a priority function has changed. Ignores a removed server. */
   reorderRequests: (serverId: string) => void;
@@ -66,7 +66,7 @@ export async function createServerService(context: CoreContext): Promise<ServerS
     runRequest: async (serverId, options, attempt) =>
       getSession(serverId).runRequest(options, attempt),
     waitBetweenRequests: async (serverId, signal) =>
-      getSession(serverId).scheduler.waitBetweenRequests(signal),
+      getSession(serverId).waitBetweenRequests(signal),
     reorderRequests: (serverId) => sessions.get(serverId)?.scheduler.reorderRequests(),
     openStream: (serverId) => getSession(serverId).openStream(),
     async reportFailure(serverId, failure) {

@@ -12,12 +12,13 @@ afterEach(() => vi.useRealTimers());
 const createRefusal = (retryAfterMs?: number) =>
   new LinnetError('server_busy', 'status 503', { retryAfterMs });
 
-function createTestScheduler() {
+function createTestScheduler({ isServerWorking = true } = {}) {
   const scheduler = createRequestScheduler();
   const dependencies = {
     scheduler,
     diagnoseFailure: async (error) => error,
     waitUntilReachable: vi.fn(),
+    isServerWorking: async () => isServerWorking,
   };
   const runningNames = new Set<string>();
   const runRequest = (options: RequestOptions, attempt) =>
@@ -151,6 +152,43 @@ describe('a failed request', () => {
 
     expect(await outcome).toBe(expected);
   });
+
+  it.each([
+    ['scan', 60, 'server_busy', true, 'done'],
+    ['scan', 120, 'server_busy', true, 'server_error'],
+    ['scan', 120, 'connection_lost', true, 'server_error'],
+    ['scan', 120, 'server_busy', false, 'done'],
+    ['download', 120, 'server_busy', true, 'done'],
+  ] as const)(
+    'of priority %s with %i s of %s, while other requests succeed: %s, ends as %s',
+    async (priority, seconds, code, isServerWorking, expected) => {
+      const attempt = vi.fn().mockRejectedValue(new LinnetError(code, 'the attempt failed'));
+      const outcome = createTestScheduler({ isServerWorking }).runRequest({ priority }, attempt);
+      await vi.advanceTimersByTimeAsync(seconds * 1000);
+
+      attempt.mockResolvedValue(undefined);
+      await vi.runAllTimersAsync();
+
+      expect(await outcome).toBe(expected);
+    },
+  );
+
+  it.each([
+    ['server_busy', 2],
+    ['connection_lost', 120],
+  ] as const)(
+    'for a download that always gives %s is repeated %i times in 10 minutes',
+    async (code, expectedCount) => {
+      const attempt = vi.fn().mockRejectedValue(new LinnetError(code, 'the attempt failed'));
+      void createTestScheduler().runRequest({ priority: 'download' }, attempt);
+      await vi.advanceTimersByTimeAsync(120_000);
+      attempt.mockClear();
+
+      await vi.advanceTimersByTimeAsync(600_000);
+
+      expect(attempt).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
 
   it('delays every request by its Retry-After', async () => {
     const { startTransfer, recordFailure, getRunningNames } = createTestScheduler();

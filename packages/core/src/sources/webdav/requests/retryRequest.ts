@@ -18,12 +18,20 @@ const MAX_BROWSING_ATTEMPTS: Partial<Record<ErrorCode, number>> = {
   connection_lost: 2,
 };
 const MAX_BROWSING_DELAY_MS = 15_000;
+/** After this many equal failures, each attempt is preceded by `isServerWorking`. */
+const REPEATS_BEFORE_SERVER_CHECK = 10;
+/** With `getBackoffMs`, a request is stuck after 90 s, which outlasts a NAS that wakes its disks. */
+const MAX_ISOLATED_FAILURES = 15;
+/** A stuck transfer keeps its partial file, but each refusal slows the server's other requests. */
+const STUCK_TRANSFER_DELAY_MS = 5 * 60_000;
 
 interface RetryDependencies {
   scheduler: RequestScheduler;
   /** Updates the server's status, and resolves with the error to report. */
   diagnoseFailure: (error: unknown) => Promise<unknown>;
   waitUntilReachable: (signal: AbortSignal) => Promise<void>;
+  /** Resolves with whether another request with credentials succeeds now. */
+  isServerWorking: (options: RequestOptions) => Promise<boolean>;
 }
 
 /** The user is watching a `browsing` request, so an outage is reported instead of waited out. */
@@ -33,15 +41,23 @@ function shouldRetry(options: RequestOptions, code: ErrorCode, repeatCount: numb
   return repeatCount < (MAX_BROWSING_ATTEMPTS[code] ?? 1);
 }
 
+/** A transfer that loses its connection can have received bytes, so it is not stuck. */
+function mayBeStuck(options: RequestOptions, code: ErrorCode | null, repeatCount: number): boolean {
+  const hasNoProgress = code === 'server_busy' || getPriority(options) === 'scan';
+  return hasNoProgress && repeatCount >= REPEATS_BEFORE_SERVER_CHECK;
+}
+
 /** Schedules `attempt` until it succeeds, is cancelled, or fails in a way that waiting cannot fix. */
 export async function retryRequest<Result>(
-  { scheduler, diagnoseFailure, waitUntilReachable }: RetryDependencies,
+  { scheduler, diagnoseFailure, waitUntilReachable, isServerWorking }: RetryDependencies,
   options: RequestOptions,
   attempt: RequestAttempt<Result>,
 ): Promise<Result> {
   const signal = options.signal ?? new AbortController().signal;
   let previousCode: ErrorCode | null = null;
   let repeatCount = 0;
+  /** The consecutive attempts that started while the server answered other requests. */
+  let isolatedCount = 0;
   for (;;) {
     const isBrowsing = getPriority(options) === 'browsing';
     if (isBrowsing && scheduler.getStartDelayMs() > MAX_BROWSING_DELAY_MS)
@@ -56,7 +72,14 @@ export async function retryRequest<Result>(
       previousCode = code;
       if (!shouldRetry(options, code, repeatCount)) throw error;
     }
-    await waitForDelay(getBackoffMs(repeatCount), signal);
+    const isStuck = isolatedCount >= MAX_ISOLATED_FAILURES && repeatCount > isolatedCount;
+    if (isStuck && getPriority(options) === 'scan')
+      throw new LinnetError('server_error', `only this request failed, ${repeatCount} times`);
+
+    await waitForDelay(isStuck ? STUCK_TRANSFER_DELAY_MS : getBackoffMs(repeatCount), signal);
     if (!isBrowsing) await waitUntilReachable(signal);
+    const isIsolated =
+      mayBeStuck(options, previousCode, repeatCount) && (await isServerWorking(options));
+    isolatedCount = isIsolated ? isolatedCount + 1 : 0;
   }
 }

@@ -1,5 +1,6 @@
 import type { CoreContext } from '../../../context';
 import { waitForDelay, waitUnlessAborted } from '../../../errors';
+import type { WebDavClient } from '../../../platform';
 import type { LibrarySource } from '../../LibrarySource';
 import { createServerClient } from '../protocol/webDavClient';
 import type { RequestAttempt, RequestOptions, StreamLease } from '../requests/RequestOptions';
@@ -22,6 +23,7 @@ export interface ServerSession {
   runRequest: <Result>(options: RequestOptions, attempt: RequestAttempt<Result>) => Promise<Result>;
   /** For a request that did not pass through `runRequest`. Resolves with the error to report. */
   reportFailure: (error: unknown) => Promise<unknown>;
+  waitBetweenRequests: (signal: AbortSignal) => Promise<void>;
   waitUntilReachable: (signal: AbortSignal) => Promise<void>;
 }
 
@@ -56,8 +58,39 @@ export function createServerSession(
     return diagnoseFailure(error);
   }
 
+  async function waitBetweenRequests(signal: AbortSignal): Promise<void> {
+    await statusTracker.recordSuccess();
+    await scheduler.waitBetweenRequests(signal);
+  }
+
+  function createAttempt<Result>(
+    sendRequest: (client: WebDavClient) => Promise<Result>,
+  ): RequestAttempt<Result> {
+    return async (signal) => {
+      await waitUnlessAborted(ensureAuthorized(), signal);
+      const result = await sendRequest(
+        createServerClient(context.services.mediaProxy, serverId, signal),
+      );
+      await statusTracker.recordSuccess();
+      return result;
+    };
+  }
+
+  /** A probe cannot tell, because a reverse proxy asks for the password while its server is down. */
+  function isServerWorking(options: RequestOptions): Promise<boolean> {
+    const attempt = createAttempt((client) => client.propfind(getServer().baseUrl, 0));
+    return scheduler.scheduleRequest(options, attempt).then(
+      () => true,
+      (error: unknown) => diagnoseFailure(error).then(() => false),
+    );
+  }
+
   const runRequest: ServerSession['runRequest'] = (options, attempt) =>
-    retryRequest({ scheduler, diagnoseFailure, waitUntilReachable }, options, attempt);
+    retryRequest(
+      { scheduler, diagnoseFailure, waitUntilReachable, isServerWorking },
+      options,
+      attempt,
+    );
 
   /** An address can fall silent without a network event, which a stream would show only after 15 s. */
   function openStream(): StreamLease {
@@ -74,15 +107,7 @@ export function createServerSession(
         ensureAuthorized().catch(async (error: unknown) => {
           throw await reportFailure(error);
         }),
-      runRequest: (sendRequest) =>
-        runRequest(options, async (signal) => {
-          await waitUnlessAborted(ensureAuthorized(), signal);
-          const result = await sendRequest(
-            createServerClient(context.services.mediaProxy, serverId, signal),
-          );
-          await statusTracker.recordSuccess();
-          return result;
-        }),
+      runRequest: (sendRequest) => runRequest(options, createAttempt(sendRequest)),
     });
   }
 
@@ -94,6 +119,7 @@ export function createServerSession(
     createSource,
     runRequest,
     reportFailure,
+    waitBetweenRequests,
     waitUntilReachable,
   };
 }
