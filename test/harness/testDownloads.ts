@@ -5,9 +5,11 @@ import type { DownloadState } from '../../packages/core/src/transfers/downloads/
 import { buildFlacFile } from '../builders/buildFlacFile';
 import { listTracks } from './testCore';
 import type { FileTree } from './testDirectory';
-import { createRemoteLibrary } from './testServer';
+import { createRemoteLibrary, type TestServerOptions } from './testServer';
 
 export const PARTIAL_BYTES = 100_000;
+/** The range of a transfer has no end. */
+const PROBE_RANGE = /-\d+$/;
 
 /** Builds a file of about 300 kB. Each `fillText` gives other content of the same size. */
 export function buildDownloadFile(title: string, fillText = title) {
@@ -15,8 +17,8 @@ export function buildDownloadFile(title: string, fillText = title) {
 }
 
 /** A remote library with functions that start and observe transfers. */
-export async function createTransferLibrary(files: FileTree) {
-  const library = await createRemoteLibrary(files);
+export async function createTransferLibrary(files: FileTree, options?: TestServerOptions) {
+  const library = await createRemoteLibrary(files, options);
   const { core, database, server, storage } = library;
   const trackIds = (await listTracks(core)).map((track) => track.id);
   /** In the alphabetical order of their states. */
@@ -68,7 +70,7 @@ export async function createTransferLibrary(files: FileTree) {
     /** Returns the path of each request for audio bytes, in order. */
     listTransferredPaths: () =>
       server.requests
-        .filter(({ method, headers }) => method === 'GET' && headers.range !== 'bytes=0-1')
+        .filter(({ method, headers }) => method === 'GET' && !PROBE_RANGE.test(headers.range ?? ''))
         .map(({ path }) => path),
     readLocalCopy: async (owner: Core = core) =>
       readFile(storage.resolvePath((await listTracks(owner))[0].localCopyPath ?? '')),

@@ -40,6 +40,7 @@ export type { SecretStore } from './SecretStore';
 export type { PageRange, SqlDatabase, SqlStatement, SqlValue } from './SqlDatabase';
 export type { StreamProbe, StreamResponse } from './StreamProbe';
 export type {
+  FileProbe,
   PropfindResult,
   WebDavClient,
   WebDavProperties,

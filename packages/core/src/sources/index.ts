@@ -46,13 +46,9 @@ export {
 export { createSourceLookup } from './sourceLookup';
 export { selectSampleFiles } from './sourceRepository';
 export { decodePath } from './webdav/protocol/hrefs';
-export {
-  assertSuccessStatus,
-  createProxyError,
-  HTTP_OK,
-  HTTP_PARTIAL_CONTENT,
-} from './webdav/protocol/httpStatus';
+export { createProxyError, HTTP_OK, HTTP_PARTIAL_CONTENT } from './webdav/protocol/httpStatus';
 export { getParentLocation } from './webdav/protocol/remoteLocations';
+export { createServerClient } from './webdav/protocol/webDavClient';
 export type { RequestPriority } from './webdav/requests/RequestOptions';
 export { isCleartextUrl, isSameOrigin, parseServerAddress } from './webdav/servers/serverAddress';
 export {

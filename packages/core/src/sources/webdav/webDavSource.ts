@@ -64,13 +64,13 @@ export function createWebDavSource(serverId: string, connection: SourceConnectio
   /** A file that cannot be opened gets size 0, which a scan reports as unreadable. */
   async function addSize(entry: ListedEntry): Promise<SourceEntry> {
     if (hasSize(entry)) return entry;
-    const size = await runRequest((client) => client.getSize(getUrl(entry))).catch(
+    const probe = await runRequest((client) => client.probeFile(getUrl(entry))).catch(
       (error: unknown) => {
         if (getFailureKind(getErrorCode(error)) !== 'permanent') throw error;
-        return 0;
+        return null;
       },
     );
-    return { ...entry, size };
+    return { ...entry, size: probe?.size ?? 0 };
   }
 
   return {

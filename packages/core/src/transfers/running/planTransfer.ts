@@ -1,14 +1,12 @@
 import { LinnetError } from '../../errors';
-import type { MediaProxy, ProxyResponse } from '../../platform';
-import { assertSuccessStatus, HTTP_PARTIAL_CONTENT } from '../../sources';
+import type { FileProbe, FileStorage, WebDavClient } from '../../platform';
 
-/** sabre/dav answers a request for only the first byte with the whole file. */
-const PROBE_BYTES = 2;
+const COMPARED_TAIL_BYTES = 1024;
 
-export interface RemoteFile {
-  uri: string;
-  serverId: string;
-  extension: string;
+interface PartialFile {
+  path: string;
+  /** That of the plan under which it was written. */
+  validator: string | null;
 }
 
 export interface TransferPlan {
@@ -24,42 +22,34 @@ export interface TransferPlan {
 function getValidator({
   etag,
   'last-modified': lastModified,
-}: ProxyResponse['headers']): string | null {
+}: FileProbe['headers']): string | null {
   return (etag?.startsWith('W/') ? undefined : etag) ?? lastModified ?? null;
-}
-
-function parseByteCount(text: string | undefined): number | null {
-  return text !== undefined && /^\d+$/.test(text) ? Number(text) : null;
 }
 
 /**
  * Reads the file's headers with a short ranged request, because the downloader reports none for an
- * interrupted transfer, and appends whatever body it receives.
+ * interrupted transfer, and appends whatever body it receives. That can have been a 200 with the
+ * start of the file, so the request is for the bytes with which the partial file must end.
  */
 export async function planTransfer(
-  mediaProxy: MediaProxy,
-  file: RemoteFile,
-  partial: { size: number; validator: string | null },
+  { client, fileStorage }: { client: WebDavClient; fileStorage: FileStorage },
+  url: string,
+  partial: PartialFile,
 ): Promise<TransferPlan> {
-  const { status, headers } = await mediaProxy.sendRequest({
-    serverId: file.serverId,
-    method: 'GET',
-    url: file.uri,
-    headers: { Range: `bytes=0-${PROBE_BYTES - 1}` },
-    body: null,
-    maxBodyBytes: PROBE_BYTES,
-  });
-  assertSuccessStatus(status, headers);
+  const partialSize = (await fileStorage.getFileSize(partial.path)) ?? 0;
+  const tailStart = Math.max(0, partialSize - COMPARED_TAIL_BYTES);
+  const { headers, rangeBytes, size } = await client.probeFile(url, tailStart, partialSize);
   // A sign-in portal or an error page can answer with status 200.
   if (headers['content-type']?.startsWith('text/html'))
     throw new LinnetError('server_error', 'content-type is text/html, expected audio');
 
-  const supportsRange = status === HTTP_PARTIAL_CONTENT;
   const validator = getValidator(headers);
-  const bytesTotal = parseByteCount(
-    supportsRange ? headers['content-range']?.split('/')[1] : headers['content-length'],
-  );
+  const plan = { startOffset: 0, bytesTotal: size, validator };
   // The validator is compared here too, because some servers ignore If-Range.
-  const canResume = supportsRange && validator !== null && validator === partial.validator;
-  return { startOffset: canResume ? partial.size : 0, bytesTotal, validator };
+  const isSameVersion = validator !== null && validator === partial.validator;
+  if (partialSize === 0 || !isSameVersion || !rangeBytes) return plan;
+
+  const tail = await fileStorage.readRange(partial.path, tailStart, partialSize);
+  const canResume = tail.every((byte, index) => byte === rangeBytes[index]);
+  return canResume ? { ...plan, startOffset: partialSize } : plan;
 }

@@ -27,11 +27,13 @@ export async function runTransfer(
     try {
       await transferFile(dependencies, progress, copyId, attemptSignal);
     } catch (cause) {
+      // The received file has the wrong length, or the server's file ends before the partial one.
+      const isIncomplete = getErrorCode(cause) === 'file_io_failed';
+      if (isIncomplete) await services.fileStorage.deleteFile(partialPath);
       if (progress.store.getState().has(copyId)) {
         const bytesDone = (await services.fileStorage.getFileSize(partialPath)) ?? 0;
         await updateCopy(database, copyId, { bytesDone });
       }
-      const isIncomplete = getErrorCode(cause) === 'file_io_failed';
       if (!isIncomplete || ++incompleteCount === MAX_INCOMPLETE_RESPONSES) throw cause;
       throw new LinnetError('transfer_interrupted', `copy ${copyId} is incomplete`, { cause });
     } finally {

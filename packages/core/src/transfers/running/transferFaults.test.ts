@@ -1,15 +1,19 @@
+import { appendFile } from 'node:fs/promises';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createFakeMediaProxy } from '../../../../../dev/mediaProxy/mediaProxy.fake';
 import {
   buildDownloadFile,
   createDownloadLibrary,
+  createTransferLibrary,
   PARTIAL_BYTES,
 } from '../../../../../test/harness/testDownloads';
 import {
   dropAfterBytes,
   ignoreRange,
+  limitFault,
   replyWithHtml,
   replyWithStatus,
+  startFakeWebDavServer,
 } from '../../../../../test/webdav.fake';
 import { LinnetError } from '../../errors';
 
@@ -61,6 +65,22 @@ describe('resuming', () => {
   it('starts again when the server ignores Range', async () => {
     const { server, reconnectAndFinish } = await createInterruptedDownload();
     server.addFault({ method: 'GET' }, ignoreRange);
+
+    expect((await reconnectAndFinish()).equals(TIDE)).toBe(true);
+  });
+
+  it('starts again when the file became shorter than the partial file', async () => {
+    const { server, reconnectAndFinish } = await createInterruptedDownload();
+    const shortFile = TIDE.subarray(0, PARTIAL_BYTES / 2);
+    server.writeFile('Tide.flac', shortFile);
+
+    expect((await reconnectAndFinish()).equals(shortFile)).toBe(true);
+  });
+
+  it('starts again after an interrupted 200 was appended to the partial file', async () => {
+    const { storage, reconnectAndFinish } = await createInterruptedDownload();
+    const [partialName] = storage.listNames('downloads');
+    await appendFile(storage.resolvePath(`downloads/${partialName}`), TIDE.subarray(0, 500));
 
     expect((await reconnectAndFinish()).equals(TIDE)).toBe(true);
   });
@@ -161,6 +181,22 @@ describe('a transient failure', () => {
     await expect.poll(library.listDownloads).toMatchObject([{ state: 'done' }]);
   });
 
+  it('before a completed download does not count toward an outage', async () => {
+    const library = await createDownloadLibrary();
+    library.server.addFault({ method: 'GET' }, limitFault(1, replyWithStatus(429)));
+    await library.startDownloads();
+    await library.waitForStates('done');
+    vi.setSystemTime(Date.now() + 15_000);
+    onTestFinished(() => void vi.useRealTimers());
+
+    await library.core.servers.reportFailure(library.serverId, {
+      code: 'server_busy',
+      fingerprint: null,
+    });
+
+    expect(library.getServerStatus()).toBe('ok');
+  });
+
   it('of the loopback connection leaves the server status unchanged', async () => {
     const { core, fakes, startDownloads, waitForStates } = await createDownloadLibrary();
     const onServerChange = vi.fn();
@@ -213,6 +249,19 @@ describe('failing', () => {
     await startDownloads();
 
     await expect.poll(listDownloads).toEqual([{ state: 'failed', error }]);
+  });
+
+  it('does not blame the password when the target of a redirect gives 401', async () => {
+    const { server, startDownloads, listDownloads } = await createTransferLibrary(
+      { 'Tide.flac': TIDE },
+      { scheme: 'http' },
+    );
+    const storageServer = await startFakeWebDavServer({}, { scheme: 'http' });
+    server.addFault({ method: 'GET' }, replyWithStatus(302, { Location: storageServer.url }));
+
+    await startDownloads();
+
+    await expect.poll(listDownloads).toEqual([{ state: 'failed', error: 'access_denied' }]);
   });
 
   it('keeps no file when the downloader silently wrote too few bytes', async () => {

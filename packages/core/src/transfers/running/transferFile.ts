@@ -1,12 +1,18 @@
 import { getErrorCode, LinnetError, waitUnlessAborted } from '../../errors';
 import type { DownloadRequest, PlatformServices } from '../../platform';
-import { createProxyError, HTTP_OK, HTTP_PARTIAL_CONTENT } from '../../sources';
+import { createProxyError, createServerClient, HTTP_OK, HTTP_PARTIAL_CONTENT } from '../../sources';
 import { getExtension } from '../../text';
 import { getLocalCopyPath, getPartialPath } from '../copies/copyPaths';
 import { completeCopy, selectCopySource, updateCopy } from '../copies/copyRepository';
-import { planTransfer, type RemoteFile, type TransferPlan } from './planTransfer';
+import { planTransfer, type TransferPlan } from './planTransfer';
 import type { TransferDependencies } from './Transfer';
 import type { TransferProgress } from './transferProgress';
+
+interface RemoteFile {
+  uri: string;
+  serverId: string;
+  extension: string;
+}
 
 /** Appends the planned bytes to the partial file, through the media proxy. */
 async function receiveBytes(
@@ -53,16 +59,15 @@ export async function transferFile(
   if (!source) return;
 
   const partialPath = getPartialPath(copyId);
-  const getPartialSize = async (): Promise<number> =>
-    (await fileStorage.getFileSize(partialPath)) ?? 0;
   await mediaProxy.ensureListening();
   const uri = await waitUnlessAborted(
     servers.getSource(source.sourceId).getPlaybackUri(source),
     signal,
   );
   const file = { uri, serverId: source.sourceId, extension: getExtension(source.path) };
-  const partial = { size: await getPartialSize(), validator: source.validator };
-  const plan = await waitUnlessAborted(planTransfer(mediaProxy, file, partial), signal);
+  const client = createServerClient(mediaProxy, source.sourceId, signal);
+  const partial = { path: partialPath, validator: source.validator };
+  const plan = await planTransfer({ client, fileStorage }, uri, partial);
   const { startOffset, validator } = plan;
   const bytesTotal = plan.bytesTotal ?? source.fileSize;
 
@@ -78,9 +83,8 @@ export async function transferFile(
     });
   }
 
-  const receivedSize = await getPartialSize();
+  const receivedSize = (await fileStorage.getFileSize(partialPath)) ?? 0;
   if (receivedSize !== bytesTotal) {
-    await fileStorage.deleteFile(partialPath);
     throw new LinnetError(
       'file_io_failed',
       `received ${receivedSize} bytes, expected ${bytesTotal}`,

@@ -9,6 +9,8 @@ const MAX_LISTING_BYTES = 64_000_000;
 const MAX_WHOLE_FILE_BYTES = 32_000_000;
 /** A server that ignores Range sends the file from its start. No more than this is awaited. */
 const MAX_UNRANGED_BYTES = 8_000_000;
+/** sabre/dav 1.8 answers a request for only the first byte with the whole file. */
+const MIN_PROBE_END = 2;
 
 const PROPFIND_BODY =
   '<?xml version="1.0" encoding="utf-8"?><D:propfind xmlns:D="DAV:"><D:prop>' +
@@ -29,6 +31,11 @@ export function buildPropfindRequest(url: string, depth: 0 | 1): WebDavRequest {
     body: PROPFIND_BODY,
     maxBodyBytes: MAX_LISTING_BYTES,
   };
+}
+
+function buildRangeRequest(url: string, start: number, end: number): WebDavRequest {
+  const headers = { Range: `bytes=${start}-${end - 1}` };
+  return { method: 'GET', url, headers, body: null, maxBodyBytes: end - start };
 }
 
 /** `sendRequest` reaches one server through the media proxy, which adds credentials and the pin. */
@@ -60,10 +67,7 @@ export function createWebDavClient(sendRequest: SendRequest): WebDavClient {
     async getRange(url, start, end) {
       const maxBodyBytes = end <= MAX_UNRANGED_BYTES ? end : end - start;
       const { status, headers, body } = await sendAndCheckStatus({
-        method: 'GET',
-        url,
-        headers: { Range: `bytes=${start}-${end - 1}` },
-        body: null,
+        ...buildRangeRequest(url, start, end),
         maxBodyBytes,
       });
       const isRangeIgnored = status !== HTTP_PARTIAL_CONTENT;
@@ -80,20 +84,19 @@ export function createWebDavClient(sendRequest: SendRequest): WebDavClient {
       return body.subarray(offset, offset + end - start);
     },
 
-    async getSize(url) {
-      const { status, headers } = await sendAndCheckStatus({
-        method: 'GET',
-        url,
-        // sabre/dav 1.8 sends the whole file for "bytes=0-0".
-        headers: { Range: 'bytes=0-1' },
-        body: null,
-        maxBodyBytes: 2,
-      });
-      const sizeHeader =
-        headers[status === HTTP_PARTIAL_CONTENT ? 'content-range' : 'content-length'];
-      const [size] = /\d+$/.exec(sizeHeader ?? '') ?? [];
-      if (size === undefined) throw new LinnetError('file_io_failed', `${url} reports no size`);
-      return Number(size);
+    async probeFile(url, start = 0, end = 0) {
+      const probeEnd = Math.max(end, MIN_PROBE_END);
+      const { status, headers, body } = await sendAndCheckStatus(
+        buildRangeRequest(url, start, probeEnd),
+      );
+      const supportsRange = status === HTTP_PARTIAL_CONTENT;
+      const [size] =
+        /\d+$/.exec(headers[supportsRange ? 'content-range' : 'content-length'] ?? '') ?? [];
+      return {
+        headers,
+        size: size === undefined ? null : Number(size),
+        rangeBytes: supportsRange ? body : null,
+      };
     },
 
     async get(url) {
