@@ -55,5 +55,6 @@ export function startCopyMaintenance(
     if (state.servers.length < previous.servers.length)
       runInBackground(dependencies, repairCopies());
   });
-  return repairCopies;
+  // The app can have been terminated during the scan that found a file changed.
+  return () => repairCopies().then(() => scheduler.applyChange(replaceOutdatedCopies));
 }

@@ -162,6 +162,17 @@ describe('a local copy', () => {
     await expect.poll(async () => (await readLocalCopy()).equals(remaster)).toBe(true);
   });
 
+  it('is replaced at launch when the scan that found its file changed did not end', async () => {
+    const { server, database, relaunchCore, readLocalCopy } = await createLibraryWithDownload();
+    const remaster = buildDownloadFile('Tide', 'remaster');
+    server.writeFile('Tide.flac', remaster);
+    await database.executeBatch([{ sql: "UPDATE files SET contentHash = 'remaster'" }]);
+
+    const core = await relaunchCore();
+
+    await expect.poll(async () => (await readLocalCopy(core)).equals(remaster)).toBe(true);
+  });
+
   it('is verified at launch without a write to its row', async () => {
     const { database, relaunchCore } = await createLibraryWithDownload();
     const executeBatch = vi.spyOn(database, 'executeBatch');

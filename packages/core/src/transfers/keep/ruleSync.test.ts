@@ -103,6 +103,15 @@ describe('the downloads of a kept collection', () => {
     expect(library.listTransferredPaths()).toHaveLength(2);
   });
 
+  it('stay when their server is removed', async () => {
+    const { core, serverId, keep, relaunchCore } = await createKeepLibrary();
+    await keep({ type: 'directory', sourceId: serverId, path: 'Tide' });
+
+    await core.roots.removeServer(serverId);
+
+    expect(await (await relaunchCore()).downloads.getTotals()).toMatchObject({ doneCount: 2 });
+  });
+
   it('return after a phone was restored without them', async () => {
     const { storage, tide, keep, relaunchCore } = await createKeepLibrary();
     await keep(tide);
