@@ -242,6 +242,16 @@ describe('later entries that are on the phone', () => {
     expect(app.getAudibleTitle()).toBe('B');
   });
 
+  it('do not replace a song that repeats', async () => {
+    const app = await waitForNetwork(['A']);
+    app.playback.setRepeat('one');
+    await advanceTime(MINUTE_MS);
+
+    await app.setConnected(true);
+
+    expect(app.getAudibleTitle()).toBe('Tide');
+  });
+
   it('are not interrupted when the server returns', async () => {
     const app = await waitForNetwork(['A', 'B']);
     await advanceTime(30_000);

@@ -54,7 +54,9 @@ export const REQUIRED_JOBS: Record<JobSlot, (state: MachineState) => PlaybackJob
     if (!source || !isBuffering || loadStep || !isPlayRequested({ status })) return null;
     return { type: 'detectStall', source, bufferedMs: progress.bufferedMs };
   },
-  localEntry({ wait, loadStep, timeMs, queue, queueJob, itemRevision }) {
+  localEntry({ wait, loadStep, timeMs, queue, queueJob, itemRevision, settings }) {
+    // Another entry would repeat without end in place of the waiting one.
+    if (settings.repeat === 'one') return null;
     const isDue = wait && timeMs >= wait.postponeAtMs && loadStep?.type === 'awaitServer';
     return isDue && !queueJob ? { type: 'findLocalEntry', queue, itemRevision } : null;
   },
