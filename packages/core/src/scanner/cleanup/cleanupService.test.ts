@@ -1,9 +1,13 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
 import { buildExpectedLinks, linkTrack, readLinks } from '../../../../../test/harness/libraryLinks';
 import { createTestCore, createTestLibrary, findTrack } from '../../../../../test/harness/testCore';
 import { createTestDirectory } from '../../../../../test/harness/testDirectory';
-import { createRemoteLibrary } from '../../../../../test/harness/testServer';
+import {
+  createConnectedServer,
+  createLocation,
+  createRemoteLibrary,
+} from '../../../../../test/harness/testServer';
 import { createTrackReference } from '../../context';
 
 const TIDE = buildFlacFile({ title: 'Tide' });
@@ -148,6 +152,23 @@ describe('checkSources with a server', () => {
     await core.cleanup.checkSources();
 
     expect(await findTrack(core, 'Tide')).toMatchObject({ missing: true });
+  });
+
+  it('waits for an unreachable server once, however many roots it has', async () => {
+    const { core, server, serverId } = await createConnectedServer({
+      'Ana/a.flac': TIDE,
+      'Bo/b.flac': TIDE,
+    });
+    await core.roots.addServerDirectory(serverId, createLocation('Ana'));
+    await core.roots.addServerDirectory(serverId, createLocation('Bo'));
+    server.deletePath('Ana');
+    await core.roots.addServerDirectory(serverId, createLocation('Ana'));
+    server.setReachable(false);
+    const recheckFiles = vi.spyOn(core.scanner, 'recheckFiles');
+
+    await core.cleanup.checkSources();
+
+    expect(recheckFiles).toHaveBeenCalledOnce();
   });
 
   it('warns when every file of a scan root is missing', async () => {

@@ -66,15 +66,17 @@ export function createCleanupService(
 
   async function checkSources(): Promise<CleanupWarnings> {
     const emptyRootNames: string[] = [];
-    const uncheckedSourceNames = new Set<string>();
+    const uncheckedNamesBySourceId = new Map<string, string>();
     await scanner.rescanImports();
     for (const root of roots.store.getState().roots) {
       const name = getSourceName(root);
-      if ((await checkRoot(root)).interruption !== null) uncheckedSourceNames.add(name);
+      // Each further root of a silent server would wait for the same timeout.
+      if (!uncheckedNamesBySourceId.has(root.sourceId) && (await checkRoot(root)).interruption)
+        uncheckedNamesBySourceId.set(root.sourceId, name);
       if (await isRootEmptied(database, root))
         emptyRootNames.push(root.path === '' ? name : joinPath(name, root.path));
     }
-    return { emptyRootNames, uncheckedSourceNames: [...uncheckedSourceNames] };
+    return { emptyRootNames, uncheckedSourceNames: [...uncheckedNamesBySourceId.values()] };
   }
 
   return {
