@@ -67,6 +67,7 @@ async function createPlaybackDriver(core: Core) {
     getList,
     getQueueTitles,
     getItemId: (title: string) => references[title].itemId,
+    getEntry: (index: number) => playback.queueStore.getState().entries[index],
     getEntryId: (index: number) => playback.queueStore.getState().entries[index].entryId,
     getState: () => playback.store.getState(),
     getPositionMs: () => playback.progressStore.getState().positionMs,

@@ -27,7 +27,7 @@ const ACTIONS: Record<string, (app: App, choice: number, undoStack: (() => void)
   playEntry: (app, choice) => app.playback.playEntry(pickEntryId(app, choice)),
   playNext: (app, choice) => app.playback.playNext(app.getItems([pickElement(TITLES, choice)])),
   addToQueue: (app, choice) => app.playback.addToQueue(app.getItems([pickElement(TITLES, choice)])),
-  moveEntry: (app, choice) => app.playback.moveEntry(pickEntryId(app, choice), choice % 7),
+  moveEntry: (app, choice) => app.playback.moveEntry(app.getEntry(choice % 8), choice % 7),
   removeEntry: (app, choice, undoStack) =>
     undoStack.push(app.playback.removeEntry(pickEntryId(app, choice))),
   clearOtherEntries: (app, _choice, undoStack) => undoStack.push(app.playback.clearOtherEntries()),

@@ -2,6 +2,7 @@ import type { ItemReference } from '../context';
 import { LinnetError } from '../errors';
 import type { PlayableList } from '../items';
 import type { RepeatMode, SettingsService } from '../settings';
+import type { QueueEntry } from './PlaybackState';
 import type { DispatchEvent } from './runner/effectRunner';
 
 const MAX_SLEEP_MINUTES = 180;
@@ -31,8 +32,8 @@ export interface PlaybackCommands {
   playList: (list: PlayableList, options: { isShuffled: boolean }) => void;
   playNext: (items: readonly ItemReference[]) => void;
   addToQueue: (items: readonly ItemReference[]) => void;
-  /** `toIndex` refers to `queueStore.entries`. */
-  moveEntry: (entryId: number, toIndex: number) => void;
+  /** Both arguments refer to `queueStore.entries`. */
+  moveEntry: (entry: QueueEntry, toIndex: number) => void;
   removeEntry: (entryId: number) => UndoRemoval;
   /** Leaves only the current entry. */
   clearOtherEntries: () => UndoRemoval;
@@ -97,7 +98,7 @@ export function createPlaybackCommands(
     },
     playNext: (items) => dispatchEvent({ type: 'addItems', items, isPlayNext: true }),
     addToQueue: (items) => dispatchEvent({ type: 'addItems', items, isPlayNext: false }),
-    moveEntry: (entryId, toIndex) => dispatchEvent({ type: 'moveEntry', entryId, toIndex }),
+    moveEntry: (entry, toIndex) => dispatchEvent({ type: 'moveEntry', entry, toIndex }),
     removeEntry: (entryId) => dispatchRemoval({ type: 'removeEntry', entryId }),
     clearOtherEntries: () => dispatchRemoval({ type: 'clearOtherEntries' }),
     clearQueue: () => dispatchEvent({ type: 'clearQueue' }),

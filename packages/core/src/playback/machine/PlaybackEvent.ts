@@ -3,6 +3,7 @@ import type { ErrorCode } from '../../errors';
 import type { PlayableList } from '../../items';
 import type { PlayerItemEvent, PlayerSystemEvent } from '../../platform';
 import type { RepeatMode } from '../../settings';
+import type { QueueEntry } from '../PlaybackState';
 import type { Direction } from '../queue/queueNavigation';
 import type { QueueCursor } from '../queue/queueRepository';
 import type { QueueOrders } from '../queue/queueStorage';
@@ -32,7 +33,7 @@ type UserCommand =
   | { type: 'clearQueue' }
   | { type: 'addItems'; items: readonly ItemReference[]; isPlayNext: boolean }
   | { type: 'setShuffle'; shuffleSeed: number | null }
-  | { type: 'moveEntry'; entryId: number; toIndex: number }
+  | { type: 'moveEntry'; entry: QueueEntry; toIndex: number }
   | { type: 'removeEntry'; entryId: number; removalId: number }
   | { type: 'clearOtherEntries'; removalId: number }
   | { type: 'undoRemoval'; removalId: number }
@@ -44,7 +45,7 @@ type UserCommand =
 type JobResult =
   | { type: 'startItemRead'; item: ItemReference | null }
   | { type: 'cursorRead'; cursor: QueueCursor | null }
-  | { type: 'queueRead'; orders: QueueOrders }
+  | { type: 'queueRead'; orders: QueueOrders; lastEntryId: number }
   | { type: 'queueReadFailed'; error: unknown }
   | { type: 'currentItemRead'; item: PlaybackItem | null }
   | { type: 'followingItemRead'; item: PlaybackItem | null }

@@ -74,8 +74,8 @@ export const QUEUE_EDITING_HANDLERS = {
       changeSettings(state, { shuffle: shuffleSeed !== null }),
       shuffleSeed === null ? unshuffleQueue(state.queue) : shuffleQueue(state.queue, shuffleSeed),
     ),
-  moveEntry: (state, { entryId, toIndex }) =>
-    setQueue(state, moveEntry(state.queue, findEntryIndex(state.queue, entryId), toIndex)),
+  moveEntry: (state, { entry, toIndex }) =>
+    setQueue(state, moveEntry(state.queue, state.queue.entries.indexOf(entry), toIndex)),
   removeEntry(state, { entryId, removalId }) {
     const index = findEntryIndex(state.queue, entryId);
     return index === -1 ? state : applyRemoval(state, removeEntry(state.queue, index), removalId);

@@ -2,7 +2,8 @@
 import type { ItemReference } from '../../context';
 import type { QueueState } from '../PlaybackState';
 import { createEntry } from '../queue/listEntries';
-import { EMPTY_QUEUE, findEntryIndex, getCurrentEntry } from '../queue/queueNavigation';
+import { replaceOrders } from '../queue/queueEdits';
+import { EMPTY_QUEUE, findEntryIndex } from '../queue/queueNavigation';
 import type { QueueCursor } from '../queue/queueRepository';
 import { shuffleQueue } from '../queue/queueShuffle';
 import type { QueueOrders } from '../queue/queueStorage';
@@ -63,18 +64,12 @@ function startSavedQueue(state: MachineState, cursor: QueueCursor): MachineState
 
 function completeQueue(state: MachineState, orders: QueueOrders): MachineState {
   const { queueJob, loadStep, itemRevision } = state;
-  const wholeQueue = { ...state.queue, ...orders };
-  const currentIndex = findEntryIndex(wholeQueue, getCurrentEntry(state.queue)?.entryId ?? 0);
-  const queue = { ...wholeQueue, currentIndex: Math.max(0, currentIndex) };
+  const queue = replaceOrders(state.queue, orders.entries, orders.originalEntries);
   const shuffleSeed = queueJob?.type === 'readList' ? queueJob.request.shuffleSeed : null;
   return {
     ...state,
     queue: shuffleSeed === null ? queue : shuffleQueue(queue, shuffleSeed),
     queueJob: null,
-    lastEntryId: queue.entries.reduce(
-      (maxId, { entryId }) => (entryId > maxId ? entryId : maxId),
-      state.lastEntryId,
-    ),
     // An entry whose item no longer exists can be removed only from the whole queue.
     itemRevision: loadStep?.type === 'readItem' ? itemRevision + 1 : itemRevision,
   };
@@ -100,7 +95,7 @@ export const QUEUE_LOADING_HANDLERS = {
   },
   cursorRead: (state, { cursor }) =>
     cursor?.nearbyEntries.length ? startSavedQueue(state, cursor) : { ...state, queueJob: null },
-  queueRead: (state, { orders }) => completeQueue(state, orders),
+  queueRead: (state, { orders, lastEntryId }) => completeQueue({ ...state, lastEntryId }, orders),
   queueReadFailed: (state, { error }) =>
     addEffect(completeQueue(state, state.queue), { type: 'reportError', error }),
   clearQueue(state) {

@@ -118,7 +118,7 @@ describe('queue edits', () => {
       const app = await createTestPlayback();
       await app.playTitles(['A', 'B', 'C'], 1);
 
-      app.playback.moveEntry(app.getEntryId(fromIndex), toIndex);
+      app.playback.moveEntry(app.getEntry(fromIndex), toIndex);
 
       expect(app.getQueueTitles()).toEqual(expectedTitles);
       expect(app.playback.queueStore.getState().currentIndex).toBe(expectedIndex);

@@ -1,19 +1,19 @@
 import type { QueueEntry, QueueState } from '../PlaybackState';
 import { replaceOrders } from './queueEdits';
 
-// The linear congruential generator of Numerical Recipes. A seed keeps `reducePlayback` pure.
-const MULTIPLIER = 1_664_525;
-const INCREMENT = 1_013_904_223;
-const MODULUS = 2 ** 32;
+const MAX_RANDOM_STATE = 2 ** 31 - 1;
 
-/** The "inside-out" form of the Fisher-Yates shuffle. */
+/** The "inside-out" form of the Fisher-Yates shuffle. A seed keeps `reducePlayback` pure. */
 function shuffleEntries(entries: readonly QueueEntry[], seed: number): QueueEntry[] {
-  const shuffledEntries: QueueEntry[] = [];
-  let randomValue = Math.floor(seed * MODULUS);
+  const shuffledEntries = entries.slice();
+  let randomState = Math.max(1, Math.floor(seed * MAX_RANDOM_STATE));
   entries.forEach((entry, count) => {
-    randomValue = (randomValue * MULTIPLIER + INCREMENT) >>> 0;
-    const index = Math.floor((randomValue / MODULUS) * (count + 1));
-    shuffledEntries.push(shuffledEntries[index] ?? entry);
+    // Marsaglia's xorshift32 generator.
+    randomState ^= randomState << 13;
+    randomState ^= randomState >>> 17;
+    randomState ^= randomState << 5;
+    const index = (randomState >>> 1) % (count + 1);
+    shuffledEntries[count] = shuffledEntries[index] ?? entry;
     shuffledEntries[index] = entry;
   });
   return shuffledEntries;

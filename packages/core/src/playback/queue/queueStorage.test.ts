@@ -50,7 +50,7 @@ describe('after a relaunch', () => {
     app.playback.setShuffle(true);
     await app.playTitles(LONG_LIST, 7);
     await advanceTime(100);
-    app.playback.moveEntry(app.getEntryId(2000), 3);
+    app.playback.moveEntry(app.getEntry(2000), 3);
     app.playback.removeEntry(app.getEntryId(9));
     app.playback.playNext(app.getItems(['Jazz']));
 
@@ -130,7 +130,7 @@ describe('saving', () => {
     await advanceTime(100);
     const earlierCount = await countChanges();
 
-    app.playback.moveEntry(app.getEntryId(2000), 5);
+    app.playback.moveEntry(app.getEntry(2000), 5);
     await advanceTime(100);
 
     expect((await countChanges()) - earlierCount).toBe(3);

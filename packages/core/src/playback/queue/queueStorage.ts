@@ -19,6 +19,11 @@ const ORDER_NAMES: OrderName[] = ['entries', 'originalEntries'];
 
 export type QueueOrders = Pick<QueueState, OrderName>;
 
+interface SavedOrders {
+  orders: QueueOrders;
+  lastEntryId: number;
+}
+
 /** What the `queuePages` table holds. */
 interface Snapshot {
   orders: QueueOrders;
@@ -26,7 +31,8 @@ interface Snapshot {
 }
 
 export interface QueueStorage {
-  readOrders: (cursor: QueueCursor, signal: AbortSignal) => Promise<QueueOrders>;
+  /** The orders contain the very objects of `cursor.nearbyEntries`. */
+  readOrders: (cursor: QueueCursor, signal: AbortSignal) => Promise<SavedOrders>;
   /** Saves in the background, in one transaction. A later call supersedes one that still waits. */
   saveQueue: (queue: QueueState, positionMs: number) => void;
 }
@@ -58,14 +64,19 @@ export function createQueueStorage({ database, events }: CoreContext): QueueStor
   let savedCursorParameters: SqlStatement['parameters'];
   let hasLastSaveFailed = false;
 
-  async function readOrders(cursor: QueueCursor, signal: AbortSignal): Promise<QueueOrders> {
+  async function readOrders(cursor: QueueCursor, signal: AbortSignal): Promise<SavedOrders> {
     const { pages } = createEmptySnapshot();
-    const entriesById = new Map<number, QueueEntry>();
+    const entriesById = new Map(cursor.nearbyEntries.map((entry) => [entry.entryId, entry]));
+    const entries: QueueEntry[] = [];
     const originalEntries: QueueEntry[] = [];
+    let lastEntryId = 0;
     for (const key of cursor.pageKeys) {
-      const page = await selectQueuePage<QueueEntry>(database, key);
+      const storedPage = await selectQueuePage<QueueEntry>(database, key);
       throwIfAborted(signal);
+      const page = storedPage.map((entry) => entriesById.get(entry.entryId) ?? entry);
       page.forEach((entry) => entriesById.set(entry.entryId, entry));
+      lastEntryId = Math.max(lastEntryId, ...page.map((entry) => entry.entryId));
+      entries.push(...page);
       pages.entries.set(key, page);
     }
     for (const key of cursor.originalPageKeys) {
@@ -76,12 +87,12 @@ export function createQueueStorage({ database, events }: CoreContext): QueueStor
       pages.originalEntries.set(key, page);
     }
     const orders = {
-      entries: [...entriesById.values()],
+      entries,
       originalEntries: originalEntries.length > 0 ? originalEntries : null,
     };
     snapshot = { orders, pages };
     savedCursorParameters = buildCursorUpsert(cursor).parameters;
-    return orders;
+    return { orders, lastEntryId };
   }
 
   async function writeQueue(queue: QueueState, positionMs: number): Promise<void> {

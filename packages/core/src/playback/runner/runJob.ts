@@ -34,12 +34,13 @@ export async function runJob(
       // SQLite answers in order, so the list's long query must follow those of the first item.
       await readPlaybackItem(database, job.startEntry);
       const entries = await readListEntries(list, { ...job, startIndex }, signal);
-      return { type: 'queueRead', orders: { entries, originalEntries: null } };
+      const lastEntryId = job.startEntry.entryId + entries.length;
+      return { type: 'queueRead', orders: { entries, originalEntries: null }, lastEntryId };
     }
     case 'readCursor':
       return { type: 'cursorRead', cursor: await selectQueueCursor(database) };
     case 'readSavedQueue':
-      return { type: 'queueRead', orders: await queueStorage.readOrders(job.cursor, signal) };
+      return { type: 'queueRead', ...(await queueStorage.readOrders(job.cursor, signal)) };
     case 'readCurrentItem':
       return { type: 'currentItemRead', item: await readPlaybackItem(database, job.entry) };
     case 'readFollowingItem':

@@ -98,6 +98,15 @@ describe('the media proxy', () => {
     expect(app.reportedCodes).toEqual(['proxy_unavailable']);
   });
 
+  it('skips no song after an unforeseen error', async () => {
+    const app = await createApePlayback();
+    vi.spyOn(app.fakes.mediaProxy, 'ensureListening').mockRejectedValue(new TypeError('no reply'));
+
+    await app.playTitles(['A', 'D']);
+
+    expect([app.getCurrentTitle(), app.getState().status]).toEqual(['A', 'failed']);
+  });
+
   it('names the cause of a failure', async () => {
     const app = await createApePlayback();
     await app.playTitles(['A', 'D']);

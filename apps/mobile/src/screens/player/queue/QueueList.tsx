@@ -40,7 +40,7 @@ export function QueueList(): ReactNode {
     if (!row || row === HEADING_ROW) return;
     const endsBelowHeading =
       toIndex > headingIndex || (toIndex === headingIndex && fromIndex < toIndex);
-    playback.moveEntry(row.entryId, endsBelowHeading ? toIndex - 1 : toIndex);
+    playback.moveEntry(row, endsBelowHeading ? toIndex - 1 : toIndex);
   }
 
   function renderRow(row: Row, rowIndex: number): ReactNode {
