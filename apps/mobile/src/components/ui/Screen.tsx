@@ -12,15 +12,17 @@ interface ScreenProps {
   title: string;
   /** At most two icon buttons. */
   actions?: ReactNode;
+  /** The number of buttons that `actions` needs room for. */
+  actionCount?: 1 | 2;
   children: ReactNode;
 }
 
 /** A pushed screen with a back button and a centered title. It shrinks above the keyboard. */
-export function Screen({ title, actions, children }: ScreenProps): ReactNode {
+export function Screen({ title, actions, actionCount = 2, children }: ScreenProps): ReactNode {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
-  const sideWidth = (actions ? 2 : 1) * sizes.touchTarget;
+  const sideWidth = (actions ? actionCount : 1) * sizes.touchTarget;
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.header}>

@@ -122,7 +122,11 @@ export function RecentlyPlayedScreen(): ReactNode {
   });
 
   return (
-    <Screen title={TITLE} actions={playedItems.data?.length ? <ClearButton /> : undefined}>
+    <Screen
+      title={TITLE}
+      actionCount={1}
+      actions={playedItems.data?.length ? <ClearButton /> : undefined}
+    >
       <QueryView query={playedItems}>
         {(items) =>
           items.length > 0 ? (
