@@ -30,6 +30,11 @@ create_framework() {
   plutil -insert CFBundleVersion -string 1 "$plist"
   plutil -insert CFBundleSupportedPlatforms -json "[\"$platform\"]" "$plist"
   plutil -insert MinimumOSVersion -string 15.1 "$plist"
+
+  # The App Store requires a reason in the bundle of each binary that calls stat, fstat or lstat.
+  if nm -u "$binary" | grep -E '^_[fl]?stat$' >/dev/null; then
+    cp ../ios/FFmpegPrivacyInfo.xcprivacy "$framework/PrivacyInfo.xcprivacy"
+  fi
 }
 
 rm -rf frameworks
