@@ -29,6 +29,27 @@ function checkKotlin() {
   });
 }
 
+function checkXml() {
+  const plistPaths = listSourceFiles('*.plist', '*.xcprivacy');
+  runProgram('xmllint', [
+    '--noout',
+    ...plistPaths,
+    ...listSourceFiles('*.xml', '*.storyboard', '*.xcscheme'),
+  ]);
+  // A well-formed plist can still have a key without a value.
+  const script = 'import plistlib, sys; plistlib.load(open(sys.argv[1], "rb"))';
+  for (const path of plistPaths) runProgram('python3', ['-c', script, path]);
+}
+
+/** Both phones use Clang and libc++, and Android's build treats a warning as an error. */
+function compileWithClang() {
+  runProgram('clang++-16', [
+    ...['-std=c++20', '-stdlib=libc++', '-fsyntax-only', '-Wall', '-Werror'],
+    ...['-idirafter', join(CONDA_PREFIX, 'include'), '-I', join(PACKAGE_DIRECTORY, 'cpp')],
+    ...listSourceFiles(`${PACKAGE_DIRECTORY}/cpp/*.cpp`),
+  ]);
+}
+
 function compileTurboModule() {
   runProgram('npx', [
     ...['--workspace', 'apps/mobile', 'react-native', 'codegen'],
@@ -69,6 +90,8 @@ const vitestArguments = process.argv.slice(2);
 if (vitestArguments.length === 0) {
   await runStep('clang-format', checkClangFormat);
   await runStep('ktlint', checkKotlin);
+  await runStep('XML and plists', checkXml);
+  await runStep('Compilation with Clang and libc++', compileWithClang);
   await runStep('TurboModule compilation', compileTurboModule);
 }
 if (await runStep('Build with ASan and UBSan', () => buildNativeProxy('sanitized'))) {
