@@ -52,8 +52,11 @@ SourceServer::SourceServer() : routes_(std::make_shared<Routes>()) {}
 
 std::string SourceServer::registerSource(SourceSettings settings) {
   const auto source = std::make_shared<RegisteredSource>(std::move(settings));
-  const std::lock_guard listenerLock(listenerMutex_);
-  if (!listener_) startListener();
+  // This runs on the JavaScript thread, and `ensureListening` holds the mutex for a whole probe.
+  if (port_ == 0) {
+    const std::lock_guard listenerLock(listenerMutex_);
+    if (!listener_) startListener();
+  }
   // AVPlayer needs the extension.
   const std::string path = routes_->pathPrefix + "sources/" + std::to_string(++sourceCount_) + "." +
                            source->getServedExtension();

@@ -1,5 +1,7 @@
 #pragma once
 
+#include <atomic>
+
 #include "proxy/RegisteredSource.h"
 
 namespace linnet {
@@ -25,8 +27,8 @@ class SourceServer {
   std::mutex listenerMutex_;
   std::optional<LoopbackListener> listener_;
   // 0 until the first start.
-  int port_ = 0;
-  int64_t sourceCount_ = 0;
+  std::atomic<int> port_ = 0;
+  std::atomic<int64_t> sourceCount_ = 0;
 };
 
 }  // namespace linnet
