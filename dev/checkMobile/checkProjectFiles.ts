@@ -4,6 +4,7 @@ import { basename, dirname, join, parse } from 'node:path';
 import { test } from 'node:test';
 import mobilePackage from '../../apps/mobile/package.json';
 import { fonts } from '../../apps/mobile/src/theme/tokens';
+import storeListing from '../../apps/mobile/storeListing.json';
 import { APP_DIRECTORY } from './mobileTools';
 
 const ANDROID_SOURCES = 'android/app/src/main';
@@ -40,6 +41,12 @@ function listDefinedResources(path: string): string[] {
     /<(color|string|style) name="\w+/g,
   );
   return elements.map((element) => element.replace('<', '@').replace(' name="', '/'));
+}
+
+export async function checkStoreListing(): Promise<void> {
+  await test('storeListing.json has the privacyPolicyUrl that both stores require', () => {
+    assert.match(String(storeListing.privacyPolicyUrl), /^https:\/\/./);
+  });
 }
 
 export async function checkAndroidProject(): Promise<void> {

@@ -14,6 +14,9 @@ export async function captureSettings({ openPhone, captureScreen }: ScenarioTool
   await page.keyboard.press('Escape');
   await tapRow(page, 'About');
   await captureScreen(phone, 'settings-about');
+  await tapRow(page, 'Privacy policy');
+  await captureScreen(phone, 'settings-privacy-policy');
+  await page.keyboard.press('Escape');
   await tapRow(page, 'Open-source licenses');
   await captureScreen(phone, 'settings-licenses');
   await tapRow(page, 'Inter');

@@ -31,6 +31,7 @@ export type StackParams = Record<TabName, undefined> & {
   WaitingTracks: undefined;
   About: undefined;
   Licenses: undefined;
+  PrivacyPolicy: undefined;
   DiagnosticLog: undefined;
   Paywall: undefined;
   Servers: undefined;

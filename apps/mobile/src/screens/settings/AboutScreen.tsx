@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Activity from 'lucide-react-native/icons/activity';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
@@ -54,6 +55,11 @@ export function AboutScreen(): ReactNode {
             title="Problem log"
             subtitle="Share it when you ask for help"
             onPress={() => navigation.navigate('DiagnosticLog')}
+          />
+          <CardRow
+            icon={ShieldCheck}
+            title="Privacy policy"
+            onPress={() => navigation.navigate('PrivacyPolicy')}
           />
           <CardRow
             icon={ScrollText}

@@ -6,6 +6,7 @@ import { AboutScreen } from './AboutScreen';
 import { CleanupScreen } from './CleanupScreen';
 import { DiagnosticLogScreen } from './DiagnosticLogScreen';
 import { LicensesScreen } from './LicensesScreen';
+import { PrivacyPolicyScreen } from './PrivacyPolicyScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 export const SETTINGS_ROUTES: StackRoute[] = [
@@ -16,5 +17,6 @@ export const SETTINGS_ROUTES: StackRoute[] = [
   { name: 'Cleanup', component: CleanupScreen, isFullScreen: true },
   { name: 'About', component: AboutScreen },
   { name: 'Licenses', component: LicensesScreen },
+  { name: 'PrivacyPolicy', component: PrivacyPolicyScreen },
   { name: 'DiagnosticLog', component: DiagnosticLogScreen, isFullScreen: true },
 ];
