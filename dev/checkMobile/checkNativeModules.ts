@@ -69,7 +69,8 @@ export async function checkCodegen(): Promise<void> {
   runReactNativeCli(['codegen', '--platform=all', `--outputPath=${CODEGEN_DIRECTORY}`]);
   const { name: libraryName, ios } = modulesPackage.codegenConfig;
 
-  for (const [moduleName, className] of Object.entries(ios.modulesProvider)) {
+  for (const fileName of readdirSync(join(MODULES_DIRECTORY, 'src'))) {
+    const moduleName = basename(fileName, '.ts').replace('Native', '');
     const specName = `Native${moduleName}Spec`;
 
     await test(`${moduleName}Module.kt implements ${specName}`, () => {
@@ -78,6 +79,10 @@ export async function checkCodegen(): Promise<void> {
       );
       assertImplemented(signatures, readNestedFile(MODULES_DIRECTORY, `${moduleName}Module.kt`));
     });
+  }
+
+  for (const [moduleName, className] of Object.entries(ios.modulesProvider)) {
+    const specName = `Native${moduleName}Spec`;
 
     await test(`${className}.mm implements ${specName}`, () => {
       const header = readNestedFile(CODEGEN_DIRECTORY, `${libraryName}.h`);

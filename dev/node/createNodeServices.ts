@@ -38,6 +38,7 @@ export function createNodeServices(storageDirectory: string, database: SqlDataba
       pickFiles: () => Promise.resolve([]),
       pickDirectory: () => Promise.resolve(null),
       saveTextFile: () => Promise.resolve(false),
+      subscribeToOpenedFiles: () => () => undefined,
     },
     fileDownloader: createNodeFileDownloader(storageDirectory),
     fileStorage: createNodeFileStorage(storageDirectory),

@@ -47,6 +47,7 @@ export function createBrowserPicker({
         ? null
         : { bookmark: `${pickedDirectory}/${directoryName}` };
     },
+    subscribeToOpenedFiles: () => () => undefined,
     saveTextFile({ name, text }) {
       const href = URL.createObjectURL(new Blob([text]));
       Object.assign(document.createElement('a'), { href, download: name }).click();

@@ -1,11 +1,14 @@
+import MonitorSpeaker from 'lucide-react-native/icons/monitor-speaker';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { IconButton } from '../../apps/mobile/src/components/ui/IconButton';
 import type {
   BlurredImageProps,
   CoverImageProps,
   GradientProps,
   NativeUi,
 } from '../../apps/mobile/src/hooks/useNativeUi';
+import { showToast } from '../../apps/mobile/src/stores/toasts';
 import { getBrowserUrl } from './deviceClient';
 
 function CoverImage({ uri, size, onError }: CoverImageProps): ReactNode {
@@ -58,6 +61,17 @@ function LinearGradient({
   );
 }
 
+/** Looks like Android's button. A browser has no output switcher. */
+function OutputButton(): ReactNode {
+  return (
+    <IconButton
+      icon={MonitorSpeaker}
+      label="Audio output"
+      onPress={() => showToast('On a phone, this lists your speakers and headphones.')}
+    />
+  );
+}
+
 const backListeners = new Set<() => void>();
 
 /** On Android, React Navigation handles a Back press that has no listener. */
@@ -76,6 +90,7 @@ export const BROWSER_UI: NativeUi = {
   CoverImage,
   BlurredImage,
   LinearGradient,
+  OutputButton,
   triggerHaptic: () => undefined,
   setKeepAwake: () => undefined,
   // A desktop browser has no share sheet, so the text is downloaded.

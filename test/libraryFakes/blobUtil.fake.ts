@@ -1,28 +1,14 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { Platform } from 'react-native';
 import { FETCH_METHODS } from './blobUtilFetch.fake';
+import { fakeDisk } from './disk.fake';
 import { createNativeError, EVENT_EMITTER_METHODS, installNativeModule } from './nativeBridge';
+
+export { fakeDisk };
 
 export const DEFAULT_FREE_BYTES = 8_000_000_000;
 export const CONTENT_URI_PREFIX = 'content://provider';
-
-const devicePath = fs.mkdtempSync(join(tmpdir(), 'linnet-phone-'));
-
-export const fakeDisk = {
-  documentsPath: join(devicePath, 'Documents'),
-  cachePath: join(devicePath, 'Caches'),
-  isFull: false,
-};
-
-beforeEach(() => {
-  fakeDisk.isFull = false;
-  fs.mkdirSync(fakeDisk.documentsPath, { recursive: true });
-  fs.mkdirSync(fakeDisk.cachePath, { recursive: true });
-});
-afterEach(() => fs.rmSync(devicePath, { recursive: true }));
 
 /** A callback method reports a failure as a message without a code. */
 function defineCallbackMethod(operation) {
@@ -62,10 +48,6 @@ export const nativeBlobUtil = installNativeModule('ReactNativeBlobUtil', {
   cp: defineCallbackMethod((uri, targetPath) => {
     requireFreeSpace();
     fs.copyFileSync(decodeURIComponent(uri.replace(CONTENT_URI_PREFIX, '')), targetPath);
-  }),
-  mv: defineCallbackMethod((sourcePath, targetPath) => {
-    if (Platform.OS === 'ios' && fs.existsSync(targetPath)) throw new Error('the item exists');
-    fs.renameSync(sourcePath, targetPath);
   }),
   ls: async (path) => fs.readdirSync(path),
   hash: async (path, algorithm) =>

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { dirname } from 'node:path';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { fakeDisk } from './disk.fake';
 
 const abortControllersByTaskId = new Map();
 
@@ -26,7 +27,9 @@ async function writeResponse({ path, overwrite = true }, taskId, url, requestOpt
   let byteCount = 0;
   for await (const chunk of response.body) {
     requestOptions.signal.throwIfAborted();
-    fs.appendFileSync(path, chunk);
+    // iOS ignores a failed write.
+    if (!fakeDisk.isFull) fs.appendFileSync(path, chunk);
+    else if (Platform.OS === 'android') throw new Error('ENOSPC');
     byteCount += chunk.length;
     emitEvent('ReactNativeBlobUtilProgress', { taskId, total, written: total < 0 ? 0 : byteCount });
   }

@@ -1,12 +1,31 @@
-import { existsSync, readFileSync } from 'node:fs';
+import './backgroundExecution.fake';
+
+import { existsSync, readFileSync, renameSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { createNodeDirectoryAccess } from '../../dev/node/nodeDirectoryAccess';
 import { createNativeError, installNativeModule } from './nativeBridge';
 
+/** A bookmark is an absolute path. */
+export const revokedBookmarks = new Set<string>();
+
+const directories = createNodeDirectoryAccess();
+
+function defineDirectoryMethod(operation) {
+  return jest.fn(async (bookmark, ...args) => {
+    if (revokedBookmarks.has(bookmark)) throw createNativeError('folder_access_revoked');
+    return operation(bookmark, ...args);
+  });
+}
+
 export const nativeDirectoryAccess = installNativeModule('DirectoryAccess', {
-  openDirectory: jest.fn(),
-  listDirectory: jest.fn(),
-  readDocumentRange: jest.fn(),
-  getDocumentUri: jest.fn(),
+  openDirectory: defineDirectoryMethod(directories.openDirectory),
+  listDirectory: defineDirectoryMethod(directories.listDirectory),
+  getDocumentUri: defineDirectoryMethod(directories.getPlaybackUri),
+  readDocumentRange: defineDirectoryMethod(async (bookmark, documentId, start, length) => {
+    const bytes = await directories.readRange(bookmark, documentId, start, start + length);
+    return Buffer.from(bytes).toString('base64');
+  }),
+  renameFile: jest.fn(async (sourcePath, targetPath) => renameSync(sourcePath, targetPath)),
   async readFileRange(uri, start, length) {
     const path = fileURLToPath(uri);
     if (!existsSync(path)) throw createNativeError('file_not_found');
@@ -21,10 +40,10 @@ export const nativeStoreBilling = installNativeModule('StoreBilling', {
   isProductOwned: jest.fn(async () => false),
 });
 
-const completionsByTaskId = new Map();
+export const nativeOpenedFiles = installNativeModule('OpenedFiles', {
+  waitForFiles: jest.fn(() => new Promise(() => undefined)),
+});
 
-export const nativeBackgroundTask = installNativeModule('BackgroundTask', {
-  beginTask: (taskId) => new Promise((resolve) => completionsByTaskId.set(taskId, resolve)),
-  endTask: (taskId) => completionsByTaskId.get(taskId)(false),
-  expireAllTasks: async () => completionsByTaskId.forEach((complete) => complete(true)),
+export const nativeOutputSwitcher = installNativeModule('OutputSwitcherAndroid', {
+  showDialog: jest.fn(async () => true),
 });

@@ -47,6 +47,12 @@ function createNativePlayer(operatingSystem: 'android' | 'ios') {
     hasAudio: false,
     isSuppressed: false,
     isInBackground: false,
+    /** While true, iOS keeps a seek for after the load, even if that load fails. */
+    isLoading: false,
+    pendingPosition: 0,
+    /** On Android: the URI of the shown cover, 'embedded', or null for none. */
+    notificationCover: null as string | null,
+    notificationKey: null as string | null,
     /** While true, events reach JavaScript only through `deliverEvents`. */
     areEventsDelayed: false,
 
@@ -54,6 +60,22 @@ function createNativePlayer(operatingSystem: 'android' | 'ios') {
       native.playWhenReady && native.hasAudio && !native.isSuppressed
         ? native.queue[native.activeIndex]
         : undefined,
+    /** The rule of Android 11 and 12. */
+    isNextAvailable: () => native.activeIndex + 1 < native.queue.length,
+    /** KotlinAudio drops its bitmap on every update, and loads it only for a changed item. */
+    updateNotification({ title, artist, album, artwork, duration }: Partial<Track>) {
+      const key = JSON.stringify([title, artist, album, artwork, duration]);
+      native.notificationCover = key === native.notificationKey ? null : (artwork ?? null);
+      native.notificationKey = key;
+    },
+    /** As patched. iOS's player itself reports a pause only for a track that has a duration. */
+    disconnectHeadphones() {
+      if (isAndroid || !native.getAudibleTrack()?.isLiveStream) native.setPlayWhenReady(false);
+      if (!isAndroid) native.emit(Event.RemotePause);
+    },
+    /** As patched. */
+    pressHeadsetToggle: () =>
+      native.emit(native.playWhenReady ? Event.RemotePause : Event.RemotePlay),
     emit(event: Event, payload?: object) {
       pendingEvents.push(() => native.events.emit(event, payload));
       if (!native.areEventsDelayed) queueMicrotask(() => native.deliverEvents());
@@ -76,7 +98,14 @@ function createNativePlayer(operatingSystem: 'android' | 'ios') {
         lastPosition: native.position,
         ...(lastIndex >= 0 && { lastIndex, lastTrack: native.queue[lastIndex] }),
       });
-      Object.assign(native, { activeIndex: index, position: 0, hasAudio: true });
+      Object.assign(native, {
+        activeIndex: index,
+        position: native.pendingPosition,
+        pendingPosition: 0,
+        hasAudio: true,
+        notificationCover: 'embedded',
+        notificationKey: null,
+      });
       native.emit(Event.PlaybackState, { state: State.Loading });
       native.emit(Event.PlaybackState, { state: State.Ready });
       if (native.playWhenReady) native.emit(Event.PlaybackState, { state: State.Playing });
@@ -108,7 +137,7 @@ function createNativePlayer(operatingSystem: 'android' | 'ios') {
     },
     failTrack() {
       if (!native.hasAudio) return;
-      native.hasAudio = false;
+      Object.assign(native, { hasAudio: false, isLoading: false });
       const error = isAndroid
         ? { code: 'android-io-bad-http-status', message: 'Source error' }
         : { code: 'ios_playback_failed', message: 'Playback of the track failed' };
@@ -193,13 +222,17 @@ export default {
   }),
   play: defineCommand(() => native.setPlayWhenReady(!native.isSuppressed)),
   pause: defineCommand(() => native.setPlayWhenReady(false)),
-  seekTo: defineCommand((position: number) => (native.position = position)),
+  seekTo: defineCommand((position: number) => {
+    if (native.isLoading) native.pendingPosition = position;
+    else native.position = position;
+  }),
   setRepeatMode: defineCommand((repeatMode: number) => (native.repeatMode = repeatMode)),
   setRate: defineCommand((rate: number) => (native.rate = rate)),
   setVolume: defineCommand((volume: number) => (native.volume = volume)),
   updateMetadataForTrack: defineCommand((index: number, metadata: Partial<Track>) => {
     if (!native.queue[index]) throw createNativeError('index_out_of_bounds');
     Object.assign(native.queue[index], validateArtwork(metadata));
+    if (index === native.activeIndex) native.updateNotification(metadata);
   }),
   getQueue: defineCommand(() => [...native.queue]),
   getActiveTrackIndex: defineCommand(() =>

@@ -43,7 +43,7 @@ const ACTIONS: Record<string, (app: App, choice: number, undoStack: (() => void)
   finishTrack: (app) => app.native.finishTrack(),
   failTrack: (app) => app.native.failTrack(),
   playSecond: (app) => app.native.playSecond(),
-  disconnectHeadphones: (app) => app.native.setPlayWhenReady(false),
+  disconnectHeadphones: (app) => app.native.disconnectHeadphones(),
 };
 
 const stepArbitrary = fc.record({
@@ -143,7 +143,7 @@ describe.each(['android', 'ios'] as const)('on %s', (operatingSystem) => {
       await tapEachSong(app, TEN_TITLES, microtaskCount);
 
       expect([app.getAudibleTitle(), app.getCurrentTitle()]).toEqual(['J', 'J']);
-      expect(app.native.queue).toHaveLength(1);
+      expect(app.listQueuedItems()).toHaveLength(1);
     },
   );
 });

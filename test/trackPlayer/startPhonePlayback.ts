@@ -18,5 +18,6 @@ export async function startPhonePlayback(operatingSystem: 'android' | 'ios') {
     return track && track.url !== SILENCE_URI ? track.title : null;
   }
 
-  return { ...app, native, getAudibleTitle };
+  const listQueuedItems = () => native.queue.filter(({ url }) => url !== SILENCE_URI);
+  return { ...app, native, getAudibleTitle, listQueuedItems };
 }

@@ -9,10 +9,11 @@ import { useOverlayStore } from '../../apps/mobile/src/stores/overlayStore';
 import { createNodeServices } from '../../dev/node/createNodeServices';
 import { openSqlJsDatabase } from '../../dev/node/sqlJsDatabase';
 
-const NATIVE_UI = {
+export const NATIVE_UI = {
   CoverImage: View,
   BlurredImage: View,
   LinearGradient: View,
+  OutputButton: View,
   triggerHaptic: () => undefined,
   setKeepAwake: () => undefined,
   shareText: () => Promise.resolve(),

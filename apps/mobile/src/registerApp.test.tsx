@@ -2,6 +2,7 @@ import '../../../test/libraryFakes/asyncStorage.fake';
 import '../../../test/libraryFakes/deviceInfo.fake';
 import { createPickedDocument, nativePicker } from '../../../test/libraryFakes/documentPicker.fake';
 import '../../../test/libraryFakes/hapticFeedback.fake';
+import '../../../test/libraryFakes/keepAwake.fake';
 import '../../../test/libraryFakes/keychain.fake';
 import '../../../test/libraryFakes/netInfo.fake';
 import '../../../test/libraryFakes/platformModules.fake';

@@ -1,18 +1,17 @@
 import type { Billing } from '@linnet/core/platform';
 import type { ReactNode } from 'react';
 import { AppRegistry } from 'react-native';
-import TrackPlayer from 'react-native-track-player';
 import { name as appName } from '../app.json';
 import { App } from './App';
+import { startBackgroundSupport } from './platform/background/startBackgroundSupport';
 import { createPhoneServices } from './platform/createPhoneServices';
 import { handleUncaughtErrors } from './platform/uncaughtErrors';
 import { NATIVE_UI } from './platform/nativeUi';
-import { createPlaybackServiceHandler } from './platform/trackPlayer/playbackServiceHandler';
 import { createCoreLoader } from './stores/coreLoader';
 
-/** Registers the screens and the background playback service, which share one core. */
+/** Registers the screens. Their core outlives them, so playback continues while none is mounted. */
 export function registerApp(billing: Billing): void {
-  const loadCore = createCoreLoader(createPhoneServices(billing));
+  const loadCore = createCoreLoader(createPhoneServices(billing), startBackgroundSupport);
 
   function PhoneApp(): ReactNode {
     return <App loadCore={loadCore} nativeUi={NATIVE_UI} />;
@@ -25,5 +24,4 @@ export function registerApp(billing: Billing): void {
     ]);
   });
   AppRegistry.registerComponent(appName, () => PhoneApp);
-  TrackPlayer.registerPlaybackService(() => createPlaybackServiceHandler(loadCore));
 }

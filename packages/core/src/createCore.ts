@@ -34,6 +34,7 @@ import {
 import {
   TEMPORARY_DIRECTORY,
   type FileStorage,
+  type NetworkMonitor,
   type NetworkState,
   type PlatformServices,
   type ReadonlyStore,
@@ -94,14 +95,26 @@ export interface Core extends Omit<CoreContext, 'database'>, TransferServices {
 /** Called only while stored data is migrated. `progress` is null until the amount of work is known. */
 export type MigrationListener = (progress: ReindexProgress | null) => void;
 
+/** Waits for the first state, because launch work must not assume Wi-Fi on mobile data. */
+function createNetworkStore(networkMonitor: NetworkMonitor): Promise<ReadonlyStore<NetworkState>> {
+  const store = createStore<NetworkState>(() => ({ isConnected: false, isCellular: false }));
+  return new Promise((resolve) => {
+    networkMonitor.subscribe((state) => {
+      store.setState(state);
+      resolve(store);
+    });
+  });
+}
+
 async function createContext(
   services: PlatformServices,
   onMigrationProgress?: MigrationListener,
 ): Promise<CoreContext> {
-  const [connection, settings, log] = await Promise.all([
+  const [connection, settings, log, network] = await Promise.all([
     services.openDatabase(),
     createSettingsService(services.keyValueStore),
     createDiagnosticLog(services.keyValueStore),
+    createNetworkStore(services.networkMonitor),
   ]);
   await migrateDatabase(connection, () => onMigrationProgress?.(null));
   const events = createNanoEvents<CoreEvents>();
@@ -109,8 +122,6 @@ async function createContext(
     for (const topic of getChangedTopics(tables)) events.emit('dataChanged', topic);
   });
   await reindexTracks(database, onMigrationProgress);
-  const network = createStore<NetworkState>(() => ({ isConnected: true, isCellular: false }));
-  services.networkMonitor.subscribe((state) => network.setState(state));
   events.on('backgroundFailure', (error) => log.recordEvent('Background work failed', error));
   return { services, database, settings, network, events, log };
 }

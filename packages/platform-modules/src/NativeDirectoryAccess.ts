@@ -35,6 +35,8 @@ export interface Spec extends TurboModule {
   readFileRange(uri: string, start: number, length: number): Promise<string>;
   /** Opens a `file://` or `content://` URI read-only. The caller must close the descriptor. */
   openFileDescriptor(uri: string): Promise<number>;
+  /** Replaces `targetPath` atomically. Both are absolute paths in the app's own storage. */
+  renameFile(sourcePath: string, targetPath: string): Promise<void>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('DirectoryAccess');

@@ -2,19 +2,14 @@ import type { ScanProgress } from '@linnet/core/scanner';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { formatCount, formatInteger } from '../messages/formatValues';
-import { SCAN_WAIT_LABELS } from '../messages/scanMessages';
+import { useKeepAwake } from '../hooks/useKeepAwake';
+import { describeScanCounts, describeScanStatus, SCAN_WAIT_LABELS } from '../messages/scanMessages';
 import { useCore } from '../stores/useCore';
 import { spacing } from '../theme/tokens';
 import { joinDetails } from './items/itemLabels';
 import { Button } from './ui/Button';
 import { ProgressBar } from './ui/ProgressBar';
 import { Text } from './ui/Text';
-
-function describeProgress({ processedCount, totalCount }: ScanProgress): string | null {
-  if (totalCount) return `${formatInteger(processedCount)} of ${formatCount(totalCount, 'song')}`;
-  return processedCount > 0 ? `${formatCount(processedCount, 'song')} so far` : null;
-}
 
 interface ScanProgressViewProps {
   progress: ScanProgress;
@@ -24,14 +19,13 @@ interface ScanProgressViewProps {
 export function ScanProgressView({ progress, onCancel }: ScanProgressViewProps): ReactNode {
   const { roots } = useCore();
   const { processedCount, totalCount, fileName, waitReason } = progress;
-  const counts = describeProgress(progress);
-  const waitLabel = waitReason ? SCAN_WAIT_LABELS[waitReason] : null;
-  useAnnouncement(waitLabel);
+  useAnnouncement(waitReason ? SCAN_WAIT_LABELS[waitReason] : null);
+  useKeepAwake(!waitReason);
 
   return (
     <View style={styles.container}>
       <Text variant="bodyStrong" isTabular>
-        {waitLabel ?? counts ?? 'Looking for music…'}
+        {describeScanStatus(progress)}
       </Text>
       {/* An indeterminate bar would keep moving while the scan waits. */}
       <ProgressBar
@@ -41,7 +35,7 @@ export function ScanProgressView({ progress, onCancel }: ScanProgressViewProps):
       />
       <Text variant="secondary" color="textSecondary" numberOfLines={1}>
         {waitReason
-          ? joinDetails([counts, 'Continues by itself'])
+          ? joinDetails([describeScanCounts(progress), 'Continues by itself'])
           : fileName || 'You can keep listening while this runs.'}
       </Text>
       <View style={styles.buttons}>

@@ -29,6 +29,8 @@ export interface NativeUi {
   CoverImage: ComponentType<CoverImageProps>;
   BlurredImage: ComponentType<BlurredImageProps>;
   LinearGradient: ComponentType<GradientProps>;
+  /** Opens the system's list of speakers and headphones. It fills one touch target. */
+  OutputButton: ComponentType;
   triggerHaptic: () => void;
   /** While on, the display does not dim or lock by itself. */
   setKeepAwake: (isOn: boolean) => void;

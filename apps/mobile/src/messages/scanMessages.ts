@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@linnet/core/errors';
-import type { ScanResult, ScanWaitReason } from '@linnet/core/scanner';
+import type { ScanProgress, ScanResult, ScanWaitReason } from '@linnet/core/scanner';
 import { isLyricsFileName } from '@linnet/core/sources';
 import { isCueSheetName } from '@linnet/core/tags';
 import { formatTimeAgo } from './formatTimeAgo';
@@ -100,4 +100,14 @@ export function getScanToastMessage({
       ? `${formatCount(playlists.length, 'playlist')} updated`
       : 'Everything is up to date')
   );
+}
+
+export function describeScanCounts({ processedCount, totalCount }: ScanProgress): string | null {
+  if (totalCount) return `${formatInteger(processedCount)} of ${formatCount(totalCount, 'song')}`;
+  return processedCount > 0 ? `${formatCount(processedCount, 'song')} so far` : null;
+}
+
+export function describeScanStatus(progress: ScanProgress): string {
+  if (progress.waitReason) return SCAN_WAIT_LABELS[progress.waitReason];
+  return describeScanCounts(progress) ?? 'Looking for music…';
 }

@@ -9,6 +9,7 @@ import { OverlayHost } from '../components/ui/OverlayHost';
 import { ToastHost } from '../components/ui/ToastHost';
 import { BottomBarsHeightContext } from '../hooks/useContentBottomPadding';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { useOpenedFiles } from '../screens/import/useOpenedFiles';
 import { closeAllOverlays } from '../stores/overlayStore';
 import { useSettings } from '../stores/useSettings';
 import { PALETTES, type ColorScheme } from '../theme/palettes';
@@ -55,6 +56,7 @@ function popRepeatedPaywalls(): void {
 export function RootNavigator(): ReactNode {
   const [routeName, setRouteName] = useState<string>();
   const [floatingBarsHeight, setFloatingBarsHeight] = useState(0);
+  const [isReady, setIsReady] = useState(false);
   const isLocked = useSettings((settings) => !settings.premium);
   const isKeyboardVisible = useIsKeyboardVisible();
   const route = findStackRoute(routeName);
@@ -62,6 +64,7 @@ export function RootNavigator(): ReactNode {
   const isFullScreen = showsPaywall || route?.isFullScreen === true;
   const showsBars = !isFullScreen && !isKeyboardVisible;
 
+  useOpenedFiles(isReady);
   useEffect(() => {
     if (isLocked) popRepeatedPaywalls();
   }, [isLocked]);
@@ -70,6 +73,7 @@ export function RootNavigator(): ReactNode {
     <NavigationContainer
       ref={navigationRef}
       theme={NAVIGATION_THEMES[use(ThemeContext)]}
+      onReady={() => setIsReady(true)}
       onStateChange={() => setRouteName(navigationRef.getCurrentRoute()?.name)}
     >
       <BottomBarsHeightContext value={floatingBarsHeight + (showsBars ? sizes.tabBar : 0)}>

@@ -1,5 +1,9 @@
 import type { BackgroundTasks } from '@linnet/core/platform';
 import NativeBackgroundTask from '@linnet/platform-modules/NativeBackgroundTask';
+import { AppRegistry } from 'react-native';
+
+// Android's module starts and finishes this headless task, which exists only to keep timers running.
+AppRegistry.registerHeadlessTask('BackgroundTask', () => () => new Promise(() => undefined));
 
 export function createBackgroundTasksAdapter(): BackgroundTasks {
   let nextTaskId = 1;

@@ -1,14 +1,9 @@
 import { nativeHapticFeedback } from '../../../../test/libraryFakes/hapticFeedback.fake';
+import { nativeKeepAwake } from '../../../../test/libraryFakes/keepAwake.fake';
 
-import nativeKeepAwake from '@sayem314/react-native-keep-awake/NativeKCKeepAwake';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Appearance, DeviceEventEmitter, Share, Text } from 'react-native';
 import { NATIVE_UI } from './nativeUi';
-
-jest.mock('@sayem314/react-native-keep-awake/NativeKCKeepAwake', () => ({
-  activate: jest.fn(),
-  deactivate: jest.fn(),
-}));
 
 // Jest resolves the iOS file, which never emits.
 jest.mock('react-native/Libraries/Utilities/BackHandler', () =>

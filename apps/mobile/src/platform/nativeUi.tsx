@@ -10,6 +10,7 @@ import type {
   GradientProps,
   NativeUi,
 } from '../hooks/useNativeUi';
+import { OutputButton } from './OutputButton';
 
 function CoverImage({ uri, size, onError }: CoverImageProps): ReactNode {
   return <FastImage source={{ uri }} style={{ width: size, height: size }} onError={onError} />;
@@ -33,6 +34,7 @@ export const NATIVE_UI: NativeUi = {
   CoverImage,
   BlurredImage,
   LinearGradient,
+  OutputButton,
   triggerHaptic: () => HapticFeedback.trigger('impactLight'),
   setKeepAwake: (isOn) => (isOn ? activateKeepAwake() : deactivateKeepAwake()),
   async shareText(title, text) {

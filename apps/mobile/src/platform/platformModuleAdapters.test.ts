@@ -1,6 +1,6 @@
+import { nativeBackgroundTask } from '../../../../test/libraryFakes/backgroundExecution.fake';
 import { createNativeError } from '../../../../test/libraryFakes/nativeBridge';
 import {
-  nativeBackgroundTask,
   nativeDirectoryAccess,
   nativeStoreBilling,
 } from '../../../../test/libraryFakes/platformModules.fake';

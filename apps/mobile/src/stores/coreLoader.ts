@@ -11,10 +11,13 @@ export const useMigrationStore = create<{ migration?: { progress: ReindexProgres
 export type LoadCore = () => Promise<Core>;
 
 /**
- * The screens and the playback service call the returned function and share one core. After a
- * failure, the next call tries again.
+ * Every caller of the returned function shares one core. After a failure, the next call tries again.
+ * `onCreated` runs before the launch tasks.
  */
-export function createCoreLoader(services: PlatformServices): LoadCore {
+export function createCoreLoader(
+  services: PlatformServices,
+  onCreated?: (core: Core) => void,
+): LoadCore {
   let pendingCore: Promise<Core> | null = null;
 
   async function launchCore(): Promise<Core> {
@@ -22,6 +25,7 @@ export function createCoreLoader(services: PlatformServices): LoadCore {
       const core = await createCore(services, (progress) =>
         useMigrationStore.setState({ migration: { progress } }),
       );
+      onCreated?.(core);
       void core.runLaunchTasks();
       return core;
     } catch (error) {

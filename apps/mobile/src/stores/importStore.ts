@@ -44,6 +44,17 @@ export async function runImport(task: ImportTask): Promise<ScanResult> {
   return result;
 }
 
+export async function waitUntilImportEnds(): Promise<void> {
+  if (useImportStore.getState().step !== 'running') return;
+  await new Promise<void>((resolve) => {
+    const unsubscribe = useImportStore.subscribe(({ step }) => {
+      if (step === 'running') return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
 export function clearFinishedImport(): void {
   if (useImportStore.getState().step === 'finished')
     useImportStore.setState({ step: 'choosing' }, true);

@@ -1,4 +1,5 @@
 import type { Core } from '@linnet/core';
+import type { PickedFile } from '@linnet/core/platform';
 import type {
   EncodedStationList,
   ImportOptions,
@@ -47,11 +48,15 @@ function startPreview(
   );
 }
 
-/** Opens the picker and starts reading the picked list. Resolves with false when it is cancelled. */
-export async function pickStationList({ radio, services }: Core): Promise<boolean> {
-  const [file] = await services.documentPicker.pickFiles({ allowMultiple: false });
-  if (!file) return false;
+export function readStationList({ radio }: Core, file: PickedFile): void {
   startPreview(file.name, (options) => radio.previewStationList(file, options));
+}
+
+/** Opens the picker and starts reading the picked list. Resolves with false when it is cancelled. */
+export async function pickStationList(core: Core): Promise<boolean> {
+  const [file] = await core.services.documentPicker.pickFiles({ allowMultiple: false });
+  if (!file) return false;
+  readStationList(core, file);
   return true;
 }
 

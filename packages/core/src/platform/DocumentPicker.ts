@@ -26,4 +26,9 @@ export interface DocumentPicker {
    * Rejects with `storage_full` or `file_io_failed`.
    */
   saveTextFile: (file: TextFile) => Promise<boolean>;
+  /**
+   * Passes on the files that other apps open in Linnet, including those that arrived while there was
+   * no listener. It supports one listener at a time. Returns a function that unsubscribes.
+   */
+  subscribeToOpenedFiles: (listener: (files: PickedFile[]) => void) => () => void;
 }

@@ -14,6 +14,7 @@ export {
 } from './cleanup/cleanupService';
 export { createNameColumns } from './grouping/nameUpdates';
 export { reindexTracks, type ReindexProgress } from './grouping/reindexTracks';
+export { classifyOpenedFiles } from './import/classifyOpenedFiles';
 export { planSaveBatches } from './jobs/planSaveBatches';
 export { SCAN_CONCURRENCY } from './jobs/ScanJob';
 export {

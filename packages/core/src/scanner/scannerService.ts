@@ -11,7 +11,7 @@ import {
 } from '../sources';
 import { createArtworkCollector } from './cleanup/artworkCollector';
 import { refreshDerivedRows } from './grouping/refreshDerivedRows';
-import { importFiles } from './import/importFiles';
+import { importFiles, type FileImportOptions } from './import/importFiles';
 import { rescanImports } from './import/rescanImports';
 import { getStoredSheetPath } from './import/storedSheets';
 import { invalidateNonAsciiTags, selectImportedFiles } from './jobs/fileRepository';
@@ -26,7 +26,7 @@ import { deleteTrackFiles, removeSubtree } from './saving/removeFiles';
 
 /** The scan functions report a failure as `ScanResult.interruption`, and do not reject. */
 export interface ScannerService {
-  importFiles: (files: readonly PickedFile[], options?: ScanOptions) => Promise<ScanResult>;
+  importFiles: (files: readonly PickedFile[], options?: FileImportOptions) => Promise<ScanResult>;
 
   rescanImports: () => Promise<ScanResult>;
   /** Scans of one source run one after another. */
@@ -125,7 +125,9 @@ export function createScannerService(context: CoreContext, getSource: GetSource)
 
   return {
     importFiles: (files, options = {}) =>
-      enqueueImportJob(options, (job) => importFiles(job, { fileStorage, getSource }, files)),
+      enqueueImportJob(options, (job) =>
+        importFiles(job, { fileStorage, getSource }, files, options),
+      ),
     rescanImports: () => enqueueImportJob({}, rescanImports),
     scanTree: (source, root, options = {}) =>
       enqueueJob(source.sourceId, () => runJob(source, options, (job) => scanTree(job, root))),

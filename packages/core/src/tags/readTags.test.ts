@@ -46,6 +46,12 @@ describe.each(Object.entries(TAGGED_FILES))('%s', (_, bytes) => {
 });
 
 describe('stream properties', () => {
+  it('gives extensible float WAV its own codec', async () => {
+    const tags = await readTagsOf(readFixture('float.wav'));
+
+    expect(tags).toMatchObject({ format: 'WAV', codec: 'PCM float', bitDepth: 32 });
+  });
+
   it.each([
     ['MP3', 'MP3', 'MP3', 1045, 44_100, null],
     ['AAC in MP4', 'AAC', 'AAC', 1023, 44_100, null],

@@ -8,7 +8,7 @@ import {
   createNativeError,
   setOperatingSystem,
 } from '../../../../../test/libraryFakes/nativeBridge';
-import '../../../../../test/libraryFakes/platformModules.fake';
+import { nativeOpenedFiles } from '../../../../../test/libraryFakes/platformModules.fake';
 
 import { rmSync } from 'node:fs';
 import { createDocumentPickerAdapter } from './documentPickerAdapter';
@@ -128,5 +128,31 @@ describe('saveTextFile', () => {
     await picker.saveTextFile(FILE);
 
     expect(await storage.listFiles('temporary')).toEqual([]);
+  });
+});
+
+describe('subscribeToOpenedFiles', () => {
+  function openSong() {
+    const { name, uri } = createPickedDocument('a.flac', 'audio');
+    nativeOpenedFiles.waitForFiles.mockResolvedValueOnce([{ name, uri }]);
+    return createDocumentPickerAdapter(storage).subscribeToOpenedFiles;
+  }
+
+  it("moves iOS's copy to the temporary directory", async () => {
+    setOperatingSystem('ios');
+
+    const files = await new Promise(openSong());
+
+    expect(files).toMatchObject([{ uri: expect.stringContaining(storage.getUri('temporary')) }]);
+  });
+
+  it('keeps files for the next listener when the first has unsubscribed', async () => {
+    const subscribe = openSong();
+    const unsubscribe = subscribe(jest.fn());
+    unsubscribe();
+
+    const files = await new Promise(subscribe);
+
+    expect(files).toMatchObject([{ name: 'a.flac' }]);
   });
 });

@@ -12,6 +12,7 @@ import { Platform } from 'react-native';
 import { getErrorField } from '../nativeErrors';
 import { createTemporaryPath } from './createTemporaryPath';
 import { writeTextFile } from './fileStorageAdapter';
+import { createOpenedFilesSubscriber } from './openedFiles';
 import { sanitizeFileName } from './sanitizeFileName';
 
 /** `IN_PROGRESS` rejects the second call of a double tap, while the first picker stays open. */
@@ -33,7 +34,15 @@ export function createDocumentPickerAdapter(fileStorage: FileStorage): DocumentP
     return { ...file, uri: fileStorage.getUri(path) };
   }
 
+  async function retainFiles(files: PickedFile[]): Promise<PickedFile[]> {
+    if (Platform.OS !== 'ios') return files;
+    // A file that cannot be moved stays in the list, so that the import reports it by name.
+    return Promise.all(files.map((file) => moveToTemporaryDirectory(file).catch(() => file)));
+  }
+
   return {
+    subscribeToOpenedFiles: createOpenedFilesSubscriber(retainFiles),
+
     async pickFiles({ allowMultiple }) {
       // Neither OS has a type for formats such as APE or LRC, so core filters by extension.
       const documents = await pick({
@@ -46,9 +55,7 @@ export function createDocumentPickerAdapter(fileStorage: FileStorage): DocumentP
         uri,
         size,
       }));
-      if (Platform.OS !== 'ios') return files;
-      // A file that cannot be moved stays in the list, so that the import reports it by name.
-      return Promise.all(files.map((file) => moveToTemporaryDirectory(file).catch(() => file)));
+      return retainFiles(files);
     },
 
     async pickDirectory() {

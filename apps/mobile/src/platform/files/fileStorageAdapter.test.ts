@@ -9,7 +9,7 @@ import {
   OPERATING_SYSTEMS,
   setOperatingSystem,
 } from '../../../../../test/libraryFakes/nativeBridge';
-import '../../../../../test/libraryFakes/platformModules.fake';
+import { nativeDirectoryAccess } from '../../../../../test/libraryFakes/platformModules.fake';
 
 import sharp from 'sharp';
 import { createFileStorageAdapter } from './fileStorageAdapter';
@@ -71,6 +71,16 @@ describe.each(OPERATING_SYSTEMS)('createFileStorageAdapter on %s', (operatingSys
     await storage.writeFile('imports/a', BYTES);
 
     await Promise.allSettled([storage.moveFile('absent', 'imports/a')]);
+
+    expect(await storage.getFileSize('imports/a')).toBe(4);
+  });
+
+  it('keeps the target of a move that fails', async () => {
+    await storage.writeFile('temporary/a', Uint8Array.of(1));
+    await storage.writeFile('imports/a', BYTES);
+    nativeDirectoryAccess.renameFile.mockRejectedValueOnce(new Error('EIO'));
+
+    await Promise.allSettled([storage.moveFile('temporary/a', 'imports/a')]);
 
     expect(await storage.getFileSize('imports/a')).toBe(4);
   });

@@ -51,9 +51,8 @@ async function writeToPath(
 
 async function replaceFile(absoluteSourcePath: string, absoluteTargetPath: string): Promise<void> {
   await requireFile(absoluteSourcePath);
-  // On iOS, `mv` fails when the target exists.
-  if (await fs.exists(absoluteTargetPath)) await fs.unlink(absoluteTargetPath);
-  await fs.mv(absoluteSourcePath, absoluteTargetPath);
+  // blob-util's `mv` fails on iOS when the target exists, and on Android deletes the target first.
+  await NativeDirectoryAccess.renameFile(absoluteSourcePath, absoluteTargetPath);
 }
 
 /** iOS picks a `file://` copy that the app owns. Android picks the user's own `content://` file. */

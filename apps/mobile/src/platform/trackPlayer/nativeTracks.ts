@@ -31,6 +31,28 @@ export function buildNativeTrack({ loadId, url, headers, isHls, metadata }: Play
   };
 }
 
+/**
+ * Android 11 and 12 offer Next only while the native queue has a next track, so this silent one
+ * follows a `track` that has no other. It shows the same metadata.
+ */
+export function buildPlaceholderTrack(track: Track, silenceUri: string): Track {
+  const { title, artist, album, artwork } = track;
+  const previousLoadId = getLoadId(track);
+  return {
+    title,
+    artist,
+    album,
+    url: silenceUri,
+    ...(artwork !== undefined && { artwork }),
+    ...(previousLoadId !== null && { previousLoadId }),
+  };
+}
+
+/** Returns the `loadId` of the item that has ended when the placeholder `track` becomes active. */
+export function getPreviousLoadId(track: Track | undefined): number | null {
+  return typeof track?.previousLoadId === 'number' ? track.previousLoadId : null;
+}
+
 export function getLoadId(track: Track | undefined): number | null {
   return typeof track?.loadId === 'number' ? track.loadId : null;
 }

@@ -10,7 +10,13 @@ import type {
 import { createNanoEvents } from 'nanoevents';
 import pLimit from 'p-limit';
 import TrackPlayer, { Event, RepeatMode, type Track } from 'react-native-track-player';
-import { buildNativeMetadata, buildNativeTrack, getLoadId, MS_PER_SECOND } from './nativeTracks';
+import { createMetadataSender } from './metadataUpdates';
+import {
+  buildNativeMetadata,
+  buildNativeTrack,
+  buildPlaceholderTrack,
+  MS_PER_SECOND,
+} from './nativeTracks';
 import { setUpTrackPlayer, updatePlayerOptions } from './setUpTrackPlayer';
 import {
   forwardIosInterruptions,
@@ -33,7 +39,8 @@ export function createTrackPlayerAdapter(
 ): AudioPlayer {
   const events = createNanoEvents<{ event: (event: PlayerEvent) => void }>();
   const runSerially = pLimit(1);
-  /** The native player holds a wake lock, so it is set up by the first `load`. */
+  const sendMetadata = createMetadataSender();
+  /** The setup starts a service on Android, so it waits for the first `load`. */
   let isSetUp = false;
   let isPlayRequested = false;
   let pendingSeekCount = 0;
@@ -65,6 +72,15 @@ export function createTrackPlayerAdapter(
     return TrackPlayer.pause();
   }
 
+  async function addPlaceholderTrack(): Promise<void> {
+    if (operatingSystem !== 'android') return;
+    // Without free storage, only the Next button is lost.
+    silenceUri ??= await writeSilenceFile().catch(() => null);
+    const [track] = await TrackPlayer.getQueue();
+    if (track && silenceUri !== null)
+      await TrackPlayer.add(buildPlaceholderTrack(track, silenceUri));
+  }
+
   async function replaceTracks(track: Track, newRepeatMode: RepeatMode): Promise<void> {
     if (!isSetUp) await setUpTrackPlayer(operatingSystem, jumpIntervalsMs);
     isSetUp = true;
@@ -77,7 +93,9 @@ export function createTrackPlayerAdapter(
 
   async function loadItem(item: PlayerItem, positionMs: number): Promise<void> {
     await replaceTracks(buildNativeTrack(item), RepeatMode.Off);
-    if (positionMs > 0) await TrackPlayer.seekTo(positionMs / MS_PER_SECOND);
+    // Also for position 0, because iOS applies the seek of a failed load to the next one.
+    if (item.metadata.durationMs !== null) await TrackPlayer.seekTo(positionMs / MS_PER_SECOND);
+    await addPlaceholderTrack();
   }
 
   /** The track has no `loadId`, so its events are not forwarded. */
@@ -86,6 +104,7 @@ export function createTrackPlayerAdapter(
     if (isSetUp) await pausePlayer();
     silenceUri ??= await writeSilenceFile();
     await replaceTracks({ ...buildNativeMetadata(metadata), url: silenceUri }, RepeatMode.Track);
+    await addPlaceholderTrack();
   }
 
   /** The native event also follows our own `pause`, and can arrive after a later `play`. */
@@ -100,6 +119,11 @@ export function createTrackPlayerAdapter(
   TrackPlayer.addEventListener(Event.PlaybackPlayWhenReadyChanged, ({ playWhenReady }) => {
     if (!playWhenReady) void runIfSetUp(detectSystemPause);
   });
+  // Until a track's first update, Android decodes its whole embedded cover on the main thread.
+  events.on('event', (event) => {
+    if (operatingSystem === 'android' && event.type === 'activated')
+      void runIfSetUp(() => sendMetadata(event.loadId));
+  });
 
   return {
     load: (item, positionMs) => runCommand(() => loadItem(item, positionMs)),
@@ -108,6 +132,7 @@ export function createTrackPlayerAdapter(
       runIfSetUp(async () => {
         await removeInactiveTracks();
         if (item) await TrackPlayer.add(buildNativeTrack(item));
+        else await addPlaceholderTrack();
       }),
     play: () =>
       runIfSetUp(async () => {
@@ -138,11 +163,7 @@ export function createTrackPlayerAdapter(
         if (isSetUp) await updatePlayerOptions(operatingSystem, intervalsMs);
       }),
     updateMetadata: (loadId, metadata) =>
-      runIfSetUp(async () => {
-        const index = (await TrackPlayer.getQueue()).map(getLoadId).indexOf(loadId);
-        if (index !== -1)
-          await TrackPlayer.updateMetadataForTrack(index, buildNativeMetadata(metadata));
-      }),
+      runIfSetUp(() => sendMetadata(loadId, buildNativeMetadata(metadata))),
     subscribe: (listener) => events.on('event', listener),
   };
 }

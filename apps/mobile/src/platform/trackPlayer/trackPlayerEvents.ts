@@ -1,6 +1,6 @@
 import type { PlayerEvent } from '@linnet/core/platform';
 import TrackPlayer, { Event, State } from 'react-native-track-player';
-import { getLoadId, MS_PER_SECOND } from './nativeTracks';
+import { getLoadId, getPreviousLoadId, MS_PER_SECOND } from './nativeTracks';
 
 type EmitEvent = (event: PlayerEvent) => void;
 
@@ -33,6 +33,8 @@ export function forwardItemEvents(emitEvent: EmitEvent): void {
   TrackPlayer.addEventListener(Event.PlaybackActiveTrackChanged, ({ track }) => {
     loadId = getLoadId(track);
     if (loadId !== null) emitEvent({ type: 'activated', loadId });
+    const endedLoadId = getPreviousLoadId(track);
+    if (endedLoadId !== null) emitEvent({ type: 'ended', loadId: endedLoadId });
   });
   TrackPlayer.addEventListener(Event.PlaybackState, ({ state }) => {
     const type = STATE_EVENT_TYPES[state];

@@ -13,7 +13,7 @@ import { DownloadSectionHeader } from './DownloadSectionHeader';
 import { KeepRuleCard } from './KeepRuleCard';
 import { StorageSummary } from './StorageSummary';
 import type { DownloadsBySection } from './useDownloadSections';
-import { useKeepAwake } from './useKeepAwake';
+import { useKeepAwakeForDownloads } from './useKeepAwakeForDownloads';
 import { WaitNotices } from './WaitNotices';
 
 interface DownloadListProps {
@@ -35,7 +35,7 @@ function buildSection(key: string, header: ReactNode, rows: Row[]): Row[] {
 export function DownloadList({ downloads, onLoadMore }: DownloadListProps): ReactNode {
   const paddingBottom = useContentBottomPadding();
   const { data: totals } = useDownloadTotals();
-  useKeepAwake(downloads.active);
+  useKeepAwakeForDownloads(downloads.active);
 
   function buildDownloadSection(section: DownloadSection, totalCount = 0): Row[] {
     const rows: Row[] = downloads[section].map((download) => ({

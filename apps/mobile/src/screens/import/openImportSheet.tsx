@@ -22,13 +22,17 @@ function showSheet(core: Core): void {
   });
 }
 
-async function pickAndRunImport(core: Core, pickImport: PickImport): Promise<void> {
-  const task = await pickImport(core);
-  if (!task) return;
+/** Call it only while no import is running. */
+export async function runImportInSheet(core: Core, task: ImportTask): Promise<void> {
   const pendingResult = runImport(task);
   showSheet(core);
   const result = await pendingResult;
   if (!isSheetOpen) showScanToast(result);
+}
+
+async function pickAndRunImport(core: Core, pickImport: PickImport): Promise<void> {
+  const task = await pickImport(core);
+  if (task) await runImportInSheet(core, task);
 }
 
 /** Opens a picker, then shows the import's progress. Shows the running import if there is one. */

@@ -4,11 +4,13 @@ import type { PlayerCommand } from '../machine/PlaybackEffect';
 import { buildPlayerMetadata } from '../sources/playerMetadata';
 
 export function sendPlayerCommand(
-  { audioPlayer, fileStorage }: PlatformServices,
+  services: PlatformServices,
   command: PlayerCommand,
 ): Promise<void> {
+  const { audioPlayer } = services;
+
   function buildPlayerItem({ loadId, stream, item }: LoadedSource): PlayerItem {
-    const metadata = buildPlayerMetadata(fileStorage, { item, streamTitle: null, waitLabel: null });
+    const metadata = buildPlayerMetadata(services, { item, streamTitle: null, waitLabel: null });
     return { ...stream, loadId, metadata };
   }
 
@@ -16,13 +18,13 @@ export function sendPlayerCommand(
     case 'load':
       return audioPlayer.load(buildPlayerItem(command.source), command.positionMs);
     case 'loadSilence':
-      return audioPlayer.loadSilence(buildPlayerMetadata(fileStorage, command.content));
+      return audioPlayer.loadSilence(buildPlayerMetadata(services, command.content));
     case 'setNextSource':
       return audioPlayer.setNextItem(command.source && buildPlayerItem(command.source));
     case 'updateMetadata':
       return audioPlayer.updateMetadata(
         command.loadId,
-        buildPlayerMetadata(fileStorage, command.content),
+        buildPlayerMetadata(services, command.content),
       );
     case 'play':
       return audioPlayer.play();

@@ -32,3 +32,11 @@ export function isNativelyDecodable(
     ? format.isSupportedOnAndroid
     : format.iosExtensions.includes(getExtension(track.path));
 }
+
+/** iOS seeks FLAC exactly only with precise timing, for which it would read a whole stream first. */
+export function isStreamSeekExact(
+  { format }: Pick<Track, 'format'>,
+  operatingSystem: DeviceInfo['operatingSystem'],
+): boolean {
+  return operatingSystem !== 'ios' || format !== 'FLAC';
+}

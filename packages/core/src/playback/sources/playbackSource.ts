@@ -3,7 +3,7 @@ import type { EqualizerGains } from '../../settings';
 import { getExtension } from '../../text';
 import type { PlaybackDependencies } from '../PlaybackDependencies';
 import type { AudioLocation } from './audioLocations';
-import { isNativelyDecodable } from './formatRouting';
+import { isNativelyDecodable, isStreamSeekExact } from './formatRouting';
 import type { PlaybackItem, PlaybackTrack } from './PlaybackItem';
 import { getProxyDecoding } from './proxyDecoding';
 
@@ -36,7 +36,8 @@ async function openTrackRoute(
     equalizerGainsDb !== undefined ||
     isFormatUnknown ||
     file.startSample !== null ||
-    !isNativelyDecodable(file, deviceInfo.operatingSystem);
+    !isNativelyDecodable(file, deviceInfo.operatingSystem) ||
+    (serverId !== null && !isStreamSeekExact(file, deviceInfo.operatingSystem));
   if (serverId === null && !needsDecoding)
     return { stream: { url: uri, isHls: false }, isProxied: false };
 

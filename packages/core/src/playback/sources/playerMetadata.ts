@@ -1,5 +1,6 @@
 import type { LibraryItem } from '../../items';
-import type { FileStorage, PlayerMetadata } from '../../platform';
+import type { PlatformServices, PlayerMetadata } from '../../platform';
+import { getThumbnailPath } from '../../scanner';
 
 /** What the lock screen is made from. */
 export interface LockScreenContent {
@@ -9,9 +10,15 @@ export interface LockScreenContent {
   waitLabel: string | null;
 }
 
+/** Android copies the bitmap to the system with each update of its notification. */
+function getArtworkUri({ deviceInfo, fileStorage }: PlatformServices, artworkPath: string): string {
+  const isAndroid = deviceInfo.operatingSystem === 'android';
+  return fileStorage.getUri(isAndroid ? getThumbnailPath(artworkPath) : artworkPath);
+}
+
 /** A station shows its stream title above its name, as a track shows its title above its artist. */
 export function buildPlayerMetadata(
-  fileStorage: FileStorage,
+  services: PlatformServices,
   { item, streamTitle, waitLabel }: LockScreenContent,
 ): PlayerMetadata {
   if (item.itemType === 'station') {
@@ -29,7 +36,7 @@ export function buildPlayerMetadata(
     title,
     artist: waitLabel ?? artist,
     album: albumTitle,
-    artworkUri: artworkPath === null ? null : fileStorage.getUri(artworkPath),
+    artworkUri: artworkPath === null ? null : getArtworkUri(services, artworkPath),
     // A timeline would show the silence of the wait as progress of the song.
     durationMs: waitLabel === null ? durationMs : null,
   };

@@ -19,6 +19,15 @@ describe('a remote track', () => {
     });
   });
 
+  it('is decoded by the proxy on iOS when it is FLAC', async () => {
+    const app = await createRemotePlayback();
+    app.core.services.deviceInfo = { ...app.fakes.deviceInfo, operatingSystem: 'ios' };
+
+    await app.playTitles(['Tide']);
+
+    expect(app.proxySources.get(app.getPlayedUrl()).decoding).not.toBeNull();
+  });
+
   it('plays its local copy offline and after a refund', async () => {
     const app = await createRemotePlayback();
     await app.updateTracks(['Wren'], "localCopyPath = 'downloads/wren.flac'");

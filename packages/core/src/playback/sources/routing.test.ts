@@ -32,6 +32,7 @@ describe('isNativelyDecodable', () => {
     ['a.opus', 'Opus', 'Opus', true, false],
     ['misnamed.mp3', 'FLAC', 'FLAC', true, false],
     ['a.wav', 'WAV', 'ADPCM', false, false],
+    ['a.wav', 'WAV', 'PCM float', false, false],
     ['a.oga', 'Ogg FLAC', 'FLAC', false, false],
     ['a.mka', 'Matroska', 'FLAC', false, false],
     ['a.ape', 'APE', 'APE', false, false],

@@ -6,7 +6,7 @@ import { isAudioFileName } from '../../tags';
 import { getFileName } from '../../text';
 import { refreshDerivedRowsDuringScan } from '../grouping/refreshDerivedRows';
 import type { ScanJob } from '../jobs/ScanJob';
-import { recordEntryFailure } from '../jobs/ScanResult';
+import { recordEntryFailure, type ScanOptions } from '../jobs/ScanResult';
 import { importPlaylistFiles, isPickedPlaylist } from '../playlistFiles/importPlaylistFiles';
 import type { ScannedFile } from '../reading/ScannedFile';
 import { findDuplicate, type ImportDependencies } from './findDuplicate';
@@ -14,6 +14,12 @@ import { createPickedCopies } from './pickedCopies';
 import { assignPickedCovers, type ImportedTrack } from './pickedCovers';
 import { createPickedSidecars, isPickedSidecar } from './pickedSidecars';
 import { getStoredSheetPath } from './storedSheets';
+import { selectImportedTrackIds } from './selectImportedTrackIds';
+
+export interface FileImportOptions extends ScanOptions {
+  /** Receives the tracks of the picked audio files in order, also those that were already stored. */
+  onTracksImported?: (trackIds: string[]) => void;
+}
 
 function isPickedAudio({ name }: PickedFile): boolean {
   return !isSystemName(name) && isAudioFileName(name);
@@ -24,6 +30,7 @@ export async function importFiles(
   job: ScanJob,
   dependencies: ImportDependencies,
   pickedFiles: readonly PickedFile[],
+  { onTracksImported }: FileImportOptions,
 ): Promise<void> {
   const { database, result } = job;
   const { fileStorage } = dependencies;
@@ -95,6 +102,7 @@ export async function importFiles(
       await sidecars.attachCover(file, cover);
     await sidecars.attachToEarlierImports();
     await importPlaylistFiles(job, fileStorage, pickedFiles, importId);
+    onTracksImported?.(await selectImportedTrackIds(database, tracks));
 
     const failedNames = new Set(result.failures.map(({ path }) => path));
     result.unusedPaths = sidecarFiles

@@ -28,7 +28,9 @@ const CODEC_PATTERNS = Object.entries({
   Vorbis: /vorbis/i,
   Opus: /opus/i,
   Speex: /speex/i,
-  PCM: /^PCM|float|not compressed|endian/i,
+  // Android plays the float samples of an extensible WAV file as integers, so they are decoded.
+  'PCM float': /float/i,
+  PCM: /^PCM|not compressed|endian/i,
   WavPack: /wavpack/i,
   TTA: /^TTA/,
 });

@@ -21,7 +21,7 @@ import { spacing } from '../../../theme/tokens';
 import { WAIT_LABELS } from '../DownloadCard';
 import { PauseButton } from '../StorageSummary';
 import { useDownloadSections } from '../useDownloadSections';
-import { useKeepAwake } from '../useKeepAwake';
+import { useKeepAwakeForDownloads } from '../useKeepAwakeForDownloads';
 import { WaitNotices } from '../WaitNotices';
 
 function describeTrip(trip: Trip, waitLabel: string | null): { title: string; message: string } {
@@ -92,7 +92,7 @@ export function TripStatus({ trip }: { trip: Trip }): ReactNode {
   const waitReason = queuedDownloads[0] && getWaitReason(queuedDownloads[0], conditions);
   const { title, message } = describeTrip(trip, waitReason ? WAIT_LABELS[waitReason] : null);
   const isQueued = trip.queuedCount > 0;
-  useKeepAwake(queuedDownloads);
+  useKeepAwakeForDownloads(queuedDownloads);
   return (
     <View style={styles.header}>
       <Card style={styles.card}>

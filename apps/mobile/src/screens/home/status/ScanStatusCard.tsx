@@ -3,7 +3,8 @@ import FolderSearch from 'lucide-react-native/icons/folder-search';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
-import { formatCount, formatInteger } from '../../../messages/formatValues';
+import { useKeepAwake } from '../../../hooks/useKeepAwake';
+import { describeScanStatus } from '../../../messages/scanMessages';
 import { openScreen } from '../../../navigation/openScreen';
 import { useImportStore } from '../../../stores/importStore';
 import { useCore } from '../../../stores/useCore';
@@ -16,18 +17,14 @@ interface ProgressCardProps {
   onPress: () => void;
 }
 
-function describeScanProgress({ processedCount, totalCount }: ScanProgress): string {
-  if (!totalCount) return 'Looking for music…';
-  return `${formatInteger(processedCount)} of ${formatCount(totalCount, 'song')}`;
-}
-
 function ProgressCard({ progress, ...cardProps }: ProgressCardProps): ReactNode {
+  useKeepAwake(!progress.waitReason);
   return (
     <StatusCard
       {...cardProps}
       icon={FolderSearch}
       tone="accent"
-      message={describeScanProgress(progress)}
+      message={describeScanStatus(progress)}
     >
       <ProgressBar
         label="Scan progress"

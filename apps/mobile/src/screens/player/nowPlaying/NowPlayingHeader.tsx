@@ -8,6 +8,7 @@ import { openItemMenu } from '../../../components/items/ItemMenu';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
 import { useOverlay } from '../../../components/ui/useOverlay';
+import { useNativeUi } from '../../../hooks/useNativeUi';
 import { useCore } from '../../../stores/useCore';
 import { useQueue } from '../../../stores/usePlayback';
 import { sizes, spacing } from '../../../theme/tokens';
@@ -19,6 +20,7 @@ interface NowPlayingHeaderProps {
 export function NowPlayingHeader({ item }: NowPlayingHeaderProps): ReactNode {
   const { playback } = useCore();
   const { close } = useOverlay();
+  const { OutputButton } = useNativeUi();
   const contextTitle = useQueue((state) => state.contextTitle);
 
   function openMenu(): void {
@@ -43,6 +45,7 @@ export function NowPlayingHeader({ item }: NowPlayingHeaderProps): ReactNode {
           {contextTitle === '' ? 'Your queue' : contextTitle}
         </Text>
       </View>
+      <OutputButton />
       <IconButton icon={Ellipsis} label="Options" onPress={openMenu} />
     </View>
   );
@@ -53,8 +56,8 @@ const styles = StyleSheet.create({
     height: sizes.header,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
-  context: { flex: 1 },
+  // The margin balances the output button, so that the text stays centered.
+  context: { flex: 1, marginLeft: sizes.touchTarget },
 });

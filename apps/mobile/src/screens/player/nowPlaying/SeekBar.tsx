@@ -37,10 +37,11 @@ export function SeekBar({ children }: SeekBarProps): ReactNode {
     durationMs > 0 ? clamp(timeMs / durationMs, 0, 1) * width : 0;
   const shownPositionMs = dragX === null ? positionMs : getTimeMs(dragX);
 
+  // With `runOnJS` instead, each progress update would register the gestures' worklets again.
   const dragGesture = usePanGesture({
     enabled: durationMs > 0,
     minDistance: MIN_DRAG_DISTANCE,
-    runOnJS: true,
+    disableReanimated: true,
     onUpdate: (event) => setDragX(event.x),
     onDeactivate: (event) => {
       if (!event.canceled) playback.seekTo(getTimeMs(event.x));
@@ -49,7 +50,7 @@ export function SeekBar({ children }: SeekBarProps): ReactNode {
   });
   const tapGesture = useTapGesture({
     enabled: durationMs > 0,
-    runOnJS: true,
+    disableReanimated: true,
     onActivate: (event) => playback.seekTo(getTimeMs(event.x)),
   });
   const gesture = useCompetingGestures(dragGesture, tapGesture);
