@@ -1,5 +1,6 @@
 import type { ErrorCode } from '../errors';
 import type { EmbeddedSheets } from './cue/embeddedSheets';
+import type { Chapter } from './chapters';
 
 export interface EmbeddedCover {
   /** Equal for equal covers, and available without reading the whole cover. */
@@ -54,6 +55,7 @@ export interface TagFields {
 /** What a file says about itself, before fallbacks. */
 export interface AudioTags extends TagFields, StreamInfo {
   lyricsText: string | null;
+  chapters: Chapter[];
   cover: EmbeddedCover | null;
   embeddedSheets: EmbeddedSheets;
   /** One code for each size limit that left part of the tags unread. */
@@ -105,6 +107,7 @@ export const EMPTY_TAGS: AudioTags = {
   albumGainDb: null,
   albumPeak: null,
   lyricsText: null,
+  chapters: [],
   cover: null,
   embeddedSheets: { text: null, block: null },
   exceededLimits: [],

@@ -3,6 +3,7 @@ import type { LegacyTagEncoding } from '../text';
 import { UNKNOWN_STREAM, type AudioFile, type AudioTags } from './AudioTags';
 import { sliceSource, type ByteSource } from './bytes/ByteSource';
 import { createCachedSource, type CachedSource } from './bytes/cachedSource';
+import { selectChapters } from './chapters';
 import { findContent } from './containers/findContent';
 import { readContainer } from './containers/readContainer';
 import { selectEmbeddedSheets } from './cue/embeddedSheets';
@@ -67,6 +68,7 @@ async function parseAudioTags(
     ...mergeTagFields(tags),
     cover,
     embeddedSheets: selectEmbeddedSheets(tags, stream?.sampleRate ?? null),
+    chapters: selectChapters(tags, stream?.durationMs ?? 0),
     lyricsText: lyrics.lyricsText,
     exceededLimits: [...exceededLimits],
   };

@@ -56,10 +56,10 @@ async function readWithCovers(type: ContainerType, audio: ByteSource): Promise<P
   // With `duration`, it seeks to the last page of Vorbis and Opus, but reads all of Ogg FLAC.
   const head = readLatin1(await audio.readBytes(0, OGG_CODEC_SIGNATURE_END));
   const options = { duration: type === 'ogg' && !head.endsWith('FLAC') };
-  const metadata = await parseMetadata(audio, options);
+  const metadata = await parseMetadata(audio, { ...options, includeChapters: type === 'mp4' });
   if (metadata.isComplete) return { properties: metadata.format, tags: [metadata.tag] };
 
-  // An oversized or damaged cover hides everything that follows it.
+  // An oversized or damaged cover, or a damaged chapter track, hides everything that follows it.
   const withoutCovers = await parseMetadata(audio, { ...options, skipCovers: true });
   return { properties: withoutCovers.format, tags: [withoutCovers.tag, metadata.tag] };
 }

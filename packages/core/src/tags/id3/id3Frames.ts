@@ -91,7 +91,7 @@ async function decodeFrameBody(
   return flags & VERSION_4_FRAME_FLAGS.unsynchronized ? removeUnsynchronization(content) : content;
 }
 
-async function splitFrames(frameList: ByteSource, version: number): Promise<Id3Frame[]> {
+export async function splitFrames(frameList: ByteSource, version: number): Promise<Id3Frame[]> {
   const { fieldBytes, headerBytes } = version === 2 ? VERSION_2_LAYOUT : VERSION_3_LAYOUT;
   const frames: Id3Frame[] = [];
   let offset = 0;
@@ -119,7 +119,7 @@ async function splitFrames(frameList: ByteSource, version: number): Promise<Id3F
 /** Lists the frames of the ID3v2 tag at the start of `source`, without reading their bodies. */
 export async function listId3Frames(
   source: ByteSource,
-): Promise<{ frames: Id3Frame[]; tagSize: number }> {
+): Promise<{ frames: Id3Frame[]; version: number; tagSize: number }> {
   // "ID3", version, revision, flags, size.
   const header = await source.readBytes(0, TAG_HEADER_BYTES);
   const [version = 0, , flags = 0] = header.subarray('ID3'.length);
@@ -128,6 +128,7 @@ export async function listId3Frames(
   const body = sliceSource(source, TAG_HEADER_BYTES, bodySize);
   return {
     frames: await splitFrames(await locateFrameList(body, version, flags), version),
+    version,
     tagSize: TAG_HEADER_BYTES + bodySize + footerSize,
   };
 }

@@ -6,6 +6,7 @@ import type { ParsedTag, Picture } from '../ParsedTag';
 import { MAX_LYRICS_BYTES } from '../tagLimits';
 import { listId3Frames, type Id3Frame } from './id3Frames';
 import { parseTextFrames, TEXT_ENCODINGS, type TextFrame } from './parseTextFrames';
+import { readChapterFrames } from './readChapterFrames';
 
 const TEXT_FRAME_ID = /^(?:T[A-Z0-9]+|MVNM|ULT|USLT|SYLT)$/;
 const PICTURE_FRAME_ID = /^A?PIC$/;
@@ -41,7 +42,7 @@ export async function readId3v2Tag(
   source: ByteSource,
   encoding: LegacyTagEncoding,
 ): Promise<{ tag: ParsedTag; tagSize: number }> {
-  const { frames, tagSize } = await listId3Frames(source);
+  const { frames, version, tagSize } = await listId3Frames(source);
   const textFrames: TextFrame[] = [];
   const pictures: Picture[] = [];
   const exceededLimits: ParsedTag['exceededLimits'] = [];
@@ -57,5 +58,6 @@ export async function readId3v2Tag(
     }
   }
   const tag = await parseTextFrames(textFrames, encoding);
-  return { tag: { ...tag, pictures, exceededLimits }, tagSize };
+  const common = { ...tag.common, chapters: await readChapterFrames(frames, version, encoding) };
+  return { tag: { ...tag, common, pictures, exceededLimits }, tagSize };
 }
