@@ -1,8 +1,9 @@
-// Usage: npm run -s inspect -- lyrics FILE
+// Usage: npm run -s inspect -- lyrics FILE [--words]
 // FILE is a lyrics file, or an audio file with embedded lyrics or a sidecar.
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { parseArgs } from 'node:util';
 import type { Core } from '@linnet/core';
 import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
 import { parseLyrics, type Lyrics } from '@linnet/core/lyrics';
@@ -35,13 +36,27 @@ async function readAudioLyrics({ scanner, library }: Core, audioPath: string): P
   return (await library.getTrack(song.id))?.lyricsText ?? '';
 }
 
-export async function runCommand(args: string[]): Promise<Lyrics> {
-  const [path] = args;
-  if (path === undefined || args.length > 1) throw new Error('usage: inspect lyrics FILE');
+async function readLyrics(path: string): Promise<Lyrics> {
   const { size } = await stat(path);
   if (isAudioFileName(path))
     return parseLyrics(await runWithPremiumCore((core) => readAudioLyrics(core, path)));
   if (size > MAX_LYRICS_BYTES)
     throw new Error(`${path} has ${size} bytes; the limit for lyrics is ${MAX_LYRICS_BYTES}`);
   return parseLyrics(decodeText(await readFile(path)));
+}
+
+export async function runCommand(args: string[]): Promise<Lyrics> {
+  const { positionals, values } = parseArgs({
+    args,
+    allowPositionals: true,
+    options: { words: { type: 'boolean' } },
+  });
+  const [path] = positionals;
+  if (path === undefined || positionals.length > 1)
+    throw new Error('usage: inspect lyrics FILE [--words]');
+  const { isTimed, lines } = await readLyrics(path);
+  return {
+    isTimed,
+    lines: values.words ? lines : lines.map(({ timeMs, text }) => ({ timeMs, text })),
+  };
 }

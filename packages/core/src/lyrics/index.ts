@@ -1,2 +1,3 @@
-export { buildCues, findCurrentCue } from './lyricsCues';
+export { buildCues, findCurrentCue, findPreviousCue, isLineInCue } from './lyricsCues';
 export { parseLyrics, type Lyrics, type LyricsLine } from './parseLyrics';
+export type { LyricsWord, Syllable } from './parseWords';

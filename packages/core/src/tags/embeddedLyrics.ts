@@ -19,10 +19,10 @@ function getMpegFrameMs(sampleRate: number): number {
   return (getMp3FrameSampleCount(sampleRate) * 1000) / sampleRate;
 }
 
-function formatLrcTimestamp(timeMs: number): string {
+function formatLrcTime(timeMs: number): string {
   const minutes = String(Math.floor(timeMs / 60_000));
   const seconds = ((timeMs % 60_000) / 1000).toFixed(3);
-  return `[${minutes.padStart('mm'.length, '0')}:${seconds.padStart('ss.xxx'.length, '0')}]`;
+  return `${minutes.padStart('mm'.length, '0')}:${seconds.padStart('ss.xxx'.length, '0')}`;
 }
 
 /** A SYLT entry is a line, unless entries contain line breaks: then each one is a syllable. */
@@ -30,17 +30,18 @@ function convertToLrc(entries: ILyricsTag['syncText'], timeUnitMs: number): stri
   const hasLineBreaks = entries.some(({ text }) => /[\r\n]/.test(text));
   const lines: string[] = [];
   for (const { text, timestamp = 0 } of entries) {
-    const prefix = formatLrcTimestamp(Math.round(timestamp * timeUnitMs));
+    const time = formatLrcTime(Math.round(timestamp * timeUnitMs));
     const [firstPart = '', ...laterParts] = text.split(/\r\n?|\n/);
-    const startLine = (part: string): string => (part === '' ? '' : prefix + part);
+    const startLine = (part: string): string => (part === '' ? '' : `[${time}]${part}`);
     if (hasLineBreaks) {
       const openLine = lines.pop();
+      const syllable = firstPart === '' ? '' : `<${time}>${firstPart}`;
       lines.push(
-        openLine ? openLine + firstPart : startLine(firstPart),
+        openLine ? openLine + syllable : startLine(firstPart),
         ...laterParts.map(startLine),
       );
     } else {
-      lines.push(prefix + text);
+      lines.push(`[${time}]${text}`);
     }
   }
   return lines.join('\n').trim();

@@ -10,6 +10,7 @@ export {
 export { createSearchKey, filterBySearchText, splitSearchTerms } from './searchKeys';
 export { createNameKey, createSortKey, normalizeText, padNumbers } from './textKeys';
 export {
+  getMatchedTimeMs,
   hasTimestamps,
   LEADING_TIMESTAMP,
   LRC_TIME,

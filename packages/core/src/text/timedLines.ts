@@ -12,14 +12,15 @@ export function splitLines(text: string): string[] {
   return lines.at(-1) === '' ? lines.slice(0, -1) : lines;
 }
 
+/** `match` has the groups of `LRC_TIME`. */
+export function getMatchedTimeMs(match: RegExpMatchArray): number {
+  const [, hours = '0', minutes, seconds, fraction = '0'] = match;
+  const wholeSeconds = (Number(hours) * 60 + Number(minutes)) * 60 + Number(seconds);
+  return Math.round(Number(`${wholeSeconds}.${fraction}`) * 1000);
+}
+
 export function parseLeadingTimesMs(line: string): number[] {
-  return Array.from(
-    line.matchAll(LEADING_TIMESTAMP),
-    ([, hours = '0', minutes, seconds, fraction = '0']) => {
-      const wholeSeconds = (Number(hours) * 60 + Number(minutes)) * 60 + Number(seconds);
-      return Math.round(Number(`${wholeSeconds}.${fraction}`) * 1000);
-    },
-  );
+  return Array.from(line.matchAll(LEADING_TIMESTAMP), getMatchedTimeMs);
 }
 
 export function hasTimestamps(lyricsText: string): boolean {

@@ -145,7 +145,7 @@ describe('synchronized lyrics', () => {
     expect(lyricsText).toBe('[00:01.001]One\n[00:09.000]\n[01:02.500]Two');
   });
 
-  it('joins syllables into lines', async () => {
+  it('joins syllables into lines, with their times', async () => {
     const frame = buildSyncedLyricsFrame([
       ['Har', 1000],
       ['bor', 1500],
@@ -154,7 +154,7 @@ describe('synchronized lyrics', () => {
 
     const { lyricsText } = await readTagsOf(buildMp3File([frame]));
 
-    expect(lyricsText).toBe('[00:01.000]Harbor\n\n[00:03.000]Lights');
+    expect(lyricsText).toBe('[00:01.000]Har<00:01.500>bor\n\n[00:03.000]Lights');
   });
 
   it('converts timestamps that count MPEG frames', async () => {

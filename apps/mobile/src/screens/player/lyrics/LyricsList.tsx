@@ -1,4 +1,11 @@
-import { buildCues, findCurrentCue, type Lyrics, type LyricsLine } from '@linnet/core/lyrics';
+import {
+  buildCues,
+  findCurrentCue,
+  findPreviousCue,
+  isLineInCue,
+  type Lyrics,
+  type LyricsLine,
+} from '@linnet/core/lyrics';
 import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import type { FlatList } from 'react-native';
 import Animated, {
@@ -6,11 +13,14 @@ import Animated, {
   useReducedMotion,
   useSharedValue,
 } from 'react-native-reanimated';
+import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import { useCore } from '../../../stores/useCore';
 import { usePlaybackProgress } from '../../../stores/usePlayback';
-import { LyricsRow, TIMED_ROW_HEIGHT, UNTIMED_ROW_HEIGHT } from './LyricsRow';
+import { LyricsRow } from './LyricsRow';
+import { TIMED_ROW_HEIGHT, UNTIMED_ROW_HEIGHT } from './lyricsStyles';
 import { useFollowing } from './useFollowing';
 import { useLineLayouts } from './useLineLayouts';
+import { useSmoothPosition } from './useSmoothPosition';
 
 /** The center of the current line is held at this fraction of the viewport's height. */
 const CURRENT_LINE_POSITION = 0.42;
@@ -20,11 +30,13 @@ const RENDERED_WINDOW_SIZE = 9;
 interface LyricsListProps {
   lyrics: Lyrics;
   viewportHeight: number;
+  isVisible: boolean;
 }
 
 export function LyricsList({
   lyrics: { isTimed, lines },
   viewportHeight,
+  isVisible,
 }: LyricsListProps): ReactNode {
   const { playback } = useCore();
   const listRef = useRef<FlatList<LyricsLine>>(null);
@@ -36,6 +48,13 @@ export function LyricsList({
   const cues = useMemo(() => buildCues(lines), [lines]);
   // The selector returns the same cue until the next one starts, so most updates render nothing.
   const cue = usePlaybackProgress(({ positionMs }) => findCurrentCue(cues, positionMs));
+  const previousCue = usePlaybackProgress(({ positionMs }) => findPreviousCue(cues, positionMs));
+  const isPreviousCueSung = usePlaybackProgress(
+    ({ positionMs }) => positionMs < (previousCue?.endMs ?? 0),
+  );
+  const hasWordTimes = useMemo(() => lines.some((line) => line.words), [lines]);
+  const positionMs = useSmoothPosition(isVisible && hasWordTimes);
+  useKeepAwake(isVisible);
 
   const anchorY = viewportHeight * CURRENT_LINE_POSITION;
   const paddingTop = isTimed ? anchorY - TIMED_ROW_HEIGHT / 2 : UNTIMED_ROW_HEIGHT;
@@ -73,7 +92,13 @@ export function LyricsList({
         <LyricsRow
           line={line}
           isTimed={isTimed}
-          isCurrent={cue !== null && index >= cue.firstLineIndex && index <= cue.lastLineIndex}
+          isCurrent={
+            isLineInCue(cue, index) || (isPreviousCueSung && isLineInCue(previousCue, index))
+          }
+          // The previous line stays animated while its highlight fades.
+          positionMs={
+            isLineInCue(cue, index) || isLineInCue(previousCue, index) ? positionMs : null
+          }
           scrollY={scrollY}
           viewportHeight={viewportHeight}
           onHeightChange={recordLineHeight}

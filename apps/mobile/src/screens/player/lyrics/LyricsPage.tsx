@@ -11,6 +11,13 @@ import { BACKDROP_COLORS } from '../backdropColors';
 import { useTrack } from '../useTrack';
 import { LyricsList } from './LyricsList';
 
+interface LyricsPageProps {
+  item: LibraryItem;
+  height: number;
+  /** False while the pager shows the cover. */
+  isVisible: boolean;
+}
+
 function NoLyrics({ message }: { message: string }): ReactNode {
   return (
     <View style={styles.empty}>
@@ -27,8 +34,8 @@ function NoLyrics({ message }: { message: string }): ReactNode {
   );
 }
 
-function TrackLyrics({ trackId, height }: { trackId: string; height: number }): ReactNode {
-  const trackQuery = useTrack(trackId);
+function TrackLyrics({ item, height, isVisible }: LyricsPageProps): ReactNode {
+  const trackQuery = useTrack(item.itemId);
   const lyricsText = trackQuery.data?.lyricsText ?? '';
   const lyrics = useMemo(() => parseLyrics(lyricsText), [lyricsText]);
 
@@ -36,7 +43,7 @@ function TrackLyrics({ trackId, height }: { trackId: string; height: number }): 
     <QueryView query={trackQuery} skeleton={null}>
       {() =>
         lyrics.lines.some((line) => line.text !== '') ? (
-          <LyricsList lyrics={lyrics} viewportHeight={height} />
+          <LyricsList lyrics={lyrics} viewportHeight={height} isVisible={isVisible} />
         ) : (
           <NoLyrics message="Lyrics come from the song’s tags, or an .lrc or .txt file with the same name." />
         )
@@ -45,14 +52,10 @@ function TrackLyrics({ trackId, height }: { trackId: string; height: number }): 
   );
 }
 
-interface LyricsPageProps {
-  item: LibraryItem;
-  height: number;
-}
-
-export function LyricsPage({ item, height }: LyricsPageProps): ReactNode {
-  if (item.itemType === 'station') return <NoLyrics message="Radio stations don’t send lyrics." />;
-  return <TrackLyrics trackId={item.itemId} height={height} />;
+export function LyricsPage(props: LyricsPageProps): ReactNode {
+  if (props.item.itemType === 'station')
+    return <NoLyrics message="Radio stations don’t send lyrics." />;
+  return <TrackLyrics {...props} />;
 }
 
 const styles = StyleSheet.create({

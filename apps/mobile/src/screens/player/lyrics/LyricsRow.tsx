@@ -1,6 +1,6 @@
 import type { LyricsLine } from '@linnet/core/lyrics';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   Extrapolation,
   interpolate,
@@ -11,21 +11,20 @@ import Animated, {
 } from 'react-native-reanimated';
 import { RowPressable } from '../../../components/ui/RowPressable';
 import { Text } from '../../../components/ui/Text';
-import { fonts, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
+import { DIMMED_OPACITY, lyricsStyles, TIMED_ROW_HEIGHT, UNTIMED_ROW_HEIGHT } from './lyricsStyles';
+import { TimedWords } from './TimedWords';
 import type { LineLayout } from './useLineLayouts';
 
-const TIMED_LINE_HEIGHT = 28;
-export const TIMED_ROW_HEIGHT = TIMED_LINE_HEIGHT + 2 * spacing.sm;
-export const UNTIMED_ROW_HEIGHT = 26;
-
-/** The lowest opacity that keeps a contrast of 4.5:1 on the backdrop of a white cover. */
-const DIMMED_OPACITY = 0.54;
+const DUET_MARGIN = 56;
 
 interface LyricsRowProps extends LineLayout {
   line: LyricsLine;
   /** Whether the lyrics are timed, which `line` itself may not be. */
   isTimed: boolean;
   isCurrent: boolean;
+  /** Null for a line whose words need no animation now. */
+  positionMs: SharedValue<number> | null;
   scrollY: SharedValue<number>;
   viewportHeight: number;
   onHeightChange: (index: number, height: number) => void;
@@ -34,9 +33,10 @@ interface LyricsRowProps extends LineLayout {
 
 /** A line that fades out as it leaves the viewport. */
 export const LyricsRow = memo(function LyricsRow({
-  line: { timeMs, text },
+  line: { timeMs, text, words, voice, isBackground },
   isTimed,
   isCurrent,
+  positionMs,
   index,
   offset,
   length,
@@ -46,18 +46,42 @@ export const LyricsRow = memo(function LyricsRow({
   onSeek,
 }: LyricsRowProps): ReactNode {
   const rowHeight = isTimed ? TIMED_ROW_HEIGHT : UNTIMED_ROW_HEIGHT;
-  const maxOpacity = useDerivedValue(() => withTiming(isTimed && !isCurrent ? DIMMED_OPACITY : 1));
+  const highlight = useDerivedValue<number>(() => withTiming(isCurrent ? 1 : 0));
+  // Timed words dim themselves.
+  const restingOpacity = isTimed && !words ? DIMMED_OPACITY : 1;
   const fadeStyle = useAnimatedStyle(() => {
     const top = offset - scrollY.get();
     const distanceToExit = Math.min(top + length, viewportHeight - top);
+    const maxOpacity = interpolate(highlight.get(), [0, 1], [restingOpacity, 1]);
     const fadeRange = [rowHeight / 2, rowHeight * 2];
     return {
-      opacity: interpolate(distanceToExit, fadeRange, [0, maxOpacity.get()], Extrapolation.CLAMP),
+      opacity: interpolate(distanceToExit, fadeRange, [0, maxOpacity], Extrapolation.CLAMP),
     };
   });
-  // An empty `Text` has no height.
-  const label = (
-    <Text style={[styles.text, isTimed ? styles.timed : styles.untimed]}>{text || ' '}</Text>
+  const isSecondVoice = voice === 2;
+  const textStyle = isTimed
+    ? [lyricsStyles.timed, isBackground && lyricsStyles.background]
+    : lyricsStyles.untimed;
+  const lineStyle = [
+    styles.line,
+    isTimed && styles.timed,
+    voice === 1 && styles.firstVoice,
+    isSecondVoice && styles.secondVoice,
+  ];
+  const label = words ? (
+    <View style={lineStyle}>
+      <TimedWords
+        words={words}
+        isRightAligned={isSecondVoice}
+        textStyle={textStyle}
+        animation={positionMs && { positionMs, highlight, lineTimeMs: timeMs ?? 0 }}
+      />
+    </View>
+  ) : (
+    // An empty `Text` has no height.
+    <Text style={[lineStyle, textStyle, isSecondVoice && styles.rightAligned]}>
+      {text || '\u00A0'}
+    </Text>
   );
 
   return (
@@ -69,7 +93,11 @@ export const LyricsRow = memo(function LyricsRow({
       {timeMs === null ? (
         label
       ) : (
-        <RowPressable aria-selected={isCurrent} onPress={() => onSeek(timeMs)}>
+        <RowPressable
+          aria-label={words && text}
+          aria-selected={isCurrent}
+          onPress={() => onSeek(timeMs)}
+        >
           {label}
         </RowPressable>
       )}
@@ -78,13 +106,10 @@ export const LyricsRow = memo(function LyricsRow({
 });
 
 const styles = StyleSheet.create({
-  text: { width: '100%', paddingHorizontal: spacing.page, color: 'white' },
-  timed: {
-    paddingVertical: spacing.sm,
-    fontFamily: fonts.bold,
-    fontSize: 22,
-    lineHeight: TIMED_LINE_HEIGHT,
-    letterSpacing: -0.4,
-  },
-  untimed: { fontFamily: fonts.medium, fontSize: 17, lineHeight: UNTIMED_ROW_HEIGHT },
+  line: { width: '100%', paddingHorizontal: spacing.page },
+  timed: { paddingVertical: spacing.sm },
+  // The margins tell the voices apart on lines that would fill the width.
+  firstVoice: { paddingRight: DUET_MARGIN },
+  secondVoice: { paddingLeft: DUET_MARGIN },
+  rightAligned: { textAlign: 'right' },
 });

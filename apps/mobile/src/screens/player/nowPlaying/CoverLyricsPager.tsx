@@ -90,7 +90,12 @@ export function CoverLyricsPager({
             aria-hidden={!isLyricsVisible}
             style={{ width, height: contentHeight }}
           >
-            <LyricsPage key={item.itemId} item={item} height={contentHeight} />
+            <LyricsPage
+              key={item.itemId}
+              item={item}
+              height={contentHeight}
+              isVisible={isLyricsVisible}
+            />
           </View>
         </ScrollView>
       )}
