@@ -144,6 +144,13 @@ const COVER_SHAPES = {
         `<circle cx="380" cy="360" r="${130 + index * 21}" fill="none" stroke="#3d3536" stroke-width="3"/>`,
     ) +
     '<circle cx="380" cy="360" r="100" fill="#f5dfae"/><circle cx="380" cy="360" r="12" fill="#1b1718"/><path d="M60 0V250L190 420" fill="none" stroke="#f5dfae" stroke-width="16" stroke-linecap="round" stroke-linejoin="round"/>',
+  lighthouse: () =>
+    drawSky('#14284b', '#3f6591', '#f0b48a') +
+    '<path d="M390 168L0 70V250ZM390 168L600 120V210Z" fill="#fff3c4" opacity="0.4"/>' +
+    '<path d="M366 196H414L434 450H346Z" fill="#f7f1e5"/><path d="M362 250H418L422 300H358ZM354 350H426L430 400H350ZM362 150L390 120L418 150Z" fill="#c8452f"/>' +
+    '<rect x="370" y="150" width="40" height="36" fill="#ffe28a"/><rect x="356" y="186" width="68" height="10" fill="#14213a"/>' +
+    '<path d="M230 520L300 452L380 432L470 446L560 520Z" fill="#14213a"/>' +
+    drawRidges(['#27507a', '#1b3c61', '#112947'], 490, 8, 34),
   shorePortrait: () =>
     `${drawSky('#f4a582', '#ffe3bf')}<circle cx="470" cy="190" r="70" fill="#fff4dc"/>${drawRidges(['#4fb0ad', '#2f8f9d', '#1f6c85'], 370, 9, 52)}` +
     drawSinger(

@@ -14,6 +14,8 @@ import {
 } from './demoAlbums';
 import { drawCover, type CoverName } from './drawCovers';
 import { SAMPLE_RATE, synthesizeTrack } from './synthesizeTrack';
+import { writeDemoBook } from './writeDemoBook';
+import { writeDuetLyrics } from './writeDuetLyrics';
 
 const FADE_SECONDS = 4;
 const SECONDS_PER_LYRIC_LINE = 3;
@@ -127,3 +129,5 @@ for (const album of DEMO_ALBUMS) {
 }
 for (const [artist, picture] of Object.entries(DEMO_ARTIST_PICTURES))
   await writePicture(picture, join(DEMO_MUSIC_DIRECTORY, artist, 'artist.jpg'));
+await writeDuetLyrics();
+await writeDemoBook();

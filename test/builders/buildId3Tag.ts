@@ -55,6 +55,13 @@ export function encodeId3Frame({ id, body, formatFlags = 0 }: Id3Frame, version:
   return joinBytes(id, size, [0, formatFlags], body);
 }
 
+/** For a version 4 tag. */
+export function buildChapterFrame(startMs: number, ...frames: Id3Frame[]): Id3Frame {
+  const fields = joinBytes(encodeUint32(startMs), Buffer.alloc(12, 0xff));
+  const encodedFrames = frames.map((frame) => encodeId3Frame(frame, 4));
+  return { id: 'CHAP', body: joinBytes(`ch${startMs}\0`, fields, ...encodedFrames) };
+}
+
 /** Builds an ID3v2 tag. Bytes among `frames` are written as they are. */
 export function buildId3Tag(
   frames: (Id3Frame | Uint8Array)[],

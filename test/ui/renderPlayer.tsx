@@ -5,19 +5,22 @@ import { createStationReference } from '@linnet/core/context';
 import { createPlayableList } from '@linnet/core/items';
 import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { buildFlacFile } from '../builders/buildFlacFile';
+import { buildFlacFile, type FlacTags } from '../builders/buildFlacFile';
 import { createFakeStreamProbe } from '../streamProbe.fake';
 import { createAppServices, renderApp, resolveTemporaryPath, runAndSettle } from './renderApp';
 
 const SONG_TITLES = ['Alder', 'Birch', 'Cedar'];
 const STATION_URL = 'http://radio.test/live';
 
-async function createLibrary(lyricsText: string) {
+async function createLibrary(lyricsText: string, tags: FlacTags) {
   const musicPath = resolveTemporaryPath('music');
   await mkdir(musicPath);
   await writeFile(join(musicPath, 'Alder.lrc'), lyricsText);
   for (const title of SONG_TITLES)
-    await writeFile(join(musicPath, `${title}.flac`), buildFlacFile({ title, artist: 'Ana' }));
+    await writeFile(
+      join(musicPath, `${title}.flac`),
+      buildFlacFile({ title, artist: 'Ana', ...tags }),
+    );
 
   const services = await createAppServices();
   // The real function waits for the file system, which advancing fake timers does not.
@@ -31,8 +34,8 @@ async function createLibrary(lyricsText: string) {
 }
 
 /** Renders the app on fake timers with Alder, Birch and Cedar queued, and opens Now Playing. */
-export async function renderPlayer({ lyricsText = '' } = {}) {
-  const { core, services } = await createLibrary(lyricsText);
+export async function renderPlayer({ lyricsText = '', tags = {} } = {}) {
+  const { core, services } = await createLibrary(lyricsText, tags);
   const songs = await core.library.listTrackReferences(DEFAULT_LIST_QUERY, {
     offset: 0,
     limit: SONG_TITLES.length,

@@ -5,6 +5,8 @@ import type { PageRange } from '../platform';
 export interface PlayableList {
   title: string;
   itemCount: number;
+  /** A shuffle of such a list leaves out audiobooks and podcasts. */
+  isWholeLibrary?: boolean;
   /** `range` can be the whole list, so read it with `queryColumn`. */
   loadItems: (range: PageRange) => Promise<readonly ItemReference[]>;
 }

@@ -7,7 +7,6 @@ export {
   defineArtistList,
   selectListArtists,
 } from './artists/artistRepository';
-export { IS_AUDIOBOOK } from './audiobooks';
 export type { Category, CategoryDetail, CategoryKind, CategorySchema } from './categories/Category';
 export { defineCategoryList, selectListCategories } from './categories/categoryRepository';
 export { createCategoryService, type CategoryService } from './categories/categoryService';
@@ -30,6 +29,19 @@ export {
 export { createDirectoryService, type DirectoryService } from './directories/directoryService';
 export { createLibraryService, type LibraryService } from './libraryService';
 export { DEFAULT_LIST_QUERY, type ListQuery } from './ListQuery';
+export { IS_AUDIOBOOK, selectAudiobookIds } from './recordings/audiobooks';
+export {
+  findChapterIndex,
+  getChapterEndMs,
+  ORDINARY_SONG,
+  type Recording,
+} from './recordings/Recording';
+export {
+  selectIsAudiobook,
+  selectRecording,
+  selectResumePosition,
+  updateResumePosition,
+} from './recordings/recordingRepository';
 export { selectRankedRows, type MatchList } from './search/rankedList';
 export { rankName } from './search/rankName';
 export {

@@ -25,6 +25,7 @@ import {
   type DirectoryTotals,
 } from './directories/directoryRepository';
 import type { ListQuery } from './ListQuery';
+import { selectResumePositions } from './recordings/recordingRepository';
 import type { Track, TrackCredits, TrackFile, TrackSummary } from './tracks/Track';
 import {
   countTracks,
@@ -89,6 +90,8 @@ export interface LibraryService {
   /** Resolves with the preferred file first. */
   listTrackFiles: (trackId: string) => Promise<TrackFile[]>;
   getTrackCredits: (trackId: string) => Promise<TrackCredits>;
+  /** Maps the id of each long recording that was left unfinished to its position. */
+  getResumePositions: () => Promise<Partial<Record<string, number>>>;
 }
 
 const TAB_LISTS = {
@@ -138,5 +141,6 @@ export function createLibraryService({ database }: CoreContext): LibraryService 
     getTrack: (trackId) => selectTrack(database, trackId),
     listTrackFiles: (trackId) => selectTrackFiles(database, trackId),
     getTrackCredits: (trackId) => selectTrackCredits(database, trackId),
+    getResumePositions: () => selectResumePositions(database),
   };
 }

@@ -1,6 +1,7 @@
 import type { ItemReference } from '../context';
 import type { ErrorCode } from '../errors';
 import type { LibraryItem } from '../items';
+import type { Recording } from '../library';
 
 export interface QueueEntry extends ItemReference {
   /** Unique within the queue, where an item can appear twice. */
@@ -18,6 +19,11 @@ export type PlaybackStatus =
 export interface PlaybackState {
   /** Null when the queue is empty. Kept up to date, for example when it becomes a favorite. */
   currentItem: LibraryItem | null;
+  recording: Recording;
+  /** The current item's factor of the normal speed. */
+  speed: number;
+  /** True while the sleep timer is set to "End of chapter". */
+  sleepsAtChapterEnd: boolean;
   status: PlaybackStatus;
   /** Set while `status` is 'failed'. */
   errorCode: ErrorCode | null;

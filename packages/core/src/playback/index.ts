@@ -3,6 +3,7 @@ export {
   MAX_PLAY_EVENTS,
   selectPlayEvents,
 } from './history/historyRepository';
+export { JUMP_INTERVALS_MS } from './machine/recordings';
 export { createPlaybackService, type PlaybackService } from './playbackService';
 export {
   isPlayRequested,

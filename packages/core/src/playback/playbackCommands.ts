@@ -3,6 +3,7 @@ import { LinnetError } from '../errors';
 import type { PlayableList } from '../items';
 import type { RepeatMode, SettingsService } from '../settings';
 import type { QueueEntry } from './PlaybackState';
+import type { Direction } from './queue/queueNavigation';
 import type { DispatchEvent } from './runner/effectRunner';
 
 const MAX_SLEEP_MINUTES = 180;
@@ -15,9 +16,12 @@ type UndoRemoval = () => void;
 export interface PlaybackCommands {
   play: () => void;
   pause: () => void;
+  /** Within a track that has chapters, both skips move by a chapter. */
   skipToNext: () => void;
   skipToPrevious: () => void;
   seekTo: (positionMs: number) => void;
+  /** Seeks by one of `JUMP_INTERVALS_MS`. */
+  seekByInterval: (direction: Direction) => void;
   playEntry: (entryId: number) => void;
   setRepeat: (mode: RepeatMode) => void;
   /** Also applies to the lists that `playListFrom` starts later. */
@@ -44,6 +48,8 @@ export interface PlaybackCommands {
   startSleepTimer: (durationMinutes: number) => void;
   /** Pauses at the next track change. Does nothing unless a track is current. */
   sleepAtEndOfTrack: () => void;
+  /** Pauses at the next chapter change. Does nothing unless the current track has chapters. */
+  sleepAtEndOfChapter: () => void;
   cancelSleepTimer: () => void;
 }
 
@@ -80,6 +86,7 @@ export function createPlaybackCommands(
     skipToNext: () => dispatchEvent({ type: 'skip', direction: 'forward' }),
     skipToPrevious: () => dispatchEvent({ type: 'skip', direction: 'backward' }),
     seekTo: (positionMs) => dispatchEvent({ type: 'seek', positionMs }),
+    seekByInterval: (direction) => dispatchEvent({ type: 'jump', direction }),
     playEntry: (entryId) => dispatchEvent({ type: 'playEntry', entryId }),
     setRepeat: (repeat) => dispatchEvent({ type: 'setRepeat', repeat }),
     setShuffle: (isShuffled) =>
@@ -107,6 +114,7 @@ export function createPlaybackCommands(
       dispatchEvent({ type: 'startSleepTimer', durationMs: durationMinutes * MS_PER_MINUTE });
     },
     sleepAtEndOfTrack: () => dispatchEvent({ type: 'sleepAtEndOfTrack' }),
+    sleepAtEndOfChapter: () => dispatchEvent({ type: 'sleepAtEndOfChapter' }),
     cancelSleepTimer: () => dispatchEvent({ type: 'cancelSleepTimer' }),
   };
 }

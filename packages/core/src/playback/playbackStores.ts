@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { ReadonlyStore } from '../platform';
 import { isEqualizerBypassed } from './machine/equalizer';
 import type { MachineState } from './machine/MachineState';
+import { getItemSpeed, getRecording } from './machine/recordings';
 import { getWaitLabel } from './machine/waiting';
 import type { PlaybackProgress, PlaybackState, QueueState } from './PlaybackState';
 
@@ -22,6 +23,9 @@ function selectPlaybackState(state: MachineState): PlaybackState {
     streamTitle,
     waitLabel: getWaitLabel(state),
     isEqualizerBypassed: isEqualizerBypassed(state),
+    recording: getRecording(currentItem),
+    speed: getItemSpeed(state, currentItem),
+    sleepsAtChapterEnd: state.sleepChapterEndMs !== null,
   };
 }
 

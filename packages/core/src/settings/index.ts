@@ -14,3 +14,4 @@ export {
   type LevelingMode,
   type SoundSettings,
 } from './soundSettings';
+export { MAX_SPEED, MIN_SPEED, type SpeedSettings } from './speedSettings';

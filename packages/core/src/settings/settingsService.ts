@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { KeyValueStore, ReadonlyStore } from '../platform';
 import type { LegacyTagEncoding } from '../text';
 import { DEFAULT_SOUND_SETTINGS, type SoundSettings } from './soundSettings';
+import { DEFAULT_SPEED_SETTINGS, type SpeedSettings } from './speedSettings';
 
 export type RepeatMode = 'off' | 'all' | 'one';
 
@@ -10,7 +11,7 @@ export type LibraryTab = 'songs' | 'albums' | 'artists' | 'playlists';
 
 export type SortOrder = 'title' | 'artist' | 'year' | 'dateAdded' | 'playCount';
 
-export interface Settings extends SoundSettings {
+export interface Settings extends SoundSettings, SpeedSettings {
   theme: 'system' | 'light' | 'dark';
   protectOnCleanup: boolean;
   areDownloadsPaused: boolean;
@@ -54,6 +55,7 @@ const DEFAULT_SETTINGS: Settings = {
   sortOrders: { songs: 'title', albums: 'title', artists: 'title', playlists: 'title' },
   reversedSorts: { songs: false, albums: false, artists: false, playlists: false },
   showsAlbumArtistsOnly: false,
+  ...DEFAULT_SPEED_SETTINGS,
 };
 
 /** Invalid `storedJson` gives the defaults, because it would otherwise fail every launch. */

@@ -1,12 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { buildFlacFile } from '../../../../test/builders/buildFlacFile';
 import {
+  buildChapterFrame,
   buildPictureFrame,
   buildTextFrame,
-  encodeId3Frame,
   encodeUint32,
   joinBytes,
-  type Id3Frame,
 } from '../../../../test/builders/buildId3Tag';
 import {
   buildMp3File,
@@ -21,12 +20,6 @@ const EXPECTED_CHAPTERS = [
   { title: 'Ebb', startMs: 0 },
   { title: '春天', startMs: 400 },
 ];
-
-function buildChapterFrame(startMs: number, ...frames: Id3Frame[]) {
-  const fields = joinBytes(encodeUint32(startMs), Buffer.alloc(12, 0xff));
-  const encodedFrames = frames.map((frame) => encodeId3Frame(frame, 4));
-  return { id: 'CHAP', body: joinBytes(`ch${startMs}\0`, fields, ...encodedFrames) };
-}
 
 async function readStartsMs(file: Uint8Array) {
   return (await readTagsOf(file)).chapters.map(({ startMs }) => startMs);

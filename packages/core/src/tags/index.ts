@@ -1,5 +1,6 @@
 export { getFormatName, isAudioFileName } from './audioFormats';
 export { EMPTY_TAGS, type AudioTags } from './AudioTags';
+export type { Chapter } from './chapters';
 export { computeContentHash, HEAD_BYTES } from './contentHash';
 export { MAX_CUE_SHEET_BYTES, type CueSheet } from './cue/CueSheet';
 export { findSheetFile, getImageKey, isCueSheetName, listNamesakeKeys } from './cue/findSheetFile';

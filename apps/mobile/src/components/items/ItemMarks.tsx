@@ -8,10 +8,9 @@ import Heart from 'lucide-react-native/icons/heart';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatClockTime } from '../../messages/formatValues';
 import { Badge } from '../ui/Badge';
 import { Icon, type IconProps } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { TrackDuration } from './TrackDuration';
 
 export function Mark({ label, ...iconProps }: IconProps & { label: string }): ReactNode {
   return (
@@ -52,9 +51,7 @@ export function ItemMarks({
       )}
       {item.itemType === 'track' && <LocationMark track={item.track} />}
       {item.itemType === 'track' && item.track.durationMs > 0 && showsDuration && (
-        <Text variant="caption" color="textTertiary" isTabular>
-          {formatClockTime(item.track.durationMs)}
-        </Text>
+        <TrackDuration track={item.track} />
       )}
     </>
   );

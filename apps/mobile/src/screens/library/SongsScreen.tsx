@@ -18,6 +18,7 @@ export function SongsScreen(): ReactNode {
   const list: PlayableList = {
     title: 'Songs',
     itemCount: songs.result.data?.rowCount ?? 0,
+    isWholeLibrary: songs.query.searchText === '',
     loadItems: (range) => library.listTrackReferences(songs.query, range),
   };
   useSelectionSource(list);

@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { FlatList, VirtualizedList } from 'react-native';
 import {
   advanceTime,
-  FAKE_NATIVE_UI,
+  NATIVE_UI,
   pressButton,
   runAndSettle,
 } from '../../../../../test/ui/renderApp';
@@ -162,7 +162,7 @@ describe('the lyrics page', () => {
   });
 
   it('keeps the screen awake only while lyrics are shown', async () => {
-    const setKeepAwake = jest.spyOn(FAKE_NATIVE_UI, 'setKeepAwake');
+    const setKeepAwake = jest.spyOn(NATIVE_UI, 'setKeepAwake');
     const { core } = await renderPlayer({ lyricsText: TIMED_LYRICS });
     const callCountOnCover = setKeepAwake.mock.calls.length;
 

@@ -1,15 +1,17 @@
+import { MAX_LEVELING_PREAMP_DB } from '@linnet/core/playback';
 import { LEVELING_MODES, type SoundSettings } from '@linnet/core/settings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ScalePressable } from '../../components/ui/ScalePressable';
+import { Stepper } from '../../components/ui/Stepper';
 import { Text } from '../../components/ui/Text';
+import { formatGain } from '../../messages/formatGain';
 import { showErrorToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import { useSettings } from '../../stores/useSettings';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { LEVELING_LABELS } from './levelingLabels';
-import { PreampStepper } from './PreampStepper';
 
 export function LevelingSection(): ReactNode {
   const { settings } = useCore();
@@ -47,10 +49,13 @@ export function LevelingSection(): ReactNode {
       <Text variant="caption" color="textSecondary">
         {LEVELING_LABELS[selectedMode].description}
       </Text>
-      <PreampStepper
-        preampDb={preampDb}
-        isDisabled={selectedMode === 'off'}
-        onChange={(levelingPreampDb) => saveSettings({ levelingPreampDb })}
+      <Stepper
+        label="Preamp"
+        valueName="preamp"
+        valueText={formatGain(preampDb)}
+        canLower={selectedMode !== 'off' && preampDb > -MAX_LEVELING_PREAMP_DB}
+        canRaise={selectedMode !== 'off' && preampDb < MAX_LEVELING_PREAMP_DB}
+        onStep={(sign) => saveSettings({ levelingPreampDb: preampDb + sign })}
       />
     </View>
   );

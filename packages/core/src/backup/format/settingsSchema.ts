@@ -2,6 +2,8 @@ import * as v from 'valibot';
 import { areEqualizerGainsValid, isPresetNameValid, MAX_LEVELING_PREAMP_DB } from '../../playback';
 import {
   LEVELING_MODES,
+  MAX_SPEED,
+  MIN_SPEED,
   type EqualizerGains,
   type LibraryTab,
   type Settings,
@@ -12,6 +14,8 @@ import { LEGACY_ENCODINGS } from '../../text';
 type DeviceSettingKey =
   'premium' | 'premiumCheckedAt' | 'sleepEndsAt' | 'sleepEndOfTrack' | 'areDownloadsPaused';
 type PortableSettings = Omit<Settings, DeviceSettingKey>;
+
+const SPEED_SCHEMA = v.pipe(v.number(), v.minValue(MIN_SPEED), v.maxValue(MAX_SPEED));
 
 function createTabSchema<Value>(
   schema: v.GenericSchema<Value>,
@@ -39,6 +43,8 @@ export const SETTINGS_SCHEMA = v.partial(
     prefetchOnCellular: v.boolean(),
     repeat: v.picklist(['off', 'all', 'one']),
     shuffle: v.boolean(),
+    musicSpeed: SPEED_SCHEMA,
+    audiobookSpeed: SPEED_SCHEMA,
     legacyTagEncoding: v.picklist(LEGACY_ENCODINGS),
     sortOrders: createTabSchema(v.picklist(['title', 'artist', 'year', 'dateAdded', 'playCount'])),
     reversedSorts: createTabSchema(v.boolean()),

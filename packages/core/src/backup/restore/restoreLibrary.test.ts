@@ -256,6 +256,16 @@ describe('settings', () => {
     expect(newPhone.core.settings.store.getState()).toMatchObject({ theme });
   });
 
+  it('include both speeds', async () => {
+    const [oldPhone, newPhone] = [await createTestCore(), await createTestCore()];
+    const speeds = { musicSpeed: 0.5, audiobookSpeed: 1.35 };
+    await oldPhone.core.settings.updateSettings(speeds);
+
+    await restoreBackupText(newPhone, await createBackupText(oldPhone), { includesSettings: true });
+
+    expect(newPhone.core.settings.store.getState()).toMatchObject(speeds);
+  });
+
   it('apply a restored language to the tags that were already read', async () => {
     const oldPhone = await createTestCore();
     await oldPhone.core.settings.updateSettings({ legacyTagEncoding: 'windows-1251' });

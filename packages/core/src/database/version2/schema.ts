@@ -8,6 +8,7 @@ import { LOCATION_TRIGGERS } from './locationTriggers';
 import { PLAYBACK_TABLES } from './playbackTables';
 import { PLAY_COUNT_TRIGGERS } from './playCountTriggers';
 import { PLAYLIST_TABLES } from './playlistTables';
+import { RECORDING_TABLES } from './recordingTables';
 import { SOURCE_TABLES } from './sourceTables';
 import { STALE_KEY_TABLES } from './staleKeyTables';
 import { STATION_TABLES } from './stationTables';
@@ -17,6 +18,7 @@ export const VERSION_2_TABLES = [
   ...SOURCE_TABLES,
   ...LIBRARY_TABLES,
   ...FILE_TABLES,
+  ...RECORDING_TABLES,
   ...TRANSFER_TABLES,
   ...STATION_TABLES,
   ...PLAYLIST_TABLES,

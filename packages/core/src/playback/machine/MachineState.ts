@@ -1,6 +1,6 @@
 import type { ErrorCode } from '../../errors';
 import type { Availability } from '../../items';
-import type { Settings, SoundSettings } from '../../settings';
+import type { Settings, SoundSettings, SpeedSettings } from '../../settings';
 import type { WebDavServer } from '../../sources';
 import type { PlaybackProgress, PlaybackStatus, QueueState } from '../PlaybackState';
 import { EMPTY_QUEUE, type Direction } from '../queue/queueNavigation';
@@ -18,6 +18,7 @@ export type LoadedSource = PlaybackSource & { loadId: number };
 /** Copies of the stores that other services own. */
 export interface Environment {
   settings: SoundSettings &
+    SpeedSettings &
     Pick<Settings, 'repeat' | 'shuffle' | 'sleepEndsAt' | 'sleepEndOfTrack'>;
   availability: Availability;
   servers: readonly Pick<WebDavServer, 'id' | 'name' | 'baseUrl'>[];
@@ -102,6 +103,10 @@ export interface MachineState extends Environment {
   /** The listened time of this play. A pause, a seek or a reload continues the play. */
   listenedMs: number;
   isPrefetching: boolean;
+  /** True from the start of a play without a position until its item has been read. */
+  needsResumePosition: boolean;
+  /** Set for "End of chapter", which ends `settings.sleepEndOfTrack` early at this position. */
+  sleepChapterEndMs: number | null;
 
   loadStep: LoadStep | null;
   recovery: Recovery;
@@ -156,6 +161,8 @@ export function createInitialState(environment: Environment): MachineState {
     progressTimeMs: 0,
     listenedMs: 0,
     isPrefetching: false,
+    needsResumePosition: false,
+    sleepChapterEndMs: null,
     loadStep: null,
     recovery: INITIAL_RECOVERY,
     wait: null,

@@ -1,4 +1,5 @@
 import type { ItemReference } from '../../context';
+import type { JumpIntervalsMs } from '../../platform';
 import type { QueueState } from '../PlaybackState';
 import type { PlaybackSource } from '../sources/playbackSource';
 import type { LockScreenContent } from '../sources/playerMetadata';
@@ -15,6 +16,8 @@ export type PlayerCommand =
   | { type: 'pause' }
   | { type: 'stop' }
   | { type: 'seek'; positionMs: number }
+  | { type: 'setSpeed'; speed: number }
+  | { type: 'setJumpButtons'; intervalsMs: JumpIntervalsMs | null }
   | { type: 'setVolume'; volume: number };
 
 export type PlaybackEffect =
@@ -26,6 +29,7 @@ export type PlaybackEffect =
   | { type: 'prefetchTracks'; trackIds: string[] }
   | { type: 'discardCachedCopy'; trackId: string }
   | { type: 'saveQueue'; queue: QueueState; positionMs: number }
+  | { type: 'saveResumePosition'; trackId: string; positionMs: number | null }
   | { type: 'saveSettings'; changes: Partial<Environment['settings']> }
   | { type: 'recordPlay'; item: ItemReference }
   | { type: 'reportError'; error: unknown };

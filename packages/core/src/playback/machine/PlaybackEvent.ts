@@ -39,6 +39,7 @@ type UserCommand =
   | { type: 'undoRemoval'; removalId: number }
   | { type: 'startSleepTimer'; durationMs: number }
   | { type: 'sleepAtEndOfTrack' }
+  | { type: 'sleepAtEndOfChapter' }
   | { type: 'cancelSleepTimer' };
 
 /** The result of a job that was replaced is never sent. */

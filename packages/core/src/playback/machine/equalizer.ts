@@ -7,6 +7,7 @@ import { addEqualizerPreamp } from '../sound/equalizerCurve';
 import type { PlaybackTrack } from '../sources/PlaybackItem';
 import type { SourceRequest } from '../sources/playbackSource';
 import type { MachineState } from './MachineState';
+import { getPlayerSpeed } from './recordings';
 import { loadEntry, replaceSource } from './transitions';
 
 /** A WAV file ends at 4 GiB, so the proxy would serve a longer track below 22 kHz. */
@@ -54,10 +55,11 @@ export function loadWithoutEqualizer(state: MachineState): MachineState {
 }
 
 /** Adds the playback since the last progress event, which a reload would otherwise repeat. */
-function estimatePositionMs({ progress, progressTimeMs, status, timeMs }: MachineState): number {
+function estimatePositionMs(state: MachineState): number {
+  const { progress, progressTimeMs, status, timeMs } = state;
   const ageMs = timeMs - progressTimeMs;
   const isAdvancing = status === 'playing' && ageMs > 0 && ageMs <= MAX_PROGRESS_AGE_MS;
-  return progress.positionMs + (isAdvancing ? ageMs : 0);
+  return progress.positionMs + (isAdvancing ? ageMs * getPlayerSpeed(state) : 0);
 }
 
 export function applyEqualizerChange(state: MachineState): MachineState {

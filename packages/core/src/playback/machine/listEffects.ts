@@ -5,6 +5,7 @@ import type { JobSlot } from './PlaybackJob';
 import { listPlayerCommands } from './playerCommands';
 import { listPrefetchChanges } from './prefetch';
 import { REQUIRED_JOBS } from './requiredJobs';
+import { listResumeSaves } from './resumePositions';
 
 /** The most playback that is repeated after the OS terminates the app. */
 const POSITION_SAVE_INTERVAL_MS = 5000;
@@ -42,6 +43,7 @@ export function listEffects(previous: MachineState, state: MachineState): Playba
   const commands = listPlayerCommands(previous, state);
   return [
     ...commands.map((command): PlaybackEffect => ({ type: 'commandPlayer', command })),
+    ...listResumeSaves(previous, state),
     ...state.effects,
     ...listSourceClosures(previous, state),
     ...listJobChanges(previous, state),

@@ -9,6 +9,7 @@ import { getCurrentEqualizerGains } from './equalizer';
 import { INITIAL_RECOVERY, type MachineState } from './MachineState';
 import type { EventHandlers } from './PlaybackEvent';
 import { removeItems } from './queueEditing';
+import { applyResumePosition } from './resumePositions';
 import { skipUnplayableEntry } from './skipping';
 import { addEffect, failEntry, replaceSource, unloadEntry } from './transitions';
 import { waitForServer } from './waiting';
@@ -67,7 +68,7 @@ export const LOADING_HANDLERS = {
     // The saved queue can name an item that was deleted just before a termination.
     if (!event.item) return state.queueJob ? state : removeItems(state, [entry]);
     const item = reuseEqualItem(state.currentItem, event.item);
-    const nextState = setCurrentItem(state, item);
+    const nextState = applyResumePosition(setCurrentItem(state, item), item);
     if (state.loadStep?.type === 'readItem') return openItem(nextState, entry, item);
     const hasNewAddress = getStationUrl(item) !== getStationUrl(state.currentItem);
     return hasNewAddress ? replaceSource({ ...nextState, recovery: INITIAL_RECOVERY }) : nextState;

@@ -4,6 +4,7 @@ import { isPlayRequested } from '../PlaybackState';
 import type { LockScreenContent } from '../sources/playerMetadata';
 import type { MachineState } from './MachineState';
 import type { PlayerCommand } from './PlaybackEffect';
+import { getJumpIntervals, getPlayerSpeed } from './recordings';
 import { getVolume } from './volume';
 import { getWaitLabel } from './waiting';
 
@@ -54,15 +55,20 @@ function listItemUpdates(previous: MachineState, state: MachineState): PlayerCom
   return commands;
 }
 
-/** The volume changes after a pause and before a play, so that no audio has the wrong one. */
+/** Volume and speed change after a pause and before a play, so no audio has the wrong ones. */
 export function listPlayerCommands(previous: MachineState, state: MachineState): PlayerCommand[] {
   const replacement = getReplacement(previous, state);
   const wasRunning = isPlayerRunning(previous) && !replacement;
   const isRunning = isPlayerRunning(state);
   const volume = getVolume(state);
+  const speed = getPlayerSpeed(state);
+  const intervalsMs = getJumpIntervals(state);
   const commands = replacement ? [replacement] : listItemUpdates(previous, state);
   if (wasRunning && !isRunning) commands.push({ type: 'pause' });
   if (volume !== getVolume(previous)) commands.push({ type: 'setVolume', volume });
+  if (speed !== getPlayerSpeed(previous)) commands.push({ type: 'setSpeed', speed });
+  if (intervalsMs !== getJumpIntervals(previous))
+    commands.push({ type: 'setJumpButtons', intervalsMs });
   if (isRunning && !wasRunning)
     commands.push({ type: 'play', loadId: state.source?.loadId ?? null });
   return commands;

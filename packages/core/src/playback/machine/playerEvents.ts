@@ -4,11 +4,13 @@ import { getCurrentEntry, getFollowingIndex } from '../queue/queueNavigation';
 import { handlePlayerFailure } from './failures';
 import type { LoadedSource, MachineState } from './MachineState';
 import { PREFETCH_DELAY_MS } from './prefetch';
+import { getPlayerSpeed } from './recordings';
+import { clearResumePosition } from './resumePositions';
 import { addEffect, selectEntry, unloadEntry } from './transitions';
 import { advanceQueue } from './transport';
 import { endWait } from './waiting';
 
-/** A larger step between two progress events is a seek. */
+/** A step between two progress events that takes longer to listen to is a seek. */
 const MAX_PROGRESS_STEP_MS = 2000;
 /** A play enters the history after this much listening, or at the end of its track. */
 const MIN_RECORDED_PLAY_MS = 30_000;
@@ -55,7 +57,7 @@ function updateProgress(
     bufferedMs,
     durationMs: hasDuration ? durationMs : state.progress.durationMs,
   };
-  const stepMs = positionMs - state.progress.positionMs;
+  const stepMs = (positionMs - state.progress.positionMs) / getPlayerSpeed(state);
   if (stepMs <= 0 || stepMs > MAX_PROGRESS_STEP_MS) return { ...state, progress };
   return addListenedTime(setBuffering({ ...state, progress }, false), stepMs);
 }
@@ -63,7 +65,7 @@ function updateProgress(
 /** `activeLoadId` is the item that the player continued with, if it did. */
 function finishTrack(state: MachineState, activeLoadId: number | null): MachineState {
   const { nextSource, queue, settings } = state;
-  const recordedState = recordPlayOnce(state);
+  const recordedState = clearResumePosition(recordPlayOnce(state));
   const index = getFollowingIndex(queue, settings.repeat);
   // Another id means that the player reached a preloaded item just before it was replaced.
   if (index === null || !nextSource?.location || nextSource.loadId !== activeLoadId)

@@ -9,6 +9,8 @@ import type { SourceRequest } from '../sources/playbackSource';
 import { getEqualizerGains } from './equalizer';
 import type { MachineState } from './MachineState';
 import type { EventHandlers } from './PlaybackEvent';
+import { getItemSpeed, getPlayerSpeed } from './recordings';
+import { getResumePositionMs } from './resumePositions';
 import { getStartPositionMs } from './transitions';
 
 export function getEntryToPreload(state: MachineState): QueueEntry | null {
@@ -24,6 +26,9 @@ function buildPreloadRequest(state: MachineState): SourceRequest | null {
   const { followingItem: item, availability } = state;
   const entry = getEntryToPreload(state);
   if (!entry || item?.itemType !== 'track' || item.itemId !== entry.itemId) return null;
+  // A gapless change can neither set another speed nor resume.
+  const hasSameSpeed = getItemSpeed(state, item) === getPlayerSpeed(state);
+  if (!hasSameSpeed || getResumePositionMs(item) > 0) return null;
   const { location, errorCode } = chooseLocation(item, availability);
   const equalizerGainsDb = getEqualizerGains(state, item);
   return errorCode === null ? { entryId: entry.entryId, item, location, equalizerGainsDb } : null;

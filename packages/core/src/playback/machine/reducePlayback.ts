@@ -13,6 +13,7 @@ import { QUEUE_EDITING_HANDLERS } from './queueEditing';
 import { QUEUE_LOADING_HANDLERS } from './queueLoading';
 import { SKIPPING_HANDLERS } from './skipping';
 import {
+  applySleepChapterEnd,
   applySleepDeadline,
   cancelEndOfTrackWithoutTrack,
   SLEEP_TIMER_HANDLERS,
@@ -49,6 +50,7 @@ const RULES_AFTER_EVENT: Rule[] = [
   leaveStarvedStream,
   applyEqualizerChange,
   cancelEndOfTrackWithoutTrack,
+  applySleepChapterEnd,
   clearSystemPause,
   updatePreload,
   updateStreamPriority,

@@ -1,8 +1,11 @@
-// The timer's state is `sleepEndsAt` and `sleepEndOfTrack` in the settings.
+// The timer's state is `sleepEndsAt` and `sleepEndOfTrack` in the settings, and `sleepChapterEndMs`.
+import type { Settings } from '../../settings';
 import { isTrackCurrent } from '../queue/queueNavigation';
 import type { MachineState } from './MachineState';
 import type { EventHandlers } from './PlaybackEvent';
+import { getCurrentChapters, setSleepChapter } from './recordings';
 import { changeSettings, pausePlayback } from './transitions';
+import { seekTo } from './transport';
 
 const FADE_DURATION_MS = 10_000;
 const FADE_STEP_MS = 200;
@@ -12,10 +15,22 @@ function getOverdueMs({ settings, timeMs }: MachineState): number {
   return settings.sleepEndsAt === null ? -Infinity : timeMs - Date.parse(settings.sleepEndsAt);
 }
 
+function setSleepTimer(
+  state: MachineState,
+  timer: Pick<Settings, 'sleepEndsAt' | 'sleepEndOfTrack'>,
+): MachineState {
+  return changeSettings({ ...state, sleepChapterEndMs: null }, timer);
+}
+
+function sleepAtEndOfTrack(state: MachineState): MachineState {
+  if (!isTrackCurrent(state.queue)) return state;
+  return setSleepTimer(state, { sleepEndsAt: null, sleepEndOfTrack: true });
+}
+
 export function cancelSleepTimer(state: MachineState): MachineState {
   const { sleepEndsAt, sleepEndOfTrack } = state.settings;
   if (sleepEndsAt === null && !sleepEndOfTrack) return state;
-  return changeSettings(state, { sleepEndsAt: null, sleepEndOfTrack: false });
+  return setSleepTimer(state, { sleepEndsAt: null, sleepEndOfTrack: false });
 }
 
 /** "End of current track" belongs to the track and the occasion that it was set for. */
@@ -47,15 +62,22 @@ export function applySleepDeadline(state: MachineState): MachineState {
   return isDue ? cancelSleepTimer(pausePlayback(state)) : state;
 }
 
+/** Progress reports the end late, so this returns to the first moment of the next chapter. */
+export function applySleepChapterEnd(state: MachineState): MachineState {
+  const { sleepChapterEndMs, progress } = state;
+  if (sleepChapterEndMs === null || progress.positionMs < sleepChapterEndMs) return state;
+  return seekTo(cancelSleepTimer(pausePlayback(state)), sleepChapterEndMs);
+}
+
 export const SLEEP_TIMER_HANDLERS = {
   cancelSleepTimer,
   launched: (state, { settings }) => applySleepDeadline(cancelEndOfTrack({ ...state, settings })),
   startSleepTimer(state, { durationMs }) {
     const sleepEndsAt = new Date(state.timeMs + durationMs).toISOString();
-    return changeSettings(state, { sleepEndsAt, sleepEndOfTrack: false });
+    return setSleepTimer(state, { sleepEndsAt, sleepEndOfTrack: false });
   },
-  sleepAtEndOfTrack: (state) =>
-    isTrackCurrent(state.queue)
-      ? changeSettings(state, { sleepEndsAt: null, sleepEndOfTrack: true })
-      : state,
+  sleepAtEndOfTrack,
+
+  sleepAtEndOfChapter: (state) =>
+    getCurrentChapters(state).length > 0 ? setSleepChapter(sleepAtEndOfTrack(state)) : state,
 } satisfies Partial<EventHandlers>;

@@ -69,6 +69,7 @@ export function selectEntry(state: MachineState, index: number, positionMs: numb
     queue: { ...state.queue, currentIndex: index, hasEnded: false },
     progress: { ...state.progress, positionMs, bufferedMs: 0 },
     listenedMs: 0,
+    sleepChapterEndMs: null,
     errorCode: null,
     recovery: INITIAL_RECOVERY,
     wait: null,
@@ -91,8 +92,10 @@ export function startEntry(
       isPrefetching: false,
     };
   }
+  const startPositionMs = positionMs ?? getStartPositionMs(state, entry.entryId);
   return loadEntry({
-    ...selectEntry(state, index, positionMs ?? getStartPositionMs(state, entry.entryId)),
+    ...selectEntry(state, index, startPositionMs),
+    needsResumePosition: startPositionMs === 0,
     status: shouldPlay ? 'buffering' : 'paused',
     recovery: { ...INITIAL_RECOVERY, ...recovery },
     isPrefetching: false,

@@ -1,4 +1,4 @@
-import type { JumpIntervalsMs } from '../../platform';
+import { findChapterIndex } from '../../library';
 import { isPlayRequested } from '../PlaybackState';
 import {
   findEntryIndex,
@@ -10,6 +10,7 @@ import {
 } from '../queue/queueNavigation';
 import { INITIAL_RECOVERY, type MachineState } from './MachineState';
 import type { EventHandlers } from './PlaybackEvent';
+import { getCurrentChapters, JUMP_INTERVALS_MS, setSleepChapter } from './recordings';
 import {
   addEffect,
   changeSettings,
@@ -21,7 +22,6 @@ import {
 
 /** Previous restarts a track that has played for longer than this. */
 const RESTART_THRESHOLD_MS = 3000;
-export const JUMP_INTERVALS_MS: JumpIntervalsMs = { backward: 15_000, forward: 30_000 };
 
 /** iOS closes the media proxy's listener during suspension, which breaks the loaded items. */
 function checkProxy(state: MachineState): MachineState {
@@ -68,15 +68,29 @@ export function resumePlayback(state: MachineState): MachineState {
     : loadEntry({ ...nextState, status: 'buffering', recovery: INITIAL_RECOVERY });
 }
 
-function seekTo(state: MachineState, requestedPositionMs: number): MachineState {
+export function seekTo(state: MachineState, requestedPositionMs: number): MachineState {
   if (!isTrackCurrent(state.queue) || !Number.isFinite(requestedPositionMs)) return state;
   const maxPositionMs = state.progress.durationMs || Infinity;
   const positionMs = Math.min(Math.max(0, requestedPositionMs), maxPositionMs);
   // The player keeps no audio from before its position.
   const bufferedMs = positionMs < state.progress.positionMs ? 0 : state.progress.bufferedMs;
-  const nextState = { ...state, progress: { ...state.progress, positionMs, bufferedMs } };
+  const progress = { ...state.progress, positionMs, bufferedMs };
+  const movedState = { ...state, progress, needsResumePosition: false };
+  const nextState = state.sleepChapterEndMs === null ? movedState : setSleepChapter(movedState);
   if (!state.source) return nextState;
   return addEffect(nextState, { type: 'commandPlayer', command: { type: 'seek', positionMs } });
+}
+
+/** Returns the start of the chapter that a skip leads to, or undefined when it leaves the track. */
+function findTargetChapterStart(state: MachineState, direction: Direction): number | undefined {
+  if (state.status === 'failed' || state.status === 'waiting') return undefined;
+  const chapters = getCurrentChapters(state);
+  const { positionMs } = state.progress;
+  const index =
+    direction === 'forward'
+      ? findChapterIndex(chapters, positionMs) + 1
+      : findChapterIndex(chapters, positionMs - RESTART_THRESHOLD_MS);
+  return chapters[index]?.startMs;
 }
 
 function skipEntry(state: MachineState, direction: Direction): MachineState {
@@ -90,9 +104,13 @@ function skipEntry(state: MachineState, direction: Direction): MachineState {
 export const TRANSPORT_HANDLERS = {
   play: resumePlayback,
   pause: pausePlayback,
-  skip: (state, { direction }) => skipEntry(state, direction),
+  skip(state, { direction }) {
+    const startMs = findTargetChapterStart(state, direction);
+    return startMs === undefined ? skipEntry(state, direction) : seekTo(state, startMs);
+  },
   seek: (state, { positionMs }) => seekTo(state, positionMs),
   jump(state, { direction }) {
+    if (state.needsResumePosition) return state;
     const sign = direction === 'forward' ? 1 : -1;
     return seekTo(state, state.progress.positionMs + sign * JUMP_INTERVALS_MS[direction]);
   },

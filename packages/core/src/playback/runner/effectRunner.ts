@@ -1,5 +1,6 @@
 import { runInBackground } from '../../context';
 import { getErrorCode } from '../../errors';
+import { updateResumePosition } from '../../library';
 import { insertPlayEvent } from '../history/historyRepository';
 import type { MachineState } from '../machine/MachineState';
 import type { PlaybackEffect, PlayerCommand } from '../machine/PlaybackEffect';
@@ -59,6 +60,8 @@ export function startEffectRunner(
         return checkProxy(effect.loadId);
       case 'closeSource':
         return closeSource(context, effect.source);
+      case 'saveResumePosition':
+        return updateResumePosition(database, effect.trackId, effect.positionMs);
       case 'saveSettings':
         return settings.updateSettings(effect.changes);
       case 'recordPlay':

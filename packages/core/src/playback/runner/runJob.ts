@@ -2,6 +2,7 @@ import { getErrorCode, waitForDelay } from '../../errors';
 import type { PlaybackEvent } from '../machine/PlaybackEvent';
 import type { JobSlot, PlaybackJob } from '../machine/PlaybackJob';
 import type { PlaybackDependencies } from '../PlaybackDependencies';
+import { omitShuffledAudiobooks, readStartItem } from '../queue/libraryShuffle';
 import { readListEntries } from '../queue/listEntries';
 import { listFallbackEntries } from '../queue/queueNavigation';
 import { selectQueueCursor } from '../queue/queueRepository';
@@ -25,16 +26,15 @@ export async function runJob(
 ): Promise<PlaybackEvent | null> {
   const { availability, database, queueStorage, servers, services } = context;
   switch (job.type) {
-    case 'readStartItem': {
-      const [item] = await job.request.list.loadItems({ offset: job.request.startIndex, limit: 1 });
-      return { type: 'startItemRead', item: item ?? null };
-    }
+    case 'readStartItem':
+      return { type: 'startItemRead', item: await readStartItem(database, job.request) };
     case 'readList': {
       const { list, startIndex } = job.request;
       // SQLite answers in order, so the list's long query must follow those of the first item.
       await readPlaybackItem(database, job.startEntry);
-      const entries = await readListEntries(list, { ...job, startIndex }, signal);
-      const lastEntryId = job.startEntry.entryId + entries.length;
+      const listEntries = await readListEntries(list, { ...job, startIndex }, signal);
+      const entries = await omitShuffledAudiobooks(database, job, listEntries);
+      const lastEntryId = job.startEntry.entryId + listEntries.length;
       return { type: 'queueRead', orders: { entries, originalEntries: null }, lastEntryId };
     }
     case 'readCursor':

@@ -34,6 +34,10 @@ export function sendPlayerCommand(
       return audioPlayer.stop();
     case 'seek':
       return audioPlayer.seekTo(command.positionMs);
+    case 'setSpeed':
+      return audioPlayer.setSpeed(command.speed);
+    case 'setJumpButtons':
+      return audioPlayer.setJumpButtons(command.intervalsMs);
     case 'setVolume':
       return audioPlayer.setVolume(command.volume);
   }

@@ -1,8 +1,16 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { ItemReference } from '../../context';
+import type { Database } from '../../database';
 import { selectItems } from '../../items';
-import { selectTrack, selectTrackFiles, type Track, type TrackFile } from '../../library';
-import type { SqlDatabase } from '../../platform';
+import {
+  selectRecording,
+  selectResumePosition,
+  selectTrack,
+  selectTrackFiles,
+  type Recording,
+  type Track,
+  type TrackFile,
+} from '../../library';
 import type { Station } from '../../radio';
 import type { FileLoudness } from '../sound/leveling';
 import { selectFileLoudness } from '../sound/loudnessRepository';
@@ -14,6 +22,9 @@ export interface PlaybackTrack {
   itemType: 'track';
   itemId: string;
   track: Track;
+  recording: Recording;
+  /** The stored position at the time of the read. */
+  resumePositionMs: number | null;
   /** The preferred file is first. */
   files: PlayableFile[];
   loudness: FileLoudness[];
@@ -25,7 +36,7 @@ export type PlaybackItem =
 
 /** Resolves with null when the item no longer exists. */
 export async function readPlaybackItem(
-  database: SqlDatabase,
+  database: Database,
   reference: ItemReference,
 ): Promise<PlaybackItem | null> {
   if (reference.itemType === 'station') {
@@ -37,13 +48,29 @@ export async function readPlaybackItem(
   const hasOneFile = track.alternateSourceIds.length === 0;
   const files = hasOneFile ? [track] : await selectTrackFiles(database, track.id);
   const loudness = await selectFileLoudness(database, track.id);
-  return { itemType: 'track', itemId: track.id, track, files, loudness };
+  const recording = await selectRecording(database, track);
+  const resumePositionMs = recording.isLong ? await selectResumePosition(database, track.id) : null;
+  return {
+    itemType: 'track',
+    itemId: track.id,
+    track,
+    recording,
+    resumePositionMs,
+    files,
+    loudness,
+  };
 }
 
 /** `alternateSourceIds` is a new array in each read, and `files` holds the same information. */
 function listRows(item: PlaybackItem): object[] {
   if (item.itemType === 'station') return [item.station];
-  return [{ ...item.track, alternateSourceIds: item.files.length }, ...item.files];
+  const { chapters, isAudiobook } = item.recording;
+  return [
+    { ...item.track, alternateSourceIds: item.files.length },
+    { isAudiobook, chapterCount: chapters.length, resumePositionMs: item.resumePositionMs },
+    ...chapters,
+    ...item.files,
+  ];
 }
 
 /** Returns `previousItem` if it equals `item`, so that a reread without a change has no effect. */

@@ -1,7 +1,7 @@
 import type { ColumnValues } from '../../database';
 import type { Track } from '../../library';
 import type { SourceEntry } from '../../sources';
-import type { AudioTags } from '../../tags';
+import type { AudioTags, Chapter } from '../../tags';
 import type { FileIdentity } from '../matching/FileIdentity';
 
 /** Raise it when a read gives new information, so that stored files are read again. */
@@ -37,6 +37,7 @@ export interface ScannedFile extends FileIdentity {
   /** Equal for all discs of an album. Empty without an album tag. */
   albumDirectory: string;
   track: TrackDescription;
+  chapters: Chapter[];
   artworkPath: string | null;
   artistImagePath: string | null;
   lyricsText: string | null;

@@ -156,6 +156,7 @@ export function describeFile(
     isInLibrary: true,
     stream: { format: getFormatName(audio.name, tags.format), codec, sampleRate, bitDepth },
     loudness: { trackGainDb, trackPeak, albumGainDb, albumPeak },
+    chapters: tags.chapters,
     sidecarSignature: null,
     checksum: 0,
     artworkPath: null,

@@ -12,6 +12,7 @@ import { groupByKey } from '../../scheduling';
 import { createNameKey, getParentPath, hasTimestamps } from '../../text';
 import { PARSER_VERSION, type ScannedFile, type TrackDescription } from '../reading/ScannedFile';
 import { buildImageDetachments, buildReplacedLinkDeletions } from './imageStatements';
+import { buildChapterStatements } from './chapterStatements';
 import type { FileWrite } from './planFileWrites';
 import { buildTrackMerge } from './trackMerge';
 
@@ -183,5 +184,6 @@ export function buildWriteStatements(
     ...buildUpserts('trackFiles', writes.map(createTrackFileRow), ['trackId', 'fileId']),
     ...buildReplacedLinkDeletions(writes),
     ...buildLyricsStatements(writes),
+    ...buildChapterStatements(writes),
   ];
 }

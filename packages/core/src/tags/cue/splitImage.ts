@@ -55,6 +55,7 @@ function mergeTrackTags(image: AudioTags, sheet: CueSheet, track: CueTrack): Aud
     trackSide: null,
     movement: null,
     lyricsText: null,
+    chapters: [],
   };
 }
 

@@ -22,7 +22,7 @@ const TIMING = {
 /** Returns the playback position, which advances on the UI thread in each frame without a render. */
 export function useSmoothPosition(isEnabled: boolean): SharedValue<number> {
   const { progressStore } = useCore().playback;
-  const speed = usePlayback((state) => (isEnabled && state.status === 'playing' ? 1 : 0));
+  const speed = usePlayback((state) => (isEnabled && state.status === 'playing' ? state.speed : 0));
   const smoothPositionMs = useSharedValue(0);
 
   useEffect(() => {

@@ -13,6 +13,7 @@ import { Text } from '../../../components/ui/Text';
 import { showErrorToast } from '../../../stores/toasts';
 import { useCore } from '../../../stores/useCore';
 import { sizes, spacing, typography } from '../../../theme/tokens';
+import { SpeedButton } from '../speed/SpeedButton';
 
 /** Extends the artist link upward to a full touch target, away from the seek bar. */
 const LINK_EXTENSION = sizes.touchTarget - typography.body.lineHeight;
@@ -74,6 +75,7 @@ export function ItemDetails({ item }: ItemProps): ReactNode {
         </Text>
         <Subtitle item={item} />
       </View>
+      <SpeedButton />
       <FavoriteButton item={item} />
     </View>
   );

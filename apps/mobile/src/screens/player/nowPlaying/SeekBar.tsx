@@ -14,6 +14,7 @@ import { usePlaybackProgress } from '../../../stores/usePlayback';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 import { radius, sizes, spacing } from '../../../theme/tokens';
 import { BACKDROP_COLORS } from '../backdropColors';
+import { ChapterMarks } from '../chapters/ChapterMarks';
 
 const THUMB_SIZE = 12;
 const MIN_DRAG_DISTANCE = 2;
@@ -77,6 +78,7 @@ export function SeekBar({ children }: SeekBarProps): ReactNode {
           <View style={[styles.bar, styles.track]} />
           <View style={[styles.bar, styles.buffered, { width: getX(bufferedMs) }]} />
           <View style={[styles.bar, styles.played, { width: getX(shownPositionMs) }]} />
+          <ChapterMarks barWidth={width} durationMs={durationMs} />
           <View
             style={[
               styles.thumb,

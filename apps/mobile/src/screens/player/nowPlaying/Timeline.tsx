@@ -17,6 +17,7 @@ import { usePlayback, useQueue } from '../../../stores/usePlayback';
 import { useUnavailability } from '../../../stores/useUnavailability';
 import { radius, spacing } from '../../../theme/tokens';
 import { BACKDROP_COLORS } from '../backdropColors';
+import { RecordingBar } from '../chapters/RecordingBar';
 import { useLoadingLabel } from '../useLoadingLabel';
 import { useTrack } from '../useTrack';
 import { formatAudioFormat } from './formatAudioFormat';
@@ -91,7 +92,12 @@ export function Timeline({ item }: TimelineProps): ReactNode {
       </SeekBar>
     );
   }
-  return <View style={styles.timeline}>{renderContent()}</View>;
+  return (
+    <>
+      <RecordingBar />
+      <View style={styles.timeline}>{renderContent()}</View>
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

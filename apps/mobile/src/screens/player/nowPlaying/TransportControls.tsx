@@ -10,11 +10,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/ui/IconButton';
 import { useCore } from '../../../stores/useCore';
-import { useQueue } from '../../../stores/usePlayback';
+import { usePlayback, useQueue } from '../../../stores/usePlayback';
 import { useSettings } from '../../../stores/useSettings';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 import { spacing } from '../../../theme/tokens';
 import { PlayPauseButton } from '../PlayPauseButton';
+import { JumpButton } from './JumpButton';
 
 const NEXT_REPEAT_MODES: Record<RepeatMode, RepeatMode> = { off: 'all', all: 'one', one: 'off' };
 
@@ -38,11 +39,13 @@ function ModeButton({ isActive, ...buttonProps }: ModeButtonProps): ReactNode {
   );
 }
 
+/** A long recording has jump buttons here, and Previous and Next in `RecordingBar`. */
 export function TransportControls(): ReactNode {
   const { playback } = useCore();
   const styles = useStyles();
   const isShuffled = useQueue(isQueueShuffled);
   const repeatMode = useSettings((settings) => settings.repeat);
+  const isLong = usePlayback((state) => state.recording.isLong);
   const skipProps = { size: 30, isFilled: true, style: styles.skip };
 
   return (
@@ -53,14 +56,22 @@ export function TransportControls(): ReactNode {
         isActive={isShuffled}
         onPress={() => playback.setShuffle(!isShuffled)}
       />
-      <IconButton
-        icon={SkipBack}
-        label="Previous"
-        onPress={playback.skipToPrevious}
-        {...skipProps}
-      />
+      {isLong ? (
+        <JumpButton direction="backward" />
+      ) : (
+        <IconButton
+          icon={SkipBack}
+          label="Previous"
+          onPress={playback.skipToPrevious}
+          {...skipProps}
+        />
+      )}
       <PlayPauseButton size={66} discColor="accentText" iconColor="background" />
-      <IconButton icon={SkipForward} label="Next" onPress={playback.skipToNext} {...skipProps} />
+      {isLong ? (
+        <JumpButton direction="forward" />
+      ) : (
+        <IconButton icon={SkipForward} label="Next" onPress={playback.skipToNext} {...skipProps} />
+      )}
       <ModeButton
         icon={repeatMode === 'one' ? RepeatOne : Repeat}
         label={`Repeat ${repeatMode}`}

@@ -28,11 +28,18 @@ function Presets({ onStart }: DurationInputProps): ReactNode {
   const { close } = useOverlay();
   const styles = useStyles();
   const isStation = usePlayback((state) => state.currentItem?.itemType === 'station');
+  const { chapters, isAudiobook } = usePlayback((state) => state.recording);
 
   function sleepAtEndOfTrack(): void {
     playback.sleepAtEndOfTrack();
     close();
-    showToast('Music stops after this song');
+    showToast(isAudiobook ? 'Playback stops after this track' : 'Music stops after this song');
+  }
+
+  function sleepAtEndOfChapter(): void {
+    playback.sleepAtEndOfChapter();
+    close();
+    showToast('Playback stops after this chapter');
   }
 
   return (
@@ -50,6 +57,11 @@ function Presets({ onStart }: DurationInputProps): ReactNode {
           </Text>
         </ScalePressable>
       ))}
+      {chapters.length > 0 && (
+        <ScalePressable onPress={sleepAtEndOfChapter} style={[styles.tile, styles.wideTile]}>
+          <Text variant="bodyStrong">End of chapter</Text>
+        </ScalePressable>
+      )}
       <ScalePressable
         disabled={isStation}
         onPress={sleepAtEndOfTrack}

@@ -23,7 +23,7 @@ export function SleepTimerStatus(): ReactNode {
           {timerLabel ?? 'Off'}
         </Text>
         <Text variant="secondary" color="textSecondary">
-          {isRunning ? 'Timer is on' : 'Choose when the music stops'}
+          {isRunning ? 'Timer is on' : 'Choose when playback stops'}
         </Text>
       </View>
       {isRunning && (

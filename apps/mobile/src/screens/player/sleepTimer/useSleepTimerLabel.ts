@@ -1,5 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { formatClockTime } from '../../../messages/formatValues';
+import { usePlayback } from '../../../stores/usePlayback';
 import { useSettings } from '../../../stores/useSettings';
 
 /** Shorter than a second, so that timer drift never skips a number. */
@@ -10,10 +11,11 @@ function formatCountdown(sleepEndsAt: string): string {
   return remainingSeconds > 0 ? formatClockTime(remainingSeconds * 1000) : 'Fading out';
 }
 
-/** Returns "14:59", "Fading out" or "End of track"; null when no timer is set. */
+/** Returns "14:59", "Fading out", "Chapter end" or "End of track"; null when no timer is set. */
 export function useSleepTimerLabel(): string | null {
   const sleepEndsAt = useSettings((settings) => settings.sleepEndsAt);
   const isEndOfTrack = useSettings((settings) => settings.sleepEndOfTrack);
+  const isEndOfChapter = usePlayback((state) => state.sleepsAtChapterEnd);
   const subscribeToClock = useCallback(
     (onTick: () => void) => {
       const timer = sleepEndsAt === null ? undefined : setInterval(onTick, POLL_INTERVAL_MS);
@@ -24,5 +26,6 @@ export function useSleepTimerLabel(): string | null {
   const countdown = useSyncExternalStore(subscribeToClock, () =>
     sleepEndsAt === null ? null : formatCountdown(sleepEndsAt),
   );
+  if (isEndOfChapter) return 'Chapter end';
   return isEndOfTrack ? 'End of track' : countdown;
 }

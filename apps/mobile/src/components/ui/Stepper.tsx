@@ -1,35 +1,45 @@
-import { MAX_LEVELING_PREAMP_DB } from '@linnet/core/playback';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../components/ui/IconButton';
-import { Text } from '../../components/ui/Text';
-import { formatGain } from '../../messages/formatGain';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius } from '../../theme/tokens';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
 
-interface PreampStepperProps {
-  preampDb: number;
-  isDisabled: boolean;
-  onChange: (preampDb: number) => void;
+interface StepperProps {
+  label: string;
+  /** Completes "Lower" and "Raise" for screen readers. */
+  valueName: string;
+  valueText: string;
+  canLower: boolean;
+  canRaise: boolean;
+  onStep: (sign: -1 | 1) => void;
 }
 
-export function PreampStepper({ preampDb, isDisabled, onChange }: PreampStepperProps): ReactNode {
+/** A labelled row whose value changes by a minus and a plus button. */
+export function Stepper({
+  label,
+  valueName,
+  valueText,
+  canLower,
+  canRaise,
+  onStep,
+}: StepperProps): ReactNode {
   const styles = useStyles();
-  const color = isDisabled ? 'textTertiary' : 'textPrimary';
+  const color = canLower || canRaise ? 'textPrimary' : 'textTertiary';
   return (
     <View style={styles.row}>
       <Text variant="bodyMedium" color={color} style={styles.label}>
-        Preamp
+        {label}
       </Text>
       <View style={styles.stepper}>
         <IconButton
           icon={Minus}
           size={18}
-          label="Lower preamp"
-          isDisabled={isDisabled || preampDb <= -MAX_LEVELING_PREAMP_DB}
-          onPress={() => onChange(preampDb - 1)}
+          label={`Lower ${valueName}`}
+          isDisabled={!canLower}
+          onPress={() => onStep(-1)}
         />
         <Text
           aria-live="polite"
@@ -39,14 +49,14 @@ export function PreampStepper({ preampDb, isDisabled, onChange }: PreampStepperP
           isTabular
           style={styles.value}
         >
-          {formatGain(preampDb)}
+          {valueText}
         </Text>
         <IconButton
           icon={Plus}
           size={18}
-          label="Raise preamp"
-          isDisabled={isDisabled || preampDb >= MAX_LEVELING_PREAMP_DB}
-          onPress={() => onChange(preampDb + 1)}
+          label={`Raise ${valueName}`}
+          isDisabled={!canRaise}
+          onPress={() => onStep(1)}
         />
       </View>
     </View>
