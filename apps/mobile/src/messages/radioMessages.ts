@@ -9,6 +9,8 @@ export const RADIO_MESSAGES = {
     'The server has no stream at this address. Check it for typing mistakes. The station may also be off the air.',
   station_password_rejected:
     'This station needs the right username and password. Start its address with http://name:password@',
+  station_password_cross_origin:
+    'This station’s audio comes from another server, and Linnet won’t send your password there. Ask the station for a direct link.',
   station_not_audio:
     'This address is a web page, not an audio stream. Look for the stream link on the station’s site.',
   station_is_xml:

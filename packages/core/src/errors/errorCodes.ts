@@ -82,6 +82,7 @@ export type ErrorCode =
   | 'station_unreachable'
   | 'station_address_not_found'
   | 'station_password_rejected'
+  | 'station_password_cross_origin'
   | 'station_not_audio'
   | 'station_is_xml'
   | 'station_is_json'

@@ -42,7 +42,15 @@ export function resolvePlaylist(
       try {
         return await resolveEntry(request, depth);
       } catch (error) {
-        errors.push(error);
+        const isPasswordWithheld = rootRequest.headers !== undefined && !request.headers;
+        errors.push(
+          isPasswordWithheld && getErrorCode(error) === 'station_password_rejected'
+            ? new LinnetError(
+                'station_password_cross_origin',
+                'an entry on another origin gave 401',
+              )
+            : error,
+        );
       }
     }
     // A stream that is down matters more than an entry that links to the station's web page.

@@ -1,19 +1,14 @@
 import { runInBackground, type CoreContext } from '../context';
-import type { StreamProbe } from '../platform';
 import { assertPremium } from '../premium';
 import { probeStream } from './probeStream';
 import { resolvePlaylist, type StationStream } from './resolvePlaylist';
+import { restrictCredentials } from './restrictCredentials';
 import type { Station } from './Station';
 import { readStationPassword } from './stationPasswords';
 import { selectIsPlaylist } from './stationRepository';
 import { updateStreamFormat } from './stationWrites';
 import { getFormatFromUrl } from './streamFormat';
-import {
-  createFollowingRequest,
-  createStreamRequest,
-  sendStreamRequest,
-  type StreamRequest,
-} from './streamRequest';
+import { createStreamRequest, type StreamRequest } from './streamRequest';
 
 /** Probes a station of unknown kind and stores the result, so its next start needs no probe. */
 async function checkIsPlaylist(
@@ -30,15 +25,6 @@ async function checkIsPlaylist(
   return format.isPlaylist;
 }
 
-/** Android's player repeats its headers after a redirect, also to another origin. */
-async function followRedirects(
-  streamProbe: StreamProbe,
-  stream: StationStream,
-): Promise<StationStream> {
-  const { finalUrl } = await sendStreamRequest(streamProbe, stream, 0);
-  return { ...createFollowingRequest(stream, finalUrl), isHls: stream.isHls };
-}
-
 export async function resolveStream(
   context: CoreContext,
   station: Station,
@@ -49,5 +35,5 @@ export async function resolveStream(
   const stream = (await checkIsPlaylist(context, station, request))
     ? await resolvePlaylist(streamProbe, request)
     : { ...request, isHls: station.kind === 'hls' };
-  return stream.headers ? followRedirects(streamProbe, stream) : stream;
+  return restrictCredentials(streamProbe, stream);
 }

@@ -60,6 +60,8 @@ export async function sendStreamRequest(
     maxBodyBytes,
     timeoutMs: REQUEST_TIMEOUT_MS,
   });
+  if (response.status === 401 && headers && !isSameOrigin(url, response.finalUrl))
+    throw new LinnetError('station_password_cross_origin', 'a redirect to another origin gave 401');
   if (response.status < 200 || response.status > 299) {
     const code = STATUS_ERROR_CODES[response.status] ?? 'station_unreachable';
     throw new LinnetError(code, `the response status is ${response.status}`);
