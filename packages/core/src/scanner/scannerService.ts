@@ -88,12 +88,14 @@ export function createScannerService(context: CoreContext, getSource: GetSource)
     source: LibrarySource,
     options: ScanOptions,
     execute: (job: ScanJob) => Promise<void>,
+    { addsToLibrary } = { addsToLibrary: true },
   ): Promise<ScanResult> {
     return runWithoutCollection(async () => {
       const job = createScanJob(context, artworkStorage, source, options);
       await execute(job).catch(job.stopWithError);
       await refreshDerivedRows(database).catch(job.stopWithError);
-      await refreshPlaylistEntries(database).catch(job.stopWithError);
+      // Playback waits for the other jobs, so they must not take over this work of a running scan.
+      if (addsToLibrary) await refreshPlaylistEntries(database).catch(job.stopWithError);
       if (job.result.updatedCount > 0) events.emit('tracksReread');
       return job.result;
     });
@@ -121,7 +123,7 @@ export function createScannerService(context: CoreContext, getSource: GetSource)
   const recheckSourceFiles: ScannerService['recheckFiles'] = (source, files, options = {}) =>
     source.sourceType === 'imported'
       ? enqueueImportJob(options, rescanImports)
-      : runJob(source, options, (job) => recheckFiles(job, files));
+      : runJob(source, options, (job) => recheckFiles(job, files), { addsToLibrary: false });
 
   return {
     importFiles: (files, options = {}) =>
@@ -132,7 +134,9 @@ export function createScannerService(context: CoreContext, getSource: GetSource)
     scanTree: (source, root, options = {}) =>
       enqueueJob(source.sourceId, () => runJob(source, options, (job) => scanTree(job, root))),
     scanSelectedFiles: (source, selection, options = {}) =>
-      runJob(source, options, (job) => scanSelectedFiles(job, selection)),
+      runJob(source, options, (job) => scanSelectedFiles(job, selection), {
+        addsToLibrary: selection.isInLibrary,
+      }),
     recheckFiles: recheckSourceFiles,
     async recheckTrack(trackId) {
       for (const file of await selectTrackFiles(database, trackId)) {

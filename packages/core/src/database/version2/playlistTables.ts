@@ -1,12 +1,13 @@
+import { markStale } from './staleKeyTables';
+
 const HAS_UNRESOLVED_ITEMS = `EXISTS (SELECT 1 FROM playlistItems INDEXED BY unresolvedPlaylistItems
   WHERE trackId IS NULL AND stationId IS NULL)`;
 
-/** Records that the unresolved items must be looked for again. */
-function buildArrivalTrigger(name: string, event: string, condition: string): string {
-  return `CREATE TRIGGER ${name} AFTER ${event} WHEN ${HAS_UNRESOLVED_ITEMS} AND ${condition} BEGIN
-    INSERT INTO staleKeys SELECT 'playlistEntries', 'pending' WHERE NOT EXISTS (
-      SELECT 1 FROM staleKeys WHERE kind = 'playlistEntries' AND staleKey = 'pending');
-  END`;
+/** Records that an unresolved item may name the file `fileId`. */
+function buildArrivalTrigger(name: string, event: string, fileId: string): string {
+  return `CREATE TRIGGER ${name} AFTER ${event}
+    WHEN ${HAS_UNRESOLVED_ITEMS} AND (SELECT isInLibrary FROM files WHERE id = ${fileId})
+    BEGIN ${markStale('playlistEntries', `CAST(${fileId} AS TEXT)`)} END`;
 }
 
 export const PLAYLIST_TABLES = [
@@ -53,15 +54,11 @@ export const PLAYLIST_TABLES = [
     playlistId TEXT UNIQUE REFERENCES playlists (id) ON DELETE SET NULL,
     UNIQUE (sourceId, path)
   )`,
-  buildArrivalTrigger(
-    'outdateEntriesForNewFile',
-    'INSERT ON trackFiles',
-    '(SELECT isInLibrary FROM files WHERE id = NEW.fileId)',
-  ),
+  buildArrivalTrigger('outdateEntriesForNewFile', 'INSERT ON trackFiles', 'NEW.fileId'),
   buildArrivalTrigger(
     'outdateEntriesForChangedFile',
     'UPDATE OF path, isAbsent, isInLibrary ON files',
-    'NEW.isInLibrary',
+    'NEW.id',
   ),
   // The file still lists the song, so its entry stays.
   `CREATE TRIGGER unresolveFollowedEntries BEFORE DELETE ON tracks BEGIN

@@ -1,5 +1,5 @@
 /** `OR IGNORE` would not do: the statement that fires a trigger overrides its conflict policy. */
-function markStale(kind: string, key: string): string {
+export function markStale(kind: string, key: string): string {
   return `INSERT INTO staleKeys SELECT '${kind}', ${key}
     WHERE NOT EXISTS (SELECT 1 FROM staleKeys WHERE kind = '${kind}' AND staleKey = ${key});`;
 }

@@ -20,18 +20,30 @@ export interface Candidate {
   startSample: number | null;
 }
 
+const CANDIDATE_QUERY = `SELECT trackFiles.rowid AS rowId, trackId, path, isAbsent, artist, title,
+    albumTitle, trackFiles.durationMs, startSample,
+    CASE files.sourceId WHEN 'imported' THEN directoryPath ELSE files.sourceId END AS scopeId
+  FROM trackFiles CROSS JOIN files ON files.id = trackFiles.fileId
+  CROSS JOIN tracks ON tracks.id = trackId`;
+
 /** Orders the result by `rowId`. */
 export function selectCandidates(database: SqlDatabase): Promise<Candidate[]> {
   return selectAllPages<Candidate>(({ limit }, lastCandidate) =>
     database.query(
-      `SELECT trackFiles.rowid AS rowId, trackId, path, isAbsent, artist, title, albumTitle,
-         trackFiles.durationMs, startSample,
-         CASE files.sourceId WHEN 'imported' THEN directoryPath ELSE files.sourceId END AS scopeId
-       FROM trackFiles CROSS JOIN files ON files.id = trackFiles.fileId
-       CROSS JOIN tracks ON tracks.id = trackId
-       WHERE trackFiles.rowid > ? ORDER BY trackFiles.rowid LIMIT ?`,
+      `${CANDIDATE_QUERY} WHERE trackFiles.rowid > ? ORDER BY trackFiles.rowid LIMIT ?`,
       [lastCandidate?.rowId ?? 0, limit],
     ),
+  );
+}
+
+export function selectFileCandidates(
+  database: SqlDatabase,
+  fileIds: readonly number[],
+): Promise<Candidate[]> {
+  return queryByValues<Candidate>(
+    database,
+    fileIds,
+    (ids) => `${CANDIDATE_QUERY} WHERE trackFiles.fileId IN (${ids})`,
   );
 }
 
