@@ -1,4 +1,5 @@
 export { formatM3u } from './formatM3u';
+export { isNote } from './isNote';
 export { MAX_LIST_BYTES, type ListEntry } from './ListFile';
 export {
   detectListFormat,

@@ -21,6 +21,8 @@ describe.each([
     ['with CR line ends', text.replaceAll('\n', '\r')],
     ['with NUL padding', `${text.replaceAll('\n', '\0\n')}\0\0`],
     ['with a BOM', `\ufeff${text}`],
+    ['with terminal color codes', text.replace(/.+/g, '\x1b[32m$&\x1b[0m')],
+    ['with zero-width spaces', text.replace(/.+/g, '\u200b$&')],
   ])('gives locations, titles and durations in order %s', async (_variant, content) => {
     expect(await parseEntries(content)).toEqual([TIDE, WREN]);
   });
@@ -28,6 +30,27 @@ describe.each([
   it('keeps a song that is listed twice', async () => {
     expect(await parseEntries(text + text)).toEqual([TIDE, WREN, TIDE, WREN]);
   });
+});
+
+describe('a line between two PLS entries', () => {
+  async function parseLocations(line) {
+    const entries = await parseEntries(`File1=a.mp3\n${line}\nFile3=c.mp3`);
+    return entries.map(({ location }) => location);
+  }
+
+  it.each(['> File2=b.mp3', 'File=http://radio.test/live', 'Fiel2=b.mp3', 'b.mp3'])(
+    'keeps its position as an entry when it is %j',
+    async (line) => {
+      expect(await parseLocations(line)).toEqual(['a.mp3', line, 'c.mp3']);
+    },
+  );
+
+  it.each(['Version=2', 'Genre1=Pop/Rock', '; File2=b.mp3', '[other]'])(
+    'is no entry when it is %j',
+    async (line) => {
+      expect(await parseLocations(line)).toEqual(['a.mp3', 'c.mp3']);
+    },
+  );
 });
 
 describe('the title of an entry', () => {

@@ -15,6 +15,9 @@ const MARKUP = /^\s*(?:<|\{\s*["}])/;
 /** NUL characters that only pad the end of a line or of the file are not binary data. */
 // eslint-disable-next-line no-control-regex -- Control characters are what it detects.
 const BINARY_DATA = /[\x01-\x08]|^\0|\0[^\0\r\n]/;
+/** Text that was copied from a terminal or a web page keeps color codes and zero-width spaces. */
+// eslint-disable-next-line no-control-regex -- A color code starts with the escape character.
+const INVISIBLE_FORMATTING = /\x1b\[[\d;]*[mK]|^[\u200b-\u200f\u202a-\u202e\u2060]+/gm;
 /** Lists of stations can contain other `#EXT-X-` tags, such as `#EXT-X-VERSION`. */
 const HLS_TAG = /^[ \t]*#EXT-X-(?:TARGETDURATION|MEDIA|STREAM-INF)/m;
 const PLS_LINE = /^[ \t]*(?:\[playlist\][ \t]*$|(?:file|title)\d+[ \t]*=)/im;
@@ -31,7 +34,7 @@ export function isListFileName(name: string): boolean {
 }
 
 export function detectListFormat(text: string): 'm3u' | 'pls' | 'hls' | 'unsupported' {
-  const header = text.slice(0, HEADER_LENGTH);
+  const header = text.slice(0, HEADER_LENGTH).replace(INVISIBLE_FORMATTING, '');
   if (MARKUP.test(header) || BINARY_DATA.test(header)) return 'unsupported';
   if (HLS_TAG.test(header)) return 'hls';
   return PLS_LINE.test(header) ? 'pls' : 'm3u';
@@ -64,7 +67,10 @@ export async function parseListFile(
     text.matchAll(/[^\s\0][^\r\n\0]*/g),
     (lineMatches) => {
       throwIfAborted(signal);
-      for (const [line] of lineMatches) parser.readLine(line.trimEnd());
+      for (const [rawLine] of lineMatches) {
+        const line = rawLine.replace(INVISIBLE_FORMATTING, '').trim();
+        if (line !== '') parser.readLine(line);
+      }
       if (parser.getEntryCount() > MAX_LIST_ENTRY_COUNT) {
         throw new LinnetError(
           errorCodes.tooLong,

@@ -4,7 +4,7 @@ export {
   createStationDraft,
   MAX_STATION_NAME_LENGTH,
   parseStationInput,
-  splitPassword,
+  removePassword,
   type StationInput,
 } from './stationDraft';
 export type {

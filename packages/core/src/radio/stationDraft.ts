@@ -29,6 +29,11 @@ export function splitPassword(text: string): Pick<StationDraft, 'url' | 'passwor
   };
 }
 
+/** For exports. A station of version 1 has its password until the keychain has accepted it. */
+export function removePassword({ name, url }: StationInput): StationInput {
+  return { name: splitPassword(name).url, url: splitPassword(url).url };
+}
+
 function normalizeName(name: string): string {
   // Some players write the URL as the name.
   return splitPassword(name.trim())

@@ -1,6 +1,6 @@
 import type { CoreContext } from '../context';
 import { LinnetError, throwIfAborted } from '../errors';
-import { MAX_LIST_BYTES } from '../listFiles';
+import { isNote, MAX_LIST_BYTES } from '../listFiles';
 import type { PickedFile } from '../platform';
 import { assertPremium } from '../premium';
 import { processInChunks, yieldToEventLoop } from '../scheduling';
@@ -77,8 +77,7 @@ export async function previewEncodedList(
     for (const input of chunk) {
       const draft = createStationDraft(input);
       if (draft) drafts.push(draft);
-      // A line without a name or a path separator is a heading or a note, not an entry.
-      else if (input.name !== '' || /[/\\]/.test(input.url)) unsupportedCount++;
+      else if (!isNote({ location: input.url, title: input.name })) unsupportedCount++;
     }
     const urlKeys = drafts.map((draft) => draft.urlKey);
     const savedNames = await selectNamesByUrlKey(context.database, urlKeys);

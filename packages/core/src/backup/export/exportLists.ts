@@ -9,7 +9,7 @@ import {
   selectAllPages,
   selectSmartRules,
 } from '../../playlists';
-import { splitPassword } from '../../radio';
+import { removePassword } from '../../radio';
 import { forEachInChunks, mapInChunks } from '../../scheduling';
 import type {
   Backup,
@@ -39,9 +39,7 @@ export async function selectExportedStations(
   const stationsById = new Map<string, BackupStation>();
   await forEachInChunks(rows, ({ id, name, url, kind, isPlaylist, isFavorite }) =>
     stationsById.set(id, {
-      // A station of version 1 has its password here until the keychain has accepted it.
-      name: splitPassword(name).url,
-      url: splitPassword(url).url,
+      ...removePassword({ name, url }),
       kind,
       isPlaylist: isPlaylist === 1,
       isFavorite: isFavorite === 1,

@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { FIRST_PAGE } from '../../../../../test/harness/seededCore';
-import { createTestLibrary, findTrack, listTracks } from '../../../../../test/harness/testCore';
+import {
+  createTestCore,
+  createTestLibrary,
+  findTrack,
+  listTracks,
+} from '../../../../../test/harness/testCore';
 import { createTestDirectory } from '../../../../../test/harness/testDirectory';
 import {
   buildSong,
@@ -120,6 +125,41 @@ describe('an export imports back unchanged', () => {
     await exportAndImport(core);
 
     expect(await readPlaylists(core)).toEqual({ '#1 Mix': ['Ebb', null, 'Wren', 'Ebb', 'Jazz'] });
+  });
+});
+
+describe('an exported station with a password', () => {
+  const STATION_URL = 'http://ana:s3cret@radio.invalid/live';
+
+  async function createStationPlaylist() {
+    const { core, database } = await createTestCore({ isPremium: true });
+    const station = await core.radio.addStation(
+      { name: 'Jazz', url: STATION_URL },
+      { skipsProbe: true },
+    );
+    const playlistId = await core.playlists.createPlaylist('Mix', [
+      createStationReference(station.id),
+    ]);
+    return { core, database, playlistId };
+  }
+
+  it('imports back as the same station', async () => {
+    const { core } = await createStationPlaylist();
+
+    await exportAndImport(core);
+
+    expect(await readPlaylists(core)).toEqual({ Mix: ['Jazz'] });
+  });
+
+  it('omits a password that version 1 stored in its URL', async () => {
+    const { core, database, playlistId } = await createStationPlaylist();
+    await database.executeBatch([
+      { sql: 'UPDATE stations SET url = ?', parameters: [STATION_URL] },
+    ]);
+
+    expect(await core.playlists.exportPlaylist(playlistId, 'Mix')).toContain(
+      '\nhttp://ana@radio.invalid/live\n',
+    );
   });
 });
 

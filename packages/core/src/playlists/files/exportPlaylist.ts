@@ -4,7 +4,7 @@ import { selectFavoriteReferences } from '../../items';
 import { UNKNOWN_ARTIST } from '../../library';
 import { formatM3u, type ListEntry } from '../../listFiles';
 import type { SqlDatabase } from '../../platform';
-import { selectStations } from '../../radio';
+import { removePassword, selectStations, type Station } from '../../radio';
 import { forEachInChunks, groupByKey, mapInChunks, processInChunks } from '../../scheduling';
 import { getItemReference, getListEntry } from '../Playlist';
 import { selectAllItems } from '../playlistItemRepository';
@@ -46,6 +46,11 @@ function describeFile({ artist, title, durationMs, path, rootPath }: ExportedFil
   };
 }
 
+function describeStation(station: Station): ListEntry {
+  const { name, url } = removePassword(station);
+  return { location: url, title: name, durationMs: null };
+}
+
 /**
  * Maps each item id to its entry. A track with several files gets the one in the root that holds
  * the most of these tracks, so that as much of the list as possible plays from one directory.
@@ -61,8 +66,8 @@ async function describeItems(
     file.isAbsent ? -1 : (countsByRootId.get(file.rootId) ?? 0);
 
   await processInChunks(itemIds, async (ids) => {
-    for (const { id, name, url } of await selectStations(database, ids))
-      entriesById.set(id, { location: url, title: name, durationMs: null });
+    for (const station of await selectStations(database, ids))
+      entriesById.set(station.id, describeStation(station));
     const files = await selectFiles(database, ids);
     fileGroups.push(...groupByKey(files, ({ trackId }) => trackId).values());
     for (const file of files) {

@@ -1,5 +1,5 @@
 import { LinnetError } from '../../errors';
-import { parseListFile, type ListEntry, type ListErrorCodes } from '../../listFiles';
+import { isNote, parseListFile, type ListEntry, type ListErrorCodes } from '../../listFiles';
 import { forEachInChunks } from '../../scheduling';
 import { decodeText, getBaseName, type LegacyTagEncoding } from '../../text';
 import { truncatePlaylistName } from '../playlistNames';
@@ -19,8 +19,8 @@ const ERROR_CODES: ListErrorCodes = {
 };
 /** No file system has a longer path. A line can have 20 MB, which Android cannot read from a row. */
 const MAX_VALUE_LENGTH = 4096;
-const SEPARATOR_OR_EXTENSION = /[/\\]|\.[a-z][a-z\d]{1,4}$/i;
-const URL_CREDENTIALS = /^([a-z]{2,}:\/\/)[^/]*@/i;
+/** A drive letter has one character, so "D://a@b" is not a URL. */
+const URL_CREDENTIALS = /([a-z]{2}:\/\/)[^/]*@/gi;
 
 export interface PlaylistFile {
   fileName: string;
@@ -33,17 +33,23 @@ export interface PlaylistContent {
   entries: MatchedEntry[];
 }
 
-/** A heading or a note in a list that was typed by hand is not an entry. */
-function isNote({ location, title }: ListEntry): boolean {
-  return title === '' && !SEPARATOR_OR_EXTENSION.test(location);
-}
-
-/** A password in a URL must not reach the database, the screen or an export. */
-function sanitizeEntry({ location, title, durationMs }: ListEntry): ListEntry {
+function truncateEntry({ location, title, durationMs }: ListEntry): ListEntry {
   return {
-    location: location.replace(URL_CREDENTIALS, '$1').slice(0, MAX_VALUE_LENGTH),
+    location: location.slice(0, MAX_VALUE_LENGTH),
     title: title.slice(0, MAX_VALUE_LENGTH),
     durationMs,
+  };
+}
+
+/**
+ * A password must not reach the database, the screen or an export. Some players repeat the URL as
+ * the title. This follows resolution, because a station's identity includes its username.
+ */
+function removeCredentials(entry: MatchedEntry): MatchedEntry {
+  return {
+    ...entry,
+    location: entry.location.replace(URL_CREDENTIALS, '$1'),
+    title: entry.title.replace(URL_CREDENTIALS, '$1'),
   };
 }
 
@@ -60,13 +66,13 @@ export async function readPlaylistFile(
   const list = await parseListFile(decodeText(bytes, encoding), ERROR_CODES);
   const listedEntries: ListEntry[] = [];
   await forEachInChunks(list.entries, (entry) => {
-    if (!isNote(entry)) listedEntries.push(sanitizeEntry(entry));
+    if (!isNote(entry)) listedEntries.push(truncateEntry(entry));
   });
   if (listedEntries.length === 0)
     throw new LinnetError('playlist_file_empty', `${fileName} has no entry`);
   const entries: MatchedEntry[] = [];
   await forEachInChunks(await resolver.resolveEntries(listedEntries, directory), (entry) =>
-    entries.push(...expandImageEntry(entry)),
+    entries.push(...expandImageEntry(removeCredentials(entry))),
   );
   if (entries.every(isUnknownStream))
     throw new LinnetError('playlist_file_is_streams', `each entry of ${fileName} is a stream`);

@@ -36,8 +36,14 @@ export async function keepKnownTracks(
   { name, entries }: PlaylistContent,
 ): Promise<PlaylistContent> {
   const trackIdsByLocation = new Map<string | null, string | null>();
-  await forEachInChunks(await selectAllItems(database, playlistId), (item) =>
-    trackIdsByLocation.set(item.entryLocation, item.trackId),
+  await forEachInChunks(
+    await selectAllItems(database, playlistId),
+    ({ entryLocation, trackId }) => {
+      // The CUE tracks of an image share a location, which therefore identifies none of them.
+      const isShared =
+        trackIdsByLocation.has(entryLocation) && trackIdsByLocation.get(entryLocation) !== trackId;
+      trackIdsByLocation.set(entryLocation, isShared ? null : trackId);
+    },
   );
   const linkEntry = (entry: MatchedEntry): MatchedEntry =>
     isResolved(entry)

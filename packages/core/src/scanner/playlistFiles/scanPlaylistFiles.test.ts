@@ -205,6 +205,26 @@ describe('an unresolved entry', () => {
     ]);
   });
 
+  it('is stored without the password in a title that repeats its URL', async () => {
+    const url = 'https://ana:secret@nas.test/Gone.flac';
+    const { core, playlistId, entryIds } = await createLibraryWithMix(
+      `#EXTINF:9,${url}\n${url}\n${MIX}`,
+    );
+
+    expect(await core.playlists.listEntries(playlistId, 0, entryIds[0])).toMatchObject([
+      { title: 'https://nas.test/Gone.flac' },
+    ]);
+  });
+
+  it('shows a damaged directive', async () => {
+    const line = '> #EXTINF:9,Ana - Gone';
+    const { core, playlistId, entryIds } = await createLibraryWithMix(`${line}\n${MIX}`);
+
+    expect(await core.playlists.listEntries(playlistId, 0, entryIds[0])).toMatchObject([
+      { location: line },
+    ]);
+  });
+
   it('is stored without the password in its URL', async () => {
     const { core, playlistId, entryIds } = await createLibraryWithMix(
       `https://ana:secret@nas.test/Gone.flac\n${MIX}`,
