@@ -1,6 +1,10 @@
 import type { PreviewHandle, PreviewServices } from './previewServices';
 
 declare global {
+  interface HTMLMediaElement {
+    captureStream(): MediaStream;
+  }
+
   interface Window {
     /** Lets browser tests, screenshots and the console reach the fakes and core. */
     linnet: PreviewHandle;

@@ -32,7 +32,7 @@ export async function runCommand(args: string[]): Promise<{ outputPath: string; 
     throw new Error('OUTPUT_WAV must differ from the image of FILE');
 
   const proxy = createNativeMediaProxy(await buildNativeProxy());
-  const decoding = source.decoding && { ...source.decoding, equalizerGainsDb };
+  const decoding = { ...source.decoding, equalizerGainsDb };
   const sourceUrl = await proxy.registerSource({ ...source, decoding });
   const partialPath = `${outputPath}.${process.pid}.partial`;
   try {
