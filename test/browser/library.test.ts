@@ -96,7 +96,7 @@ describe('library tabs', () => {
 
   it('focuses the search field from the collapsed header', async () => {
     const page = await openLibrary([...THREE_TRACKS, ...generateTags(40)]);
-    await page.getByText('44 songs').waitFor();
+    await page.getByText('43 songs').waitFor();
     await scrollContent(page, 400);
 
     await tapButton(page, 'Show search');
