@@ -1,7 +1,7 @@
 export { importPlaylistFile, type ImportedPlaylist } from './files/importPlaylistFile';
 export { readPlaylistFile, type PlaylistContent } from './files/readPlaylistFile';
 export { savePlaylistContent, type PlaylistReport } from './files/savePlaylistContent';
-export { hasEqualPlaylist, keepKnownTracks } from './files/storedContent';
+export { hasEqualPlaylist, keepKnownTracks, selectEqualPlaylistIds } from './files/storedContent';
 export {
   getItemReference,
   getListEntry,
@@ -20,6 +20,7 @@ export {
 export { truncatePlaylistName } from './playlistNames';
 export {
   buildKeptTrackQuery,
+  buildPlaylistDeletion,
   buildPlaylistInsert,
   definePlaylistList,
   selectPlaylist,

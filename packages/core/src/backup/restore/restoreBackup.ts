@@ -62,8 +62,11 @@ async function restoreLibrary(
       ? getCurrentId(getElement(trackIds, item.track))
       : getElement(stationIds, item.station);
 
+  const playlistIds = new Set(backup.playlists.map(({ id }) => id));
   for (const playlist of backup.playlists) {
-    await database.runExclusively((connection) => restorePlaylist(connection, playlist, getItemId));
+    await database.runExclusively((connection) =>
+      restorePlaylist(connection, playlist, getItemId, playlistIds),
+    );
     reportSaved(1);
   }
   await scanner.refreshLibrary();

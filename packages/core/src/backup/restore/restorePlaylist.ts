@@ -1,10 +1,12 @@
 import { countRows } from '../../database';
-import type { SqlDatabase } from '../../platform';
+import type { SqlDatabase, SqlStatement } from '../../platform';
 import {
   buildMissedFileCheck,
+  buildPlaylistDeletion,
   buildPlaylistInsert,
   buildRowInserts,
   selectAllItems,
+  selectEqualPlaylistIds,
   selectNextPosition,
   type PlaylistItem,
   type PlaylistItemRow,
@@ -55,11 +57,25 @@ function omitStoredEntries(
   return [...newEntries];
 }
 
-/** A playlist that exists keeps its name, rules and entries, and gains the entries that it lacks. */
+function buildReplacement(replacedId: string, restoredId: string): SqlStatement[] {
+  return [
+    {
+      sql: "UPDATE OR IGNORE keepRules SET collectionId = ? WHERE type = 'playlist' AND collectionId = ?",
+      parameters: [restoredId, replacedId],
+    },
+    ...buildPlaylistDeletion(replacedId),
+  ];
+}
+
+/**
+ * A playlist that exists keeps its name, rules and entries, and gains the entries that it lacks. A
+ * new one replaces an equal one that is not among `backupPlaylistIds`, such as its own M3U export.
+ */
 export async function restorePlaylist(
   connection: SqlDatabase,
   { id, name, createdAt, updatedAt, smartRules, entries }: BackupPlaylist,
   getItemId: GetItemId,
+  backupPlaylistIds: ReadonlySet<string>,
 ): Promise<void> {
   const isNew =
     (await countRows(connection, 'playlists', { sql: 'id = ?', parameters: [id] })) === 0;
@@ -74,9 +90,12 @@ export async function restorePlaylist(
     position: firstPosition + index,
   }));
   const columns = { createdAt, updatedAt, smartRules: smartRules && JSON.stringify(smartRules) };
+  const equalIds = isNew && !smartRules ? await selectEqualPlaylistIds(connection, name, rows) : [];
+  const replacedId = equalIds.find((equalId) => !backupPlaylistIds.has(equalId));
   await connection.executeBatch([
     ...(isNew ? [buildPlaylistInsert(id, name, columns)] : []),
     ...buildRowInserts(id, rows),
+    ...(replacedId ? buildReplacement(replacedId, id) : []),
     // This phone can have the song of an entry that was unresolved on the other one.
     ...(rows.some((row) => row.entryLocation !== null)
       ? [buildMissedFileCheck({ lastRowId: 0 })]

@@ -1,29 +1,48 @@
 import type { SqlDatabase } from '../../platform';
 import { forEachInChunks, mapInChunks } from '../../scheduling';
+import type { PlaylistItem } from '../Playlist';
 import { selectAllItems } from '../playlistItemRepository';
 import { isResolved, type MatchedEntry } from '../resolution/entryResolver';
 import type { PlaylistContent } from './readPlaylistFile';
 
-/** Resolves with whether a playlist has the same name, and the same entries in the same order. */
-export async function hasEqualPlaylist(
+type StoredEntry = Pick<PlaylistItem, 'trackId' | 'stationId' | 'entryLocation'>;
+
+function getTarget({ trackId, stationId, entryLocation }: StoredEntry): string | null {
+  return trackId ?? stationId ?? entryLocation;
+}
+
+/** Resolves with the playlists that have `name`, and `entries` in the same order. */
+export async function selectEqualPlaylistIds(
   database: SqlDatabase,
-  { name, entries }: PlaylistContent,
-): Promise<boolean> {
+  name: string,
+  entries: readonly StoredEntry[],
+): Promise<string[]> {
   const playlists = await database.query<{ id: string }>(
-    'SELECT id FROM playlists WHERE name = ? AND NOT isHidden',
+    'SELECT id FROM playlists WHERE name = ? AND NOT isHidden AND smartRules IS NULL',
     [name],
   );
-  const targets = entries.map((entry) => entry.trackId ?? entry.stationId ?? entry.location);
+  const targets = entries.map(getTarget);
+  const equalIds: string[] = [];
   for (const { id } of playlists) {
     const items = await selectAllItems(database, id);
     const isEqual =
       items.length === targets.length &&
-      items.every(
-        (item, index) => (item.trackId ?? item.stationId ?? item.entryLocation) === targets[index],
-      );
-    if (isEqual) return true;
+      items.every((item, index) => getTarget(item) === targets[index]);
+    if (isEqual) equalIds.push(id);
   }
-  return false;
+  return equalIds;
+}
+
+export async function hasEqualPlaylist(
+  database: SqlDatabase,
+  { name, entries }: PlaylistContent,
+): Promise<boolean> {
+  const storedEntries = await mapInChunks(entries, ({ trackId, stationId, location }) => ({
+    trackId,
+    stationId,
+    entryLocation: location,
+  }));
+  return (await selectEqualPlaylistIds(database, name, storedEntries)).length > 0;
 }
 
 /**
