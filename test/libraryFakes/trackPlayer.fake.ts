@@ -22,6 +22,7 @@ export const Capability = {
 export const RepeatMode = { Off: 0, Track: 1 };
 
 const ANDROID_RESET_DELAY_MS = 300;
+const IOS_REPEAT_DELAY_MS = 32;
 
 function createNativeError(code: string) {
   return Object.assign(new Error(code), { code });
@@ -45,6 +46,8 @@ function createNativePlayer(operatingSystem: 'android' | 'ios') {
     playWhenReady: false,
     /** False after the active track ended or failed. */
     hasAudio: false,
+    /** A seek makes an ended track audible again. */
+    hasEnded: false,
     isSuppressed: false,
     isInBackground: false,
     /** While true, iOS keeps a seek for after the load, even if that load fails. */
@@ -103,6 +106,7 @@ function createNativePlayer(operatingSystem: 'android' | 'ios') {
         position: native.pendingPosition,
         pendingPosition: 0,
         hasAudio: true,
+        hasEnded: false,
         notificationCover: 'embedded',
         notificationKey: null,
       });
@@ -122,13 +126,24 @@ function createNativePlayer(operatingSystem: 'android' | 'ios') {
         track: native.activeIndex,
       });
     },
+    /** SwiftAudioEx pauses between the repetitions of a track. */
+    repeatTrack() {
+      native.position = 0;
+      if (isAndroid) return;
+      native.setPlayWhenReady(false);
+      setTimeout(() => native.setPlayWhenReady(true), IOS_REPEAT_DELAY_MS);
+    },
     finishTrack() {
-      if (!native.getAudibleTrack() || native.repeatMode === RepeatMode.Track) return;
+      if (!native.getAudibleTrack()) return;
+      if (native.repeatMode === RepeatMode.Track) {
+        native.repeatTrack();
+        return;
+      }
       if (native.activeIndex + 1 < native.queue.length) {
         native.activateTrack(native.activeIndex + 1);
         return;
       }
-      native.hasAudio = false;
+      Object.assign(native, { hasAudio: false, hasEnded: true });
       native.emit(Event.PlaybackState, { state: State.Ended });
       native.emit(Event.PlaybackQueueEnded, {
         track: native.activeIndex,
@@ -225,6 +240,7 @@ export default {
   seekTo: defineCommand((position: number) => {
     if (native.isLoading) native.pendingPosition = position;
     else native.position = position;
+    if (native.hasEnded) Object.assign(native, { hasAudio: true, hasEnded: false });
   }),
   setRepeatMode: defineCommand((repeatMode: number) => (native.repeatMode = repeatMode)),
   setRate: defineCommand((rate: number) => (native.rate = rate)),

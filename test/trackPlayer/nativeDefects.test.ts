@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { advanceTime } from '../harness/testPlayback';
-import { startPhonePlayback } from './startPhonePlayback';
+import { SILENCE_URI, startPhonePlayback } from './startPhonePlayback';
 
 vi.mock('react-native-track-player', () => import('../libraryFakes/trackPlayer.fake'));
 
@@ -47,7 +47,38 @@ describe("Android's notification", () => {
   });
 });
 
+it.each(['android', 'ios'] as const)(
+  'loops the silent file on %s while a station reconnects',
+  async (operatingSystem) => {
+    const app = await playOnPhone(operatingSystem, ['Jazz']);
+    app.native.failTrack();
+    await advanceTime();
+
+    app.native.finishTrack();
+    await advanceTime(100);
+
+    expect([app.getState().status, app.native.getAudibleTrack()?.url]).toEqual([
+      'reconnecting',
+      SILENCE_URI,
+    ]);
+  },
+);
+
 describe('on iOS', () => {
+  it('starts the silent file at 0 after the load of a song failed at a later position', async () => {
+    const app = await startPhonePlayback('ios');
+    app.native.isLoading = true;
+    await app.playTitles(['A']);
+    app.playback.seekTo(90_000);
+    app.playback.pause();
+    await advanceTime();
+
+    app.native.failTrack();
+    await advanceTime();
+
+    expect(app.native).toMatchObject({ queue: [{ url: SILENCE_URI }], position: 0 });
+  });
+
   it('starts a song at 0 after the load of another failed at a later position', async () => {
     const app = await startPhonePlayback('ios');
     app.native.isLoading = true;
@@ -71,6 +102,17 @@ describe('on iOS', () => {
     await advanceTime();
 
     expect(app.getAudibleTitle()).toBeNull();
+  });
+
+  it("resumes on a headset's toggle after a failure", async () => {
+    const app = await playOnPhone('ios', ['A']);
+    app.native.failTrack();
+    await advanceTime();
+
+    app.native.pressHeadsetToggle();
+    await advanceTime();
+
+    expect(app.getAudibleTitle()).toBe('A');
   });
 
   it("resumes on a headset's toggle after End of current track", async () => {

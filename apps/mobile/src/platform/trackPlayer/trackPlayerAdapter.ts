@@ -45,7 +45,7 @@ export function createTrackPlayerAdapter(
   let isPlayRequested = false;
   let pendingSeekCount = 0;
   let silenceUri: string | null = null;
-  let repeatMode = RepeatMode.Off;
+  let isSilenceLoaded = false;
   let jumpIntervalsMs: JumpIntervalsMs | null = null;
 
   function emitEvent(event: PlayerEvent): void {
@@ -81,18 +81,20 @@ export function createTrackPlayerAdapter(
       await TrackPlayer.add(buildPlaceholderTrack(track, silenceUri));
   }
 
-  async function replaceTracks(track: Track, newRepeatMode: RepeatMode): Promise<void> {
+  async function replaceTracks(track: Track): Promise<void> {
+    const isSilence = track.url === silenceUri;
     if (!isSetUp) await setUpTrackPlayer(operatingSystem, jumpIntervalsMs);
     isSetUp = true;
     await pausePlayer();
     await removeInactiveTracks();
-    if (newRepeatMode !== repeatMode) await TrackPlayer.setRepeatMode(newRepeatMode);
-    repeatMode = newRepeatMode;
+    if (operatingSystem === 'android' && isSilence !== isSilenceLoaded)
+      await TrackPlayer.setRepeatMode(isSilence ? RepeatMode.Track : RepeatMode.Off);
+    isSilenceLoaded = isSilence;
     await TrackPlayer.load(track);
   }
 
   async function loadItem(item: PlayerItem, positionMs: number): Promise<void> {
-    await replaceTracks(buildNativeTrack(item), RepeatMode.Off);
+    await replaceTracks(buildNativeTrack(item));
     // Also for position 0, because iOS applies the seek of a failed load to the next one.
     if (item.metadata.durationMs !== null) await TrackPlayer.seekTo(positionMs / MS_PER_SECOND);
     await addPlaceholderTrack();
@@ -103,8 +105,16 @@ export function createTrackPlayerAdapter(
     // The previous item must fall silent even if the file cannot be written.
     if (isSetUp) await pausePlayer();
     silenceUri ??= await writeSilenceFile();
-    await replaceTracks({ ...buildNativeMetadata(metadata), url: silenceUri }, RepeatMode.Track);
+    await replaceTracks({ ...buildNativeMetadata(metadata), url: silenceUri });
+    await TrackPlayer.seekTo(0);
     await addPlaceholderTrack();
+  }
+
+  /** Replaces iOS's repeat mode, whose pause between repetitions looks like one by the system. */
+  async function restartSilence(): Promise<void> {
+    if (!isSilenceLoaded) return;
+    await TrackPlayer.seekTo(0);
+    if (isPlayRequested) await TrackPlayer.play();
   }
 
   /** The native event also follows our own `pause`, and can arrive after a later `play`. */
@@ -119,6 +129,7 @@ export function createTrackPlayerAdapter(
   TrackPlayer.addEventListener(Event.PlaybackPlayWhenReadyChanged, ({ playWhenReady }) => {
     if (!playWhenReady) void runIfSetUp(detectSystemPause);
   });
+  TrackPlayer.addEventListener(Event.PlaybackQueueEnded, () => void runIfSetUp(restartSilence));
   // Until a track's first update, Android decodes its whole embedded cover on the main thread.
   events.on('event', (event) => {
     if (operatingSystem === 'android' && event.type === 'activated')
