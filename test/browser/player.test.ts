@@ -172,6 +172,47 @@ describe('timed lyrics', () => {
       });
     await expect.poll(getLinePosition).toBeCloseTo(0.42);
   });
+
+  it('fill a timed word while the song plays', async () => {
+    const { page } = await openPhone({ hasDemoMusic: true });
+    await playItems(page, await findSongsByTitle(page, ['Two for the Last Tram']));
+    await tapButton(await openNowPlaying(page), 'Lyrics');
+
+    // The bright copy of a word is hidden from screen readers, and slides in from its left.
+    const fill = await page.waitForFunction(() =>
+      [...document.querySelectorAll('[aria-label=Lyrics] [aria-selected=true] [aria-hidden]')]
+        .map((copy) => 1 + new DOMMatrix(getComputedStyle(copy).transform).e / copy.clientWidth)
+        .find((fraction) => fraction > 0.2 && fraction < 0.8),
+    );
+
+    expect(await fill.jsonValue()).toBeGreaterThan(0);
+  });
+});
+
+describe('an audiobook', () => {
+  it('continues after a song at its position and speed, with its pitch kept', async () => {
+    const { page } = await openPhone({ hasDemoMusic: true });
+    const book = await findSongsByTitle(page, ['The Keeper of Gull Rock']);
+    await playItems(page, book);
+    const nowPlaying = await openNowPlaying(page);
+    await tapButton(nowPlaying, 'Forward 30 seconds');
+    await tapButton(nowPlaying, /^Speed/);
+    await page.getByRole('radio', { name: '1.5×' }).tap();
+    await playItems(page, await findSongsByTitle(page, ['Low Tide']));
+    await page.getByRole('radio', { name: '1×', checked: true }).waitFor();
+
+    await playItems(page, book);
+
+    const readAudio = () =>
+      page.locator('audio').evaluate(({ currentTime, playbackRate, preservesPitch }) => ({
+        hasResumed: currentTime >= 30,
+        playbackRate,
+        preservesPitch,
+      }));
+    await expect
+      .poll(readAudio)
+      .toEqual({ hasResumed: true, playbackRate: 1.5, preservesPitch: true });
+  });
 });
 
 describe('the queue sheet', () => {

@@ -55,7 +55,7 @@ export async function captureRecordingBook({
   await pauseAt(page, 'The Keeper of Gull Rock', 28_000);
   await openTab(page, 'Songs');
   await page.getByPlaceholder(/^Search/).fill('keeper');
-  await page.getByText('1 min left').waitFor();
+  await page.getByText('1 song', { exact: true }).waitFor();
   await captureScreen(phone, 'book-row');
 
   await openNowPlaying(page);

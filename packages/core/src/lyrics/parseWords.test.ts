@@ -80,6 +80,12 @@ describe('word times', () => {
     expect(parseLyrics(text).lines).toEqual([{ timeMs: 1000, text: 'Low tide' }]);
   });
 
+  it('are the same with spaces at the end of the line', () => {
+    expect(parseLyrics('[00:01]<00:01>Oh<00:02>  ')).toEqual(
+      parseLyrics('[00:01]<00:01>Oh<00:02>'),
+    );
+  });
+
   it('never change the text of a line', () => {
     const part = fc.constantFrom('<00:02>', '[00:03.5]', '<00:00>', ' ', 'a', '雨', '<', ']');
     const property = fc.property(fc.array(part), (parts) => {

@@ -69,7 +69,7 @@ function appendSegment(words: LyricsWord[], segment: Segment): void {
  * words unless text follows a timestamp, because `Harbor lights[00:03.00]` only states an end.
  */
 export function parseWords(content: string, lineTimeMs: number): LyricsWord[] {
-  const segments = splitSegments(content, lineTimeMs);
+  const segments = splitSegments(content.trimEnd(), lineTimeMs);
   if (segments.slice(1).every(({ text }) => text.trim() === '')) return [];
   const words: LyricsWord[] = [];
   for (const segment of segments) appendSegment(words, segment);
