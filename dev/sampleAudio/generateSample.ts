@@ -25,6 +25,7 @@ const ENCODERS = {
   'pcm.wav': createFfmpegEncoder('-c pcm_s16le'),
   'pcm.aiff': createFfmpegEncoder('-c pcm_s16be'),
   'mp3.mp3': createFfmpegEncoder('-c libmp3lame'),
+  'variable-rate.mp3': createFfmpegEncoder('-c libmp3lame -q:a 4'),
   'aac.m4a': createFfmpegEncoder('-c aac'),
   'alac.m4a': createFfmpegEncoder('-c alac -sample_fmt s16p'),
   'flac.flac': createFfmpegEncoder('-c flac -sample_fmt s16'),

@@ -4,6 +4,7 @@ import {
   decodeWithFfmpeg,
   fetchPcm,
   fetchWavFormat,
+  getMaxSampleDifference,
   openLocalAudio,
   openRemoteAudio,
   SAMPLE_SECONDS,
@@ -40,6 +41,19 @@ describe.each([
 
     const image = decodeWithFfmpeg(path, await fetchWavFormat(tracks[0].sourceUrl));
     expect(Buffer.concat(samples).equals(image)).toBe(true);
+  });
+
+  it.each(['mp3.mp3', 'variable-rate.mp3'])('in %s start at their exact sample', async (name) => {
+    const path = await generateSample(name, SAMPLE_SECONDS);
+    const { sourceUrl } = await openAudio(path, 0, {
+      start: 300_000,
+      end: 400_000,
+      sampleRate: 44_100,
+    });
+
+    const expected = decodeWithFfmpeg(path).subarray(300_000 * BYTES_PER_SAMPLE);
+
+    expect(getMaxSampleDifference(await fetchPcm(sourceUrl), expected)).toBeLessThanOrEqual(1);
   });
 
   it('seek relative to their own start', async () => {

@@ -92,13 +92,17 @@ bool Demuxer::readPacket(AVPacket& packet) {
     // Several demuxers report a trailing tag as invalid data, so any error counts as the end.
     if (result < 0) return false;
   } while (packet.stream_index != stream_->index);
-  if (!firstPacket_) firstPacket_ = FirstPacket{packet.pos, packet.duration};
+  if (!firstPacket_) {
+    const uint32_t prefix = packet.size >= 4 ? AV_RB32(packet.data) : 0;
+    firstPacket_ = FirstPacket{packet.pos, packet.duration, prefix};
+  }
   return true;
 }
 
 bool Demuxer::seekTo(int64_t timestamp) {
   if (isIndexEntryWrong(*stream_, timestamp)) return false;
-  if (const auto point = findSeekPoint(source_, *stream_, firstPacket_.value(), timestamp)) {
+  if (const auto point = findSeekPoint(source_, format_->iformat->name, *stream_,
+                                       firstPacket_.value(), timestamp)) {
     av_add_index_entry(stream_, point->offset, point->timestamp, 0, 0, AVINDEX_KEYFRAME);
     // FFmpeg reads forward from the last index entry, so the index needs one after `point`.
     av_add_index_entry(stream_, source_.getSize(), kUnreachableTimestamp, 0, 0, AVINDEX_KEYFRAME);

@@ -1,16 +1,23 @@
 #include "decoding/SeekPoints.h"
 
+extern "C" {
+#include <libavutil/crc.h>
+}
+
+#include <bit>
 #include <functional>
-#include <string_view>
+
+#include "decoding/Mp3SeekPoint.h"
 
 namespace linnet {
 namespace {
 
-// Holds a WavPack block header or a TAK frame header.
+// Holds a WavPack block header or a TAK or FLAC frame header.
 constexpr size_t kHeaderSize = 32;
 constexpr size_t kScanStepSize = 16 * 1024;
 constexpr size_t kMaxScanSize = 2 * 1024 * 1024;
 constexpr int kMaxProbeCount = 12;
+constexpr uint32_t kFlacFixedBlockSyncCode = 0xFFF8;
 
 // Returns the timestamp if `header` starts a packet at which decoding can start.
 using HeaderParser = std::function<std::optional<int64_t>(std::string_view header)>;
@@ -41,6 +48,31 @@ std::optional<int64_t> parseTakHeader(std::string_view header, const AVCodecPara
                                     kStreamInfoSize);
   if (!header.substr(kStreamInfoOffset).starts_with(streamInfo)) return std::nullopt;
   return (AV_RL24(&header[kFlagsOffset]) >> kFlagBitCount) * frameDuration;
+}
+
+// With a fixed block size, a frame header has the prefix of the first one but for its stereo mode.
+// The frame number follows in UTF-8, then an uncommon block size or sample rate, and a CRC-8.
+std::optional<int64_t> parseFlacHeader(std::string_view header, const FirstPacket& firstPacket) {
+  constexpr uint32_t kStereoModeMask = 0xF0;
+  constexpr size_t kCodesOffset = 2, kNumberOffset = 4;
+  constexpr int kBitsPerContinuationByte = 6, kContinuationMask = 0x3F;
+  constexpr uint8_t kBlockSizeBytesByCode[] = {0, 0, 0, 0, 0, 0, 1, 2, 0, 0, 0, 0, 0, 0, 0, 0};
+  constexpr uint8_t kSampleRateBytesByCode[] = {0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 1, 2, 2, 0};
+  const auto* bytes = reinterpret_cast<const uint8_t*>(header.data());
+  const bool hasSamePrefix = ((AV_RB32(bytes) ^ firstPacket.prefix) & ~kStereoModeMask) == 0;
+  if (!hasSamePrefix) return std::nullopt;
+
+  size_t offset = kNumberOffset;
+  const int leadingOneCount = std::countl_one(bytes[offset]);
+  int64_t frameNumber = bytes[offset++] & (UINT8_MAX >> leadingOneCount);
+  for (int index = 1; index < leadingOneCount; index++) {
+    frameNumber = frameNumber << kBitsPerContinuationByte | (bytes[offset++] & kContinuationMask);
+  }
+  offset += kBlockSizeBytesByCode[bytes[kCodesOffset] >> 4];
+  offset += kSampleRateBytesByCode[bytes[kCodesOffset] & 0xF];
+  if (av_crc(av_crc_get_table(AV_CRC_8_ATM), 0, bytes, offset) != bytes[offset])
+    return std::nullopt;
+  return frameNumber * firstPacket.duration;
 }
 
 // Returns the first seek point that starts at or after `startOffset`, and before `endOffset`.
@@ -94,15 +126,29 @@ SeekPoint computeDsdSeekPoint(int64_t dataOffset, int channelCount, int64_t time
   return {dataOffset + blockTimestamp * channelCount, blockTimestamp};
 }
 
+// Returns nothing if no near frame was recognized, as with a variable block size.
+std::optional<SeekPoint> findFlacSeekPoint(ByteSource& source, const AVStream& stream,
+                                           const FirstPacket& firstPacket, int64_t timestamp) {
+  const int64_t oneSecond = av_rescale_q(1, {1, 1}, stream.time_base);
+  if (firstPacket.prefix >> 16 != kFlacFixedBlockSyncCode) return std::nullopt;
+  const SeekPoint point = searchSeekPoint(
+      source, {firstPacket.offset, 0}, {source.getSize(), stream.duration}, timestamp,
+      oneSecond / 2, [&](std::string_view header) { return parseFlacHeader(header, firstPacket); });
+  if (timestamp - point.timestamp > oneSecond) return std::nullopt;
+  return point;
+}
+
 }  // namespace
 
-std::optional<SeekPoint> findSeekPoint(ByteSource& source, const AVStream& stream,
-                                       const FirstPacket& firstPacket, int64_t timestamp) {
+std::optional<SeekPoint> findSeekPoint(ByteSource& source, std::string_view formatName,
+                                       const AVStream& stream, const FirstPacket& firstPacket,
+                                       int64_t timestamp) {
   if (firstPacket.offset < 0) return std::nullopt;
   const AVCodecParameters& codec = *stream.codecpar;
   if (isUncompressedDsd(codec.codec_id)) {
     return computeDsdSeekPoint(firstPacket.offset, codec.ch_layout.nb_channels, timestamp);
   }
+  if (formatName == "mp3") return findMp3SeekPoint(source, firstPacket, timestamp);
   if (timestamp >= stream.duration) return std::nullopt;
   const SeekPoint start{firstPacket.offset, 0};
   const SeekPoint end{source.getSize(), stream.duration};
@@ -110,6 +156,8 @@ std::optional<SeekPoint> findSeekPoint(ByteSource& source, const AVStream& strea
   if (codec.codec_id == AV_CODEC_ID_WAVPACK) {
     return searchSeekPoint(source, start, end, timestamp, oneSecond, parseWavPackHeader);
   }
+  // FLAC within Ogg or Matroska has the same codec id, but its container does the seeking.
+  if (formatName == "flac") return findFlacSeekPoint(source, stream, firstPacket, timestamp);
   if (codec.codec_id == AV_CODEC_ID_TAK) {
     return searchSeekPoint(source, start, end, timestamp, oneSecond, [&](std::string_view header) {
       return parseTakHeader(header, codec, firstPacket.duration);
