@@ -21,7 +21,8 @@ export const LIBRARY_MESSAGES = {
   artwork_too_large: 'The cover is larger than 20 MB, so it was left out.',
   cue_sheet_invalid:
     'The CUE sheet has no tracks, or a track has no start time, so the album stays one song.',
-  cue_sheet_too_large: 'The CUE sheet is larger than 1 MB, so the album stays one song.',
+  cue_sheet_too_large:
+    'The CUE sheet has more than 1 MB or 999 tracks, so the album stays one song.',
   cue_index_out_of_order:
     'The times in the CUE sheet are out of order, so the album stays one song.',
   cue_index_past_end:

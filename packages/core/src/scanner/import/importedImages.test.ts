@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { buildCueSheet } from '../../../../../test/builders/buildCueSheet';
 import { buildImage } from '../../../../../test/builders/buildImage';
 import { encodeText } from '../../../../../test/builders/encodeText';
 import {
@@ -66,6 +67,18 @@ describe('an imported image', () => {
     await core.scanner.rescanImports();
 
     expect(await listPresentTitles(core)).toEqual(['Dawn', 'Tide']);
+    expect(storage.listNames('imports')).toHaveLength(2);
+  });
+
+  it('stays when a track that a newer sheet omits is deleted', async () => {
+    const { core, storage } = await importAlbum();
+    const { id } = await findTrack(core, 'Noon');
+    await importFileTree(core, {
+      'a.cue': buildCueSheet('a.flac', { Dawn: '00:00:00', Tide: '02:30:00' }),
+    });
+
+    await core.scanner.deleteTrackFiles([id], 'imported');
+
     expect(storage.listNames('imports')).toHaveLength(2);
   });
 

@@ -2,7 +2,9 @@ import { getErrorCode, LinnetError, type ErrorCode } from '../../errors';
 import type { SourceEntry, TrackFiles } from '../../sources';
 import {
   findSheetFile,
+  getImageKey,
   isImageSheet,
+  listNamesakeKeys,
   MAX_CUE_SHEET_BYTES,
   parseCueSheet,
   splitImage,
@@ -18,7 +20,7 @@ import { recordEntryFailure, type ScanResult } from '../jobs/ScanResult';
 const CONTENT_FAILURE_CODES: ErrorCode[] = ['cue_sheet_invalid', 'cue_sheet_too_large'];
 
 /** An unread sheet, such as one that a server failed to send, proves nothing about its image. */
-type SheetContent = CueSheet | 'invalid' | 'unread';
+type SheetContent = CueSheet | LinnetError | 'unread';
 
 interface SheetCandidate {
   /** The file that the scan summary names when the sheet does not fit. Null reports nothing. */
@@ -38,10 +40,19 @@ type ReadFileTracks = (
   tags: AudioTags,
 ) => Promise<{ tracks: FileTrack[]; usedSheet?: SourceEntry; hasUnreadSheet: boolean }>;
 
+function isTaggedAsSong({ title, trackNo }: AudioTags): boolean {
+  return title !== null && trackNo !== null;
+}
+
+/** A damaged sheet that is left over beside an album's songs is not worth a report. */
+function canBeImageOf(sheetName: string, audio: SourceEntry, tags: AudioTags): boolean {
+  return !isTaggedAsSong(tags) || listNamesakeKeys(sheetName).includes(getImageKey(audio.name));
+}
+
 function listEmbeddedCandidates(audio: SourceEntry, tags: AudioTags): SheetCandidate[] {
   const { text, block } = tags.embeddedSheets;
   // A tool that splits an image can copy its sheet into every song.
-  const reportedPath = tags.title !== null && tags.trackNo !== null ? null : audio.path;
+  const reportedPath = isTaggedAsSong(tags) ? null : audio.path;
 
   function applySheet(sheet: CueSheet | null): FileTrack[] | null {
     const file = sheet && findSheetFile(sheet, audio.name, audio.name, new Set());
@@ -78,8 +89,9 @@ export function createCueSheetReader({
       const bytes = await readWholeFile(entry, MAX_CUE_SHEET_BYTES, 'cue_sheet_too_large');
       return parseCueSheet(decodeText(bytes, legacyTagEncoding));
     } catch (error) {
+      if (error instanceof LinnetError && CONTENT_FAILURE_CODES.includes(error.code)) return error;
       recordEntryFailure(result, entry.path, error);
-      return CONTENT_FAILURE_CODES.includes(getErrorCode(error)) ? 'invalid' : 'unread';
+      return 'unread';
     }
   }
 
@@ -98,6 +110,10 @@ export function createCueSheetReader({
       reportedPath: path,
       splitFile() {
         const sheet = contents[index];
+        if (sheet instanceof LinnetError) {
+          if (canBeImageOf(name, audio, tags)) throw sheet;
+          return null;
+        }
         if (typeof sheet !== 'object' || !isImageSheet(sheet)) return null;
         const file = findSheetFile(sheet, name, audio.name, imageKeys);
         return file ? splitImage(tags, sheet, file) : null;
@@ -115,7 +131,9 @@ export function createCueSheetReader({
         if (path !== null) failures.push({ path, code: getErrorCode(error) });
       }
     }
-    result.failures.push(...failures.slice(0, 1));
+    const [failure] = failures;
+    if (failure && !result.failures.some(({ path }) => path === failure.path))
+      result.failures.push(failure);
     return { tracks: [{ tags, range: WHOLE_FILE }], hasUnreadSheet };
   };
 }

@@ -156,6 +156,13 @@ describe('a CUE sheet', () => {
     expect(await listPresentTitles(core)).toContain('Я');
   });
 
+  it('that is damaged is not reported beside tagged songs', async () => {
+    const songs = buildTaggedFiles({ '1.flac': { title: 'Dawn', tracknumber: 1 } });
+    const { scanResult } = await createTestLibrary({ ...songs, 'a.cue': '' });
+
+    expect(scanResult.failures).toEqual([]);
+  });
+
   describe.each([
     ['cue_index_past_end', CUE_SHEET.replace('02:30', '03:00')],
     ['cue_index_out_of_order', CUE_SHEET.replace('02:30', '00:30')],

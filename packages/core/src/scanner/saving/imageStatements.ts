@@ -1,12 +1,15 @@
 import { buildForEachChunk, splitIntoChunks } from '../../database';
 import type { SqlDatabase, SqlStatement } from '../../platform';
 import { buildEntryExpansion } from '../../playlists';
+import { IMPORTED_SOURCE_ID } from '../../sources';
 import type { FileWrite } from './planFileWrites';
 import { buildTrackMerge, COPY_FAVORITE } from './trackMerge';
 
-const COPIED_COLUMNS = `sourceId, directoryPath, path, documentId, isInLibrary, fileSize, modifiedAt,
+const COPIED_COLUMNS = `sourceId, directoryPath, path, isInLibrary, fileSize, modifiedAt,
   contentHash, audioKey, parserVersion, format, codec, sampleRate, bitDepth`;
 
+/** The row with an import's storage path owns that file, and deletes it with its last track. */
+const COPIED_DOCUMENT_ID = `CASE WHEN sourceId != '${IMPORTED_SOURCE_ID}' THEN documentId END`;
 /** Each link takes two of a statement's 999 parameters. */
 const LINKS_PER_STATEMENT = 450;
 
@@ -58,8 +61,8 @@ function mapAbsentCopyIds(writes: readonly FileWrite[]): Map<number, number> {
 export function buildImageDetachments(writes: readonly FileWrite[]): SqlStatement[] {
   return [...mapAbsentCopyIds(writes)].flatMap(([fileId, absentCopyId]) =>
     [
-      `INSERT INTO files (id, isAbsent, ${COPIED_COLUMNS})
-        SELECT ?, 1, ${COPIED_COLUMNS} FROM files WHERE id = ?`,
+      `INSERT INTO files (id, isAbsent, documentId, ${COPIED_COLUMNS})
+        SELECT ?, 1, ${COPIED_DOCUMENT_ID}, ${COPIED_COLUMNS} FROM files WHERE id = ?`,
       'UPDATE trackFiles SET fileId = ? WHERE fileId = ?',
     ].map((sql) => ({ sql, parameters: [absentCopyId, fileId] })),
   );

@@ -75,10 +75,15 @@ describe('parseCueSheet', () => {
     ['a web page', '<html><title>Sign in</title></html>'],
     ['a track without INDEX 01', SHEET.replace('INDEX 01 04:00:15', '')],
     ['a time without frames', SHEET.replace('04:00:15', '04:00')],
-    ['1,000 tracks', 'TRACK 01 AUDIO\nINDEX 01 00:00:00\n'.repeat(1000)],
   ])('rejects %s', (_name, text) => {
     expect(() => parseCueSheet(text)).toThrow(
       expect.objectContaining({ code: 'cue_sheet_invalid' }),
+    );
+  });
+
+  it('rejects 1,000 tracks as too large', () => {
+    expect(() => parseCueSheet('TRACK 01 AUDIO\nINDEX 01 00:00:00\n'.repeat(1000))).toThrow(
+      expect.objectContaining({ code: 'cue_sheet_too_large' }),
     );
   });
 

@@ -79,15 +79,18 @@ function parseIndexSeconds(argument: string): number | null {
 
 /**
  * Ignores unknown commands and data tracks. A track belongs to the file of its INDEX 01, which can
- * follow its TRACK command. Throws `cue_sheet_invalid`.
+ * follow its TRACK command. Throws `cue_sheet_invalid` or `cue_sheet_too_large`.
  */
 export function parseCueSheet(text: string): CueSheet {
   const [albumCommands = [], ...sections] = splitSections(text);
   const audioSections = sections.filter(([track]) => !DATA_TRACK.test(track?.argument ?? ''));
-  if (audioSections.length === 0 || audioSections.length > MAX_TRACK_COUNT) {
-    const message = `a sheet must have 1 to ${MAX_TRACK_COUNT} tracks, found ${audioSections.length}`;
-    throw new LinnetError('cue_sheet_invalid', message);
-  }
+  if (audioSections.length === 0)
+    throw new LinnetError('cue_sheet_invalid', 'the sheet has no audio track');
+  if (audioSections.length > MAX_TRACK_COUNT)
+    throw new LinnetError(
+      'cue_sheet_too_large',
+      `${audioSections.length} tracks exceed ${MAX_TRACK_COUNT}`,
+    );
   const files = new Set<CueFile>();
   for (const [index, commands] of audioSections.entries()) {
     const trackNo = Number(/^\d{1,4}/.exec(commands[0]?.argument ?? '')?.[0] ?? index + 1);
