@@ -62,5 +62,13 @@ export function captureRemoteCueImage(tools: ScenarioTools): Promise<void> {
     await tapRow(page, 'CDImage');
     await waitUntilPlaying(page);
     await capture('browser-cue-image');
+
+    await tapButton(page, 'Options for CDImage');
+    await tapButton(page.getByRole('dialog'), 'Download');
+    await page.getByLabel('Downloaded', { exact: true }).waitFor();
+    await tapButton(page, 'Options for CDImage');
+    await tapButton(page, 'Delete download');
+    await page.getByText('share one file').waitFor();
+    await capture('browser-cue-delete-download');
   });
 }

@@ -21,11 +21,13 @@ export async function isStandaloneTrack(
   );
 }
 
-/** Also deletes the track's download, in any state. */
+/** Also deletes the track's download, in any state, unless other CUE tracks share it. */
 export async function removeStandaloneTrack(
-  { downloads, scanner }: Services,
+  { downloads, library, scanner }: Services,
   trackId: string,
 ): Promise<void> {
-  await downloads.deleteDownloads({ trackIds: [trackId] });
+  const files = await library.listTrackFiles(trackId);
+  const sharesDownload = files.some((file) => file.sourceType === 'webdav' && file.trackCount > 1);
+  if (!sharesDownload) await downloads.deleteDownloads({ trackIds: [trackId] });
   await scanner.deleteTrackFiles([trackId], 'webdav');
 }

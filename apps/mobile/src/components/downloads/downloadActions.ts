@@ -55,18 +55,33 @@ async function restartDownloads({ downloads, network }: Core, scope: DownloadSco
   await downloads.restartDownloads(scope);
 }
 
-async function deleteDownload({ downloads }: Core, trackId: string): Promise<void> {
+function confirmImageDeletion(trackCount: number, isOnlyCopy: boolean): Promise<boolean> {
+  return requestConfirmation({
+    title: `Delete the download of ${formatCount(trackCount, 'song')}?`,
+    message: isOnlyCopy
+      ? 'They share one file that is no longer on your server, so you won’t be able to download them again.'
+      : 'The songs of this album share one file. You can still stream them.',
+    confirmLabel: 'Delete',
+    isDestructive: true,
+  });
+}
+
+async function confirmDownloadDeletion(trackCount: number, isOnlyCopy: boolean): Promise<boolean> {
+  if (trackCount > 1) return confirmImageDeletion(trackCount, isOnlyCopy);
+  if (!isOnlyCopy) return true;
+  return requestConfirmation({
+    title: 'Delete the only copy?',
+    message: 'This song is no longer on your server, so you won’t be able to download it again.',
+    confirmLabel: 'Delete',
+    isDestructive: true,
+  });
+}
+
+async function deleteDownload({ downloads, library }: Core, trackId: string): Promise<void> {
   const scope = { trackIds: [trackId] };
   const { onlyCopyCount } = await downloads.summarizeDownloads(scope);
-  const isConfirmed =
-    onlyCopyCount === 0 ||
-    (await requestConfirmation({
-      title: 'Delete the only copy?',
-      message: 'This song is no longer on your server, so you won’t be able to download it again.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    }));
-  if (!isConfirmed) return;
+  const file = (await library.listTrackFiles(trackId)).find(({ localCopyPath }) => localCopyPath);
+  if (!(await confirmDownloadDeletion(file?.trackCount ?? 1, onlyCopyCount > 0))) return;
   await downloads.deleteDownloads(scope);
   showToast('Download deleted');
 }

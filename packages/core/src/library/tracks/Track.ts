@@ -63,6 +63,8 @@ type FileSummary = Pick<
 /** One of the files that hold a track. */
 export interface TrackFile extends FileSummary, FileDetails {
   fileId: number;
+  /** More than 1 for an image that a CUE sheet divides. */
+  trackCount: number;
   /** Empty for an imported file, and for a source whose name was not recorded. */
   sourceName: string;
   isSourceRemoved: boolean;

@@ -69,7 +69,8 @@ export async function selectTrackFiles(
     `SELECT fileId, sourceType, trackLocations.sourceId, sources.name AS sourceName,
       isRemoved AS isSourceRemoved, localCopyPath, cachedCopyPath, missing, durationMs,
       (SELECT awaitedType FROM awaitedSources WHERE awaitedSources.id = sources.id) AS awaitedType,
-      files.format, files.fileSize, ${FILE_COLUMNS}
+      files.format, files.fileSize, ${FILE_COLUMNS},
+      (SELECT COUNT(*) FROM trackFiles WHERE trackFiles.fileId = files.id) AS trackCount
     FROM trackLocations CROSS JOIN files ON files.id = fileId
     CROSS JOIN sources ON sources.id = files.sourceId
     WHERE trackId = ? ORDER BY preference, fileId`,

@@ -102,7 +102,10 @@ export function createFileReconciler(job: ScanJob): FileReconciler {
   async function readFiles(trackFiles: readonly TrackFiles[], isInLibrary: boolean): Promise<void> {
     for (const batch of splitIntoChunks(trackFiles, SAVE_BATCH_SIZE)) {
       throwIfAborted(job.signal);
-      await saveOrDefer((await job.readFiles(batch)).map((file) => ({ ...file, isInLibrary })));
+      const tracks = (await job.readFiles(batch)).map((file) => ({ ...file, isInLibrary }));
+      // Images give more tracks than one save should hold.
+      const groups = tracks.length > SAVE_BATCH_SIZE ? await planSaveBatches(tracks, []) : [tracks];
+      for (const group of groups) await saveOrDefer(group);
       await refreshDerivedRowsDuringScan(database);
     }
   }

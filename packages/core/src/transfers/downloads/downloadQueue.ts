@@ -12,6 +12,8 @@ export interface PlannedFile {
   fileId: number;
   /** Less than the file's size when a partial file or a cached copy exists. */
   remainingBytes: number;
+  /** An image brings all of its CUE tracks. */
+  trackCount: number;
 }
 
 /** Returns one element per track that needs a download, in the order of `trackIds`. */
@@ -23,7 +25,8 @@ export async function selectPlannedFiles(
     database,
     trackIds,
     (ids) => `SELECT tracks.id AS trackId, fileId,
-        MAX(0, fileSize - COALESCE(bytesDone, 0)) AS remainingBytes
+        MAX(0, fileSize - COALESCE(bytesDone, 0)) AS remainingBytes,
+        (SELECT COUNT(*) FROM trackFiles WHERE trackFiles.fileId = tracks.fileId) AS trackCount
       FROM tracks LEFT JOIN localCopies USING (fileId)
       WHERE tracks.id IN (${ids}) AND sourceType = 'webdav' AND NOT missing AND localCopyPath IS NULL`,
   );

@@ -87,14 +87,15 @@ export function createDownloadService(
   }
 
   async function planDownloads(trackIds: readonly string[]): Promise<DownloadPlan> {
-    const files = await selectPlannedFiles(database, trackIds);
-    const bytesByFileId = new Map(files.map((file) => [file.fileId, file.remainingBytes]));
-    const remainingBytes = [...bytesByFileId.values()].reduce((sum, bytes) => sum + bytes, 0);
+    const plannedFiles = await selectPlannedFiles(database, trackIds);
+    const files = [...new Map(plannedFiles.map((file) => [file.fileId, file])).values()];
+    const remainingBytes = files.reduce((sum, file) => sum + file.remainingBytes, 0);
+    const trackCount = files.reduce((sum, file) => sum + file.trackCount, 0);
     return {
-      trackCount: files.length,
-      fileIds: [...bytesByFileId.keys()],
+      trackCount,
+      fileIds: files.map(({ fileId }) => fileId),
       remainingBytes,
-      needsConfirmation: files.length > 1 && remainingBytes > 0 && network.getState().isCellular,
+      needsConfirmation: trackCount > 1 && remainingBytes > 0 && network.getState().isCellular,
     };
   }
 

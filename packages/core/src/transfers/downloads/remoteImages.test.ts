@@ -6,6 +6,7 @@ import {
   listPresentTrackIds,
 } from '../../../../../test/harness/cueAlbum';
 import { createTransferLibrary } from '../../../../../test/harness/testDownloads';
+import { removeStandaloneTrack } from '../standaloneTracks';
 
 async function downloadImage() {
   const library = await createTransferLibrary(CUE_ALBUM);
@@ -20,6 +21,24 @@ describe('an image on a server', () => {
 
     expect(await listTitlesWith('localCopyPath')).toEqual(CUE_TITLES);
     expect(storage.listNames('downloads')).toHaveLength(1);
+  });
+
+  it('needs a confirmation on mobile data, even for one of its tracks', async () => {
+    const { core, fakes, trackIds } = await createTransferLibrary(CUE_ALBUM);
+    fakes.networkMonitor.store.setState({ isCellular: true });
+
+    expect(await core.downloads.planDownloads([trackIds[1]])).toMatchObject({
+      trackCount: 3,
+      needsConfirmation: true,
+    });
+  });
+
+  it('keeps its download when one of its tracks is removed', async () => {
+    const { core, trackIds, listTitlesWith } = await downloadImage();
+
+    await removeStandaloneTrack(core, trackIds[1]);
+
+    expect(await listTitlesWith('localCopyPath')).toEqual(['Dawn', 'Tide']);
   });
 
   it('counts once in the downloaded size of its directory', async () => {
