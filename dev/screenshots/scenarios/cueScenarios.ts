@@ -65,7 +65,7 @@ export function captureRemoteCueImage(tools: ScenarioTools): Promise<void> {
 
     await tapButton(page, 'Options for CDImage');
     await tapButton(page.getByRole('dialog'), 'Download');
-    await page.getByLabel('Downloaded', { exact: true }).waitFor();
+    await page.getByRole('img', { name: 'Downloaded' }).first().waitFor();
     await tapButton(page, 'Options for CDImage');
     await tapButton(page, 'Delete download');
     await page.getByText('share one file').waitFor();
