@@ -1,6 +1,8 @@
 import { createCore } from '@linnet/core';
+import { mergeScanResults } from '@linnet/core/scanner';
 import { EMPTY_TAGS } from '@linnet/core/tags';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { seedLibrary } from '../../../../../bench/largeLibrary/seedLibrary';
 import {
   advanceTime,
@@ -105,5 +107,40 @@ describe('a song', () => {
     );
 
     expect(screen.getByText('1 song added to the queue')).toBeOnTheScreen();
+  });
+});
+
+describe('pulling a list down', () => {
+  /** The library has one server root, whose scan adds two songs. */
+  async function pullSongList({ isCellular }) {
+    const services = await createAppServices();
+    const core = await createCore(services);
+    await seedLibrary(await services.openDatabase(), TRACKS);
+    services.networkMonitor.store.setState({ isCellular });
+    const rescanRoot = jest.fn().mockResolvedValue({ ...mergeScanResults([]), addedCount: 2 });
+    const listIdleServerRoots = jest.fn().mockReturnValue([{ id: 'nas' }]);
+    renderApp({ ...core, roots: { ...core.roots, listIdleServerRoots, rescanRoot } });
+    await screen.findByRole('tab', { name: 'Songs' });
+    await pressByRole('tab', 'Songs');
+    await runAndSettle(() => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+    return rescanRoot;
+  }
+
+  it('reports the new songs of a server on Wi-Fi', async () => {
+    await pullSongList({ isCellular: false });
+
+    expect(screen.getByText('2 songs added')).toBeOnTheScreen();
+  });
+
+  it('scans no server on mobile data', async () => {
+    expect(await pullSongList({ isCellular: true })).not.toHaveBeenCalled();
+  });
+
+  it('scans a server on mobile data after Check now', async () => {
+    const rescanRoot = await pullSongList({ isCellular: true });
+
+    await pressButton('Check now');
+
+    expect(rescanRoot).toHaveBeenCalledWith('nas');
   });
 });
