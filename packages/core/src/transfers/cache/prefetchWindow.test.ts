@@ -40,6 +40,14 @@ describe('selectPrefetchWindow', () => {
     ]);
   });
 
+  it('leaves out an audiobook of 10 hours on mobile data', () => {
+    const book = { ...buildFiles(1)[0], durationMs: 36_000_000, fileDurationMs: 36_000_000 };
+
+    expect(selectPrefetchWindow([book], CACHE_SIZE_BYTES)).toMatchObject([
+      { isWithinCellularWindow: false },
+    ]);
+  });
+
   it('marks the current song and the next one as urgent', () => {
     const files = selectPrefetchWindow(buildFiles(3), CACHE_SIZE_BYTES);
 

@@ -1,5 +1,7 @@
 const WIFI_WINDOW_MS = 60 * 60_000;
 const CELLULAR_WINDOW_MS = 15 * 60_000;
+/** A file is fetched whole, which for an audiobook is hours more than the window. */
+const MAX_CELLULAR_TRACK_MS = 60 * 60_000;
 /** The current track and the next one. */
 const URGENT_TRACK_COUNT = 2;
 /** On mobile data, an image is fetched only when more than this share of it is about to play. */
@@ -55,7 +57,10 @@ export function selectPrefetchWindow(
         fileId,
         serverId,
         isUrgent: index < URGENT_TRACK_COUNT,
-        isWithinCellularWindow: startMs < CELLULAR_WINDOW_MS && isMostlyQueued(files, file),
+        isWithinCellularWindow:
+          startMs < CELLULAR_WINDOW_MS &&
+          durationMs <= MAX_CELLULAR_TRACK_MS &&
+          isMostlyQueued(files, file),
       });
     }
     if (index > 0) startMs += durationMs;
