@@ -125,7 +125,8 @@ describe('a certificate that the system trusts', () => {
   });
 
   it('does not get the password at an untested address from a backup', async () => {
-    const { core, server, draft, certificates } = await createServerWithTrustedCertificates();
+    const { core, fakes, server, draft, certificates } =
+      await createServerWithTrustedCertificates();
     const untestedServer = await startFakeWebDavServer();
     await untestedServer.replaceCertificate(certificates[0]);
     const serverId = await core.servers.restoreServer({
@@ -137,15 +138,16 @@ describe('a certificate that the system trusts', () => {
       { ...draft, fallbackUrls: [untestedServer.url] },
       answerPrompts(true),
     );
+    // Without a network, no probe follows the removal of the tested address.
+    fakes.networkMonitor.store.setState({ isConnected: false });
+    await core.servers.editServer(
+      serverId,
+      { ...draft, url: untestedServer.url, password: null },
+      answerPrompts(false),
+    );
+    fakes.networkMonitor.store.setState({ isConnected: true });
 
-    await Promise.allSettled([
-      core.servers.editServer(
-        serverId,
-        { ...draft, url: untestedServer.url, password: null },
-        answerPrompts(false),
-      ),
-      core.remoteBrowser.listDirectory(serverId, SOURCE_ROOT),
-    ]);
+    await core.remoteBrowser.listDirectory(serverId, SOURCE_ROOT).catch(getErrorCode);
 
     expect(untestedServer.countCredentialRequests()).toBe(0);
   });
