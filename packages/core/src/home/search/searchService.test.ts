@@ -99,6 +99,24 @@ describe('listResults', () => {
     expect(results.map(({ name }) => name)).toEqual(expectedNames);
   });
 
+  it.each([
+    ['Rock', ['Zero Rock', 'Song 1', 'Song 2']],
+    ['Krautrock', ['Zero Rock', 'Wren', 'Song 1']],
+  ])('finds better matches after 70 songs of the genre %s', async (genre, expectedNames) => {
+    const { core } = await createSeededCore([
+      ...Array.from({ length: 70 }, (_, index) => ({
+        title: `Song ${index + 1}`,
+        genres: [genre],
+      })),
+      { title: 'Wren', artist: 'Rockpile' },
+      { title: 'Zero Rock' },
+    ]);
+
+    const results = await core.search.listResults('tracks', 'rock', { offset: 0, limit: 3 });
+
+    expect(results.map(({ name }) => name)).toEqual(expectedNames);
+  });
+
   it('counts the matches', async () => {
     const { core } = await createSeededCore(TAGS);
 
