@@ -8,6 +8,7 @@ import {
 import { createTestDirectory } from '../../../../test/harness/testDirectory';
 import { createRemoteLibrary } from '../../../../test/harness/testServer';
 import { createCore, type Core } from '../createCore';
+import { loadAllItems } from '../items';
 import type { RailName } from './albumRails';
 
 const THIRTY_TITLES = Array.from({ length: 30 }, (_, index) => `Album ${index + 1}`);
@@ -134,7 +135,7 @@ describe('what can play', () => {
     const { core, database } = await createOfflineLibrary();
     await updateTracksByTitle(database, ['B'], "localCopyPath = 'b.flac'");
 
-    const { items } = await core.home.drawMix({ mixType: 'allTracks' });
+    const items = await loadAllItems(await core.home.drawMix({ mixType: 'allTracks' }, 'Mix'));
 
     expect(await getItemTitles(core, items)).toEqual(['B']);
   });

@@ -1,11 +1,11 @@
 import type { CoreContext } from '../context';
-import { getStreamingError, type Availability } from '../items';
+import { getStreamingError, type Availability, type PlayableList } from '../items';
 import { countTracks, DEFAULT_LIST_QUERY, hasComposers, type Album } from '../library';
 import type { ReadonlyStore } from '../platform';
 import type { RadioService, Station } from '../radio';
 import { RAIL_LENGTH, saveRediscoverAlbums, selectRailAlbums, type RailName } from './albumRails';
 import { getDayNumber } from './calendarDay';
-import { drawMix, type DrawnMix } from './mixes/drawMix';
+import { drawMix } from './mixes/drawMix';
 import type { Mix, MixSuggestion } from './mixes/Mix';
 import { selectFavoriteSample, selectMusicSample } from './mixes/sampleRepository';
 import { suggestMixes } from './mixes/suggestMixes';
@@ -28,7 +28,8 @@ export interface HomeService {
   getContent: () => Promise<HomeContent>;
   /** Resolves with a longer list that starts with the rail's albums. */
   listRailAlbums: (rail: RailName) => Promise<Album[]>;
-  drawMix: (mix: Mix) => Promise<DrawnMix>;
+  /** Resolves with all tracks of `mix` in playing order. `itemCount` can exceed their number. */
+  drawMix: (mix: Mix, title: string) => Promise<PlayableList>;
 }
 
 interface HomeDependencies extends CoreContext {
@@ -92,6 +93,6 @@ export function createHomeService(dependencies: HomeDependencies): HomeService {
       return { trackCount, hasComposers: hasComposerCredits, mixes, rails, favoriteStations };
     },
     listRailAlbums: (rail) => listAlbums(rail, FULL_RAIL_LENGTH),
-    drawMix: (mix) => drawMix(database, getPlayableTracks(), mix),
+    drawMix: (mix, title) => drawMix(database, getPlayableTracks(), mix, title),
   };
 }

@@ -5,7 +5,6 @@ export {
   type HomeContent,
   type HomeService,
 } from './homeService';
-export type { DrawnMix } from './mixes/drawMix';
 export type { Mix, MixCover, MixSuggestion } from './mixes/Mix';
 export type { SearchResult, SearchSection, SectionPreview } from './search/SearchResult';
 export { createSearchService, type SearchService } from './search/searchService';

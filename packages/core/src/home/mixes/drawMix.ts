@@ -1,29 +1,29 @@
-import { createTrackReference, type ItemReference } from '../../context';
+import { createTrackReference } from '../../context';
 import type { SqlCondition } from '../../database';
-import { buildGenreCondition, getWork } from '../../library';
+import { createPlayableList, type PlayableList } from '../../items';
+import { buildGenreCondition } from '../../library';
 import type { SqlDatabase } from '../../platform';
-import { groupByKey } from '../../scheduling';
+import { processInChunks } from '../../scheduling';
 import { getDayNumber, getUnplayedCutoff } from '../calendarDay';
 import type { PlayableTracks } from '../playableTracks';
+import { arrangeTracks, groupMovements } from './arrangeTracks';
 import { YEARS_PER_DECADE, type Mix } from './Mix';
 import {
+  countStoredTracks,
+  selectAllPossibleMovements,
+  selectMixTracks,
   selectPlayableAlbumTracks,
   selectPossibleMovements,
   selectRandomAlbum,
   selectRandomTracks,
+  selectShuffledRowIds,
+  type MixSource,
   type MixTrack,
 } from './mixRepository';
-import { spreadArtists } from './spreadArtists';
 
-/** About a day and a half of music. The other movements of a drawn movement come in addition. */
-const DRAWN_TRACK_COUNT = 500;
-
-/** The tracks of a mix, in playing order. */
-export interface DrawnMix {
-  items: ItemReference[];
-  /** Set for a random album. */
-  albumTitle?: string;
-}
+/** Playback starts after this many tracks are drawn. The others follow while the first one plays. */
+const LEADING_TRACK_COUNT = 500;
+const TRACKS_PER_STEP = 1000;
 
 function buildMixCondition(mix: Mix, dayNumber: number): SqlCondition {
   switch (mix.mixType) {
@@ -49,42 +49,61 @@ function buildMixCondition(mix: Mix, dayNumber: number): SqlCondition {
   }
 }
 
-/** Maps the id of each movement to all movements of its work. */
-function groupMovements(tracks: readonly MixTrack[]): Map<string, MixTrack[]> {
-  const works = groupByKey(tracks, (track) => {
-    const work = getWork(track);
-    return work ? [track.albumId, work.title].join() : track.id;
-  });
-  return new Map([...works.values()].flatMap((work) => work.map(({ id }) => [id, work] as const)));
-}
-
-async function drawAlbum(database: SqlDatabase, playable: PlayableTracks): Promise<DrawnMix> {
+async function drawAlbum(database: SqlDatabase, playable: PlayableTracks): Promise<PlayableList> {
   const album = await selectRandomAlbum(database, playable);
-  if (!album) return { items: [] };
-  return {
-    items: await selectPlayableAlbumTracks(database, playable, album.id),
-    albumTitle: album.title,
-  };
+  const items = album ? await selectPlayableAlbumTracks(database, playable, album.id) : [];
+  return createPlayableList(album?.title ?? '', items);
 }
 
-/** Each call gives another selection and order. */
+async function drawLeadingTracks(source: MixSource): Promise<MixTrack[]> {
+  const tracks = await selectRandomTracks(source, LEADING_TRACK_COUNT);
+  const albumIds = new Set(tracks.flatMap(({ albumId }) => albumId ?? []));
+  const movements = await selectPossibleMovements(source, [...albumIds]);
+  return arrangeTracks(tracks, groupMovements(movements));
+}
+
+/** Resolves with `leadingTracks`, followed by every other track of the mix. */
+async function drawAllTracks(source: MixSource, leadingTracks: MixTrack[]): Promise<MixTrack[]> {
+  const worksByTrackId = groupMovements(await selectAllPossibleMovements(source));
+  const allTracks = [...leadingTracks];
+  const drawnIds = new Set(leadingTracks.map(({ id }) => id));
+
+  async function appendTracks(rowIds: number[]): Promise<void> {
+    const tracks = (await selectMixTracks(source, rowIds)).filter(({ id }) => !drawnIds.has(id));
+    for (const track of arrangeTracks(tracks, worksByTrackId, allTracks.at(-1))) {
+      drawnIds.add(track.id);
+      allTracks.push(track);
+    }
+  }
+
+  const rowIds = await selectShuffledRowIds(source);
+  await processInChunks(rowIds, appendTracks, { chunkSize: TRACKS_PER_STEP });
+  return allTracks;
+}
+
+/** Each call gives another order. A random album keeps its own title instead of `title`. */
 export async function drawMix(
   database: SqlDatabase,
   playable: PlayableTracks,
   mix: Mix,
-): Promise<DrawnMix> {
+  title: string,
+): Promise<PlayableList> {
   if (mix.mixType === 'randomAlbum') return drawAlbum(database, playable);
-  const condition = buildMixCondition(mix, getDayNumber());
-  const tracks = await selectRandomTracks(database, playable, condition, DRAWN_TRACK_COUNT);
-  const albumIds = new Set(tracks.flatMap(({ albumId }) => albumId ?? []));
-  const worksByTrackId = groupMovements(
-    await selectPossibleMovements(database, playable, condition, [...albumIds]),
-  );
-  const groups = new Set(tracks.map((track) => worksByTrackId.get(track.id) ?? [track]));
-  const entries = [...groups].map((group) => ({ group, artistKey: group[0]?.artistKey ?? '' }));
+  const source = { database, playable, condition: buildMixCondition(mix, getDayNumber()) };
+  const leadingTracks = await drawLeadingTracks(source);
+  const isComplete = leadingTracks.length < LEADING_TRACK_COUNT;
+  let allTracks: Promise<MixTrack[]> | undefined;
+
   return {
-    items: spreadArtists(entries).flatMap(({ group }) =>
-      group.map(({ id }) => createTrackReference(id)),
-    ),
+    title,
+    // An upper bound for a long mix, because an exact count would delay the first track.
+    itemCount: isComplete ? leadingTracks.length : await countStoredTracks(database),
+    async loadItems({ offset, limit }) {
+      const endIndex = offset + limit;
+      if (!isComplete && endIndex > leadingTracks.length)
+        allTracks ??= drawAllTracks(source, leadingTracks);
+      const tracks = (await allTracks) ?? leadingTracks;
+      return tracks.slice(offset, endIndex).map(({ id }) => createTrackReference(id));
+    },
   };
 }

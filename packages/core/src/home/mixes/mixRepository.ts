@@ -1,5 +1,5 @@
 import type { ItemReference } from '../../context';
-import { buildPlaceholders, queryInChunks, type SqlCondition } from '../../database';
+import { buildPlaceholders, queryColumn, queryInChunks, type SqlCondition } from '../../database';
 import {
   ALBUM_COLUMNS,
   defineAlbumTrackList,
@@ -11,45 +11,98 @@ import {
 import type { SqlDatabase } from '../../platform';
 import { buildMusicAlbumCondition, type PlayableTracks } from '../playableTracks';
 
-const MIX_TRACK_COLUMNS = 'tracks.id, tracks.title, tracks.artistKey, albumId, work, movement';
+const MIX_TRACK_COLUMNS = 'tracks.id, tracks.artistKey, albumId';
 
-export interface MixTrack extends WorkTags {
+export interface MixTrack {
   id: string;
   artistKey: string;
   albumId: string | null;
 }
 
-/** Returns up to `limit` playable music tracks that meet `condition`, in random order. */
+export type MixMovement = MixTrack & WorkTags;
+
+/** A mix holds the `playable` tracks that meet `condition`, without audiobooks. */
+export interface MixSource {
+  database: SqlDatabase;
+  playable: PlayableTracks;
+  condition: SqlCondition;
+}
+
+/** Includes the tracks outside the library, which can be favorites. */
+export async function countStoredTracks(database: SqlDatabase): Promise<number> {
+  const sql = 'SELECT COUNT(*) AS trackCount FROM tracks';
+  const [row] = await database.query<{ trackCount: number }>(sql);
+  return row?.trackCount ?? 0;
+}
+
+/** `LIMIT -1` keeps SQLite from dropping the order of a subquery. */
+function buildShuffledRowIdSelect(condition: SqlCondition): string {
+  return `SELECT rowid AS value FROM tracks WHERE ${condition.sql} ORDER BY random() LIMIT -1`;
+}
+
+/** Returns up to `limit` tracks of the mix, in random order. */
 export function selectRandomTracks(
-  database: SqlDatabase,
-  { isPlayable }: PlayableTracks,
-  condition: SqlCondition,
+  { database, playable: { isPlayable }, condition }: MixSource,
   limit: number,
 ): Promise<MixTrack[]> {
   // Shuffling the row ids first limits the costlier tests to the tracks that are drawn.
   return database.query<MixTrack>(
-    `SELECT ${MIX_TRACK_COLUMNS} FROM (
-       SELECT rowid AS trackRowId FROM tracks WHERE ${condition.sql} ORDER BY random() LIMIT -1
-     ) CROSS JOIN tracks ON tracks.rowid = trackRowId
+    `SELECT ${MIX_TRACK_COLUMNS} FROM (${buildShuffledRowIdSelect(condition)})
+     CROSS JOIN tracks ON tracks.rowid = value
      WHERE ${isPlayable.sql} AND NOT ${IS_AUDIOBOOK} LIMIT ${limit}`,
     [...condition.parameters, ...isPlayable.parameters],
   );
 }
 
-/** Returns the albums' playable tracks that meet `condition` and may be movements, in album order. */
-export function selectPossibleMovements(
-  database: SqlDatabase,
-  { isPlayable }: PlayableTracks,
-  condition: SqlCondition,
-  albumIds: readonly string[],
+/** Returns the row id of each track that meets `condition`, in random order. */
+export function selectShuffledRowIds({ database, condition }: MixSource): Promise<number[]> {
+  return queryColumn(database, { ...condition, sql: buildShuffledRowIdSelect(condition) }, Number);
+}
+
+/** Returns the playable music tracks among `rowIds`, in random order. */
+export function selectMixTracks(
+  { database, playable: { isPlayable } }: MixSource,
+  rowIds: readonly number[],
 ): Promise<MixTrack[]> {
-  return queryInChunks<MixTrack>(database, albumIds, (ids) => ({
-    sql: `SELECT ${MIX_TRACK_COLUMNS} FROM tracks INDEXED BY tracksOfAlbum
-      WHERE albumId IN (${buildPlaceholders(ids)}) AND (work IS NOT NULL OR title GLOB '*[:：]*')
+  return database.query<MixTrack>(
+    `SELECT ${MIX_TRACK_COLUMNS} FROM tracks
+     WHERE rowid IN (${rowIds.join()}) AND ${isPlayable.sql} AND NOT ${IS_AUDIOBOOK}
+     ORDER BY random()`,
+    isPlayable.parameters,
+  );
+}
+
+function buildMovementSelect(
+  { playable: { isPlayable }, condition }: MixSource,
+  from: string,
+): SqlCondition {
+  return {
+    sql: `SELECT ${MIX_TRACK_COLUMNS}, tracks.title, work, movement FROM ${from}
+      WHERE (work IS NOT NULL OR instr(title, ':') > 0 OR instr(title, '：') > 0)
         AND ${condition.sql} AND ${isPlayable.sql} AND NOT ${IS_AUDIOBOOK}
       ORDER BY albumId, albumOrderKey`,
-    parameters: [...ids, ...condition.parameters, ...isPlayable.parameters],
-  }));
+    parameters: [...condition.parameters, ...isPlayable.parameters],
+  };
+}
+
+/** Returns the tracks of the mix that may be movements, in album order. */
+export function selectAllPossibleMovements(source: MixSource): Promise<MixMovement[]> {
+  const { sql, parameters } = buildMovementSelect(source, 'tracks NOT INDEXED');
+  return source.database.query<MixMovement>(sql, parameters);
+}
+
+/** Like `selectAllPossibleMovements`, within the albums `albumIds`. */
+export function selectPossibleMovements(
+  source: MixSource,
+  albumIds: readonly string[],
+): Promise<MixMovement[]> {
+  return queryInChunks<MixMovement>(source.database, albumIds, (ids) => {
+    const condition = {
+      sql: `albumId IN (${buildPlaceholders(ids)}) AND ${source.condition.sql}`,
+      parameters: [...ids, ...source.condition.parameters],
+    };
+    return buildMovementSelect({ ...source, condition }, 'tracks INDEXED BY tracksOfAlbum');
+  });
 }
 
 export async function selectRandomAlbum(

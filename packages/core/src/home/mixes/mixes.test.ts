@@ -3,11 +3,12 @@ import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
 import { createSeededCore, getItemTitles } from '../../../../../test/harness/seededCore';
 import { createTestLibrary, listTitles } from '../../../../../test/harness/testCore';
 import type { Core } from '../../createCore';
+import { loadAllItems } from '../../items';
 import type { AudioTags } from '../../tags';
 import type { Mix } from './Mix';
 
 async function drawTitles(core: Core, mix: Mix = { mixType: 'allTracks' }) {
-  return getItemTitles(core, (await core.home.drawMix(mix)).items);
+  return getItemTitles(core, await loadAllItems(await core.home.drawMix(mix, 'Mix')));
 }
 
 /** Returns the tags of `trackCount` tracks, titled `prefix` followed by a number. */
@@ -92,6 +93,24 @@ describe('drawMix', () => {
     );
 
     expect(await drawTitles(core)).toHaveLength(4);
+  });
+
+  it('draws every song and every whole work of a large library once', async () => {
+    const works = ['A', 'B', 'C', 'D'].map((work) => repeatTags(3, `${work}: `));
+    const songs = repeatTags(1100, 'Song');
+    const { core } = await createSeededCore([
+      ...works.flat(),
+      ...songs,
+      { title: 'Book', genres: ['Audiobook'] },
+    ]);
+
+    const groups = (await drawTitles(core)).join().match(/(\w): 1,\1: 2,\1: 3|[^,]+/g);
+
+    expect(groups.sort()).toEqual(
+      [...works, ...songs.map((song) => [song])]
+        .map((group) => group.map(({ title }) => title).join())
+        .sort(),
+    );
   });
 
   it('leaves out audiobooks and podcasts', async () => {

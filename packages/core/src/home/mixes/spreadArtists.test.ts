@@ -17,3 +17,10 @@ it.each([
       .join(''),
   ).toBe(expectedKeys);
 });
+
+it('starts with another artist than the preceding one', () => {
+  expect(spreadArtists([{ artistKey: 'a' }, { artistKey: 'b' }], 'a')).toEqual([
+    { artistKey: 'b' },
+    { artistKey: 'a' },
+  ]);
+});

@@ -1,9 +1,10 @@
 /**
  * Reorders `entries` as little as needed so that neighbors have different artists. An artist repeats
- * only when it has more than half of the entries.
+ * only when it has more than half of the entries. `precedingKey` is the artist before the first entry.
  */
 export function spreadArtists<Entry extends { artistKey: string }>(
   entries: readonly Entry[],
+  precedingKey?: string,
 ): Entry[] {
   const artists = new Map<string, { remainingCount: number }>();
   const remaining = entries.map((entry) => {
@@ -12,16 +13,19 @@ export function spreadArtists<Entry extends { artistKey: string }>(
     artist.remainingCount++;
     return { entry, artist };
   });
+  const maxCount = Math.max(...[...artists.values()].map((artist) => artist.remainingCount));
   const result: Entry[] = [];
 
   function findNextIndex(): number {
-    const previousKey = result.at(-1)?.artistKey;
+    const previousKey = result.at(-1)?.artistKey ?? precedingKey;
     // An artist with more than half of the remaining entries needs every second position.
-    const majorityIndex = remaining.findIndex(
-      ({ entry, artist }) =>
-        2 * artist.remainingCount > remaining.length && entry.artistKey !== previousKey,
-    );
-    if (majorityIndex !== -1) return majorityIndex;
+    if (2 * maxCount > remaining.length) {
+      const majorityIndex = remaining.findIndex(
+        ({ entry, artist }) =>
+          2 * artist.remainingCount > remaining.length && entry.artistKey !== previousKey,
+      );
+      if (majorityIndex !== -1) return majorityIndex;
+    }
     return Math.max(
       0,
       remaining.findIndex(({ entry }) => entry.artistKey !== previousKey),
