@@ -2,10 +2,16 @@ import { join } from 'node:path';
 import { getThumbnailPath } from '@linnet/core/scanner';
 import type { Page } from 'playwright-core';
 import sharp from 'sharp';
-import { searchSongs, seedTracks, updateLibrary } from '../../automation/libraryData';
+import {
+  createPlaylist,
+  searchSongs,
+  seedTracks,
+  updateLibrary,
+} from '../../automation/libraryData';
 import { openTab, scrollContent, tapButton, tapRow } from '../../automation/phoneActions';
 import { openNowPlaying } from '../../automation/playerActions';
 import type { ScenarioTools } from '../Scenario';
+import { captureLoadingAndError } from '../screenStates';
 
 const ORCHESTRA = 'The Northern Chamber Orchestra of Saint Olaf';
 const SYMPHONY = 'Symphony No. 5 in C minor, Op. 67';
@@ -64,6 +70,21 @@ export async function captureAlbum({ openPhone, captureScreen }: ScenarioTools):
   await captureScreen(phone, 'album');
   await tapButton(page, 'More options');
   await captureScreen(phone, 'album-menu');
+}
+
+export async function captureCollectionStates(tools: ScenarioTools): Promise<void> {
+  const { page } = await tools.openPhone({ hasDemoMusic: true, initialTab: 'Albums' });
+  await createPlaylist(page, 'Late jazz', await searchSongs(page, 'jazz'));
+  await page.getByText('Low Tide').waitFor();
+  await captureLoadingAndError(tools, page, 'album', () => tapRow(page, 'Low Tide'));
+  await captureLoadingAndError(tools, page, 'artist', () =>
+    page.getByRole('link', { name: 'Ana Marlow' }).tap(),
+  );
+  await openTab(page, 'Playlists');
+  await tapRow(page, 'Late jazz');
+  await tapButton(page, 'Play all');
+  await tapButton(page, 'Pause');
+  await tools.captureScreen({ page }, 'playlist-playing');
 }
 
 export async function captureMovement({ openPhone, captureScreen }: ScenarioTools): Promise<void> {

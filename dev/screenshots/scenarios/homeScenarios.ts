@@ -101,7 +101,11 @@ export async function captureHomeServerStates({
     );
     await page.getByText('Scanning Home NAS').waitFor();
     await captureScreen({ page }, 'home-first-scan');
+    await setConnected(page, false);
     resumeRequests();
+    await page.getByText('Waiting for network').waitFor();
+    await captureScreen({ page }, 'home-scan-waiting');
+    await setConnected(page, true);
     await scan;
 
     await downloadSongs(page, 'night ferry');

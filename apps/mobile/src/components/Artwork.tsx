@@ -69,7 +69,6 @@ export function Artwork({
 
 const useStyles = createThemedStyles((palette) => ({
   frame: { overflow: 'hidden', backgroundColor: palette.placeholder },
-  // Keeps a white or black cover distinct from the page.
-  edge: { borderWidth: StyleSheet.hairlineWidth, borderColor: palette.pressed },
+  edge: { borderWidth: 1, borderColor: palette.artworkEdge },
   placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 }));

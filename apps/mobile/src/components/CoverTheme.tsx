@@ -5,6 +5,9 @@ import { createCoverPalettes } from '../theme/coverColors';
 import { PALETTES } from '../theme/palettes';
 import { PalettesContext } from '../theme/ThemeContext';
 
+/** Grey, so that a screen does not flash green before its color has loaded. */
+const PENDING_COLOR = '#777777';
+
 interface CoverThemeProps {
   artworkPath: string | null;
   children: ReactNode;
@@ -13,7 +16,10 @@ interface CoverThemeProps {
 /** Gives the accents of `children` the cover's color. They stay green for a cover without one. */
 export function CoverTheme({ artworkPath, children }: CoverThemeProps): ReactNode {
   const color = useCoverColor(artworkPath);
-  const palettes = useMemo(() => (color === null ? PALETTES : createCoverPalettes(color)), [color]);
+  const palettes = useMemo(
+    () => (color === null ? PALETTES : createCoverPalettes(color ?? PENDING_COLOR)),
+    [color],
+  );
   return <PalettesContext value={palettes}>{children}</PalettesContext>;
 }
 

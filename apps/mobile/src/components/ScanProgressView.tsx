@@ -7,8 +7,8 @@ import { describeScanCounts, describeScanStatus, SCAN_WAIT_LABELS } from '../mes
 import { useCore } from '../stores/useCore';
 import { spacing } from '../theme/tokens';
 import { joinDetails } from './items/itemLabels';
+import { ScanProgressBar } from './ScanProgressBar';
 import { Button } from './ui/Button';
-import { ProgressBar } from './ui/ProgressBar';
 import { Text } from './ui/Text';
 
 interface ScanProgressViewProps {
@@ -18,7 +18,7 @@ interface ScanProgressViewProps {
 
 export function ScanProgressView({ progress, onCancel }: ScanProgressViewProps): ReactNode {
   const { roots } = useCore();
-  const { processedCount, totalCount, fileName, waitReason } = progress;
+  const { fileName, waitReason } = progress;
   useAnnouncement(waitReason ? SCAN_WAIT_LABELS[waitReason] : null);
   useKeepAwake(!waitReason);
 
@@ -27,12 +27,7 @@ export function ScanProgressView({ progress, onCancel }: ScanProgressViewProps):
       <Text variant="bodyStrong" isTabular>
         {describeScanStatus(progress)}
       </Text>
-      {/* An indeterminate bar would keep moving while the scan waits. */}
-      <ProgressBar
-        label="Scan progress"
-        value={processedCount}
-        maxValue={waitReason ? (totalCount ?? 0) : totalCount}
-      />
+      <ScanProgressBar progress={progress} />
       <Text variant="secondary" color="textSecondary" numberOfLines={1}>
         {waitReason
           ? joinDetails([describeScanCounts(progress), 'Continues by itself'])

@@ -15,6 +15,8 @@ const LIGHT_PALETTE = {
   tint: '#0d7a4214',
   tintStrong: '#0d7a4226',
   pressed: '#161a160f',
+  /** Drawn over a cover's border, so that a white or black cover is distinct from the page. */
+  artworkEdge: '#161a161a',
   buttonBackground: '#0d7a42',
   buttonText: '#ffffff',
   errorText: '#ba3535',
@@ -50,6 +52,7 @@ const DARK_PALETTE: Palette = {
   tint: '#6fe7ac14',
   tintStrong: '#6fe7ac26',
   pressed: '#f1f5f214',
+  artworkEdge: '#f1f5f226',
   buttonBackground: '#0d7a42',
   buttonText: '#ffffff',
   errorText: '#f05353',

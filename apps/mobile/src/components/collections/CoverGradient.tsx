@@ -1,16 +1,37 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useNativeUi } from '../../hooks/useNativeUi';
-import { useCoverGradient } from '../../stores/useCoverColor';
+import { useCoverColor } from '../../stores/useCoverColor';
+import { createCoverGradient } from '../../theme/coverColors';
+import { getPlaceholderGradient } from '../../theme/placeholderGradients';
+import { durationsMs } from '../../theme/tokens';
 
 /** Two hues meet only where both are dark, because a blend of lighter ones looks muddy. */
 const COLOR_STOPS = [0, 0.72, 1];
+
+function GradientFill({ color, endColor }: { color: string; endColor: string }): ReactNode {
+  const { LinearGradient } = useNativeUi();
+  const colors = useMemo(
+    () => [...createCoverGradient(color), createCoverGradient(endColor)[1]],
+    [color, endColor],
+  );
+  return (
+    <LinearGradient
+      colors={colors}
+      locations={COLOR_STOPS}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
 
 interface CoverGradientProps {
   artworkPath: string | null;
   /** Colors the bottom right corner. Defaults to `artworkPath`. */
   endArtworkPath?: string | null;
-  /** Chooses the hue for a cover that is absent or has no color. */
+  /** Chooses the hue until the cover's color fades in, and for a cover without one. */
   name: string;
 }
 
@@ -20,17 +41,19 @@ export function CoverGradient({
   endArtworkPath = artworkPath,
   name,
 }: CoverGradientProps): ReactNode {
-  const { LinearGradient } = useNativeUi();
-  const [lightColor, darkColor] = useCoverGradient(artworkPath, name);
-  const [, endColor] = useCoverGradient(endArtworkPath, name);
+  const [nameColor] = getPlaceholderGradient(name);
+  const color = useCoverColor(artworkPath);
+  const endColor = useCoverColor(endArtworkPath);
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(color ? 1 : 0, { duration: durationsMs.open }),
+  }));
 
   return (
-    <LinearGradient
-      colors={[lightColor, darkColor, endColor]}
-      locations={COLOR_STOPS}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={StyleSheet.absoluteFill}
-    />
+    <>
+      <GradientFill color={nameColor} endColor={nameColor} />
+      <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+        {color && <GradientFill color={color} endColor={endColor ?? color} />}
+      </Animated.View>
+    </>
   );
 }

@@ -1,13 +1,23 @@
 import type { ItemReference } from '@linnet/core/context';
 import type { ItemCounts, LibraryItem } from '@linnet/core/items';
-import type { TrackSummary } from '@linnet/core/library';
+import { splitNumberedMovement, type TrackSummary } from '@linnet/core/library';
 import { getDisplayHost } from '@linnet/core/text';
 import { formatCount } from '../../messages/formatValues';
 
 export const DETAIL_SEPARATOR = ' · ';
+/** A shorter name of a work leaves its movement visible in a row. */
+const MIN_LONG_WORK_LENGTH = 15;
 
 export function getItemTitle(item: LibraryItem): string {
   return item.itemType === 'track' ? item.track.title : item.station.name;
+}
+
+/** Takes a long work's name out of `title`, where it would push the movement off a single line. */
+export function splitRowTitle(title: string): { shortTitle: string; workTitle: string | null } {
+  const work = splitNumberedMovement(title);
+  return work && work.title.length >= MIN_LONG_WORK_LENGTH
+    ? { shortTitle: work.movementTitle, workTitle: work.title }
+    : { shortTitle: title, workTitle: null };
 }
 
 /** Returns the track's artist or the station's host. */

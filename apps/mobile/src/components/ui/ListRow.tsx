@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, View, type GestureResponderEvent, type PressableProps } from 'react-native';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { DISABLED_OPACITY, sizes, spacing } from '../../theme/tokens';
-import { RowTitle } from './RowTitle';
+import { joinDetails, splitRowTitle } from '../items/itemLabels';
 import { Text } from './Text';
 
 interface ListRowProps extends Omit<
@@ -35,6 +35,8 @@ export function ListRow({
   const styles = useStyles();
   const [isPressed, setIsPressed] = useState(false);
   const titleColor = isHighlighted ? 'accentText' : 'textPrimary';
+  const { shortTitle, workTitle } = splitRowTitle(title);
+  const details = joinDetails([workTitle, subtitle]);
 
   function handleLongPress(event: GestureResponderEvent): void {
     setIsPressed(false);
@@ -53,18 +55,20 @@ export function ListRow({
       >
         {isDimmed ? <View style={styles.dimmed}>{leading}</View> : leading}
         <View style={styles.labels}>
-          <RowTitle
-            title={title}
+          <Text
             variant="bodyMedium"
             color={isDimmed ? 'textTertiary' : titleColor}
-          />
-          {subtitle !== undefined && (
+            numberOfLines={1}
+          >
+            {shortTitle}
+          </Text>
+          {details !== '' && (
             <Text
               variant="secondary"
               color={isDimmed ? 'textTertiary' : 'textSecondary'}
               numberOfLines={1}
             >
-              {subtitle}
+              {details}
             </Text>
           )}
         </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { sizes, spacing } from '../../theme/tokens';
@@ -8,16 +8,18 @@ import { Text } from './Text';
 interface TabScreenProps {
   title: string;
   actions?: ReactNode;
+  /** Draws a line between the header and the content that has scrolled under it. */
+  isScrolled?: boolean;
   children: ReactNode;
 }
 
 /** A tab's screen, with a large title. */
-export function TabScreen({ title, actions, children }: TabScreenProps): ReactNode {
+export function TabScreen({ title, actions, isScrolled, children }: TabScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <View style={styles.header}>
+      <View style={[styles.header, isScrolled && styles.scrolledHeader]}>
         <Text
           role="heading"
           variant="largeTitle"
@@ -42,6 +44,9 @@ const useStyles = createThemedStyles((palette) => ({
     alignItems: 'center',
     paddingLeft: spacing.page,
     paddingRight: spacing.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: palette.background,
   },
+  scrolledHeader: { borderBottomColor: palette.outline },
   title: { flex: 1 },
 }));

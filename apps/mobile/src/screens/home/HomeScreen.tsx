@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/ui/IconButton';
 import { QueryView } from '../../components/ui/QueryView';
@@ -39,11 +39,17 @@ export function HomeScreen(): ReactNode {
   const paddingBottom = useContentBottomPadding();
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
+  const [isScrolled, setIsScrolled] = useState(false);
   const isEmpty = query.data?.trackCount === 0;
 
   return (
-    <TabScreen title="Home" actions={<HomeActions />}>
-      <ScrollView ref={scrollRef} contentContainerStyle={[styles.content, { paddingBottom }]}>
+    <TabScreen title="Home" actions={<HomeActions />} isScrolled={isScrolled}>
+      <ScrollView
+        ref={scrollRef}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.xs)}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
         <View style={styles.cards}>
           <ContinueCard />
           <SourceStatusCard />

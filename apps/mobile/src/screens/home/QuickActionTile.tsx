@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Icon } from '../../components/ui/Icon';
 import { IconTile } from '../../components/ui/IconTile';
@@ -13,10 +13,19 @@ import { createThemedStyles, usePalette } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 
 const DOT_SIZE = 12;
+const LOCK_BADGE_SIZE = 18;
 /** Holds the longest label, so the tiles of a row are equally wide unless the text is enlarged. */
 const MIN_TILE_WIDTH = 74;
-/** Four such tiles do not fit a narrower screen, where each takes the width of its label. */
+const MIN_COMPACT_TILE_WIDTH = 56;
 const MIN_REGULAR_SCREEN_WIDTH = 360;
+
+/** Four separate tiles do not fit a narrow screen or large text, so a row then becomes one card. */
+export function useHasCompactTiles(): boolean {
+  return (
+    useSafeAreaFrame().width / Math.max(1, useWindowDimensions().fontScale) <
+    MIN_REGULAR_SCREEN_WIDTH
+  );
+}
 
 export interface TileStatus {
   /** Read by screen readers after the name. */
@@ -35,7 +44,7 @@ interface QuickActionTileProps {
 export function QuickActionTile({ name, icon, isLocked, status }: QuickActionTileProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const minWidth = useSafeAreaFrame().width < MIN_REGULAR_SCREEN_WIDTH ? 0 : MIN_TILE_WIDTH;
+  const minWidth = useHasCompactTiles() ? MIN_COMPACT_TILE_WIDTH : MIN_TILE_WIDTH;
   const stateLabel = isLocked ? 'locked' : status?.label;
 
   return (
@@ -50,14 +59,14 @@ export function QuickActionTile({ name, icon, isLocked, status }: QuickActionTil
           {status && !isLocked && (
             <View style={[styles.dot, { backgroundColor: palette[status.color] }]} />
           )}
+          {isLocked && (
+            <View style={styles.lock}>
+              <Icon icon={Lock} size={11} color="textSecondary" />
+            </View>
+          )}
         </View>
         <Text variant="label">{name}</Text>
       </View>
-      {isLocked && (
-        <View style={styles.lock}>
-          <Icon icon={Lock} size={12} color="textTertiary" />
-        </View>
-      )}
     </ScalePressable>
   );
 }
@@ -67,7 +76,7 @@ const useStyles = createThemedStyles((palette) => ({
   content: {
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     paddingVertical: 9,
   },
   dot: {
@@ -80,5 +89,15 @@ const useStyles = createThemedStyles((palette) => ({
     borderColor: palette.surface,
     borderRadius: radius.pill,
   },
-  lock: { position: 'absolute', top: 10, right: 10 },
+  lock: {
+    position: 'absolute',
+    top: -3,
+    right: -9,
+    width: LOCK_BADGE_SIZE,
+    height: LOCK_BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: palette.surface,
+  },
 }));

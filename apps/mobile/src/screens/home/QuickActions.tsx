@@ -5,16 +5,17 @@ import Heart from 'lucide-react-native/icons/heart';
 import Radio from 'lucide-react-native/icons/radio';
 import Server from 'lucide-react-native/icons/server';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { formatInteger } from '../../messages/formatValues';
 import { useCore } from '../../stores/useCore';
 import { useCoreQuery } from '../../stores/useCoreQuery';
 import { usePlayback } from '../../stores/usePlayback';
 import { useSettings } from '../../stores/useSettings';
-import { spacing } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/ThemeContext';
+import { radius, spacing } from '../../theme/tokens';
 import { CATEGORY_ICONS } from '../categories/categoryKinds';
-import { QuickActionTile, type TileStatus } from './QuickActionTile';
+import { QuickActionTile, useHasCompactTiles, type TileStatus } from './QuickActionTile';
 import { isWaitingForUser } from './status/SourceStatusCard';
 
 const NEEDS_ATTENTION: TileStatus = { label: 'needs attention', color: 'errorText' };
@@ -51,6 +52,8 @@ function useDownloadStatus(): TileStatus | null {
 }
 
 export function QuickActions({ hasComposers }: { hasComposers: boolean }): ReactNode {
+  const styles = useStyles();
+  const rowStyle = [styles.row, useHasCompactTiles() && styles.compactRow];
   const isLocked = useSettings((settings) => !settings.premium);
   const hasDisconnectedFolder = useStore(useCore().folders.store, ({ folders }) =>
     folders.some((folder) => folder.isDisconnected),
@@ -61,7 +64,7 @@ export function QuickActions({ hasComposers }: { hasComposers: boolean }): React
 
   return (
     <View style={styles.grid}>
-      <View style={styles.row}>
+      <View style={rowStyle}>
         <QuickActionTile name="Favorites" icon={Heart} />
         <QuickActionTile name="Genres" icon={CATEGORY_ICONS.genres} />
         <QuickActionTile
@@ -71,7 +74,7 @@ export function QuickActions({ hasComposers }: { hasComposers: boolean }): React
         />
         {hasComposers && <QuickActionTile name="Composers" icon={CATEGORY_ICONS.composers} />}
       </View>
-      <View style={styles.row}>
+      <View style={rowStyle}>
         <QuickActionTile name="Servers" icon={Server} isLocked={isLocked} status={serverStatus} />
         <QuickActionTile name="Radio" icon={Radio} isLocked={isLocked} status={radioStatus} />
         <QuickActionTile
@@ -85,7 +88,13 @@ export function QuickActions({ hasComposers }: { hasComposers: boolean }): React
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((palette) => ({
   grid: { gap: spacing.sm, paddingHorizontal: spacing.page },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});
+  compactRow: {
+    gap: 0,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.lg,
+    backgroundColor: palette.surface,
+  },
+}));

@@ -6,6 +6,7 @@ import { StatusBar, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Artwork } from '../../components/Artwork';
+import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { useNativeUi } from '../../hooks/useNativeUi';
 import { useIsScrolledPast } from '../../hooks/useScrollOffset';
@@ -21,6 +22,7 @@ const PICTURE_TO_SCREEN_RATIO = 0.42;
 const PAGE_OVERLAP = radius.xl;
 /** Eases from clear to `PICTURE_SCRIM`, so that the start of the fade does not show as an edge. */
 const FADE_COLORS = ['#00000000', '#0000000f', '#00000033', '#00000066', PICTURE_SCRIM];
+const ICON_TO_PICTURE_RATIO = 0.22;
 const FADE_TO_PICTURE_RATIO = 0.34;
 const LABEL_SCRIM_COLORS = [PICTURE_SCRIM, '#000000c7', '#000000d9'];
 const STATUS_BAR_SCRIM_COLORS = ['#00000073', '#00000045', '#00000017', '#00000000'];
@@ -60,8 +62,14 @@ export function ArtistHero({ artist, details, scrollOffset }: ArtistHeroProps): 
         {artist.artworkPath === null ? (
           <LinearGradient
             colors={[...getPlaceholderGradient(artist.name)]}
-            style={StyleSheet.absoluteFill}
-          />
+            style={[StyleSheet.absoluteFill, styles.placeholder, { paddingTop: barHeight }]}
+          >
+            <Icon
+              icon={UserRound}
+              size={Math.round(height * ICON_TO_PICTURE_RATIO)}
+              color="buttonText"
+            />
+          </LinearGradient>
         ) : (
           <Artwork
             artworkPath={artist.artworkPath}
@@ -102,6 +110,8 @@ export function ArtistHero({ artist, details, scrollOffset }: ArtistHeroProps): 
 const useStyles = createThemedStyles((palette) => ({
   hero: { justifyContent: 'flex-end' },
   picture: { justifyContent: 'center', overflow: 'hidden', transformOrigin: 'center bottom' },
+  // The bottom padding is the height of the labels with a name of two lines.
+  placeholder: { alignItems: 'center', justifyContent: 'center', paddingBottom: 124 },
   statusBarScrim: { position: 'absolute', top: 0, right: 0, left: 0 },
   labels: {
     gap: 2,

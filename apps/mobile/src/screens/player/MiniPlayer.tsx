@@ -4,10 +4,9 @@ import { View } from 'react-native';
 import { GestureDetector, useCompetingGestures, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { ItemArtwork } from '../../components/items/ItemArtwork';
-import { getItemTitle } from '../../components/items/itemLabels';
+import { getItemTitle, splitRowTitle } from '../../components/items/itemLabels';
 import { IconButton } from '../../components/ui/IconButton';
 import { ProgressBar } from '../../components/ui/ProgressBar';
-import { RowTitle } from '../../components/ui/RowTitle';
 import { ScalePressable } from '../../components/ui/ScalePressable';
 import { Text } from '../../components/ui/Text';
 import { SWIPE_DISTANCE, useSideSwipe } from '../../components/ui/useSideSwipe';
@@ -77,7 +76,9 @@ export function MiniPlayer(): ReactNode {
           <Animated.View style={[styles.summary, slideStyle]}>
             <ItemArtwork item={item} size={sizes.miniPlayerArtwork} borderRadius={radius.md} />
             <View style={styles.labels}>
-              <RowTitle title={getItemTitle(item)} variant="bodyStrong" />
+              <Text variant="bodyStrong" numberOfLines={1}>
+                {splitRowTitle(getItemTitle(item)).shortTitle}
+              </Text>
               <MiniPlayerStatus item={item} />
             </View>
           </Animated.View>

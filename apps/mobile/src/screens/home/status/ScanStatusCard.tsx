@@ -1,8 +1,9 @@
 import type { LibraryRoot, ScanProgress } from '@linnet/core/scanner';
 import FolderSearch from 'lucide-react-native/icons/folder-search';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { ScanProgressBar } from '../../../components/ScanProgressBar';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import { describeScanStatus } from '../../../messages/scanMessages';
 import { openScreen } from '../../../navigation/openScreen';
@@ -22,16 +23,11 @@ function ProgressCard({ progress, ...cardProps }: ProgressCardProps): ReactNode 
   return (
     <StatusCard
       {...cardProps}
-      icon={FolderSearch}
-      tone="accent"
+      icon={progress.waitReason ? Hourglass : FolderSearch}
+      tone={progress.waitReason ? 'neutral' : 'accent'}
       message={describeScanStatus(progress)}
     >
-      <ProgressBar
-        label="Scan progress"
-        value={progress.processedCount}
-        maxValue={progress.totalCount}
-        height={3}
-      />
+      <ScanProgressBar progress={progress} height={3} />
     </StatusCard>
   );
 }
