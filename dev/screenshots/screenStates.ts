@@ -51,6 +51,8 @@ export async function captureLoadingAndError(
   await tapButton(page, 'Retry');
   await page.getByRole('button', { name: 'Retry' }).waitFor({ state: 'hidden' });
   await waitUntilLoaded(page);
+  // A background task can report the same fault in a toast.
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
 }
 
 export function setConnected(page: Page, isConnected: boolean): Promise<void> {

@@ -2,12 +2,13 @@ import { getThumbnailPath } from '@linnet/core/scanner';
 import type { LucideIcon } from 'lucide-react-native';
 import Music from 'lucide-react-native/icons/music';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useNativeUi } from '../hooks/useNativeUi';
 import { useCore } from '../stores/useCore';
 import { getPlaceholderGradient } from '../theme/placeholderGradients';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { radius } from '../theme/tokens';
+import { ArtworkEdge } from './ArtworkEdge';
 import { Icon } from './ui/Icon';
 
 /** Artwork up to this size in dp is drawn from its thumbnail. */
@@ -60,15 +61,12 @@ export function Artwork({
           />
         </LinearGradient>
       )}
-      {borderRadius > 0 && (
-        <View style={[StyleSheet.absoluteFill, styles.edge, { borderRadius }]} />
-      )}
+      {borderRadius > 0 && <ArtworkEdge borderRadius={borderRadius} />}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
   frame: { overflow: 'hidden', backgroundColor: palette.placeholder },
-  edge: { borderWidth: 1, borderColor: palette.artworkEdge },
   placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -24,7 +24,7 @@ export function ScanProgressView({ progress, onCancel }: ScanProgressViewProps):
 
   return (
     <View style={styles.container}>
-      <Text variant="bodyStrong" isTabular>
+      <Text variant="bodyStrong" isTabular={!waitReason}>
         {describeScanStatus(progress)}
       </Text>
       <ScanProgressBar progress={progress} />

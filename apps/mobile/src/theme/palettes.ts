@@ -15,7 +15,6 @@ const LIGHT_PALETTE = {
   tint: '#0d7a4214',
   tintStrong: '#0d7a4226',
   pressed: '#161a160f',
-  /** Drawn over a cover's border, so that a white or black cover is distinct from the page. */
   artworkEdge: '#161a161a',
   buttonBackground: '#0d7a42',
   buttonText: '#ffffff',

@@ -11,6 +11,7 @@ import type { Collection } from './Collection';
 import { CollectionButtons } from './CollectionButtons';
 import { HeroBackdrop } from './HeroBackdrop';
 import { HeroDetails } from './HeroDetails';
+import { SkeletonButtons } from './SkeletonButtons';
 
 const MAX_COVER_SIZE = 148;
 const COVER_TO_SCREEN_RATIO = 0.38;
@@ -89,7 +90,7 @@ export function SkeletonHero(): ReactNode {
           <View style={[styles.skeleton, styles.skeletonDetails]} />
         </View>
       </View>
-      <View style={[styles.skeleton, styles.skeletonButtons]} />
+      <SkeletonButtons />
     </View>
   );
 }
@@ -119,9 +120,4 @@ const useStyles = createThemedStyles((palette) => ({
   skeleton: { borderRadius: radius.xl, backgroundColor: palette.placeholder },
   skeletonTitle: { width: '80%', height: 18, marginBottom: spacing.sm },
   skeletonDetails: { width: '55%', height: 12 },
-  skeletonButtons: {
-    height: sizes.touchTarget,
-    marginHorizontal: spacing.page,
-    marginVertical: spacing.xs,
-  },
 }));

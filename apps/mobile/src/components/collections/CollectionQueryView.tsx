@@ -9,6 +9,8 @@ import { SkeletonHero } from './CollectionHero';
 interface CollectionQueryViewProps<Data> extends RemovedStateProps {
   /** Its data is null once the collection has left the library. */
   query: UseQueryResult<Data | null>;
+  /** Has the layout of the screen's hero below the header. */
+  heroSkeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
@@ -17,13 +19,14 @@ export function CollectionQueryView<Data>({
   query,
   kind,
   icon,
+  heroSkeleton = <SkeletonHero />,
   children,
 }: CollectionQueryViewProps<Data>): ReactNode {
   if (query.isSuccess && query.data !== null) return children(query.data);
 
   const skeleton = (
     <>
-      <SkeletonHero />
+      {heroSkeleton}
       <SkeletonRows />
     </>
   );

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../theme/ThemeContext';
 import { radius, sizes } from '../../theme/tokens';
 import { Artwork } from '../Artwork';
+import { ArtworkEdge } from '../ArtworkEdge';
 import { Icon } from '../ui/Icon';
 
 interface PlaylistArtworkProps {
@@ -44,6 +45,7 @@ function Mosaic({
         <Artwork artworkPath={third} {...tileProps} />
         <Artwork artworkPath={fourth} {...tileProps} />
       </View>
+      <ArtworkEdge borderRadius={borderRadius} />
     </View>
   );
 }

@@ -23,5 +23,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     backgroundColor: palette.surface,
+    // Separates the footer from a card of the same color that scrolls under it.
+    boxShadow: `0 -1px 0 ${palette.outline}`,
   },
 }));

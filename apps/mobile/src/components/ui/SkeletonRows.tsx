@@ -5,11 +5,16 @@ import { radius, sizes, spacing } from '../../theme/tokens';
 
 const ROW_COUNT = 12;
 
-export function SkeletonRow(): ReactNode {
+interface SkeletonProps {
+  /** For a list of people, whose pictures are round. */
+  isRound?: boolean;
+}
+
+export function SkeletonRow({ isRound }: SkeletonProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <View style={styles.artwork} />
+      <View style={[styles.artwork, isRound && styles.roundArtwork]} />
       <View style={styles.lines}>
         <View style={[styles.line, styles.titleLine]} />
         <View style={styles.line} />
@@ -18,12 +23,12 @@ export function SkeletonRow(): ReactNode {
   );
 }
 
-export function SkeletonRows(): ReactNode {
+export function SkeletonRows({ isRound }: SkeletonProps): ReactNode {
   const styles = useStyles();
   return (
     <View accessible role="progressbar" aria-label="Loading" style={styles.list}>
       {Array.from({ length: ROW_COUNT }, (_, index) => (
-        <SkeletonRow key={index} />
+        <SkeletonRow key={index} isRound={isRound} />
       ))}
     </View>
   );
@@ -44,6 +49,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: radius.sm,
     backgroundColor: palette.placeholder,
   },
+  roundArtwork: { borderRadius: radius.pill },
   lines: { flex: 1, gap: spacing.sm },
   line: { width: '38%', height: 10, borderRadius: radius.xs, backgroundColor: palette.placeholder },
   titleLine: { width: '62%', height: 12 },

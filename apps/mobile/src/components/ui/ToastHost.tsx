@@ -10,7 +10,7 @@ import { useContentBottomPadding } from '../../hooks/useContentBottomPadding';
 import { getTopmostOverlay, useOverlayStore } from '../../stores/overlayStore';
 import type { ToastOptions, ToastTone } from '../../stores/toasts';
 import { createThemedStyles, ThemeContext } from '../../theme/ThemeContext';
-import { radius, shadows, sizes, spacing } from '../../theme/tokens';
+import { durationsMs, radius, shadows, sizes, spacing } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
@@ -20,6 +20,12 @@ const TONE_ICONS: Record<ToastTone, LucideIcon> = {
   info: Info,
   error: CircleAlert,
 };
+
+/** A toast moves like a sheet, without the bounce of the library's default spring. */
+const ANIMATION_CONFIG = {
+  enter: { type: 'timing', duration: durationsMs.open },
+  exit: { type: 'timing', duration: durationsMs.close },
+} as const;
 
 function ToastCard({
   text1,
@@ -89,6 +95,7 @@ export function ToastHost({ isFullScreen }: ToastHostProps): ReactNode {
           <Toast
             type="linnet"
             config={config}
+            animationConfig={ANIMATION_CONFIG}
             position="bottom"
             bottomOffset={0}
             avoidKeyboard={false}

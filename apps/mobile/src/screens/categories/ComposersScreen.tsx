@@ -5,6 +5,7 @@ import { DownloadMark } from '../../components/downloads/DownloadMark';
 import { PagedList } from '../../components/lists/PagedList';
 import { ListRow } from '../../components/ui/ListRow';
 import { MenuButton } from '../../components/ui/MenuButton';
+import { SkeletonRows } from '../../components/ui/SkeletonRows';
 import { formatCount } from '../../messages/formatValues';
 import { openScreen } from '../../navigation/openScreen';
 import { useCore } from '../../stores/useCore';
@@ -36,6 +37,7 @@ export function ComposersScreen(): ReactNode {
       kind="composers"
       title="Composers"
       emptyMessage="Songs appear here when their files name a composer."
+      skeleton={<SkeletonRows isRound />}
     >
       {(rows) => (
         <PagedList rows={rows} renderRow={(composer) => <ComposerRow composer={composer} />} />

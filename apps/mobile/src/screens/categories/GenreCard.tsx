@@ -19,11 +19,13 @@ import { createCategoryCollection } from './createCategoryCollection';
 
 const COVER_SIZE = 66;
 /** The space for the play button and the cover, below the name and the count. */
-const FOOTER_HEIGHT = 62;
+const FOOTER_HEIGHT = 54;
+/** A longer name is set in a smaller size, on up to two lines. */
+const MAX_LARGE_NAME_LENGTH = 12;
 
 export function useGenreCardHeight(): number {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const labelsHeight = typography.title.lineHeight + typography.caption.lineHeight;
+  const labelsHeight = 2 * typography.subheading.lineHeight + typography.caption.lineHeight;
   return spacing.md + Math.ceil(labelsHeight * fontScale) + FOOTER_HEIGHT;
 }
 
@@ -38,6 +40,7 @@ export function GenreCard({ genre }: { genre: Category }): ReactNode {
   const { triggerHaptic } = useNativeUi();
   const height = useGenreCardHeight();
   const collection = createCategoryCollection(core, 'genres', genre);
+  const hasLongName = genre.name.length > MAX_LARGE_NAME_LENGTH;
 
   function openMenu(): void {
     triggerHaptic();
@@ -56,9 +59,9 @@ export function GenreCard({ genre }: { genre: Category }): ReactNode {
           <CategoryArtwork kind="genres" category={genre} size={COVER_SIZE} />
         </View>
         <Text
-          variant="title"
+          variant={hasLongName ? 'subheading' : 'title'}
           color="buttonText"
-          numberOfLines={1}
+          numberOfLines={hasLongName ? 2 : 1}
           adjustsFontSizeToFit
           minimumFontScale={0.75}
         >
@@ -84,7 +87,7 @@ const styles = StyleSheet.create({
   cover: {
     position: 'absolute',
     right: -4,
-    bottom: -12,
+    bottom: -18,
     borderRadius: radius.sm,
     boxShadow: '0 2px 12px rgba(0, 0, 0, 0.35)',
     transform: [{ rotate: '18deg' }],

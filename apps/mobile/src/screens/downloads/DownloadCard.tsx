@@ -46,7 +46,7 @@ function ActiveStatus({ download }: DownloadProps): ReactNode {
 
   return (
     <>
-      <Text variant="caption" color="textSecondary" isTabular>
+      <Text variant="caption" color="textSecondary" isTabular={Boolean(progress)}>
         {progress ? `${formatBytes(bytesDone)} / ${formatBytes(bytesTotal)}` : queuedLabel}
       </Text>
       <ProgressBar

@@ -39,6 +39,7 @@ import { createDirectoryCollection } from './createDirectoryCollection';
 import { createRootActions } from './createRootActions';
 import { DirectoryArtwork } from './DirectoryArtwork';
 import { DirectoryBreadcrumb } from './DirectoryBreadcrumb';
+import { SkeletonDirectory } from './SkeletonDirectory';
 
 function truncateList({ title, loadItems }: PlayableList, itemCount: number): PlayableList {
   return {
@@ -154,7 +155,9 @@ export function DirectoryScreen(): ReactNode {
   if (query.isSuccess && query.data !== null) return <DirectoryContent {...query.data} />;
   return (
     <Screen title={getFileName(location.path) || 'Folder'}>
-      <QueryView query={query}>{() => <RemovedState kind="Folder" icon={Folder} />}</QueryView>
+      <QueryView query={query} skeleton={<SkeletonDirectory />}>
+        {() => <RemovedState kind="Folder" icon={Folder} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { createCore, type Core } from '@linnet/core';
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import type { StoreApi } from 'zustand';
 import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
 import {
   createAppServices,
@@ -91,6 +92,18 @@ it('names the queue and the position in it on the Continue card', async () => {
   await pressButton('Play Folk mix');
 
   expect(screen.getByLabelText('Continue')).toHaveTextContent(/Folk mix1 of 2/);
+});
+
+it('says why a scan waits', async () => {
+  const { core } = await launchApp();
+  const [root] = core.roots.store.getState().roots;
+  const progress = { processedCount: 2, totalCount: null, fileName: '', waitReason: 'wifi' };
+
+  await runAndSettle(() =>
+    (core.roots.progressStore as StoreApi<object>).setState({ [root.id]: progress }),
+  );
+
+  expect(screen.getByText('Waiting for Wi-Fi')).toBeOnTheScreen();
 });
 
 describe('Search', () => {

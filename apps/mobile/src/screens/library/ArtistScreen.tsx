@@ -24,6 +24,7 @@ import { usePagedCollection, type PagedCollection } from '../../stores/usePagedR
 import { ArtistHero, useArtistHeroLayout } from './ArtistHero';
 import { createArtistCollection } from './createArtistCollection';
 import { OnDeviceSummary } from './OnDeviceSummary';
+import { SkeletonArtistHero } from './SkeletonArtistHero';
 
 /** Names the track's artist only where it is not just `artist`. */
 function formatSubtitle(track: TrackSummary, artist: ArtistDetail): string {
@@ -113,7 +114,12 @@ export function ArtistScreen(): ReactNode {
       library.listArtistReferences(artistKey, range, isOnDeviceOnly).then(items.getItems),
   });
   return (
-    <CollectionQueryView query={query} kind="Artist" icon={UserRound}>
+    <CollectionQueryView
+      query={query}
+      kind="Artist"
+      icon={UserRound}
+      heroSkeleton={<SkeletonArtistHero />}
+    >
       {(artist) => <ArtistContent {...artist} />}
     </CollectionQueryView>
   );

@@ -3,6 +3,7 @@ import { ArtistArtwork } from '../../components/collections/ArtistArtwork';
 import { DownloadMark } from '../../components/downloads/DownloadMark';
 import { PagedList } from '../../components/lists/PagedList';
 import { ListRow } from '../../components/ui/ListRow';
+import { SkeletonRows } from '../../components/ui/SkeletonRows';
 import { openScreen } from '../../navigation/openScreen';
 import { useCore } from '../../stores/useCore';
 import { useLibraryTab } from '../../stores/useLibraryTab';
@@ -20,7 +21,7 @@ export function ArtistsScreen(): ReactNode {
   });
 
   return (
-    <LibraryTabScreen title="Artists" state={artists}>
+    <LibraryTabScreen title="Artists" state={artists} skeleton={<SkeletonRows isRound />}>
       {(listProps) => (
         <PagedList
           {...listProps}

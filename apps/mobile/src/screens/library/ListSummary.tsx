@@ -12,7 +12,7 @@ import { showErrorToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import { useHasRemoteTracks } from '../../stores/useHasRemoteTracks';
 import { setOnDeviceOnly } from '../../stores/useLibraryTab';
-import { spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 
 interface ListSummaryProps {
   /** Such as "12 albums". */
@@ -36,7 +36,7 @@ export function ListSummary({ countLabel, filter, list }: ListSummaryProps): Rea
 
   return (
     <>
-      <View style={styles.row}>
+      <View style={[styles.row, isOffline && styles.badgeRow]}>
         <Text variant="secondary" color="textSecondary" isTabular style={styles.count}>
           {countLabel}
         </Text>
@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingHorizontal: spacing.page,
   },
+  badgeRow: { minHeight: sizes.touchTarget },
   count: { marginRight: spacing.xs },
 });

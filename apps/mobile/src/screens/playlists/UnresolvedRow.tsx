@@ -18,6 +18,15 @@ import { radius, sizes } from '../../theme/tokens';
 import { removeEntries } from './createRemoveCommand';
 import { FindSongSheet } from './FindSongSheet';
 
+function UnresolvedArtwork(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.artwork}>
+      <Icon icon={Search} size={20} />
+    </View>
+  );
+}
+
 interface UnresolvedRowProps {
   playlistId: string;
   entry: UnresolvedEntry;
@@ -26,14 +35,8 @@ interface UnresolvedRowProps {
 /** The greyed-out row of an entry whose song was not found. A tap opens Find song. */
 export function UnresolvedRow({ playlistId, entry }: UnresolvedRowProps): ReactNode {
   const core = useCore();
-  const styles = useStyles();
   const isSelecting = useSelectionStore(({ selectedItems }) => selectedItems !== null);
   const { artist, title } = splitEntryName(entry);
-  const artwork = (
-    <View style={styles.artwork}>
-      <Icon icon={Search} size={20} />
-    </View>
-  );
 
   function openFindSong(): void {
     openOverlay(<FindSongSheet playlistId={playlistId} entry={entry} />);
@@ -52,7 +55,7 @@ export function UnresolvedRow({ playlistId, entry }: UnresolvedRowProps): ReactN
       <ActionSheet
         title={title}
         subtitle="Not found in your library"
-        artwork={artwork}
+        artwork={<UnresolvedArtwork />}
         actions={actions}
       />,
     );
@@ -63,7 +66,7 @@ export function UnresolvedRow({ playlistId, entry }: UnresolvedRowProps): ReactN
       title={title}
       subtitle={joinDetails(['Not found', artist])}
       accessibilityHint="Opens Find song"
-      leading={artwork}
+      leading={<UnresolvedArtwork />}
       isDimmed
       disabled={isSelecting}
       onPress={openFindSong}

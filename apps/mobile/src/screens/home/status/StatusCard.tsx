@@ -37,7 +37,7 @@ export function StatusCard({
           <Text variant="secondaryStrong" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="caption" color="textSecondary" isTabular>
+          <Text variant="caption" color="textSecondary">
             {message}
           </Text>
           {children && <View style={styles.footer}>{children}</View>}

@@ -22,7 +22,7 @@ import { useCoverLayout } from './useCoverLayout';
 import { MOVING_COVER_SIZE, useExpansion } from './useExpansion';
 import { useLyricsPager } from './useLyricsPager';
 
-/** Below this window height, the controls have no gaps, which leaves more room for the cover. */
+/** Below this window height, the controls have small gaps, which leaves more room for the cover. */
 const MIN_REGULAR_HEIGHT = 700;
 
 /** The content of a full-screen overlay that `openNowPlayingOverlay` opens. */
@@ -99,6 +99,6 @@ export function NowPlaying(): ReactNode {
 const useStyles = createThemedStyles((palette) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: palette.background },
   movingCover: { position: 'absolute', top: 0, left: 0, overflow: 'hidden', pointerEvents: 'none' },
-  controls: { paddingHorizontal: spacing.page },
+  controls: { gap: 6, paddingHorizontal: spacing.page },
   spaced: { gap: spacing.page, paddingTop: spacing.md },
 }));

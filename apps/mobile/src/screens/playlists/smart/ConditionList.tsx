@@ -102,7 +102,12 @@ const useStyles = createThemedStyles((palette) => ({
     columnGap: spacing.sm,
   },
   title: { flexGrow: 1 },
-  conjunction: { textAlign: 'center', textTransform: 'uppercase', letterSpacing: 0.6 },
+  conjunction: {
+    marginVertical: spacing.xs,
+    textAlign: 'center',
+    textTransform: 'uppercase',
+    letterSpacing: 0.6,
+  },
   addButton: {
     minHeight: 52,
     justifyContent: 'center',
