@@ -47,6 +47,14 @@ it.each(['red', 'white'])('reads a %s cover only once', async (color) => {
   expect(writeThumbnail).not.toHaveBeenCalled();
 });
 
+it('finds a color while another cover is still being read', async () => {
+  const { core, getColor } = await createLibraryWithCover(await buildImage('red'));
+  vi.spyOn(core.services.fileStorage, 'writeThumbnail').mockReturnValueOnce(new Promise(() => {}));
+  void core.covers.getColor('artwork/other.jpg');
+
+  expect(await getColor()).toMatch(RED);
+});
+
 it('deletes the stored color with its cover', async () => {
   const { core, database, directory, getColor, rescanFolder } = await createLibraryWithCover(
     await buildImage('red'),

@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import type { CoreContext } from '../context';
 import { buildInsert } from '../database';
 import { TEMPORARY_DIRECTORY } from '../platform';
@@ -7,7 +6,6 @@ import { findDominantColor } from './findDominantColor';
 
 /** Native code shrinks the cover to this size, which leaves JavaScript a few milliseconds of work. */
 const SAMPLE_SIZE_PX = 20;
-const SAMPLE_PATH = `${TEMPORARY_DIRECTORY}/cover-sample.jpg`;
 const MAX_SAMPLE_BYTES = 64 * 1024;
 
 export interface CoverService {
@@ -26,8 +24,8 @@ export function createCoverService({
   database,
   services: { fileStorage },
 }: CoreContext): CoverService {
-  // All computations use `SAMPLE_PATH`.
-  const runSerially = pLimit(1);
+  const unsavedColors = new Map<string, string | null>();
+  let sampleCount = 0;
 
   async function selectColor(artworkPath: string): Promise<ColorRow | undefined> {
     const sql = 'SELECT color FROM coverColors WHERE artworkPath = ?';
@@ -35,20 +33,32 @@ export function createCoverService({
     return row;
   }
 
-  async function computeColor(artworkPath: string): Promise<ColorRow> {
-    await fileStorage.writeThumbnail(getThumbnailPath(artworkPath), SAMPLE_PATH, SAMPLE_SIZE_PX);
-    const sample = await fileStorage.readRange(SAMPLE_PATH, 0, MAX_SAMPLE_BYTES);
-    await fileStorage.deleteFile(SAMPLE_PATH);
-    const color = findDominantColor(sample);
-    await database.executeBatch([
-      buildInsert('coverColors', { artworkPath, color }, 'ON CONFLICT DO NOTHING'),
-    ]);
-    return { color };
+  // Each sample has its own file, so an opened album does not wait behind the cards of a grid.
+  async function computeColor(artworkPath: string): Promise<string | null> {
+    const samplePath = `${TEMPORARY_DIRECTORY}/cover-sample-${++sampleCount}.jpg`;
+    await fileStorage.writeThumbnail(getThumbnailPath(artworkPath), samplePath, SAMPLE_SIZE_PX);
+    const sample = await fileStorage.readRange(samplePath, 0, MAX_SAMPLE_BYTES);
+    await fileStorage.deleteFile(samplePath);
+    return findDominantColor(sample);
+  }
+
+  /** Does not wait for the write queue, which a scan can hold. A failed write stays in memory. */
+  function saveColor(artworkPath: string, color: string | null): void {
+    unsavedColors.set(artworkPath, color);
+    database
+      .executeBatch([buildInsert('coverColors', { artworkPath, color }, 'ON CONFLICT DO NOTHING')])
+      .then(() => unsavedColors.delete(artworkPath))
+      .catch(() => undefined);
   }
 
   async function getColor(artworkPath: string): Promise<string | null> {
-    const row = (await selectColor(artworkPath)) ?? (await runSerially(computeColor, artworkPath));
-    return row.color;
+    const unsavedColor = unsavedColors.get(artworkPath);
+    if (unsavedColor !== undefined) return unsavedColor;
+    const row = await selectColor(artworkPath);
+    if (row) return row.color;
+    const color = await computeColor(artworkPath);
+    saveColor(artworkPath, color);
+    return color;
   }
 
   return { getColor };
