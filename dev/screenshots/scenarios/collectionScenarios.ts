@@ -75,7 +75,7 @@ export async function captureAlbum({ openPhone, captureScreen }: ScenarioTools):
 export async function captureCollectionStates(tools: ScenarioTools): Promise<void> {
   const { page } = await tools.openPhone({ hasDemoMusic: true, initialTab: 'Albums' });
   await createPlaylist(page, 'Late jazz', await searchSongs(page, 'jazz'));
-  await page.getByText('Low Tide').waitFor();
+  await page.getByRole('button', { name: 'Low Tide' }).waitFor();
   await captureLoadingAndError(tools, page, 'album', () => tapRow(page, 'Low Tide'));
   await captureLoadingAndError(tools, page, 'artist', () =>
     page.getByRole('link', { name: 'Ana Marlow' }).tap(),

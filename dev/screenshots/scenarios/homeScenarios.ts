@@ -115,7 +115,7 @@ export async function captureHomeServerStates({
 
     await server.replaceCertificate();
     await setConnected(page, true);
-    await page.getByText('Certificate changed').waitFor();
+    await page.getByText('The certificate has changed').waitFor();
     await captureScreen({ page }, 'home-server-problem');
   } finally {
     await server.close();

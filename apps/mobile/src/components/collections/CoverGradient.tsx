@@ -7,19 +7,12 @@ import { createCoverGradient } from '../../theme/coverColors';
 import { getPlaceholderGradient } from '../../theme/placeholderGradients';
 import { durationsMs } from '../../theme/tokens';
 
-/** Two hues meet only where both are dark, because a blend of lighter ones looks muddy. */
-const COLOR_STOPS = [0, 0.72, 1];
-
-function GradientFill({ color, endColor }: { color: string; endColor: string }): ReactNode {
+function GradientFill({ color }: { color: string }): ReactNode {
   const { LinearGradient } = useNativeUi();
-  const colors = useMemo(
-    () => [...createCoverGradient(color), createCoverGradient(endColor)[1]],
-    [color, endColor],
-  );
+  const colors = useMemo(() => createCoverGradient(color), [color]);
   return (
     <LinearGradient
       colors={colors}
-      locations={COLOR_STOPS}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
       style={StyleSheet.absoluteFill}
@@ -29,30 +22,23 @@ function GradientFill({ color, endColor }: { color: string; endColor: string }):
 
 interface CoverGradientProps {
   artworkPath: string | null;
-  /** Colors the bottom right corner. Defaults to `artworkPath`. */
-  endArtworkPath?: string | null;
   /** Chooses the hue until the cover's color fades in, and for a cover without one. */
   name: string;
 }
 
 /** Fills its parent with a cover's color, dark enough for white text. */
-export function CoverGradient({
-  artworkPath,
-  endArtworkPath = artworkPath,
-  name,
-}: CoverGradientProps): ReactNode {
+export function CoverGradient({ artworkPath, name }: CoverGradientProps): ReactNode {
   const [nameColor] = getPlaceholderGradient(name);
   const color = useCoverColor(artworkPath);
-  const endColor = useCoverColor(endArtworkPath);
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(color ? 1 : 0, { duration: durationsMs.open }),
   }));
 
   return (
     <>
-      <GradientFill color={nameColor} endColor={nameColor} />
+      <GradientFill color={nameColor} />
       <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
-        {color && <GradientFill color={color} endColor={endColor ?? color} />}
+        {color && <GradientFill color={color} />}
       </Animated.View>
     </>
   );

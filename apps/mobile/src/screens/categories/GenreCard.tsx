@@ -19,7 +19,7 @@ import { createCategoryCollection } from './createCategoryCollection';
 
 const COVER_SIZE = 66;
 /** The space for the play button and the cover, below the name and the count. */
-const FOOTER_HEIGHT = 54;
+const FOOTER_HEIGHT = 58;
 /** A longer name is set in a smaller size, on up to two lines. */
 const MAX_LARGE_NAME_LENGTH = 12;
 
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   cover: {
     position: 'absolute',
     right: -4,
-    bottom: -18,
+    bottom: -12,
     borderRadius: radius.sm,
     boxShadow: '0 2px 12px rgba(0, 0, 0, 0.35)',
     transform: [{ rotate: '18deg' }],

@@ -1,8 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 import { Icon } from '../../components/ui/Icon';
 import { IconTile } from '../../components/ui/IconTile';
 import { ScalePressable } from '../../components/ui/ScalePressable';
@@ -16,16 +15,7 @@ const DOT_SIZE = 12;
 const LOCK_BADGE_SIZE = 18;
 /** Holds the longest label, so the tiles of a row are equally wide unless the text is enlarged. */
 const MIN_TILE_WIDTH = 74;
-const MIN_COMPACT_TILE_WIDTH = 56;
-const MIN_REGULAR_SCREEN_WIDTH = 360;
-
-/** Four separate tiles do not fit a narrow screen or large text, so a row then becomes one card. */
-export function useHasCompactTiles(): boolean {
-  return (
-    useSafeAreaFrame().width / Math.max(1, useWindowDimensions().fontScale) <
-    MIN_REGULAR_SCREEN_WIDTH
-  );
-}
+const MIN_NARROW_TILE_WIDTH = 56;
 
 export interface TileStatus {
   /** Read by screen readers after the name. */
@@ -37,14 +27,22 @@ interface QuickActionTileProps {
   /** Both the label and the screen that the tile opens. */
   name: 'Favorites' | 'Genres' | 'Folders' | 'Composers' | 'Servers' | 'Radio' | 'Downloads';
   icon: LucideIcon;
+  /** For a row of four tiles in a single card. */
+  isNarrow?: boolean;
   isLocked?: boolean;
   status?: TileStatus | null;
 }
 
-export function QuickActionTile({ name, icon, isLocked, status }: QuickActionTileProps): ReactNode {
+export function QuickActionTile({
+  name,
+  icon,
+  isNarrow,
+  isLocked,
+  status,
+}: QuickActionTileProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const minWidth = useHasCompactTiles() ? MIN_COMPACT_TILE_WIDTH : MIN_TILE_WIDTH;
+  const minWidth = isNarrow ? MIN_NARROW_TILE_WIDTH : MIN_TILE_WIDTH;
   const stateLabel = isLocked ? 'locked' : status?.label;
 
   return (
@@ -65,7 +63,9 @@ export function QuickActionTile({ name, icon, isLocked, status }: QuickActionTil
             </View>
           )}
         </View>
-        <Text variant="label">{name}</Text>
+        <Text variant="label" maxFontSizeMultiplier={1.3}>
+          {name}
+        </Text>
       </View>
     </ScalePressable>
   );

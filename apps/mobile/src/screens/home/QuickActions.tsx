@@ -5,7 +5,8 @@ import Heart from 'lucide-react-native/icons/heart';
 import Radio from 'lucide-react-native/icons/radio';
 import Server from 'lucide-react-native/icons/server';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { formatInteger } from '../../messages/formatValues';
 import { useCore } from '../../stores/useCore';
@@ -15,9 +16,11 @@ import { useSettings } from '../../stores/useSettings';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { CATEGORY_ICONS } from '../categories/categoryKinds';
-import { QuickActionTile, useHasCompactTiles, type TileStatus } from './QuickActionTile';
+import { QuickActionTile, type TileStatus } from './QuickActionTile';
 import { isWaitingForUser } from './status/SourceStatusCard';
 
+/** Four separate tiles do not fit a narrower screen or larger text, where each row is one card. */
+const MIN_REGULAR_SCREEN_WIDTH = 360;
 const NEEDS_ATTENTION: TileStatus = { label: 'needs attention', color: 'errorText' };
 
 function useServerStatus(): TileStatus | null {
@@ -53,7 +56,10 @@ function useDownloadStatus(): TileStatus | null {
 
 export function QuickActions({ hasComposers }: { hasComposers: boolean }): ReactNode {
   const styles = useStyles();
-  const rowStyle = [styles.row, useHasCompactTiles() && styles.compactRow];
+  const fontScale = Math.max(1, useWindowDimensions().fontScale);
+  const isCompact = useSafeAreaFrame().width / fontScale < MIN_REGULAR_SCREEN_WIDTH;
+  const isNarrow = isCompact && hasComposers;
+  const rowStyle = [styles.row, isCompact && styles.compactRow];
   const isLocked = useSettings((settings) => !settings.premium);
   const hasDisconnectedFolder = useStore(useCore().folders.store, ({ folders }) =>
     folders.some((folder) => folder.isDisconnected),
@@ -65,14 +71,17 @@ export function QuickActions({ hasComposers }: { hasComposers: boolean }): React
   return (
     <View style={styles.grid}>
       <View style={rowStyle}>
-        <QuickActionTile name="Favorites" icon={Heart} />
-        <QuickActionTile name="Genres" icon={CATEGORY_ICONS.genres} />
+        <QuickActionTile name="Favorites" icon={Heart} isNarrow={isNarrow} />
+        <QuickActionTile name="Genres" icon={CATEGORY_ICONS.genres} isNarrow={isNarrow} />
         <QuickActionTile
           name="Folders"
           icon={Folder}
+          isNarrow={isNarrow}
           status={hasDisconnectedFolder ? NEEDS_ATTENTION : null}
         />
-        {hasComposers && <QuickActionTile name="Composers" icon={CATEGORY_ICONS.composers} />}
+        {hasComposers && (
+          <QuickActionTile name="Composers" icon={CATEGORY_ICONS.composers} isNarrow={isNarrow} />
+        )}
       </View>
       <View style={rowStyle}>
         <QuickActionTile name="Servers" icon={Server} isLocked={isLocked} status={serverStatus} />

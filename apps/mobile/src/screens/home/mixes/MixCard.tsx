@@ -63,7 +63,7 @@ function CoverFan({
 export function MixCard({ mix, width }: { mix: MixSuggestion; width: number }): ReactNode {
   const core = useCore();
   const { name, caption, queueTitle } = getMixLabels(mix);
-  const [front, back] = mix.covers;
+  const [front] = mix.covers;
 
   return (
     <ScalePressable
@@ -71,11 +71,7 @@ export function MixCard({ mix, width }: { mix: MixSuggestion; width: number }): 
       onPress={() => playMix(core, mix)}
       style={[styles.card, { width }]}
     >
-      <CoverGradient
-        artworkPath={front?.artworkPath ?? null}
-        endArtworkPath={back?.artworkPath}
-        name={front?.title ?? name}
-      />
+      <CoverGradient artworkPath={front?.artworkPath ?? null} name={front?.title ?? name} />
       <CoverFan covers={mix.covers} width={width} />
       <View style={styles.labels}>
         <Text
