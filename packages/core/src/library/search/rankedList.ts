@@ -6,7 +6,7 @@ const LAST_CODE_POINT = '\u{10ffff}';
 /** A shorter text is inside most rows, and ranking them all would take longer than a keystroke. */
 const MIN_RANKED_TEXT_LENGTH = 3;
 /** A page that ends within this many rows is found without ranking every match. */
-const LEADING_MATCH_COUNT = 60;
+const LEADING_MATCH_COUNT = 20;
 
 /** The rows that match a search, and the table whose names rank them. */
 export interface MatchList extends Pick<OrderedList, 'from' | 'condition'> {
