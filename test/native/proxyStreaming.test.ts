@@ -5,6 +5,7 @@ import { once } from 'node:events';
 import { closeSync, existsSync, openSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { Agent, get, type IncomingMessage } from 'node:http';
+import { connect } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { setTimeout } from 'node:timers/promises';
 import { describe, expect, it, onTestFinished } from 'vitest';
@@ -234,6 +235,26 @@ it('serves the same URL again after the OS has closed the listener', async () =>
 
   expect(await proxy.ensureListening()).toEqual({ wasRestarted: true });
   expect((await fetch(sourceUrl, { method: 'HEAD' })).status).toBe(200);
+});
+
+it('registers a source while the probe of the listener waits', async () => {
+  const { proxy, sourceUrl } = await openLocalAudio(
+    await generateSample('tta.tta', SAMPLE_SECONDS),
+  );
+  const { hostname, port } = new URL(sourceUrl);
+  // Idle connections occupy every thread of the listener.
+  const sockets = Array.from({ length: 40 }, () => connect(Number(port), hostname));
+  onTestFinished(() => sockets.forEach((socket) => socket.destroy()));
+  await Promise.all(sockets.map((socket) => once(socket, 'connect')));
+  const probe = proxy.ensureListening();
+  await proxy.getSourceFailure(sourceUrl);
+  const source = { uri: 'file:///a.mp3', serverId: null, extension: 'mp3', decoding: null };
+
+  await proxy.registerSource(source);
+
+  // A probe that has ended has also restarted the listener, which closes its connections.
+  expect(sockets.filter(({ readableEnded, closed }) => readableEnded || closed)).toEqual([]);
+  await probe;
 });
 
 describe('a content URI', () => {
