@@ -91,6 +91,42 @@ describe('an imported image', () => {
   });
 });
 
+describe('a track that was deleted from an imported image', () => {
+  async function deleteSecondTrack(files: FileTree = CUE_ALBUM) {
+    const { core } = await importAlbum(files);
+    await core.scanner.deleteTrackFiles([(await findTrack(core, 'Noon')).id], 'imported');
+    return core;
+  }
+
+  it('stays deleted when the language changes', async () => {
+    const sheet = encodeText(CUE_SHEET.replace('Tide', 'Ω'), 'windows-1253');
+    const core = await deleteSecondTrack({ ...CUE_ALBUM, 'a.cue': sheet });
+
+    await changeTagEncoding(core, 'windows-1253');
+
+    expect(await listTitles(core)).toEqual(['Dawn', 'Ω']);
+  });
+
+  it('stays deleted when a cover is attached', async () => {
+    const core = await deleteSecondTrack();
+
+    await importFileTree(core, { 'a.flac': CUE_IMAGE, 'cover.jpg': await buildImage('red') });
+
+    expect(await listTracks(core)).toMatchObject([
+      { title: 'Dawn', artworkPath: expect.any(String) },
+      { title: 'Tide', artworkPath: expect.any(String) },
+    ]);
+  });
+
+  it('returns when the sheet is picked again', async () => {
+    const core = await deleteSecondTrack();
+
+    await importFileTree(core, { 'a.cue': CUE_SHEET });
+
+    expect(await listTitles(core)).toEqual(CUE_TITLES);
+  });
+});
+
 it('reports a picked sheet that fits no image', async () => {
   const { result } = await importAlbum({ 'a.cue': CUE_SHEET });
 

@@ -16,6 +16,7 @@ import { getImageKey, isCueSheetName, listNamesakeKeys } from '../../tags';
 import { selectFileVersions } from '../jobs/fileRepository';
 import type { ScanJob } from '../jobs/ScanJob';
 import type { ScannedFile } from '../reading/ScannedFile';
+import { omitDeletedTracks } from './omitDeletedTracks';
 import type { PickedCopies } from './pickedCopies';
 import { createImportedFiles, type ImportedLocation } from './rescanImports';
 import { getStoredSheetPath, storeUsedSheet } from './storedSheets';
@@ -90,7 +91,10 @@ export function createPickedSidecars(
       ...track,
       usedSidecars: track.usedSidecars.filter((sidecar) => getStoragePath(sidecar) !== sheetPath),
     }));
-    if (tracks.some(({ usedSidecars }) => usedSidecars.length > 0)) await saveTracks(tracks);
+    const pickedSidecars = tracks.flatMap(({ usedSidecars }) => usedSidecars);
+    if (pickedSidecars.length === 0) return;
+    const hasPickedSheet = pickedSidecars.some(({ name }) => isCueSheetName(name));
+    await saveTracks(hasPickedSheet ? tracks : await omitDeletedTracks(job.database, tracks));
   };
 
   async function pairWithEarlierImports(

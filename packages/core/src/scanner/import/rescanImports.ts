@@ -19,6 +19,7 @@ import {
 import { SAVE_BATCH_SIZE, type ScanJob } from '../jobs/ScanJob';
 import type { FileIdentity } from '../matching/FileIdentity';
 import { PARSER_VERSION } from '../reading/ScannedFile';
+import { omitDeletedTracks } from './omitDeletedTracks';
 import { describeStoredSheet, getStoredSheetPath } from './storedSheets';
 
 export type ImportedLocation = Pick<
@@ -65,6 +66,6 @@ export async function rescanImports(job: ScanJob): Promise<void> {
   ].map((file) => createImportedFiles(file, sizesByPath.get(getStoredSheetPath(file)) ?? null));
   for (const batch of splitIntoChunks(filesToRead, SAVE_BATCH_SIZE)) {
     throwIfAborted(job.signal);
-    await job.saveFiles(await job.readFiles(batch));
+    await job.saveFiles(await omitDeletedTracks(database, await job.readFiles(batch)));
   }
 }
