@@ -40,12 +40,12 @@ export function createWorkDescriber(core: Core): () => Promise<WorkDescription |
   let maxActiveBytes = 1;
 
   async function describeDownloads(): Promise<WorkDescription | null> {
-    const { activeCount, activeBytes } = await core.downloads.getTotals();
-    if (activeCount === 0 || core.settings.store.getState().areDownloadsPaused) return null;
+    const { activeTrackCount, activeBytes } = await core.downloads.getTotals();
+    if (activeTrackCount === 0 || core.settings.store.getState().areDownloadsPaused) return null;
     maxActiveBytes = Math.max(maxActiveBytes, activeBytes);
     return {
       title: 'Downloading',
-      text: `${formatCount(activeCount, 'song')} left · ${formatBytes(activeBytes)}`,
+      text: `${formatCount(activeTrackCount, 'song')} left · ${formatBytes(activeBytes)}`,
       doneFraction: 1 - activeBytes / maxActiveBytes,
       isWaiting: !(await isDownloadRunning(core)),
     };

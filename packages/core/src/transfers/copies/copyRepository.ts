@@ -14,11 +14,14 @@ export interface LocalCopy {
   path: string | null;
   bytesDone: number;
   fileSize: number;
+  trackCount: number;
   isAbsentFromSource: boolean;
 }
 
 export const COPIES_WITH_FILES = 'localCopies CROSS JOIN files ON files.id = localCopies.fileId';
 export const FILE_CONTENT_HASH = '(SELECT contentHash FROM files WHERE files.id = fileId)';
+export const FILE_TRACK_COUNT =
+  '(SELECT COUNT(*) FROM trackFiles WHERE trackFiles.fileId = localCopies.fileId)';
 export const IS_KEPT =
   'EXISTS (SELECT 1 FROM keptFiles WHERE keptFiles.fileId = localCopies.fileId)';
 
@@ -34,7 +37,7 @@ export async function selectCopies(
 ): Promise<LocalCopy[]> {
   const rows = await database.query<SqlRow<LocalCopy>>(
     `SELECT localCopies.id, fileId, state, localCopies.path, bytesDone, fileSize,
-      isAbsent AS isAbsentFromSource
+      isAbsent AS isAbsentFromSource, ${FILE_TRACK_COUNT} AS trackCount
     FROM ${COPIES_WITH_FILES} WHERE ${condition.sql}`,
     condition.parameters,
   );

@@ -26,8 +26,9 @@ export interface ListedDownload
 export type DownloadSection = 'active' | 'failed' | 'single';
 
 export interface DownloadTotals {
-  /** Queued and running downloads, and the bytes that they still need. */
+  /** Queued and running downloads, their tracks, and the bytes that they still need. */
   activeCount: number;
+  activeTrackCount: number;
   activeBytes: number;
   failedCount: number;
   doneCount: number;
@@ -36,6 +37,7 @@ export interface DownloadTotals {
 
 export type DownloadScope = { trackIds: readonly string[] } | DownloadSection | 'all';
 
+/** Each count is of tracks, of which an image has several. */
 export interface DownloadSummary {
   /** Downloads that have a complete file. */
   copyCount: number;

@@ -1,6 +1,6 @@
 import { buildForEachChunk, buildPlaceholders, queryInChunks, type SqlRow } from '../../database';
 import type { PageRange, SqlDatabase, SqlStatement } from '../../platform';
-import { COPIES_WITH_FILES, IS_KEPT } from '../copies/copyRepository';
+import { COPIES_WITH_FILES, FILE_TRACK_COUNT, IS_KEPT } from '../copies/copyRepository';
 import type { Transfer } from '../running/Transfer';
 import type { DownloadScope, DownloadSection, DownloadTotals, ListedDownload } from './Download';
 
@@ -39,7 +39,7 @@ export async function selectDownloadPage(
   const rows = await database.query<SqlRow<ListedDownload>>(
     `SELECT localCopies.id, tracks.id AS trackId, state, bytesDone, bytesTotal, error,
       isCellularAllowed, title, artist, albumTitle, artworkPath, files.sourceId AS serverId,
-      (SELECT COUNT(*) FROM trackFiles WHERE fileId = files.id) AS trackCount
+      ${FILE_TRACK_COUNT} AS trackCount
     FROM ${COPIES_WITH_FILES} CROSS JOIN tracks ON tracks.id =
       (SELECT trackId FROM trackFiles WHERE fileId = files.id ORDER BY trackNo LIMIT 1)
     WHERE ${SCOPE_CONDITIONS[section]} ORDER BY ${SECTION_ORDERS[section]} LIMIT ? OFFSET ?`,
@@ -78,9 +78,19 @@ export async function selectDownloadTotals(database: SqlDatabase): Promise<Downl
   const [totals] = await database.query<DownloadTotals>(
     `SELECT TOTAL(state = 'queued') AS activeCount, TOTAL(state = 'failed') AS failedCount,
       TOTAL(state = 'done') AS doneCount,
+      TOTAL(CASE WHEN state = 'queued' THEN ${FILE_TRACK_COUNT} END) AS activeTrackCount,
       TOTAL(CASE WHEN state = 'queued' THEN bytesTotal - bytesDone END) AS activeBytes,
       TOTAL(CASE WHEN state = 'done' THEN bytesTotal END) AS doneBytes
     FROM localCopies WHERE kind = 'download'`,
   );
-  return totals ?? { activeCount: 0, activeBytes: 0, failedCount: 0, doneCount: 0, doneBytes: 0 };
+  return (
+    totals ?? {
+      activeCount: 0,
+      activeTrackCount: 0,
+      activeBytes: 0,
+      failedCount: 0,
+      doneCount: 0,
+      doneBytes: 0,
+    }
+  );
 }

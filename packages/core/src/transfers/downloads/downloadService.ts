@@ -58,14 +58,18 @@ function isUnfinished({ state }: LocalCopy): boolean {
   return state === 'queued' || state === 'failed';
 }
 
+function sumTrackCounts(files: readonly { trackCount: number }[]): number {
+  return files.reduce((sum, { trackCount }) => sum + trackCount, 0);
+}
+
 export function summarizeCopies(downloads: readonly LocalCopy[]): DownloadSummary {
   const copies = downloads.filter(({ path }) => path !== null);
   const unfinished = downloads.filter(isUnfinished);
   return {
-    copyCount: copies.length,
+    copyCount: sumTrackCounts(copies),
     copyBytes: copies.reduce((sum, { fileSize }) => sum + fileSize, 0),
-    onlyCopyCount: copies.filter(isOnlyCopy).length,
-    unfinishedCount: unfinished.length,
+    onlyCopyCount: sumTrackCounts(copies.filter(isOnlyCopy)),
+    unfinishedCount: sumTrackCounts(unfinished),
     remainingBytes: unfinished.reduce((sum, copy) => sum + copy.fileSize - copy.bytesDone, 0),
   };
 }
@@ -90,7 +94,7 @@ export function createDownloadService(
     const plannedFiles = await selectPlannedFiles(database, trackIds);
     const files = [...new Map(plannedFiles.map((file) => [file.fileId, file])).values()];
     const remainingBytes = files.reduce((sum, file) => sum + file.remainingBytes, 0);
-    const trackCount = files.reduce((sum, file) => sum + file.trackCount, 0);
+    const trackCount = sumTrackCounts(files);
     return {
       trackCount,
       fileIds: files.map(({ fileId }) => fileId),

@@ -41,6 +41,24 @@ describe('an image on a server', () => {
     expect(await listTitlesWith('localCopyPath')).toEqual(['Dawn', 'Tide']);
   });
 
+  it('counts as all of its tracks in the summary of a deletion', async () => {
+    const { core } = await downloadImage();
+
+    expect(await core.downloads.summarizeDownloads('all')).toMatchObject({
+      copyCount: 3,
+      copyBytes: CUE_IMAGE.length,
+    });
+  });
+
+  it('is one queued download with all of its tracks', async () => {
+    const { core, startDownloads } = await createTransferLibrary(CUE_ALBUM);
+    await core.settings.updateSettings({ areDownloadsPaused: true });
+
+    await startDownloads();
+
+    expect(await core.downloads.getTotals()).toMatchObject({ activeCount: 1, activeTrackCount: 3 });
+  });
+
   it('counts once in the downloaded size of its directory', async () => {
     const { core, serverId } = await downloadImage();
 
