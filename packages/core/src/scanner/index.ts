@@ -27,7 +27,8 @@ export {
   type ScanWaitReason,
 } from './jobs/ScanResult';
 export type { FileSelection } from './jobs/scanSelectedFiles';
-export type { FileIdentity } from './matching/FileIdentity';
+export { isCueTrack, type FileIdentity, type StoredFile } from './matching/FileIdentity';
+export { findRedividedFiles } from './matching/findRedividedFiles';
 export { matchFiles } from './matching/matchFiles';
 export { selectMatchCandidates } from './matching/matchRepository';
 export {

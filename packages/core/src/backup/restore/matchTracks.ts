@@ -4,10 +4,13 @@ import type { SqlDatabase } from '../../platform';
 import type { ImportOptions } from '../../radio';
 import {
   createTagKey,
+  findRedividedFiles,
+  isCueTrack,
   matchFiles,
   planSaveBatches,
   selectMatchCandidates,
   type FileIdentity,
+  type StoredFile,
 } from '../../scanner';
 import { mapInChunks } from '../../scheduling';
 import { getParentPath } from '../../text';
@@ -50,23 +53,49 @@ export async function planMatchBatches(tracks: readonly BackupTrack[]): Promise<
   return planSaveBatches(files, []);
 }
 
+/** Stored files count as absent, so the rules are those for a file that has moved. */
+function describeAsMoved(stored: StoredFile): StoredFile {
+  return { ...stored, ...SHARED_SOURCE, isAbsent: true };
+}
+
+function listImageTrackIds(image: StoredFile, candidates: readonly StoredFile[]): string[] {
+  return candidates
+    .filter(({ fileId }) => fileId === image.fileId)
+    .sort((first, second) => (first.startSample ?? 0) - (second.startSample ?? 0))
+    .map(({ trackId }) => trackId);
+}
+
 /**
- * Resolves with the id of the library's track for each of `files` that has one, and adds it to
- * `takenTrackIds`. Stored files count as absent, so the rules are those for a file that has moved.
+ * Resolves with the library's tracks for each of `files` that has any, and adds them to
+ * `takenTrackIds`. An image has several when it is one track in the backup and split in the library.
  */
 export async function matchBatch(
   database: SqlDatabase,
   files: readonly BackupFile[],
   takenTrackIds: Set<string>,
-): Promise<Map<BackupFile, string>> {
-  const candidates = (await selectMatchCandidates(database, files))
-    .filter(({ trackId }) => !takenTrackIds.has(trackId))
-    .map((stored) => ({ ...stored, ...SHARED_SOURCE, isAbsent: true }));
-  const trackIdsByFile = new Map<BackupFile, string>();
-  for (const { file, previousFile } of matchFiles(files, candidates)) {
-    if (!previousFile) continue;
-    trackIdsByFile.set(file, previousFile.trackId);
-    takenTrackIds.add(previousFile.trackId);
+): Promise<Map<BackupFile, string[]>> {
+  const storedFiles = await selectMatchCandidates(database, files);
+  const trackIdsByFile = new Map<BackupFile, string[]>();
+  const listCandidates = (): StoredFile[] =>
+    storedFiles.filter(({ trackId }) => !takenTrackIds.has(trackId));
+  function addMatch(file: BackupFile, trackIds: string[]): void {
+    trackIdsByFile.set(file, trackIds);
+    for (const trackId of trackIds) takenTrackIds.add(trackId);
+  }
+
+  for (const { file, previousFile } of matchFiles(files, listCandidates().map(describeAsMoved))) {
+    if (previousFile) addMatch(file, [previousFile.trackId]);
+  }
+
+  const wholeFiles = files.filter((file) => !trackIdsByFile.has(file) && !isCueTrack(file));
+  // The tracks that a sheet no longer lists are in an absent row, which must not be preferred.
+  const candidates = listCandidates()
+    .sort((first, second) => Number(first.isAbsent) - Number(second.isAbsent))
+    .map(describeAsMoved);
+  const imagesByFile = findRedividedFiles(wholeFiles, candidates);
+  for (const file of wholeFiles) {
+    const image = imagesByFile.get(file);
+    if (image) addMatch(file, listImageTrackIds(image, candidates));
   }
   return trackIdsByFile;
 }
@@ -82,10 +111,10 @@ export async function countFoundTracks(
   let doneCount = 0;
   for (const files of await planMatchBatches(tracks)) {
     throwIfAborted(signal);
-    const trackIds = [...(await matchBatch(database, files, takenTrackIds)).values()];
+    const matches = [...(await matchBatch(database, files, takenTrackIds)).values()];
     const rows = await queryByValues(
       database,
-      trackIds,
+      matches.flatMap((trackIds) => trackIds.slice(0, 1)),
       (ids) => `SELECT 1 FROM tracks WHERE id IN (${ids}) AND NOT missing`,
     );
     foundCount += rows.length;

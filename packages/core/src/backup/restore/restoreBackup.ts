@@ -7,7 +7,7 @@ import type { Backup, BackupSource } from '../format/Backup';
 import { getElement } from './getElement';
 import { restoreCollections } from './restoreCollections';
 import { restoreHistory } from './restoreHistory';
-import { restorePlaylist, type GetItemId } from './restorePlaylist';
+import { restorePlaylist, type GetItemId, type GetItemIds } from './restorePlaylist';
 import { restoreUnfollowedFiles } from './restorePlaylistFiles';
 import { restoreStations } from './restoreStations';
 import { restoreTracks } from './restoreTracks';
@@ -57,15 +57,16 @@ async function restoreLibrary(
 
   const trackIds = await restoreTracks(database, backup.tracks, sources, reportSaved);
   const stationIds = await restoreStations(database, backup.stations, reportSaved);
-  const getItemId: GetItemId = (item) =>
+  const getItemIds: GetItemIds = (item) =>
     'track' in item
-      ? getCurrentId(getElement(trackIds, item.track))
-      : getElement(stationIds, item.station);
+      ? getElement(trackIds, item.track).map(getCurrentId)
+      : [getElement(stationIds, item.station)];
+  const getItemId: GetItemId = (item) => getElement(getItemIds(item), 0);
 
   const playlistIds = new Set(backup.playlists.map(({ id }) => id));
   for (const playlist of backup.playlists) {
     await database.runExclusively((connection) =>
-      restorePlaylist(connection, playlist, getItemId, playlistIds),
+      restorePlaylist(connection, playlist, getItemIds, playlistIds),
     );
     reportSaved(1);
   }

@@ -17,6 +17,9 @@ import type { BackupEntry, BackupItem, BackupPlaylist } from '../format/Backup';
 /** Returns the id that the track or station has on this phone. */
 export type GetItemId = (item: BackupItem) => string;
 
+/** Returns several ids for an image that this phone has split into tracks. */
+export type GetItemIds = (item: BackupItem) => string[];
+
 type EntryColumns = Omit<PlaylistItemRow, 'entryId' | 'position'>;
 
 const EMPTY_COLUMNS: EntryColumns = {
@@ -27,11 +30,12 @@ const EMPTY_COLUMNS: EntryColumns = {
   entryDurationMs: null,
 };
 
-function createEntryColumns(entry: BackupEntry, getItemId: GetItemId): EntryColumns {
-  if ('track' in entry) return { ...EMPTY_COLUMNS, trackId: getItemId(entry) };
-  if ('station' in entry) return { ...EMPTY_COLUMNS, stationId: getItemId(entry) };
+function createEntryColumns(entry: BackupEntry, getItemIds: GetItemIds): EntryColumns[] {
+  if ('track' in entry) return getItemIds(entry).map((trackId) => ({ ...EMPTY_COLUMNS, trackId }));
+  if ('station' in entry)
+    return getItemIds(entry).map((stationId) => ({ ...EMPTY_COLUMNS, stationId }));
   const { location: entryLocation, title: entryTitle, durationMs: entryDurationMs } = entry;
-  return { ...EMPTY_COLUMNS, entryLocation, entryTitle, entryDurationMs };
+  return [{ ...EMPTY_COLUMNS, entryLocation, entryTitle, entryDurationMs }];
 }
 
 /**
@@ -74,13 +78,13 @@ function buildReplacement(replacedId: string, restoredId: string): SqlStatement[
 export async function restorePlaylist(
   connection: SqlDatabase,
   { id, name, createdAt, updatedAt, smartRules, entries }: BackupPlaylist,
-  getItemId: GetItemId,
+  getItemIds: GetItemIds,
   backupPlaylistIds: ReadonlySet<string>,
 ): Promise<void> {
   const isNew =
     (await countRows(connection, 'playlists', { sql: 'id = ?', parameters: [id] })) === 0;
   const newEntries = omitStoredEntries(
-    await mapInChunks(entries, (entry) => createEntryColumns(entry, getItemId)),
+    (await mapInChunks(entries, (entry) => createEntryColumns(entry, getItemIds))).flat(),
     await selectAllItems(connection, id),
   );
   const firstPosition = await selectNextPosition(connection, id);

@@ -16,13 +16,20 @@ const MERGE_STATS = `ON CONFLICT (trackId) DO UPDATE SET
     WHEN lastPlayedAt < excluded.lastPlayedAt THEN excluded.resumePositionMs
     ELSE COALESCE(resumePositionMs, excluded.resumePositionMs) END`;
 
-function buildUserDataMerge(trackIdsByFile: ReadonlyMap<BackupFile, string>): SqlStatement[] {
-  const tracks = [...trackIdsByFile].map(([{ track }, trackId]) => ({ ...track, trackId }));
-  const favoriteIds = tracks.filter(({ isFavorite }) => isFavorite).map(({ trackId }) => trackId);
+/** All tracks of a split image get its favorite, the first its plays, and none its position. */
+function buildUserDataMerge(trackIdsByFile: ReadonlyMap<BackupFile, string[]>): SqlStatement[] {
+  const tracks = [...trackIdsByFile].map(([{ track }, trackIds]) => ({
+    ...track,
+    trackIds,
+    resumePositionMs: trackIds.length > 1 ? null : track.resumePositionMs,
+  }));
+  const favoriteIds = tracks
+    .filter(({ isFavorite }) => isFavorite)
+    .flatMap(({ trackIds }) => trackIds);
   const stats = tracks
     .filter(({ playCount, resumePositionMs }) => playCount > 0 || resumePositionMs !== null)
-    .map(({ trackId, playCount, lastPlayedAt, resumePositionMs }) => ({
-      trackId,
+    .map(({ trackIds, playCount, lastPlayedAt, resumePositionMs }) => ({
+      trackId: getElement(trackIds, 0),
       playCount,
       lastPlayedAt,
       resumePositionMs,
@@ -36,13 +43,13 @@ function buildUserDataMerge(trackIdsByFile: ReadonlyMap<BackupFile, string>): Sq
   ];
 }
 
-/** Saves `files` in one transaction, and resolves with the track of each. */
+/** Saves `files` in one transaction, and resolves with the tracks of each. */
 async function restoreBatch(
   connection: SqlDatabase,
   files: readonly BackupFile[],
   sources: readonly AwaitedSource[],
   takenTrackIds: Set<string>,
-): Promise<Map<BackupFile, string>> {
+): Promise<Map<BackupFile, string[]>> {
   const trackIdsByFile = await matchBatch(connection, files, takenTrackIds);
   const unmatchedFiles = files.filter((file) => !trackIdsByFile.has(file));
   const [row] = await connection.query<{ id: number | null }>('SELECT MAX(id) AS id FROM files');
@@ -53,7 +60,7 @@ async function restoreBatch(
     lastFileId += group.length;
     statements.push(...plan.statements);
     for (const [index, trackId] of plan.trackIds.entries()) {
-      trackIdsByFile.set(getElement(group, index), trackId);
+      trackIdsByFile.set(getElement(group, index), [trackId]);
       takenTrackIds.add(trackId);
     }
   }
@@ -61,20 +68,20 @@ async function restoreBatch(
   return trackIdsByFile;
 }
 
-/** Resolves with one id per element of `tracks`. `sources` has one element per source of the backup. */
+/** Resolves with the ids for each of `tracks`. `sources` has one element per source of the backup. */
 export async function restoreTracks(
   database: Database,
   tracks: readonly BackupTrack[],
   sources: readonly AwaitedSource[],
   onSaved: (trackCount: number) => void,
-): Promise<string[]> {
-  const trackIds = tracks.map(() => '');
+): Promise<string[][]> {
+  const trackIds = tracks.map((): string[] => []);
   const takenTrackIds = new Set<string>();
   for (const files of await planMatchBatches(tracks)) {
     const trackIdsByFile = await database.runExclusively((connection) =>
       restoreBatch(connection, files, sources, takenTrackIds),
     );
-    for (const [{ trackIndex }, trackId] of trackIdsByFile) trackIds[trackIndex] = trackId;
+    for (const [{ trackIndex }, ids] of trackIdsByFile) trackIds[trackIndex] = ids;
     onSaved(files.length);
   }
   return trackIds;
