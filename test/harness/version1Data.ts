@@ -40,11 +40,14 @@ export async function createVersion1Device() {
   return { services, database, storage };
 }
 
-/** Like `createVersion1Device`, with its folder and server at this machine's locations. */
-export async function createConnectedVersion1Device({ isCellular = false } = {}) {
+/**
+ * Like `createVersion1Device`, with its folder and server at this machine's locations. Both also
+ * hold `addedFiles`.
+ */
+export async function createConnectedVersion1Device({ isCellular = false, addedFiles = {} } = {}) {
   const device = await createVersion1Device();
-  const directory = await createTestDirectory(readSourceFiles('folder'));
-  const server = await startFakeWebDavServer(readSourceFiles('server'), { scheme: 'http' });
+  const directory = await createTestDirectory({ ...readSourceFiles('folder'), ...addedFiles });
+  const server = await startFakeWebDavServer({ ...readSourceFiles('server'), ...addedFiles }, { scheme: 'http' });
   await device.database.executeBatch([
     { sql: 'UPDATE folders SET bookmark = ?', parameters: [directory.bookmark] },
     { sql: 'UPDATE servers SET baseUrl = ?, pinnedFingerprint = NULL', parameters: [server.url] },
