@@ -47,7 +47,10 @@ export async function createVersion1Device() {
 export async function createConnectedVersion1Device({ isCellular = false, addedFiles = {} } = {}) {
   const device = await createVersion1Device();
   const directory = await createTestDirectory({ ...readSourceFiles('folder'), ...addedFiles });
-  const server = await startFakeWebDavServer({ ...readSourceFiles('server'), ...addedFiles }, { scheme: 'http' });
+  const server = await startFakeWebDavServer(
+    { ...readSourceFiles('server'), ...addedFiles },
+    { scheme: 'http' },
+  );
   await device.database.executeBatch([
     { sql: 'UPDATE folders SET bookmark = ?', parameters: [directory.bookmark] },
     { sql: 'UPDATE servers SET baseUrl = ?, pinnedFingerprint = NULL', parameters: [server.url] },
