@@ -29,7 +29,7 @@ export function createTransferServices(
 ): TransferServices & { resumeTransfers: () => Promise<void> } {
   const { availability, services } = dependencies;
   const prefetcher = createPrefetcher(dependencies);
-  const progress = createTransferProgress(services.fileStorage, prefetcher.evictBytes);
+  const progress = createTransferProgress(services.fileStorage, prefetcher.reclaimSpace);
 
   async function selectTransfers(): Promise<Transfer[]> {
     const prefetch = await prefetcher.prepareTransfer();

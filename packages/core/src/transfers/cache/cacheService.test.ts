@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { findTrack } from '../../../../../test/harness/testCore';
 import {
   buildDownloadFile,
@@ -134,6 +134,45 @@ describe('prefetch', () => {
   });
 });
 
+describe('a song that the server always refuses with 503', () => {
+  /** Prefetches the songs A and B on a fake clock until B is cached. A has a partial file. */
+  async function prefetchPastRefusedSong() {
+    const library = await createCacheLibrary();
+    const resumeReplies = library.server.stallReplies({ method: 'GET' }, PARTIAL_BYTES);
+    library.prefetchTitles('A');
+    await library.waitForPartialFile();
+    await library.cacheTitles('');
+    resumeReplies();
+    const removeFault = library.server.addFault({ path: 'A.flac' }, replyWithStatus(503));
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date', 'performance'] });
+    onTestFinished(() => void vi.useRealTimers());
+
+    const advanceUntilCached = (title: string) =>
+      expect
+        .poll(() => vi.advanceTimersByTimeAsync(1000).then(library.listCached), { interval: 2 })
+        .toContain(title);
+    library.prefetchTitles('AB');
+    await advanceUntilCached('B');
+    return { ...library, removeFault, advanceUntilCached };
+  }
+
+  it('does not block the prefetch of later songs', async () => {
+    const { listCached } = await prefetchPastRefusedSong();
+
+    expect(await listCached()).toEqual(['B']);
+  });
+
+  it('continues from its partial file after the next track change', async () => {
+    const library = await prefetchPastRefusedSong();
+    library.removeFault();
+
+    library.prefetchTitles('BA');
+    await library.advanceUntilCached('A');
+
+    expect(library.server.requests.at(-1)?.headers.range).toBe(`bytes=${PARTIAL_BYTES}-`);
+  });
+});
+
 describe('a cached song', () => {
   it.each([
     [true, null],
@@ -222,6 +261,18 @@ describe('eviction', () => {
     await core.downloads.startDownloads(await core.downloads.planDownloads([trackIds[0]]));
 
     await expect.poll(() => listTitlesWith('localCopyPath')).toEqual(['A']);
+  });
+
+  it('removes nothing for a download that would not fit even with an empty cache', async () => {
+    const { core, fakes, trackIds, cacheTitles, listCached, waitForStates } = await createCacheLibrary();
+    await cacheTitles('B');
+    await cacheTitles('');
+    vi.spyOn(fakes.fileStorage, 'getFreeBytes').mockResolvedValue(100e6 - 1);
+
+    await core.downloads.startDownloads(await core.downloads.planDownloads([trackIds[0]]));
+    await waitForStates('failed');
+
+    expect(await listCached()).toEqual(['B']);
   });
 
   it('clears everything but the playing song, and does not fetch it again', async () => {

@@ -18,8 +18,8 @@ export interface Prefetcher {
   prepareTransfer: () => Promise<Transfer | null>;
   /** Evicts copies until the cache is within its size. */
   trimCache: () => Promise<void>;
-  /** Evicts the least recently used copies, and resolves with whether `byteCount` bytes were freed. */
-  evictBytes: (byteCount: number) => Promise<boolean>;
+  /** Evicts at least `byteCount` bytes, or resolves with false and evicts nothing. */
+  reclaimSpace: (byteCount: number) => Promise<boolean>;
 }
 
 export function createPrefetcher({
@@ -45,6 +45,7 @@ export function createPrefetcher({
     return files.map(({ fileId }) => fileId).concat(currentFileId ?? []);
   }
 
+  /** Evicts the least recently used copies, until `byteCount` bytes are freed or none is left. */
   async function evictBytes(byteCount: number): Promise<boolean> {
     const condition = buildEvictableCondition(await getProtectedFileIds());
     // A copy must not become a download between its selection and its deletion.
@@ -59,6 +60,12 @@ export function createPrefetcher({
       await deleteCopies({ database: connection, services }, evictedCopies);
       return remainingBytes <= 0;
     });
+  }
+
+  async function reclaimSpace(byteCount: number): Promise<boolean> {
+    const copies = await selectCopies(database, buildEvictableCondition(await getProtectedFileIds()));
+    const evictableBytes = copies.reduce((sum, { bytesDone }) => sum + bytesDone, 0);
+    return evictableBytes >= byteCount && evictBytes(byteCount);
   }
 
   async function trimCache(): Promise<void> {
@@ -114,5 +121,5 @@ export function createPrefetcher({
     );
   }
 
-  return { setUpcomingTracks, prepareTransfer, trimCache, evictBytes };
+  return { setUpcomingTracks, prepareTransfer, trimCache, reclaimSpace };
 }

@@ -22,11 +22,13 @@ export async function runTransfer(
   const { copyId, serverId } = transfer;
   const partialPath = getPartialPath(copyId);
   let incompleteCount = 0;
+  let wasServerBusy = false;
 
   async function runAttempt(attemptSignal: AbortSignal): Promise<void> {
     try {
       await transferFile(dependencies, progress, copyId, attemptSignal);
     } catch (cause) {
+      wasServerBusy = getErrorCode(cause) === 'server_busy';
       // The received file has the wrong length, or the server's file ends before the partial one.
       const isIncomplete = getErrorCode(cause) === 'file_io_failed';
       if (isIncomplete) await services.fileStorage.deleteFile(partialPath);
@@ -48,6 +50,8 @@ export async function runTransfer(
     const code = getErrorCode(error);
     // Only a media proxy that does not start ends a request transiently.
     if (getFailureKind(code) === 'transient') throw error;
+    // A busy server says nothing about the file, so the next attempt continues the partial one.
+    if (wasServerBusy) return updateCopy(database, copyId, { state: 'failed', error: code });
     await services.fileStorage.deleteFile(partialPath);
     await updateCopy(database, copyId, { state: 'failed', error: code, bytesDone: 0 });
   }

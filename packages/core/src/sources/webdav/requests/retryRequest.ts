@@ -7,7 +7,7 @@ import {
   type ErrorCode,
 } from '../../../errors';
 import { getBackoffMs } from './requestLimits';
-import { getPriority, type RequestAttempt, type RequestOptions } from './RequestOptions';
+import { getPriority, type RequestAttempt, type RequestOptions, type RequestPriority } from './RequestOptions';
 import type { RequestScheduler } from './requestScheduler';
 
 /** A build without the media proxy would otherwise retry forever. */
@@ -22,8 +22,9 @@ const MAX_BROWSING_DELAY_MS = 15_000;
 const REPEATS_BEFORE_SERVER_CHECK = 10;
 /** With `getBackoffMs`, a request is stuck after 90 s, which outlasts a NAS that wakes its disks. */
 const MAX_ISOLATED_FAILURES = 15;
-/** A stuck transfer keeps its partial file, but each refusal slows the server's other requests. */
-const STUCK_TRANSFER_DELAY_MS = 5 * 60_000;
+const FAIL_WHEN_STUCK_PRIORITIES: readonly RequestPriority[] = ['next', 'prefetch', 'scan'];
+/** A stuck download keeps its partial file, but each refusal slows the server's other requests. */
+const STUCK_DOWNLOAD_DELAY_MS = 5 * 60_000;
 
 interface RetryDependencies {
   scheduler: RequestScheduler;
@@ -73,10 +74,11 @@ export async function retryRequest<Result>(
       if (!shouldRetry(options, code, repeatCount)) throw error;
     }
     const isStuck = isolatedCount >= MAX_ISOLATED_FAILURES && repeatCount > isolatedCount;
-    if (isStuck && getPriority(options) === 'scan')
+    // The rest of a scan or of the prefetch window waits for this request.
+    if (isStuck && FAIL_WHEN_STUCK_PRIORITIES.includes(getPriority(options)))
       throw new LinnetError('server_error', `only this request failed, ${repeatCount} times`);
 
-    await waitForDelay(isStuck ? STUCK_TRANSFER_DELAY_MS : getBackoffMs(repeatCount), signal);
+    await waitForDelay(isStuck ? STUCK_DOWNLOAD_DELAY_MS : getBackoffMs(repeatCount), signal);
     if (!isBrowsing) await waitUntilReachable(signal);
     const isIsolated =
       mayBeStuck(options, previousCode, repeatCount) && (await isServerWorking(options));
