@@ -2,8 +2,8 @@ import { describe, expect, it, vi } from 'vitest';
 import { startFakeWebDavServer } from '../../../../../test/webdav.fake';
 import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
 import { createRemotePlayback } from '../../../../../test/harness/remotePlayback';
-import { advanceTime } from '../../../../../test/harness/testPlayback';
-import { answerPrompts } from '../../../../../test/harness/testServer';
+import { addTestPlayback, advanceTime } from '../../../../../test/harness/testPlayback';
+import { answerPrompts, createRemoteLibrary } from '../../../../../test/harness/testServer';
 
 describe('a remote track', () => {
   it('streams undecoded through the proxy', async () => {
@@ -123,6 +123,23 @@ describe('a remote track', () => {
     await app.core.servers.editServer(app.serverId, app.draft, answerPrompts(true));
 
     expect([errorCode, app.getState().errorCode]).toEqual(['auth_failed', null]);
+  });
+
+  it('loses its error after Trust', async () => {
+    const library = await createRemoteLibrary({ 'Tide.flac': buildFlacFile({ title: 'Tide' }) });
+    const app = await addTestPlayback(library);
+    await app.playTitles(['Tide']);
+    vi.useRealTimers();
+    await app.server.replaceCertificate();
+    await app.core.servers.reportFailure(app.serverId, {
+      code: 'certificate_changed',
+      fingerprint: app.server.getFingerprint(),
+    });
+    const { errorCode } = app.getState();
+
+    await app.core.servers.reconnectServer(app.serverId, answerPrompts(true));
+
+    expect([errorCode, app.getState().errorCode]).toEqual(['certificate_changed', null]);
   });
 
   it('stops when the certificate of its server changes', async () => {
