@@ -42,6 +42,8 @@ export interface DemoWebDavServer extends ServerLogin, Omit<ControllableServer, 
   getLogin: () => ServerLogin;
   getFingerprint: () => string;
   replaceCertificate: () => Promise<void>;
+  /** While false, the server rejects the demo password. */
+  setPasswordAccepted: (isAccepted: boolean) => void;
 }
 
 function createDirectoryTree(rootDirectory: string): ServedTree {
@@ -90,11 +92,12 @@ export async function startDemoWebDavServer({
   const tree = createDirectoryTree(rootDirectory);
   const certificatePath = stateDirectory && join(stateDirectory, 'certificate.json');
   let certificate = await loadCertificate(certificatePath);
+  let account = DEMO_ACCOUNT;
   const { setCertificate, ...server } = await startControllableServer({
     certificate,
     port,
     buildReply: async (request) =>
-      buildChallenge(DEMO_ACCOUNT, request) ?? buildWebDavReply(tree, request),
+      buildChallenge(account, request) ?? buildWebDavReply(tree, request),
   });
   const login = {
     url: server.url,
@@ -107,6 +110,9 @@ export async function startDemoWebDavServer({
     ...login,
     getLogin: () => login,
     getFingerprint: () => getFingerprint(certificate),
+    setPasswordAccepted(isAccepted) {
+      account = isAccepted ? DEMO_ACCOUNT : { ...DEMO_ACCOUNT, password: 'changed' };
+    },
     async replaceCertificate() {
       certificate = await createCertificate(certificatePath);
       setCertificate(certificate);
