@@ -41,7 +41,10 @@ export function captureStorageStates(tools: ScenarioTools): Promise<void> {
     await tapRow(page, 'Commute');
     await capture('keep-playlist');
     await tapButton(page, 'Keep on this phone');
-    await page.getByLabel('Downloaded').nth(SONG_TITLES.length - 1).waitFor({ state: 'attached' });
+    await page
+      .getByLabel('Downloaded')
+      .nth(SONG_TITLES.length - 1)
+      .waitFor({ state: 'attached' });
     await tapButton(page, 'Manage downloads');
     await page.getByRole('switch', { name: 'Keep on this phone' }).tap();
     await page.getByText('Stop keeping these songs?').waitFor();

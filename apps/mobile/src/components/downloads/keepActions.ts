@@ -70,7 +70,7 @@ async function releaseCollection(
     (await requestConfirmation({
       title: collection.type === 'trip' ? 'Free the trip’s space?' : 'Stop keeping these songs?',
       message:
-        'The songs will be deleted from this phone, except those that you also keep elsewhere or downloaded by themselves.',
+        'The songs will be deleted from this phone, except those that you also keep elsewhere or downloaded separately.',
       confirmLabel: 'Delete',
       isDestructive: true,
     }));

@@ -24,7 +24,8 @@ function LocationMark({ track }: { track: TrackSummary }): ReactNode {
   if (track.localCopyPath !== null)
     return <Mark label="Downloaded" icon={CircleArrowDown} color="accentText" />;
   if (track.missing) return <Mark label="File missing" icon={TriangleAlert} />;
-  if (track.cachedCopyPath !== null) return <Mark label="On a server, cached" icon={CloudCheck} />;
+  if (track.cachedCopyPath !== null)
+    return <Mark label="On a server, cached" icon={CloudCheck} color="accentText" />;
   return track.sourceType === 'webdav' && <Mark label="On a server" icon={Cloud} />;
 }
 

@@ -264,7 +264,8 @@ describe('eviction', () => {
   });
 
   it('removes nothing for a download that would not fit even with an empty cache', async () => {
-    const { core, fakes, trackIds, cacheTitles, listCached, waitForStates } = await createCacheLibrary();
+    const { core, fakes, trackIds, cacheTitles, listCached, waitForStates } =
+      await createCacheLibrary();
     await cacheTitles('B');
     await cacheTitles('');
     vi.spyOn(fakes.fileStorage, 'getFreeBytes').mockResolvedValue(100e6 - 1);

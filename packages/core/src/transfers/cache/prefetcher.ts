@@ -63,7 +63,10 @@ export function createPrefetcher({
   }
 
   async function reclaimSpace(byteCount: number): Promise<boolean> {
-    const copies = await selectCopies(database, buildEvictableCondition(await getProtectedFileIds()));
+    const copies = await selectCopies(
+      database,
+      buildEvictableCondition(await getProtectedFileIds()),
+    );
     const evictableBytes = copies.reduce((sum, { bytesDone }) => sum + bytesDone, 0);
     return evictableBytes >= byteCount && evictBytes(byteCount);
   }

@@ -7,7 +7,12 @@ import {
   type ErrorCode,
 } from '../../../errors';
 import { getBackoffMs } from './requestLimits';
-import { getPriority, type RequestAttempt, type RequestOptions, type RequestPriority } from './RequestOptions';
+import {
+  getPriority,
+  type RequestAttempt,
+  type RequestOptions,
+  type RequestPriority,
+} from './RequestOptions';
 import type { RequestScheduler } from './requestScheduler';
 
 /** A build without the media proxy would otherwise retry forever. */
