@@ -94,7 +94,9 @@ export function NowPlayingToolbar({
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', marginTop: spacing.sm },
   button: {
-    flex: 1,
+    minWidth: 64,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',
