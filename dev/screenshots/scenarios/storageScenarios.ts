@@ -45,6 +45,7 @@ export function captureStorageStates(tools: ScenarioTools): Promise<void> {
       .getByLabel('Downloaded')
       .nth(SONG_TITLES.length - 1)
       .waitFor({ state: 'attached' });
+    await page.getByRole('alert').waitFor({ state: 'hidden' });
     await tapButton(page, 'Manage downloads');
     await page.getByRole('switch', { name: 'Keep on this phone' }).tap();
     await page.getByText('Stop keeping these songs?').waitFor();

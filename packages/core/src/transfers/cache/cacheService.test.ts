@@ -27,6 +27,17 @@ async function createCacheLibrary() {
   return { ...library, listCached, prefetchTitles, cacheTitles };
 }
 
+/** Song A was skipped after `PARTIAL_BYTES` of its prefetch. */
+async function createLibraryWithPartialFile() {
+  const library = await createCacheLibrary();
+  const resumeReplies = library.server.stallReplies({ method: 'GET' }, PARTIAL_BYTES);
+  library.prefetchTitles('A');
+  await library.waitForPartialFile();
+  await library.cacheTitles('');
+  resumeReplies();
+  return library;
+}
+
 describe('prefetch', () => {
   it('fetches the upcoming songs once each, in playing order', async () => {
     const { cacheTitles, listTransferredPaths } = await createCacheLibrary();
@@ -57,12 +68,7 @@ describe('prefetch', () => {
   });
 
   it('continues a song that was skipped from its partial file', async () => {
-    const library = await createCacheLibrary();
-    const resumeReplies = library.server.stallReplies({ method: 'GET' }, PARTIAL_BYTES);
-    library.prefetchTitles('A');
-    await library.waitForPartialFile();
-    await library.cacheTitles('');
-    resumeReplies();
+    const library = await createLibraryWithPartialFile();
 
     await library.cacheTitles('A');
 
@@ -137,12 +143,7 @@ describe('prefetch', () => {
 describe('a song that the server always refuses with 503', () => {
   /** Prefetches the songs A and B on a fake clock until B is cached. A has a partial file. */
   async function prefetchPastRefusedSong() {
-    const library = await createCacheLibrary();
-    const resumeReplies = library.server.stallReplies({ method: 'GET' }, PARTIAL_BYTES);
-    library.prefetchTitles('A');
-    await library.waitForPartialFile();
-    await library.cacheTitles('');
-    resumeReplies();
+    const library = await createLibraryWithPartialFile();
     const removeFault = library.server.addFault({ path: 'A.flac' }, replyWithStatus(503));
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date', 'performance'] });
     onTestFinished(() => void vi.useRealTimers());
