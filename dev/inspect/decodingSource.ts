@@ -9,14 +9,13 @@ import {
   findSheetFile,
   getImageKey,
   HEAD_BYTES,
-  isAudioFileName,
   MAX_CUE_SHEET_BYTES,
   parseCueSheet,
   readTags,
   splitImage,
   type AudioTags,
 } from '@linnet/core/tags';
-import { decodeText, getExtension } from '@linnet/core/text';
+import { decodeText, getExtension, isAudioFileName } from '@linnet/core/text';
 import { getProxyDecoding } from '../../packages/core/src/playback/sources/proxyDecoding';
 
 async function readFileTags(path: string): Promise<AudioTags> {

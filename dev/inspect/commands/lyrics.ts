@@ -9,8 +9,8 @@ import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
 import { parseLyrics, type Lyrics } from '@linnet/core/lyrics';
 import type { PickedFile } from '@linnet/core/platform';
 import { createLyricsLookup } from '@linnet/core/sources';
-import { isAudioFileName, MAX_LYRICS_BYTES } from '@linnet/core/tags';
-import { decodeText } from '@linnet/core/text';
+import { MAX_LYRICS_BYTES } from '@linnet/core/tags';
+import { decodeText, isAudioFileName } from '@linnet/core/text';
 import { runWithPremiumCore } from '../../node/runWithPremiumCore';
 
 async function pickAudioWithSidecar(audioPath: string): Promise<PickedFile[]> {

@@ -1,4 +1,4 @@
-import { isAudioFileName } from '../tags';
+import { isAudioFileName } from '../text';
 import { parseDurationMs, parseLocation, parseTitle } from './entryValues';
 import type { LineParser, ListFile } from './ListFile';
 

@@ -1,4 +1,3 @@
-export { getFormatName, isAudioFileName } from './audioFormats';
 export { EMPTY_TAGS, type AudioTags } from './AudioTags';
 export type { Chapter } from './chapters';
 export { computeContentHash, HEAD_BYTES } from './contentHash';

@@ -1,3 +1,4 @@
+export { getFormatName, isAudioFileName } from './audioFileNames';
 export { decodeText, LEGACY_ENCODINGS, type LegacyTagEncoding } from './decodeText';
 export {
   getBaseName,

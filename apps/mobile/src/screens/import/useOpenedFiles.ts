@@ -31,11 +31,13 @@ async function openFiles(core: Core, files: PickedFile[]): Promise<void> {
   const opened = await classifyOpenedFiles(core.services.fileStorage, files);
   switch (opened.kind) {
     case 'music':
-      return importAndPlay(core, opened.files);
+      await importAndPlay(core, opened.files);
+      break;
     case 'backup':
-      return openScreen('Restore', opened.file);
+      openScreen('Restore', opened.file);
+      break;
     case 'stationList':
-      return runWhenPremium(core, () => {
+      runWhenPremium(core, () => {
         readStationList(core, opened.file);
         openScreen('StationImport');
       });

@@ -1,5 +1,4 @@
-import { isAudioFileName } from '../../tags';
-import { createNameKey } from '../../text';
+import { createNameKey, isAudioFileName } from '../../text';
 
 /** A drive letter has one character, so "D://Music" is not a URL. */
 const URL_PREFIX = /^(?:file:|[a-z][a-z\d+.-]+:\/\/[^/]*)/i;

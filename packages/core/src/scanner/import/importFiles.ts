@@ -2,8 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import { throwIfAborted } from '../../errors';
 import { IMPORTS_DIRECTORY, type PickedFile } from '../../platform';
 import { getStoragePath, isSystemName, NO_IMAGES, type SourceEntry } from '../../sources';
-import { isAudioFileName } from '../../tags';
-import { getFileName } from '../../text';
+import { getFileName, isAudioFileName } from '../../text';
 import { refreshDerivedRowsDuringScan } from '../grouping/refreshDerivedRows';
 import type { ScanJob } from '../jobs/ScanJob';
 import { recordEntryFailure, type ScanOptions } from '../jobs/ScanResult';
@@ -13,8 +12,8 @@ import { findDuplicate, type ImportDependencies } from './findDuplicate';
 import { createPickedCopies } from './pickedCopies';
 import { assignPickedCovers, type ImportedTrack } from './pickedCovers';
 import { createPickedSidecars, isPickedSidecar } from './pickedSidecars';
-import { getStoredSheetPath } from './storedSheets';
 import { selectImportedTrackIds } from './selectImportedTrackIds';
+import { getStoredSheetPath } from './storedSheets';
 
 export interface FileImportOptions extends ScanOptions {
   /** Receives the tracks of the picked audio files in order, also those that were already stored. */

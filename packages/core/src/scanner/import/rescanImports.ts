@@ -9,7 +9,7 @@ import {
   SOURCE_ROOT,
   type TrackFiles,
 } from '../../sources';
-import { isAudioFileName } from '../../tags';
+import { isAudioFileName } from '../../text';
 import {
   markFilesAbsent,
   markFilesPresent,

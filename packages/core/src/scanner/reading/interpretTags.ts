@@ -1,11 +1,12 @@
 import { UNKNOWN_ALBUM, UNKNOWN_ARTIST } from '../../library';
 import { parseDiscLabel, type LibrarySource, type TrackFiles } from '../../sources';
-import { getFormatName, WHOLE_FILE, type AudioTags } from '../../tags';
+import { WHOLE_FILE, type AudioTags } from '../../tags';
 import {
   createSearchKey,
   createSortKey,
   getBaseName,
   getFileName,
+  getFormatName,
   getParentPath,
   joinPath,
   normalizeText,

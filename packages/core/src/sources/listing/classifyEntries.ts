@@ -1,5 +1,4 @@
-import { isAudioFileName } from '../../tags';
-import { getExtension } from '../../text';
+import { getExtension, isAudioFileName } from '../../text';
 
 const SYSTEM_NAMES = new Set([
   '@eadir',

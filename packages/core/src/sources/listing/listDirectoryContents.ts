@@ -1,6 +1,6 @@
 import { isListFileName } from '../../listFiles';
 import { forEachInChunks, mapInChunks } from '../../scheduling';
-import { isAudioFileName } from '../../tags';
+import { isAudioFileName } from '../../text';
 import type { LibrarySource, SourceEntry, SourceLocation } from '../LibrarySource';
 import { isSystemName, isUnsupportedFileName } from './classifyEntries';
 import { createCueSheetLookup, type CueSheetFiles } from './cueSheetFiles';

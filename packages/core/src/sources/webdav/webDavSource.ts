@@ -2,8 +2,7 @@ import pLimit from 'p-limit';
 import { getErrorCode, getFailureKind } from '../../errors';
 import type { WebDavClient } from '../../platform';
 import { mapInChunks } from '../../scheduling';
-import { isAudioFileName } from '../../tags';
-import { joinPath } from '../../text';
+import { isAudioFileName, joinPath } from '../../text';
 import type { LibrarySource, SourceEntry, SourceLocation } from '../LibrarySource';
 import {
   isCollection,

@@ -1,5 +1,4 @@
-import { createNameKey, getBaseName, getExtension } from '../../text';
-import { isAudioFileName } from '../audioFormats';
+import { createNameKey, getBaseName, getExtension, isAudioFileName } from '../../text';
 import type { CueFile, CueSheet } from './CueSheet';
 
 export function isCueSheetName(name: string): boolean {

@@ -1,4 +1,4 @@
-import { getExtension } from '../text';
+import { getExtension } from './filePaths';
 
 const FORMAT_NAMES = new Map(
   Object.entries({
