@@ -26,11 +26,13 @@ async function createPickedFile(name, content) {
 /** Renders the Playlists tab over `SONGS`, with a picker that gives Mix.m3u. */
 async function renderPlaylists() {
   const mixFile = await createPickedFile('Mix.m3u', MIX);
+  const services = await createAppServices();
   const documentPicker = {
+    ...services.documentPicker,
     pickFiles: async () => [mixFile],
     saveTextFile: jest.fn(async () => true),
   };
-  const core = await createCore({ ...(await createAppServices()), documentPicker });
+  const core = await createCore({ ...services, documentPicker });
   await core.scanner.importFiles(
     await Promise.all(
       SONGS.map((tags) => createPickedFile(`${tags.title}.flac`, buildFlacFile(tags))),

@@ -1,4 +1,3 @@
-import { expect, it } from 'vitest';
 import { getSungFraction } from './getSungFraction';
 
 const SYLLABLES = [
