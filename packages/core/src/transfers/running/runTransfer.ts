@@ -1,4 +1,4 @@
-import { getErrorCode, getFailureKind, LinnetError } from '../../errors';
+import { getErrorCode, getFailureKind, LinnetError, type ErrorCode } from '../../errors';
 import { getPartialPath } from '../copies/copyPaths';
 import { updateCopy } from '../copies/copyRepository';
 import { canRequestFrom, type Transfer, type TransferDependencies } from './Transfer';
@@ -22,15 +22,15 @@ export async function runTransfer(
   const { copyId, serverId } = transfer;
   const partialPath = getPartialPath(copyId);
   let incompleteCount = 0;
-  let wasServerBusy = false;
+  let attemptErrorCode: ErrorCode | undefined;
 
   async function runAttempt(attemptSignal: AbortSignal): Promise<void> {
     try {
       await transferFile(dependencies, progress, copyId, attemptSignal);
     } catch (cause) {
-      wasServerBusy = getErrorCode(cause) === 'server_busy';
+      attemptErrorCode = getErrorCode(cause);
       // The received file has the wrong length, or the server's file ends before the partial one.
-      const isIncomplete = getErrorCode(cause) === 'file_io_failed';
+      const isIncomplete = attemptErrorCode === 'file_io_failed';
       if (isIncomplete) await services.fileStorage.deleteFile(partialPath);
       if (progress.store.getState().has(copyId)) {
         const bytesDone = (await services.fileStorage.getFileSize(partialPath)) ?? 0;
@@ -51,7 +51,8 @@ export async function runTransfer(
     // Only a media proxy that does not start ends a request transiently.
     if (getFailureKind(code) === 'transient') throw error;
     // A busy server says nothing about the file, so the next attempt continues the partial one.
-    if (wasServerBusy) return updateCopy(database, copyId, { state: 'failed', error: code });
+    if (attemptErrorCode === 'server_busy')
+      return updateCopy(database, copyId, { state: 'failed', error: code });
     await services.fileStorage.deleteFile(partialPath);
     await updateCopy(database, copyId, { state: 'failed', error: code, bytesDone: 0 });
   }
