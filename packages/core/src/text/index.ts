@@ -9,6 +9,7 @@ export {
   joinPath,
 } from './filePaths';
 export { createSearchKey, filterBySearchText, splitSearchTerms } from './searchKeys';
+export { createSearchSignature } from './searchSignature';
 export { createNameKey, createSortKey, normalizeText, padNumbers } from './textKeys';
 export {
   getMatchedTimeMs,

@@ -1,20 +1,21 @@
 const ALBUM_ORDER = 'albumTitle, albumOrderKey';
 const LOCATION = 'sourceType, localCopyPath';
+const SEARCH = 'searchSignature, searchKey';
 
 /**
  * One index per list order. Each track index ends with the columns that its list filters or sums,
  * so that a search, a count or a jump to a distant page reads no table row.
  */
 export const LIBRARY_INDEXES = [
-  `CREATE INDEX tracksInTitleOrder ON tracks (isInLibrary, titleSortKey, searchKey, ${LOCATION})`,
+  `CREATE INDEX tracksInTitleOrder ON tracks (isInLibrary, titleSortKey, ${SEARCH}, ${LOCATION})`,
   `CREATE INDEX tracksInArtistOrder
-    ON tracks (isInLibrary, artistSortKey, year DESC, ${ALBUM_ORDER}, searchKey, ${LOCATION})`,
+    ON tracks (isInLibrary, artistSortKey, year DESC, ${ALBUM_ORDER}, ${SEARCH}, ${LOCATION})`,
   `CREATE INDEX tracksInYearOrder
-    ON tracks (isInLibrary, year DESC, ${ALBUM_ORDER}, searchKey, ${LOCATION})`,
+    ON tracks (isInLibrary, year DESC, ${ALBUM_ORDER}, ${SEARCH}, ${LOCATION})`,
   `CREATE INDEX tracksInAddedOrder
-    ON tracks (isInLibrary, addedAt DESC, albumTitle, albumId, albumOrderKey, searchKey, ${LOCATION})`,
+    ON tracks (isInLibrary, addedAt DESC, albumTitle, albumId, albumOrderKey, ${SEARCH}, ${LOCATION})`,
   `CREATE INDEX tracksInPlayOrder
-    ON tracks (isInLibrary, playSortKey DESC, titleSortKey, searchKey, ${LOCATION})`,
+    ON tracks (isInLibrary, playSortKey DESC, titleSortKey, ${SEARCH}, ${LOCATION})`,
   'CREATE INDEX playedTracksOfArtist ON tracks (artistKey, playSortKey) WHERE playSortKey > 0',
   `CREATE INDEX tracksOfAlbum
     ON tracks (albumId, isInLibrary, COALESCE(discNo, 1), albumOrderKey,
@@ -37,5 +38,5 @@ export const LIBRARY_INDEXES = [
 /** Builds a track index like those above, for an order that few libraries need. */
 export function buildTrackOrderIndex(name: string, orderTerms: readonly string[]): string {
   return `CREATE INDEX IF NOT EXISTS ${name}
-    ON tracks (isInLibrary, ${orderTerms.join(', ')}, searchKey, ${LOCATION})`;
+    ON tracks (isInLibrary, ${orderTerms.join(', ')}, ${SEARCH}, ${LOCATION})`;
 }

@@ -69,6 +69,7 @@ export const LIBRARY_TABLES = [
     movement TEXT,
     addedAt TEXT NOT NULL,
     searchKey TEXT NOT NULL,
+    searchSignature INTEGER NOT NULL,
     titleSortKey TEXT NOT NULL,
     artistSortKey TEXT NOT NULL,
     playSortKey INTEGER NOT NULL DEFAULT 0,

@@ -95,7 +95,8 @@ const COPY_LIBRARY = [
       fileSize, durationMs, title, artist, artistKey, albumId, albumTitle, trackNo, discNo,
       artworkPath, albumKey, albumArtist, isCompilation, year, genre, composer, addedAt, searchKey,
       titleSortKey, artistSortKey`,
-    { fileId: 'rowid', albumOrderKey: "''" },
+    // A signature with every bit set excludes the track from no search.
+    { fileId: 'rowid', albumOrderKey: "''", searchSignature: '-1' },
   ),
   copyRows(
     'trackFiles',

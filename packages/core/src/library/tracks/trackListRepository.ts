@@ -8,9 +8,11 @@ import {
   reverseListIf,
   selectListRows,
   type OrderedList,
+  type SqlCondition,
 } from '../../database';
 import type { PageRange, SqlDatabase } from '../../platform';
 import type { SortOrder } from '../../settings';
+import { createSearchSignature, splitSearchTerms } from '../../text';
 import type { ListQuery } from '../ListQuery';
 import type { TrackSummary } from './Track';
 import { parseTrackSummary, TRACK_SUMMARY_COLUMNS, type TrackRow } from './trackRepository';
@@ -24,6 +26,13 @@ export const TRACK_TOTALS_COLUMNS = `COUNT(*) AS trackCount, TOTAL(durationMs) A
 /** Returns the condition for a track that the library tabs show. */
 export function buildListedTrackCondition(isOnDeviceOnly: boolean): string {
   return isOnDeviceOnly ? `isInLibrary = 1 AND NOT ${IS_REMOTE_ONLY}` : 'isInLibrary = 1';
+}
+
+function buildTrackSearchCondition(searchText: string): SqlCondition {
+  const search = buildSearchCondition('searchKey', searchText);
+  const signature = createSearchSignature(splitSearchTerms(searchText));
+  if (signature === 0) return search;
+  return { ...search, sql: `searchSignature & ${signature} = ${signature} AND ${search.sql}` };
 }
 
 export async function selectListTracks(
@@ -69,7 +78,7 @@ const TRACK_ORDERS: Record<SortOrder, { index: string; orderTerms: OrderedList['
 
 export function defineTrackList(query: Omit<ListQuery, 'isReversed'>): OrderedList {
   const { index, orderTerms } = TRACK_ORDERS[query.sortOrder];
-  const search = buildSearchCondition('searchKey', query.searchText);
+  const search = buildTrackSearchCondition(query.searchText);
   return {
     // Naming the index also fixes the order of ties, so no row appears on two pages.
     from: `tracks INDEXED BY ${index}`,

@@ -3,6 +3,7 @@ import { parseDiscLabel, type LibrarySource, type TrackFiles } from '../../sourc
 import { WHOLE_FILE, type AudioTags } from '../../tags';
 import {
   createSearchKey,
+  createSearchSignature,
   createSortKey,
   getBaseName,
   getFileName,
@@ -86,6 +87,17 @@ export function interpretTags(file: FileLocation, tags: AudioTags): InterpretedT
   const tagKey = createTagKey(tags);
   const pathNames =
     tagKey === null ? [...getParentPath(file.path).split('/'), getBaseName(file.path)] : [];
+  const searchKey = createSearchKey([
+    title,
+    tags.artist,
+    albumTitle,
+    ...credits.map(({ name }) => name),
+    ...genres,
+    tags.work,
+    tags.titleSort,
+    tags.artistSort,
+    ...pathNames,
+  ]);
 
   const columns = {
     title,
@@ -108,17 +120,8 @@ export function interpretTags(file: FileLocation, tags: AudioTags): InterpretedT
     titleSortKey: createSortKey(tags.titleSort ?? title),
     artistSortKey: createSortKey(sortName ?? artistName),
     albumOrderKey: createAlbumOrderKey(discNo, tags, file.path),
-    searchKey: createSearchKey([
-      title,
-      tags.artist,
-      albumTitle,
-      ...credits.map(({ name }) => name),
-      ...genres,
-      tags.work,
-      tags.titleSort,
-      tags.artistSort,
-      ...pathNames,
-    ]),
+    searchKey,
+    searchSignature: createSearchSignature(searchKey.split(' ')),
   };
   return {
     track: { columns, credits, genres },
