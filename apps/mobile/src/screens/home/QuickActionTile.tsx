@@ -15,7 +15,6 @@ const DOT_SIZE = 12;
 const LOCK_BADGE_SIZE = 18;
 /** Holds the longest label, so the tiles of a row are equally wide unless the text is enlarged. */
 const MIN_TILE_WIDTH = 74;
-const MIN_NARROW_TILE_WIDTH = 56;
 
 export interface TileStatus {
   /** Read by screen readers after the name. */
@@ -27,8 +26,8 @@ interface QuickActionTileProps {
   /** Both the label and the screen that the tile opens. */
   name: 'Favorites' | 'Genres' | 'Folders' | 'Composers' | 'Servers' | 'Radio' | 'Downloads';
   icon: LucideIcon;
-  /** For a row of four tiles in a single card. */
-  isNarrow?: boolean;
+  /** For four tiles in a single card, whose labels would touch in one row. */
+  isHalfWidth?: boolean;
   isLocked?: boolean;
   status?: TileStatus | null;
 }
@@ -36,22 +35,21 @@ interface QuickActionTileProps {
 export function QuickActionTile({
   name,
   icon,
-  isNarrow,
+  isHalfWidth,
   isLocked,
   status,
 }: QuickActionTileProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const minWidth = isNarrow ? MIN_NARROW_TILE_WIDTH : MIN_TILE_WIDTH;
   const stateLabel = isLocked ? 'locked' : status?.label;
 
   return (
     <ScalePressable
       aria-label={stateLabel ? `${name}, ${stateLabel}` : name}
       onPress={() => openScreen(name)}
-      style={styles.tile}
+      style={[styles.tile, isHalfWidth && styles.halfWidthTile]}
     >
-      <View style={[styles.content, { minWidth }]}>
+      <View style={styles.content}>
         <View>
           <IconTile icon={icon} size={34} isRound />
           {status && !isLocked && (
@@ -73,7 +71,9 @@ export function QuickActionTile({
 
 const useStyles = createThemedStyles((palette) => ({
   tile: { flexGrow: 1, borderRadius: radius.lg, backgroundColor: palette.surface },
+  halfWidthTile: { flexBasis: '50%' },
   content: {
+    minWidth: MIN_TILE_WIDTH,
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: 2,

@@ -58,7 +58,7 @@ export function QuickActions({ hasComposers }: { hasComposers: boolean }): React
   const styles = useStyles();
   const fontScale = Math.max(1, useWindowDimensions().fontScale);
   const isCompact = useSafeAreaFrame().width / fontScale < MIN_REGULAR_SCREEN_WIDTH;
-  const isNarrow = isCompact && hasComposers;
+  const isHalfWidth = isCompact && hasComposers;
   const rowStyle = [styles.row, isCompact && styles.compactRow];
   const isLocked = useSettings((settings) => !settings.premium);
   const hasDisconnectedFolder = useStore(useCore().folders.store, ({ folders }) =>
@@ -71,16 +71,20 @@ export function QuickActions({ hasComposers }: { hasComposers: boolean }): React
   return (
     <View style={styles.grid}>
       <View style={rowStyle}>
-        <QuickActionTile name="Favorites" icon={Heart} isNarrow={isNarrow} />
-        <QuickActionTile name="Genres" icon={CATEGORY_ICONS.genres} isNarrow={isNarrow} />
+        <QuickActionTile name="Favorites" icon={Heart} isHalfWidth={isHalfWidth} />
+        <QuickActionTile name="Genres" icon={CATEGORY_ICONS.genres} isHalfWidth={isHalfWidth} />
         <QuickActionTile
           name="Folders"
           icon={Folder}
-          isNarrow={isNarrow}
+          isHalfWidth={isHalfWidth}
           status={hasDisconnectedFolder ? NEEDS_ATTENTION : null}
         />
         {hasComposers && (
-          <QuickActionTile name="Composers" icon={CATEGORY_ICONS.composers} isNarrow={isNarrow} />
+          <QuickActionTile
+            name="Composers"
+            icon={CATEGORY_ICONS.composers}
+            isHalfWidth={isHalfWidth}
+          />
         )}
       </View>
       <View style={rowStyle}>
