@@ -33,7 +33,7 @@ export async function captureHomeRails(tools: ScenarioTools): Promise<void> {
   const { page } = await openUsedPhone(tools, true);
   await addFavoriteStations(page);
   await captureScreen({ page }, 'home');
-  await tapButton(page, 'Play Folk mix');
+  await page.getByText('Genre mix').first().tap();
   await page.getByRole('region', { name: 'Continue' }).waitFor();
   await captureScreen({ page }, 'home-playing');
   await tapButton(page.getByRole('region', { name: 'Continue' }), 'Pause');
