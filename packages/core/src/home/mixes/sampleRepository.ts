@@ -10,6 +10,8 @@ const MIN_SAMPLE_SIZE = 64;
 const INTERVAL_REDUCTION = 4;
 /** Bounds the search for distinct covers among many favorites. */
 const FAVORITE_SAMPLE_SIZE = 50;
+/** From this interval on, looking up each sampled rowid is faster than scanning an index. */
+const MIN_LOOKUP_INTERVAL = 64;
 
 /** One genre of a sampled track, with the track's year and the cover of its album. */
 export interface SampleRow extends MixCover {
@@ -18,6 +20,15 @@ export interface SampleRow extends MixCover {
   genreName: string | null;
   /** 0 for the track's first genre. */
   genrePosition: number | null;
+}
+
+function buildRowIdLookup(firstRowId: number, interval: number): string {
+  return `(
+    WITH RECURSIVE sample (trackRowId) AS (
+      SELECT ${firstRowId} UNION ALL
+      SELECT trackRowId + ${interval} FROM sample WHERE trackRowId < (SELECT MAX(rowid) FROM tracks)
+    ) SELECT trackRowId FROM sample
+  ) CROSS JOIN tracks ON tracks.rowid = trackRowId`;
 }
 
 /**
@@ -31,12 +42,17 @@ export async function selectMusicSample(
   dayNumber: number,
 ): Promise<SampleRow[]> {
   async function selectAtInterval(interval: number): Promise<SampleRow[]> {
+    const remainder = dayNumber % interval;
+    const tracks =
+      interval >= MIN_LOOKUP_INTERVAL
+        ? buildRowIdLookup(remainder, interval)
+        : `tracks INDEXED BY ${scanIndex}`;
     const rows = await database.query<SampleRow>(
       `SELECT albums.id, albums.title, albums.artworkPath, tracks.year, genreKey,
          genres.name AS genreName, trackGenres.position AS genrePosition
-       FROM tracks INDEXED BY ${scanIndex} CROSS JOIN albums ON albums.id = albumId
+       FROM ${tracks} CROSS JOIN albums ON albums.id = albumId
          LEFT JOIN trackGenres ON trackId = tracks.id LEFT JOIN genres USING (genreKey)
-       WHERE tracks.rowid % ${interval} = ${dayNumber % interval} AND ${isCandidate}
+       WHERE tracks.rowid % ${interval} = ${remainder} AND ${isCandidate}
          AND ${isPlayable.sql} AND NOT ${IS_AUDIOBOOK}
        ORDER BY albums.artworkPath IS NULL, ${buildDailyOrder('albums.rowid', dayNumber)}`,
       isPlayable.parameters,
