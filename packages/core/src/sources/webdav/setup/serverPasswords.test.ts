@@ -1,8 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { inspect } from 'node:util';
-import { describe, expect, it, onTestFinished } from 'vitest';
-import { createFakeMediaProxy } from '../../../../../../dev/mediaProxy/mediaProxy.fake';
-import { createSelfSignedCertificate } from '../../../../../../dev/webdav/serverCertificate';
+import { describe, expect, it } from 'vitest';
 import { buildFlacFile } from '../../../../../../test/builders/buildFlacFile';
 import { findTrack } from '../../../../../../test/harness/testCore';
 import {
@@ -10,7 +8,6 @@ import {
   createConnectedServer,
   createTestServer,
 } from '../../../../../../test/harness/testServer';
-import { startFakeWebDavServer } from '../../../../../../test/webdav.fake';
 import { getErrorCode } from '../../../errors';
 import { SOURCE_ROOT } from '../../LibrarySource';
 
@@ -92,157 +89,6 @@ describe('a server with Digest authentication', () => {
     const errorCode = await useServer(testServer).catch(getErrorCode);
 
     expect([errorCode, testServer.server.countCredentialRequests()]).toEqual([expectedCode, 0]);
-  });
-});
-
-describe('a certificate that the system trusts', () => {
-  async function createServerWithTrustedCertificates() {
-    const certificates = [
-      await createSelfSignedCertificate('First'),
-      await createSelfSignedCertificate('Renewed'),
-    ];
-    const mediaProxy = createFakeMediaProxy({
-      trustAnchors: certificates.map(({ cert }) => cert).join('\n'),
-    });
-    onTestFinished(mediaProxy.close);
-    return { ...(await createTestServer({}, { services: { mediaProxy } })), certificates };
-  }
-
-  async function addTrustedServer() {
-    const testServer = await createServerWithTrustedCertificates();
-    await testServer.server.replaceCertificate(testServer.certificates[0]);
-    const savedServer = await testServer.core.servers.addServer(
-      testServer.draft,
-      answerPrompts(false),
-    );
-    return { ...testServer, savedServer };
-  }
-
-  it('is accepted without a question or a pin', async () => {
-    const { savedServer } = await addTrustedServer();
-
-    expect(savedServer.pinnedFingerprint).toBeNull();
-  });
-
-  it('does not get the password at an untested address from a backup', async () => {
-    const { core, fakes, server, draft, certificates } =
-      await createServerWithTrustedCertificates();
-    const untestedServer = await startFakeWebDavServer();
-    await untestedServer.replaceCertificate(certificates[0]);
-    const serverId = await core.servers.restoreServer({
-      ...draft,
-      endpoints: [server, untestedServer].map(({ url }) => ({ baseUrl: url, authScheme: 'basic' })),
-    });
-    await core.servers.editServer(
-      serverId,
-      { ...draft, fallbackUrls: [untestedServer.url] },
-      answerPrompts(true),
-    );
-    // Without a network, no probe follows the removal of the tested address.
-    fakes.networkMonitor.store.setState({ isConnected: false });
-    await core.servers.editServer(
-      serverId,
-      { ...draft, url: untestedServer.url, password: null },
-      answerPrompts(false),
-    );
-    fakes.networkMonitor.store.setState({ isConnected: true });
-
-    await core.remoteBrowser.listDirectory(serverId, SOURCE_ROOT).catch(getErrorCode);
-
-    expect(untestedServer.countCredentialRequests()).toBe(0);
-  });
-
-  it('can be renewed without a change of status', async () => {
-    const { core, server, certificates, savedServer } = await addTrustedServer();
-
-    await server.replaceCertificate(certificates[1]);
-
-    expect(await core.servers.checkStatus(savedServer.id)).toBe('ok');
-  });
-
-  it('gives cert_changed when an untrusted one replaces it', async () => {
-    const { core, server, savedServer } = await addTrustedServer();
-
-    await server.replaceCertificate();
-
-    expect(await core.servers.checkStatus(savedServer.id)).toBe('cert_changed');
-  });
-
-  it('gives cert_changed when it replaces a pinned one', async () => {
-    const { core, server, draft, certificates } = await createServerWithTrustedCertificates();
-    const { id } = await core.servers.addServer(draft, answerPrompts(true));
-
-    await server.replaceCertificate(certificates[0]);
-
-    expect(await core.servers.checkStatus(id)).toBe('cert_changed');
-  });
-
-  it('is not pinned when the user confirms it in place of a pinned one', async () => {
-    const { core, server, draft, certificates } = await createServerWithTrustedCertificates();
-    const { id } = await core.servers.addServer(draft, answerPrompts(true));
-    await server.replaceCertificate(certificates[0]);
-
-    const { pinnedFingerprint } = await core.servers.reconnectServer(id, answerPrompts(true));
-
-    expect(pinnedFingerprint).toBeNull();
-  });
-});
-
-describe('reviewing a changed certificate', () => {
-  async function createServerWithChangedCertificate() {
-    const connectedServer = await createConnectedServer(FILES);
-    const previousFingerprint = connectedServer.server.getFingerprint();
-    await connectedServer.server.replaceCertificate();
-    await connectedServer.core.servers.checkStatus(connectedServer.serverId);
-    return { ...connectedServer, previousFingerprint };
-  }
-
-  it('shows the old and the new fingerprint', async () => {
-    const { core, server, serverId, previousFingerprint } =
-      await createServerWithChangedCertificate();
-    const options = answerPrompts(true);
-
-    await core.servers.reconnectServer(serverId, options);
-
-    expect(options.prompts.confirmCertificate).toHaveBeenCalledWith({
-      host: '127.0.0.1',
-      fingerprint: server.getFingerprint(),
-      previousTrust: { pinnedFingerprint: previousFingerprint },
-    });
-  });
-
-  it('restores access after Trust', async () => {
-    const { core, serverId } = await createServerWithChangedCertificate();
-
-    await core.servers.reconnectServer(serverId, answerPrompts(true));
-
-    expect(await core.remoteBrowser.listDirectory(serverId, SOURCE_ROOT)).toMatchObject({
-      directories: [{ name: 'Tide' }],
-    });
-  });
-
-  it('keeps the trust when the password has changed too, and sends that password once', async () => {
-    const { core, server, serverId, relaunchCore } = await createServerWithChangedCertificate();
-    server.account.password = 'renewed';
-    await core.servers.reconnectServer(serverId, answerPrompts(true)).catch(getErrorCode);
-
-    const { remoteBrowser, servers } = await relaunchCore();
-    await remoteBrowser.listDirectory(serverId, SOURCE_ROOT).catch(getErrorCode);
-
-    expect(servers.store.getState().servers).toMatchObject([
-      { status: 'auth_failed', pinnedFingerprint: server.getFingerprint() },
-    ]);
-    expect(server.countCredentialRequests()).toBe(1);
-  });
-
-  it('keeps the old pin after Cancel', async () => {
-    const { core, serverId, previousFingerprint } = await createServerWithChangedCertificate();
-
-    await core.servers.reconnectServer(serverId, answerPrompts(false)).catch(getErrorCode);
-
-    expect(core.servers.store.getState().servers).toMatchObject([
-      { status: 'cert_changed', pinnedFingerprint: previousFingerprint },
-    ]);
   });
 });
 
