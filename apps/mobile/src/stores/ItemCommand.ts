@@ -11,5 +11,6 @@ export interface ItemCommand {
   label: string;
   /** Replaces `label` in the selection bar. */
   shortLabel?: string;
+  isDestructive?: boolean;
   run: (core: Core, items: readonly SelectableItem[]) => void;
 }

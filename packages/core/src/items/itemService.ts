@@ -1,5 +1,6 @@
 import type { CoreContext, ItemReference } from '../context';
 import type { PageRange } from '../platform';
+import { hasImportedTracks, selectImportedTracks, type ImportedTracks } from './importedTracks';
 import {
   countFavorites,
   selectFavoriteReferences,
@@ -16,6 +17,8 @@ export interface ItemService {
   countFavorites: () => Promise<ItemCounts>;
   listFavoriteReferences: (range: PageRange) => Promise<ItemReference[]>;
   setFavorite: (references: readonly ItemReference[], isFavorite: boolean) => Promise<void>;
+  hasImportedTracks: () => Promise<boolean>;
+  findImportedTracks: (references: readonly ItemReference[]) => Promise<ImportedTracks>;
 }
 
 export function createItemService({ database }: CoreContext): ItemService {
@@ -24,5 +27,7 @@ export function createItemService({ database }: CoreContext): ItemService {
     countFavorites: () => countFavorites(database),
     listFavoriteReferences: (range) => selectFavoriteReferences(database, range),
     setFavorite: (references, isFavorite) => updateFavorites(database, references, isFavorite),
+    hasImportedTracks: () => hasImportedTracks(database),
+    findImportedTracks: (references) => selectImportedTracks(database, references),
   };
 }

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { useNativeUi } from '../../hooks/useNativeUi';
 import { getErrorMessage } from '../../messages/getErrorMessage';
 import type { SelectableItem } from '../../stores/ItemCommand';
-import { getSelectionKey, toggleSelection, useSelectionStore } from '../../stores/selectionStore';
+import { toggleSelection, useIsSelected, useSelectionStore } from '../../stores/selectionStore';
 import { showErrorToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import { useIsCurrentItem } from '../../stores/usePlayback';
@@ -74,10 +74,7 @@ function ItemRowContent({
   const isCurrentItem = useIsCurrentItem(item);
   const isPlaying = isCurrent ?? isCurrentItem;
   const unavailability = useUnavailability(item);
-  // Undefined outside selection mode.
-  const isSelected = useSelectionStore(({ selectedItems }) =>
-    isSelectable ? selectedItems?.has(getSelectionKey(item)) : undefined,
-  );
+  const isSelected = useIsSelected(isSelectable ? item : null);
 
   function selectItem(): void {
     triggerHaptic();

@@ -69,6 +69,7 @@ it('deletes only the imported songs of a selection', async () => {
 
   await pressButton('Delete 1 imported song');
   await pressButton('Delete');
+  await screen.findByText('1 song deleted');
 
   expect(await listTracks()).toMatchObject([{ title: 'Birch' }]);
 });

@@ -1,55 +1,61 @@
 import type { Core } from '@linnet/core';
-import { createPlayableList, isFavoriteItem } from '@linnet/core/items';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { createPlayableList } from '@linnet/core/items';
 import Play from 'lucide-react-native/icons/play';
 import { formatInteger } from '../../messages/formatValues';
-import type { ItemCommand, SelectableItem } from '../../stores/ItemCommand';
+import type { ItemCommand } from '../../stores/ItemCommand';
 import { openOverlay } from '../../stores/overlayStore';
+import {
+  countSelectedItems,
+  loadSelectedItems,
+  summarizeSelection,
+  type Selection,
+} from '../../stores/Selection';
 import { endSelection } from '../../stores/selectionStore';
 import { showErrorToast } from '../../stores/toasts';
-import { ActionSheet } from '../ui/ActionSheet';
-import { createDeleteAction } from './createDeleteAction';
-import { FAVORITE } from './itemCommands';
+import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
+import { createDeleteCommand } from './createDeleteAction';
+import { FAVORITE, UNFAVORITE } from './itemCommands';
 
-async function openSelectionMenu(
+const PLAY: ItemCommand = {
+  icon: Play,
+  label: 'Play',
+  run: ({ playback }, items) =>
+    playback.playList(createPlayableList('Selection', items), { isShuffled: false }),
+};
+
+interface SelectionCommands {
+  visibleCommands: readonly ItemCommand[];
+  overflowCommands: readonly ItemCommand[];
+}
+
+/** Opens the commands that do not fit in the selection bar. Dismissing them keeps the selection. */
+export async function openSelectionMenu(
   core: Core,
-  references: readonly SelectableItem[],
-  overflowCommands: readonly ItemCommand[],
+  selection: Selection,
+  { visibleCommands, overflowCommands }: SelectionCommands,
 ): Promise<void> {
-  const items = await core.items.getItems(references);
-  const tracks = items.flatMap((item) => (item?.itemType === 'track' ? item.track : []));
-  const list = createPlayableList('Selection', references);
-  const canFavorite = items.some((item) => item && !isFavoriteItem(item));
-  const commands = canFavorite ? [FAVORITE, ...overflowCommands] : overflowCommands;
-  const actions = [
-    {
-      icon: Play,
-      label: 'Play',
-      onPress: () => core.playback.playList(list, { isShuffled: false }),
+  const itemCount = countSelectedItems(selection);
+  const { hasNonFavorites, importedCount } = await summarizeSelection(core, selection);
+  const canFavorite = hasNonFavorites ?? !visibleCommands.includes(UNFAVORITE);
+  const commands = [
+    PLAY,
+    ...(canFavorite ? [FAVORITE] : []),
+    ...overflowCommands,
+    ...(importedCount === 0 ? [] : [createDeleteCommand(itemCount, importedCount)]),
+  ];
+  const actions = commands.map(({ run, ...labels }): SheetAction => ({
+    ...labels,
+    onPress() {
+      loadSelectedItems(selection)
+        .then((items) => run(core, items))
+        .catch(showErrorToast);
     },
-    ...commands.map(({ icon, label, run }) => ({
-      icon,
-      label,
-      onPress: () => run(core, references),
-    })),
-    createDeleteAction(core, tracks),
-  ].filter((action) => action !== false);
+  }));
   openOverlay(
     <ActionSheet
-      title={`${formatInteger(references.length)} selected`}
+      title={`${formatInteger(itemCount)} selected`}
       actions={actions}
       onAction={endSelection}
     />,
   );
-}
-
-/** Opens the commands that do not fit in the selection bar. Dismissing them keeps the selection. */
-export function createMoreCommand(overflowCommands: readonly ItemCommand[]): ItemCommand {
-  return {
-    icon: Ellipsis,
-    label: 'More actions',
-    shortLabel: 'More',
-    run: (core, items) =>
-      void openSelectionMenu(core, items, overflowCommands).catch(showErrorToast),
-  };
 }

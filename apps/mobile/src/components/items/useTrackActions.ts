@@ -81,7 +81,7 @@ export function useTrackActions(item: LibraryItem): SheetAction[] {
         isDestructive: true,
         onPress: () => void requestTrackRemoval(core, track).catch(showErrorToast),
       },
-    createDeleteAction(core, [track]),
+    createDeleteAction(core, track),
   ];
   return actions.filter((action) => action !== false);
 }

@@ -6,6 +6,7 @@ import { joinDetails } from '../../components/items/itemLabels';
 import { PagedList } from '../../components/lists/PagedList';
 import { NoSearchResults } from '../../components/ui/NoSearchResults';
 import { formatCount } from '../../messages/formatValues';
+import type { ItemCommand } from '../../stores/ItemCommand';
 import { startSelection, useSelectionSource, useSelectionStore } from '../../stores/selectionStore';
 import { useCore } from '../../stores/useCore';
 import type { PagedRows } from '../../stores/usePagedRows';
@@ -28,17 +29,16 @@ export function StationList({ rows, searchText }: StationListProps): ReactNode {
     itemCount: rows.rowCount,
     loadItems: (range) => radio.listStationReferences(searchText, range),
   };
-  useSelectionSource(list, [
-    {
-      icon: Trash,
-      label: 'Delete',
-      run: (_core, items) =>
-        requestDeletion({
-          stationIds: items.map((item) => item.itemId),
-          description: formatCount(items.length, 'station'),
-        }),
-    },
-  ]);
+  const deleteCommand: ItemCommand = {
+    icon: Trash,
+    label: 'Delete',
+    run: (_core, items) =>
+      requestDeletion({
+        stationIds: items.map((item) => item.itemId),
+        description: formatCount(items.length, 'station'),
+      }),
+  };
+  useSelectionSource(list, [deleteCommand], searchText);
 
   if (rows.rowCount === 0) return <NoSearchResults subject="stations" searchText={searchText} />;
   return (
