@@ -20,11 +20,12 @@ export async function queryInChunks<Row, Value = string>(
   values: readonly Value[],
   buildQuery: (chunk: Value[]) => SqlStatement,
 ): Promise<Row[]> {
-  const queries = splitIntoChunks(values).map(buildQuery);
-  const results = await Promise.all(
-    queries.map(({ sql, parameters }) => database.query<Row>(sql, parameters)),
-  );
-  return results.flat();
+  const rows: Row[] = [];
+  for (const chunk of splitIntoChunks(values)) {
+    const { sql, parameters } = buildQuery(chunk);
+    for (const row of await database.query<Row>(sql, parameters)) rows.push(row);
+  }
+  return rows;
 }
 
 /** Like `queryInChunks`, for a query whose only parameters are `values`. */

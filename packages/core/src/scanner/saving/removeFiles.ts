@@ -1,8 +1,9 @@
-import { createTrackReference, type CoreContext } from '../../context';
+import { createTrackReference, type CoreContext, type ItemReference } from '../../context';
 import { buildForEachChunk, buildPlaceholders, queryByValues, queryInChunks } from '../../database';
 import { buildSubtreeCondition, FILES_WITH_TRACKS } from '../../library';
 import type { SqlDatabase, SqlStatement } from '../../platform';
 import { IS_IN_PLAYLIST } from '../../playlists';
+import { processInChunks } from '../../scheduling';
 import type { SourceType } from '../../sources';
 import { buildLinkDeletions, buildUnlinkedFileUpdates, type TrackLink } from './imageStatements';
 
@@ -17,6 +18,9 @@ const HAS_FILE_OF_OTHER_TYPE = `EXISTS (SELECT 1 FROM trackLocations AS others
 
 const HAS_DOWNLOAD = `EXISTS (SELECT 1 FROM localCopies
   WHERE localCopies.fileId = files.id AND kind = 'download' AND localCopies.path IS NOT NULL)`;
+
+/** Fills one statement of each kind. */
+const FILES_PER_STEP = 900;
 
 type WriteContext = Pick<CoreContext, 'database' | 'events'>;
 
@@ -35,17 +39,29 @@ async function deleteFiles(
   files: readonly RemovedFile[],
   furtherStatements: readonly SqlStatement[] = [],
 ): Promise<number> {
-  const trackIds = [
-    ...new Set(files.filter((file) => !file.keepsTrack).map((file) => file.trackId)),
-  ];
-  await connection.executeBatch([
-    ...buildForEachChunk(trackIds, (ids) => `DELETE FROM tracks WHERE id IN (${ids})`),
-    ...buildLinkDeletions(files.filter((file) => file.keepsTrack)),
-    ...buildUnlinkedFileUpdates(files.map(({ fileId }) => fileId)),
-    ...furtherStatements,
-  ]);
-  if (trackIds.length > 0) events.emit('itemsDeleted', trackIds.map(createTrackReference));
-  return trackIds.length;
+  const deletedIds = new Set<string>();
+  const deletedItems: ItemReference[] = [];
+  const statements: SqlStatement[] = [];
+
+  function addDeletions(chunk: RemovedFile[]): void {
+    const trackIds: string[] = [];
+    for (const { trackId, keepsTrack } of chunk) {
+      if (keepsTrack || deletedIds.has(trackId)) continue;
+      deletedIds.add(trackId);
+      trackIds.push(trackId);
+    }
+    deletedItems.push(...trackIds.map(createTrackReference));
+    statements.push(
+      ...buildForEachChunk(trackIds, (ids) => `DELETE FROM tracks WHERE id IN (${ids})`),
+      ...buildLinkDeletions(chunk.filter((file) => file.keepsTrack)),
+      ...buildUnlinkedFileUpdates(chunk.map(({ fileId }) => fileId)),
+    );
+  }
+
+  await processInChunks(files, addDeletions, { chunkSize: FILES_PER_STEP });
+  await connection.executeBatch([...statements, ...furtherStatements]);
+  if (deletedItems.length > 0) events.emit('itemsDeleted', deletedItems);
+  return deletedItems.length;
 }
 
 /** Deletes those files of `trackIds` whose source is of `sourceType`. */
