@@ -2,7 +2,7 @@ import type { Album } from '../../library';
 
 export type Mix =
   | { mixType: 'allTracks' | 'favorites' | 'unplayed' | 'randomAlbum' }
-  | { mixType: 'genre'; genreKey: string; name: string }
+  | { mixType: 'genre'; genreKey: string; name: string; isOnDeviceOnly?: boolean }
   | { mixType: 'decade'; firstYear: number };
 
 export type MixCover = Pick<Album, 'id' | 'title' | 'artworkPath'>;

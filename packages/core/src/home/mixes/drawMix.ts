@@ -1,9 +1,9 @@
 import { createTrackReference } from '../../context';
 import type { SqlCondition } from '../../database';
 import { createPlayableList, type PlayableList } from '../../items';
-import { buildGenreCondition } from '../../library';
+import { buildGenreCondition, buildListedTrackCondition, selectAudiobookIds } from '../../library';
 import type { SqlDatabase } from '../../platform';
-import { processInChunks } from '../../scheduling';
+import { mapInChunks, processInChunks } from '../../scheduling';
 import { getDayNumber, getUnplayedCutoff } from '../calendarDay';
 import type { PlayableTracks } from '../playableTracks';
 import { arrangeTracks, groupMovements } from './arrangeTracks';
@@ -11,12 +11,11 @@ import { YEARS_PER_DECADE, type Mix } from './Mix';
 import {
   countStoredTracks,
   selectAllPossibleMovements,
-  selectMixTracks,
   selectPlayableAlbumTracks,
   selectPossibleMovements,
   selectRandomAlbum,
   selectRandomTracks,
-  selectShuffledRowIds,
+  selectShuffledTracks,
   type MixSource,
   type MixTrack,
 } from './mixRepository';
@@ -31,7 +30,8 @@ function buildMixCondition(mix: Mix, dayNumber: number): SqlCondition {
       return { sql: 'isFavorite = 1', parameters: [] };
     case 'genre': {
       const { sql, parameters } = buildGenreCondition(mix.genreKey);
-      return { sql: `+isInLibrary = 1 AND ${sql}`, parameters };
+      const isListed = buildListedTrackCondition(mix.isOnDeviceOnly ?? false);
+      return { sql: `+(${isListed}) AND ${sql}`, parameters };
     }
     case 'decade':
       return {
@@ -66,18 +66,20 @@ async function drawLeadingTracks(source: MixSource): Promise<MixTrack[]> {
 async function drawAllTracks(source: MixSource, leadingTracks: MixTrack[]): Promise<MixTrack[]> {
   const worksByTrackId = groupMovements(await selectAllPossibleMovements(source));
   const allTracks = [...leadingTracks];
-  const drawnIds = new Set(leadingTracks.map(({ id }) => id));
+  // A work is drawn whole, so only a leading track or a movement can come up a second time.
+  const skippedIds = await selectAudiobookIds(source.database);
+  for (const { id } of leadingTracks) skippedIds.add(id);
 
-  async function appendTracks(rowIds: number[]): Promise<void> {
-    const tracks = (await selectMixTracks(source, rowIds)).filter(({ id }) => !drawnIds.has(id));
+  function appendTracks(shuffledTracks: MixTrack[]): void {
+    const tracks = shuffledTracks.filter(({ id }) => !skippedIds.has(id));
     for (const track of arrangeTracks(tracks, worksByTrackId, allTracks.at(-1))) {
-      drawnIds.add(track.id);
+      if (worksByTrackId.has(track.id)) skippedIds.add(track.id);
       allTracks.push(track);
     }
   }
 
-  const rowIds = await selectShuffledRowIds(source);
-  await processInChunks(rowIds, appendTracks, { chunkSize: TRACKS_PER_STEP });
+  const shuffledTracks = await selectShuffledTracks(source);
+  await processInChunks(shuffledTracks, appendTracks, { chunkSize: TRACKS_PER_STEP });
   return allTracks;
 }
 
@@ -103,7 +105,7 @@ export async function drawMix(
       if (!isComplete && endIndex > leadingTracks.length)
         allTracks ??= drawAllTracks(source, leadingTracks);
       const tracks = (await allTracks) ?? leadingTracks;
-      return tracks.slice(offset, endIndex).map(({ id }) => createTrackReference(id));
+      return mapInChunks(tracks.slice(offset, endIndex), ({ id }) => createTrackReference(id));
     },
   };
 }

@@ -11,15 +11,19 @@ import {
 import type { SqlDatabase } from '../../platform';
 import { buildMusicAlbumCondition, type PlayableTracks } from '../playableTracks';
 
-const MIX_TRACK_COLUMNS = 'tracks.id, tracks.artistKey, albumId';
+/** `queryColumn` needs short values without commas. The start of a key tells artists apart. */
+const SHORT_ARTIST_KEY = "replace(substr(tracks.artistKey, 1, 60), ',', ' ')";
+const MIX_TRACK_COLUMNS = `tracks.id, ${SHORT_ARTIST_KEY} AS artistKey, albumId`;
 
 export interface MixTrack {
   id: string;
+  /** Only for comparing the artists of two tracks. */
   artistKey: string;
-  albumId: string | null;
 }
 
-export type MixMovement = MixTrack & WorkTags;
+type MixAlbumTrack = MixTrack & { albumId: string | null };
+
+export type MixMovement = MixAlbumTrack & WorkTags;
 
 /** A mix holds the `playable` tracks that meet `condition`, without audiobooks. */
 export interface MixSource {
@@ -44,9 +48,9 @@ function buildShuffledRowIdSelect(condition: SqlCondition): string {
 export function selectRandomTracks(
   { database, playable: { isPlayable }, condition }: MixSource,
   limit: number,
-): Promise<MixTrack[]> {
+): Promise<MixAlbumTrack[]> {
   // Shuffling the row ids first limits the costlier tests to the tracks that are drawn.
-  return database.query<MixTrack>(
+  return database.query<MixAlbumTrack>(
     `SELECT ${MIX_TRACK_COLUMNS} FROM (${buildShuffledRowIdSelect(condition)})
      CROSS JOIN tracks ON tracks.rowid = value
      WHERE ${isPlayable.sql} AND NOT ${IS_AUDIOBOOK} LIMIT ${limit}`,
@@ -54,22 +58,21 @@ export function selectRandomTracks(
   );
 }
 
-/** Returns the row id of each track that meets `condition`, in random order. */
-export function selectShuffledRowIds({ database, condition }: MixSource): Promise<number[]> {
-  return queryColumn(database, { ...condition, sql: buildShuffledRowIdSelect(condition) }, Number);
+function parseMixTrack(value: string): MixTrack {
+  const separatorIndex = value.indexOf(' ');
+  return { id: value.slice(0, separatorIndex), artistKey: value.slice(separatorIndex + 1) };
 }
 
-/** Returns the playable music tracks among `rowIds`, in random order. */
-export function selectMixTracks(
-  { database, playable: { isPlayable } }: MixSource,
-  rowIds: readonly number[],
-): Promise<MixTrack[]> {
-  return database.query<MixTrack>(
-    `SELECT ${MIX_TRACK_COLUMNS} FROM tracks
-     WHERE rowid IN (${rowIds.join()}) AND ${isPlayable.sql} AND NOT ${IS_AUDIOBOOK}
-     ORDER BY random()`,
-    isPlayable.parameters,
-  );
+/** Returns all tracks of the mix in random order, and also the audiobooks that meet `condition`. */
+export function selectShuffledTracks({
+  database,
+  playable: { isPlayable },
+  condition,
+}: MixSource): Promise<MixTrack[]> {
+  const sql = `SELECT id || ' ' || ${SHORT_ARTIST_KEY} AS value FROM tracks
+    WHERE ${condition.sql} AND ${isPlayable.sql} ORDER BY random() LIMIT -1`;
+  const parameters = [...condition.parameters, ...isPlayable.parameters];
+  return queryColumn(database, { sql, parameters }, parseMixTrack);
 }
 
 function buildMovementSelect(
