@@ -153,3 +153,19 @@ export function addWmaCover(wmaFile: Buffer, image: Uint8Array) {
   const objectOffset = sizeOffsets.objectList + 4;
   return joinBytes(bytes.subarray(0, objectOffset), object, bytes.subarray(objectOffset));
 }
+
+/** Replaces `length` bytes at `offset`, and resizes the atoms of `atomPath`, which contain them. */
+export function spliceMp4Atom(
+  file: Buffer,
+  atomPath: string[],
+  offset: number,
+  length: number,
+  content: Uint8Array,
+) {
+  const bytes = Buffer.from(file);
+  for (const atomType of atomPath) {
+    const sizeOffset = bytes.lastIndexOf(atomType, offset) - 4;
+    bytes.writeUInt32BE(bytes.readUInt32BE(sizeOffset) + content.length - length, sizeOffset);
+  }
+  return joinBytes(bytes.subarray(0, offset), content, bytes.subarray(offset + length));
+}

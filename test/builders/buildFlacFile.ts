@@ -34,7 +34,7 @@ function encodeStreamInfo(durationMs: number, audio: FlacOptions['audio']) {
   return body;
 }
 
-function encodeComments(tags: FlacTags) {
+export function encodeComments(tags: FlacTags) {
   const encodeText = (text: string) => [
     encodeUint32(Buffer.byteLength(text)).reverse(),
     Buffer.from(text),

@@ -10,9 +10,14 @@ const FINGERPRINT_START_BYTES = 16 * 1024;
 const FINGERPRINT_END_BYTES = 4 * 1024;
 const ROLES_BY_PICTURE_TYPE: Record<number, Picture['role']> = { 0: 'unspecified', 3: 'front' };
 
-/** ID3v2 and FLAC share their picture type numbers. */
+/** ID3v2, FLAC and ASF share their picture type numbers. */
 export function getRoleOfPictureType(pictureType: number): Picture['role'] {
   return ROLES_BY_PICTURE_TYPE[pictureType] ?? 'other';
+}
+
+/** Matroska states a picture's role in its file name. */
+export function getRoleOfAttachment(fileName: string): Picture['role'] {
+  return /^cover\./i.test(fileName) ? 'front' : 'unspecified';
 }
 
 /**

@@ -7,6 +7,7 @@ import {
 } from 'music-metadata';
 import { createMemorySource, type ByteSource } from './bytes/ByteSource';
 import { SourceTokenizer } from './bytes/SourceTokenizer';
+import { getRoleOfAttachment } from './embeddedCover';
 import type { ParsedTag, Picture } from './ParsedTag';
 import { MAX_TAG_BYTES } from './tagLimits';
 
@@ -35,10 +36,9 @@ const DEFAULT_OPTIONS: IOptions = {
   mkvUseIndex: true,
 };
 
-/** Matroska states a picture's role in its file name, and MP4 states none. */
 function getPictureRole({ type = 'Other', name = '' }: IPicture): Picture['role'] {
-  if (type === 'Cover (front)' || /^cover\./i.test(name)) return 'front';
-  return type === 'Other' ? 'unspecified' : 'other';
+  if (type === 'Other') return getRoleOfAttachment(name);
+  return type === 'Cover (front)' ? 'front' : 'other';
 }
 
 function convertTag({ common, native }: ParserOutput): ParsedTag {

@@ -1,5 +1,5 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import { concatBytes, encodeBigEndian, readLatin1, readLittleEndian } from './bytes/byteArrays';
+import { concatBytes, encodeLittleEndian, readLatin1, readLittleEndian } from './bytes/byteArrays';
 import { createMemorySource, readAllBytes, sliceSource, type ByteSource } from './bytes/ByteSource';
 import { isCueSheetId } from './cue/embeddedSheets';
 import { isLyricsId } from './embeddedLyrics';
@@ -63,7 +63,7 @@ async function parseTextItems(items: readonly ApeItem[]): Promise<ParsedTag> {
   ];
   const bytes = concatBytes([
     utf8fromStringLoose(SIGNATURE),
-    ...headerFields.map((field) => encodeBigEndian(field, 4).reverse()),
+    ...headerFields.map((field) => encodeLittleEndian(field, 4)),
     itemList,
   ]);
   const { tag } = await parseMetadata(createMemorySource(bytes));

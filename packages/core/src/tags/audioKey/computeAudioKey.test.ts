@@ -11,6 +11,8 @@ import {
   buildTextFrame,
   joinBytes,
 } from '../../../../../test/builders/buildId3Tag';
+import { appendOggAudioPage } from '../../../../../test/builders/buildOggFile';
+import { buildOggWithCover } from '../../../../../test/fixtures/filesWithCovers';
 import { generateBytes, readFixture, readTagsOf } from '../../../../../test/fixtures/audioFixtures';
 
 const NOISE = generateBytes(40_000);
@@ -45,6 +47,11 @@ describe('audioKey', () => {
       buildWavFile({}, undefined, NOISE),
       buildWavFile({ INAM: 'Corrected' }, ID3_TAG, NOISE),
     ],
+    ...['tagged.ogg', 'tagged.opus'].map((name) => [
+      name,
+      appendOggAudioPage(readFixture(name), NOISE),
+      appendOggAudioPage(buildOggWithCover(name, generateBytes(200_000, 9)), NOISE),
+    ]),
   ])('of %s is unchanged by a tag edit', async (_, original, retagged) => {
     const keys = [await readAudioKey(original), await readAudioKey(retagged)];
 

@@ -4,20 +4,21 @@ import { readBigEndian, readLatin1, readLittleEndian } from '../bytes/byteArrays
 import { sliceSource, type ByteSource } from '../bytes/ByteSource';
 import { CHUNK_LAYOUTS, listChunks } from '../containers/chunks';
 import type { ContainerType } from '../containers/findContent';
+import {
+  findElementBody,
+  listMatroskaElements,
+  MATROSKA_IDS,
+} from '../containers/matroskaElements';
+import { findAtom, getAtomBody, getRootAtomList } from '../containers/mp4Atoms';
 import { getFrameSize } from '../containers/mpegFrames';
 import { locateFlacFrames } from '../containers/readFlac';
 import { removeTrailingTags } from '../readTrailingTags';
-import { MAX_ENTRY_COUNT } from '../tagLimits';
 import { readFirstOggPackets } from './oggPackets';
 
 const AUDIO_CHUNK_IDS = ['data', 'SSND', 'DSD ', 'DST '];
 const DSF_DATA_CHUNK = { offset: 80, idBytes: 4, headerBytes: 12 };
 /** An ASF object starts with a GUID and 64 bits of size. */
 const ASF_OBJECT = { idBytes: 16, dataHeaderBytes: 50 };
-const ATOM_HEADER_BYTES = 8;
-const LARGE_ATOM_HEADER_BYTES = 16;
-const MATROSKA_IDS = { segment: 0x18538067, cluster: 0x1f43b675 };
-const MAX_ELEMENT_HEADER_BYTES = 12;
 /** After its name, a Xing header has 32 bits each of flags, frame count and byte count. */
 const XING_HEADER = {
   maxEnd: 64,
@@ -60,41 +61,8 @@ async function locateAsfPackets(file: ByteSource): Promise<ByteSource> {
 }
 
 async function locateMp4MediaData(file: ByteSource): Promise<ByteSource | null> {
-  let offset = 0;
-  for (let atomCount = 0; atomCount < MAX_ENTRY_COUNT && offset < file.size; atomCount++) {
-    const header = await file.readBytes(offset, LARGE_ATOM_HEADER_BYTES);
-    // A size of 1 means that a 64-bit size follows, and 0 that the atom ends with the file.
-    const isLarge = readBigEndian(header, 0, 4) === 1;
-    const statedSize = isLarge ? readBigEndian(header, 8, 8) : readBigEndian(header, 0, 4);
-    const atom = sliceSource(file, offset, statedSize || Infinity);
-    const body = sliceSource(atom, isLarge ? LARGE_ATOM_HEADER_BYTES : ATOM_HEADER_BYTES);
-    if (readLatin1(header, 4, 4) === 'mdat' && body.size > 0) return body;
-    offset += atom.size;
-  }
-  return null;
-}
-
-/** The position of the first set bit of an EBML integer gives its length in bytes. */
-function getEbmlLength(firstByte = 0): number {
-  return Math.clz32(firstByte << 24) + 1;
-}
-
-async function locateFirstCluster(file: ByteSource): Promise<ByteSource | null> {
-  let offset = 0;
-  for (let count = 0; count < MAX_ENTRY_COUNT && offset < file.size; count++) {
-    const header = await file.readBytes(offset, MAX_ELEMENT_HEADER_BYTES);
-    const idLength = getEbmlLength(header[0]);
-    const id = readBigEndian(header, 0, idLength);
-    const sizeLength = getEbmlLength(header[idLength]);
-    const sizeBytes = header
-      .subarray(idLength)
-      .map((byte, index) => (index === 0 ? byte & (0xff >> sizeLength) : byte));
-    const size = readBigEndian(sizeBytes, 0, sizeLength);
-    const bodyOffset = offset + idLength + sizeLength;
-    if (id === MATROSKA_IDS.cluster) return sliceSource(file, bodyOffset, size);
-    offset = id === MATROSKA_IDS.segment ? bodyOffset : bodyOffset + size;
-  }
-  return null;
+  const atom = await findAtom(file, getRootAtomList(file), ['mdat']);
+  return atom && getAtomBody(file, atom);
 }
 
 /** Resolves with the encoded audio of `file`, or with only its start for Ogg and Matroska. */
@@ -128,6 +96,6 @@ export async function locateAudio(
     case 'asf':
       return locateAsfPackets(file);
     case 'matroska':
-      return locateFirstCluster(file);
+      return findElementBody(await listMatroskaElements(file), MATROSKA_IDS.cluster) ?? null;
   }
 }

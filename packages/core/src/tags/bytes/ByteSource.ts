@@ -3,8 +3,11 @@ import { concatBytes } from './byteArrays';
 /** Bytes that are read on demand: a file, a part of one, or an array. */
 export interface ByteSource {
   size: number;
-  /** Resolves with fewer than `length` bytes at the end. The caller must not modify the result. */
-  readBytes: (offset: number, length: number) => Promise<Uint8Array>;
+  /**
+   * Resolves with fewer than `length` bytes at the end. The caller must not modify the result.
+   * `readAheadBytes` is a hint from a caller that knows how many of the following bytes it needs.
+   */
+  readBytes: (offset: number, length: number, readAheadBytes?: number) => Promise<Uint8Array>;
 }
 
 export function readAllBytes(source: ByteSource): Promise<Uint8Array> {
@@ -23,8 +26,12 @@ export function sliceSource(source: ByteSource, start: number, maxSize = Infinit
   const size = Math.max(0, Math.min(maxSize, source.size - start));
   return {
     size,
-    readBytes: (offset, length) =>
-      source.readBytes(start + offset, Math.max(0, Math.min(length, size - offset))),
+    readBytes: (offset, length, readAheadBytes) =>
+      source.readBytes(
+        start + offset,
+        Math.max(0, Math.min(length, size - offset)),
+        readAheadBytes,
+      ),
   };
 }
 
@@ -39,4 +46,19 @@ export function concatSources(first: ByteSource, second: ByteSource): ByteSource
       return concatBytes([firstBytes, await second.readBytes(0, remainingLength)]);
     },
   };
+}
+
+/** Reads nothing, and leaves `source` unchanged. `end` is exclusive. */
+export function replaceRange(
+  source: ByteSource,
+  start: number,
+  end: number,
+  bytes: Uint8Array,
+): ByteSource {
+  const suffix = concatSources(createMemorySource(bytes), sliceSource(source, end));
+  return concatSources(sliceSource(source, 0, start), suffix);
+}
+
+export function overwriteBytes(source: ByteSource, offset: number, bytes: Uint8Array): ByteSource {
+  return replaceRange(source, offset, offset + bytes.length, bytes);
 }

@@ -28,8 +28,21 @@ export function truncateAtZero(bytes: Uint8Array): Uint8Array {
   return zeroIndex === -1 ? bytes : bytes.subarray(0, zeroIndex);
 }
 
+/** Returns the offset after the terminator of the text at `start`, or null without one. */
+export function findTextEnd(bytes: Uint8Array, start: number, isUtf16: boolean): number | null {
+  const unitBytes = isUtf16 ? 2 : 1;
+  for (let offset = start; offset < bytes.length; offset += unitBytes) {
+    if (bytes[offset] === 0 && bytes[offset + unitBytes - 1] === 0) return offset + unitBytes;
+  }
+  return null;
+}
+
+export function encodeLittleEndian(value: number, length: number): number[] {
+  return Array.from({ length }, (_, index) => Math.floor(value / 256 ** index) % 256);
+}
+
 export function encodeBigEndian(value: number, length: number): number[] {
-  return Array.from({ length }, (_, index) => (value >>> (8 * (length - 1 - index))) & 0xff);
+  return encodeLittleEndian(value, length).reverse();
 }
 
 export function concatBytes(parts: readonly ArrayLike<number>[]): Uint8Array {

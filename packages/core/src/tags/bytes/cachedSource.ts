@@ -5,14 +5,16 @@ import { MAX_TAG_BYTES } from '../tagLimits';
 import { concatBytes } from './byteArrays';
 import type { ByteSource } from './ByteSource';
 
-const BLOCK_BYTES = 4096;
+const BLOCK_BYTES = 2048;
 const MAX_BLOCK_COUNT = Math.floor(MAX_TAG_BYTES / BLOCK_BYTES);
 /** Covers the usual padding of an ID3v2 tag and the 16 KiB of audio that music-metadata inspects. */
-const MIN_READ_AHEAD_BLOCKS = 5;
-/** A sequential read fetches up to this fraction of the blocks fetched so far in advance. */
+const DEFAULT_READ_AHEAD_BYTES = 20 * 1024;
+/** A run of sequential reads fetches up to this fraction of its length in advance. */
 const READ_AHEAD_RATIO = 0.5;
-const MAX_READ_AHEAD_BLOCKS = 256;
-const MAX_SEQUENTIAL_GAP_BLOCKS = 8;
+const MAX_READ_AHEAD_BYTES = 1024 * 1024;
+const MAX_SEQUENTIAL_GAP_BLOCKS = 16;
+/** They hold the end of a skipped cover, for its fingerprint, or the body of a trailing tag. */
+const READ_BEHIND_BLOCKS = 2;
 
 export interface CachedSource extends ByteSource {
   /** True once a read has resolved with no bytes because it would exceed `MAX_TAG_BYTES`. */
@@ -26,6 +28,7 @@ export function createCachedSource(file: AudioFile): CachedSource {
   const blocks = new Map<number, Uint8Array>();
   let fetchedBlockCount = 0;
   let previousEndIndex = HEAD_BYTES / BLOCK_BYTES;
+  let runStartIndex = 0;
   let isLimitExceeded = false;
   let readFailure: { error: unknown } | null = null;
 
@@ -61,39 +64,53 @@ export function createCachedSource(file: AudioFile): CachedSource {
     }
   }
 
-  /**
-   * Reads further ahead while reads are sequential. After a seek it also reads the preceding
-   * block, which holds the end of a skipped cover or the body of a trailing tag.
-   */
-  async function fetchWithNeighbors(startIndex: number, endIndex: number): Promise<void> {
-    const isSequential = Math.abs(startIndex - previousEndIndex) <= MAX_SEQUENTIAL_GAP_BLOCKS;
-    const fetchStartIndex = blocks.has(startIndex - 1) ? startIndex : startIndex - 1;
+  /** Also reads the blocks just behind a seek, and further ahead while reads are sequential. */
+  async function fetchWithNeighbors(
+    startIndex: number,
+    endIndex: number,
+    readAheadEnd: number,
+  ): Promise<void> {
+    const fetchStartIndex = blocks.has(startIndex - 1)
+      ? startIndex
+      : startIndex - READ_BEHIND_BLOCKS;
     const maxEndIndex = fetchStartIndex + MAX_BLOCK_COUNT - fetchedBlockCount;
     if (endIndex > maxEndIndex) {
       isLimitExceeded = true;
       return;
     }
-    const readAheadBlocks = isSequential
-      ? Math.min(Math.floor(fetchedBlockCount * READ_AHEAD_RATIO), MAX_READ_AHEAD_BLOCKS)
-      : MIN_READ_AHEAD_BLOCKS;
-    const extraBlockCount = blocks.has(endIndex) ? 0 : readAheadBlocks;
-    await fetchBlocks(fetchStartIndex, Math.min(endIndex + extraBlockCount, maxEndIndex));
+    if (Math.abs(startIndex - previousEndIndex) > MAX_SEQUENTIAL_GAP_BLOCKS)
+      runStartIndex = startIndex;
+    const runBytes = (startIndex - runStartIndex) * BLOCK_BYTES;
+    const runEnd =
+      endIndex * BLOCK_BYTES + Math.min(runBytes * READ_AHEAD_RATIO, MAX_READ_AHEAD_BYTES);
+    const fetchEndIndex = blocks.has(endIndex)
+      ? endIndex
+      : Math.max(endIndex, Math.ceil(Math.max(readAheadEnd, runEnd) / BLOCK_BYTES));
+    await fetchBlocks(fetchStartIndex, Math.min(fetchEndIndex, maxEndIndex));
   }
 
-  async function fetchMissingBlocks(startIndex: number, endIndex: number): Promise<void> {
+  async function fetchMissingBlocks(
+    startIndex: number,
+    endIndex: number,
+    readAheadEnd: number,
+  ): Promise<void> {
     let missingStart = startIndex;
     let missingEnd = endIndex;
     while (missingStart < missingEnd && blocks.has(missingStart)) missingStart += 1;
     while (missingStart < missingEnd && blocks.has(missingEnd - 1)) missingEnd -= 1;
-    if (missingStart < missingEnd) await fetchWithNeighbors(missingStart, missingEnd);
+    if (missingStart < missingEnd) await fetchWithNeighbors(missingStart, missingEnd, readAheadEnd);
   }
 
-  async function readBytes(offset: number, length: number): Promise<Uint8Array> {
+  async function readBytes(
+    offset: number,
+    length: number,
+    readAheadBytes = DEFAULT_READ_AHEAD_BYTES,
+  ): Promise<Uint8Array> {
     const end = Math.min(offset + length, file.size);
     if (end <= offset) return new Uint8Array();
     const startIndex = Math.floor(offset / BLOCK_BYTES);
     const endIndex = Math.ceil(end / BLOCK_BYTES);
-    await fetchMissingBlocks(startIndex, endIndex);
+    await fetchMissingBlocks(startIndex, endIndex, end + readAheadBytes);
 
     const parts: Uint8Array[] = [];
     for (let index = startIndex; index < endIndex; index++) {

@@ -2,12 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import type { LegacyTagEncoding } from '../../text';
 import { readLatin1, readLittleEndian, truncateAtZero } from '../bytes/byteArrays';
-import {
-  concatSources,
-  createMemorySource,
-  sliceSource,
-  type ByteSource,
-} from '../bytes/ByteSource';
+import { overwriteBytes, sliceSource, type ByteSource } from '../bytes/ByteSource';
 import { encodeId3Tag } from '../id3/parseTextFrames';
 import { readId3v2Tag } from '../id3/readId3v2Tag';
 import type { ParsedTag } from '../ParsedTag';
@@ -26,9 +21,7 @@ async function readDsfTagOffset(audio: ByteSource): Promise<number> {
 
 /** Replaces the tag at `tagOffset` with an empty one, so that music-metadata skips its pictures. */
 function hideId3Tag(audio: ByteSource, tagOffset: number): ByteSource {
-  const emptyTag = createMemorySource(encodeId3Tag([]));
-  const remainder = sliceSource(audio, tagOffset + emptyTag.size);
-  return concatSources(sliceSource(audio, 0, tagOffset), concatSources(emptyTag, remainder));
+  return overwriteBytes(audio, tagOffset, encodeId3Tag([]));
 }
 
 async function readTextBytes({ body }: Chunk): Promise<Uint8Array> {

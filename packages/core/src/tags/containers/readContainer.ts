@@ -1,6 +1,5 @@
 import type { LegacyTagEncoding } from '../../text';
 import { computeAudioKey } from '../audioKey/computeAudioKey';
-import { readLatin1 } from '../bytes/byteArrays';
 import { concatSources, createMemorySource, type ByteSource } from '../bytes/ByteSource';
 import { encodeId3Tag, TEXT_ENCODINGS } from '../id3/parseTextFrames';
 import type { ParsedAudio } from '../ParsedTag';
@@ -12,10 +11,10 @@ import { measureDurationSeconds } from './measureDuration';
 import type { ParsedContainer } from './ParsedContainer';
 import { readChunkedContainer } from './readChunkedContainer';
 import { readFlac } from './readFlac';
+import { readWithoutPictures } from './readWithoutPictures';
 import { readApeHeader, readMusepackHeader, readTakHeader, readTtaHeader } from './streamHeaders';
 import { readWavPackHeader } from './wavPackHeader';
 
-const OGG_CODEC_SIGNATURE_END = 33;
 const HEADER_READERS = {
   ape: readApeHeader,
   musepack: readMusepackHeader,
@@ -51,19 +50,6 @@ async function readMpeg(audio: ByteSource): Promise<ParsedContainer> {
   return { properties: format, tags: [] };
 }
 
-/** music-metadata alone reads these containers, so their covers are read with their tags. */
-async function readWithCovers(type: ContainerType, audio: ByteSource): Promise<ParsedContainer> {
-  // With `duration`, it seeks to the last page of Vorbis and Opus, but reads all of Ogg FLAC.
-  const head = readLatin1(await audio.readBytes(0, OGG_CODEC_SIGNATURE_END));
-  const options = { duration: type === 'ogg' && !head.endsWith('FLAC') };
-  const metadata = await parseMetadata(audio, { ...options, includeChapters: type === 'mp4' });
-  if (metadata.isComplete) return { properties: metadata.format, tags: [metadata.tag] };
-
-  // An oversized or damaged cover, or a damaged chapter track, hides everything that follows it.
-  const withoutCovers = await parseMetadata(audio, { ...options, skipCovers: true });
-  return { properties: withoutCovers.format, tags: [withoutCovers.tag, metadata.tag] };
-}
-
 function parseContainer(
   type: ContainerType,
   audio: ByteSource,
@@ -89,7 +75,7 @@ function parseContainer(
     case 'ogg':
     case 'asf':
     case 'matroska':
-      return readWithCovers(type, audio);
+      return readWithoutPictures(type, audio);
   }
 }
 
@@ -99,12 +85,12 @@ export async function readContainer(
   audio: ByteSource,
   encoding: LegacyTagEncoding,
 ): Promise<ParsedAudio> {
-  const { properties, tags } = await parseContainer(type, audio, encoding);
+  const { properties, tags, remainder = audio } = await parseContainer(type, audio, encoding);
   const stream = describeStream(type, properties);
   if (!stream) return { stream, tags };
 
   const durationMs =
     stream.durationMs || convertDurationToMs(await measureDurationSeconds(audio, stream.format));
-  const audioKey = await computeAudioKey(type, audio, durationMs);
+  const audioKey = await computeAudioKey(type, remainder, durationMs);
   return { stream: { ...stream, durationMs, audioKey }, tags };
 }

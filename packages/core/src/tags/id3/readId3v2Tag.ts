@@ -1,4 +1,5 @@
 import type { LegacyTagEncoding } from '../../text';
+import { findTextEnd } from '../bytes/byteArrays';
 import { readAllBytes, sliceSource, type ByteSource } from '../bytes/ByteSource';
 import { getRoleOfPictureType } from '../embeddedCover';
 import { isLyricsId } from '../embeddedLyrics';
@@ -13,15 +14,6 @@ const PICTURE_FRAME_ID = /^A?PIC$/;
 const MAX_PICTURE_HEADER_BYTES = 2048;
 /** Version 2 has a three-letter image format in place of a MIME type. */
 const VERSION_2_PICTURE_TYPE_OFFSET = 4;
-
-/** Returns the offset after the terminator of the text at `start`, or null without one. */
-function findTextEnd(bytes: Uint8Array, start: number, isUtf16: boolean): number | null {
-  const unitBytes = isUtf16 ? 2 : 1;
-  for (let offset = start; offset < bytes.length; offset += unitBytes) {
-    if (bytes[offset] === 0 && bytes[offset + unitBytes - 1] === 0) return offset + unitBytes;
-  }
-  return null;
-}
 
 /** The body holds the text encoding, MIME type, picture type and description, then the image. */
 async function locatePicture({ id, body }: Id3Frame): Promise<Picture | null> {
