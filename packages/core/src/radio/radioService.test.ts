@@ -6,15 +6,22 @@ const LIVE_URL = 'https://radio.test/live';
 const OTHER_URL = 'https://other.test/live';
 
 describe('listStations', () => {
-  it('lists favorites first, then by name', async () => {
+  it('sorts by name, with numbers by their value', async () => {
     const { core, saveStation } = await createTestRadio();
-    await saveStation('Radio 10', `${LIVE_URL}/10`);
-    await saveStation('Radio 2', `${LIVE_URL}/2`);
+    await saveStation('Radio 10', LIVE_URL);
+    await saveStation('Radio 2', OTHER_URL);
+
+    expect(await listStationNames(core)).toEqual(['Radio 2', 'Radio 10']);
+  });
+
+  it('lists favorites first', async () => {
+    const { core, saveStation } = await createTestRadio();
+    await saveStation('Jazz', LIVE_URL);
     const favorite = await saveStation('Zen', OTHER_URL);
 
     await core.items.setFavorite([createStationReference(favorite.id)], true);
 
-    expect(await listStationNames(core)).toEqual(['Zen', 'Radio 2', 'Radio 10']);
+    expect(await listStationNames(core)).toEqual(['Zen', 'Jazz']);
   });
 
   it.each([

@@ -94,19 +94,26 @@ describe('the preview', () => {
 
     expect(storage.listNames(TEMPORARY_DIRECTORY)).toEqual([]);
   });
+});
 
-  it('stops at the next chunk when it is aborted', async () => {
+describe('an aborted preview', () => {
+  async function abortAfterFirstChunk() {
     const { radio } = await createTestRadio();
     const abortController = new AbortController();
     const onProgress = vi.fn(() => abortController.abort());
-
     const preview = radio.previewStationList(await pickList(buildUrlList(1000)), {
       signal: abortController.signal,
       onProgress,
     });
+    return { onProgress, errorCode: await preview.catch(getErrorCode) };
+  }
 
-    await expect(preview).rejects.toMatchObject({ code: 'cancelled' });
-    expect(onProgress).toHaveBeenCalledOnce();
+  it('rejects as cancelled', async () => {
+    expect((await abortAfterFirstChunk()).errorCode).toBe('cancelled');
+  });
+
+  it('stops at the next chunk', async () => {
+    expect((await abortAfterFirstChunk()).onProgress).toHaveBeenCalledOnce();
   });
 });
 
@@ -122,13 +129,22 @@ describe('importStations', () => {
     ]);
   });
 
-  it('leaves a saved station unchanged and saves the others', async () => {
+  it('leaves a saved station unchanged', async () => {
     const { core, radio, previewList, saveStation } = await createTestRadio();
+    const station = await saveStation('Mine', CAFE.url);
+
+    await radio.importStations((await previewList(M3U)).entries);
+
+    expect(await core.radio.getStation(station.id)).toEqual(station);
+  });
+
+  it('saves only the entries that are new', async () => {
+    const { radio, previewList, saveStation } = await createTestRadio();
     await saveStation('Mine', CAFE.url);
 
     await radio.importStations((await previewList(M3U)).entries);
 
-    expect(await listStationNames(core)).toEqual(['Mine', NIGHT.name]);
+    expect(await listStationNames({ radio })).toEqual(['Mine', NIGHT.name]);
   });
 
   it('lets timers run before a long list is saved', async () => {
@@ -152,12 +168,21 @@ describe('importStations', () => {
 });
 
 describe('renameStations', () => {
-  it('makes the listed name searchable, and keeps the id', async () => {
+  it('makes the listed name searchable', async () => {
+    const { core, radio, previewList, saveStation } = await createTestRadio();
+    await saveStation('Mine', CAFE.url);
+
+    await radio.renameStations((await previewList(M3U)).entries);
+
+    expect(await listStationNames(core, CAFE.name)).toEqual([CAFE.name]);
+  });
+
+  it('keeps the id', async () => {
     const { core, radio, previewList, saveStation } = await createTestRadio();
     const { id } = await saveStation('Mine', CAFE.url);
 
     await radio.renameStations((await previewList(M3U)).entries);
 
-    expect(await listStations(core, CAFE.name)).toMatchObject([{ id, name: CAFE.name }]);
+    expect(await listStations(core)).toMatchObject([{ id }]);
   });
 });
