@@ -23,6 +23,7 @@ export const RepeatMode = { Off: 0, Track: 1 };
 
 const ANDROID_RESET_DELAY_MS = 300;
 const IOS_REPEAT_DELAY_MS = 32;
+const SILENCE_DURATION_SECONDS = 5;
 
 function createNativeError(code: string) {
   return Object.assign(new Error(code), { code });
@@ -50,7 +51,7 @@ function createNativePlayer(operatingSystem: 'android' | 'ios') {
     hasEnded: false,
     isSuppressed: false,
     isInBackground: false,
-    /** While true, iOS keeps a seek for after the load, even if that load fails. */
+    /** While true, iOS keeps a seek for the next track that finishes loading. */
     isLoading: false,
     pendingPosition: 0,
     /** On Android: the URI of the shown cover, 'embedded', or null for none. */
@@ -103,16 +104,31 @@ function createNativePlayer(operatingSystem: 'android' | 'ios') {
       });
       Object.assign(native, {
         activeIndex: index,
-        position: native.pendingPosition,
-        pendingPosition: 0,
+        position: 0,
         hasAudio: true,
         hasEnded: false,
         notificationCover: 'embedded',
         notificationKey: null,
       });
+      if (!native.isLoading) native.finishLoading();
       native.emit(Event.PlaybackState, { state: State.Loading });
       native.emit(Event.PlaybackState, { state: State.Ready });
       if (native.playWhenReady) native.emit(Event.PlaybackState, { state: State.Playing });
+    },
+    finishLoading() {
+      Object.assign(native, {
+        isLoading: false,
+        position: native.pendingPosition,
+        pendingPosition: 0,
+      });
+    },
+    /** The duration of the audio itself, which is 0 for a live stream and without a loaded track. */
+    getDuration() {
+      const track = native.queue[native.activeIndex];
+      if (!track || native.isLoading || !native.hasAudio) return 0;
+      return track.url.startsWith('file:')
+        ? (track.duration ?? SILENCE_DURATION_SECONDS)
+        : (track.duration ?? 0);
     },
     playSecond() {
       const track = native.getAudibleTrack();
@@ -254,5 +270,10 @@ export default {
   getActiveTrackIndex: defineCommand(() =>
     native.queue.length > 0 ? native.activeIndex : undefined,
   ),
+  getProgress: defineCommand(() => ({
+    position: native.position,
+    buffered: native.position,
+    duration: native.getDuration(),
+  })),
   getPlayWhenReady: defineCommand(() => native.playWhenReady),
 };

@@ -92,6 +92,30 @@ describe('on iOS', () => {
     expect([app.getAudibleTitle(), app.native.position]).toEqual(['B', 0]);
   });
 
+  it('does not give a station the seek of a song that was still loading', async () => {
+    const app = await startPhonePlayback('ios');
+    app.native.isLoading = true;
+    await app.playTitles(['A']);
+    app.playback.seekTo(90_000);
+    await app.playTitles(['Jazz']);
+
+    app.native.finishLoading();
+    await advanceTime(100);
+
+    expect([app.getAudibleTitle(), app.native.position]).toEqual(['Jazz', 0]);
+  });
+
+  it('starts a station although the silent file before it never loads', async () => {
+    const app = await startPhonePlayback('ios');
+    app.native.isLoading = true;
+    await app.playTitles(['A']);
+    await app.playTitles(['Jazz']);
+
+    await advanceTime(1100);
+
+    expect(app.getAudibleTitle()).toBe('Jazz');
+  });
+
   it('does not start a station after a call, once headphones were disconnected', async () => {
     const app = await playOnPhone('ios', ['Jazz']);
     app.native.disconnectHeadphones();

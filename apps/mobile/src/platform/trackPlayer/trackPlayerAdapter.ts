@@ -10,6 +10,7 @@ import type {
 import { createNanoEvents } from 'nanoevents';
 import pLimit from 'p-limit';
 import TrackPlayer, { Event, RepeatMode, type Track } from 'react-native-track-player';
+import { discardPendingSeek } from './discardPendingSeek';
 import { createMetadataSender } from './metadataUpdates';
 import {
   buildNativeMetadata,
@@ -94,9 +95,13 @@ export function createTrackPlayerAdapter(
   }
 
   async function loadItem(item: PlayerItem, positionMs: number): Promise<void> {
+    const isLive = item.metadata.durationMs === null;
+    // Without free storage for the silent file, the station must still play.
+    if (isLive && isSetUp && operatingSystem === 'ios')
+      await discardPendingSeek(() => loadSilence(item.metadata)).catch(() => undefined);
     await replaceTracks(buildNativeTrack(item));
     // Also for position 0, because iOS applies the seek of a failed load to the next one.
-    if (item.metadata.durationMs !== null) await TrackPlayer.seekTo(positionMs / MS_PER_SECOND);
+    if (!isLive) await TrackPlayer.seekTo(positionMs / MS_PER_SECOND);
     await addPlaceholderTrack();
   }
 
