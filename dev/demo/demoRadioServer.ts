@@ -13,7 +13,7 @@ import { loadRadioProgram } from './radio/radioProgram';
 
 const RESPONSE_HEADERS = {
   'Access-Control-Allow-Origin': '*',
-  'Access-Control-Allow-Headers': 'Authorization, Icy-MetaData',
+  'Access-Control-Allow-Headers': 'Icy-MetaData',
   'Access-Control-Expose-Headers': 'Icy-MetaInt',
   'Cache-Control': 'no-store',
 };

@@ -8,9 +8,11 @@ import { formatEqualizerQuery } from './fake/equalizerQuery';
 import { relayFileSource, relayRemoteSource, convertToProxyFailure } from './fake/relaySource';
 import { sendBufferedRequest } from './fake/sendBufferedRequest';
 import { createServerClient, type ServerClient } from './fake/serverClient';
+import { createStationRelay, type StationRelay } from './fake/stationRelay';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 const TOKEN_BYTES = 16;
+const STATION_PREFIX = /^\/\w+\/stations\/\d+(?=\/)/;
 
 export interface ClosableMediaProxy extends MediaProxy {
   close: () => Promise<void>;
@@ -34,6 +36,10 @@ function formatClipFragment({ decoding }: ProxySource): string {
   return `#t=${start / sampleRate}${end === null ? '' : `,${end / sampleRate}`}`;
 }
 
+function getStationPrefix(path: string): string {
+  return STATION_PREFIX.exec(path)?.[0] ?? '';
+}
+
 /** Relays bytes and checks certificates, but serves every source undecoded. Listens on first use. */
 export function createFakeMediaProxy({
   timeoutMs = DEFAULT_TIMEOUT_MS,
@@ -42,8 +48,9 @@ export function createFakeMediaProxy({
   const token = randomBytes(TOKEN_BYTES).toString('hex');
   const clientsByServerId = new Map<string, ServerClient>();
   const sourcesByPath = new Map<string, RegisteredSource>();
+  const stationsByPrefix = new Map<string, StationRelay>();
   const abortControllersByRequestId = new Map<string | undefined, AbortController>();
-  const listener = createServer(express().use(serveSource));
+  const listener = createServer(express().use(serveStation, serveSource));
   let port: Promise<number> | undefined;
   let sourceCount = 0;
   let isClosed = false;
@@ -52,6 +59,21 @@ export function createFakeMediaProxy({
     const client = clientsByServerId.get(serverId);
     if (!client) throw new LinnetError('proxy_unavailable', `server ${serverId} is not registered`);
     return client;
+  }
+
+  async function startListenerOnce(): Promise<string> {
+    port ??= listenOnLoopback(listener.unref());
+    return `http://${LOOPBACK_HOST}:${await port}`;
+  }
+
+  async function serveStation(
+    request: express.Request,
+    response: express.Response,
+    next: express.NextFunction,
+  ): Promise<void> {
+    const station = stationsByPrefix.get(getStationPrefix(request.path));
+    if (station) await station.handleRequest(request, response);
+    else next();
   }
 
   async function serveSource(request: express.Request, response: express.Response): Promise<void> {
@@ -113,12 +135,20 @@ export function createFakeMediaProxy({
     async registerSource(source) {
       const path = `/${token}/sources/${++sourceCount}.${source.extension}`;
       sourcesByPath.set(path, { ...source, failure: null });
-      port ??= listenOnLoopback(listener.unref());
       const suffix = formatEqualizerQuery(source) + formatClipFragment(source);
-      return `http://${LOOPBACK_HOST}:${await port}${path}${suffix}`;
+      return (await startListenerOnce()) + path + suffix;
+    },
+    async registerStation(station) {
+      const prefix = `/${token}/stations/${++sourceCount}`;
+      const relay = createStationRelay(station, prefix, { timeoutMs, trustAnchors });
+      stationsByPrefix.set(prefix, relay);
+      return (await startListenerOnce()) + relay.getLoopbackTarget(new URL(station.url));
     },
     unregisterSource(sourceUrl) {
-      sourcesByPath.delete(new URL(sourceUrl).pathname);
+      const { pathname } = new URL(sourceUrl);
+      sourcesByPath.delete(pathname);
+      stationsByPrefix.get(getStationPrefix(pathname))?.close();
+      stationsByPrefix.delete(getStationPrefix(pathname));
       return Promise.resolve();
     },
     getSourceFailure: (sourceUrl) =>
@@ -128,6 +158,7 @@ export function createFakeMediaProxy({
       isClosed = true;
       for (const client of clientsByServerId.values()) client.close();
       clientsByServerId.clear();
+      for (const station of stationsByPrefix.values()) station.close();
       await port;
       if (listener.listening) await closeServer(listener);
     },

@@ -3,7 +3,7 @@ import Hls from 'hls.js';
 import { createNanoEvents } from 'nanoevents';
 import { splitClipUrl, watchClipEnd, WHOLE_MEDIA } from './audioClip';
 import { attachEqualizer } from './browserEqualizer';
-import { openFetchedStream } from './browserFetchedStream';
+
 import { watchStreamTitles } from './browserStreamTitles';
 import { getBrowserUrl } from './deviceClient';
 
@@ -39,12 +39,8 @@ export function createBrowserAudioPlayer(): BrowserAudioPlayer {
     if (currentItem) sendEvent({ type, loadId: currentItem.loadId });
   }
 
-  function openHlsStream({ url, headers = {} }: PlayerItem): () => void {
-    const hls = new Hls({
-      xhrSetup(request) {
-        for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
-      },
-    });
+  function openHlsStream({ url }: PlayerItem): () => void {
+    const hls = new Hls();
     hls.on(Hls.Events.ERROR, (_name, { fatal }) => {
       if (fatal) sendItemEvent('failed');
     });
@@ -70,10 +66,6 @@ export function createBrowserAudioPlayer(): BrowserAudioPlayer {
     currentItem = item;
     if (item.isHls) {
       closeStream = openHlsStream(item);
-      return;
-    }
-    if (item.headers) {
-      closeStream = openFetchedStream(audio, item, () => sendItemEvent('failed'));
       return;
     }
     const source = splitClipUrl(item.url);

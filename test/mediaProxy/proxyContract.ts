@@ -2,6 +2,7 @@ import { describeDigestContract } from './digestContract';
 import type { StartProxy } from './proxyActions';
 import { describeRequestContract } from './requestContract';
 import { describeSourceContract } from './sourceContract';
+import { describeStationContract } from './stationContract';
 import { describeTrustContract } from './trustContract';
 
 /** The behavior that the Node fake and the C++ proxy share. */
@@ -10,4 +11,5 @@ export function describeProxyContract(startProxy: StartProxy) {
   describeRequestContract(startProxy);
   describeDigestContract(startProxy);
   describeSourceContract(startProxy);
+  describeStationContract(startProxy);
 }

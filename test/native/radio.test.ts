@@ -1,8 +1,13 @@
 import { parseStreamTitle } from '@linnet/core/radio';
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { watchStreamTitles } from '../../dev/preview/browserStreamTitles';
 import { createTestCore } from '../harness/testCore';
+import { startOrigin } from '../mediaProxy/originServer';
+import { fetchBytes } from '../mediaProxy/proxyActions';
 import { startHlsStream, startIcecast } from './radioServers';
+import { startNativeProxy } from './startNativeProxy';
 
 async function addAndResolve(url: string) {
   const { radio } = (await createTestCore({ isPremium: true })).core;
@@ -46,6 +51,48 @@ describe('an Icecast mount', () => {
     await setStreamTitle('雨 - Ana');
 
     await expect.poll(() => titles, { timeout: 30_000 }).toContain('雨 - Ana');
+  });
+});
+
+describe('a station behind the proxy', () => {
+  function registerStation(url: string) {
+    return startNativeProxy().registerStation({
+      url,
+      authorization: `Basic ${btoa('ana:s3cret')}`,
+    });
+  }
+
+  /** Resolves with one second of the stream at `url`, as 8,000 samples of one byte. */
+  async function decodeSecond(url: string) {
+    const args = ['-nostdin', '-i', url, ...'-t 1 -ar 8000 -ac 1 -f u8 -'.split(' ')];
+    return (await promisify(execFile)('ffmpeg', args, { encoding: 'buffer' })).stdout;
+  }
+
+  it.each([
+    ['Icecast', async () => (await startIcecast()).url],
+    ['HLS', () => startHlsStream('live.m3u8')],
+  ])('plays in ffmpeg when it is %s', async (_, startStation) => {
+    const url = await registerStation(await startStation());
+
+    expect(await decodeSecond(url)).toHaveLength(8000);
+  });
+
+  it('delivers the titles of Icecast', async () => {
+    const { url, setStreamTitle } = await startIcecast();
+    const titles: string[] = [];
+    onTestFinished(watchStreamTitles(await registerStation(url), (title) => titles.push(title)));
+
+    await setStreamTitle('Ana - Tide');
+
+    await expect.poll(() => titles, { timeout: 30_000 }).toContain('Ana - Tide');
+  });
+
+  it('can answer "ICY 200 OK"', async () => {
+    const origin = await startOrigin(({ socket }) =>
+      socket.end('ICY 200 OK\r\nicy-br:128\r\n\r\naudio'),
+    );
+
+    expect(String(await fetchBytes(await registerStation(origin.url)))).toBe('audio');
   });
 });
 

@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { LinnetError } from '@linnet/core/errors';
 import type { ProxyFailure, ProxyFailureCode, ProxySource } from '@linnet/core/platform';
 import type { Request, Response } from 'express';
+import { selectHeaders } from './selectHeaders';
 import type { ServerClient } from './serverClient';
 
 const RELAYED_STATUSES = [200, 206, 416];
@@ -18,15 +19,6 @@ class StatusError extends LinnetError {
     super(code, `the server answered with status ${status}`);
     this.retryAfter = retryAfter;
   }
-}
-
-function selectHeaders(
-  headers: Record<string, string | string[] | undefined>,
-  names: string[],
-): Record<string, string> {
-  return Object.fromEntries(
-    names.filter((name) => name in headers).map((name) => [name, String(headers[name])]),
-  );
 }
 
 function getStatusFailureCode(status: number, isOwnOrigin: boolean): ProxyFailureCode {

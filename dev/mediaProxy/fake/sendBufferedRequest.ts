@@ -2,7 +2,10 @@ import { buffer } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 import { LinnetError } from '@linnet/core/errors';
 import type { ProxyRequest, ProxyResponse } from '@linnet/core/platform';
+import { selectHeaders } from './selectHeaders';
 import type { ServerClient } from './serverClient';
+
+const FORWARDED_HEADERS = ['depth', 'content-type', 'range', 'if-range'];
 
 async function* decompressBody(body: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
   const compressedBytes = await buffer(body);
@@ -18,7 +21,8 @@ export async function sendBufferedRequest(
   request: ProxyRequest,
   signal: AbortSignal,
 ): Promise<ProxyResponse> {
-  const response = await client.openResponse(request, signal);
+  const headers = selectHeaders(request.headers, FORWARDED_HEADERS);
+  const response = await client.openResponse({ ...request, headers }, signal);
   const isCompressed =
     request.method === 'PROPFIND' && response.headers['content-encoding'] === 'gzip';
   const chunks: Buffer[] = [];

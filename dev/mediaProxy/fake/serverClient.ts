@@ -9,7 +9,11 @@ import { createVerifyingAgent, type TrustPolicy } from './verifyingAgent';
 
 const MAX_REDIRECTS = 5;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
-const FORWARDED_HEADERS = ['depth', 'content-type', 'range', 'if-range'];
+
+interface ServerSettings extends ProxyServer {
+  /** A complete Authorization header value, in place of `credentials`. */
+  authorization?: string;
+}
 
 export interface ServerClient {
   /** Follows redirects, and resolves when the final response's headers have arrived. */
@@ -24,16 +28,14 @@ function buildHeaders(
   { method, headers }: UpstreamRequest,
   authorization: string | undefined,
 ): Record<string, string> {
-  const entries = Object.entries(headers).filter(([name]) =>
-    FORWARDED_HEADERS.includes(name.toLowerCase()),
-  );
+  const entries = Object.entries(headers);
   if (method === 'PROPFIND') entries.push(['Accept-Encoding', 'gzip']);
   if (authorization) entries.push(['Authorization', authorization]);
   return Object.fromEntries(entries);
 }
 
 export function createServerClient(
-  initialServer: ProxyServer,
+  initialServer: ServerSettings,
   options: Omit<TrustPolicy, 'pinnedFingerprint'>,
 ): ServerClient {
   let server = initialServer;
@@ -77,7 +79,9 @@ export function createServerClient(
     request: UpstreamRequest,
     signal: AbortSignal,
   ): Promise<UpstreamResponse> {
-    const credentials = isOwnOrigin(request.url) ? server.credentials : null;
+    if (!isOwnOrigin(request.url)) return sendOnce(request, signal);
+    const { authorization, credentials } = server;
+    if (authorization !== undefined) return sendOnce(request, signal, authorization);
     if (credentials?.scheme === 'basic') {
       const token = Buffer.from(`${credentials.username}:${credentials.password}`);
       return sendOnce(request, signal, `Basic ${token.toString('base64')}`);

@@ -73,6 +73,7 @@ export function createMediaProxyClient(transport: ProxyTransport): MediaProxy {
       const location = await resolveLocation(source);
       return runCommand('registerSource', { location, extension, decoding });
     },
+    registerStation: (station) => runCommand('registerStation', station),
     unregisterSource: (sourceUrl) => runCommand('unregisterSource', { sourceUrl }),
     getSourceFailure: (sourceUrl) => runCommand('getSourceFailure', { sourceUrl }),
     ensureListening: () => runCommand('ensureListening', {}),

@@ -11,8 +11,8 @@ export interface PlayerMetadata {
 export interface PlayerItem {
   /** Increases with each item given to the player, so that a late event can be recognized. */
   loadId: number;
+  /** Needs no credentials, because the OS player would send them to every origin that it meets. */
   url: string;
-  headers?: Record<string, string>;
   isHls: boolean;
   metadata: PlayerMetadata;
 }

@@ -61,6 +61,12 @@ export interface ProxySource {
   decoding: ProxyDecoding | null;
 }
 
+export interface ProxyStation {
+  url: string;
+  /** The value of the Authorization header, which is sent only to the origin of `url`. */
+  authorization: string;
+}
+
 export type ProxyFailureCode =
   | 'server_unreachable'
   | 'server_busy'
@@ -108,6 +114,13 @@ export interface MediaProxy {
    * also forwards If-Range, ETag and Last-Modified. A failure is a 502 with an empty body.
    */
   registerSource: (source: ProxySource) => Promise<string>;
+  /**
+   * Resolves with a loopback URL that relays a live stream with its ICY metadata. In an HLS playlist,
+   * URIs on the station's origin become loopback paths, and the others absolute URLs. The station's
+   * error statuses are relayed, a transport failure is a 502, and no failure is recorded.
+   */
+  registerStation: (station: ProxyStation) => Promise<string>;
+  /** `sourceUrl` is the result of `registerSource` or `registerStation`. */
   unregisterSource: (sourceUrl: string) => Promise<void>;
   /** Resolves with the cause of the last failed transfer, which the OS player does not report. */
   getSourceFailure: (sourceUrl: string) => Promise<ProxyFailure | null>;

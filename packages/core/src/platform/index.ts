@@ -32,6 +32,7 @@ export type {
   ProxyResponse,
   ProxyServer,
   ProxySource,
+  ProxyStation,
 } from './MediaProxy';
 export type { NetworkMonitor, NetworkState } from './NetworkMonitor';
 export type { DeviceInfo, PlatformServices } from './PlatformServices';

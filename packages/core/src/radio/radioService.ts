@@ -42,7 +42,7 @@ export interface RadioService extends StationEditor {
   renameStations: (drafts: readonly StationDraft[], options?: ImportOptions) => Promise<void>;
   /** Moves the passwords that version 1 stored in URLs to the keychain. */
   moveStoredPasswords: () => Promise<void>;
-  /** Resolves with what the OS player should open. Rejects with a `station_*` code for the cause. */
+  /** Resolves with the stream to play. Rejects with a `station_*` code for the cause. */
   resolveStream: (station: Station) => Promise<StationStream>;
 }
 

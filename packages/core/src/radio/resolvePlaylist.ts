@@ -42,7 +42,8 @@ export function resolvePlaylist(
       try {
         return await resolveEntry(request, depth);
       } catch (error) {
-        const isPasswordWithheld = rootRequest.headers !== undefined && !request.headers;
+        const isPasswordWithheld =
+          rootRequest.authorization !== undefined && !request.authorization;
         errors.push(
           isPasswordWithheld && getErrorCode(error) === 'station_password_rejected'
             ? new LinnetError(

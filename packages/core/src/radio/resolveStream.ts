@@ -2,13 +2,18 @@ import { runInBackground, type CoreContext } from '../context';
 import { assertPremium } from '../premium';
 import { probeStream } from './probeStream';
 import { resolvePlaylist, type StationStream } from './resolvePlaylist';
-import { restrictCredentials } from './restrictCredentials';
+
 import type { Station } from './Station';
 import { readStationPassword } from './stationPasswords';
 import { selectIsPlaylist } from './stationRepository';
 import { updateStreamFormat } from './stationWrites';
 import { getFormatFromUrl } from './streamFormat';
-import { createStreamRequest, type StreamRequest } from './streamRequest';
+import {
+  createFollowingRequest,
+  createStreamRequest,
+  sendStreamRequest,
+  type StreamRequest,
+} from './streamRequest';
 
 /** Probes a station of unknown kind and stores the result, so its next start needs no probe. */
 async function checkIsPlaylist(
@@ -35,5 +40,9 @@ export async function resolveStream(
   const stream = (await checkIsPlaylist(context, station, request))
     ? await resolvePlaylist(streamProbe, request)
     : { ...request, isHls: station.kind === 'hls' };
-  return restrictCredentials(streamProbe, stream);
+  if (stream.authorization === undefined) return stream;
+
+  // The player cannot report a rejected password, and would be reconnected without end.
+  const { finalUrl } = await sendStreamRequest(streamProbe, stream, 0);
+  return { ...createFollowingRequest(stream, finalUrl), isHls: stream.isHls };
 }

@@ -7,7 +7,7 @@ import { isSameOrigin } from '../sources';
 import { parseHttpUrl } from '../text';
 import { probeStream } from './probeStream';
 import { resolvePlaylist } from './resolvePlaylist';
-import { restrictCredentials } from './restrictCredentials';
+
 import type { Station, StationDraft, StreamFormat } from './Station';
 import { parseStationInput, type StationInput } from './stationDraft';
 import { deleteUnusedPasswords, readStationPassword, saveWithPasswords } from './stationPasswords';
@@ -69,10 +69,7 @@ export function createStationEditor(context: CoreContext): StationEditor {
     if (skipsProbe) return getFormatFromUrl(url);
     const request = createStreamRequest(url, password);
     const format = await probeStream(services.streamProbe, request);
-    if (format.isPlaylist) {
-      const stream = await resolvePlaylist(services.streamProbe, request);
-      await restrictCredentials(services.streamProbe, stream);
-    }
+    if (format.isPlaylist) await resolvePlaylist(services.streamProbe, request);
     throwIfAborted(signal);
     return format;
   }

@@ -13,7 +13,7 @@ const ENTERED_URL = 'http://ana:s3cret@radio.test/live';
 const STORED_URL = 'http://ana@radio.test/live';
 const PLS_URL = 'http://radio.test/listen.pls';
 const CDN_URL = 'http://cdn.test/live';
-const HEADERS = { Authorization: `Basic ${btoa('ana:s3cret')}` };
+const AUTHORIZATION = `Basic ${btoa('ana:s3cret')}`;
 
 function readDatabaseFile({ database, storage }) {
   const path = join(storage.rootPath, 'copy.sqlite');
@@ -36,12 +36,12 @@ describe('a password in the address', () => {
     expect(readDatabaseFile(await createProtectedStation()).includes('s3cret')).toBe(false);
   });
 
-  it('reaches the player as a header', async () => {
+  it('becomes the authorization of the stream', async () => {
     const { radio, station } = await createProtectedStation();
 
     expect(await radio.resolveStream(station)).toEqual({
       url: LIVE_URL,
-      headers: HEADERS,
+      authorization: AUTHORIZATION,
       isHls: false,
     });
   });
@@ -67,16 +67,20 @@ describe('a password in the address', () => {
   });
 
   it.each([
-    [LIVE_URL, HEADERS],
+    [LIVE_URL, AUTHORIZATION],
     [CDN_URL, undefined],
-  ])('gives the playlist entry %s the headers %j', async (entryUrl, headers) => {
+  ])('gives the playlist entry %s the authorization %j', async (entryUrl, authorization) => {
     const { radio, saveStation } = await createTestRadio({
       [PLS_URL]: { login: 'ana:s3cret', body: `File1=${entryUrl}` },
       [entryUrl]: {},
     });
     const station = await saveStation('Jazz', 'http://ana:s3cret@radio.test/listen.pls');
 
-    expect(await radio.resolveStream(station)).toEqual({ url: entryUrl, headers, isHls: false });
+    expect(await radio.resolveStream(station)).toEqual({
+      url: entryUrl,
+      authorization,
+      isHls: false,
+    });
   });
 
   it('does not follow a redirect to another origin', async () => {
@@ -85,12 +89,38 @@ describe('a password in the address', () => {
     expect(await radio.resolveStream(station)).toEqual({ url: CDN_URL, isHls: false });
   });
 
+  it('is reported when the server no longer accepts it', async () => {
+    const { radio, station, streamProbe } = await createProtectedStation();
+    streamProbe.responses[LIVE_URL] = { login: 'ana:changed' };
+
+    await expect(radio.resolveStream(station)).rejects.toMatchObject({
+      code: 'station_password_rejected',
+    });
+  });
+
   it('is deleted with its station', async () => {
     const { radio, station, listSecrets } = await createProtectedStation();
 
     await radio.deleteStations([station.id]);
 
     expect(listSecrets()).toEqual([]);
+  });
+});
+
+describe('a stream on another origin that asks for the password', () => {
+  it.each([
+    ['a redirect', { status: 401, finalUrl: CDN_URL }],
+    ['a playlist entry', { contentType: 'audio/x-scpls', body: `File1=${CDN_URL}` }],
+  ])('is not reported as a wrong password after %s', async (_, response) => {
+    const { radio, saveStation } = await createTestRadio({
+      [LIVE_URL]: response,
+      [CDN_URL]: { login: 'ana:s3cret' },
+    });
+    const station = await saveStation('Jazz', ENTERED_URL);
+
+    await expect(radio.resolveStream(station)).rejects.toMatchObject({
+      code: 'station_password_cross_origin',
+    });
   });
 });
 
@@ -119,7 +149,7 @@ describe('imported stations that share a password', () => {
 
     await radio.deleteStations([deletedStation.id]);
 
-    expect((await radio.resolveStream(keptStation)).headers).toEqual(HEADERS);
+    expect((await radio.resolveStream(keptStation)).authorization).toBe(AUTHORIZATION);
   });
 });
 
@@ -152,10 +182,10 @@ describe('a password that version 1 stored', () => {
     );
   });
 
-  it('still reaches the player', async () => {
+  it('still authorizes the stream', async () => {
     const { core, stations } = await launchWithStoredUrls([ENTERED_URL]);
 
-    expect((await core.radio.resolveStream(stations[0])).headers).toEqual(HEADERS);
+    expect((await core.radio.resolveStream(stations[0])).authorization).toBe(AUTHORIZATION);
   });
 
   it('is also moved from a second station that differs only in its password', async () => {

@@ -16,7 +16,8 @@ const STATUS_ERROR_CODES: Partial<Record<number, ErrorCode>> = {
 export interface StreamRequest {
   /** Percent-encoded and without credentials, as the OS requires. */
   url: string;
-  headers?: Record<string, string>;
+  /** The value of the Authorization header. It must reach only the origin of `url`. */
+  authorization?: string;
 }
 
 /** `userInfo` is "username:password", percent-encoded. */
@@ -39,7 +40,7 @@ export function createStreamRequest(url: string, savedPassword: string | null): 
   parsedUrl.password = '';
   return {
     url: parsedUrl.href,
-    headers: { Authorization: createBasicAuthorization(`${username}:${password}`) },
+    authorization: createBasicAuthorization(`${username}:${password}`),
   };
 }
 
@@ -52,15 +53,15 @@ export function createFollowingRequest(previous: StreamRequest, url: string): St
 /** Rejects unless the response has a 2xx status. */
 export async function sendStreamRequest(
   streamProbe: StreamProbe,
-  { url, headers }: StreamRequest,
+  { url, authorization }: StreamRequest,
   maxBodyBytes: number,
 ): Promise<StreamResponse> {
   const response = await streamProbe.requestStream(url, {
-    headers,
+    headers: authorization === undefined ? undefined : { Authorization: authorization },
     maxBodyBytes,
     timeoutMs: REQUEST_TIMEOUT_MS,
   });
-  if (response.status === 401 && headers && !isSameOrigin(url, response.finalUrl))
+  if (response.status === 401 && authorization && !isSameOrigin(url, response.finalUrl))
     throw new LinnetError('station_password_cross_origin', 'a redirect to another origin gave 401');
   if (response.status < 200 || response.status > 299) {
     const code = STATUS_ERROR_CODES[response.status] ?? 'station_unreachable';

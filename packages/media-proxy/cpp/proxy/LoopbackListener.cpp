@@ -54,12 +54,12 @@ void sendResponse(const LoopbackResponse& source, const httplib::Request& reques
                   httplib::Response& response) {
   response.status = source.status;
   // cpp-httplib cuts even a 200 body to the requested range, as after a failed If-Range.
-  if (source.status != httpStatus::kPartialContent) {
+  if (source.status != httpStatus::kPartialContent || source.isVerbatim) {
     const_cast<httplib::Request&>(request).ranges.clear();
   }
   for (const auto& [name, value] : source.headers) response.set_header(name, value);
   if (!source.readBody) return;
-  response.set_header("Accept-Ranges", "bytes");
+  if (!source.isVerbatim) response.set_header("Accept-Ranges", "bytes");
   setBody(source, response);
 }
 
@@ -89,8 +89,10 @@ LoopbackListener::LoopbackListener(int preferredPort, RequestHandler handleReque
         const auto isCancelled = [state, isDisconnected = request.is_connection_closed] {
           return state->isStopping || isDisconnected();
         };
-        const HttpHeaders headers = selectHeaders(request.headers, {"range", "if-range"});
-        sendResponse(handleRequest({request.path, headers, isCancelled}), request, response);
+        const HttpHeaders headers =
+            selectHeaders(request.headers, {"range", "if-range", "icy-metadata"});
+        sendResponse(handleRequest({request.path, request.target, headers, isCancelled}), request,
+                     response);
         return httplib::Server::HandlerResponse::Handled;
       });
 

@@ -15,7 +15,9 @@ inline constexpr char kLoopbackHost[] = "127.0.0.1";
 
 struct LoopbackRequest {
   std::string path;
-  // Only Range and If-Range.
+  // The path and the query, not percent-decoded.
+  std::string target;
+  // Only Range, If-Range and Icy-MetaData.
   HttpHeaders headers;
   CancellationCheck isCancelled;
 };
@@ -31,6 +33,9 @@ struct LoopbackResponse {
   // The size of the whole resource. Without it, the body is chunked.
   std::optional<int64_t> resourceSize = {};
   BodyReader readBody = {};
+  // The server has already answered Range: `resourceSize` is the size of this body, all of which is
+  // sent, and `headers` has any Content-Range and Accept-Ranges.
+  bool isVerbatim = false;
 };
 
 // Called on several threads. It must not throw.

@@ -117,7 +117,8 @@ CommandReply readResponse(HttpTransfer& transfer, size_t maxBodyBytes) {
 }  // namespace
 
 MediaProxy::MediaProxy(NetworkOptions options)
-    : servers_(std::make_shared<RemoteServers>(std::move(options))) {
+    : networkOptions_(std::move(options)),
+      servers_(std::make_shared<RemoteServers>(networkOptions_)) {
   av_log_set_level(AV_LOG_QUIET);
 }
 
@@ -164,6 +165,10 @@ CommandReply MediaProxy::executeCommand(const std::string& name, const std::stri
       cancelRequest(arguments.at("requestId"));
     } else if (name == "registerSource") {
       result = sources_.registerSource(parseSourceSettings(arguments, servers_));
+    } else if (name == "registerStation") {
+      result = sources_.registerStation({.url = parseUrl(arguments.at("url")),
+                                         .authorization = arguments.at("authorization"),
+                                         .networkOptions = networkOptions_});
     } else if (name == "unregisterSource") {
       sources_.unregisterSource(arguments.at("sourceUrl"));
     } else if (name == "getSourceFailure") {

@@ -40,6 +40,7 @@ class MediaProxy {
                               const CancellationCheck& isCancelled);
   void cancelRequest(const std::string& requestId);
 
+  const NetworkOptions networkOptions_;
   std::shared_ptr<RemoteServers> servers_;
   SourceServer sources_;
   // Declared last: destroying a future waits for its command, which uses the members above.

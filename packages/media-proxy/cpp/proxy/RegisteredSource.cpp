@@ -16,7 +16,8 @@ LoopbackResponse serveBytes(std::shared_ptr<ByteSource> source, const LoopbackRe
 }
 
 LoopbackResponse relayRemoteFile(const RemoteFile& file, const LoopbackRequest& request) {
-  const auto stream = std::make_shared<RemoteStream>(file, request.headers, request.isCancelled);
+  const HttpHeaders rangeHeaders = selectHeaders(request.headers, {"range", "if-range"});
+  const auto stream = std::make_shared<RemoteStream>(file, rangeHeaders, request.isCancelled);
   const int status = stream->getStatus();
   if (status == httpStatus::kRangeNotSatisfiable) {
     return {.status = status, .headers = selectHeaders(stream->getHeaders(), {"content-range"})};

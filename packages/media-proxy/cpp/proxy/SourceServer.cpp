@@ -32,19 +32,33 @@ struct SourceServer::Routes {
     return entry == sourcesByPath.end() ? nullptr : entry->second;
   }
 
+  // Returns "/TOKEN/stations/7" for "/TOKEN/stations/7/hls/live.m3u8?id=1".
+  std::string getStationPrefix(const std::string& target) const {
+    return target.substr(0, target.find('/', stationsPath.size()));
+  }
+
+  std::shared_ptr<StationRelay> findStation(const std::string& target) {
+    const std::lock_guard lock(mutex);
+    const auto entry = stationsByPrefix.find(getStationPrefix(target));
+    return entry == stationsByPrefix.end() ? nullptr : entry->second;
+  }
+
   LoopbackResponse handleRequest(const LoopbackRequest& request) {
     // Any app on the phone can connect, so the comparison takes constant time.
     const bool hasToken =
         request.path.size() >= pathPrefix.size() &&
         CRYPTO_memcmp(request.path.data(), pathPrefix.data(), pathPrefix.size()) == 0;
     if (!hasToken) return {.status = httpStatus::kForbidden};
+    if (const auto station = findStation(request.target)) return station->handleRequest(request);
     const auto source = findSource(request.path);
     if (!source) return {.status = httpStatus::kNotFound};
     return source->handleRequest(request);
   }
 
   const std::string pathPrefix = "/" + generateToken() + "/";
+  const std::string stationsPath = pathPrefix + "stations/";
   std::mutex mutex;
+  std::map<std::string, std::shared_ptr<StationRelay>> stationsByPrefix;
   std::map<std::string, std::shared_ptr<RegisteredSource>> sourcesByPath;
 };
 
@@ -52,23 +66,31 @@ SourceServer::SourceServer() : routes_(std::make_shared<Routes>()) {}
 
 std::string SourceServer::registerSource(SourceSettings settings) {
   const auto source = std::make_shared<RegisteredSource>(std::move(settings));
-  // This runs on the JavaScript thread, and `ensureListening` holds the mutex for a whole probe.
-  if (port_ == 0) {
-    const std::lock_guard listenerLock(listenerMutex_);
-    if (!listener_) startListener();
-  }
+  const std::string origin = startListenerOnce();
   // AVPlayer needs the extension.
   const std::string path = routes_->pathPrefix + "sources/" + std::to_string(++sourceCount_) + "." +
                            source->getServedExtension();
   const std::lock_guard routesLock(routes_->mutex);
   routes_->sourcesByPath[path] = source;
-  return std::string("http://") + kLoopbackHost + ":" + std::to_string(port_) + path;
+  return origin + path;
+}
+
+std::string SourceServer::registerStation(const StationSettings& settings) {
+  const std::string origin = startListenerOnce();
+  const std::string prefix = routes_->stationsPath + std::to_string(++sourceCount_);
+  const auto station = std::make_shared<StationRelay>(settings, prefix);
+  const std::lock_guard routesLock(routes_->mutex);
+  routes_->stationsByPrefix[prefix] = station;
+  return origin + station->getLoopbackTarget(settings.url);
 }
 
 void SourceServer::unregisterSource(const std::string& sourceUrl) {
   const std::lock_guard lock(routes_->mutex);
-  const auto entry = routes_->sourcesByPath.extract(routes_->getPath(sourceUrl));
-  if (entry) entry.mapped()->cancelRequests();
+  const std::string path = routes_->getPath(sourceUrl);
+  const auto source = routes_->sourcesByPath.extract(path);
+  if (source) source.mapped()->cancelRequests();
+  const auto station = routes_->stationsByPrefix.extract(routes_->getStationPrefix(path));
+  if (station) station.mapped()->cancelRequests();
 }
 
 std::optional<ProxyError> SourceServer::getSourceFailure(const std::string& sourceUrl) const {
@@ -82,6 +104,16 @@ bool SourceServer::ensureListening() {
   if (!wasStarted || (listener_ && listener_->isAccepting())) return false;
   startListener();
   return true;
+}
+
+// Returns the listener's origin.
+std::string SourceServer::startListenerOnce() {
+  // This runs on the JavaScript thread, and `ensureListening` holds the mutex for a whole probe.
+  if (port_ == 0) {
+    const std::lock_guard listenerLock(listenerMutex_);
+    if (!listener_) startListener();
+  }
+  return std::string("http://") + kLoopbackHost + ":" + std::to_string(port_);
 }
 
 void SourceServer::startListener() {

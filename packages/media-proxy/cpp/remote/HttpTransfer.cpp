@@ -10,6 +10,8 @@ namespace {
 constexpr int kCancellationPollMs = 50;
 // An older connection may belong to a network that the phone has left.
 constexpr long kMaxIdleSeconds = 30;
+// SHOUTcast 1 sends this instead of "HTTP/1.0 200".
+constexpr char kShoutcastStatusLine[] = "ICY 200";
 
 Handle<curl_slist, curl_slist_free_all> buildHeaderList(const HttpHeaders& headers) {
   // An empty value removes libcurl's own Expect header.
@@ -31,6 +33,7 @@ HttpTransfer::HttpTransfer(HttpRequest request, TransferOptions options)
       options_(std::move(options)),
       verifier_(options_.trustPolicy),
       headerList_(buildHeaderList(request_.headers)),
+      statusAliases_(checkAllocation(curl_slist_append(nullptr, kShoutcastStatusLine))),
       multi_(options_.pool->acquireHandle()),
       easy_(checkAllocation(curl_easy_init())) {
   configureRequest();
@@ -52,6 +55,7 @@ void HttpTransfer::configureRequest() {
   setCurlOption(easy, CURLOPT_URL, request_.url.href.c_str());
   setCurlOption(easy, CURLOPT_CUSTOMREQUEST, request_.method.c_str());
   setCurlOption(easy, CURLOPT_HTTPHEADER, headerList_.get());
+  setCurlOption(easy, CURLOPT_HTTP200ALIASES, statusAliases_.get());
   setCurlOption(easy, CURLOPT_USERAGENT, "Linnet");
   setCurlOption<long>(easy, CURLOPT_HTTP_VERSION, CURL_HTTP_VERSION_1_1);
   setCurlOption(easy, CURLOPT_MAXAGE_CONN, kMaxIdleSeconds);
@@ -99,6 +103,13 @@ HttpHeaders HttpTransfer::getHeaders() const {
     value += header->value;
   }
   return headers;
+}
+
+std::optional<int64_t> HttpTransfer::getContentLength() const {
+  curl_off_t length = -1;
+  curl_easy_getinfo(easy_.get(), CURLINFO_CONTENT_LENGTH_DOWNLOAD_T, &length);
+  if (length < 0) return std::nullopt;
+  return length;
 }
 
 size_t HttpTransfer::readBody(std::span<char> output) {

@@ -54,6 +54,7 @@ class HttpTransfer {
   const Url& getUrl() const { return request_.url; }
   int getStatus() const;
   HttpHeaders getHeaders() const;
+  std::optional<int64_t> getContentLength() const;
   // Returns 0 at the end of the body.
   size_t readBody(std::span<char> output);
 
@@ -72,6 +73,7 @@ class HttpTransfer {
   bool hasHeaders_ = false;
   std::optional<CURLcode> result_;
   Handle<curl_slist, curl_slist_free_all> headerList_;
+  Handle<curl_slist, curl_slist_free_all> statusAliases_;
   MultiHandle multi_;
   Handle<CURL, curl_easy_cleanup> easy_;
 };

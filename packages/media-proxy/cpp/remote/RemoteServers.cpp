@@ -78,11 +78,11 @@ RemoteServers::Server RemoteServers::getServer(const std::string& serverId) cons
   return entry->second;
 }
 
-std::unique_ptr<HttpTransfer> RemoteServers::sendOnce(const Server& server,
-                                                      const HttpRequest& request,
+std::unique_ptr<HttpTransfer> RemoteServers::sendOnce(const Server& server, HttpRequest request,
                                                       const CancellationCheck& isCancelled) const {
   const bool isServerOrigin = request.url.origin == server.settings.origin;
   const ServerSettings settings = isServerOrigin ? server.settings : ServerSettings{};
+  if (settings.authorization) request.headers["authorization"] = *settings.authorization;
   const auto isUnregistered = server.isUnregistered;
   TransferOptions options{
       .credentials = settings.credentials,

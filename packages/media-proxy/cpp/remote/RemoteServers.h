@@ -9,9 +9,11 @@
 namespace linnet {
 
 struct ServerSettings {
-  // `credentials` and `pinnedFingerprint` apply only to this origin.
+  // The other members apply only to this origin.
   std::string origin;
   std::optional<Credentials> credentials;
+  // A complete Authorization header value, in place of `credentials`.
+  std::optional<std::string> authorization;
   std::optional<std::string> pinnedFingerprint;
 };
 
@@ -42,7 +44,7 @@ class RemoteServers {
   };
 
   Server getServer(const std::string& serverId) const;
-  std::unique_ptr<HttpTransfer> sendOnce(const Server& server, const HttpRequest& request,
+  std::unique_ptr<HttpTransfer> sendOnce(const Server& server, HttpRequest request,
                                          const CancellationCheck& isCancelled) const;
 
   const NetworkOptions options_;

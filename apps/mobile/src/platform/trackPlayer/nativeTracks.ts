@@ -21,12 +21,12 @@ export function buildNativeMetadata({
   };
 }
 
-export function buildNativeTrack({ loadId, url, headers, isHls, metadata }: PlayerItem): Track {
+export function buildNativeTrack({ loadId, url, isHls, metadata }: PlayerItem): Track {
   return {
     ...buildNativeMetadata(metadata),
     loadId,
     url,
-    ...(headers && { headers }),
+
     type: isHls ? TrackType.HLS : TrackType.Default,
   };
 }

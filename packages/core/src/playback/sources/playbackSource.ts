@@ -1,4 +1,5 @@
 import type { PlayerItem } from '../../platform';
+import type { Station } from '../../radio';
 import type { EqualizerGains } from '../../settings';
 import { getExtension } from '../../text';
 import type { PlaybackDependencies } from '../PlaybackDependencies';
@@ -51,13 +52,26 @@ async function openTrackRoute(
   return { stream: { url, isHls: false }, isProxied: true };
 }
 
+/** Only a station with a password depends on the proxy, which keeps the password on one origin. */
+async function openStationRoute(
+  { radio, services }: PlaybackDependencies,
+  station: Station,
+): Promise<Route> {
+  const { url, authorization, isHls } = await radio.resolveStream(station);
+  if (authorization === undefined) return { stream: { url, isHls }, isProxied: false };
+
+  await services.mediaProxy.ensureListening();
+  const proxyUrl = await services.mediaProxy.registerStation({ url, authorization });
+  return { stream: { url: proxyUrl, isHls }, isProxied: true };
+}
+
 export async function openSource(
   dependencies: PlaybackDependencies,
   request: SourceRequest,
 ): Promise<PlaybackSource> {
   const route =
     request.location === null
-      ? { isProxied: false, stream: await dependencies.radio.resolveStream(request.item.station) }
+      ? await openStationRoute(dependencies, request.item.station)
       : await openTrackRoute(dependencies, request.location, request.equalizerGainsDb);
   return { ...request, ...route };
 }
