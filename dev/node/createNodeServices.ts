@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import type { PlatformServices, SqlDatabase } from '@linnet/core/platform';
 import { createFakeAppLifecycle } from '../appLifecycle.fake';
 import { createFakeAudioPlayer } from '../audioPlayer.fake';
@@ -11,6 +12,10 @@ import { createNodeDirectoryAccess } from './nodeDirectoryAccess';
 import { createNodeFileDownloader } from './nodeFileDownloader';
 import { createNodeFileStorage } from './nodeFileStorage';
 import { createNodeStreamProbe } from './nodeStreamProbe';
+
+/** Each request of a scan listens to the scan's signal, and Node warns of a leak above 10. */
+const MAX_LISTENER_COUNT = 100;
+setMaxListeners(MAX_LISTENER_COUNT);
 
 /** `PlatformServices` with the controls of its fakes. */
 export interface NodeServices extends PlatformServices {

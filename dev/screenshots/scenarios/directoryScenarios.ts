@@ -1,13 +1,17 @@
 import { cp, mkdir, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { seedTracks } from '../../automation/libraryData';
-import { tapButton, tapRow } from '../../automation/phoneActions';
+import { openFromHome, tapButton, tapRow } from '../../automation/phoneActions';
 import { connectToServer } from '../../automation/serverActions';
 import { stallServiceCalls } from '../../automation/serviceFaults';
 import { startDemoWebDavServer } from '../../demo/demoWebDavServer';
+import { runWithServer } from '../runWithServer';
 import { openUsedPhone, visitSampleLibraries } from '../sampleLibraries';
 import type { ScenarioTools } from '../Scenario';
 import { captureLoadingAndError, setConnected, waitUntilLoaded } from '../screenStates';
+
+/** Fast enough for listings, and too slow to read a file meanwhile. */
+const LISTING_BYTES_PER_SECOND = 20_000;
 
 export async function captureDirectorySources(tools: ScenarioTools): Promise<void> {
   const { captureScreen } = tools;
@@ -51,6 +55,41 @@ export async function captureDirectoryOnServer({
   } finally {
     await server.close();
   }
+}
+
+export function captureDirectoryUnreadFiles(tools: ScenarioTools): Promise<void> {
+  return runWithServer(tools, async ({ page, server }) => {
+    const capture = (name: string): Promise<void> => tools.captureScreen({ page }, name);
+    const serverId = await connectToServer(page, server);
+    server.setBytesPerSecond(LISTING_BYTES_PER_SECOND);
+    await page.evaluate(async (id) => {
+      const { roots } = await window.linnet.loadCore();
+      const abortController = new AbortController();
+      await roots.addServerDirectory(
+        id,
+        { path: '', documentId: null },
+        {
+          signal: abortController.signal,
+          onProgress({ totalCount }) {
+            if (totalCount !== null) abortController.abort();
+          },
+        },
+      );
+    }, serverId);
+    server.setBytesPerSecond(null);
+    await openFromHome(page, 'Folders');
+    await tapRow(page, 'Home NAS');
+    await waitUntilLoaded(page);
+    await capture('directory-unread-top');
+    await tapRow(page, 'Westmark Philharmonic');
+    await tapRow(page, 'Winter Symphony');
+    await waitUntilLoaded(page);
+    await capture('directory-unread-files');
+    await tapRow(page, '03');
+    await page.getByRole('img', { name: 'Playing' }).waitFor();
+    await setConnected(page, false);
+    await capture('directory-unread-offline');
+  });
 }
 
 export async function captureDirectoryStates(tools: ScenarioTools): Promise<void> {

@@ -15,6 +15,8 @@ export const LIBRARY_MESSAGES = {
   folder_access_revoked: 'Linnet can no longer open this folder.',
   folder_already_added: 'That folder is already in your library.',
   directory_too_deep: 'This folder is more than 64 levels deep.',
+  too_many_unread_files:
+    'Linnet hasn’t read all of these songs yet. You can play them now, or try again after the scan.',
   audio_unreadable: 'This file is damaged or isn’t audio.',
   tags_too_large: 'This file’s tags are larger than 32 MB, so only part of them was read.',
   artwork_unreadable: 'The cover is damaged, so it was left out.',

@@ -12,6 +12,7 @@ export type ErrorCode =
   | 'folder_access_revoked'
   | 'folder_already_added'
   | 'directory_too_deep'
+  | 'too_many_unread_files'
   | 'audio_unreadable'
   | 'tags_too_large'
   | 'artwork_unreadable'

@@ -25,7 +25,7 @@ export function getStreamingError({ isPremium, isConnected }: Availability): Err
   return isConnected ? null : 'offline';
 }
 
-function getSourceUnavailability(
+export function getSourceUnavailability(
   sourceId: string | null,
   availability: Availability,
 ): ErrorCode | null {

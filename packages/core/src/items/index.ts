@@ -2,6 +2,7 @@ export {
   createAvailabilityStore,
   getFileUnavailability,
   getPlayableCopyPath,
+  getSourceUnavailability,
   getStreamingError,
   getTrackUnavailability,
   getUnavailability,

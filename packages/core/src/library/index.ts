@@ -15,6 +15,7 @@ export { buildGenreCondition, GENRE_SCHEMA } from './categories/genres';
 export type {
   DirectoryChild,
   DirectoryDetail,
+  DirectoryEntry,
   DirectoryLocation,
   DirectorySource,
   DirectorySummary,

@@ -13,7 +13,6 @@ export {
   type QueueEntry,
   type QueueState,
 } from './PlaybackState';
-export { playRemoteFiles } from './playRemoteFiles';
 export type { OfflineCoverage } from './queue/offlineCoverage';
 export { getCurrentEntry, listUpcomingEntries } from './queue/queueNavigation';
 export { SkippedItemError } from './SkippedItemError';
@@ -33,3 +32,10 @@ export {
   mergePresets,
 } from './sound/equalizerPresets';
 export { MAX_LEVELING_PREAMP_DB, type AppliedGain } from './sound/leveling';
+export {
+  createDirectoryPlayableList,
+  playDirectory,
+  playDirectoryFrom,
+  type DirectoryList,
+} from './unreadFiles/playDirectory';
+export { playRemoteFiles } from './unreadFiles/playRemoteFiles';

@@ -1,6 +1,6 @@
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { CoreContext } from '../context';
-import { selectTrackFiles } from '../library';
+import { selectTrackFiles, type DirectoryEntry, type DirectoryLocation } from '../library';
 import type { PickedFile } from '../platform';
 import {
   getStoragePath,
@@ -9,6 +9,7 @@ import {
   type LibrarySource,
   type SourceLocation,
 } from '../sources';
+import { resolveEntries } from './browser/resolveEntries';
 import { createArtworkCollector } from './cleanup/artworkCollector';
 import { refreshDerivedRows } from './grouping/refreshDerivedRows';
 import { importFiles, type FileImportOptions } from './import/importFiles';
@@ -47,6 +48,13 @@ export interface ScannerService {
     files: readonly SourceLocation[],
     options?: ScanOptions,
   ) => Promise<ScanResult>;
+  /**
+   * Reads the unread files among `entries` at once, and resolves with the track ids of all entries.
+   * It omits an unreadable file, and rejects when that leaves none.
+   */
+  resolveEntries: (sourceId: string, entries: readonly DirectoryEntry[]) => Promise<string[]>;
+  /** Scans read the files within `directory` first, until the returned function is called. */
+  prioritizeDirectory: (directory: DirectoryLocation) => () => void;
   /** Looks for the files of a missing track again, and resolves with whether one is back. */
   recheckTrack: (trackId: string) => Promise<boolean>;
   /** Deletes the tracks' files of `sourceType`, and each track that has no other with its links. */
@@ -73,6 +81,7 @@ export function createScannerService(context: CoreContext, getSource: GetSource)
   const artworkStorage = createArtworkStorage(context);
   const runWithoutCollection = createArtworkCollector(context);
   const jobQueues = new Map<string, LimitFunction>();
+  let priorityDirectory: DirectoryLocation | null = null;
 
   function enqueueJob<Result>(sourceId: string, job: () => Promise<Result>): Promise<Result> {
     const runSerially = jobQueues.get(sourceId) ?? pLimit(1);
@@ -91,7 +100,11 @@ export function createScannerService(context: CoreContext, getSource: GetSource)
     { addsToLibrary } = { addsToLibrary: true },
   ): Promise<ScanResult> {
     return runWithoutCollection(async () => {
-      const job = createScanJob(context, artworkStorage, source, options);
+      const job = createScanJob(context, artworkStorage, source, {
+        ...options,
+        getPriorityPath: () =>
+          priorityDirectory?.sourceId === source.sourceId ? priorityDirectory.path : null,
+      });
       await execute(job).catch(job.stopWithError);
       await refreshDerivedRows(database).catch(job.stopWithError);
       // Playback waits for the other jobs, so they must not take over this work of a running scan.
@@ -138,6 +151,16 @@ export function createScannerService(context: CoreContext, getSource: GetSource)
         addsToLibrary: selection.isInLibrary,
       }),
     recheckFiles: recheckSourceFiles,
+    resolveEntries: (sourceId, entries) =>
+      resolveEntries(database, sourceId, entries, (files) =>
+        recheckSourceFiles(getSource(sourceId), files),
+      ),
+    prioritizeDirectory(directory) {
+      priorityDirectory = directory;
+      return () => {
+        if (priorityDirectory === directory) priorityDirectory = null;
+      };
+    },
     async recheckTrack(trackId) {
       for (const file of await selectTrackFiles(database, trackId)) {
         if (file.missing && !file.isSourceRemoved)

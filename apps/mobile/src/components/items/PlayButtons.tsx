@@ -8,17 +8,20 @@ import { sizes, spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
-interface PlayButtonsProps {
+export interface PlayButtonsProps {
   list: PlayableList;
   /** Shown at the end of a compact row. Without it, the pills fill the width. */
   caption?: string;
+  /** Replaces `playback.playList`. */
+  onPlay?: (options: { isShuffled: boolean }) => void;
   /** Further buttons. */
   children?: ReactNode;
 }
 
 /** The Play and Shuffle pills above a list. */
-export function PlayButtons({ list, caption, children }: PlayButtonsProps): ReactNode {
+export function PlayButtons({ list, caption, onPlay, children }: PlayButtonsProps): ReactNode {
   const { playback } = useCore();
+  const playList = onPlay ?? ((options) => playback.playList(list, options));
   const isCompact = caption !== undefined;
   const pillProps = {
     size: isCompact ? 'small' : 'medium',
@@ -36,7 +39,7 @@ export function PlayButtons({ list, caption, children }: PlayButtonsProps): Reac
         isIconFilled
         variant="filled"
         accessibilityLabel="Play all"
-        onPress={() => playback.playList(list, { isShuffled: false })}
+        onPress={() => playList({ isShuffled: false })}
       />
       {/* With large text these wrap together, so no button is left alone on a line. */}
       <View style={[styles.group, pillProps.style]}>
@@ -45,7 +48,7 @@ export function PlayButtons({ list, caption, children }: PlayButtonsProps): Reac
           label="Shuffle"
           icon={Shuffle}
           accessibilityLabel="Shuffle all"
-          onPress={() => playback.playList(list, { isShuffled: true })}
+          onPress={() => playList({ isShuffled: true })}
         />
         {children}
       </View>

@@ -1,4 +1,3 @@
-import { createTrackItem, type PlayableList } from '@linnet/core/items';
 import type {
   DirectoryChild,
   DirectoryDetail,
@@ -6,6 +5,7 @@ import type {
   DirectorySource,
   DirectorySummary,
 } from '@linnet/core/library';
+import { createDirectoryPlayableList, playDirectory } from '@linnet/core/playback';
 import { getFileName } from '@linnet/core/text';
 import { useRoute } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -17,7 +17,6 @@ import { CollectionButtons } from '../../components/collections/CollectionButton
 import { openCollectionMenu } from '../../components/collections/CollectionMenu';
 import { DownloadMark } from '../../components/downloads/DownloadMark';
 import { KeepButton } from '../../components/downloads/KeepButton';
-import { ListItemRow } from '../../components/items/ListItemRow';
 import { PagedList } from '../../components/lists/PagedList';
 import { RemovedState } from '../../components/RemovedState';
 import { Button } from '../../components/ui/Button';
@@ -30,25 +29,20 @@ import { Screen } from '../../components/ui/Screen';
 import { SkeletonRows } from '../../components/ui/SkeletonRows';
 import { openScreen } from '../../navigation/openScreen';
 import type { RouteOf } from '../../navigation/routes';
+import { beginPlayRequest } from '../../stores/beginPlayRequest';
 import { useSelectionSource } from '../../stores/selectionStore';
+import { showErrorToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import { useIsScanningRoot } from '../../stores/useIsScanning';
 import { usePagedCollection, type PagedCollection } from '../../stores/usePagedRows';
+import { useScanPriority } from '../../stores/useScanPriority';
 import { spacing } from '../../theme/tokens';
-import { createDirectoryCollection } from './createDirectoryCollection';
+import { createDirectoryCollection, createDirectoryList } from './createDirectoryCollection';
 import { createRootActions } from './createRootActions';
 import { DirectoryArtwork } from './DirectoryArtwork';
 import { DirectoryBreadcrumb } from './DirectoryBreadcrumb';
+import { DirectoryEntryRow } from './DirectoryEntryRow';
 import { SkeletonDirectory } from './SkeletonDirectory';
-
-function truncateList({ title, loadItems }: PlayableList, itemCount: number): PlayableList {
-  return {
-    title,
-    itemCount,
-    loadItems: ({ offset, limit }) =>
-      loadItems({ offset, limit: Math.max(0, Math.min(limit, itemCount - offset)) }),
-  };
-}
 
 function SubdirectoryRow({
   directory,
@@ -93,19 +87,24 @@ function DirectoryContent({
 }: PagedCollection<DirectoryDetail, DirectoryChild>): ReactNode {
   const core = useCore();
   const collection = createDirectoryCollection(core, directory, createRootActions(core, directory));
-  // The list starts with the directory's own tracks, which are the ones that have a row here.
-  const ownTracks = truncateList(collection.list, directory.ownTrackCount);
-  useSelectionSource(ownTracks);
+  const list = createDirectoryList(directory);
+  // The list starts with the directory's own entries, which are the ones that have a row here.
+  const ownList = {
+    ...list,
+    trackCount: directory.ownTrackCount,
+    unreadCount: directory.ownUnreadCount,
+  };
+  useSelectionSource(createDirectoryPlayableList(core, ownList));
+
+  function playAll(options: { isShuffled: boolean }): void {
+    playDirectory(core, list, options, beginPlayRequest()).catch(showErrorToast);
+  }
 
   function renderChild(child: DirectoryChild, index: number): ReactNode {
     if (child.childType === 'directory')
       return <SubdirectoryRow directory={{ ...directory, ...child.directory }} />;
     return (
-      <ListItemRow
-        list={ownTracks}
-        index={index - directory.subdirectoryCount}
-        item={createTrackItem(child.track)}
-      />
+      <DirectoryEntryRow list={ownList} index={index - directory.subdirectoryCount} child={child} />
     );
   }
 
@@ -129,7 +128,7 @@ function DirectoryContent({
           rows={rows}
           header={
             <View style={styles.buttons}>
-              <CollectionButtons list={collection.list} />
+              <CollectionButtons list={collection.list} onPlay={playAll} />
             </View>
           }
           renderRow={renderChild}
@@ -144,6 +143,7 @@ function DirectoryContent({
 export function DirectoryScreen(): ReactNode {
   const location = useRoute<RouteOf<'Directory'>>().params;
   const { directories } = useCore();
+  useScanPriority(location);
   const query = usePagedCollection({
     key: ['directory', location],
     topics: ['tracks'],

@@ -1,4 +1,4 @@
-import type { SourceType } from '../../sources';
+import type { SourceLocation, SourceType } from '../../sources';
 import type { TrackSummary } from '../tracks/Track';
 
 /** The imported files are one flat directory: the path '' of the source `IMPORTED_SOURCE_ID`. */
@@ -7,9 +7,19 @@ export interface DirectoryLocation {
   path: string;
 }
 
+/** A track, or a file that a scan has listed but not read. Each counts as one track. */
+export interface DirectoryEntry extends SourceLocation {
+  directoryPath: string;
+  fileSize: number;
+  /** Null until the file's tags have been read. */
+  trackId: string | null;
+}
+
 export interface DirectorySummary extends DirectoryLocation {
   /** Includes the tracks of all descendants. */
   trackCount: number;
+  /** How many of them are unread files. */
+  unreadCount: number;
   artworkPath: string | null;
 }
 
@@ -26,10 +36,12 @@ export interface TopDirectory extends DirectorySummary, DirectorySource {
 
 export interface DirectoryDetail extends DirectorySummary, DirectorySource {
   subdirectoryCount: number;
-  /** The number of tracks outside the subdirectories. */
+  /** Both counts omit the subdirectories. */
   ownTrackCount: number;
+  ownUnreadCount: number;
 }
 
 export type DirectoryChild =
   | { childType: 'directory'; directory: DirectorySummary }
-  | { childType: 'track'; track: TrackSummary };
+  | { childType: 'track'; entry: DirectoryEntry; track: TrackSummary }
+  | { childType: 'unreadFile'; entry: DirectoryEntry };

@@ -12,6 +12,7 @@ import {
   createLocation,
   createRemoteLibrary,
 } from '../../../../../test/harness/testServer';
+import { createTrackReference } from '../../context';
 import type { Core } from '../../createCore';
 import { IMPORTED_SOURCE_ID } from '../../sources';
 import type { DirectoryLocation } from './Directory';
@@ -91,7 +92,7 @@ describe('listChildren', () => {
   });
 });
 
-describe('listReferences', () => {
+describe('listEntries', () => {
   it.each([
     [{ offset: 0, limit: 9 }, ['z', 'CD2/1', 'CD2/2', 'CD2/Bonus/1', 'CD10/1']],
     [{ offset: 2, limit: 2 }, ['CD2/2', 'CD2/Bonus/1']],
@@ -101,11 +102,9 @@ describe('listReferences', () => {
       buildFiles('CD10/1', 'CD2/Bonus/1', 'CD2/2', 'CD2/1', 'z'),
     );
 
-    const references = await core.directories.listReferences(
-      { sourceId: folderId, path: '' },
-      range,
-    );
+    const entries = await core.directories.listEntries({ sourceId: folderId, path: '' }, range);
 
+    const references = entries.map(({ trackId }) => createTrackReference(trackId));
     expect(await getItemTitles(core, references)).toEqual(expectedTitles);
   });
 });

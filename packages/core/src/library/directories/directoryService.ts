@@ -1,13 +1,17 @@
-import { createTrackReference, type CoreContext, type ItemReference } from '../../context';
+import type { CoreContext } from '../../context';
 import type { PageRange } from '../../platform';
-import { groupByKey } from '../../scheduling';
-import type { TrackSummary } from '../tracks/Track';
 import { selectTrackSummaries } from '../tracks/trackRepository';
-import type { DirectoryChild, DirectoryDetail, DirectoryLocation, TopDirectory } from './Directory';
+import type {
+  DirectoryChild,
+  DirectoryDetail,
+  DirectoryEntry,
+  DirectoryLocation,
+  TopDirectory,
+} from './Directory';
 import { selectDirectoryArtwork } from './directoryRepository';
-import { readSubtree, sumTrackCounts, type Subtree } from './subtree';
+import { readSubtree, sumCounts, type Subtree } from './subtree';
 import {
-  countSubtreeTracks,
+  countSubtreeEntries,
   selectDirectorySource,
   selectRootsAndSources,
 } from './subtreeRepository';
@@ -18,10 +22,10 @@ export interface DirectoryService {
   listTopDirectories: () => Promise<TopDirectory[]>;
   /** Resolves with null when the source no longer exists. */
   getDirectory: (location: DirectoryLocation) => Promise<DirectoryDetail | null>;
-  /** Lists the subdirectories, then the directory's own tracks, both in name order. */
+  /** Lists the subdirectories, then the directory's own entries, both in name order. */
   listChildren: (location: DirectoryLocation, range: PageRange) => Promise<DirectoryChild[]>;
-  /** Lists the directory's own tracks, then those of each subdirectory. */
-  listReferences: (location: DirectoryLocation, range: PageRange) => Promise<ItemReference[]>;
+  /** Lists the directory's own entries, then those of each subdirectory. */
+  listEntries: (location: DirectoryLocation, range: PageRange) => Promise<DirectoryEntry[]>;
 }
 
 /** Roots never overlap, so a source with more tracks than its roots has some outside them. */
@@ -29,7 +33,7 @@ function hasTracksOutsideRoots(source: TopDirectory, directories: TopDirectory[]
   const roots = directories.filter(
     ({ sourceId, rootId }) => sourceId === source.sourceId && rootId !== null,
   );
-  return source.trackCount > sumTrackCounts(roots);
+  return source.trackCount > sumCounts(roots).trackCount;
 }
 
 export function createDirectoryService({ database, events }: CoreContext): DirectoryService {
@@ -54,23 +58,30 @@ export function createDirectoryService({ database, events }: CoreContext): Direc
     return { ...directory, artworkPath };
   }
 
-  async function listOwnTracks(
+  async function listOwnEntries(
     subtree: Subtree,
     start: number,
     end: number,
-  ): Promise<TrackSummary[]> {
+  ): Promise<DirectoryChild[]> {
     const offset = Math.max(0, start);
     const limit = Math.max(0, Math.min(end, subtree.ownTrackCount) - offset);
-    const trackIds = await subtree.listTrackIds({ offset, limit });
-    const tracksById = groupByKey(await selectTrackSummaries(database, trackIds), ({ id }) => id);
-    return trackIds.flatMap((trackId) => tracksById.get(trackId) ?? []);
+    const entries = await subtree.listEntries({ offset, limit });
+    const trackIds = entries.flatMap(({ trackId }) => trackId ?? []);
+    const tracksById = new Map(
+      (await selectTrackSummaries(database, trackIds)).map((track) => [track.id, track]),
+    );
+    return entries.flatMap((entry): DirectoryChild | [] => {
+      if (entry.trackId === null) return { childType: 'unreadFile', entry };
+      const track = tracksById.get(entry.trackId);
+      return track ? { childType: 'track', entry, track } : [];
+    });
   }
 
   return {
     async listTopDirectories() {
       const directories = await Promise.all(
         (await selectRootsAndSources(database)).map(async (row) =>
-          addArtwork({ ...row, trackCount: await countSubtreeTracks(database, row) }),
+          addArtwork({ ...row, ...(await countSubtreeEntries(database, row)) }),
         ),
       );
       return directories.filter(
@@ -79,40 +90,39 @@ export function createDirectoryService({ database, events }: CoreContext): Direc
     },
 
     async getDirectory({ sourceId, path }) {
-      const [source, { trackCount, ownTrackCount, subdirectories }] = await Promise.all([
+      const [source, subtree] = await Promise.all([
         selectDirectorySource(database, sourceId),
         getSubtree({ sourceId, path }),
       ]);
       if (!source) return null;
-      const subdirectoryCount = subdirectories.length;
+      const { trackCount, unreadCount, ownTrackCount, ownUnreadCount } = subtree;
       return addArtwork({
         ...source,
         sourceId,
         path,
         trackCount,
+        unreadCount,
         ownTrackCount,
-        subdirectoryCount,
+        ownUnreadCount,
+        subdirectoryCount: subtree.subdirectories.length,
       });
     },
 
     async listChildren(location, { offset, limit }) {
       const subtree = await getSubtree(location);
       const trackOffset = offset - subtree.subdirectories.length;
-      const [tracks, ...directories] = await Promise.all([
-        listOwnTracks(subtree, trackOffset, trackOffset + limit),
+      const [ownEntries, ...directories] = await Promise.all([
+        listOwnEntries(subtree, trackOffset, trackOffset + limit),
         ...subtree.subdirectories
           .slice(offset, offset + limit)
           .map((subdirectory) => addArtwork({ ...subdirectory, sourceId: location.sourceId })),
       ]);
       return [
         ...directories.map((directory) => ({ childType: 'directory' as const, directory })),
-        ...tracks.map((track) => ({ childType: 'track' as const, track })),
+        ...ownEntries,
       ];
     },
 
-    async listReferences(location, range) {
-      const subtree = await getSubtree(location);
-      return (await subtree.listTrackIds(range)).map(createTrackReference);
-    },
+    listEntries: async (location, range) => (await getSubtree(location)).listEntries(range),
   };
 }

@@ -2,20 +2,21 @@ import type { PageRange, SqlDatabase } from '../../platform';
 import { groupByKey } from '../../scheduling';
 import { IMPORTED_SOURCE_ID } from '../../sources';
 import { getBaseName, normalizeText, padNumbers } from '../../text';
-import type { DirectoryLocation } from './Directory';
+import type { DirectoryEntry, DirectoryLocation } from './Directory';
 import {
   selectDirectoryCounts,
-  selectDirectoryTracks,
+  selectDirectoryEntries,
   type DirectoryCount,
+  type EntryCounts,
 } from './subtreeRepository';
 
-/** The tracks of a directory and its descendants, in file order with the directory's own first. */
-export interface Subtree {
-  trackCount: number;
+/** The entries of a directory and its descendants, in file order with the directory's own first. */
+export interface Subtree extends EntryCounts {
   ownTrackCount: number;
-  /** Each `trackCount` includes the subdirectory's descendants. */
+  ownUnreadCount: number;
+  /** The counts include each subdirectory's descendants. */
   subdirectories: DirectoryCount[];
-  listTrackIds: (range: PageRange) => Promise<string[]>;
+  listEntries: (range: PageRange) => Promise<DirectoryEntry[]>;
 }
 
 /** Puts "2" before "10", ignores case and accents, and keeps "A/x" before "A B". */
@@ -30,15 +31,18 @@ function createPathSortKey(path: string): string {
   return padNumbers(normalizeText(path)).replaceAll('/', '\t');
 }
 
-export function sumTrackCounts(directories: readonly { trackCount: number }[]): number {
-  return directories.reduce((sum, { trackCount }) => sum + trackCount, 0);
+export function sumCounts(directories: readonly EntryCounts[]): EntryCounts {
+  return {
+    trackCount: directories.reduce((sum, { trackCount }) => sum + trackCount, 0),
+    unreadCount: directories.reduce((sum, { unreadCount }) => sum + unreadCount, 0),
+  };
 }
 
 function listSubdirectories(parentPath: string, counts: DirectoryCount[]): DirectoryCount[] {
   const depth = parentPath === '' ? 1 : parentPath.split('/').length + 1;
   const descendants = counts.filter(({ path }) => path !== parentPath);
   const groups = groupByKey(descendants, ({ path }) => path.split('/', depth).join('/'));
-  return [...groups].map(([path, group]) => ({ path, trackCount: sumTrackCounts(group) }));
+  return [...groups].map(([path, group]) => ({ path, ...sumCounts(group) }));
 }
 
 /** Returns the directories that hold the tracks of `range`, and the index of their first track. */
@@ -68,30 +72,30 @@ export async function readSubtree(
   const storedCounts = await selectDirectoryCounts(database, location);
   const counts = isImported ? storedCounts : sortByPath(storedCounts, ({ path }) => path);
   const subdirectories = isImported ? [] : listSubdirectories(location.path, counts);
-  const trackCount = sumTrackCounts(counts);
-  const trackIdsByPath = new Map<string, string[]>();
+  const totals = sumCounts(counts);
+  const descendantTotals = sumCounts(subdirectories);
+  const entriesByPath = new Map<string, DirectoryEntry[]>();
 
-  async function readTrackIds(paths: readonly string[]): Promise<void> {
-    const tracks = await selectDirectoryTracks(database, location.sourceId, paths);
-    for (const [path, group] of groupByKey(tracks, ({ directoryPath }) => directoryPath)) {
-      const sortedTracks = sortByPath(group, (track) => getBaseName(track.path));
-      trackIdsByPath.set(
+  async function readEntries(paths: readonly string[]): Promise<void> {
+    const entries = await selectDirectoryEntries(database, location.sourceId, paths);
+    for (const [path, group] of groupByKey(entries, ({ directoryPath }) => directoryPath))
+      entriesByPath.set(
         path,
-        sortedTracks.map(({ trackId }) => trackId),
+        sortByPath(group, (entry) => getBaseName(entry.path)),
       );
-    }
   }
 
   return {
-    trackCount,
-    ownTrackCount: trackCount - sumTrackCounts(subdirectories),
+    ...totals,
+    ownTrackCount: totals.trackCount - descendantTotals.trackCount,
+    ownUnreadCount: totals.unreadCount - descendantTotals.unreadCount,
     subdirectories,
-    async listTrackIds(range) {
+    async listEntries(range) {
       const { paths, startIndex } = findDirectoriesInRange(counts, range);
-      await readTrackIds(paths.filter((path) => !trackIdsByPath.has(path)));
+      await readEntries(paths.filter((path) => !entriesByPath.has(path)));
       const start = range.offset - startIndex;
       return paths
-        .flatMap((path) => trackIdsByPath.get(path) ?? [])
+        .flatMap((path) => entriesByPath.get(path) ?? [])
         .slice(start, start + range.limit);
     },
   };

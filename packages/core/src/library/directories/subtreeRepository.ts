@@ -1,25 +1,25 @@
 import { buildPlaceholders, queryInChunks, type SqlCondition } from '../../database';
 import type { SqlDatabase } from '../../platform';
-import type { DirectoryLocation, DirectorySource, TopDirectory } from './Directory';
+import type { DirectoryEntry, DirectoryLocation, DirectorySource, TopDirectory } from './Directory';
 import { buildSubtreeCondition } from './directoryRepository';
 
 /** A library file that is present, or that has left its source and still has a download. */
 const IS_LISTED_FILE = `files.isInLibrary = 1 AND (NOT isAbsent OR EXISTS (
   SELECT 1 FROM trackLocations WHERE trackLocations.fileId = files.id AND NOT missing
 ))`;
-const LISTED_TRACK_FILES = `files CROSS JOIN trackFiles ON trackFiles.fileId = files.id
+/** One row per `DirectoryEntry`. */
+const LISTED_ENTRIES = `files LEFT JOIN trackFiles ON trackFiles.fileId = files.id
   WHERE ${IS_LISTED_FILE}`;
+const COUNT_COLUMNS = 'COUNT(*) AS trackCount, COUNT(*) - COUNT(trackId) AS unreadCount';
 
-/** A directory with the number of tracks that it holds outside its subdirectories. */
-export interface DirectoryCount {
-  path: string;
+export interface EntryCounts {
   trackCount: number;
+  unreadCount: number;
 }
 
-/** Matches the rows of `tracks` that have a library file in the directory or a descendant. */
-export function buildDirectoryCondition(sourceId: string, directoryPath: string): SqlCondition {
-  const { sql, parameters } = buildSubtreeCondition(sourceId, directoryPath);
-  return { sql: `tracks.id IN (SELECT trackId FROM ${LISTED_TRACK_FILES} AND ${sql})`, parameters };
+/** A directory with the number of entries that it holds outside its subdirectories. */
+export interface DirectoryCount extends EntryCounts {
+  path: string;
 }
 
 /** Returns the directories of the subtree that hold tracks, in the order of their first file. */
@@ -29,26 +29,20 @@ export function selectDirectoryCounts(
 ): Promise<DirectoryCount[]> {
   const { sql, parameters } = buildSubtreeCondition(sourceId, path);
   return database.query<DirectoryCount>(
-    `SELECT directoryPath AS path, COUNT(*) AS trackCount FROM ${LISTED_TRACK_FILES} AND ${sql}
+    `SELECT directoryPath AS path, ${COUNT_COLUMNS} FROM ${LISTED_ENTRIES} AND ${sql}
      GROUP BY directoryPath ORDER BY MIN(files.id)`,
     parameters,
   );
 }
 
-export interface DirectoryTrack {
-  trackId: string;
-  directoryPath: string;
-  path: string;
-}
-
 /** The tracks of one file, which a CUE sheet splits, are in the order of their numbers. */
-export function selectDirectoryTracks(
+export function selectDirectoryEntries(
   database: SqlDatabase,
   sourceId: string,
   directoryPaths: readonly string[],
-): Promise<DirectoryTrack[]> {
-  return queryInChunks<DirectoryTrack>(database, directoryPaths, (paths) => ({
-    sql: `SELECT trackId, directoryPath, path FROM ${LISTED_TRACK_FILES}
+): Promise<DirectoryEntry[]> {
+  return queryInChunks<DirectoryEntry>(database, directoryPaths, (paths) => ({
+    sql: `SELECT trackId, directoryPath, path, documentId, fileSize FROM ${LISTED_ENTRIES}
       AND sourceId = ? AND directoryPath IN (${buildPlaceholders(paths)}) ORDER BY trackNo`,
     parameters: [sourceId, ...paths],
   }));
@@ -65,7 +59,7 @@ export async function selectDirectorySource(
   return source;
 }
 
-type TopDirectoryRow = Omit<TopDirectory, 'trackCount' | 'artworkPath'>;
+type TopDirectoryRow = Omit<TopDirectory, keyof EntryCounts | 'artworkPath'>;
 
 /** Returns each library root, and each source whose top directory is not a root. */
 export function selectRootsAndSources(database: SqlDatabase): Promise<TopDirectoryRow[]> {
@@ -81,14 +75,14 @@ export function selectRootsAndSources(database: SqlDatabase): Promise<TopDirecto
   );
 }
 
-export async function countSubtreeTracks(
+export async function countSubtreeEntries(
   database: SqlDatabase,
   { sourceId, path }: DirectoryLocation,
-): Promise<number> {
+): Promise<EntryCounts> {
   const { sql, parameters } = buildSubtreeCondition(sourceId, path);
-  const [row] = await database.query<{ trackCount: number }>(
-    `SELECT COUNT(*) AS trackCount FROM ${LISTED_TRACK_FILES} AND ${sql}`,
+  const [counts] = await database.query<EntryCounts>(
+    `SELECT ${COUNT_COLUMNS} FROM ${LISTED_ENTRIES} AND ${sql}`,
     parameters,
   );
-  return row?.trackCount ?? 0;
+  return counts ?? { trackCount: 0, unreadCount: 0 };
 }

@@ -1,10 +1,10 @@
-import type { QueueEntry, QueueState } from '../PlaybackState';
+import type { QueueState } from '../PlaybackState';
 import { replaceOrders } from './queueEdits';
 
 const MAX_RANDOM_STATE = 2 ** 31 - 1;
 
 /** The "inside-out" form of the Fisher-Yates shuffle. A seed keeps `reducePlayback` pure. */
-function shuffleEntries(entries: readonly QueueEntry[], seed: number): QueueEntry[] {
+export function shuffleEntries<Entry>(entries: readonly Entry[], seed: number): Entry[] {
   const shuffledEntries = entries.slice();
   let randomState = Math.max(1, Math.floor(seed * MAX_RANDOM_STATE));
   entries.forEach((entry, count) => {

@@ -4,7 +4,7 @@ import { importFileTree } from '../../../../../test/harness/taggedLibrary';
 import { createTestCore } from '../../../../../test/harness/testCore';
 import { addTestPlayback } from '../../../../../test/harness/testPlayback';
 import { createConnectedServer, createLocation } from '../../../../../test/harness/testServer';
-import { playRemoteFiles } from '../playRemoteFiles';
+import { playRemoteFiles } from '../unreadFiles/playRemoteFiles';
 
 async function playCueTracks(startIndex: number) {
   const testCore = await createTestCore();

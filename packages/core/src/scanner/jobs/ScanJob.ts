@@ -1,4 +1,4 @@
-import pLimit, { type LimitFunction } from 'p-limit';
+import pLimit from 'p-limit';
 import type { CoreContext } from '../../context';
 import type { Database } from '../../database';
 import { createLinkedAbortController, getErrorCode } from '../../errors';
@@ -18,8 +18,8 @@ import {
   type ScanResult,
 } from './ScanResult';
 
-/** The number of requests that a scan has in flight, which is also its number of connections. */
-export const SCAN_CONCURRENCY = 6;
+/** The number of range requests that a scan has in flight. */
+export const SCAN_CONCURRENCY = 12;
 /** While an album's tracks wait for their shared cover, the next album's keep the connections busy. */
 const FILE_READ_CONCURRENCY = 2 * SCAN_CONCURRENCY;
 /** Small enough that tracks appear while a scan runs, and that no step blocks the UI. */
@@ -30,7 +30,8 @@ export interface ScanJob extends ComparisonOptions {
   source: LibrarySource;
   database: Database;
   legacyTagEncoding: LegacyTagEncoding;
-  limitRequests: LimitFunction;
+  /** Returns the directory of `source` that the user is looking at, or null. */
+  getPriorityPath: () => string | null;
   /** Aborted when the user cancels, and by `stopWithError`. */
   signal: AbortSignal;
   /** Stops the job, and records `error` as its interruption unless it has one. */
@@ -49,7 +50,7 @@ export function createScanJob(
   context: CoreContext,
   artworkStorage: ArtworkStorage,
   source: LibrarySource,
-  options: ScanOptions,
+  options: ScanOptions & Pick<ScanJob, 'getPriorityPath'>,
 ): ScanJob {
   const abortController = createLinkedAbortController(options.signal);
   const { signal } = abortController;
@@ -58,13 +59,12 @@ export function createScanJob(
   /** An import saves a track again to attach its cover, which must not count twice. */
   const savedTrackIds = new Set<string>();
   const addedAt = new Date().toISOString();
-  const limitRequests = pLimit(SCAN_CONCURRENCY);
   const limitFileReads = pLimit(FILE_READ_CONCURRENCY);
   const readFile = createFileReader({
     source,
     artworkStorage,
     legacyTagEncoding,
-    limitRequests,
+    limitRequests: pLimit(SCAN_CONCURRENCY),
     result,
     signal,
   });
@@ -98,7 +98,7 @@ export function createScanJob(
     legacyTagEncoding,
     verifiesContent: options.verifiesContent ?? false,
     rereadsOutdatedFiles: source.sourceType !== 'webdav' || !context.network.getState().isCellular,
-    limitRequests,
+    getPriorityPath: options.getPriorityPath,
     signal,
     stopWithError,
     result,

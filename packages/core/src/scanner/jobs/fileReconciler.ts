@@ -51,6 +51,8 @@ export function createFileReconciler(job: ScanJob): FileReconciler {
   const listedDirectories = new Set<string>();
   /** Paths that are known to hold their stored file. */
   const confirmedPaths = new Set<string>();
+  /** Unread files that a scan has listed. They are in the library, whichever job reads them. */
+  const unreadLibraryPaths = new Set<string>();
   const omittedFiles: FileVersion[] = [];
   const deferredFilesByPath = new Map<string, ScannedFile[]>();
   const listDeferredFiles = (): ScannedFile[] => [...deferredFilesByPath.values()].flat();
@@ -66,11 +68,10 @@ export function createFileReconciler(job: ScanJob): FileReconciler {
       for (const { audio } of trackFiles) confirmedPaths.add(audio.path);
       return { filesToRead: [], newFiles: [] };
     }
-    const changes = await compareListing(
-      trackFiles,
-      await selectFileVersions(database, sourceId, directoryPath),
-      job,
-    );
+    const storedFiles = await selectFileVersions(database, sourceId, directoryPath);
+    for (const stored of storedFiles)
+      if (stored.isUnread && stored.isInLibrary) unreadLibraryPaths.add(stored.path);
+    const changes = await compareListing(trackFiles, storedFiles, job);
     const isAdded = (stored: FileVersion): boolean => isInLibrary && !stored.isInLibrary;
     const restoredFiles = changes.unchangedFiles.filter(
       (stored) => stored.isAbsent || isAdded(stored),
@@ -102,7 +103,10 @@ export function createFileReconciler(job: ScanJob): FileReconciler {
   async function readFiles(trackFiles: readonly TrackFiles[], isInLibrary: boolean): Promise<void> {
     for (const batch of splitIntoChunks(trackFiles, SAVE_BATCH_SIZE)) {
       throwIfAborted(job.signal);
-      const tracks = (await job.readFiles(batch)).map((file) => ({ ...file, isInLibrary }));
+      const tracks = (await job.readFiles(batch)).map((file) => ({
+        ...file,
+        isInLibrary: isInLibrary || unreadLibraryPaths.has(file.path),
+      }));
       // Images give more tracks than one save should hold.
       const groups = tracks.length > SAVE_BATCH_SIZE ? await planSaveBatches(tracks, []) : [tracks];
       for (const group of groups) await saveOrDefer(group);

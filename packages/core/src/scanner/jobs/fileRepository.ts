@@ -5,7 +5,7 @@ import {
   queryByValues,
   type SqlRow,
 } from '../../database';
-import { FILES_WITH_TRACKS } from '../../library';
+import { buildSubtreeCondition, FILES_WITH_TRACKS } from '../../library';
 import type { SqlDatabase } from '../../platform';
 import { forEachInChunks, groupByKey, mapInChunks, processInChunks } from '../../scheduling';
 import { IMPORTED_SOURCE_ID, type SourceLocation, type TrackFiles } from '../../sources';
@@ -117,7 +117,7 @@ export function selectOutdatedRemoteFiles(database: SqlDatabase): Promise<Source
   );
 }
 
-/** Records files ahead of their tags, so that the remaining work survives an interruption. */
+/** Records files ahead of their tags, so that they can be browsed and played at once. */
 export function insertUnreadFiles(
   database: SqlDatabase,
   sourceId: string,
@@ -140,6 +140,25 @@ export function insertUnreadFiles(
       ...buildInserts('files', rows),
     ]);
   });
+}
+
+/** The files that a complete scan left unread are unreadable, and leave their directory's list. */
+export async function unlistUnreadFiles(
+  database: SqlDatabase,
+  sourceId: string,
+  directoryPath: string,
+): Promise<void> {
+  const { sql, parameters } = buildSubtreeCondition(sourceId, directoryPath);
+  const rows = await database.query<{ id: number }>(
+    `SELECT id FROM files WHERE ${sql} AND contentHash IS NULL AND isInLibrary`,
+    parameters,
+  );
+  await database.executeBatch(
+    buildForEachChunk(
+      rows.map(({ id }) => id),
+      (ids) => `UPDATE files SET isInLibrary = 0 WHERE id IN (${ids}) AND contentHash IS NULL`,
+    ),
+  );
 }
 
 /** Reading a file for streaming passes false for `isInLibrary`, which unlists none. */

@@ -12,12 +12,14 @@ import {
 import { getExtension, isPathWithin } from '../../text';
 import { scanPlaylistFiles } from '../playlistFiles/scanPlaylistFiles';
 import { createFileReconciler } from './fileReconciler';
-import { insertUnreadFiles, selectDirectoryPaths } from './fileRepository';
+import { insertUnreadFiles, selectDirectoryPaths, unlistUnreadFiles } from './fileRepository';
 import { computeListingSignature, identifyBlockedFileTypes } from './listingChecks';
-import { SCAN_CONCURRENCY, type ScanJob } from './ScanJob';
+import { createReadQueue } from './readQueue';
+import type { ScanJob } from './ScanJob';
 import { recordEntryFailure } from './ScanResult';
 
 const MAX_DIRECTORY_DEPTH = 64;
+const LISTING_CONCURRENCY = 12;
 
 interface Listing extends DirectoryContents {
   signature: string | null;
@@ -25,15 +27,14 @@ interface Listing extends DirectoryContents {
 type Ancestor = Pick<Listing, 'images' | 'signature'>;
 
 /**
- * Scans `root` and its descendants. Listing runs ahead of reading, so the total is known early. An
- * interrupted scan relinks nothing and marks nothing missing.
+ * Scans `root` and its descendants. Listing runs ahead of reading, so every directory can be browsed
+ * early. An interrupted scan relinks nothing and marks nothing missing.
  */
 export async function scanTree(job: ScanJob, root: SourceLocation): Promise<void> {
   const { database, source, result } = job;
   const reconciler = createFileReconciler(job);
-  const limitListings = pLimit(SCAN_CONCURRENCY);
-  const limitDirectoryReads = pLimit(SCAN_CONCURRENCY);
-  const directoryReads: Promise<void>[] = [];
+  const limitListings = pLimit(LISTING_CONCURRENCY);
+  const readQueue = createReadQueue(job, (trackFiles) => reconciler.readFiles(trackFiles, true));
   const listedPaths = new Set<string>();
   const failedPaths: string[] = [];
   const playlistFiles: SourceEntry[] = [];
@@ -71,9 +72,7 @@ export async function scanTree(job: ScanJob, root: SourceLocation): Promise<void
     });
     await insertUnreadFiles(database, source.sourceId, newFiles);
     totalCount += filesToRead.length;
-    directoryReads.push(
-      limitDirectoryReads(reconciler.readFiles, filesToRead, true).catch(job.stopWithError),
-    );
+    readQueue.addFiles(directoryPath, filesToRead);
   }
 
   /** Resolves with null for a directory that failed or is a link loop. */
@@ -81,7 +80,7 @@ export async function scanTree(job: ScanJob, root: SourceLocation): Promise<void
     directory: SourceLocation,
     ancestors: Ancestor[],
   ): Promise<Listing | null> {
-    const contents = await job.limitRequests(listContents, directory, ancestors.length);
+    const contents = await listContents(directory, ancestors.length);
     if (!contents) return null;
     const signature = computeListingSignature(contents);
     if (signature !== null && ancestors.some((ancestor) => ancestor.signature === signature))
@@ -114,7 +113,7 @@ export async function scanTree(job: ScanJob, root: SourceLocation): Promise<void
 
   await listSubtree(root, []);
   if (!job.signal.aborted) job.reportTotalCount(totalCount);
-  await Promise.all(directoryReads);
+  await readQueue.drainQueue();
   if (source.sourceType === 'webdav')
     result.failures = identifyBlockedFileTypes(result.failures, listedCountsByExtension);
   throwIfAborted(job.signal);
@@ -123,5 +122,6 @@ export async function scanTree(job: ScanJob, root: SourceLocation): Promise<void
   for (const path of storedPaths.filter((path) => isCoveredByScan(path) && !listedPaths.has(path)))
     await reconciler.addListing(path, [], { isComplete: true, isInLibrary: true });
   await reconciler.finish();
+  if (totalCount > 0) await unlistUnreadFiles(database, source.sourceId, root.path);
   await scanPlaylistFiles(job, playlistFiles, isCoveredByScan);
 }

@@ -10,6 +10,7 @@ import { QueryView } from '../../../components/ui/QueryView';
 import { Screen } from '../../../components/ui/Screen';
 import type { RouteOf } from '../../../navigation/routes';
 import { useCore } from '../../../stores/useCore';
+import { useScanPriority } from '../../../stores/useScanPriority';
 import { usePalette } from '../../../theme/ThemeContext';
 import { sizes } from '../../../theme/tokens';
 import { RemovedServerScreen } from '../RemovedServerScreen';
@@ -48,6 +49,7 @@ function RemoteBrowser({ server, location }: RemoteBrowserProps): ReactNode {
   const { remoteBrowser } = useCore();
   const { problem } = useServerCondition(server);
   const isAvailable = problem === null;
+  useScanPriority({ sourceId: server.id, path: location.path });
   const listing = useQuery({
     queryKey: ['remoteDirectory', server.id, location],
     queryFn: () => remoteBrowser.listDirectory(server.id, location),

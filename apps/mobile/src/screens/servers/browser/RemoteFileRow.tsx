@@ -1,5 +1,5 @@
 import type { TrackSummary } from '@linnet/core/library';
-import { getBaseName, getExtension } from '@linnet/core/text';
+import { getBaseName } from '@linnet/core/text';
 import { useMutation } from '@tanstack/react-query';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Check from 'lucide-react-native/icons/check';
@@ -14,7 +14,8 @@ import { Mark } from '../../../components/items/ItemMarks';
 import { ActionSheet } from '../../../components/ui/ActionSheet';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ListRow } from '../../../components/ui/ListRow';
-import { formatBytes, formatCount } from '../../../messages/formatValues';
+import { describeAudioFile } from '../../../messages/describeAudioFile';
+import { formatCount } from '../../../messages/formatValues';
 import { openOverlay } from '../../../stores/overlayStore';
 import { useCore } from '../../../stores/useCore';
 import { usePlayback } from '../../../stores/usePlayback';
@@ -50,8 +51,7 @@ export function RemoteFileRow({ directory, file, tracks }: RemoteFileRowProps): 
   const { name, size } = file.audio;
   const title = getBaseName(name);
   const subtitle = joinDetails([
-    getExtension(name).toUpperCase(),
-    formatBytes(size),
+    describeAudioFile(name, size),
     tracks.length > 1 && formatCount(tracks.length, 'song'),
   ]);
   const artwork = <EntryArtwork artworkPath={track?.artworkPath} icon={Music} tone="neutral" />;

@@ -13,6 +13,7 @@ import { ITEM_COMMANDS } from '../../../components/items/itemCommands';
 import type { SheetAction } from '../../../components/ui/ActionSheet';
 import { requestConfirmation } from '../../../components/ui/requestConfirmation';
 import { formatBytes, formatCount } from '../../../messages/formatValues';
+import { beginPlayRequest } from '../../../stores/beginPlayRequest';
 import { showErrorToast, showToast } from '../../../stores/toasts';
 import { getDirectoryTitle } from '../serverLabels';
 import type { RemoteDirectory, RemoteFile } from './RemoteDirectory';
@@ -20,19 +21,14 @@ import type { RemoteDirectory, RemoteFile } from './RemoteDirectory';
 /** More than an album holds. */
 const MAX_UNCONFIRMED_DOWNLOAD_COUNT = 50;
 
-/** The latest tap wins, even when an earlier file's tags arrive after its own. */
-let latestStream = new AbortController();
-
 export function streamFile(
   core: Core,
   { server, location, trackFiles }: RemoteDirectory,
   file: RemoteFile,
 ): Promise<void> {
-  latestStream.abort();
-  latestStream = new AbortController();
   const title = getDirectoryTitle(server, location.path);
   const list = { serverId: server.id, directoryPath: location.path, title, trackFiles };
-  return playRemoteFiles(core, list, trackFiles.indexOf(file), latestStream.signal);
+  return playRemoteFiles(core, list, trackFiles.indexOf(file), beginPlayRequest());
 }
 
 function resolveTrackIds(

@@ -1,0 +1,68 @@
+import { createTrackReference } from '../../context';
+import { splitIntoChunks } from '../../database';
+import { getErrorCode, getFailureKind } from '../../errors';
+import type { PlaybackService } from '../playbackService';
+
+/** A directory can hold thousands of files, so tags are read only this far ahead of playback. */
+const MAX_UPCOMING_COUNT = 48;
+export const REFILL_BATCH_SIZE = 6;
+
+interface Refill<File> {
+  /** The title of the queue that `startTrackIds` started. */
+  title: string;
+  startTrackIds: readonly string[];
+  remainingFiles: readonly File[];
+  /** Omits an unreadable file, and rejects when that leaves none. */
+  readTrackIds: (files: File[]) => Promise<string[]>;
+}
+
+/** Appends the remaining files to the queue in batches, until the queue is replaced or cleared. */
+export function startQueueRefill<File>(
+  playback: PlaybackService,
+  { title, startTrackIds, remainingFiles, readTrackIds }: Refill<File>,
+  signal: AbortSignal,
+): void {
+  const { queueStore } = playback;
+  const batches = splitIntoChunks(remainingFiles, REFILL_BATCH_SIZE);
+  let latestTrackIds = new Set(startTrackIds);
+  let isReading = false;
+
+  function isOwnQueue(): boolean {
+    const { contextTitle, entries } = queueStore.getState();
+    return (
+      !signal.aborted &&
+      contextTitle === title &&
+      entries.some(({ itemId }) => latestTrackIds.has(itemId))
+    );
+  }
+
+  function appendBatch(trackIds: string[]): void {
+    batches.shift();
+    if (trackIds.length > 0 && isOwnQueue()) {
+      playback.addToQueue(trackIds.map(createTrackReference));
+      latestTrackIds = new Set(trackIds);
+    }
+    isReading = false;
+    refillQueue();
+  }
+
+  /** Playback reports an unavailable server itself. The batch is then retried at the next track. */
+  function handleFailure(error: unknown): void {
+    if (getFailureKind(getErrorCode(error)) === 'permanent') appendBatch([]);
+    else isReading = false;
+  }
+
+  function refillQueue(): void {
+    if (isReading) return;
+    const [batch] = batches;
+    const { entries, currentIndex } = queueStore.getState();
+    if (!batch || !isOwnQueue()) {
+      unsubscribe();
+    } else if (entries.length - currentIndex <= MAX_UPCOMING_COUNT) {
+      isReading = true;
+      readTrackIds(batch).then(appendBatch, handleFailure);
+    }
+  }
+
+  const unsubscribe = queueStore.subscribe(refillQueue);
+}
