@@ -23,3 +23,18 @@ it.each([
 
   expect(queryFn).toHaveBeenCalledTimes(count);
 });
+
+it('completes a reload that outlasts the interval while changes keep arriving', async () => {
+  const events = createNanoEvents();
+  const queryClient = new QueryClient();
+  const queryFn = () => new Promise((resolve) => setTimeout(resolve, 500, 'reloaded'));
+  const meta = { topics: ['tracks'] };
+  const options = { queryKey: ['rows'], queryFn, meta, initialData: 'stale', staleTime: Infinity };
+  new QueryObserver(queryClient, options).subscribe(jest.fn());
+  subscribeToDataChanges(events, queryClient);
+
+  setInterval(() => events.emit('dataChanged', 'tracks'), 100);
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(queryClient.getQueryData(['rows'])).toBe('reloaded');
+});

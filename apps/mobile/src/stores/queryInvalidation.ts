@@ -13,34 +13,42 @@ function subscribeQueries(
 ): () => void {
   const changedTopics = new Set<DataTopic>();
   let throttleTimer: ReturnType<typeof setTimeout> | undefined;
+  let isRefreshing = false;
 
-  function refreshQueries(): void {
-    throttleTimer = undefined;
-    if (changedTopics.size === 0) return;
-    const topics = new Set(changedTopics);
-    changedTopics.clear();
-    throttleTimer = setTimeout(
-      refreshQueries,
-      isCostly ? COSTLY_REFRESH_INTERVAL_MS : MIN_REFRESH_INTERVAL_MS,
-    );
+  function waitForInterval(): Promise<void> {
+    const intervalMs = isCostly ? COSTLY_REFRESH_INTERVAL_MS : MIN_REFRESH_INTERVAL_MS;
+    return new Promise((resolve) => (throttleTimer = setTimeout(resolve, intervalMs)));
+  }
 
+  async function reloadQueries(topics: ReadonlySet<DataTopic>): Promise<void> {
     const predicate = (query: Query): boolean => {
       if (Boolean(query.meta?.isCostly) !== isCostly) return false;
       const queryTopics = query.meta?.topics as DataTopic[] | undefined;
       return queryTopics?.some((topic) => topics.has(topic)) ?? false;
     };
     // Invalidation alone would keep the result of a first load that began before the change.
-    void queryClient
-      .cancelQueries({ predicate })
-      .then(() => queryClient.invalidateQueries({ predicate }));
+    await queryClient.cancelQueries({ predicate });
+    await queryClient.invalidateQueries({ predicate });
+  }
+
+  /** A reload that outlasts the interval is awaited, or a scan would cancel it again and again. */
+  async function refreshQueries(): Promise<void> {
+    isRefreshing = true;
+    while (changedTopics.size > 0) {
+      const topics = new Set(changedTopics);
+      changedTopics.clear();
+      await Promise.all([reloadQueries(topics), waitForInterval()]);
+    }
+    isRefreshing = false;
   }
 
   const unsubscribe = events.on('dataChanged', (topic) => {
     changedTopics.add(topic);
-    if (throttleTimer === undefined) refreshQueries();
+    if (!isRefreshing) void refreshQueries();
   });
   return () => {
     unsubscribe();
+    changedTopics.clear();
     clearTimeout(throttleTimer);
   };
 }

@@ -27,6 +27,8 @@ import { MenuButton } from '../../components/ui/MenuButton';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { SkeletonRows } from '../../components/ui/SkeletonRows';
+import { Text } from '../../components/ui/Text';
+import { formatCount } from '../../messages/formatValues';
 import { openScreen } from '../../navigation/openScreen';
 import type { RouteOf } from '../../navigation/routes';
 import { beginPlayRequest } from '../../stores/beginPlayRequest';
@@ -81,6 +83,18 @@ function EmptyDirectoryState({ location }: { location: DirectoryLocation }): Rea
   );
 }
 
+function UnreadFilesNote({ directory }: { directory: DirectorySummary }): ReactNode {
+  const isScanning = useIsScanningRoot((root) => root.sourceId === directory.sourceId);
+  const songCount = formatCount(directory.unreadCount, 'song');
+  return (
+    <Text variant="secondary" color="textSecondary" isTabular style={styles.note}>
+      {isScanning
+        ? `Reading the details of ${songCount}. You can play already.`
+        : `The next scan reads the details of ${songCount}.`}
+    </Text>
+  );
+}
+
 function DirectoryContent({
   detail: directory,
   rows,
@@ -129,6 +143,7 @@ function DirectoryContent({
           header={
             <View style={styles.buttons}>
               <CollectionButtons list={collection.list} onPlay={playAll} />
+              {directory.unreadCount > 0 && <UnreadFilesNote directory={directory} />}
             </View>
           }
           renderRow={renderChild}
@@ -164,4 +179,5 @@ export function DirectoryScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   buttons: { paddingBottom: spacing.sm },
+  note: { paddingHorizontal: spacing.page, paddingTop: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import { buildPlaceholders, queryInChunks, type SqlCondition } from '../../database';
+import { buildPlaceholders, queryInChunks } from '../../database';
 import type { SqlDatabase } from '../../platform';
 import type { DirectoryEntry, DirectoryLocation, DirectorySource, TopDirectory } from './Directory';
 import { buildSubtreeCondition } from './directoryRepository';
