@@ -3,7 +3,6 @@ import type { CoreContext } from '../context';
 import { selectTrackFiles, type DirectoryEntry, type DirectoryLocation } from '../library';
 import type { PickedFile } from '../platform';
 import {
-  getStoragePath,
   IMPORTED_SOURCE_ID,
   type GetSource,
   type LibrarySource,
@@ -12,10 +11,10 @@ import {
 import { resolveEntries } from './browser/resolveEntries';
 import { createArtworkCollector } from './cleanup/artworkCollector';
 import { refreshDerivedRows } from './grouping/refreshDerivedRows';
+import { deleteImportedFiles } from './import/deleteImportedFiles';
 import { importFiles, type FileImportOptions } from './import/importFiles';
 import { rescanImports } from './import/rescanImports';
-import { getStoredSheetPath } from './import/storedSheets';
-import { invalidateNonAsciiTags, selectImportedFiles } from './jobs/fileRepository';
+import { invalidateNonAsciiTags } from './jobs/fileRepository';
 import { createScanJob, type ScanJob } from './jobs/ScanJob';
 import type { ScanOptions, ScanResult } from './jobs/ScanResult';
 import { recheckFiles, scanSelectedFiles, type FileSelection } from './jobs/scanSelectedFiles';
@@ -125,14 +124,6 @@ export function createScannerService(context: CoreContext, getSource: GetSource)
     return enqueueJob(IMPORTED_SOURCE_ID, () => runJob(getSource(null), options, execute));
   }
 
-  /** The file goes first, because a stored file without a row would be imported again. */
-  async function deleteImportedFiles(trackIds: readonly string[]): Promise<void> {
-    for (const file of await selectImportedFiles(database, trackIds)) {
-      await fileStorage.deleteFile(getStoragePath(file));
-      await fileStorage.deleteFile(getStoredSheetPath(file));
-    }
-  }
-
   const recheckSourceFiles: ScannerService['recheckFiles'] = (source, files, options = {}) =>
     source.sourceType === 'imported'
       ? enqueueImportJob(options, rescanImports)
@@ -169,7 +160,7 @@ export function createScannerService(context: CoreContext, getSource: GetSource)
       return (await selectTrackFiles(database, trackId)).some(({ missing }) => !missing);
     },
     async deleteTrackFiles(trackIds, sourceType) {
-      if (sourceType === 'imported') await deleteImportedFiles(trackIds);
+      if (sourceType === 'imported') await deleteImportedFiles(database, fileStorage, trackIds);
       await deleteTrackFiles(context, trackIds, sourceType);
       await refreshLibrary();
     },

@@ -1,14 +1,8 @@
-import {
-  buildForEachChunk,
-  buildInserts,
-  countRows,
-  queryByValues,
-  type SqlRow,
-} from '../../database';
+import { buildForEachChunk, buildInserts, countRows, type SqlRow } from '../../database';
 import { buildSubtreeCondition, FILES_WITH_TRACKS } from '../../library';
 import type { SqlDatabase } from '../../platform';
-import { forEachInChunks, groupByKey, mapInChunks, processInChunks } from '../../scheduling';
-import { IMPORTED_SOURCE_ID, type SourceLocation, type TrackFiles } from '../../sources';
+import { forEachInChunks, mapInChunks, processInChunks } from '../../scheduling';
+import type { SourceLocation, TrackFiles } from '../../sources';
 import { PARSER_VERSION } from '../reading/ScannedFile';
 import { getSidecarSignature } from '../reading/sidecarSignature';
 import { buildDirectoryInserts } from '../saving/writeStatements';
@@ -88,24 +82,6 @@ export async function selectDirectoryPaths(
     [sourceId],
   );
   return rows.map(({ path }) => path);
-}
-
-/** Returns the imported files that hold no track outside `trackIds`. */
-export async function selectImportedFiles(
-  database: SqlDatabase,
-  trackIds: readonly string[],
-): Promise<SourceLocation[]> {
-  const rows = await queryByValues<SourceLocation & { id: number; trackCount: number }>(
-    database,
-    [...new Set(trackIds)],
-    (ids) => `SELECT id, path, documentId,
-        (SELECT COUNT(*) FROM trackFiles WHERE fileId = files.id) AS trackCount
-      FROM trackFiles CROSS JOIN files ON files.id = fileId
-      WHERE trackId IN (${ids}) AND sourceId = '${IMPORTED_SOURCE_ID}'`,
-  );
-  return [...groupByKey(rows, ({ id }) => id).values()].flatMap((group) =>
-    group.length === group[0]?.trackCount ? group[0] : [],
-  );
 }
 
 /** Returns the present files of servers whose tags were read by an older parser. */
