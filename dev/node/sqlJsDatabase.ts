@@ -5,6 +5,8 @@ import type { SqlDatabase, SqlStatement, SqlValue } from '@linnet/core/platform'
 import initSqlJs, { type SqlJsStatic } from 'sql.js';
 
 export interface SqlJsDatabase extends SqlDatabase {
+  /** Returns the content of the database file. */
+  exportBytes: () => Uint8Array;
   saveToFile: (filePath: string) => void;
   close: () => void;
 }
@@ -34,11 +36,14 @@ function runOperation<Result>(operation: () => Result): Promise<Result> {
 }
 
 /** Opens an in-memory database, with the content of `filePath` if that file exists. */
-export async function openSqlJsDatabase(filePath?: string): Promise<SqlJsDatabase> {
+export function openSqlJsDatabase(filePath?: string): Promise<SqlJsDatabase> {
+  return openDatabaseCopy(filePath && existsSync(filePath) ? readFileSync(filePath) : undefined);
+}
+
+/** Opens an in-memory copy of the database file `bytes`, or an empty database without it. */
+export async function openDatabaseCopy(bytes?: Uint8Array): Promise<SqlJsDatabase> {
   const { Database } = await loadSqlJs();
-  const database = new Database(
-    filePath && existsSync(filePath) ? readFileSync(filePath) : undefined,
-  );
+  const database = new Database(bytes);
   database.run('PRAGMA foreign_keys = ON');
 
   function selectRows(sql: string, parameters: readonly SqlValue[]): unknown[] {
@@ -64,15 +69,21 @@ export async function openSqlJsDatabase(filePath?: string): Promise<SqlJsDatabas
     }
   }
 
+  function exportBytes(): Uint8Array {
+    const fileBytes = database.export();
+    // `export` reopens the connection, which resets its pragmas.
+    database.run('PRAGMA foreign_keys = ON');
+    return fileBytes;
+  }
+
   return {
     query: <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
       runOperation(() => selectRows(sql, parameters) as Row[]),
     executeBatch: (statements) => runOperation(() => runTransaction(statements)),
+    exportBytes,
     saveToFile(targetPath) {
-      writeFileSync(`${targetPath}.tmp`, database.export());
+      writeFileSync(`${targetPath}.tmp`, exportBytes());
       renameSync(`${targetPath}.tmp`, targetPath);
-      // `export` reopens the connection, which resets its pragmas.
-      database.run('PRAGMA foreign_keys = ON');
     },
     close: () => database.close(),
   };

@@ -3,7 +3,7 @@ import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
 import type { PlatformServices, SqlDatabase } from '@linnet/core/platform';
 import { onTestFinished } from 'vitest';
 import { createNodeServices } from '../../dev/node/createNodeServices';
-import { openSqlJsDatabase } from '../../dev/node/sqlJsDatabase';
+import { openMigratedDatabase } from './migratedDatabase';
 import { createTestDirectory, type FileTree } from './testDirectory';
 
 export interface TestCoreOptions {
@@ -17,7 +17,7 @@ export async function createTestCore({
   services: overrides,
 }: TestCoreOptions = {}) {
   const storage = await createTestDirectory();
-  const database = await openSqlJsDatabase();
+  const database = await openMigratedDatabase();
   const fakes = createNodeServices(storage.rootPath, database);
   onTestFinished(async () => {
     await fakes.mediaProxy.close();

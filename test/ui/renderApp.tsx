@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { App } from '../../apps/mobile/src/App';
 import { useOverlayStore } from '../../apps/mobile/src/stores/overlayStore';
 import { createNodeServices } from '../../dev/node/createNodeServices';
-import { openSqlJsDatabase } from '../../dev/node/sqlJsDatabase';
+import { openMigratedDatabase } from '../harness/migratedDatabase';
 
 export const NATIVE_UI = {
   CoverImage: View,
@@ -43,6 +43,8 @@ export function advanceTime(durationMs: number) {
 export async function runAndSettle(action: () => unknown) {
   await act(async () => action());
   await advanceTime(SETTLE_DURATION_MS);
+  // Deferred content renders when `act` exits, and may start queries of its own.
+  await advanceTime(0);
 }
 
 export function pressButton(name: string | RegExp) {
@@ -55,7 +57,7 @@ export function resolveTemporaryPath(path: string) {
 }
 
 export async function createAppServices() {
-  return createNodeServices(resolveTemporaryPath('storage'), await openSqlJsDatabase());
+  return createNodeServices(resolveTemporaryPath('storage'), await openMigratedDatabase());
 }
 
 /** Renders the whole app, and replaces the clock with a fake one. */
