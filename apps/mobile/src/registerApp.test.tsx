@@ -17,6 +17,8 @@ import {
   installNativeModule,
 } from '../../../test/libraryFakes/nativeBridge';
 
+jest.mock('react-native/Libraries/ReactNative/AppRegistry');
+
 const WAIT_OPTIONS = { timeout: 50_000 };
 
 // React Query's cache timers last minutes, and would keep Jest from exiting.
@@ -27,7 +29,7 @@ timeoutManager.setTimeoutProvider({
   clearInterval,
 });
 installNativeModule('TrackPlayerModule', EVENT_EMITTER_METHODS);
-const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+const registerComponent = jest.mocked(AppRegistry.registerComponent);
 require('../index');
 
 describe('the phone entry point', () => {

@@ -5,6 +5,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Appearance, DeviceEventEmitter, Share, Text } from 'react-native';
 import { NATIVE_UI } from './nativeUi';
 
+jest.mock('react-native/Libraries/Utilities/Appearance');
 // Jest resolves the iOS file, which never emits.
 jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
   jest.requireActual('react-native/Libraries/Utilities/BackHandler.android'),
@@ -58,11 +59,9 @@ describe('NATIVE_UI', () => {
     ['light', 'light'],
     ['system', 'unspecified'],
   ])('maps the theme %s to the native color scheme %s', (theme, expectedColorScheme) => {
-    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
-
     NATIVE_UI.setNativeTheme(theme);
 
-    expect(setColorScheme).toHaveBeenLastCalledWith(expectedColorScheme);
+    expect(Appearance.setColorScheme).toHaveBeenLastCalledWith(expectedColorScheme);
   });
 
   it.each([

@@ -2,7 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { VirtualizedList } from 'react-native';
 import { pressButton, runAndSettle } from '../../../../../test/ui/renderApp';
 import { renderPlayer } from '../../../../../test/ui/renderPlayer';
-import * as listRowModule from '../../components/ui/ListRow';
+import { ListRow } from '../../components/ui/ListRow';
+
+jest.mock('../../components/ui/ListRow', () => {
+  const actualModule = jest.requireActual('../../components/ui/ListRow');
+  return { ...actualModule, ListRow: jest.fn(actualModule.ListRow) };
+});
 
 const TIMED_LYRICS = '[00:00.00]one\n[00:10.00]two\n[00:20.00]three';
 
@@ -11,7 +16,7 @@ afterEach(() => jest.restoreAllMocks());
 describe('a progress update', () => {
   it('renders the seek bar again, but not the songs, the lyrics or the queue', async () => {
     const renderList = jest.spyOn(VirtualizedList.prototype, 'render');
-    const renderRow = jest.spyOn(listRowModule, 'ListRow');
+    const renderRow = jest.mocked(ListRow);
     const { audioPlayer } = await renderPlayer({ lyricsText: TIMED_LYRICS });
     await pressButton('Queue');
     const getRenderCounts = () => [renderList.mock.calls.length, renderRow.mock.calls.length];
