@@ -3,8 +3,8 @@
 namespace linnet {
 namespace {
 
-// Six scan requests, three downloads, and the current and next track.
-constexpr size_t kMaxIdleHandles = 11;
+// Twelve scan requests, three downloads, and the current and next track.
+constexpr size_t kMaxIdleHandles = 17;
 
 }  // namespace
 
