@@ -1,5 +1,5 @@
 import { LinnetError } from '../../errors';
-import { forEachInChunks, groupByKey, mapInChunks } from '../../scheduling';
+import { forEachInChunks, mapInChunks } from '../../scheduling';
 import type { BackupDependencies } from '../BackupDependencies';
 import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from '../format/Backup';
 import { pickPortableSettings } from '../format/settingsSchema';
@@ -44,7 +44,12 @@ async function readUserData(dependencies: BackupDependencies): Promise<Backup> {
     [...stations.keys()],
     ...[tracks, playlists, albums].map((rows) => rows.map(({ id }) => id)),
   ]);
-  const tracksByAlbumId = groupByKey(tracks, ({ albumId }) => albumId);
+  const albumsById = new Map<string | null, Backup['albums'][number]>(
+    albums.map(({ id, isFavorite }) => [id, { tracks: [], isFavorite: isFavorite === 1 }]),
+  );
+  await forEachInChunks(tracks.entries(), ([index, { albumId }]) =>
+    albumsById.get(albumId)?.tracks.push(index),
+  );
 
   return {
     format: BACKUP_FORMAT,
@@ -54,10 +59,7 @@ async function readUserData(dependencies: BackupDependencies): Promise<Backup> {
     sources: [...sources.values()],
     tracks: await mapInChunks(tracks, (row) => createBackupTrack(row, getIndex(row.sourceId))),
     stations: [...stations.values()],
-    albums: albums.map(({ id, isFavorite }) => ({
-      tracks: tracksByAlbumId.get(id)?.map((track) => getIndex(track.id)) ?? [],
-      isFavorite: isFavorite === 1,
-    })),
+    albums: [...albumsById.values()],
     favoriteArtists: artists.map(({ name }) => name),
     playlists: await exportPlaylists(database, playlists, getIndex),
     unfollowedPlaylistFiles: await exportUnfollowedFiles(database),

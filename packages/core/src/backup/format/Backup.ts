@@ -88,7 +88,9 @@ const UNRESOLVED_ENTRY_SCHEMA = v.object({
   durationMs: v.nullable(NUMBER),
 });
 
-const PLAYLIST_SCHEMA = v.object({
+export const ENTRY_SCHEMA = v.union([...ITEM_SCHEMA.options, UNRESOLVED_ENTRY_SCHEMA]);
+
+export const PLAYLIST_SCHEMA = v.object({
   id: v.pipe(v.string(), v.nonEmpty()),
   name: v.pipe(
     v.string(),
@@ -98,7 +100,7 @@ const PLAYLIST_SCHEMA = v.object({
   createdAt: TIME,
   updatedAt: TIME,
   smartRules: v.nullable(SMART_RULES_SCHEMA),
-  entries: v.array(v.union([...ITEM_SCHEMA.options, UNRESOLVED_ENTRY_SCHEMA])),
+  entries: v.array(ENTRY_SCHEMA),
 });
 
 const PLAYLIST_FILE_SCHEMA = v.object({ path: v.string(), checksum: NUMBER });

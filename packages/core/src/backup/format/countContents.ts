@@ -20,7 +20,10 @@ export function countContents(backup: Backup): BackupContents {
   return {
     playlistCount: backup.playlists.length,
     favoriteCount:
-      countFavoriteElements([tracks, albums, stations].flat()) + favoriteArtists.length,
+      countFavoriteElements(tracks) +
+      countFavoriteElements(albums) +
+      countFavoriteElements(stations) +
+      favoriteArtists.length,
     playCount: tracks.reduce((sum, { playCount }) => sum + playCount, 0),
     stationCount: stations.length,
     serverCount: backup.sources.filter(({ server }) => server !== null).length,
