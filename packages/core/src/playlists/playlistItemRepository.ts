@@ -64,7 +64,8 @@ async function selectJoinedIds(
     `SELECT group_concat(entryId) AS entryIds FROM (${idQuery})`,
     [playlistId],
   );
-  return row?.entryIds?.split(',').map(Number) ?? [];
+  // Unlike `split` and `map`, this creates no string and calls no function per id.
+  return JSON.parse(`[${row?.entryIds ?? ''}]`) as number[];
 }
 
 export function selectEntryIds(database: SqlDatabase, playlistId: string): Promise<number[]> {
