@@ -21,21 +21,25 @@ async function scanRecording(name: string, tags: object, durationMs = 180_000) {
 }
 
 describe('a scanned recording', () => {
-  it.each([
+  describe.each([
     ['a.M4B', 'Fiction', 60_000, true, true],
     ['a.flac', 'AUDIOBOOK', 60_000, true, true],
     ['a.flac', 'News; Podcasts', 60_000, true, true],
     ['a.flac', 'Jazz', 1_201_000, false, true],
     ['a.flac', 'Jazz', 1_200_000, false, false],
-  ])(
-    '%s of the genre %s and %i ms: audiobook %s, long %s',
-    async (name, genre, durationMs, isAudiobook, isLong) => {
-      const { database, readRecording } = await scanRecording(name, { genre }, durationMs);
+  ])('%s of the genre %s and %i ms', (name, genre, durationMs, isAudiobook, isLong) => {
+    it(`has isAudiobook ${isAudiobook} and isLong ${isLong}`, async () => {
+      const { readRecording } = await scanRecording(name, { genre }, durationMs);
 
       expect(await readRecording()).toMatchObject({ isAudiobook, isLong });
+    });
+
+    it(`gives selectAudiobookIds ${Number(isAudiobook)} ids`, async () => {
+      const { database } = await scanRecording(name, { genre }, durationMs);
+
       expect((await selectAudiobookIds(database)).size).toBe(Number(isAudiobook));
-    },
-  );
+    });
+  });
 
   it('has the chapters of its file', async () => {
     const { readRecording } = await scanRecording('a.flac', CHAPTER_TAGS);

@@ -84,13 +84,21 @@ describe('queue edits', () => {
     },
   );
 
-  it('clears every entry but the current one, including the preloaded one', async () => {
+  it('clears every entry but the current one', async () => {
     const app = await createTestPlayback();
     await app.playTitles(['A', 'B', 'C', 'D'], 1);
 
     app.playback.clearOtherEntries();
 
     expect(app.getQueueTitles()).toEqual(['B']);
+  });
+
+  it('keeps playing without a preloaded item after the others are cleared', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B', 'C', 'D'], 1);
+
+    app.playback.clearOtherEntries();
+
     expect(app.player.state).toMatchObject({ isPlaying: true, nextItem: null });
   });
 
@@ -116,7 +124,7 @@ describe('queue edits', () => {
     expect(app.getAudibleTitle()).toBe('A');
   });
 
-  it('follows a merge of the current track without reloading', async () => {
+  it('follows a merge of the current track', async () => {
     const app = await createTestPlayback();
     await app.playTitles(['A', 'B']);
 
@@ -124,6 +132,15 @@ describe('queue edits', () => {
     await advanceTime();
 
     expect(app.getQueueTitles()).toEqual(['J', 'B']);
+  });
+
+  it('does not reload the current track after a merge', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['A', 'B']);
+
+    app.core.events.emit('tracksMerged', app.getItemId('A'), app.getItemId('J'));
+    await advanceTime();
+
     expect(app.player.state.loadCount).toBe(1);
   });
 });

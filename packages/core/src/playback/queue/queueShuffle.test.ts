@@ -8,7 +8,7 @@ import {
 import { isQueueShuffled } from '../PlaybackState';
 
 describe('shuffle', () => {
-  it('keeps the current entry playing and puts it first', async () => {
+  it('puts the current entry first', async () => {
     const app = await createTestPlayback();
     await app.playTitles(TEN_TITLES, 4);
 
@@ -16,16 +16,33 @@ describe('shuffle', () => {
     await advanceTime();
 
     expect(app.getQueueTitles()[0]).toBe('E');
+  });
+
+  it('does not reload the current entry', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(TEN_TITLES, 4);
+
+    app.playback.setShuffle(true);
+    await advanceTime();
+
     expect(app.player.state.loadCount).toBe(1);
   });
 
-  it('holds each item once, in another order', async () => {
+  it('holds each item once', async () => {
     const app = await createTestPlayback();
 
     app.playback.playList(app.getList(LONG_LIST), { isShuffled: true });
     await advanceTime();
 
     expect(app.getQueueTitles().toSorted()).toEqual(LONG_LIST.toSorted());
+  });
+
+  it('changes the order', async () => {
+    const app = await createTestPlayback();
+
+    app.playback.playList(app.getList(LONG_LIST), { isShuffled: true });
+    await advanceTime();
+
     expect(app.getQueueTitles()).not.toEqual(LONG_LIST);
   });
 

@@ -158,13 +158,21 @@ describe('the order', () => {
     expect(await listMatchTitles(core, { order })).toEqual([...expectedTitles]);
   });
 
-  it('random is the same for one seed, and differs for another', async () => {
+  it('random is the same for one seed', async () => {
     const { core } = await createSeededCore([...'ABCDEFGH'].map((title) => ({ title })));
     const shuffleTitles = (shuffleSeed) => listMatchTitles(core, { order: 'random', shuffleSeed });
 
     const titles = await shuffleTitles(123_456_789);
 
     expect(await shuffleTitles(123_456_789)).toEqual(titles);
+  });
+
+  it('random differs for another seed', async () => {
+    const { core } = await createSeededCore([...'ABCDEFGH'].map((title) => ({ title })));
+    const shuffleTitles = (shuffleSeed) => listMatchTitles(core, { order: 'random', shuffleSeed });
+
+    const titles = await shuffleTitles(123_456_789);
+
     expect(await shuffleTitles(2_147_483_000)).not.toEqual(titles);
   });
 
