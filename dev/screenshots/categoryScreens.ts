@@ -1,5 +1,5 @@
 import { updateLibrary } from '../automation/libraryData';
-import { tapButton, tapRow } from '../automation/phoneActions';
+import { openFromHome, tapButton, tapRow } from '../automation/phoneActions';
 import { openUsedPhone, visitSampleLibraries } from './sampleLibraries';
 import type { ScenarioTools } from './Scenario';
 import { captureLoadingAndError, waitUntilLoaded } from './screenStates';
@@ -47,4 +47,28 @@ export function captureCategoryLibraries(tools: ScenarioTools, noun: CategoryNou
     await waitUntilLoaded(page);
     await tools.captureScreen({ page }, `${prefix}-${libraryName}`);
   });
+}
+
+/** Captures the list and its first category while the On this phone filter hides some tracks. */
+export async function captureCategoryFilter(
+  tools: ScenarioTools,
+  noun: CategoryNoun,
+): Promise<void> {
+  const { page } = await tools.openPhone({ hasDemoMusic: true, isPremium: true });
+  const captureState = (suffix: string): Promise<void> =>
+    tools.captureScreen({ page }, noun.toLowerCase() + suffix);
+
+  await updateLibrary(page, ["UPDATE tracks SET sourceType = 'webdav' WHERE trackNo % 2 = 0"]);
+  await tapButton(page, 'Sort and filter');
+  await page.getByRole('switch', { name: 'On this phone' }).tap();
+  await tapButton(page, 'Done');
+  await openFromHome(page, `${noun}s`);
+  await waitUntilLoaded(page);
+  await captureState('-list-on-this-phone');
+  await tapRow(page, ' song');
+  await waitUntilLoaded(page);
+  await captureState('-on-this-phone');
+  await tapButton(page, 'Back');
+  await updateLibrary(page, ["UPDATE tracks SET sourceType = 'webdav'"]);
+  await captureState('-list-nothing-on-phone');
 }

@@ -1,4 +1,8 @@
-import { captureCategoryLibraries, captureCategoryStates } from '../categoryScreens';
+import {
+  captureCategoryFilter,
+  captureCategoryLibraries,
+  captureCategoryStates,
+} from '../categoryScreens';
 import type { ScenarioTools } from '../Scenario';
 
 export function captureComposerStates(tools: ScenarioTools): Promise<void> {
@@ -7,4 +11,8 @@ export function captureComposerStates(tools: ScenarioTools): Promise<void> {
 
 export function captureComposerLibraries(tools: ScenarioTools): Promise<void> {
   return captureCategoryLibraries(tools, 'Composer');
+}
+
+export function captureComposerFilter(tools: ScenarioTools): Promise<void> {
+  return captureCategoryFilter(tools, 'Composer');
 }

@@ -1,4 +1,8 @@
-import { captureCategoryLibraries, captureCategoryStates } from '../categoryScreens';
+import {
+  captureCategoryFilter,
+  captureCategoryLibraries,
+  captureCategoryStates,
+} from '../categoryScreens';
 import type { ScenarioTools } from '../Scenario';
 
 export function captureGenreStates(tools: ScenarioTools): Promise<void> {
@@ -7,4 +11,8 @@ export function captureGenreStates(tools: ScenarioTools): Promise<void> {
 
 export function captureGenreLibraries(tools: ScenarioTools): Promise<void> {
   return captureCategoryLibraries(tools, 'Genre');
+}
+
+export function captureGenreFilter(tools: ScenarioTools): Promise<void> {
+  return captureCategoryFilter(tools, 'Genre');
 }

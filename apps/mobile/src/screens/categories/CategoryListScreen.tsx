@@ -1,4 +1,4 @@
-import type { Category, CategoryKind } from '@linnet/core/library';
+import type { CategoryKind } from '@linnet/core/library';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
@@ -7,13 +7,16 @@ import { NoSearchResults } from '../../components/ui/NoSearchResults';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
+import { formatCount } from '../../messages/formatValues';
 import { useCore } from '../../stores/useCore';
+import { setOnDeviceOnly, useLocationFilterStore } from '../../stores/useLibraryTab';
 import type { PagedRows } from '../../stores/usePagedRows';
 import { spacing } from '../../theme/tokens';
 import { openImportSheet } from '../import/openImportSheet';
+import { ListSummary } from '../library/ListSummary';
 import { SearchEverythingButton } from '../search/SearchEverythingButton';
-import { CATEGORY_ICONS } from './categoryKinds';
-import { useCategoryRows } from './useCategoryRows';
+import { CATEGORY_ICONS, CATEGORY_NOUNS } from './categoryKinds';
+import { useCategoryRows, type ListedCategory } from './useCategoryRows';
 
 /** A shorter list is quicker to read than to search. */
 const MIN_SEARCHABLE_ROW_COUNT = 12;
@@ -24,7 +27,7 @@ interface CategoryListScreenProps {
   /** Says which tag fills the screen. */
   emptyMessage: string;
   skeleton?: ReactNode;
-  children: (rows: PagedRows<Category>) => ReactNode;
+  children: (rows: PagedRows<ListedCategory>) => ReactNode;
 }
 
 /** The search field and the states that Genres and Composers share. */
@@ -37,19 +40,34 @@ export function CategoryListScreen({
 }: CategoryListScreenProps): ReactNode {
   const core = useCore();
   const [searchText, setSearchText] = useState('');
-  const query = useCategoryRows(kind, searchText);
-  // Placeholder rows belong to the previous search text.
-  const isFiltered = searchText !== '' || query.isPlaceholderData;
+  const { isOnDeviceOnly } = useLocationFilterStore();
+  const query = useCategoryRows(kind, searchText, isOnDeviceOnly);
+  const rowCount = query.data?.rowCount ?? 0;
+  // Placeholder rows belong to the previous search text or filter.
+  const isSearching = searchText !== '' || query.isPlaceholderData;
 
-  function renderRows(rows: PagedRows<Category>): ReactNode {
+  function renderRows(rows: PagedRows<ListedCategory>): ReactNode {
     if (rows.rowCount > 0) return children(rows);
-    if (isFiltered)
+    if (isSearching)
       return (
         searchText !== '' && (
-          <NoSearchResults subject={kind} searchText={searchText}>
+          <NoSearchResults
+            subject={isOnDeviceOnly ? `${kind} on this phone` : kind}
+            searchText={searchText}
+          >
             <SearchEverythingButton searchText={searchText} />
           </NoSearchResults>
         )
+      );
+    if (isOnDeviceOnly)
+      return (
+        <EmptyState
+          icon={CATEGORY_ICONS[kind]}
+          title={`No ${kind} on this phone`}
+          message="Download songs from your server to play them without a connection."
+        >
+          <Button label="Show all" variant="filled" onPress={() => setOnDeviceOnly(false)} />
+        </EmptyState>
       );
     return (
       <EmptyState icon={CATEGORY_ICONS[kind]} title={`No ${kind} yet`} message={emptyMessage}>
@@ -60,10 +78,16 @@ export function CategoryListScreen({
 
   return (
     <Screen title={title}>
-      {(isFiltered || (query.data?.rowCount ?? 0) >= MIN_SEARCHABLE_ROW_COUNT) && (
+      {(isSearching || rowCount >= MIN_SEARCHABLE_ROW_COUNT) && (
         <View style={styles.searchRow}>
           <SearchField label={`Search ${kind}`} value={searchText} onChangeText={setSearchText} />
         </View>
+      )}
+      {isOnDeviceOnly && rowCount > 0 && (
+        <ListSummary
+          countLabel={formatCount(rowCount, CATEGORY_NOUNS[kind].toLowerCase())}
+          filter={{ isOnDeviceOnly }}
+        />
       )}
       <QueryView query={query} skeleton={skeleton}>
         {renderRows}

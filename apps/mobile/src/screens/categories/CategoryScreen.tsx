@@ -1,5 +1,5 @@
 import type { LibraryItem } from '@linnet/core/items';
-import type { CategoryDetail, CategoryKind } from '@linnet/core/library';
+import { countListedTracks, type CategoryDetail, type CategoryKind } from '@linnet/core/library';
 import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { AlbumRail } from '../../components/collections/AlbumRail';
@@ -17,8 +17,10 @@ import { formatCount, formatTotalDuration } from '../../messages/formatValues';
 import type { RouteOf } from '../../navigation/routes';
 import { useSelectionSource } from '../../stores/selectionStore';
 import { useCore } from '../../stores/useCore';
+import { useLocationFilterStore } from '../../stores/useLibraryTab';
 import { usePagedCollection, type PagedCollection } from '../../stores/usePagedRows';
 import { radius } from '../../theme/tokens';
+import { OnDeviceSummary } from '../library/OnDeviceSummary';
 import { CATEGORY_ICONS, CATEGORY_NOUNS } from './categoryKinds';
 import { createCategoryCollection } from './createCategoryCollection';
 
@@ -27,7 +29,12 @@ interface CategoryContentProps extends PagedCollection<CategoryDetail, LibraryIt
 }
 
 function CategoryContent({ kind, detail: category, rows }: CategoryContentProps): ReactNode {
-  const collection = createCategoryCollection(useCore(), kind, category);
+  const { isOnDeviceOnly } = useLocationFilterStore();
+  const collection = createCategoryCollection(useCore(), kind, {
+    ...category,
+    trackCount: countListedTracks(category, isOnDeviceOnly),
+    isOnDeviceOnly,
+  });
   const { scrollOffset, onScroll } = useScrollOffset();
   useSelectionSource(collection.list);
 
@@ -37,23 +44,20 @@ function CategoryContent({ kind, detail: category, rows }: CategoryContentProps)
         collection={collection}
         coverRadius={kind === 'composers' ? radius.pill : radius.xl}
         details={joinDetails([
-          formatCount(category.albums.length, 'album'),
+          formatCount(category.albumCount, 'album'),
           formatCount(category.trackCount, 'song'),
           category.durationMs > 0 && formatTotalDuration(category.durationMs),
         ])}
       />
+      <OnDeviceSummary totals={category} />
       <AlbumRail title="Albums" albums={category.albums} />
-      <SectionTitle title="Songs" />
+      {rows.rowCount > 0 && <SectionTitle title="Songs" />}
     </>
   );
 
   return (
     <CoverTheme artworkPath={category.artworkPath}>
-      <CollectionTitleBar
-        collection={collection}
-
-        scrollOffset={scrollOffset}
-      />
+      <CollectionTitleBar collection={collection} scrollOffset={scrollOffset} />
       <PagedList
         rows={rows}
         header={header}
@@ -70,12 +74,14 @@ function CategoryContent({ kind, detail: category, rows }: CategoryContentProps)
 export function CategoryScreen(): ReactNode {
   const { kind, categoryKey } = useRoute<RouteOf<'Category'>>().params;
   const core = useCore();
+  const { isOnDeviceOnly } = useLocationFilterStore();
   const query = usePagedCollection({
-    key: ['category', kind, categoryKey],
+    key: ['category', kind, categoryKey, isOnDeviceOnly],
     topics: ['tracks'],
-    loadDetail: () => core[kind].getCategory(categoryKey),
-    getRowCount: (category) => category.trackCount,
-    loadRows: (range) => core[kind].listReferences(categoryKey, range).then(core.items.getItems),
+    loadDetail: () => core[kind].getCategory(categoryKey, isOnDeviceOnly),
+    getRowCount: (category) => countListedTracks(category, isOnDeviceOnly),
+    loadRows: (range) =>
+      core[kind].listReferences(categoryKey, range, isOnDeviceOnly).then(core.items.getItems),
   });
 
   return (

@@ -1,4 +1,3 @@
-import type { Category } from '@linnet/core/library';
 import type { ReactNode } from 'react';
 import { openCollectionMenu } from '../../components/collections/CollectionMenu';
 import { DownloadMark } from '../../components/downloads/DownloadMark';
@@ -13,8 +12,9 @@ import { sizes } from '../../theme/tokens';
 import { CategoryArtwork } from './CategoryArtwork';
 import { CategoryListScreen } from './CategoryListScreen';
 import { createCategoryCollection } from './createCategoryCollection';
+import type { ListedCategory } from './useCategoryRows';
 
-function ComposerRow({ composer }: { composer: Category }): ReactNode {
+function ComposerRow({ composer }: { composer: ListedCategory }): ReactNode {
   const core = useCore();
   const collection = createCategoryCollection(core, 'composers', composer);
   return (

@@ -1,5 +1,4 @@
 import type { Core } from '@linnet/core';
-import type { Category } from '@linnet/core/library';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CardPlayButton } from '../../components/collections/CardPlayButton';
@@ -16,6 +15,7 @@ import { MAX_FONT_SCALE, radius, spacing, typography } from '../../theme/tokens'
 import { playMix } from '../home/mixes/playMix';
 import { CategoryArtwork } from './CategoryArtwork';
 import { createCategoryCollection } from './createCategoryCollection';
+import type { ListedCategory } from './useCategoryRows';
 
 const COVER_SIZE = 66;
 /** The space for the play button and the cover, below the name and the count. */
@@ -30,12 +30,13 @@ export function useGenreCardHeight(): number {
 }
 
 /** Plays the genre's mix. A genre of audiobooks has none, so it plays in order. */
-export function playGenre(core: Core, genre: Category): void {
+export function playGenre(core: Core, genre: ListedCategory): void {
+  const { key: genreKey, name, isOnDeviceOnly } = genre;
   const { list } = createCategoryCollection(core, 'genres', genre);
-  playMix(core, { mixType: 'genre', genreKey: genre.key, name: genre.name }, list);
+  playMix(core, { mixType: 'genre', genreKey, name, isOnDeviceOnly }, list);
 }
 
-export function GenreCard({ genre }: { genre: Category }): ReactNode {
+export function GenreCard({ genre }: { genre: ListedCategory }): ReactNode {
   const core = useCore();
   const { triggerHaptic } = useNativeUi();
   const height = useGenreCardHeight();

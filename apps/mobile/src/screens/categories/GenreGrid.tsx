@@ -1,4 +1,3 @@
-import type { Category } from '@linnet/core/library';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FixedHeightGrid } from '../../components/lists/FixedHeightGrid';
@@ -8,6 +7,7 @@ import type { PagedRows } from '../../stores/usePagedRows';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius } from '../../theme/tokens';
 import { GenreCard, useGenreCardHeight } from './GenreCard';
+import type { ListedCategory } from './useCategoryRows';
 
 const SKELETON_CELL_COUNT = 12;
 
@@ -34,7 +34,7 @@ export function GenreGrid({
   rows,
   header,
 }: {
-  rows: PagedRows<Category>;
+  rows: PagedRows<ListedCategory>;
   header?: ReactNode;
 }): ReactNode {
   const rowHeight = useGenreCardHeight() + GRID_GAP;

@@ -4,7 +4,7 @@ import { formatCount, formatInteger } from '../../messages/formatValues';
 import { useLocationFilterStore } from '../../stores/useLibraryTab';
 import { ListSummary } from './ListSummary';
 
-/** Says that the On this phone filter hides some tracks of an album or artist. */
+/** Says that the On this phone filter hides some tracks of a collection. */
 export function OnDeviceSummary({ totals }: { totals: TrackTotals }): ReactNode {
   const filter = useLocationFilterStore();
   const listedCount = countListedTracks(totals, filter.isOnDeviceOnly);

@@ -87,6 +87,16 @@ describe('drawMix', () => {
     );
   });
 
+  it('leaves remote tracks out of a genre with isOnDeviceOnly', async () => {
+    const { core, updateTrack } = await createSeededCore(
+      repeatTags(2, 'Song', { genres: ['Jazz'] }),
+    );
+    await updateTrack('Song2', "sourceType = 'webdav'");
+    const mix = { mixType: 'genre', genreKey: 'jazz', name: 'Jazz', isOnDeviceOnly: true } as const;
+
+    expect(await drawTitles(core, mix)).toEqual(['Song1']);
+  });
+
   it('plays each movement once', async () => {
     const { core } = await createSeededCore(
       repeatTags(4, 'Suite: Part ', { albumTitle: 'Suites' }),

@@ -13,7 +13,8 @@ export interface Category {
 }
 
 export interface CategoryDetail extends Category, TrackTotals {
-  /** The albums that contain one of its tracks, in the order of those tracks. */
+  albumCount: number;
+  /** The albums that contain one of its listed tracks, in the order of those tracks. */
   albums: Album[];
 }
 

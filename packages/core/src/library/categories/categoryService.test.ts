@@ -97,3 +97,52 @@ describe('composers', () => {
     expect(await getItemTitles(core, references)).toEqual(['Written']);
   });
 });
+
+describe('with isOnDeviceOnly', () => {
+  async function createPartlyRemoteCore() {
+    const { core, updateTrack } = await createSeededCore([
+      { title: 'Local', albumTitle: 'Near', genres: ['Jazz'] },
+      { title: 'Remote', albumTitle: 'Far', genres: ['Jazz', 'Soul'] },
+    ]);
+    await updateTrack('Remote', "sourceType = 'webdav'");
+    return core;
+  }
+
+  it('lists the genres on the device, with the count of those tracks', async () => {
+    const { genres } = await createPartlyRemoteCore();
+
+    expect(await genres.listCategories('', FIRST_PAGE, true)).toMatchObject([
+      { name: 'Jazz', trackCount: 1 },
+    ]);
+  });
+
+  it('counts the genres on the device', async () => {
+    const { genres } = await createPartlyRemoteCore();
+
+    expect(await genres.countCategories('', true)).toBe(1);
+  });
+
+  it('lists the tracks on the device', async () => {
+    const core = await createPartlyRemoteCore();
+
+    const references = await core.genres.listReferences('jazz', FIRST_PAGE, true);
+
+    expect(await getItemTitles(core, references)).toEqual(['Local']);
+  });
+
+  it('lists the albums on the device', async () => {
+    const { genres } = await createPartlyRemoteCore();
+
+    expect((await genres.getCategory('jazz', true)).albums).toMatchObject([{ title: 'Near' }]);
+  });
+
+  it('keeps the totals of the whole genre', async () => {
+    const { genres } = await createPartlyRemoteCore();
+
+    expect(await genres.getCategory('jazz', true)).toMatchObject({
+      albumCount: 2,
+      trackCount: 2,
+      remoteCount: 1,
+    });
+  });
+});

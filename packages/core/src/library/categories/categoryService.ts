@@ -10,13 +10,22 @@ import {
   selectListCategories,
 } from './categoryRepository';
 
+/** `isOnDeviceOnly` excludes remote tracks that have no downloaded copy. */
 export interface CategoryService {
-  countCategories: (searchText: string) => Promise<number>;
+  countCategories: (searchText: string, isOnDeviceOnly?: boolean) => Promise<number>;
   /** Lists by name. */
-  listCategories: (searchText: string, range: PageRange) => Promise<Category[]>;
-  /** Resolves with null when the category has no track in the library. */
-  getCategory: (key: string) => Promise<CategoryDetail | null>;
-  listReferences: (key: string, range: PageRange) => Promise<ItemReference[]>;
+  listCategories: (
+    searchText: string,
+    range: PageRange,
+    isOnDeviceOnly?: boolean,
+  ) => Promise<Category[]>;
+  /** Resolves with null when the category has no track in the library. Its totals are not filtered. */
+  getCategory: (key: string, isOnDeviceOnly?: boolean) => Promise<CategoryDetail | null>;
+  listReferences: (
+    key: string,
+    range: PageRange,
+    isOnDeviceOnly?: boolean,
+  ) => Promise<ItemReference[]>;
 }
 
 export function createCategoryService(
@@ -24,12 +33,19 @@ export function createCategoryService(
   schema: CategorySchema,
 ): CategoryService {
   return {
-    countCategories: (searchText) =>
-      countListRows(database, defineCategoryList(schema, searchText)),
-    listCategories: (searchText, range) =>
-      selectListCategories(database, schema, defineCategoryList(schema, searchText), range),
-    getCategory: (key) => selectCategoryDetail(database, schema, key),
-    listReferences: (key, range) =>
-      selectListTrackReferences(database, defineCategoryTrackList(schema, key), range),
+    countCategories: (searchText, isOnDeviceOnly) =>
+      countListRows(database, defineCategoryList(schema, searchText, isOnDeviceOnly)),
+    listCategories(searchText, range, isOnDeviceOnly) {
+      const list = defineCategoryList(schema, searchText, isOnDeviceOnly);
+      return selectListCategories(database, schema, list, range, isOnDeviceOnly);
+    },
+    getCategory: (key, isOnDeviceOnly) =>
+      selectCategoryDetail(database, schema, key, isOnDeviceOnly),
+    listReferences: (key, range, isOnDeviceOnly) =>
+      selectListTrackReferences(
+        database,
+        defineCategoryTrackList(schema, key, isOnDeviceOnly),
+        range,
+      ),
   };
 }
