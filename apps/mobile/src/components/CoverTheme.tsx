@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useCoverColor } from '../stores/useCoverColor';
 import { usePlayback } from '../stores/usePlayback';
 import { createCoverPalettes } from '../theme/coverColors';
@@ -15,7 +15,8 @@ interface CoverThemeProps {
 
 /** Gives the accents of `children` the cover's color. They stay green for a cover without one. */
 export function CoverTheme({ artworkPath, children }: CoverThemeProps): ReactNode {
-  const color = useCoverColor(artworkPath);
+  // A new palette renders every descendant.
+  const color = useDeferredValue(useCoverColor(artworkPath));
   const palettes = useMemo(
     () => (color === null ? PALETTES : createCoverPalettes(color ?? PENDING_COLOR)),
     [color],

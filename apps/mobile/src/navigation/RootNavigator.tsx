@@ -4,7 +4,7 @@ import {
   StackActions,
   type Theme,
 } from '@react-navigation/native';
-import { use, useEffect, useState, type ReactNode } from 'react';
+import { startTransition, use, useEffect, useState, type ReactNode } from 'react';
 import { OverlayHost } from '../components/ui/OverlayHost';
 import { ToastHost } from '../components/ui/ToastHost';
 import { BottomBarsHeightContext } from '../hooks/useContentBottomPadding';
@@ -64,6 +64,11 @@ export function RootNavigator(): ReactNode {
   const isFullScreen = showsPaywall || route?.isFullScreen === true;
   const showsBars = !isFullScreen && !isKeyboardVisible;
 
+  /** Every mounted screen pads its content by this height, which is not urgent. */
+  function changeBarsHeight(height: number): void {
+    startTransition(() => setFloatingBarsHeight(height));
+  }
+
   useOpenedFiles(isReady);
   useEffect(() => {
     if (isLocked) popRepeatedPaywalls();
@@ -79,7 +84,7 @@ export function RootNavigator(): ReactNode {
       <BottomBarsHeightContext value={floatingBarsHeight + (showsBars ? sizes.tabBar : 0)}>
         <OverlayHost>
           <TabNavigator showsTabBar={showsBars} />
-          <FloatingBars isAboveTabBar={showsBars} onHeightChange={setFloatingBarsHeight} />
+          <FloatingBars isAboveTabBar={showsBars} onHeightChange={changeBarsHeight} />
         </OverlayHost>
         <ToastHost isFullScreen={isFullScreen} />
       </BottomBarsHeightContext>

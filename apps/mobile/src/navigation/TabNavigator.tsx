@@ -26,7 +26,11 @@ const TabStack = memo(function TabStack({ tab }: { tab: TabRoute }): ReactNode {
 });
 
 /** Each tab has a stack of its own, which it keeps while another tab is shown. */
-export function TabNavigator({ showsTabBar }: { showsTabBar: boolean }): ReactNode {
+export const TabNavigator = memo(function TabNavigator({
+  showsTabBar,
+}: {
+  showsTabBar: boolean;
+}): ReactNode {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
@@ -39,4 +43,4 @@ export function TabNavigator({ showsTabBar }: { showsTabBar: boolean }): ReactNo
       ))}
     </Tabs.Navigator>
   );
-}
+});

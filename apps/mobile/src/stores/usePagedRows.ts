@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { FIRST_PAGE, loadFirstPage, PAGE_SIZE } from './paging';
 import { useCoreQuery, type CoreQuery } from './useCoreQuery';
 
-interface PageSource<Row> extends Pick<CoreQuery<Row>, 'key' | 'topics'> {
+export interface PageSource<Row> extends Pick<CoreQuery<Row>, 'key' | 'topics'> {
   loadRows: (range: PageRange) => Promise<Row[]>;
 }
 

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { RemovedState, type RemovedStateProps } from '../RemovedState';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
@@ -22,7 +22,10 @@ export function CollectionQueryView<Data>({
   heroSkeleton = <SkeletonHero />,
   children,
 }: CollectionQueryViewProps<Data>): ReactNode {
-  if (query.isSuccess && query.data !== null) return children(query.data);
+  const data = query.isSuccess ? query.data : null;
+  // The content first renders in short slices. Later changes, such as a reorder, show at once.
+  const showsContent = useDeferredValue(data !== null, false);
+  if (showsContent && data !== null) return children(data);
 
   const skeleton = (
     <>
@@ -31,9 +34,9 @@ export function CollectionQueryView<Data>({
     </>
   );
   return (
-    <Screen title={query.isPending ? '' : kind}>
+    <Screen title={query.isPending || data !== null ? '' : kind}>
       <QueryView query={query} skeleton={skeleton}>
-        {() => <RemovedState kind={kind} icon={icon} />}
+        {() => (data === null ? <RemovedState kind={kind} icon={icon} /> : skeleton)}
       </QueryView>
     </Screen>
   );

@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { spacing } from '../../theme/tokens';
-import { LIST_WINDOW_PROPS } from '../lists/listWindow';
+import { MemoizedRow } from '../lists/MemoizedRow';
 import { SectionTitle } from './SectionTitle';
+
+/** The covers that a phone shows. The others mount afterwards, a few at a time. */
+const RAIL_WINDOW_PROPS = { initialNumToRender: 4, maxToRenderPerBatch: 1, windowSize: 5 };
 
 interface CoverRailProps<Row> {
   title: string;
@@ -21,15 +24,21 @@ export function CoverRail<Row>({
   onSeeAll,
 }: CoverRailProps<Row>): ReactNode {
   if (rows.length === 0) return null;
+
+  function renderIndex(index: number): ReactNode {
+    const row = rows[index];
+    return row !== undefined && renderCell(row);
+  }
+
   return (
     <>
       <SectionTitle title={title} action={onSeeAll && { label: 'See all', onPress: onSeeAll }} />
       <FlatList
-        {...LIST_WINDOW_PROPS}
+        {...RAIL_WINDOW_PROPS}
         horizontal
         data={rows}
         keyExtractor={getKey}
-        renderItem={({ item }) => renderCell(item)}
+        renderItem={({ index }) => <MemoizedRow index={index} renderIndex={renderIndex} />}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.rail}
       />

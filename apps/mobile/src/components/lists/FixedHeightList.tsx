@@ -3,7 +3,8 @@ import { Keyboard, View, VirtualizedList, type ScrollViewProps } from 'react-nat
 import Animated from 'react-native-reanimated';
 import { useContentBottomPadding } from '../../hooks/useContentBottomPadding';
 import { getSectionHeight, ListSectionHeader, type ListSection } from './ListSectionHeader';
-import { LIST_WINDOW_PROPS, SCROLL_THROTTLE_MS } from './listWindow';
+import { getListWindowProps, SCROLL_THROTTLE_MS } from './listWindow';
+import { MemoizedRow } from './MemoizedRow';
 
 const AnimatedList = Animated.createAnimatedComponent(VirtualizedList<number>);
 
@@ -60,7 +61,7 @@ export function FixedHeightList({
 
   return (
     <AnimatedList
-      {...LIST_WINDOW_PROPS}
+      {...getListWindowProps(rowHeight)}
       {...scrollProps}
       ref={listRef}
       data={{ rowCount }}
@@ -77,7 +78,7 @@ export function FixedHeightList({
         return (
           <>
             {section && <ListSectionHeader section={section} />}
-            {renderIndex(index)}
+            <MemoizedRow index={index} renderIndex={renderIndex} />
           </>
         );
       }}

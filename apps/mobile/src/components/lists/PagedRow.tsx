@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { usePagedRow, type PagedRows } from '../../stores/usePagedRows';
+import { useDeferredValue, type ReactNode } from 'react';
+import { getPreloadIndex } from '../../stores/paging';
+import { usePagedRow, type PagedRows, type PageSource } from '../../stores/usePagedRows';
 import { PendingRow } from './PendingRow';
 
 export interface PagedContent<Row> {
@@ -14,11 +15,26 @@ interface PagedRowProps<Row> extends PagedContent<Row> {
 
 function LazyRow<Row>({ rows, renderRow, index, skeleton }: PagedRowProps<Row>): ReactNode {
   const { row, page } = usePagedRow(rows.source, index);
-  return row === undefined ? <PendingRow page={page} skeleton={skeleton} /> : renderRow(row, index);
+  // All mounted rows of a page receive it at once, so they render in short slices.
+  const isLoaded = useDeferredValue(row !== undefined);
+  if (row === undefined || !isLoaded) return <PendingRow page={page} skeleton={skeleton} />;
+  return renderRow(row, index);
+}
+
+function PagePreloader<Row>({ source, index }: { source: PageSource<Row>; index: number }): null {
+  usePagedRow(source, index);
+  return null;
 }
 
 /** Renders the row at `index`, and loads its page unless that is the first one. */
 export function PagedRow<Row>(props: PagedRowProps<Row>): ReactNode {
-  const row = props.rows.firstPage[props.index];
-  return row === undefined ? <LazyRow {...props} /> : props.renderRow(row, props.index);
+  const { rows, index, renderRow } = props;
+  const row = rows.firstPage[index];
+  const preloadIndex = getPreloadIndex(index, rows.rowCount);
+  return (
+    <>
+      {row === undefined ? <LazyRow {...props} /> : renderRow(row, index)}
+      {preloadIndex !== null && <PagePreloader source={rows.source} index={preloadIndex} />}
+    </>
+  );
 }

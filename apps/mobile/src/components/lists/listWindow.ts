@@ -1,9 +1,28 @@
-/** Bounds the mounted rows of every long list. */
-export const LIST_WINDOW_PROPS = {
-  initialNumToRender: 14,
-  /** In multiples of the visible height. */
-  windowSize: 5,
-};
+import type { VirtualizedListProps } from 'react-native';
+import { sizes } from '../../theme/tokens';
+
+/** Fills the screen of a phone. */
+const INITIAL_HEIGHT = 14 * sizes.row;
+/** The rows outside the screen mount in batches of this height, so no batch delays a touch. */
+const BATCH_HEIGHT = 4 * sizes.row;
 
 /** One scroll event per frame. */
 export const SCROLL_THROTTLE_MS = 16;
+
+type ListWindowProps = Pick<
+  VirtualizedListProps<unknown>,
+  'initialNumToRender' | 'maxToRenderPerBatch' | 'updateCellsBatchingPeriod' | 'windowSize'
+>;
+
+/** Bounds the mounted rows of a long list, and the rows that one commit mounts. */
+export function getListWindowProps(rowHeight: number): ListWindowProps {
+  return {
+    initialNumToRender: Math.ceil(INITIAL_HEIGHT / rowHeight),
+    maxToRenderPerBatch: Math.ceil(BATCH_HEIGHT / rowHeight),
+    updateCellsBatchingPeriod: SCROLL_THROTTLE_MS,
+    // In multiples of the visible height.
+    windowSize: 5,
+  };
+}
+
+export const LIST_WINDOW_PROPS = getListWindowProps(sizes.row);

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorToken } from '../../theme/palettes';
 import { usePalette } from '../../theme/ThemeContext';
@@ -14,7 +14,8 @@ export interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({
+/** Memoized, because each shape of a glyph is a component. */
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   color = 'textPrimary',
@@ -31,4 +32,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

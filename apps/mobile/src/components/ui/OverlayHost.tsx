@@ -1,4 +1,4 @@
-import { use, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { use, useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { BottomBarsHeightContext } from '../../hooks/useContentBottomPadding';
@@ -27,8 +27,11 @@ function OverlayLayer({
   const progress = useSharedValue(0);
   const [isOpening, setIsOpening] = useState(true);
   const handle = useMemo(() => ({ progress, close: () => closeOverlay(id) }), [progress, id]);
+  // Now Playing is a whole screen, so it renders in short slices before its animation starts.
+  const isRendered = useDeferredValue(true, !isNowPlaying);
 
   useEffect(() => {
+    if (!isRendered) return;
     const openMs = isNowPlaying ? durationsMs.expand : durationsMs.open;
     const closeMs = isNowPlaying ? durationsMs.collapse : durationsMs.close;
     if (!isClosing) {
@@ -39,7 +42,7 @@ function OverlayLayer({
     progress.set(withTiming(0, { duration: closeMs, easing: Easing.inOut(Easing.quad) }));
     const removalTimer = setTimeout(() => removeOverlay(id), closeMs);
     return () => clearTimeout(removalTimer);
-  }, [id, isClosing, isNowPlaying, progress]);
+  }, [id, isClosing, isNowPlaying, isRendered, progress]);
 
   return (
     <View
@@ -48,7 +51,7 @@ function OverlayLayer({
     >
       <ThemeContext value={isDark ? 'dark' : colorScheme}>
         <OverlayContext value={handle}>
-          {isDark ? <PlayerTheme>{content}</PlayerTheme> : content}
+          {isRendered && (isDark ? <PlayerTheme>{content}</PlayerTheme> : content)}
         </OverlayContext>
       </ThemeContext>
     </View>

@@ -5,23 +5,18 @@ import { View } from 'react-native';
 import { PlayerTheme } from '../../components/CoverTheme';
 import { ItemArtwork } from '../../components/items/ItemArtwork';
 import { getItemSubtitle, getItemTitle, joinDetails } from '../../components/items/itemLabels';
-import { ProgressBar } from '../../components/ui/ProgressBar';
 import { ScalePressable } from '../../components/ui/ScalePressable';
 import { Text } from '../../components/ui/Text';
 import { formatInteger } from '../../messages/formatValues';
 import { openNowPlayingOverlay } from '../../stores/overlayStore';
-import { usePlayback, usePlaybackProgress, useQueue } from '../../stores/usePlayback';
+import { usePlayback, useQueue } from '../../stores/usePlayback';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { fonts, radius, spacing } from '../../theme/tokens';
 import { NowPlaying } from '../player/nowPlaying/NowPlaying';
 import { PlayPauseButton } from '../player/PlayPauseButton';
+import { SongProgressBar } from '../player/SongProgressBar';
 
 const COVER_SIZE = 56;
-
-function ContinueProgress(): ReactNode {
-  const { positionMs, durationMs } = usePlaybackProgress((progress) => progress);
-  return <ProgressBar label="Song progress" value={positionMs} maxValue={durationMs} height={2} />;
-}
 
 /** Names the queue and the position in it, where the mini player names only the song. */
 function QueueSummary({ item }: { item: LibraryItem }): ReactNode {
@@ -53,7 +48,7 @@ function QueueSummary({ item }: { item: LibraryItem }): ReactNode {
           <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.details}>
             {namesQueue ? joinDetails([queuePosition, getItemTitle(item)]) : getItemSubtitle(item)}
           </Text>
-          {item.itemType === 'track' && <ContinueProgress />}
+          {item.itemType === 'track' && <SongProgressBar />}
         </View>
       </ScalePressable>
       <PlayPauseButton size={40} discColor="buttonBackground" iconColor="buttonText" />

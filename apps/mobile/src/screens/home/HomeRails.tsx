@@ -2,7 +2,7 @@ import type { HomeContent, RailName } from '@linnet/core/home';
 import { createPlayableList, createStationItem } from '@linnet/core/items';
 import type { Station } from '@linnet/core/radio';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { AlbumRail, RAIL_COVER_SIZE } from '../../components/collections/AlbumRail';
 import { CoverRail } from '../../components/collections/CoverRail';
 import { ItemArtwork } from '../../components/items/ItemArtwork';
@@ -42,7 +42,8 @@ function StationCell({ station }: { station: Station }): ReactNode {
   );
 }
 
-export function HomeRails({
+/** Memoized, because Home renders whenever it gains or loses the focus. */
+export const HomeRails = memo(function HomeRails({
   content: { mixes, rails, favoriteStations },
 }: {
   content: HomeContent;
@@ -84,4 +85,4 @@ export function HomeRails({
       />
     </>
   );
-}
+});

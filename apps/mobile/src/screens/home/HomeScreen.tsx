@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { DeferredContent } from '../../components/ui/DeferredContent';
 import { IconButton } from '../../components/ui/IconButton';
 import { QueryView } from '../../components/ui/QueryView';
 import { TabScreen } from '../../components/ui/TabScreen';
@@ -55,13 +56,15 @@ export function HomeScreen(): ReactNode {
           <SourceStatusCard />
           <ScanStatusCard />
         </View>
-        {isEmpty && !isScanning && <NoMusicState isInline />}
-        <QuickActions hasComposers={query.data?.hasComposers ?? false} />
-        <QueryView query={query} skeleton={<SkeletonRails />}>
-          {(content) =>
-            isEmpty ? isScanning && <SkeletonRails /> : <HomeRails content={content} />
-          }
-        </QueryView>
+        <DeferredContent>
+          {isEmpty && !isScanning && <NoMusicState isInline />}
+          <QuickActions hasComposers={query.data?.hasComposers ?? false} />
+          <QueryView query={query} skeleton={<SkeletonRails />}>
+            {(content) =>
+              isEmpty ? isScanning && <SkeletonRails /> : <HomeRails content={content} />
+            }
+          </QueryView>
+        </DeferredContent>
       </ScrollView>
     </TabScreen>
   );

@@ -5,6 +5,7 @@ import { useRef, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 import type { ListHandle } from '../../components/lists/FixedHeightList';
 import { Button } from '../../components/ui/Button';
+import { DeferredContent } from '../../components/ui/DeferredContent';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { NoSearchResults } from '../../components/ui/NoSearchResults';
 import { QueryView } from '../../components/ui/QueryView';
@@ -119,15 +120,17 @@ export function LibraryTabScreen<Row>({
         searchRow={searchRow}
         onSearch={startSearch}
       />
-      {result.isSuccess && result.data.rowCount > 0 ? (
-        renderRows(result.data)
-      ) : (
-        <View style={[styles.screen, !isEmpty && styles.belowSearchRow]}>
-          <QueryView query={result} skeleton={skeleton}>
-            {renderNoRows}
-          </QueryView>
-        </View>
-      )}
+      <DeferredContent>
+        {result.isSuccess && result.data.rowCount > 0 ? (
+          renderRows(result.data)
+        ) : (
+          <View style={[styles.screen, !isEmpty && styles.belowSearchRow]}>
+            <QueryView query={result} skeleton={skeleton}>
+              {renderNoRows}
+            </QueryView>
+          </View>
+        )}
+      </DeferredContent>
     </View>
   );
 }

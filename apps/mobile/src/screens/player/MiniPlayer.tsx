@@ -6,18 +6,18 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { ItemArtwork } from '../../components/items/ItemArtwork';
 import { getItemTitle, splitRowTitle } from '../../components/items/itemLabels';
 import { IconButton } from '../../components/ui/IconButton';
-import { ProgressBar } from '../../components/ui/ProgressBar';
 import { ScalePressable } from '../../components/ui/ScalePressable';
 import { Text } from '../../components/ui/Text';
 import { SWIPE_DISTANCE, useSideSwipe } from '../../components/ui/useSideSwipe';
 import { openNowPlayingOverlay } from '../../stores/overlayStore';
 import { useCore } from '../../stores/useCore';
-import { usePlayback, usePlaybackProgress } from '../../stores/usePlayback';
+import { usePlayback } from '../../stores/usePlayback';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, shadows, sizes, spacing } from '../../theme/tokens';
 import { MiniPlayerStatus } from './MiniPlayerStatus';
 import { NowPlaying } from './nowPlaying/NowPlaying';
 import { PlayPauseButton } from './PlayPauseButton';
+import { SongProgressBar } from './SongProgressBar';
 
 const OPEN_SWIPE_DISTANCE = 20;
 const SKIP_ACTIONS = [
@@ -27,11 +27,6 @@ const SKIP_ACTIONS = [
 
 function openNowPlaying(): void {
   openNowPlayingOverlay(<NowPlaying />);
-}
-
-function ProgressLine(): ReactNode {
-  const { positionMs, durationMs } = usePlaybackProgress((progress) => progress);
-  return <ProgressBar label="Song progress" value={positionMs} maxValue={durationMs} height={2} />;
 }
 
 /** A swipe up opens Now Playing, and a swipe to the left or right skips forward or back. */
@@ -93,7 +88,7 @@ export function MiniPlayer(): ReactNode {
         />
         {item.itemType === 'track' && (
           <View style={styles.progress}>
-            <ProgressLine />
+            <SongProgressBar />
           </View>
         )}
       </View>

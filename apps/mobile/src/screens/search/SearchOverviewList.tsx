@@ -1,8 +1,9 @@
 import type { SearchResult, SearchSection, SectionPreview } from '@linnet/core/home';
 import { createPlayableList, type LibraryItem } from '@linnet/core/items';
-import { Fragment, useEffect, useRef, type ReactNode } from 'react';
+import { Fragment, memo, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { SectionTitle } from '../../components/collections/SectionTitle';
+import { DeferredContent } from '../../components/ui/DeferredContent';
 import { NoSearchResults } from '../../components/ui/NoSearchResults';
 import { QueryView } from '../../components/ui/QueryView';
 import { useContentBottomPadding } from '../../hooks/useContentBottomPadding';
@@ -21,7 +22,12 @@ interface SectionsProps {
   previews: SectionPreview[];
 }
 
-function Sections({ searchText, bestMatch, previews }: SectionsProps): ReactNode {
+/** Memoized, so that a keystroke does not render the previous results again. */
+const Sections = memo(function Sections({
+  searchText,
+  bestMatch,
+  previews,
+}: SectionsProps): ReactNode {
   const core = useCore();
   const paddingBottom = useContentBottomPadding();
   const scrollRef = useRef<ScrollView>(null);
@@ -68,7 +74,7 @@ function Sections({ searchText, bestMatch, previews }: SectionsProps): ReactNode
       ))}
     </ScrollView>
   );
-}
+});
 
 /** The best match, then the first results of each section. */
 export function SearchOverviewList({ searchText }: { searchText: string }): ReactNode {
@@ -81,14 +87,16 @@ export function SearchOverviewList({ searchText }: { searchText: string }): Reac
   });
 
   return (
-    <QueryView query={query}>
-      {({ bestMatch, ...overview }) =>
-        bestMatch ? (
-          <Sections {...overview} bestMatch={bestMatch} />
-        ) : (
-          <NoSearchResults subject="titles or names" searchText={overview.searchText} />
-        )
-      }
-    </QueryView>
+    <DeferredContent>
+      <QueryView query={query}>
+        {({ bestMatch, ...overview }) =>
+          bestMatch ? (
+            <Sections {...overview} bestMatch={bestMatch} />
+          ) : (
+            <NoSearchResults subject="titles or names" searchText={overview.searchText} />
+          )
+        }
+      </QueryView>
+    </DeferredContent>
   );
 }

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DeferredContent } from '../../components/ui/DeferredContent';
 import { IconButton } from '../../components/ui/IconButton';
 import { SearchField } from '../../components/ui/SearchField';
 import type { RouteOf } from '../../navigation/routes';
@@ -33,11 +34,13 @@ export function SearchScreen(): ReactNode {
           onSubmitEditing={() => finishSearch(core, searchText)}
         />
       </View>
-      {searchText.trim() === '' ? (
-        <SearchSuggestions onSearch={setSearchText} />
-      ) : (
-        <SearchOverviewList searchText={searchText} />
-      )}
+      <DeferredContent>
+        {searchText.trim() === '' ? (
+          <SearchSuggestions onSearch={setSearchText} />
+        ) : (
+          <SearchOverviewList searchText={searchText} />
+        )}
+      </DeferredContent>
     </KeyboardAvoidingView>
   );
 }

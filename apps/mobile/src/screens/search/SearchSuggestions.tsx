@@ -2,6 +2,7 @@ import type { Category } from '@linnet/core/library';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { SectionTitle } from '../../components/collections/SectionTitle';
+import { DeferredContent } from '../../components/ui/DeferredContent';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryView } from '../../components/ui/QueryView';
 import { useCore } from '../../stores/useCore';
@@ -43,8 +44,10 @@ export function SearchSuggestions({
   }
 
   return (
-    <QueryView query={genres} skeleton={<SkeletonGenreGrid />}>
-      {renderSuggestions}
-    </QueryView>
+    <DeferredContent>
+      <QueryView query={genres} skeleton={<SkeletonGenreGrid />}>
+        {renderSuggestions}
+      </QueryView>
+    </DeferredContent>
   );
 }
