@@ -21,7 +21,7 @@ export function SongsScreen(): ReactNode {
     isWholeLibrary: songs.query.searchText === '',
     loadItems: (range) => library.listTrackReferences(songs.query, range),
   };
-  useSelectionSource(list);
+  useSelectionSource(list, [], songs.query.searchText);
 
   return (
     <LibraryTabScreen title="Songs" state={songs} playableList={list}>
