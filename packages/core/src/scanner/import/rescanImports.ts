@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { splitIntoChunks } from '../../database';
 import { throwIfAborted } from '../../errors';
+import { forEachInChunks, mapInChunks } from '../../scheduling';
 import {
   createImportedEntry,
   getStoragePath,
@@ -43,27 +44,33 @@ export async function rescanImports(job: ScanJob): Promise<void> {
   const { database } = job;
   const storedFiles = await selectFileVersions(database, IMPORTED_SOURCE_ID);
   const entries = await job.source.listDirectory(SOURCE_ROOT);
-  const sizesByPath = new Map(entries.map((entry) => [getStoragePath(entry), entry.size]));
-  const knownPaths = new Set(storedFiles.map(getStoragePath));
-  const isListed = (file: FileVersion): boolean => sizesByPath.has(getStoragePath(file));
+  const sizesByPath = new Map<string, number>();
+  await forEachInChunks(entries, (entry) => sizesByPath.set(getStoragePath(entry), entry.size));
 
-  await markFilesPresent(
-    database,
-    storedFiles.filter((file) => file.isAbsent && isListed(file)),
-    true,
-  );
-  job.result.missingCount = await markFilesAbsent(
-    database,
-    storedFiles.filter((file) => !file.isAbsent && !isListed(file)),
-  );
+  const knownPaths = new Set<string>();
+  const returnedFiles: FileVersion[] = [];
+  const vanishedFiles: FileVersion[] = [];
+  const outdatedFiles: FileVersion[] = [];
+  await forEachInChunks(storedFiles, (file) => {
+    const storagePath = getStoragePath(file);
+    const isListed = sizesByPath.has(storagePath);
+    knownPaths.add(storagePath);
+    if (isListed && file.isAbsent) returnedFiles.push(file);
+    if (!isListed && !file.isAbsent) vanishedFiles.push(file);
+    if (isListed && file.parserVersion < PARSER_VERSION) outdatedFiles.push(file);
+  });
+  await markFilesPresent(database, returnedFiles, true);
+  job.result.missingCount = await markFilesAbsent(database, vanishedFiles);
 
   const directoryPath = createUuid();
-  const filesToRead = [
-    ...entries
-      .filter((entry) => isAudioFileName(entry.name) && !knownPaths.has(getStoragePath(entry)))
-      .map((entry) => ({ ...entry, directoryPath, fileSize: entry.size })),
-    ...storedFiles.filter((file) => file.parserVersion < PARSER_VERSION && isListed(file)),
-  ].map((file) => createImportedFiles(file, sizesByPath.get(getStoredSheetPath(file)) ?? null));
+  const unknownFiles: ImportedLocation[] = [];
+  await forEachInChunks(entries, (entry) => {
+    if (!knownPaths.has(getStoragePath(entry)) && isAudioFileName(entry.name))
+      unknownFiles.push({ ...entry, directoryPath, fileSize: entry.size });
+  });
+  const filesToRead = await mapInChunks([...unknownFiles, ...outdatedFiles], (file) =>
+    createImportedFiles(file, sizesByPath.get(getStoredSheetPath(file)) ?? null),
+  );
   for (const batch of splitIntoChunks(filesToRead, SAVE_BATCH_SIZE)) {
     throwIfAborted(job.signal);
     await job.saveFiles(await omitDeletedTracks(database, await job.readFiles(batch)));
