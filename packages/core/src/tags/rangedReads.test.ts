@@ -117,18 +117,20 @@ describe('limits', () => {
     });
   });
 
-  it.each([
+  describe.each([
     ['ID3v2', buildMp3File([buildLyricsFrame(longLyrics), ...ALBUM_FRAMES])],
     [
       'an APE tag',
       joinBytes(readFixture('untagged.ape'), buildApeTag({ Lyrics: longLyrics, ...ALBUM_TAGS })),
     ],
     ['a Vorbis comment', buildFlacFile({ lyrics: longLyrics, ...ALBUM_TAGS })],
-  ])('omits and reports lyrics over 1 MB in %s', async (_, bytes) => {
-    expect(await readTagsOf(bytes)).toMatchObject({
-      title: 'Tide',
-      lyricsText: null,
-      exceededLimits: ['lyrics_too_large'],
+  ])('lyrics over 1 MB in %s', (_, bytes) => {
+    it('are omitted from the tags', async () => {
+      expect(await readTagsOf(bytes)).toMatchObject({ title: 'Tide', lyricsText: null });
+    });
+
+    it('are reported', async () => {
+      expect(await readTagsOf(bytes)).toMatchObject({ exceededLimits: ['lyrics_too_large'] });
     });
   });
 
@@ -150,12 +152,12 @@ describe('limits', () => {
       expect(file.countReadBytes()).toBeLessThan(32_000_000);
     });
 
-    it('keep what was read, and report the limit', async () => {
-      expect(await readTagsOf(bytes)).toMatchObject({
-        title: 'Tide',
-        codec: 'MP3',
-        exceededLimits: ['tags_too_large'],
-      });
+    it('keep what was read', async () => {
+      expect(await readTagsOf(bytes)).toMatchObject({ title: 'Tide', codec: 'MP3' });
+    });
+
+    it('are reported', async () => {
+      expect(await readTagsOf(bytes)).toMatchObject({ exceededLimits: ['tags_too_large'] });
     });
   });
 

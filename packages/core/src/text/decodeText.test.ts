@@ -23,6 +23,12 @@ describe('Automatic', () => {
     expect(decodeText(new Uint8Array())).toBe('');
   });
 
+  it('decodes Windows-1252 whose last letter could also start a UTF-8 sequence', () => {
+    expect(decodeText(encodeText('Nous allons au café', 'windows-1252'))).toBe(
+      'Nous allons au café',
+    );
+  });
+
   it.each(LYRICS)('decodes %s lyrics', (encoding, lines) => {
     const text = addTimestamps(lines);
 

@@ -1,6 +1,6 @@
 import { readFile, rename } from 'node:fs/promises';
 import sharp from 'sharp';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createNodeFileStorage } from '../../../../../dev/node/nodeFileStorage';
 import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
 import { buildImage } from '../../../../../test/builders/buildImage';
@@ -131,19 +131,30 @@ it('deletes a cover with its last track', async () => {
   expect(storage.listNames('artwork')).toEqual([]);
 });
 
-it('loads imports and artwork after the container path changed', async () => {
+describe('after the container path changed', () => {
   const file = buildFlacFile({}, { cover: RED });
-  const { core, storage, relaunchCore } = await createTestCore();
-  const directory = await createTestDirectory({ 'a.flac': file });
-  await core.scanner.importFiles([directory.pickFile('a.flac')]);
-  await rename(storage.rootPath, directory.resolvePath('container'));
-  const fileStorage = createNodeFileStorage(directory.resolvePath('container'));
 
-  const relaunchedCore = await relaunchCore({ fileStorage });
+  async function relaunchInMovedContainer() {
+    const { core, storage, relaunchCore } = await createTestCore();
+    const directory = await createTestDirectory({ 'a.flac': file });
+    await core.scanner.importFiles([directory.pickFile('a.flac')]);
+    await rename(storage.rootPath, directory.resolvePath('container'));
+    const fileStorage = createNodeFileStorage(directory.resolvePath('container'));
+    return { core: await relaunchCore({ fileStorage }), fileStorage };
+  }
 
-  const [track] = await listTracks(relaunchedCore);
-  expect(
-    await readFile(new URL(await createImportedSource(fileStorage).getPlaybackUri(track))),
-  ).toEqual(file);
-  expect(await readFirstCover(relaunchedCore)).toEqual(RED);
+  it('loads an imported file', async () => {
+    const { core, fileStorage } = await relaunchInMovedContainer();
+    const [track] = await listTracks(core);
+
+    const uri = await createImportedSource(fileStorage).getPlaybackUri(track);
+
+    expect(await readFile(new URL(uri))).toEqual(file);
+  });
+
+  it('loads artwork', async () => {
+    const { core } = await relaunchInMovedContainer();
+
+    expect(await readFirstCover(core)).toEqual(RED);
+  });
 });

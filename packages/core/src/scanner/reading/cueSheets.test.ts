@@ -46,24 +46,27 @@ describe('a CUE sheet', () => {
     ]);
   });
 
-  it("wins over the image's tags, which fill the gaps with its cover", async () => {
-    const tags = {
-      title: 'CDImage',
-      artist: 'Nobody',
-      album: 'Untitled',
-      genre: 'Folk',
-      date: 1984,
-    };
-    const image = buildFlacFile(tags, { cover: await buildImage('red') });
+  async function scanTrackOfImage(image: Buffer) {
     const { core } = await createTestLibrary({ ...CUE_ALBUM, 'a.flac': image });
+    return core.library.getTrack((await findTrack(core, 'Noon')).id);
+  }
 
-    expect(await core.library.getTrack((await findTrack(core, 'Noon')).id)).toMatchObject({
-      artist: 'Ana',
-      albumTitle: 'Harbor',
-      genre: 'Folk',
-      year: 1984,
-      artworkPath: expect.any(String),
-    });
+  it("wins over the image's tags", async () => {
+    const image = buildFlacFile({ title: 'CDImage', artist: 'Nobody', album: 'Untitled' });
+
+    expect(await scanTrackOfImage(image)).toMatchObject({ artist: 'Ana', albumTitle: 'Harbor' });
+  });
+
+  it("takes the fields that it lacks from the image's tags", async () => {
+    const image = buildFlacFile({ genre: 'Folk', date: 1984 });
+
+    expect(await scanTrackOfImage(image)).toMatchObject({ genre: 'Folk', year: 1984 });
+  });
+
+  it("gives its tracks the image's cover", async () => {
+    const image = buildFlacFile({}, { cover: await buildImage('red') });
+
+    expect(await scanTrackOfImage(image)).toMatchObject({ artworkPath: expect.any(String) });
   });
 
   it.each([

@@ -31,18 +31,22 @@ describe('WebDavClient', () => {
     expect(Buffer.from(await source.readRange(DIGITS, 2, 5)).toString()).toBe('234');
   });
 
-  it('does not download a large file to reach a range that the server ignores', async () => {
+  async function readEndOfLargeFileWithoutRange() {
     const { fakes, server, source } = await connectToServer();
     server.writeFile(DIGITS.path, Buffer.alloc(9_000_000));
     server.addFault({ method: 'GET' }, ignoreRange);
     const sendRequest = vi.spyOn(fakes.mediaProxy, 'sendRequest');
 
     const errorCode = await source.readRange(DIGITS, 8_999_000, 9_000_000).catch(getErrorCode);
+    return { errorCode, response: sendRequest.mock.settledResults[0].value };
+  }
 
-    expect([errorCode, sendRequest.mock.settledResults[0].value.body.length]).toEqual([
-      'tags_too_large',
-      1000,
-    ]);
+  it('refuses the end of a large file when the server ignores Range', async () => {
+    expect((await readEndOfLargeFileWithoutRange()).errorCode).toBe('tags_too_large');
+  });
+
+  it('does not download a large file to reach a range that the server ignores', async () => {
+    expect((await readEndOfLargeFileWithoutRange()).response.body).toHaveLength(1000);
   });
 
   it.each([
@@ -85,7 +89,7 @@ describe('WebDavClient', () => {
     ]);
   });
 
-  it('follows a GET to another origin with Range and without Authorization', async () => {
+  async function readFromAnotherOrigin() {
     const { server, source } = await connectToServer({ scheme: 'http' });
     const storageServer = await startFakeWebDavServer(SERVED_FILES, { scheme: 'http' });
     storageServer.allowAnonymousAccess();
@@ -95,9 +99,18 @@ describe('WebDavClient', () => {
     );
 
     await source.readRange(DIGITS, 2, 5);
+    return storageServer.requests;
+  }
 
-    expect(
-      storageServer.requests.map(({ headers }) => [headers.range, headers.authorization]),
-    ).toEqual([['bytes=2-4', undefined]]);
+  it('keeps Range in a GET that it follows to another origin', async () => {
+    const requests = await readFromAnotherOrigin();
+
+    expect(requests.map(({ headers }) => headers.range)).toEqual(['bytes=2-4']);
+  });
+
+  it('omits Authorization from a GET that it follows to another origin', async () => {
+    const requests = await readFromAnotherOrigin();
+
+    expect(requests.map(({ headers }) => headers.authorization)).toEqual([undefined]);
   });
 });

@@ -48,20 +48,31 @@ describe('the order of requests', () => {
     expect(await getRunningNames()).toEqual(['download', 'prefetch', 'scan']);
   });
 
-  it.each([
+  describe.each([
     ['playing', 'next'],
     ['next', 'prefetch'],
     ['next', 'download'],
     ['next', 'scan'],
-  ])('gives %s the link that %s was using', async (urgentPriority, otherPriority) => {
-    const { startTransfer, getRunningNames } = createTestScheduler();
-    void startTransfer(otherPriority);
-    await getRunningNames();
+  ])('when %s starts during %s', (urgentPriority, otherPriority) => {
+    async function startBothTransfers() {
+      const scheduler = createTestScheduler();
+      void scheduler.startTransfer(otherPriority);
+      await scheduler.getRunningNames();
+      void scheduler.startTransfer(urgentPriority);
+      return scheduler;
+    }
 
-    void startTransfer(urgentPriority);
+    it('gives the urgent one the whole link', async () => {
+      const { getRunningNames } = await startBothTransfers();
 
-    expect(await getRunningNames()).toEqual([urgentPriority]);
-    expect(await getRunningNames(1000)).toEqual([otherPriority]);
+      expect(await getRunningNames()).toEqual([urgentPriority]);
+    });
+
+    it('repeats the other one afterwards', async () => {
+      const { getRunningNames } = await startBothTransfers();
+
+      expect(await getRunningNames(1000)).toEqual([otherPriority]);
+    });
   });
 
   it('holds everything but browsing while a stream is starved', async () => {
