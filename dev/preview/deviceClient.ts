@@ -15,6 +15,9 @@ export async function callService(
 ): Promise<unknown> {
   const response = await fetch(`/devices/${deviceId}/services/${serviceName}/${methodName}`, {
     method: 'POST',
+    // A browser opens six connections to a host, and six more for requests without credentials.
+    // A scan of a slow server fills one pool, which would otherwise hold up every database query.
+    credentials: methodName === 'sendRequest' ? 'omit' : 'same-origin',
     headers: { 'Content-Type': CALL_CONTENT_TYPE },
     body: encode(
       args.filter((argument) => argument !== undefined),
