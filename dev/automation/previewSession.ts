@@ -10,6 +10,7 @@ import { openTab } from './phoneActions';
 
 /** The headless shell comes first, because it opens a page in about half the time. */
 const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+const BLANK_PAGE_PATH = '/blank';
 
 export interface PhoneSize {
   width: number;
@@ -26,6 +27,8 @@ export const SMALL_PHONE: PhoneSize = { width: 320, height: 568, insets: { top: 
 
 export interface PhoneOptions {
   hasDemoMusic?: boolean;
+  /** Installs only this directory of the demo music, such as "Ana Marlow", which is faster. */
+  demoDirectory?: string;
   /** Gives the demo music plays and favorites. */
   hasListeningHistory?: boolean;
   isPremium?: boolean;
@@ -43,7 +46,10 @@ export interface Phone {
 }
 
 export interface PreviewSession {
-  /** Opens a fresh install. */
+  createPage: (options?: PhoneOptions) => Promise<Page>;
+  /** Replaces whatever `page` shows with a fresh install. */
+  installApp: (page: Page, options?: PhoneOptions) => Promise<Phone>;
+  /** Opens a fresh install in a new page. */
   openPhone: (options?: PhoneOptions) => Promise<Phone>;
   close: () => Promise<void>;
 }
@@ -78,12 +84,16 @@ async function waitForFolderScans(page: Page): Promise<void> {
 /** Starts Chromium and a server for the bundle that `buildPreview` wrote. */
 export async function startPreviewSession(
   serverOptions: Pick<PreviewServerOptions, 'createMediaProxy'> = {},
+  chromiumArguments: string[] = [],
 ): Promise<PreviewSession> {
   const devicesDirectory = await mkdtemp(join(tmpdir(), 'linnet-devices-'));
   const server = await startPreviewServer({
     ...serverOptions,
     devicesDirectory,
-    servePage: express.static(PREVIEW_BUILD_DIRECTORY),
+    servePage: express
+      .Router()
+      .get(BLANK_PAGE_PATH, (_request, response) => void response.send('<!DOCTYPE html>'))
+      .use(express.static(PREVIEW_BUILD_DIRECTORY)),
   });
   const browser = await chromium.launch({
     executablePath: findChromium(),
@@ -92,17 +102,14 @@ export async function startPreviewSession(
       '--disable-gpu',
       '--disable-quic',
       '--font-render-hinting=none',
+      ...chromiumArguments,
     ],
   });
 
-  async function openPhone({
-    hasDemoMusic,
-    hasListeningHistory,
-    isPremium,
-    initialTab = 'Songs',
+  async function createPage({
     deviceScaleFactor = 1,
     preparePage,
-  }: PhoneOptions = {}): Promise<Phone> {
+  }: PhoneOptions = {}): Promise<Page> {
     const page = await browser.newPage({
       hasTouch: true,
       isMobile: true,
@@ -111,8 +118,26 @@ export async function startPreviewSession(
     });
     await setPhoneSize(page, REGULAR_PHONE);
     await preparePage?.(page);
+    return page;
+  }
+
+  async function installApp(
+    page: Page,
+    {
+      demoDirectory,
+      hasDemoMusic = demoDirectory !== undefined,
+      hasListeningHistory,
+      isPremium,
+      initialTab = 'Songs',
+    }: PhoneOptions = {},
+  ): Promise<Phone> {
+    // A page of the same origin stops the previous install, whose storage can then be cleared.
+    await page.goto(new URL(BLANK_PAGE_PATH, server.url).href);
+    await page.evaluate(() => localStorage.clear());
+
     const url = new URL(server.url);
     if (hasDemoMusic) url.searchParams.set('demo', hasListeningHistory ? '' : 'unplayed');
+    if (demoDirectory) url.searchParams.set('demoDirectory', demoDirectory);
     if (isPremium) url.searchParams.set('premium', '');
     await page.goto(url.href);
     await page.locator('#phone').getByRole('heading').first().waitFor();
@@ -125,11 +150,15 @@ export async function startPreviewSession(
     return { page, deviceDirectory: join(devicesDirectory, deviceId) };
   }
 
+  async function openPhone(options?: PhoneOptions): Promise<Phone> {
+    return installApp(await createPage(options), options);
+  }
+
   async function close(): Promise<void> {
     await browser.close();
     await server.close();
     await rm(devicesDirectory, { recursive: true, force: true, maxRetries: 3 });
   }
 
-  return { openPhone, close };
+  return { createPage, installApp, openPhone, close };
 }

@@ -16,8 +16,13 @@ const loadCore = createCoreLoader(services);
 window.linnet = { services, loadCore };
 window.configureLinnet?.(services);
 
-const demoOption = new URLSearchParams(location.search).get('demo');
-if (demoOption !== null) await connectToDevice('host').installDemoMusic(demoOption !== 'unplayed');
+const parameters = new URLSearchParams(location.search);
+if (parameters.has('demo')) {
+  await connectToDevice('host').installDemoMusic(
+    parameters.get('demo') !== 'unplayed',
+    parameters.get('demoDirectory') ?? '',
+  );
+}
 
 createRootById('phone').render(<App loadCore={loadCore} nativeUi={BROWSER_UI} />);
 

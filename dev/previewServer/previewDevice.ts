@@ -19,10 +19,10 @@ const SAVE_DELAY_MS = 500;
 interface DeviceHost {
   /** Restarts the media proxy as an app launch does, and resolves with the device's directories. */
   launchApp: () => Promise<{ storageUri: string; pickedUri: string; pickedDirectory: string }>;
-  /** Resolves with the bookmark of the device's own copy of the demo music. */
-  copyDemoMusic: () => Promise<string>;
+  /** Resolves with the bookmark of the device's own copy of the demo music, or of its `subdirectory`. */
+  copyDemoMusic: (subdirectory?: string) => Promise<string>;
   /** Scans the demo music before the app launches, several times faster than the browser can. */
-  installDemoMusic: (hasListeningHistory: boolean) => Promise<void>;
+  installDemoMusic: (hasListeningHistory: boolean, subdirectory: string) => Promise<void>;
   downloadFile: (
     request: Pick<DownloadRequest, 'url' | 'headers' | 'path'>,
   ) => Promise<DownloadResponse>;
@@ -85,14 +85,18 @@ export async function openPreviewDevice(
           pickedDirectory,
         };
       },
-      async copyDemoMusic() {
+      async copyDemoMusic(subdirectory = '') {
         const targetDirectory = join(pickedDirectory, 'Demo music');
-        await cp(DEMO_MUSIC_DIRECTORY, targetDirectory, { recursive: true, force: false });
+        await cp(join(DEMO_MUSIC_DIRECTORY, subdirectory), join(targetDirectory, subdirectory), {
+          recursive: true,
+          force: false,
+        });
         return targetDirectory;
       },
-      async installDemoMusic(hasListeningHistory) {
+      async installDemoMusic(hasListeningHistory, subdirectory) {
         const { roots } = await createCore(createNodeServices(storageDirectory, services.database));
-        const result = await roots.addFolder({ bookmark: await services.host.copyDemoMusic() });
+        const bookmark = await services.host.copyDemoMusic(subdirectory);
+        const result = await roots.addFolder({ bookmark });
         if (hasListeningHistory && result.addedCount > 0) await addDemoHistory(services.database);
       },
       downloadFile(request) {

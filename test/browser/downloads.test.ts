@@ -2,17 +2,16 @@ import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Page } from 'playwright-core';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { openAlbumMenu } from '../../dev/automation/downloadActions';
 import { openFromHome, tapButton, tapRow } from '../../dev/automation/phoneActions';
 import { connectToServer } from '../../dev/automation/serverActions';
 import { startDemoWebDavServer } from '../../dev/demo/demoWebDavServer';
 import { openPhone } from './openPhone';
 
-async function openRemoteAlbum(scanPath = 'Ana Marlow/Low Tide') {
+async function openRemoteAlbum() {
   const server = await startDemoWebDavServer();
   onTestFinished(server.close);
   const phone = await openPhone({ isPremium: true });
-  await connectToServer(phone.page, server, { scanPaths: [scanPath] });
+  await connectToServer(phone.page, server, { scanPaths: ['Ana Marlow/Low Tide'] });
   return { ...phone, server };
 }
 
@@ -55,35 +54,33 @@ describe('acceptance check 8: offline download', () => {
 });
 
 describe('acceptance check 9: cancel download', () => {
-  it('leaves the state cancelled and no partial file', async () => {
+  async function cancelPartialDownload() {
     const { page, server, deviceDirectory } = await openRemoteAlbum();
     const listFileNames = () => readdir(join(deviceDirectory, 'storage/downloads'));
     server.setBytesPerSecond(2000);
     await downloadBlueHour(page);
     await openFromHome(page, 'Downloads');
     await expect.poll(listFileNames).toEqual([expect.stringMatching(/\.part$/)]);
-
     await tapButton(page, 'Cancel Blue Hour');
-
     await page.getByText('Download cancelled').waitFor();
+    return { page, listFileNames };
+  }
+
+  it('leaves the state cancelled', async () => {
+    const { page } = await cancelPartialDownload();
+
     expect(
       await page.evaluate(async () =>
         (await window.linnet.services.openDatabase()).query('SELECT state FROM localCopies'),
       ),
     ).toEqual([{ state: 'cancelled' }]);
+  });
+
+  it('leaves no partial file', async () => {
+    const { listFileNames } = await cancelPartialDownload();
+
     expect(await listFileNames()).toEqual([]);
   });
-});
-
-it('keeps several selected albums on the phone', async () => {
-  const { page } = await openRemoteAlbum('Ana Marlow');
-  await openAlbumMenu(page, 'Low Tide');
-  await tapButton(page, 'Select albums');
-  await page.getByRole('checkbox', { name: 'Night Ferry' }).tap();
-
-  await tapButton(page.getByRole('toolbar'), 'Keep on this phone');
-
-  await expect.poll(() => page.getByRole('img', { name: /^On this phone/ }).count()).toBe(2);
 });
 
 it('offers a review on Downloads when the certificate changes during a download', async () => {

@@ -5,7 +5,11 @@ import { openPhone } from './openPhone';
 
 /** Plays the album Low Tide from its second song, and pauses. */
 async function openPausedAlbum(options = {}) {
-  const { page } = await openPhone({ hasDemoMusic: true, initialTab: 'Albums', ...options });
+  const { page } = await openPhone({
+    demoDirectory: 'Ana Marlow/Low Tide',
+    initialTab: 'Albums',
+    ...options,
+  });
   await tapRow(page, 'Low Tide');
   await tapRow(page, 'Harbor Lights');
   await tapButton(page, 'Pause');

@@ -9,7 +9,6 @@ import {
   playToEnd,
 } from '../../dev/automation/playerActions';
 import {
-  openRadio,
   pickStationList,
   saveStations,
   submitStationForm,
@@ -26,8 +25,8 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 async function openRadioScreen() {
-  const { page } = await openPhone({ isPremium: true });
-  await openRadio(page);
+  const { page } = await openPhone({ isPremium: true, initialTab: 'Home' });
+  await tapButton(page, /^Radio/);
   return page;
 }
 
@@ -49,20 +48,31 @@ function sendRemoteEvent(page: Page, event: PlayerSystemEvent) {
 }
 
 describe('acceptance check 10: PLS import', () => {
-  it('previews and saves the 2 of 3 entries that have a URL', async () => {
+  const EXPECTED_ROWS = [
+    expect.stringContaining('Harbor FM'),
+    expect.stringContaining('Low Tide Radio'),
+  ];
+
+  async function pickDemoStationList() {
     const page = await openRadioScreen();
-    const expectedRows = [
-      expect.stringContaining('Harbor FM'),
-      expect.stringContaining('Low Tide Radio'),
-    ];
     await pickStationList(page, 'stations.pls', await (await fetch(server.stationListUrl)).text());
-    await expect.poll(() => page.getByRole('checkbox').allTextContents()).toEqual(expectedRows);
+    return page;
+  }
+
+  it('previews the 2 of 3 entries that have a URL', async () => {
+    const page = await pickDemoStationList();
+
+    await expect.poll(() => page.getByRole('checkbox').allTextContents()).toEqual(EXPECTED_ROWS);
+  });
+
+  it('saves both stations', async () => {
+    const page = await pickDemoStationList();
 
     await tapButton(page, 'Add 2 stations');
 
     await expect
       .poll(() => page.getByRole('button', { name: '127.0.0.1' }).allTextContents())
-      .toEqual(expectedRows);
+      .toEqual(EXPECTED_ROWS);
   });
 });
 
@@ -79,10 +89,15 @@ describe('a station with a password in its address', () => {
 
 describe('acceptance check 11: mixed queue', () => {
   const PLAYING_STATION = { itemType: 'station', status: 'playing', isAudible: true };
+  const PAUSED = { status: 'paused', isAudible: false };
 
   async function playTrackIntoHlsStation() {
-    const { page } = await openPhone({ isPremium: true, hasDemoMusic: true });
-    await openRadio(page);
+    const { page } = await openPhone({
+      isPremium: true,
+      demoDirectory: 'Ana Marlow/Low Tide',
+      initialTab: 'Home',
+    });
+    await tapButton(page, /^Radio/);
     await saveStations(page, [server.hlsStation]);
     await playItems(page, await findSongsByTitle(page, ['Blue Hour', 'Low Tide']));
     await tapButton(page, 'Options for Harbor FM');
@@ -92,7 +107,7 @@ describe('acceptance check 11: mixed queue', () => {
     return page;
   }
 
-  it('starts the station after the track, and shows LIVE', async () => {
+  it('shows LIVE for the station that starts after the track', async () => {
     const page = await playTrackIntoHlsStation();
 
     const nowPlaying = await openNowPlaying(page);
@@ -100,65 +115,48 @@ describe('acceptance check 11: mixed queue', () => {
     await expect.poll(() => nowPlaying.textContent()).toContain('LIVE');
   });
 
-  it('pauses, resumes and skips the station from the lock screen', async () => {
+  it('pauses the station from the lock screen', async () => {
     const page = await playTrackIntoHlsStation();
 
     await sendRemoteEvent(page, { type: 'remotePause' });
-    await expect
-      .poll(() => getPlayback(page))
-      .toMatchObject({ status: 'paused', isAudible: false });
+
+    await expect.poll(() => getPlayback(page)).toMatchObject(PAUSED);
+  });
+
+  it('resumes the station from the lock screen', async () => {
+    const page = await playTrackIntoHlsStation();
+    await sendRemoteEvent(page, { type: 'remotePause' });
+    await expect.poll(() => getPlayback(page)).toMatchObject(PAUSED);
 
     await sendRemoteEvent(page, { type: 'remotePlay' });
+
     await expect.poll(() => getPlayback(page)).toEqual(PLAYING_STATION);
+  });
+
+  it('skips the station from the lock screen', async () => {
+    const page = await playTrackIntoHlsStation();
 
     await sendRemoteEvent(page, { type: 'remoteNext' });
+
     await expect.poll(() => getPlayback(page)).toEqual({ ...PLAYING_STATION, itemType: 'track' });
   });
 });
 
-describe('Add station', () => {
-  it('adds an HTTP stream that plays with its song title', async () => {
-    const page = await openRadioScreen();
+describe('an HTTP stream that is added with the form', () => {
+  let page: Page;
+
+  beforeAll(async () => {
+    page = await openRadioScreen();
     await tapButton(page, 'Add station');
     await submitStationForm(page, server.icyStation);
-
     await tapRow(page, 'Low Tide Radio');
+  });
 
+  it('plays', async () => {
     await expect.poll(() => getPlayback(page)).toMatchObject({ isAudible: true });
+  });
+
+  it('shows its song title', async () => {
     await expect.poll(() => page.getByText('Ana Marlow - Low Tide').isVisible()).toBe(true);
-  });
-
-  it('keeps typed text when the user declines to discard it', async () => {
-    const page = await openRadioScreen();
-    await tapButton(page, 'Add station');
-    await page.getByRole('textbox', { name: 'Name' }).fill('Night FM');
-
-    await tapButton(page, 'Back');
-    await tapButton(page, 'Keep editing');
-
-    expect(await page.getByRole('textbox', { name: 'Name' }).inputValue()).toBe('Night FM');
-  });
-});
-
-describe('the Radio screen', () => {
-  it('deletes every station that a search finds, and no other', async () => {
-    const page = await openRadioScreen();
-    await saveStations(page, [
-      server.hlsStation,
-      server.icyStation,
-      { name: 'Harbor Classics', url: server.stationListUrl },
-    ]);
-    await page.getByLabel('Search stations').fill('harbor');
-    await page.getByText('2 stations').waitFor();
-    await tapButton(page, 'Select');
-    await tapButton(page, 'Select all');
-
-    await tapButton(page, 'Delete');
-    await tapButton(page.getByRole('dialog'), 'Delete');
-    await tapButton(page, 'Clear search');
-
-    await expect
-      .poll(() => page.getByRole('button', { name: '127.0.0.1' }).allTextContents())
-      .toEqual([expect.stringContaining('Low Tide Radio')]);
   });
 });

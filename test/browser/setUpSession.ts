@@ -1,4 +1,5 @@
-import { beforeAll } from 'vitest';
-import { startSession } from './openPhone';
+import { afterEach, beforeAll } from 'vitest';
+import { checkPage, startSession } from './openPhone';
 
 beforeAll(startSession);
+afterEach(checkPage);

@@ -1,5 +1,5 @@
-import type { Page } from 'playwright-core';
-import { expect, it } from 'vitest';
+import type { Locator, Page } from 'playwright-core';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { dragByTouch } from '../../dev/automation/phoneActions';
 import {
   findSongsByTitle,
@@ -32,16 +32,26 @@ async function monitorAudioOutput(page: Page) {
     });
 }
 
-it('plays the song through the equalizer after a slider is dragged', async () => {
-  const { page } = await openPhone({ hasDemoMusic: true });
-  await playItems(page, await findSongsByTitle(page, ['Low Tide']));
-  await waitUntilPlaying(page);
-  await openNowPlaying(page);
-  const slider = (await openPlayerSheet(page, 'Sound')).getByRole('slider', { name: '125 Hz' });
-  const readOutputPeak = await monitorAudioOutput(page);
+describe('a drag to the top of an equalizer slider', () => {
+  let slider: Locator;
+  let readOutputPeak: () => Promise<number>;
 
-  await dragByTouch(slider, { deltaY: -100 });
+  beforeAll(async () => {
+    const { page } = await openPhone({ demoDirectory: 'Ana Marlow/Low Tide' });
+    await playItems(page, await findSongsByTitle(page, ['Low Tide']));
+    await waitUntilPlaying(page);
+    await openNowPlaying(page);
+    slider = (await openPlayerSheet(page, 'Sound')).getByRole('slider', { name: '125 Hz' });
+    readOutputPeak = await monitorAudioOutput(page);
 
-  await expect.poll(() => slider.getAttribute('aria-valuetext')).toBe('+12 dB');
-  await expect.poll(readOutputPeak).toBeGreaterThan(0.01);
+    await dragByTouch(slider, { deltaY: -100 });
+  });
+
+  it('sets its band to +12 dB', async () => {
+    await expect.poll(() => slider.getAttribute('aria-valuetext')).toBe('+12 dB');
+  });
+
+  it('plays the song through the equalizer', async () => {
+    await expect.poll(readOutputPeak).toBeGreaterThan(0.01);
+  });
 });

@@ -2,9 +2,11 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Core } from '@linnet/core';
+import type { PlatformServices } from '@linnet/core/platform';
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { App } from '../../apps/mobile/src/App';
+import { createCoreLoader } from '../../apps/mobile/src/stores/coreLoader';
 import { useOverlayStore } from '../../apps/mobile/src/stores/overlayStore';
 import { createNodeServices } from '../../dev/node/createNodeServices';
 import { openMigratedDatabase } from '../harness/migratedDatabase';
@@ -47,8 +49,30 @@ export async function runAndSettle(action: () => unknown) {
   await advanceTime(0);
 }
 
+export function pressByRole(role: string, name: string | RegExp) {
+  return runAndSettle(() => fireEvent.press(screen.getByRole(role, { name })));
+}
+
 export function pressButton(name: string | RegExp) {
-  return runAndSettle(() => fireEvent.press(screen.getByRole('button', { name })));
+  return pressByRole('button', name);
+}
+
+export async function openTab(name: string) {
+  const tab = await screen.findByRole('tab', { name });
+  await runAndSettle(() => fireEvent.press(tab));
+}
+
+export function enterText(label: string, text: string) {
+  return runAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+/** Returns the titles of the rows with a menu on the current screen. */
+export function listRowTitles(): string[] {
+  return screen
+    .queryAllByLabelText(/^Options for /)
+    .map(({ props }) =>
+      (props['aria-label'] ?? props.accessibilityLabel).replace('Options for ', ''),
+    );
 }
 
 /** Resolves a path in a directory that is deleted after the test. */
@@ -64,4 +88,10 @@ export async function createAppServices() {
 export function renderApp(core: Core) {
   jest.useFakeTimers();
   render(<App loadCore={() => Promise.resolve(core)} nativeUi={NATIVE_UI} />);
+}
+
+/** Like `renderApp`, but creates the core and runs its launch tasks as the entry point does. */
+export function launchApp(services: PlatformServices) {
+  jest.useFakeTimers();
+  render(<App loadCore={createCoreLoader(services)} nativeUi={NATIVE_UI} />);
 }

@@ -28,12 +28,19 @@ async function renderWithOpenedFiles({ premium = false } = {}) {
   return { ...app, createFile, openFile, getLoadedTitle };
 }
 
-it('imports and plays an opened song', async () => {
+it('plays an opened song', async () => {
   const app = await renderWithOpenedFiles();
 
   await app.openFile('Tide.flac', SONG);
 
   await waitFor(() => expect(app.getLoadedTitle()).toBe('Tide'), WAIT_OPTIONS);
+});
+
+it('shows the import summary of an opened song', async () => {
+  const app = await renderWithOpenedFiles();
+
+  await app.openFile('Tide.flac', SONG);
+
   expect(await screen.findByText('Import summary', {}, WAIT_OPTIONS)).toBeOnTheScreen();
 });
 

@@ -1,13 +1,17 @@
 import { createCore } from '@linnet/core';
 import { mergeScanResults } from '@linnet/core/scanner';
 import { EMPTY_TAGS } from '@linnet/core/tags';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { seedLibrary } from '../../../../../bench/largeLibrary/seedLibrary';
 import {
   advanceTime,
   createAppServices,
+  enterText,
+  listRowTitles,
+  openTab,
   pressButton,
+  pressByRole,
   renderApp,
   runAndSettle,
 } from '../../../../../test/ui/renderApp';
@@ -17,22 +21,18 @@ import { durationsMs } from '../../theme/tokens';
 
 const TIDE = { ...EMPTY_TAGS, albumTitle: 'Tide', albumArtist: 'Ana', artist: 'Ana' };
 const TRACKS = [
-  { ...TIDE, title: 'Suite: I. Ebb', trackNo: 1 },
-  { ...TIDE, title: 'Suite: II. Flow', trackNo: 2 },
-  { ...TIDE, title: 'Duet', artist: 'Ana; Bo', trackNo: 3 },
+  { ...TIDE, title: 'Suite: I. Ebb', trackNo: 1, year: 2011 },
+  { ...TIDE, title: 'Suite: II. Flow', trackNo: 2, year: 2010 },
+  { ...TIDE, title: 'Duet', artist: 'Ana; Bo', trackNo: 3, year: 1984 },
 ];
-
-function pressByRole(role: string, name: string) {
-  return runAndSettle(() => fireEvent.press(screen.getByRole(role, { name })));
-}
 
 async function renderTab(name: string, getColor = async (): Promise<string | null> => null) {
   const services = await createAppServices();
   const core = await createCore(services);
   await seedLibrary(await services.openDatabase(), TRACKS);
   renderApp({ ...core, covers: { getColor } });
-  await screen.findByRole('tab', { name });
-  await pressByRole('tab', name);
+  await openTab(name);
+  return services;
 }
 
 describe('an album', () => {
@@ -120,8 +120,7 @@ describe('pulling a list down', () => {
     const rescanRoot = jest.fn().mockResolvedValue({ ...mergeScanResults([]), addedCount: 2 });
     const listIdleServerRoots = jest.fn().mockReturnValue([{ id: 'nas' }]);
     renderApp({ ...core, roots: { ...core.roots, listIdleServerRoots, rescanRoot } });
-    await screen.findByRole('tab', { name: 'Songs' });
-    await pressByRole('tab', 'Songs');
+    await openTab('Songs');
     await runAndSettle(() => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
     return rescanRoot;
   }
@@ -143,4 +142,69 @@ describe('pulling a list down', () => {
 
     expect(rescanRoot).toHaveBeenCalledWith('nas');
   });
+});
+
+describe('the Songs tab', () => {
+  it('filters the songs while the user types', async () => {
+    await renderTab('Songs');
+
+    await enterText('Search songs', 'ana suite');
+
+    await waitFor(() => expect(listRowTitles()).toEqual(['Suite: I. Ebb', 'Suite: II. Flow']));
+  });
+
+  it('keeps its sort order after a relaunch', async () => {
+    const services = await renderTab('Songs');
+    await pressButton('Sort and filter');
+    await pressByRole('radio', 'Year');
+    await pressButton('Done');
+
+    cleanup();
+    renderApp(await createCore(services));
+    await openTab('Songs');
+
+    expect(listRowTitles()).toEqual(['Suite: I. Ebb', 'Suite: II. Flow', 'Duet']);
+  });
+
+  it('lists a song under Favorites after Favorite in its menu', async () => {
+    await renderTab('Songs');
+
+    await pressButton('Options for Duet');
+    await pressButton('Favorite');
+    await pressButton('Favorites');
+
+    await waitFor(() => expect(listRowTitles()).toEqual(['Duet']));
+  });
+});
+
+describe('the tab bar', () => {
+  it('keeps the open album while another tab is shown', async () => {
+    await renderTab('Albums');
+    await pressButton(/^Tide/);
+
+    await openTab('Artists');
+    await openTab('Albums');
+
+    expect(listRowTitles()).toEqual(['I. Ebb', 'II. Flow', 'Duet']);
+  });
+
+  it('returns to the first screen on a second tap', async () => {
+    await renderTab('Albums');
+    await pressButton(/^Tide/);
+
+    await openTab('Albums');
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Albums');
+  });
+});
+
+it('ends a selection when the user leaves the screen', async () => {
+  await renderTab('Albums');
+  await pressButton(/^Tide/);
+  await runAndSettle(() => fireEvent(screen.getByText('Duet'), 'longPress'));
+  await screen.findByText('1 selected');
+
+  await pressButton('Back');
+
+  expect(screen.queryByText('1 selected')).toBeNull();
 });

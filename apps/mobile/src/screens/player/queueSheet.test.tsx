@@ -26,6 +26,19 @@ describe('the queue sheet', () => {
     expect(listQueueTitles()).toEqual(['Alder', 'Birch', 'Cedar']);
   });
 
+  it('plays a tapped entry while playback is paused', async () => {
+    const { audioPlayer } = await renderPlayer();
+    await pressButton('Pause');
+    await pressButton('Queue');
+
+    await pressButton(/^Cedar/);
+
+    expect(audioPlayer.state).toMatchObject({
+      isPlaying: true,
+      currentItem: { metadata: { title: 'Cedar' } },
+    });
+  });
+
   it('removes one song on a double tap', async () => {
     await renderPlayer();
     await pressButton('Queue');

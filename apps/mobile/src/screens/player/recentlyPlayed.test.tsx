@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, pressButton, runAndSettle } from '../../../../../test/ui/renderApp';
+import { advanceTime, openTab, pressButton, runAndSettle } from '../../../../../test/ui/renderApp';
 import { renderPlayer } from '../../../../../test/ui/renderPlayer';
 import { openScreen } from '../../navigation/openScreen';
 
@@ -15,6 +15,17 @@ async function renderHistory() {
 }
 
 describe('Recently played', () => {
+  it('lists a song that played to its end, with the time', async () => {
+    const { audioPlayer } = await renderPlayer();
+    await runAndSettle(audioPlayer.finishItem);
+    await pressButton('Close');
+    await openTab('Songs');
+
+    await pressButton('Recently played');
+
+    expect(await screen.findByRole('button', { name: /Just now/ })).toHaveTextContent(/Alder/);
+  });
+
   it('marks one play of the playing song', async () => {
     await renderHistory();
 

@@ -1,10 +1,13 @@
 import { writeFile } from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
 import { createCore } from '@linnet/core';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
 import {
   createAppServices,
+  enterText,
+  listRowTitles,
   pressButton,
   renderApp,
   resolveTemporaryPath,
@@ -15,6 +18,7 @@ const SONGS = [
   { title: 'Ebb', artist: 'Ana', genre: 'Jazz' },
   { title: 'Flow', artist: 'Ana', genre: 'Folk' },
 ];
+const FIRST_PAGE = { offset: 0, limit: SONGS.length };
 const MIX = '#EXTINF:200,Ana - Flow (Live)\nGone.flac\nEbb.flac';
 
 async function createPickedFile(name, content) {
@@ -51,10 +55,6 @@ async function renderImportedMix() {
   await runAndSettle(() => importFiles.mock.results[0].value);
   await pressButton(/1 of 2 songs found/);
   return app;
-}
-
-function enterText(label, text) {
-  return runAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 describe('an imported playlist', () => {
@@ -135,5 +135,35 @@ describe('the smart playlist editor', () => {
     await pressButton('Create');
 
     expect(screen.getByText('Enter a whole number in each box.')).toBeOnTheScreen();
+  });
+});
+
+describe('a playlist', () => {
+  async function renderPlaylist() {
+    const { core } = await renderPlaylists();
+    const songs = await core.library.listTrackReferences(DEFAULT_LIST_QUERY, FIRST_PAGE);
+    await runAndSettle(() => core.playlists.createPlaylist('Evening', songs));
+    await pressButton(/^Evening/);
+  }
+
+  it('gets a removed song back with Undo', async () => {
+    await renderPlaylist();
+    await pressButton('Options for Ebb');
+    await pressButton('Remove from playlist');
+    await waitFor(() => expect(listRowTitles()).toEqual(['Flow']));
+
+    await pressButton('Undo');
+
+    await waitFor(() => expect(listRowTitles()).toEqual(['Ebb', 'Flow']));
+  });
+
+  it('is deleted after confirmation', async () => {
+    await renderPlaylist();
+
+    await pressButton('More options');
+    await pressButton('Delete playlist');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('No playlists yet')).toBeOnTheScreen();
   });
 });

@@ -1,7 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DEV_DEVICE_INFO } from '../../../../../dev/deviceInfo.fake';
-import { pressButton, runAndSettle } from '../../../../../test/ui/renderApp';
+import {
+  enterText,
+  listRowTitles,
+  pressButton,
+  runAndSettle,
+} from '../../../../../test/ui/renderApp';
 import { renderHome, renderRadio, setPickedFile } from '../../../../../test/ui/renderRadio';
+import { pressButtons } from '../../../../../test/ui/renderWithServer';
 import { requestDownload } from '../../components/downloads/downloadActions';
 import { openScreen } from '../../navigation/openScreen';
 import { runWhenPremium } from '../../navigation/runWhenPremium';
@@ -132,6 +138,17 @@ describe('the station form', () => {
     expect(screen.getByLabelText('Options for down.test')).toBeOnTheScreen();
   });
 
+  it('keeps typed text when the user declines to discard it', async () => {
+    await renderRadio({ premium: true });
+    await pressButton('New station');
+    await enterText('Name', 'Night FM');
+
+    await pressButton('Back');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Night FM');
+  });
+
   it('closes without saving after Discard', async () => {
     await submitUrl('http://down.test/live');
 
@@ -193,4 +210,21 @@ describe('a saved station', () => {
 
     expect(screen.getByLabelText('Options for Jazz')).toBeOnTheScreen();
   });
+});
+
+it('deletes every station that a search finds, and no other', async () => {
+  const { core } = await renderRadio({ premium: true });
+  const addStation = (name: string, url: string) =>
+    runAndSettle(() => core.radio.addStation({ name, url }, { skipsProbe: true }));
+  await addStation('Harbor FM', 'http://radio.test/1');
+  await addStation('Low Tide Radio', 'http://radio.test/2');
+  await addStation('Harbor Classics', 'http://radio.test/3');
+  await enterText('Search stations', 'harbor');
+  await screen.findByText('2 stations');
+  await pressButton('Select');
+  await pressButton('Select all');
+
+  await pressButtons('Delete', 'Delete', 'Clear search');
+
+  await waitFor(() => expect(listRowTitles()).toEqual(['Low Tide Radio']));
 });

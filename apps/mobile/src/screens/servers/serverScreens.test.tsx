@@ -2,7 +2,7 @@ import { createPlayableList } from '@linnet/core/items';
 import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
-import { NATIVE_UI, runAndSettle } from '../../../../../test/ui/renderApp';
+import { enterText, NATIVE_UI, pressByRole, runAndSettle } from '../../../../../test/ui/renderApp';
 import {
   createServerApp,
   pressButtons,
@@ -206,4 +206,82 @@ it('says that removing a root deletes its missing songs', async () => {
   expect(
     await findText(/2 songs will leave your library\. 1 missing song will be removed for good/),
   ).toBeOnTheScreen();
+});
+
+it('keeps several selected albums on the phone', async () => {
+  const { scanServer, renderScreen } = await createServerApp({
+    ...FILES,
+    'Studio/1.flac': buildFlacFile({ title: 'Elm', album: 'Studio', artist: 'Ana' }),
+  });
+  await scanServer();
+  await renderScreen('About');
+  await pressByRole('tab', 'Albums');
+  await runAndSettle(() => fireEvent(screen.getByRole('button', { name: /^Live/ }), 'longPress'));
+  await pressButtons('Select albums');
+  await pressByRole('checkbox', /^Studio/);
+
+  await pressButtons('Keep on this phone');
+
+  await waitFor(
+    () => expect(screen.getAllByLabelText(/^On this phone/)).toHaveLength(2),
+    SERVER_WAIT,
+  );
+});
+
+describe('a server', () => {
+  it('lists its folders after the password that a 401 asked for', async () => {
+    const { core, fakes, server, serverId, renderScreen } = await createServerApp(FILES);
+    await fakes.secretStore.deleteSecret(core.servers.store.getState().servers[0].passwordRef);
+    await renderScreen('Server', { serverId });
+    await pressButtons('Browse files');
+    await screen.findByLabelText('Password', {}, SERVER_WAIT);
+
+    await enterText('Password', server.account.password);
+    await pressButtons('Sign in');
+
+    expect(await screen.findByRole('button', { name: 'Live' }, SERVER_WAIT)).toBeOnTheScreen();
+  });
+
+  it('shows the songs of a folder as in the library after Add to library', async () => {
+    const { serverId, renderScreen } = await createServerApp(FILES);
+    await renderScreen('RemoteBrowser', { serverId, path: 'Live/CD1', documentId: null });
+
+    await pressButtons('Add to library');
+
+    await waitFor(
+      () => expect(screen.getAllByLabelText('In your library')).toHaveLength(2),
+      SERVER_WAIT,
+    );
+  });
+
+  it('counts its songs in the confirmation of its removal', async () => {
+    const { serverId, renderScreen } = await createScannedApp();
+    await renderScreen('Server', { serverId });
+
+    await pressButtons('Remove server');
+
+    expect(await findText(/3 songs will leave/)).toBeOnTheScreen();
+  });
+
+  it('is removed after the confirmation', async () => {
+    const { renderScreen } = await createScannedApp();
+    await renderScreen('Servers');
+    await pressButtons(/^Test NAS/, 'Remove server');
+    await findText(/songs will leave/);
+
+    await pressButtons('Remove');
+
+    expect(await findText('No servers yet')).toBeOnTheScreen();
+  });
+});
+
+it('keeps the text of the server form when the question after Back is declined', async () => {
+  const { renderScreen } = await createServerApp(FILES);
+  await renderScreen('Servers');
+  await pressButtons('Add server');
+  fireEvent.changeText(screen.getByLabelText('WebDAV address'), 'https://nas.test/music');
+
+  await pressButtons('Back', 'Keep editing');
+
+  expect(screen.getByLabelText('WebDAV address')).toHaveDisplayValue('https://nas.test/music');
 });
