@@ -3,7 +3,7 @@ import { createWriteQueue } from '@linnet/core/database';
 import { createPlayableList } from '@linnet/core/items';
 import { deleteMissingTracks } from '@linnet/core/scanner';
 import { listDirectoryContents, SOURCE_ROOT } from '@linnet/core/sources';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createNodeDirectoryAccess } from '../../dev/node/nodeDirectoryAccess';
 import { buildFlacFile } from '../builders/buildFlacFile';
 import { createTestLibrary, findTrack, listTracks } from '../harness/testCore';
@@ -14,12 +14,14 @@ type TestLibrary = Awaited<ReturnType<typeof createTestLibrary>>;
 const TIDE = buildFlacFile({ title: 'Tide', lyrics: 'La' });
 const WREN = buildFlacFile({ title: 'Wren' });
 
-/** Runs `action` to its end before the next read of a mounted file. */
+/** Runs `action` to its end before the next read of a mounted file. The test fails without one. */
 function runDuringNextRead({ fakes }: TestLibrary, action: () => Promise<unknown>) {
+  const runAction = vi.fn(action);
   vi.spyOn(fakes.directoryAccess, 'readRange').mockImplementationOnce(async (...parameters) => {
-    await action();
+    await runAction();
     return createNodeDirectoryAccess().readRange(...parameters);
   });
+  onTestFinished(() => expect(runAction).toHaveResolved());
 }
 
 async function createLibraryWithMissingFiles(files: FileTree) {

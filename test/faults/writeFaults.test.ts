@@ -135,6 +135,7 @@ describe.each<WriteFault>(['termination', 'full disk'])('%s at each write', (fau
 
     const core = await createCore(services);
 
+    expect(injection.hasOccurred()).toBe(true);
     expect(await core.items.getItems([createTrackReference('unknown')])).toEqual([null]);
   });
 });

@@ -30,13 +30,21 @@ describe.each(['android', 'ios'] as const)('on %s with no screen mounted', (oper
     expect(app.getAudibleTitle()).toBe('A');
   });
 
-  it('advances and keeps only the current and next track in the native queue', async () => {
+  it('advances when a track ends', async () => {
     const app = await playOnPhone(['A', 'B', 'C', 'D']);
 
     app.native.finishTrack();
     await advanceTime();
 
     expect(app.getCurrentTitle()).toBe('B');
+  });
+
+  it('keeps only the current and next track in the native queue', async () => {
+    const app = await playOnPhone(['A', 'B', 'C', 'D']);
+
+    app.native.finishTrack();
+    await advanceTime();
+
     expect(app.native.queue.map((track) => track.title)).toEqual(['B', 'C']);
   });
 

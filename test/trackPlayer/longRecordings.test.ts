@@ -20,15 +20,20 @@ describe.each(['android', 'ios'] as const)('an audiobook on %s', (operatingSyste
     expect(native.rate).toBe(1.5);
   });
 
-  it('shows jump buttons on the lock screen, and keeps the progress events', async () => {
+  it('shows jump buttons on the lock screen', async () => {
     const { native } = await playBook();
 
     expect(native.options).toMatchObject({
       compactCapabilities: ['jumpBackward', 'play', 'pause', 'jumpForward'],
       backwardJumpInterval: 15,
       forwardJumpInterval: 30,
-      progressUpdateEventInterval: 0.25,
     });
+  });
+
+  it('keeps the progress events', async () => {
+    const { native } = await playBook();
+
+    expect(native.options).toMatchObject({ progressUpdateEventInterval: 0.25 });
   });
 
   it('leaves the next song its own buttons', async () => {

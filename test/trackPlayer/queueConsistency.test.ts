@@ -90,23 +90,30 @@ async function runSteps(app: App, steps) {
 
 describe.each(['android', 'ios'] as const)('on %s', (operatingSystem) => {
   /** Calls `checkInvariant` after `numRuns` random sequences of edits, skips and late events. */
-  async function assertAfterRandomSteps(numRuns: number, checkInvariant: (app: App) => unknown) {
+  async function assertAfterRandomSteps(
+    options: { seed: number; numRuns: number },
+    checkInvariant: (app: App) => unknown,
+  ) {
     const app = await startPhonePlayback(operatingSystem);
     onTestFinished(() => void vi.restoreAllMocks());
     await app.updateTracks(['B', 'C'], "format = 'APE'");
     await app.updateTracks(['F'], 'missing = 1');
+    const finalStatuses = new Set<string>();
     const property = fc.asyncProperty(
       fc.array(stepArbitrary, { maxLength: 20, size: 'max' }),
       async (steps) => {
         await runSteps(app, steps);
+        finalStatuses.add(app.getState().status);
         await checkInvariant(app);
       },
     );
-    await fc.assert(property, { seed: 4, numRuns });
+    await fc.assert(property, options);
+    // A player that never plays would satisfy every invariant.
+    expect(finalStatuses).toContain('playing');
   }
 
   it('always plays the item that the queue shows', () =>
-    assertAfterRandomSteps(200, (app) => {
+    assertAfterRandomSteps({ seed: 4, numRuns: 200 }, (app) => {
       const queueTitle = app.getQueueTitles()[app.playback.queueStore.getState().currentIndex];
       const { status } = app.getState();
 
@@ -116,14 +123,14 @@ describe.each(['android', 'ios'] as const)('on %s', (operatingSystem) => {
     }));
 
   it('never keeps a proxy source that the player does not hold', () =>
-    assertAfterRandomSteps(50, (app) => {
+    assertAfterRandomSteps({ seed: 5, numRuns: 50 }, (app) => {
       const nativeUrls = app.native.queue.map((track) => track.url);
 
       expect(nativeUrls).toEqual(expect.arrayContaining([...app.proxySources.keys()]));
     }));
 
   it('always saves the queue that it shows', () =>
-    assertAfterRandomSteps(50, async (app) => {
+    assertAfterRandomSteps({ seed: 6, numRuns: 50 }, async (app) => {
       const { playback } = await createCore({
         ...app.core.services,
         audioPlayer: createFakeAudioPlayer(),

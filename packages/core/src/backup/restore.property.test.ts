@@ -12,8 +12,6 @@ import { createTestDirectory } from '../../../../test/harness/testDirectory';
 import { createStationReference, createTrackReference } from '../context';
 import { insertPlayEvent } from '../playback/history/historyRepository';
 
-const RUN_OPTIONS = { seed: 20_270_109, numRuns: 12 };
-
 const NAME = fc.constantFrom('Mix', 'Зима', `Rock 'n' "Roll"`, 'A\\B', '#1 🎵');
 /** Selects an item, modulo their number. */
 const ITEM_INDEX = fc.nat(20);
@@ -33,6 +31,7 @@ const LIBRARY = fc.record({
   favorites: fc.array(ITEM_INDEX, { maxLength: 4 }),
   plays: fc.array(ITEM_INDEX, { maxLength: 8 }),
 });
+const LIBRARIES = fc.sample(LIBRARY, { seed: 20_270_109, numRuns: 12 });
 
 /** On the new phone a file can have another comment, and a tagged one can be another encoding. */
 function buildFiles({ songs }, { isNewPhone }) {
@@ -93,29 +92,32 @@ describe.each([
   ['before', restoreThenScan],
   ['after', scanThenRestore],
 ])('a backup that is restored %s the music is found at other paths', (_, createNewPhone) => {
-  it('gives equal playlists, favorites, counts, history and stations', async () => {
-    const property = fc.asyncProperty(LIBRARY, async (library) => {
-      const oldPhone = await createOldPhone(library);
+  async function restoreTwice(library) {
+    const oldPhone = await createOldPhone(library);
+    const backupText = await createBackupText(oldPhone);
+    const newPhone = await createNewPhone(library, backupText);
+    const oldUserData = await readUserData(oldPhone);
+    const newUserData = await readUserData(newPhone);
+    const firstRows = await dumpDatabase(newPhone);
+    await restoreBackupText(newPhone, backupText);
+    return { oldUserData, newUserData, firstRows, secondRows: await dumpDatabase(newPhone) };
+  }
 
-      const newPhone = await createNewPhone(library, await createBackupText(oldPhone));
+  describe.each(LIBRARIES)('for random library %#', (library) => {
+    let pendingOutcome: ReturnType<typeof restoreTwice> | undefined;
+    /** The two tests share one run. */
+    const getOutcome = () => (pendingOutcome ??= restoreTwice(library));
 
-      expect(await readUserData(newPhone)).toEqual(await readUserData(oldPhone));
+    it('gives equal playlists, favorites, counts, history and stations', async () => {
+      const { oldUserData, newUserData } = await getOutcome();
+
+      expect(newUserData).toEqual(oldUserData);
     });
 
-    await fc.assert(property, RUN_OPTIONS);
-  });
+    it('changes nothing when it is restored again', async () => {
+      const { firstRows, secondRows } = await getOutcome();
 
-  it('changes nothing when it is restored again', async () => {
-    const property = fc.asyncProperty(LIBRARY, async (library) => {
-      const backupText = await createBackupText(await createOldPhone(library));
-      const newPhone = await createNewPhone(library, backupText);
-      const expectedRows = await dumpDatabase(newPhone);
-
-      await restoreBackupText(newPhone, backupText);
-
-      expect(await dumpDatabase(newPhone)).toEqual(expectedRows);
+      expect(secondRows).toEqual(firstRows);
     });
-
-    await fc.assert(property, RUN_OPTIONS);
   });
 });

@@ -147,9 +147,11 @@ describe('mutated lyrics', () => {
 
   it('always have whole, non-negative times in ascending order', () => {
     const property = fc.property(mutatedText, (text) => {
-      const timesMs = parseLyrics(text).lines.flatMap((line) => line.timeMs ?? []);
+      const { lines } = parseLyrics(`${text}\n[00:10.00]Intact`);
+      const timesMs = lines.flatMap((line) => line.timeMs ?? []);
       const validTimesMs = timesMs.filter((timeMs) => Number.isSafeInteger(timeMs) && timeMs >= 0);
 
+      expect(timesMs).not.toEqual([]);
       expect(timesMs).toEqual(validTimesMs.sort((left, right) => left - right));
     });
 
@@ -163,7 +165,7 @@ describe('mutated lyrics', () => {
       expect(lines.map((line) => line.text)).toContain('Intact');
     });
 
-    fc.assert(property, { seed: 4, numRuns: 2000 });
+    fc.assert(property, { seed: 5, numRuns: 2000 });
   });
 });
 

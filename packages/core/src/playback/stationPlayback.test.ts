@@ -41,17 +41,22 @@ describe('a station in the queue', () => {
     expect(app.player.state).toMatchObject({ loadCount: 2, positionMs: 0, isPlaying: true });
   });
 
-  it('is disconnected by a pause, and stays on the lock screen', async () => {
+  it('is disconnected by a pause', async () => {
     const app = await createTestPlayback();
     await app.playTitles(['Jazz']);
 
     app.playback.pause();
 
-    expect(app.player.state).toMatchObject({
-      currentItem: null,
-      silenceMetadata: { title: 'Jazz' },
-      isPlaying: false,
-    });
+    expect(app.player.state).toMatchObject({ currentItem: null, isPlaying: false });
+  });
+
+  it('stays on the lock screen after a pause', async () => {
+    const app = await createTestPlayback();
+    await app.playTitles(['Jazz']);
+
+    app.playback.pause();
+
+    expect(app.player.state.silenceMetadata).toMatchObject({ title: 'Jazz' });
   });
 
   it('stops playback when it is deleted', async () => {

@@ -51,6 +51,13 @@ describe('the launch check', () => {
     expect(isUnlocked()).toBe(false);
   });
 
+  it('rejects with a failure that is not an unavailable store', async () => {
+    const { premium, fakes } = await createTestPremium();
+    vi.spyOn(fakes.billing, 'getEntitlement').mockRejectedValue(new TypeError('simulated'));
+
+    await expect(premium.startEntitlementChecks()).rejects.toThrow(TypeError);
+  });
+
   it('keeps the stored value across a relaunch when the store is offline', async () => {
     const { core, fakes, relaunchCore } = await createTestCore();
     await core.premium.buyPremium();

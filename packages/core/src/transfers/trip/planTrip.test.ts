@@ -43,11 +43,14 @@ describe('planTrip', () => {
     expect(planTrip(ALBUMS, { unit: 'gigabytes', amount: 1 }, 1e12).albums).toHaveLength(2);
   });
 
-  it('stays within the available storage, and says so', () => {
-    expect(planTrip(ALBUMS, { unit: 'hours', amount: 3 }, 500e6)).toMatchObject({
-      albums: [{ id: 'a' }],
-      isLimitedByStorage: true,
-    });
+  it('stays within the available storage', () => {
+    expect(planTrip(ALBUMS, { unit: 'hours', amount: 3 }, 500e6).albums).toMatchObject([
+      { id: 'a' },
+    ]);
+  });
+
+  it('reports that the storage limits it', () => {
+    expect(planTrip(ALBUMS, { unit: 'hours', amount: 3 }, 500e6).isLimitedByStorage).toBe(true);
   });
 
   it('does not blame the storage for a small library', () => {
