@@ -87,6 +87,21 @@ describe('12 tracks that each embed one cover of 15 MB', () => {
 });
 
 describe('createFileReader', () => {
+  it('holds at most six covers at once', async () => {
+    const files = Array.from(
+      { length: 12 },
+      (_, seed) =>
+        [`${seed}.flac`, buildFlacFile(ALBUM_TAGS, { cover: generateBytes(1000, seed) })] as const,
+    );
+    const reader = createTestReader(Object.fromEntries(files));
+    reader.saveArtwork.mockReturnValue(new Promise(() => undefined));
+
+    void Promise.all(files.map(([name]) => reader.readTrack(name)));
+    await vi.waitUntil(() => reader.saveArtwork.mock.calls.length >= 6);
+
+    expect(reader.saveArtwork).toHaveBeenCalledTimes(6);
+  });
+
   it('uses the cover of the directory in place of an embedded one over 20 MB', async () => {
     const bytes = buildMp3File([buildPictureFrame(Buffer.alloc(20_000_001))]);
     const reader = createTestReader({ '1.mp3': bytes, 'cover.jpg': COVER });

@@ -1,5 +1,5 @@
 import CRC32 from 'crc-32';
-import type { LimitFunction } from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { getErrorCode, LinnetError, throwIfAborted, type ErrorCode } from '../../errors';
 import { findCover, type LibrarySource, type SourceEntry, type TrackFiles } from '../../sources';
 import {
@@ -18,6 +18,9 @@ import { createCueSheetReader } from './cueSheetReader';
 import { describeFile } from './interpretTags';
 import type { ScannedFile } from './ScannedFile';
 import { getSidecarSignature } from './sidecarSignature';
+
+/** Bounds the memory of a scan, since a cover can have 20 MB. */
+const COVER_CONCURRENCY = 6;
 
 /** Reading the same bytes again would fail in the same way. */
 const PERMANENT_FAILURE_CODES = new Set<ErrorCode>([
@@ -60,6 +63,7 @@ export function createFileReader({
   signal,
 }: FileReaderOptions): ReadFile {
   const coversByKey = new Map<string, Promise<OptionalValue>>();
+  const limitCovers = pLimit(COVER_CONCURRENCY);
   const readFileTracks = createCueSheetReader({ readWholeFile, legacyTagEncoding, result });
 
   function readRange(file: SourceEntry, start: number, end: number): Promise<Uint8Array> {
@@ -98,7 +102,9 @@ export function createFileReader({
   ): Promise<OptionalValue> {
     const cover =
       coversByKey.get(key) ??
-      readOptionalValue(path, async () => artworkStorage.saveArtwork(await readBytes()));
+      limitCovers(readOptionalValue, path, async () =>
+        artworkStorage.saveArtwork(await readBytes()),
+      );
     coversByKey.set(key, cover);
     return cover;
   }

@@ -23,9 +23,15 @@ export interface CachedSource extends ByteSource {
   throwIfReadFailed: () => void;
 }
 
+interface FetchedRange {
+  start: number;
+  bytes: Uint8Array;
+}
+
 /** Serves the parsers' many small reads from a few ranged reads of `file`. */
 export function createCachedSource(file: AudioFile): CachedSource {
-  const blocks = new Map<number, Uint8Array>();
+  /** The range that holds each fetched block, by the block's index. */
+  const blocks = new Map<number, FetchedRange>();
   let fetchedBlockCount = 0;
   let previousEndIndex = HEAD_BYTES / BLOCK_BYTES;
   let runStartIndex = 0;
@@ -43,8 +49,9 @@ export function createCachedSource(file: AudioFile): CachedSource {
         `range ${start}-${end} of ${file.name} has ${bytes.length} bytes, so the file has changed`,
       );
     }
-    for (let offset = 0; offset < bytes.length; offset += BLOCK_BYTES) {
-      blocks.set((start + offset) / BLOCK_BYTES, bytes.subarray(offset, offset + BLOCK_BYTES));
+    const range = { start, bytes };
+    for (let offset = start; offset < end; offset += BLOCK_BYTES) {
+      blocks.set(offset / BLOCK_BYTES, range);
       fetchedBlockCount += 1;
     }
   }
@@ -113,11 +120,13 @@ export function createCachedSource(file: AudioFile): CachedSource {
     await fetchMissingBlocks(startIndex, endIndex, end + readAheadBytes);
 
     const parts: Uint8Array[] = [];
-    for (let index = startIndex; index < endIndex; index++) {
-      const block = blocks.get(index);
-      if (!block) return new Uint8Array();
-      const blockStart = index * BLOCK_BYTES;
-      parts.push(block.subarray(Math.max(0, offset - blockStart), end - blockStart));
+    for (let position = offset; position < end;) {
+      const range = blocks.get(Math.floor(position / BLOCK_BYTES));
+      if (!range) return new Uint8Array();
+      const part = range.bytes.subarray(position - range.start, end - range.start);
+      if (part.length === end - offset) return part;
+      parts.push(part);
+      position += part.length;
     }
     return concatBytes(parts);
   }
