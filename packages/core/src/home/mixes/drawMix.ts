@@ -3,19 +3,20 @@ import type { SqlCondition } from '../../database';
 import { createPlayableList, type PlayableList } from '../../items';
 import { buildGenreCondition, buildListedTrackCondition, selectAudiobookIds } from '../../library';
 import type { SqlDatabase } from '../../platform';
-import { mapInChunks, processInChunks } from '../../scheduling';
+import { mapInChunks, yieldToEventLoop } from '../../scheduling';
 import { getDayNumber, getUnplayedCutoff } from '../calendarDay';
 import type { PlayableTracks } from '../playableTracks';
 import { arrangeTracks, groupMovements } from './arrangeTracks';
 import { YEARS_PER_DECADE, type Mix } from './Mix';
 import {
   countStoredTracks,
+  parseTrackGroup,
   selectAllPossibleMovements,
   selectPlayableAlbumTracks,
   selectPossibleMovements,
   selectRandomAlbum,
   selectRandomTracks,
-  selectShuffledTracks,
+  selectRandomTrackGroups,
   type MixSource,
   type MixTrack,
 } from './mixRepository';
@@ -62,6 +63,13 @@ async function drawLeadingTracks(source: MixSource): Promise<MixTrack[]> {
   return arrangeTracks(tracks, groupMovements(movements));
 }
 
+function shuffleTracks(tracks: readonly MixTrack[]): MixTrack[] {
+  return tracks
+    .map((track) => ({ track, sortKey: Math.random() }))
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({ track }) => track);
+}
+
 /** Resolves with `leadingTracks`, followed by every other track of the mix. */
 async function drawAllTracks(source: MixSource, leadingTracks: MixTrack[]): Promise<MixTrack[]> {
   const worksByTrackId = groupMovements(await selectAllPossibleMovements(source));
@@ -70,16 +78,14 @@ async function drawAllTracks(source: MixSource, leadingTracks: MixTrack[]): Prom
   const skippedIds = await selectAudiobookIds(source.database);
   for (const { id } of leadingTracks) skippedIds.add(id);
 
-  function appendTracks(shuffledTracks: MixTrack[]): void {
-    const tracks = shuffledTracks.filter(({ id }) => !skippedIds.has(id));
+  for (const group of await selectRandomTrackGroups(source, TRACKS_PER_STEP)) {
+    const tracks = shuffleTracks(parseTrackGroup(group).filter(({ id }) => !skippedIds.has(id)));
     for (const track of arrangeTracks(tracks, worksByTrackId, allTracks.at(-1))) {
       if (worksByTrackId.has(track.id)) skippedIds.add(track.id);
       allTracks.push(track);
     }
+    await yieldToEventLoop();
   }
-
-  const shuffledTracks = await selectShuffledTracks(source);
-  await processInChunks(shuffledTracks, appendTracks, { chunkSize: TRACKS_PER_STEP });
   return allTracks;
 }
 

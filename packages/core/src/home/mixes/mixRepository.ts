@@ -1,5 +1,5 @@
 import type { ItemReference } from '../../context';
-import { buildPlaceholders, queryColumn, queryInChunks, type SqlCondition } from '../../database';
+import { buildPlaceholders, countRows, queryInChunks, type SqlCondition } from '../../database';
 import {
   ALBUM_COLUMNS,
   defineAlbumTrackList,
@@ -11,7 +11,7 @@ import {
 import type { SqlDatabase } from '../../platform';
 import { buildMusicAlbumCondition, type PlayableTracks } from '../playableTracks';
 
-/** `queryColumn` needs short values without commas. The start of a key tells artists apart. */
+/** Tracks are read joined by commas, in rows of limited size. The start of a key is distinct enough. */
 const SHORT_ARTIST_KEY = "replace(substr(tracks.artistKey, 1, 60), ',', ' ')";
 const MIX_TRACK_COLUMNS = `tracks.id, ${SHORT_ARTIST_KEY} AS artistKey, albumId`;
 
@@ -58,21 +58,31 @@ export function selectRandomTracks(
   );
 }
 
-function parseMixTrack(value: string): MixTrack {
-  const separatorIndex = value.indexOf(' ');
-  return { id: value.slice(0, separatorIndex), artistKey: value.slice(separatorIndex + 1) };
+/**
+ * Divides the tracks of the mix, and the audiobooks that meet `condition`, at random into groups of
+ * about `groupSize`. That is much faster than sorting them. Read a group with `parseTrackGroup`.
+ */
+export async function selectRandomTrackGroups(
+  { database, playable: { isPlayable }, condition }: MixSource,
+  groupSize: number,
+): Promise<string[]> {
+  const sql = `${condition.sql} AND ${isPlayable.sql}`;
+  const parameters = [...condition.parameters, ...isPlayable.parameters];
+  const trackCount = await countRows(database, 'tracks', { sql, parameters });
+  const rows = await database.query<{ joinedTracks: string }>(
+    `SELECT GROUP_CONCAT(id || ' ' || ${SHORT_ARTIST_KEY}) AS joinedTracks FROM tracks
+     WHERE ${sql} GROUP BY abs(random() % ${Math.ceil(trackCount / groupSize)})`,
+    parameters,
+  );
+  return rows.map(({ joinedTracks }) => joinedTracks);
 }
 
-/** Returns all tracks of the mix in random order, and also the audiobooks that meet `condition`. */
-export function selectShuffledTracks({
-  database,
-  playable: { isPlayable },
-  condition,
-}: MixSource): Promise<MixTrack[]> {
-  const sql = `SELECT id || ' ' || ${SHORT_ARTIST_KEY} AS value FROM tracks
-    WHERE ${condition.sql} AND ${isPlayable.sql} ORDER BY random() LIMIT -1`;
-  const parameters = [...condition.parameters, ...isPlayable.parameters];
-  return queryColumn(database, { sql, parameters }, parseMixTrack);
+/** The order of the result is not random. */
+export function parseTrackGroup(joinedTracks: string): MixTrack[] {
+  return joinedTracks.split(',').map((value) => {
+    const separatorIndex = value.indexOf(' ');
+    return { id: value.slice(0, separatorIndex), artistKey: value.slice(separatorIndex + 1) };
+  });
 }
 
 function buildMovementSelect(

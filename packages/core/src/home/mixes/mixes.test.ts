@@ -105,6 +105,15 @@ describe('drawMix', () => {
     expect(await drawTitles(core)).toHaveLength(4);
   });
 
+  it('shuffles the songs that follow the first 500', async () => {
+    const songs = repeatTags(550, 'Song');
+    const { core } = await createSeededCore(songs);
+
+    const lastNumbers = (await drawTitles(core)).slice(500).map((title) => Number(title.slice(4)));
+
+    expect(lastNumbers).not.toEqual(lastNumbers.toSorted((first, second) => first - second));
+  });
+
   it('draws every song and every whole work of a large library once', async () => {
     const works = ['A', 'B', 'C', 'D'].map((work) => repeatTags(3, `${work}: `));
     const songs = repeatTags(1100, 'Song');
