@@ -8,6 +8,7 @@ import {
 import type { PageRange, SqlDatabase } from '../../platform';
 import type { SortOrder } from '../../settings';
 import type { ListQuery } from '../ListQuery';
+import { countListedTracks, sumTrackTotals, type TrackTotals } from '../tracks/Track';
 import { buildListedTrackCondition, TRACK_TOTALS_COLUMNS } from '../tracks/trackListRepository';
 import { UNKNOWN_ALBUM, type Album, type AlbumDetail, type AlbumDisc } from './Album';
 import { findWorks, type Work, type WorkTags } from './works';
@@ -71,19 +72,40 @@ export function selectFavoriteAlbums(database: SqlDatabase): Promise<Album[]> {
   );
 }
 
-function selectDiscs(
-  database: SqlDatabase,
-  { from, condition }: OrderedList,
-): Promise<AlbumDisc[]> {
-  return database.query<AlbumDisc>(
-    `SELECT discNo, SUM(trackCount) OVER (ORDER BY discNo) - trackCount AS startIndex
-     FROM (
-       SELECT ${DISC_NUMBER} AS discNo, COUNT(*) AS trackCount FROM ${from}
-       WHERE ${condition.sql} GROUP BY 1
-     )
-     ORDER BY discNo`,
+interface DiscTotals extends TrackTotals {
+  discNo: number;
+  minFormat: string;
+  maxFormat: string;
+}
+
+/** Gives the totals, the discs and the format with one pass over the album's tracks. */
+function selectDiscTotals(database: SqlDatabase, albumId: string): Promise<DiscTotals[]> {
+  const { from, condition } = defineAlbumTrackList(albumId);
+  return database.query<DiscTotals>(
+    `SELECT ${DISC_NUMBER} AS discNo, ${TRACK_TOTALS_COLUMNS},
+       MIN(format) AS minFormat, MAX(format) AS maxFormat
+     FROM ${from} WHERE ${condition.sql} GROUP BY 1 ORDER BY 1`,
     condition.parameters,
   );
+}
+
+/** Omits a disc whose tracks are all hidden by `isOnDeviceOnly`. */
+function listDiscs(discTotals: readonly DiscTotals[], isOnDeviceOnly: boolean): AlbumDisc[] {
+  const discs: AlbumDisc[] = [];
+  let startIndex = 0;
+  for (const totals of discTotals) {
+    const trackCount = countListedTracks(totals, isOnDeviceOnly);
+    if (trackCount > 0) discs.push({ discNo: totals.discNo, startIndex });
+    startIndex += trackCount;
+  }
+  return discs;
+}
+
+function findCommonFormat(discTotals: readonly DiscTotals[]): string | null {
+  const [format = null, ...otherFormats] = new Set(
+    discTotals.flatMap(({ minFormat, maxFormat }) => [minFormat, maxFormat]),
+  );
+  return otherFormats.length === 0 ? format : null;
 }
 
 /** An Unknown Album has no track order, and can hold most of a library. */
@@ -103,23 +125,21 @@ export async function selectAlbumDetail(
   albumId: string,
   isOnDeviceOnly = false,
 ): Promise<AlbumDetail | null> {
-  const list = defineAlbumTrackList(albumId, isOnDeviceOnly);
-  const [[album], discs] = await Promise.all([
-    database.query<SqlRow<Omit<AlbumDetail, 'discs' | 'works'>>>(
-      `SELECT ${ALBUM_COLUMNS}, artistKey, isFavorite, totals.*
-       FROM albums, (
-         SELECT ${TRACK_TOTALS_COLUMNS},
-           CASE WHEN MIN(format) = MAX(format) THEN MIN(format) END AS format
-         FROM tracks INDEXED BY tracksOfAlbum WHERE ${buildAlbumTrackCondition(false)}
-       ) AS totals
-       WHERE id = ? AND trackCount > 0`,
-      [albumId, albumId],
+  const [[row], discTotals] = await Promise.all([
+    database.query<SqlRow<Album & Pick<AlbumDetail, 'artistKey' | 'isFavorite'>>>(
+      `SELECT ${ALBUM_COLUMNS}, artistKey, isFavorite FROM albums WHERE id = ?`,
+      [albumId],
     ),
-    selectDiscs(database, list),
+    selectDiscTotals(database, albumId),
   ]);
-  if (!album) return null;
-  const works = await selectWorks(database, list, album);
-  return { ...album, isFavorite: album.isFavorite === 1, discs, works };
+  if (!row || discTotals.length === 0) return null;
+  const album = { ...row, ...sumTrackTotals(discTotals), isFavorite: row.isFavorite === 1 };
+  return {
+    ...album,
+    format: findCommonFormat(discTotals),
+    discs: listDiscs(discTotals, isOnDeviceOnly),
+    works: await selectWorks(database, defineAlbumTrackList(albumId, isOnDeviceOnly), album),
+  };
 }
 
 export function updateAlbumFavorite(

@@ -37,7 +37,7 @@ export function buildArtistTrackSelect(
 
 /** Selects the id of each album with a track that credits the artist. */
 export function buildCreditedAlbumSelect(artistKey: string): string {
-  return `SELECT albumId FROM tracks INDEXED BY tracksOfArtist
+  return `SELECT DISTINCT albumId FROM tracks INDEXED BY tracksOfArtist
       WHERE tracks.artistKey = ${artistKey} AND isInLibrary = 1
     UNION ALL SELECT albumId FROM ${GUEST_TRACKS} AND trackCredits.artistKey = ${artistKey}`;
 }

@@ -7,7 +7,7 @@ import {
 import type { PageRange, SqlDatabase } from '../../platform';
 import type { Album } from '../albums/Album';
 import { ALBUM_COLUMNS } from '../albums/albumRepository';
-import { countListedTracks, type TrackTotals } from '../tracks/Track';
+import { countListedTracks, sumTrackTotals, type TrackTotals } from '../tracks/Track';
 import { buildListedTrackCondition, TRACK_TOTALS_COLUMNS } from '../tracks/trackListRepository';
 import type { Category, CategoryDetail, CategorySchema } from './Category';
 
@@ -127,14 +127,10 @@ export async function selectCategoryDetail(
     selectAlbumTotals(database, schema, key),
   ]);
   if (!names || albumTotals.length === 0) return null;
-  const sumField = (field: keyof TrackTotals): number =>
-    albumTotals.reduce((sum, totals) => sum + totals[field], 0);
   const albums = albumTotals.filter((album) => album.id !== null);
   return {
     ...names,
-    trackCount: sumField('trackCount'),
-    durationMs: sumField('durationMs'),
-    remoteCount: sumField('remoteCount'),
+    ...sumTrackTotals(albumTotals),
     albumCount: albums.length,
     albums: albums.filter((album) => countListedTracks(album, isOnDeviceOnly) > 0),
   };

@@ -109,3 +109,13 @@ export interface TrackTotals {
 export function countListedTracks(totals: TrackTotals, isOnDeviceOnly: boolean): number {
   return totals.trackCount - (isOnDeviceOnly ? totals.remoteCount : 0);
 }
+
+export function sumTrackTotals(parts: readonly TrackTotals[]): TrackTotals {
+  const sumField = (field: keyof TrackTotals): number =>
+    parts.reduce((sum, totals) => sum + totals[field], 0);
+  return {
+    trackCount: sumField('trackCount'),
+    durationMs: sumField('durationMs'),
+    remoteCount: sumField('remoteCount'),
+  };
+}
