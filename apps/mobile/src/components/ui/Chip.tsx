@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/ThemeContext';
-import { radius, sizes, spacing } from '../../theme/tokens';
-import { ScalePressable } from './ScalePressable';
+import { spacing } from '../../theme/tokens';
+import { ChipFrame } from './ChipFrame';
 import { Text } from './Text';
 
 interface ChipProps {
@@ -14,29 +13,23 @@ interface ChipProps {
 export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
-    <ScalePressable
+    <ChipFrame
       role="radio"
       aria-checked={isSelected}
       aria-label={label}
       onPress={onPress}
-      style={styles.touchTarget}
+      pillStyle={[styles.pill, isSelected && styles.selected]}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
-        <Text variant="secondaryStrong" color={isSelected ? 'accentText' : 'textSecondary'}>
-          {label}
-        </Text>
-      </View>
-    </ScalePressable>
+      <Text variant="secondaryStrong" color={isSelected ? 'accentText' : 'textSecondary'}>
+        {label}
+      </Text>
+    </ChipFrame>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  chip: {
-    minHeight: 32,
-    justifyContent: 'center',
+  pill: {
     paddingHorizontal: spacing.lg,
-    borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: palette.outline,
     backgroundColor: palette.surface,

@@ -1,58 +1,46 @@
-import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles } from '../../theme/ThemeContext';
-import { sizes, spacing } from '../../theme/tokens';
-import { IconButton } from './IconButton';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes } from '../../theme/tokens';
+import { BackButton } from './BackButton';
+import { ScreenFrame } from './ScreenFrame';
 import { Text } from './Text';
 
 interface ScreenProps {
   title: string;
   /** At most two icon buttons. */
   actions?: ReactNode;
-  /** The number of buttons that `actions` needs room for. */
-  actionCount?: 1 | 2;
   children: ReactNode;
 }
 
-/** A pushed screen with a back button and a centered title. It shrinks above the keyboard. */
-export function Screen({ title, actions, actionCount = 2, children }: ScreenProps): ReactNode {
-  const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
-  const styles = useStyles();
-  const sideWidth = (actions ? actionCount : 1) * sizes.touchTarget;
+/** The title is centered, unless it needs the free space beside Back. */
+function ScreenHeader({ title, actions }: Omit<ScreenProps, 'children'>): ReactNode {
+  const [actionsWidth, setActionsWidth] = useState(sizes.touchTarget);
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
-      <View style={styles.header}>
-        <View style={[styles.side, { flexBasis: sideWidth }]}>
-          <IconButton
-            icon={ChevronLeft}
-            size={26}
-            label="Back"
-            onPress={() => navigation.goBack()}
-          />
-        </View>
-        <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
-          {title}
-        </Text>
-        <View style={[styles.side, styles.actions, { flexBasis: sideWidth }]}>{actions}</View>
+    <>
+      <BackButton />
+      <View style={[styles.spacer, { flexBasis: actionsWidth - sizes.touchTarget }]} />
+      <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
+        {title}
+      </Text>
+      <View style={styles.spacer} />
+      <View
+        onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
+        style={styles.actions}
+      >
+        {actions}
       </View>
-      {children}
-    </KeyboardAvoidingView>
+    </>
   );
 }
 
-const useStyles = createThemedStyles((palette) => ({
-  screen: { flex: 1, backgroundColor: palette.background },
-  header: {
-    height: sizes.header,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: spacing.sm,
-  },
-  side: { flexGrow: 1, flexDirection: 'row' },
-  actions: { justifyContent: 'flex-end' },
+/** A pushed screen with a back button and a title. */
+export function Screen({ children, ...headerProps }: ScreenProps): ReactNode {
+  return <ScreenFrame header={<ScreenHeader {...headerProps} />}>{children}</ScreenFrame>;
+}
+
+const styles = StyleSheet.create({
+  // A spacer gives up its whole width before the title is truncated.
+  spacer: { flexGrow: 1, flexShrink: 100_000 },
   title: { flexShrink: 1 },
-}));
+  actions: { minWidth: sizes.touchTarget, flexDirection: 'row' },
+});

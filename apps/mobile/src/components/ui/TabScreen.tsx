@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 import { createThemedStyles } from '../../theme/ThemeContext';
-import { sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
+import { ScreenFrame } from './ScreenFrame';
 import { Text } from './Text';
 
 interface TabScreenProps {
@@ -15,35 +15,31 @@ interface TabScreenProps {
 
 /** A tab's screen, with a large title. */
 export function TabScreen({ title, actions, isScrolled, children }: TabScreenProps): ReactNode {
-  const insets = useSafeAreaInsets();
   const styles = useStyles();
+  const header = (
+    <>
+      <Text
+        role="heading"
+        variant="largeTitle"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {actions}
+    </>
+  );
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <View style={[styles.header, isScrolled && styles.scrolledHeader]}>
-        <Text
-          role="heading"
-          variant="largeTitle"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-        {actions}
-      </View>
+    <ScreenFrame header={header} headerStyle={[styles.header, isScrolled && styles.scrolledHeader]}>
       {children}
-    </View>
+    </ScreenFrame>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  screen: { flex: 1, backgroundColor: palette.background },
   header: {
-    height: sizes.header,
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingLeft: spacing.page,
-    paddingRight: spacing.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: palette.background,
   },

@@ -124,7 +124,7 @@ export function RecentlyPlayedScreen(): ReactNode {
   return (
     <Screen
       title={TITLE}
-      actionCount={1}
+
       actions={playedItems.data?.length ? <ClearButton /> : undefined}
     >
       <QueryView query={playedItems}>
