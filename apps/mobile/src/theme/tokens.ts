@@ -13,6 +13,8 @@ export const sizes = {
   miniPlayer: 64,
   miniPlayerArtwork: 40,
   miniPlayerGap: 6,
+  /** Holds a toast of two lines. */
+  toastClearance: 64,
 };
 
 export const durationsMs = { press: 120, open: 220, close: 160, expand: 320, collapse: 240 };

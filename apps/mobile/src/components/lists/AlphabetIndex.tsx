@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { useContentBottomPadding } from '../../hooks/useContentBottomPadding';
+import { useBottomBarsInset } from '../../hooks/useContentBottomPadding';
 import { useNativeUi } from '../../hooks/useNativeUi';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, shadows, spacing, typography } from '../../theme/tokens';
@@ -31,7 +31,7 @@ interface AlphabetIndexProps {
 /** A strip of letters over the right edge of its parent. Touching or dragging chooses one. */
 export function AlphabetIndex({ isReversed, onSelect, topInset }: AlphabetIndexProps): ReactNode {
   const styles = useStyles();
-  const bottom = useContentBottomPadding();
+  const bottom = useBottomBarsInset();
   const { triggerHaptic } = useNativeUi();
   const [labelHeight, setLabelHeight] = useState(MAX_LABEL_HEIGHT);
   const [sectionIndex, setSectionIndex] = useState(0);

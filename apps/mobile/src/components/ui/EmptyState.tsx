@@ -1,11 +1,19 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useContentBottomPadding } from '../../hooks/useContentBottomPadding';
-import { spacing } from '../../theme/tokens';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useBottomBarsInset } from '../../hooks/useContentBottomPadding';
+import { sizes, spacing } from '../../theme/tokens';
 import type { Tone } from '../../theme/tones';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+
+/** On a shorter screen, a full-size icon would push the first button under a toast or the bars. */
+const MIN_REGULAR_SCREEN_HEIGHT = 640;
+
+function useIsShortScreen(): boolean {
+  return useSafeAreaFrame().height < MIN_REGULAR_SCREEN_HEIGHT;
+}
 
 interface IllustratedStateProps {
   illustration: ReactNode;
@@ -25,24 +33,28 @@ export function IllustratedState({
   isInline = false,
   children,
 }: IllustratedStateProps): ReactNode {
-  const paddingBottom = useContentBottomPadding() + spacing.xxxl;
+  const paddingBottom = useBottomBarsInset() + sizes.toastClearance;
+  const gap = useIsShortScreen() ? spacing.lg : spacing.xl;
+  const contentStyle = [styles.content, { gap, paddingTop: gap }];
   const content = (
     <>
       {illustration}
-      <Text role="heading" variant="title" isCentered style={styles.title}>
-        {title}
-      </Text>
-      <Text color="textSecondary" isCentered style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.labels}>
+        <Text role="heading" variant="title" isCentered>
+          {title}
+        </Text>
+        <Text color="textSecondary" isCentered style={styles.message}>
+          {message}
+        </Text>
+      </View>
       <View style={styles.actions}>{children}</View>
     </>
   );
-  if (isInline) return <View style={styles.content}>{content}</View>;
+  if (isInline) return <View style={contentStyle}>{content}</View>;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom }]}
+      contentContainerStyle={[contentStyle, { paddingBottom }]}
     >
       {content}
     </ScrollView>
@@ -56,17 +68,15 @@ interface EmptyStateProps extends Omit<IllustratedStateProps, 'illustration'> {
 
 /** An `IllustratedState` with an icon on a tinted disc. */
 export function EmptyState({ icon, tone, ...props }: EmptyStateProps): ReactNode {
-  return (
-    <IllustratedState
-      illustration={<IconTile icon={icon} size={80} tone={tone} isRound />}
-      {...props}
-    />
-  );
+  const isShortScreen = useIsShortScreen();
+  const hasRoomForIcon = !(isShortScreen && props.isInline);
+  const iconTile = <IconTile icon={icon} size={isShortScreen ? 56 : 80} tone={tone} isRound />;
+  return <IllustratedState illustration={hasRoomForIcon && iconTile} {...props} />;
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
-  title: { marginTop: spacing.page },
-  message: { maxWidth: 290, marginTop: spacing.sm },
-  actions: { minWidth: 220, gap: spacing.md, marginTop: spacing.xl },
+  labels: { alignItems: 'center', gap: spacing.sm },
+  message: { maxWidth: 290 },
+  actions: { minWidth: 220, gap: spacing.md },
 });

@@ -6,7 +6,7 @@ import { use, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { useContentBottomPadding } from '../../hooks/useContentBottomPadding';
+import { useBottomBarsInset } from '../../hooks/useContentBottomPadding';
 import { getTopmostOverlay, useOverlayStore } from '../../stores/overlayStore';
 import type { ToastOptions, ToastTone } from '../../stores/toasts';
 import { createThemedStyles, ThemeContext } from '../../theme/ThemeContext';
@@ -75,7 +75,7 @@ export function ToastHost({ isFullScreen }: ToastHostProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const colorScheme = use(ThemeContext);
-  const marginBottom = useContentBottomPadding();
+  const marginBottom = useBottomBarsInset();
   const topmostOverlay = useOverlayStore(getTopmostOverlay);
   const [toastHeight, setToastHeight] = useState(0);
   const isAboveSheet = topmostOverlay && !topmostOverlay.isNowPlaying;

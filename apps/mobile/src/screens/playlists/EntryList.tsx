@@ -91,6 +91,7 @@ export function EntryList({ contents, list, hero, onScroll }: EntryListProps): R
       {playlist.filePath !== null && <FileNote filePath={playlist.filePath} />}
       {entryIds.length === 0 && (
         <EmptyState
+          isInline
           icon={ListPlus}
           title="This playlist is empty"
           message="Pick songs from your library, then drag them into the order you like."
