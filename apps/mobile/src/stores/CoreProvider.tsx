@@ -2,7 +2,7 @@ import type { Core } from '@linnet/core';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { subscribeToDataChanges } from './queryInvalidation';
-import { showErrorToast } from './toasts';
+import { showBackgroundErrorToast, showErrorToast } from './toasts';
 import { CoreInstanceContext } from './useCore';
 
 /** Bounds the rows in memory: a page that scrolled out of view is dropped after this time. */
@@ -30,7 +30,7 @@ function createQueryClient(): QueryClient {
 export function CoreProvider({ core, children }: CoreProviderProps): ReactNode {
   const [queryClient] = useState(createQueryClient);
   useEffect(() => subscribeToDataChanges(core.events, queryClient), [core, queryClient]);
-  useEffect(() => core.events.on('backgroundFailure', showErrorToast), [core]);
+  useEffect(() => core.events.on('backgroundFailure', showBackgroundErrorToast), [core]);
 
   return (
     <CoreInstanceContext value={core}>

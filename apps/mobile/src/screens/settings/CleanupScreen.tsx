@@ -23,7 +23,11 @@ function CleanupSteps(): ReactNode {
     mutate: checkSources,
     data: warnings,
     error,
-  } = useMutation({ mutationFn: cleanup.checkSources });
+  } = useMutation({
+    mutationFn: cleanup.checkSources,
+    // The screen shows the error, so it needs no toast.
+    onError: undefined,
+  });
   useEffect(() => checkSources(), [checkSources]);
 
   if (result) {

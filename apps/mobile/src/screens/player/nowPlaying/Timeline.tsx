@@ -10,6 +10,7 @@ import { Button } from '../../../components/ui/Button';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useInlineError } from '../../../hooks/useInlineError';
 import { getErrorMessage } from '../../../messages/getErrorMessage';
 import { getRecoveryAction } from '../../../navigation/screenActions';
 import { useCore } from '../../../stores/useCore';
@@ -60,6 +61,7 @@ function PlaybackError({ item, errorCode }: TimelineProps & { errorCode: ErrorCo
     onPress: playback.play,
   };
   useAnnouncement(getErrorMessage(errorCode));
+  useInlineError(errorCode);
   return (
     <View style={styles.error}>
       <Icon icon={CircleAlert} size={18} />
