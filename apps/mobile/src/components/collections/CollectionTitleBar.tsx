@@ -5,10 +5,9 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
-  Extrapolation,
-  interpolate,
   useAnimatedStyle,
   useDerivedValue,
+  withTiming,
   type DerivedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +15,7 @@ import { useNativeUi } from '../../hooks/useNativeUi';
 import { showErrorToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import { createThemedStyles } from '../../theme/ThemeContext';
-import { radius, sizes, spacing } from '../../theme/tokens';
+import { durationsMs, radius, sizes, spacing } from '../../theme/tokens';
 import { useKeepAction } from '../downloads/KeepButton';
 import { Icon } from '../ui/Icon';
 import { ScalePressable } from '../ui/ScalePressable';
@@ -25,24 +24,22 @@ import type { Collection, CollectionFavorite } from './Collection';
 import { openCollectionMenu, type ListAction } from './CollectionMenu';
 
 const DISC_SIZE = 36;
-/** Scroll offsets. The bar is opaque before the cover reaches the status bar. */
-const BAR_FADE_RANGE = [8, 56];
-/** Scroll offsets between which the hero's title passes under the bar. */
-const TITLE_FADE_RANGE = [64, 96];
+/** The scroll offset past which the bar is opaque, before the cover reaches the status bar. */
+const BAR_OFFSET = sizes.header / 2;
 
-function useScrollFade(
-  scrollOffset: DerivedValue<number>,
-  offsetRange: number[],
-  opacityRange = [0, 1],
+/** Fades over time, not over distance, because a short list can come to rest at any offset. */
+function useBarFade(
+  isBarOpaque: DerivedValue<boolean>,
+  { isInverted } = { isInverted: false },
 ): ReturnType<typeof useAnimatedStyle<{ opacity: number }>> {
   return useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), offsetRange, opacityRange, Extrapolation.CLAMP),
+    opacity: withTiming(isBarOpaque.get() === isInverted ? 0 : 1, { duration: durationsMs.close }),
   }));
 }
 
 interface FloatingButtonProps extends ListAction {
   isFilled?: boolean;
-  scrollOffset: DerivedValue<number>;
+  isBarOpaque: DerivedValue<boolean>;
 }
 
 /** A white icon on a dark disc over the hero, and a plain icon on the bar. */
@@ -51,11 +48,11 @@ function FloatingButton({
   label,
   onPress,
   isFilled,
-  scrollOffset,
+  isBarOpaque,
 }: FloatingButtonProps): ReactNode {
   const styles = useStyles();
-  const plainStyle = useScrollFade(scrollOffset, BAR_FADE_RANGE);
-  const discStyle = useScrollFade(scrollOffset, BAR_FADE_RANGE, [1, 0]);
+  const plainStyle = useBarFade(isBarOpaque);
+  const discStyle = useBarFade(isBarOpaque, { isInverted: true });
   return (
     <ScalePressable aria-label={label} onPress={() => onPress()} style={styles.button}>
       <Animated.View style={plainStyle}>
@@ -76,8 +73,8 @@ function FloatingButton({
 function FavoriteButton({
   isFavorite,
   setFavorite,
-  scrollOffset,
-}: CollectionFavorite & Pick<FloatingButtonProps, 'scrollOffset'>): ReactNode {
+  isBarOpaque,
+}: CollectionFavorite & Pick<FloatingButtonProps, 'isBarOpaque'>): ReactNode {
   const { triggerHaptic } = useNativeUi();
 
   function toggleFavorite(): void {
@@ -91,7 +88,7 @@ function FavoriteButton({
       isFilled={isFavorite}
       label={isFavorite ? 'Remove from Favorites' : 'Add to Favorites'}
       onPress={toggleFavorite}
-      scrollOffset={scrollOffset}
+      isBarOpaque={isBarOpaque}
     />
   );
 }
@@ -106,7 +103,7 @@ interface CollectionTitleBarProps {
 /** Floats over a `CollectionHero`, and becomes an opaque bar as the hero scrolls away. */
 export function CollectionTitleBar({
   collection,
-  scrollOffset: listOffset,
+  scrollOffset,
   fadeOffset = 0,
 }: CollectionTitleBarProps): ReactNode {
   const core = useCore();
@@ -114,12 +111,12 @@ export function CollectionTitleBar({
   const keepAction = useKeepAction(collection.keepable, collection.list.title);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const scrollOffset = useDerivedValue(() => listOffset.get() - fadeOffset);
-  const backgroundStyle = useScrollFade(scrollOffset, BAR_FADE_RANGE);
+  const isBarOpaque = useDerivedValue(() => scrollOffset.get() > fadeOffset + BAR_OFFSET);
+  const backgroundStyle = useBarFade(isBarOpaque);
   // Equal sides center the title. A long title takes the free space beside Back first.
   const buttonCount = [keepAction, collection.favorite, true].filter(Boolean).length;
   const sideStyle = { flexBasis: buttonCount * sizes.touchTarget };
-  const titleStyle = useScrollFade(scrollOffset, TITLE_FADE_RANGE);
+  const titleStyle = useBarFade(isBarOpaque);
 
   return (
     <View style={[styles.bar, { height: insets.top + sizes.header, paddingTop: insets.top }]}>
@@ -129,7 +126,7 @@ export function CollectionTitleBar({
           icon={ChevronLeft}
           label="Back"
           onPress={() => navigation.goBack()}
-          scrollOffset={scrollOffset}
+          isBarOpaque={isBarOpaque}
         />
       </View>
       <Animated.View aria-hidden style={[styles.title, titleStyle]}>
@@ -138,15 +135,15 @@ export function CollectionTitleBar({
         </Text>
       </Animated.View>
       <View style={[styles.side, styles.actions, sideStyle]}>
-        {keepAction && <FloatingButton {...keepAction} scrollOffset={scrollOffset} />}
+        {keepAction && <FloatingButton {...keepAction} isBarOpaque={isBarOpaque} />}
         {collection.favorite && (
-          <FavoriteButton {...collection.favorite} scrollOffset={scrollOffset} />
+          <FavoriteButton {...collection.favorite} isBarOpaque={isBarOpaque} />
         )}
         <FloatingButton
           icon={Ellipsis}
           label="More options"
           onPress={() => openCollectionMenu(core, collection)}
-          scrollOffset={scrollOffset}
+          isBarOpaque={isBarOpaque}
         />
       </View>
     </View>
@@ -170,7 +167,7 @@ const useStyles = createThemedStyles((palette) => ({
     backgroundColor: palette.background,
   },
   side: { flexGrow: 1, minWidth: sizes.touchTarget, flexDirection: 'row' },
-  back: { flexShrink: 1000 },
+  back: { flexShrink: 100_000 },
   actions: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
   button: {

@@ -4,13 +4,13 @@ import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCore } from '../../stores/useCore';
-import { sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
 export interface PlayButtonsProps {
   list: PlayableList;
-  /** Shown at the end of a compact row. Without it, the pills fill the width. */
+  /** Shown at the end of a compact row, or below it when it does not fit. Without it, the pills fill the width. */
   caption?: string;
   /** Replaces `playback.playList`. */
   onPlay?: (options: { isShuffled: boolean }) => void;
@@ -42,7 +42,7 @@ export function PlayButtons({ list, caption, onPlay, children }: PlayButtonsProp
         onPress={() => playList({ isShuffled: false })}
       />
       {/* With large text these wrap together, so no button is left alone on a line. */}
-      <View style={[styles.group, pillProps.style]}>
+      <View style={styles.group}>
         <Button
           {...pillProps}
           label="Shuffle"
@@ -53,13 +53,7 @@ export function PlayButtons({ list, caption, onPlay, children }: PlayButtonsProp
         {children}
       </View>
       {isCompact && (
-        <Text
-          variant="secondary"
-          color="textSecondary"
-          isTabular
-          numberOfLines={2}
-          style={styles.caption}
-        >
+        <Text variant="secondary" color="textSecondary" isTabular>
           {caption}
         </Text>
       )}
@@ -76,8 +70,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.page,
     paddingVertical: spacing.xs,
   },
-  group: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  group: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   widePill: { flexGrow: 1 },
   playPill: { flexGrow: 4 },
-  caption: { flex: 1, minWidth: sizes.touchTarget, textAlign: 'right' },
 });
