@@ -98,7 +98,7 @@ export function getScanToastMessage({
     changes.filter(Boolean).join(', ') ||
     (playlists.length > 0
       ? `${formatCount(playlists.length, 'playlist')} updated`
-      : 'Everything is up to date')
+      : 'Your library is up to date')
   );
 }
 

@@ -26,9 +26,11 @@ export function RestoreSummary({ restoredSources }: RestoreSummaryProps): ReactN
     topics: ['tracks'],
     load: () => backup.listAwaitedSources(restoredSources),
   });
-  const doneButton = (
-    <Button label="Done" variant="filled" size="large" onPress={() => navigation.goBack()} />
-  );
+  const doneProps = {
+    label: 'Done',
+    variant: 'filled',
+    onPress: () => navigation.goBack(),
+  } as const;
 
   function renderSources(sources: AwaitedSourceSummary[]): ReactNode {
     if (sources.length === 0) {
@@ -38,12 +40,12 @@ export function RestoreSummary({ restoredSources }: RestoreSummaryProps): ReactN
           title="Backup restored"
           message="Everything is back where you left it."
         >
-          {doneButton}
+          <Button {...doneProps} />
         </EmptyState>
       );
     }
     return (
-      <BackupBody footer={doneButton}>
+      <BackupBody footer={<Button {...doneProps} size="large" />}>
         <BackupBanner
           icon={Check}
           title="Backup restored"

@@ -89,7 +89,7 @@ function UnreadFilesNote({ directory }: { directory: DirectorySummary }): ReactN
   return (
     <Text variant="secondary" color="textSecondary" isTabular style={styles.note}>
       {isScanning
-        ? `Reading the details of ${songCount}. You can play already.`
+        ? `Ready to play. Still reading the details of ${songCount}.`
         : `The next scan reads the details of ${songCount}.`}
     </Text>
   );

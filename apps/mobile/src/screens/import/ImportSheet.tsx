@@ -53,7 +53,7 @@ export function ImportSheet({ onPick }: ImportSheetProps): ReactNode {
             <Card style={styles.choice}>
               <CardRow
                 icon={Server}
-                title="Use a server"
+                title="Connect a server"
                 subtitle="Stream from your NAS"
                 trailing={isPremium ? undefined : <PremiumLock />}
                 onPress={() => openScreen('Servers')}

@@ -40,7 +40,7 @@ export function MiniPlayerStatus({ item }: { item: LibraryItem }): ReactNode {
         numberOfLines={1}
         style={styles.subtitle}
       >
-        {hasFailed ? 'Couldn’t play. Tap for details' : subtitle}
+        {hasFailed ? 'Couldn’t play' : subtitle}
       </Text>
       <SleepTimerMark />
     </View>

@@ -75,7 +75,7 @@ export function RadioScreen(): ReactNode {
       message="Add a station by its stream address, or bring a list from another player."
     >
       <Button label="Add station" icon={Plus} variant="filled" onPress={addStation} />
-      <Button label="Import M3U/PLS" icon={Import} onPress={importStations} />
+      <Button label="Import M3U or PLS" icon={Import} onPress={importStations} />
     </EmptyState>
   );
 
