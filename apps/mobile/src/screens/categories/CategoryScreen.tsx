@@ -7,7 +7,6 @@ import { CollectionHero } from '../../components/collections/CollectionHero';
 import { CollectionQueryView } from '../../components/collections/CollectionQueryView';
 import { CollectionTitleBar } from '../../components/collections/CollectionTitleBar';
 import { SectionTitle } from '../../components/collections/SectionTitle';
-import { CoverTheme } from '../../components/CoverTheme';
 import { joinDetails } from '../../components/items/itemLabels';
 import { ListItemRow } from '../../components/items/ListItemRow';
 import { PagedList } from '../../components/lists/PagedList';
@@ -56,7 +55,7 @@ function CategoryContent({ kind, detail: category, rows }: CategoryContentProps)
   );
 
   return (
-    <CoverTheme artworkPath={category.artworkPath}>
+    <>
       <CollectionTitleBar collection={collection} scrollOffset={scrollOffset} />
       <PagedList
         rows={rows}
@@ -66,7 +65,7 @@ function CategoryContent({ kind, detail: category, rows }: CategoryContentProps)
           item ? <ListItemRow list={collection.list} index={index} item={item} /> : <SkeletonRow />
         }
       />
-    </CoverTheme>
+    </>
   );
 }
 
@@ -85,7 +84,12 @@ export function CategoryScreen(): ReactNode {
   });
 
   return (
-    <CollectionQueryView query={query} kind={CATEGORY_NOUNS[kind]} icon={CATEGORY_ICONS[kind]}>
+    <CollectionQueryView
+      query={query}
+      getArtworkPath={({ detail }) => detail.artworkPath}
+      kind={CATEGORY_NOUNS[kind]}
+      icon={CATEGORY_ICONS[kind]}
+    >
       {(category) => <CategoryContent kind={kind} {...category} />}
     </CollectionQueryView>
   );

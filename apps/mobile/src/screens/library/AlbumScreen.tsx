@@ -6,7 +6,6 @@ import { CollectionHero } from '../../components/collections/CollectionHero';
 import { CollectionQueryView } from '../../components/collections/CollectionQueryView';
 import { CollectionTitleBar } from '../../components/collections/CollectionTitleBar';
 import { createAlbumCollection } from '../../components/collections/createAlbumCollection';
-import { CoverTheme } from '../../components/CoverTheme';
 import { joinDetails } from '../../components/items/itemLabels';
 import { PagedList } from '../../components/lists/PagedList';
 import { useScrollOffset } from '../../hooks/useScrollOffset';
@@ -48,7 +47,7 @@ function AlbumContent({
     </>
   );
   return (
-    <CoverTheme artworkPath={album.artworkPath}>
+    <>
       <CollectionTitleBar collection={collection} scrollOffset={scrollOffset} />
       <PagedList
         rows={rows}
@@ -59,7 +58,7 @@ function AlbumContent({
           <AlbumTrackRow album={album} list={collection.list} track={track} index={index} />
         )}
       />
-    </CoverTheme>
+    </>
   );
 }
 
@@ -75,7 +74,12 @@ export function AlbumScreen(): ReactNode {
     loadRows: (range) => library.listAlbumTracks(albumId, range, isOnDeviceOnly),
   });
   return (
-    <CollectionQueryView query={query} kind="Album" icon={Disc3}>
+    <CollectionQueryView
+      query={query}
+      getArtworkPath={({ detail }) => detail.artworkPath}
+      kind="Album"
+      icon={Disc3}
+    >
       {(album) => <AlbumContent {...album} />}
     </CollectionQueryView>
   );

@@ -9,7 +9,6 @@ import { CollectionButtons } from '../../components/collections/CollectionButton
 import { CollectionQueryView } from '../../components/collections/CollectionQueryView';
 import { CollectionTitleBar } from '../../components/collections/CollectionTitleBar';
 import { SectionTitle } from '../../components/collections/SectionTitle';
-import { CoverTheme } from '../../components/CoverTheme';
 import { joinDetails } from '../../components/items/itemLabels';
 import { ListItemRow } from '../../components/items/ListItemRow';
 import { PagedList } from '../../components/lists/PagedList';
@@ -89,14 +88,14 @@ function ArtistContent({
     </>
   );
   return (
-    <CoverTheme artworkPath={artist.artworkPath}>
+    <>
       <CollectionTitleBar
         collection={collection}
         scrollOffset={scrollOffset}
         fadeOffset={fadeOffset}
       />
       <PagedList rows={rows} header={header} renderRow={renderRow} onScroll={onScroll} />
-    </CoverTheme>
+    </>
   );
 }
 
@@ -116,6 +115,7 @@ export function ArtistScreen(): ReactNode {
   return (
     <CollectionQueryView
       query={query}
+      getArtworkPath={({ detail }) => detail.artworkPath}
       kind="Artist"
       icon={UserRound}
       heroSkeleton={<SkeletonArtistHero />}

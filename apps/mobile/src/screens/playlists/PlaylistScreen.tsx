@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { CollectionHero } from '../../components/collections/CollectionHero';
 import { CollectionQueryView } from '../../components/collections/CollectionQueryView';
 import { CollectionTitleBar } from '../../components/collections/CollectionTitleBar';
-import { CoverTheme } from '../../components/CoverTheme';
 import { joinDetails } from '../../components/items/itemLabels';
 import { useScrollOffset } from '../../hooks/useScrollOffset';
 import { formatTotalDuration } from '../../messages/formatValues';
@@ -47,7 +46,7 @@ function PlaylistContent(contents: PlaylistContents): ReactNode {
   };
 
   return (
-    <CoverTheme artworkPath={collection.backdropPath}>
+    <>
       <CollectionTitleBar
         collection={collection}
 
@@ -58,14 +57,19 @@ function PlaylistContent(contents: PlaylistContents): ReactNode {
       ) : (
         <EntryList {...listProps} contents={contents} />
       )}
-    </CoverTheme>
+    </>
   );
 }
 
 export function PlaylistScreen(): ReactNode {
   const { playlistId } = useRoute<RouteOf<'Playlist'>>().params;
   return (
-    <CollectionQueryView query={usePlaylistContents(playlistId)} kind="Playlist" icon={ListMusic}>
+    <CollectionQueryView
+      query={usePlaylistContents(playlistId)}
+      getArtworkPath={({ playlist }) => playlist.artworkPaths[0] ?? null}
+      kind="Playlist"
+      icon={ListMusic}
+    >
       {(contents) => <PlaylistContent {...contents} />}
     </CollectionQueryView>
   );
