@@ -4,13 +4,13 @@ import type { NetworkState, PlatformServices, ReadonlyStore } from '../platform'
 import type { SettingsService } from '../settings';
 import type { DataTopic } from './dataTopics';
 import type { DiagnosticLog } from './diagnosticLog';
-import type { ItemReference } from './ItemReference';
+import type { ItemType } from './ItemReference';
 
 export interface CoreEvents {
   /** Rows changed, so query results that depend on `topic` are stale. */
   dataChanged: (topic: DataTopic) => void;
   /** The items and their playlist, history and queue rows were deleted. */
-  itemsDeleted: (items: ItemReference[]) => void;
+  itemsDeleted: (itemType: ItemType, itemIds: ReadonlySet<string>) => void;
   /** Two tracks were merged, and every stored link to `droppedId` now points to `keptId`. */
   tracksMerged: (droppedId: string, keptId: string) => void;
   /** A scan read the files of existing tracks again, because they had changed. */

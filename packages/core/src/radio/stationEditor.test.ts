@@ -190,6 +190,6 @@ describe('deleteStations', () => {
 
     await radio.deleteStations([id]);
 
-    expect(onItemsDeleted).toHaveBeenCalledExactlyOnceWith([createStationReference(id)]);
+    expect(onItemsDeleted).toHaveBeenCalledExactlyOnceWith('station', new Set([id]));
   });
 });

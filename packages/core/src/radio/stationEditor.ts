@@ -1,4 +1,4 @@
-import { createStationReference, type CoreContext, type ItemReference } from '../context';
+import type { CoreContext } from '../context';
 import { LinnetError, throwIfAborted } from '../errors';
 import type { SqlStatement } from '../platform';
 import { assertPremium } from '../premium';
@@ -115,16 +115,16 @@ export function createStationEditor(context: CoreContext): StationEditor {
     },
 
     async deleteStations(stationIds) {
-      const deletedItems: ItemReference[] = [];
+      const deletedIds = new Set<string>();
       try {
         await processInChunks(stationIds, async (chunk) => {
           const passwordRefs = await selectPasswordRefs(database, 'id', chunk);
           await deleteStations(database, chunk);
-          deletedItems.push(...chunk.map(createStationReference));
+          for (const stationId of chunk) deletedIds.add(stationId);
           await deleteUnusedPasswords(context, passwordRefs);
         });
       } finally {
-        events.emit('itemsDeleted', deletedItems);
+        events.emit('itemsDeleted', 'station', deletedIds);
       }
     },
   };

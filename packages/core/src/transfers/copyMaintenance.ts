@@ -47,9 +47,8 @@ export function startCopyMaintenance(
   events.on('tracksReread', () =>
     runInBackground(dependencies, scheduler.applyChange(replaceOutdatedCopies)),
   );
-  events.on('itemsDeleted', (items) => {
-    if (items.some(({ itemType }) => itemType === 'track'))
-      runInBackground(dependencies, repairCopies());
+  events.on('itemsDeleted', (itemType) => {
+    if (itemType === 'track') runInBackground(dependencies, repairCopies());
   });
   servers.store.subscribe((state, previous) => {
     if (state.servers.length < previous.servers.length)

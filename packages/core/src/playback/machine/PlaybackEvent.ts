@@ -74,7 +74,7 @@ type ExternalEvent =
   | { type: 'availabilityChanged'; availability: Environment['availability'] }
   | { type: 'serversChanged'; servers: Environment['servers'] }
   | { type: 'itemsChanged' }
-  | { type: 'itemsDeleted'; items: readonly ItemReference[] }
+  | { type: 'itemsDeleted'; itemIds: ReadonlySet<string> }
   | { type: 'tracksMerged'; droppedId: string; keptId: string };
 
 export type PlaybackEvent = UserCommand | JobResult | ExternalEvent;

@@ -66,7 +66,7 @@ export const LOADING_HANDLERS = {
     const entry = getCurrentEntry(state.queue);
     if (!entry) return state;
     // The saved queue can name an item that was deleted just before a termination.
-    if (!event.item) return state.queueJob ? state : removeItems(state, [entry]);
+    if (!event.item) return state.queueJob ? state : removeItems(state, new Set([entry.itemId]));
     const item = reuseEqualItem(state.currentItem, event.item);
     const nextState = applyResumePosition(setCurrentItem(state, item), item);
     if (state.loadStep?.type === 'readItem') return openItem(nextState, entry, item);

@@ -1,4 +1,3 @@
-import type { ItemReference } from '../../context';
 import { isPlayRequested, type QueueState } from '../PlaybackState';
 import { createEntries } from '../queue/listEntries';
 import {
@@ -41,9 +40,8 @@ function applyRemoval(state: MachineState, queue: QueueState, removalId: number)
   };
 }
 
-/** Removes the entries of deleted `items`. The station that plays is followed by silence. */
-export function removeItems(state: MachineState, items: readonly ItemReference[]): MachineState {
-  const deletedIds = new Set(items.map((item) => item.itemId));
+/** Removes the entries of the items `deletedIds`. The station that plays is followed by silence. */
+export function removeItems(state: MachineState, deletedIds: ReadonlySet<string>): MachineState {
   const queue = filterEntries(state.queue, (entry) => !deletedIds.has(entry.itemId));
   // Undo must not bring back an entry of a deleted item.
   const nextState = { ...state, lastRemoval: null };
@@ -91,7 +89,7 @@ export const QUEUE_EDITING_HANDLERS = {
     if (!resumption || !removedEntry) return nextState;
     return startEntry(nextState, queue.entries.indexOf(removedEntry), resumption);
   },
-  itemsDeleted: (state, { items }) => removeItems(state, items),
+  itemsDeleted: (state, { itemIds }) => removeItems(state, itemIds),
   tracksMerged: (state, { droppedId, keptId }) =>
     setQueue({ ...state, lastRemoval: null }, replaceItemId(state.queue, droppedId, keptId)),
 } satisfies Partial<EventHandlers>;

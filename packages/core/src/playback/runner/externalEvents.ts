@@ -34,7 +34,7 @@ export function forwardExternalEvents(
   events.on('dataChanged', (topic) => {
     if (topic === 'tracks' || topic === 'stations') dispatchEvent({ type: 'itemsChanged' });
   });
-  events.on('itemsDeleted', (items) => dispatchEvent({ type: 'itemsDeleted', items }));
+  events.on('itemsDeleted', (_, itemIds) => dispatchEvent({ type: 'itemsDeleted', itemIds }));
   events.on('tracksMerged', (droppedId, keptId) =>
     dispatchEvent({ type: 'tracksMerged', droppedId, keptId }),
   );

@@ -1,4 +1,4 @@
-import { createTrackReference, type CoreContext, type ItemReference } from '../../context';
+import type { CoreContext } from '../../context';
 import { buildForEachChunk, buildPlaceholders, queryByValues, queryInChunks } from '../../database';
 import { buildSubtreeCondition, FILES_WITH_TRACKS } from '../../library';
 import type { SqlDatabase, SqlStatement } from '../../platform';
@@ -55,7 +55,6 @@ async function deleteFiles(
   furtherStatements: readonly SqlStatement[] = [],
 ): Promise<number> {
   const deletedIds = new Set<string>();
-  const deletedItems: ItemReference[] = [];
   const statements: SqlStatement[] = [];
 
   function addDeletions(chunk: RemovedFile[]): void {
@@ -65,7 +64,6 @@ async function deleteFiles(
       deletedIds.add(trackId);
       trackIds.push(trackId);
     }
-    deletedItems.push(...trackIds.map(createTrackReference));
     statements.push(
       ...buildForEachChunk(trackIds, (ids) => `DELETE FROM tracks WHERE id IN (${ids})`),
       ...buildLinkDeletions(chunk.filter((file) => file.keepsTrack)),
@@ -75,8 +73,8 @@ async function deleteFiles(
 
   await processInChunks(await clusterFiles(files), addDeletions, { chunkSize: FILES_PER_STEP });
   await connection.executeBatch([...statements, ...furtherStatements]);
-  if (deletedItems.length > 0) events.emit('itemsDeleted', deletedItems);
-  return deletedItems.length;
+  if (deletedIds.size > 0) events.emit('itemsDeleted', 'track', deletedIds);
+  return deletedIds.size;
 }
 
 /** Deletes those files of `trackIds` whose source is of `sourceType`. */

@@ -219,7 +219,7 @@ describe('deleting', () => {
     const resumeReplies = await library.startStalledDownloads();
     const listFiles = vi.spyOn(library.fakes.fileStorage, 'listFiles');
 
-    library.core.events.emit('itemsDeleted', [createTrackReference('unrelated')]);
+    library.core.events.emit('itemsDeleted', 'track', new Set(['unrelated']));
 
     await expect.poll(() => listFiles).toHaveResolved();
     resumeReplies();
