@@ -1,17 +1,18 @@
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import FileMusic from 'lucide-react-native/icons/file-music';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import FolderSearch from 'lucide-react-native/icons/folder-search';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '../../components/AppMark';
 import { Artwork } from '../../components/Artwork';
 import { Button } from '../../components/ui/Button';
-import { IllustratedState } from '../../components/ui/EmptyState';
+import { EmptyState, IllustratedState } from '../../components/ui/EmptyState';
 import { SkeletonRows } from '../../components/ui/SkeletonRows';
 import { openScreen } from '../../navigation/openScreen';
 import { pickFileImport, pickFolderImport } from '../../stores/importStore';
 import { useCore } from '../../stores/useCore';
-import { useIsScanning } from '../../stores/useIsScanning';
+import { useIsScanning, useIsScanningRoot } from '../../stores/useIsScanning';
 import { ICON_CORNER_RATIO } from '../../theme/appMark';
 import { radius, shadows, spacing } from '../../theme/tokens';
 import { startRestore } from '../backup/pickBackup';
@@ -37,9 +38,24 @@ function CoverFan(): ReactNode {
   );
 }
 
+/** A slow server can take a while to deliver the first tags, but Folders lists its files at once. */
+function FirstScanState(): ReactNode {
+  return (
+    <EmptyState
+      icon={FolderSearch}
+      title="Scanning your music"
+      message="Songs appear here as they are read. You can already play them from Folders."
+    >
+      <Button label="Browse folders" variant="filled" onPress={() => openScreen('Folders')} />
+    </EmptyState>
+  );
+}
+
 export function NoMusicState({ isInline }: { isInline?: boolean }): ReactNode {
   const core = useCore();
   const isScanning = useIsScanning();
+  const isFirstScan = useIsScanningRoot((root) => root.lastScanAt === null);
+  if (isFirstScan) return <FirstScanState />;
   if (isScanning) return <SkeletonRows />;
 
   return (
