@@ -1,6 +1,7 @@
 import { buildForEachChunk, buildInserts, countRows, type SqlRow } from '../../database';
 import { buildSubtreeCondition, FILES_WITH_TRACKS } from '../../library';
 import type { SqlDatabase } from '../../platform';
+import { selectAllPages } from '../../playlists';
 import { forEachInChunks, mapInChunks, processInChunks } from '../../scheduling';
 import type { SourceLocation, TrackFiles } from '../../sources';
 import { PARSER_VERSION } from '../reading/ScannedFile';
@@ -25,18 +26,34 @@ export type SourceFile = SourceLocation & { sourceId: string };
 
 const NON_ASCII_PATTERN = '*[^\t-~]*';
 
+const SELECT_SOURCE_VERSIONS = `SELECT id, directoryPath, path, documentId, fileSize, modifiedAt,
+    sidecarSignature, parserVersion, isAbsent, isInLibrary, contentHash IS NULL AS isUnread
+  FROM files WHERE sourceId = ?`;
+
+/** Reads in pages, so that the queries of a screen do not wait for a whole library. */
+function selectSourceRows(database: SqlDatabase, sourceId: string): Promise<SqlRow<FileVersion>[]> {
+  return selectAllPages<SqlRow<FileVersion>>(({ limit }, lastRow) =>
+    database.query(
+      `${SELECT_SOURCE_VERSIONS} AND (directoryPath, path, id) > (?, ?, ?)
+      ORDER BY directoryPath, path, id LIMIT ?`,
+      [sourceId, lastRow?.directoryPath ?? '', lastRow?.path ?? '', lastRow?.id ?? 0, limit],
+    ),
+  );
+}
+
 /** Without `directoryPath`, returns the files of all directories. */
 export async function selectFileVersions(
   database: SqlDatabase,
   sourceId: string,
   directoryPath?: string,
 ): Promise<FileVersion[]> {
-  const rows = await database.query<SqlRow<FileVersion>>(
-    `SELECT id, directoryPath, path, documentId, fileSize, modifiedAt, sidecarSignature,
-      parserVersion, isAbsent, isInLibrary, contentHash IS NULL AS isUnread
-    FROM files WHERE sourceId = ? ${directoryPath === undefined ? '' : 'AND directoryPath = ?'}`,
-    directoryPath === undefined ? [sourceId] : [sourceId, directoryPath],
-  );
+  const rows =
+    directoryPath === undefined
+      ? await selectSourceRows(database, sourceId)
+      : await database.query<SqlRow<FileVersion>>(
+          `${SELECT_SOURCE_VERSIONS} AND directoryPath = ?`,
+          [sourceId, directoryPath],
+        );
   return mapInChunks(rows, (row) => ({
     ...row,
     isAbsent: row.isAbsent === 1,
