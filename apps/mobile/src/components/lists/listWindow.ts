@@ -3,8 +3,8 @@ import { sizes } from '../../theme/tokens';
 
 /** Fills the screen of a phone. */
 const INITIAL_HEIGHT = 14 * sizes.row;
-/** The rows outside the screen mount in batches of this height, so no batch delays a touch. */
-const BATCH_HEIGHT = 4 * sizes.row;
+/** Rows mount in batches of this height. More delays a touch, and half of it falls behind a fling. */
+const BATCH_HEIGHT = 8 * sizes.row;
 
 /** One scroll event per frame. */
 export const SCROLL_THROTTLE_MS = 16;
@@ -18,7 +18,7 @@ type ListWindowProps = Pick<
 export function getListWindowProps(rowHeight: number): ListWindowProps {
   return {
     initialNumToRender: Math.ceil(INITIAL_HEIGHT / rowHeight),
-    maxToRenderPerBatch: Math.ceil(BATCH_HEIGHT / rowHeight),
+    maxToRenderPerBatch: Math.max(1, Math.round(BATCH_HEIGHT / rowHeight)),
     updateCellsBatchingPeriod: SCROLL_THROTTLE_MS,
     // In multiples of the visible height.
     windowSize: 5,
