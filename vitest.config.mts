@@ -2,8 +2,6 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const MAX_WORKER_COUNT = 4;
-/** A larger young generation needs fewer garbage collections. */
-const NODE_ARGUMENTS = ['--max-semi-space-size=64'];
 
 export default defineConfig({
   test: {
@@ -16,7 +14,6 @@ export default defineConfig({
           exclude: ['test/{browser,native}/**', '**/node_modules/**'],
           // Files share a worker's modules, so SQLite and the tag parser are compiled once.
           isolate: false,
-          execArgv: NODE_ARGUMENTS,
           testTimeout: 120_000,
           expect: { poll: { timeout: 20_000, interval: 20 } },
         },
@@ -28,7 +25,6 @@ export default defineConfig({
           globalSetup: 'test/browser/globalSetup.ts',
           setupFiles: 'test/browser/setUpSession.ts',
           isolate: false,
-          execArgv: NODE_ARGUMENTS,
           testTimeout: 90_000,
           hookTimeout: 90_000,
           expect: { poll: { timeout: 20_000 } },

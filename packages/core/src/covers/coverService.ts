@@ -1,5 +1,6 @@
-import type { CoreContext } from '../context';
+import { runInBackground, type CoreContext } from '../context';
 import { buildInsert } from '../database';
+import { recoverWith } from '../errors';
 import { TEMPORARY_DIRECTORY } from '../platform';
 import { getThumbnailPath } from '../scanner';
 import { findDominantColor } from './findDominantColor';
@@ -22,6 +23,7 @@ interface ColorRow {
 
 export function createCoverService({
   database,
+  events,
   services: { fileStorage },
 }: CoreContext): CoverService {
   const unsavedColors = new Map<string, string | null>();
@@ -45,10 +47,11 @@ export function createCoverService({
   /** Does not wait for the write queue, which a scan can hold. A failed write stays in memory. */
   function saveColor(artworkPath: string, color: string | null): void {
     unsavedColors.set(artworkPath, color);
-    database
+    const write = database
       .executeBatch([buildInsert('coverColors', { artworkPath, color }, 'ON CONFLICT DO NOTHING')])
       .then(() => unsavedColors.delete(artworkPath))
-      .catch(() => undefined);
+      .catch(recoverWith(undefined));
+    runInBackground({ events }, write);
   }
 
   async function getColor(artworkPath: string): Promise<string | null> {

@@ -21,6 +21,17 @@ export class LinnetError extends Error {
   }
 }
 
+/**
+ * Returns a rejection handler that gives `fallback` for a `LinnetError`. It rethrows any other
+ * error, such as a `TypeError`, which is a defect instead of an expected failure.
+ */
+export function recoverWith<Fallback>(fallback: Fallback): (error: unknown) => Fallback {
+  return (error) => {
+    if (error instanceof LinnetError) return fallback;
+    throw error;
+  };
+}
+
 export function getErrorCode(error: unknown): ErrorCode {
   return error instanceof LinnetError ? error.code : 'unexpected';
 }

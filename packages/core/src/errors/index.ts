@@ -6,4 +6,4 @@ export {
 } from './cancellation';
 export type { ErrorCode } from './errorCodes';
 export { getFailureKind } from './failureKinds';
-export { getErrorCode, LinnetError } from './LinnetError';
+export { getErrorCode, LinnetError, recoverWith } from './LinnetError';

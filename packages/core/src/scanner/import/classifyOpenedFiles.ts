@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { recoverWith } from '../../errors';
 import { isListFileName, parseListFile, type ListEntry } from '../../listFiles';
 import { TEMPORARY_DIRECTORY, type FileStorage, type PickedFile } from '../../platform';
 import { decodeText, getExtension, parseHttpUrl } from '../../text';
@@ -22,7 +23,7 @@ function isStream({ location, durationMs }: ListEntry): boolean {
 
 async function isStationList(sample: Uint8Array): Promise<boolean> {
   // The playlist import reads an invalid list again, and reports the cause.
-  const list = await parseListFile(decodeText(sample), ERROR_CODES).catch(() => null);
+  const list = await parseListFile(decodeText(sample), ERROR_CODES).catch(recoverWith(null));
   return list !== null && list.entries.filter(isStream).length > list.entries.length / 2;
 }
 

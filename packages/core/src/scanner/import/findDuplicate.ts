@@ -1,3 +1,4 @@
+import { recoverWith } from '../../errors';
 import type { FileStorage, SqlDatabase } from '../../platform';
 import { getStoragePath, type GetSource } from '../../sources';
 import { computeContentHash } from '../../tags';
@@ -57,7 +58,7 @@ export async function findDuplicate(
       stored.isAbsent
     )
       continue;
-    if (await isDuplicate(dependencies, file, stored).catch(() => false)) return stored;
+    if (await isDuplicate(dependencies, file, stored).catch(recoverWith(false))) return stored;
   }
   return null;
 }

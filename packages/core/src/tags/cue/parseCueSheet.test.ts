@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { getErrorCode } from '../../errors';
 import { parseCueSheet } from './parseCueSheet';
 
 const SEED = 17;
@@ -118,21 +119,21 @@ describe('parseCueSheet', () => {
     );
   });
 
-  it('gives valid tracks or cue_sheet_invalid for any shuffled and damaged lines', () => {
+  it('gives valid tracks or cue_sheet_invalid for any shuffled and damaged lines', async () => {
     const line = fc.oneof(
       { arbitrary: fc.constantFrom(...SHEET.split('\n')), weight: 9 },
       fc.string(),
     );
-    const parse = async (lines: string[]) => parseCueSheet(lines.join('\n'));
+    const classifySheet = async (lines: string[]) => {
+      const { files } = parseCueSheet(lines.join('\n'));
+      return files.every(({ tracks }) => tracks[0].startSeconds >= 0) ? 'valid' : 'negative start';
+    };
+    const sheets = fc.sample(fc.array(line, { maxLength: 30 }), { seed: SEED, numRuns: 500 });
 
-    return fc.assert(
-      fc.asyncProperty(fc.array(line, { maxLength: 30 }), (lines) =>
-        parse(lines).then(
-          ({ files }) => files.every(({ tracks }) => tracks[0].startSeconds >= 0),
-          (error) => error.code === 'cue_sheet_invalid',
-        ),
-      ),
-      { seed: SEED, numRuns: 500 },
+    const outcomes = await Promise.all(
+      sheets.map((lines) => classifySheet(lines).catch(getErrorCode)),
     );
+
+    expect(new Set(outcomes)).toEqual(new Set(['valid', 'cue_sheet_invalid']));
   });
 });

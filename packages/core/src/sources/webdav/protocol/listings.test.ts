@@ -119,7 +119,7 @@ describe('parseMultistatus', () => {
 });
 
 describe('a directory listing', () => {
-  it.each([
+  describe.each([
     ['/m/Prelude%20in%20C%23.flac', 'Prelude in C#.flac', 'Prelude%20in%20C%23.flac'],
     ['/m/a%2520b.ogg', 'a%20b.ogg', 'a%2520b.ogg'],
     ['/m/a+b.mp3', 'a+b.mp3', 'a%2Bb.mp3'],
@@ -132,15 +132,22 @@ describe('a directory listing', () => {
     ['https://NAS.test:443/m/a.mp3', 'a.mp3', 'a.mp3'],
     ['/m//a.mp3', 'a.mp3', 'a.mp3'],
     ['a.mp3', 'a.mp3', 'a.mp3'],
-  ])('resolves the href %s to the file %s', async (href, expectedPath, expectedUrlPath) => {
-    const source = createSource(buildDocument(buildCollection('/m/'), buildResponse(href)));
+  ])('with the href %s', (href, expectedPath, expectedUrlPath) => {
+    const body = buildDocument(buildCollection('/m/'), buildResponse(href));
 
-    const [entry] = await source.listDirectory(SOURCE_ROOT);
+    it(`lists the file ${expectedPath}`, async () => {
+      const [entry] = await createSource(body).listDirectory(SOURCE_ROOT);
 
-    expect([entry.path, await source.getPlaybackUri(entry)]).toEqual([
-      expectedPath,
-      BASE_URL + expectedUrlPath,
-    ]);
+      expect(entry.path).toBe(expectedPath);
+    });
+
+    it(`plays ${expectedUrlPath}`, async () => {
+      const source = createSource(body);
+
+      const [entry] = await source.listDirectory(SOURCE_ROOT);
+
+      expect(await source.getPlaybackUri(entry)).toBe(BASE_URL + expectedUrlPath);
+    });
   });
 
   it.each([
@@ -274,16 +281,14 @@ describe('a damaged listing', () => {
       { seed: SEED, numRuns: 500 },
     ));
 
-  it('fails with no other code than listing_invalid when bytes are replaced', () =>
-    fc.assert(
-      fc.asyncProperty(
-        fc.array(fc.tuple(byteIndex, fc.nat(255)), { minLength: 1, maxLength: 3 }),
-        async (mutations) => {
-          const body = Object.assign(Buffer.from(validBody), Object.fromEntries(mutations));
+  it('is either listed or invalid when bytes are replaced', async () => {
+    const mutations = fc.array(fc.tuple(byteIndex, fc.nat(255)), { minLength: 1, maxLength: 3 });
+    const bodies = fc
+      .sample(mutations, { seed: SEED, numRuns: 2000 })
+      .map((entries) => Object.assign(Buffer.from(validBody), Object.fromEntries(entries)));
 
-          expect(['listed', 'listing_invalid']).toContain(await getOutcome(body));
-        },
-      ),
-      { seed: SEED, numRuns: 2000 },
-    ));
+    const outcomes = await Promise.all(bodies.map(getOutcome));
+
+    expect(new Set(outcomes)).toEqual(new Set(['listed', 'listing_invalid']));
+  });
 });

@@ -62,6 +62,9 @@ function createParser(onResource: (resource: WebDavResource) => void): SaxesPars
     resourceStatus = '';
   }
 
+  parser.on('error', (cause) => {
+    throw new LinnetError('listing_invalid', 'body is not a complete multistatus', { cause });
+  });
   parser.on('opentag', (tag) => {
     const name = tag.name.slice(tag.name.indexOf(':') + 1);
     if (openNames.length === 0 && name !== 'multistatus') parser.fail('root is not multistatus');
@@ -88,16 +91,13 @@ export async function parseMultistatus(body: Uint8Array): Promise<WebDavResource
   const decoder = new TextDecoder();
   const resources: WebDavResource[] = [];
   const parser = createParser((resource) => resources.push(resource));
-  try {
-    for (let start = 0; start < body.length; start += CHUNK_BYTES) {
-      if (start > 0) await yieldToEventLoop();
-      const xml = decoder.decode(body.subarray(start, start + CHUNK_BYTES), { stream: true });
-      // PHP servers can print a blank line before the XML declaration.
-      parser.write(start === 0 ? xml.trimStart() : xml);
-    }
-    parser.close();
-  } catch (cause) {
-    throw new LinnetError('listing_invalid', 'body is not a complete multistatus', { cause });
+  for (let start = 0; start < body.length; start += CHUNK_BYTES) {
+    if (start > 0) await yieldToEventLoop();
+    const xml = decoder.decode(body.subarray(start, start + CHUNK_BYTES), { stream: true });
+    // PHP servers can print a blank line before the XML declaration.
+    parser.write(start === 0 ? xml.trimStart() : xml);
   }
+  parser.close();
+
   return resources;
 }
