@@ -166,3 +166,12 @@ it('does not merge the track of an overwritten file with the song that replaced 
 
   expect(matchTrackIds([file], [buildStored('a'), buildStored('b', SERVER)])).toEqual([['b']]);
 });
+
+it('gives a track that has files in two other sources to only one new file', () => {
+  const storedFiles = [
+    buildStored('a', { ...SERVER, audioKey: 'audio x', tagKey: 'tags x' }),
+    buildStored('a', { sourceId: 'other folder', audioKey: 'audio y', tagKey: 'tags y' }),
+  ];
+
+  expect(matchTrackIds([buildFile('x'), buildFile('y')], storedFiles)).toEqual([['a'], []]);
+});
