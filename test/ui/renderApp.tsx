@@ -35,7 +35,8 @@ afterEach(async () => {
   cleanup();
   jest.useRealTimers();
   useOverlayStore.setState({ overlays: [] });
-  await rm(rootPath, { recursive: true });
+  // A download that the test started can still be writing.
+  await rm(rootPath, { recursive: true, maxRetries: 3 });
 });
 
 export function advanceTime(durationMs: number) {

@@ -1,4 +1,4 @@
-import { relaunchToSongs } from '../../automation/phoneActions';
+
 import { randomUUID } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -25,7 +25,7 @@ export async function captureRenderCrash({
   await phone.page.addInitScript(`window.configureLinnet = (services) => {
     services.fileStorage.getUri = () => { throw new Error('simulated render crash'); };
   }`);
-  await relaunchToSongs(phone.page);
+  await phone.page.reload();
   await phone.page.getByText('This screen couldn’t be shown').waitFor();
   await captureScreen(phone, 'launch-render-crash');
 }

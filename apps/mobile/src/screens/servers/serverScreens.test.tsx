@@ -209,7 +209,7 @@ it('says that removing a root deletes its missing songs', async () => {
 });
 
 it('keeps several selected albums on the phone', async () => {
-  const { scanServer, renderScreen } = await createServerApp({
+  const { core, scanServer, renderScreen } = await createServerApp({
     ...FILES,
     'Studio/1.flac': buildFlacFile({ title: 'Elm', album: 'Studio', artist: 'Ana' }),
   });
@@ -221,6 +221,7 @@ it('keeps several selected albums on the phone', async () => {
   await pressByRole('checkbox', /^Studio/);
 
   await pressButtons('Keep on this phone');
+  await waitForDownloadCount(core, 4);
 
   await waitFor(
     () => expect(screen.getAllByLabelText(/^On this phone/)).toHaveLength(2),
