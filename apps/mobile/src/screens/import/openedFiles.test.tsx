@@ -24,14 +24,20 @@ async function renderWithOpenedFiles({ premium = false } = {}) {
     await runAndSettle(() => subscribeToOpenedFiles.mock.lastCall[0]([file]));
   }
 
+  /** Waits for the end of the import, because an unfinished one would block the next test's. */
+  async function importSong() {
+    await openFile('Tide.flac', SONG);
+    await screen.findByText('Import summary', {}, WAIT_OPTIONS);
+  }
+
   const getLoadedTitle = () => app.fakes.audioPlayer.state.currentItem?.metadata.title;
-  return { ...app, createFile, openFile, getLoadedTitle };
+  return { ...app, createFile, openFile, importSong, getLoadedTitle };
 }
 
 it('plays an opened song', async () => {
   const app = await renderWithOpenedFiles();
 
-  await app.openFile('Tide.flac', SONG);
+  await app.importSong();
 
   await waitFor(() => expect(app.getLoadedTitle()).toBe('Tide'), WAIT_OPTIONS);
 });
@@ -48,7 +54,7 @@ it('plays an opened song that the library already has', async () => {
   const app = await renderWithOpenedFiles();
   await app.core.scanner.importFiles([await app.createFile('Earlier.flac', SONG)]);
 
-  await app.openFile('Tide.flac', SONG);
+  await app.importSong();
 
   await waitFor(() => expect(app.getLoadedTitle()).toBe('Tide'), WAIT_OPTIONS);
 });
