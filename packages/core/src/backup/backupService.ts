@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import type { PickedFile } from '../platform';
 import type { ImportOptions } from '../radio';
 import { readPickedFile } from '../sources';
+import { decodeText } from '../text';
 import {
   deleteWaitingTracks,
   listAwaitedSources,
@@ -69,7 +70,7 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
         maxBytes: MAX_BACKUP_BYTES,
         limitCode: 'backup_too_large',
       });
-      const backup = await parseBackup(bytes);
+      const backup = await parseBackup(decodeText(bytes));
       const foundTrackCount = await countFoundTracks(database, backup.tracks, options);
       const waitingTrackCount = backup.tracks.length - foundTrackCount;
       return { backup, contents: countContents(backup), foundTrackCount, waitingTrackCount };

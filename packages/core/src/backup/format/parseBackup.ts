@@ -11,7 +11,11 @@ import {
   TRACK_SCHEMA,
   type Backup,
 } from './Backup';
-import { parseBackupJson } from './parseBackupJson';
+
+/** `serializeBackup` writes the format first, so a file that was cut off still shows what it is. */
+const BACKUP_START = new RegExp(`^\\s*\\{\\s*"format"\\s*:\\s*"${BACKUP_FORMAT}"`);
+const BACKUP_END = /\]\s*\}\s*$/;
+const END_LENGTH = 100;
 
 const HEADER_SCHEMA = v.object({ format: v.literal(BACKUP_FORMAT), version: v.number() });
 const LONG_LIST = v.custom<unknown[]>(Array.isArray);
@@ -24,6 +28,17 @@ const OUTLINE_SCHEMA = v.object({
 });
 
 type Schema<Value> = v.GenericSchema<unknown, Value>;
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (cause) {
+    if (!BACKUP_START.test(text))
+      throw new LinnetError('backup_unsupported', 'the file is not JSON', { cause });
+    const code = BACKUP_END.test(text.slice(-END_LENGTH)) ? 'backup_invalid' : 'backup_truncated';
+    throw new LinnetError(code, 'the backup is not valid JSON', { cause });
+  }
+}
 
 function parseValue<Value>(schema: Schema<Value>, input: unknown): Value {
   const result = v.safeParse(schema, input, { abortEarly: true });
@@ -64,9 +79,10 @@ function assertIndexes(backup: Backup): Promise<void> {
   });
 }
 
-/** Validates the whole file, so that a restore cannot stop halfway on bad input. Rejects with `backup_*`. */
-export async function parseBackup(bytes: Uint8Array): Promise<Backup> {
-  const json = await parseBackupJson(bytes);
+/** Validates all of `text`, so that a restore cannot stop halfway on bad input. Rejects with `backup_*`. */
+export async function parseBackup(text: string): Promise<Backup> {
+  await yieldToEventLoop();
+  const json = parseJson(text);
   if (!v.is(HEADER_SCHEMA, json))
     throw new LinnetError('backup_unsupported', `format is not ${BACKUP_FORMAT}`);
   if (json.version > BACKUP_VERSION)
