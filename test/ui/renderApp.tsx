@@ -7,7 +7,7 @@ import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-
 import { View } from 'react-native';
 import { App } from '../../apps/mobile/src/App';
 import { createCoreLoader } from '../../apps/mobile/src/stores/coreLoader';
-import { useOverlayStore } from '../../apps/mobile/src/stores/overlayStore';
+import { closeAllOverlays, useOverlayStore } from '../../apps/mobile/src/stores/overlayStore';
 import { createNodeServices } from '../../dev/node/createNodeServices';
 import { openMigratedDatabase } from '../harness/migratedDatabase';
 
@@ -34,6 +34,8 @@ beforeEach(async () => {
 afterEach(async () => {
   cleanup();
   jest.useRealTimers();
+  // The `onClose` callbacks reset module state.
+  closeAllOverlays();
   useOverlayStore.setState({ overlays: [] });
   // A download that the test started can still be writing.
   await rm(rootPath, { recursive: true, maxRetries: 3 });
