@@ -17,7 +17,11 @@ const QUEUE_TITLES = ['Low Tide', 'Harbor Lights', 'Salt and Cedar', 'Blue Hour'
 const ROW_HEIGHT = 64;
 
 async function startPlayback(options?: PhoneOptions) {
-  const { page } = await openPhone({ demoDirectory: 'Ana Marlow/Low Tide', ...options });
+  const { page } = await openPhone({
+    demoDirectory: 'Ana Marlow/Low Tide',
+    initialTab: 'Home',
+    ...options,
+  });
   await playItems(page, await findSongsByTitle(page, QUEUE_TITLES));
   await waitUntilPlaying(page);
   return page;

@@ -20,6 +20,8 @@ export async function createTestCore({
   const database = await openMigratedDatabase();
   const fakes = createNodeServices(storage.rootPath, database);
   onTestFinished(async () => {
+    // Online, the core would probe its closed server forever, also on a later test's fake clock.
+    fakes.networkMonitor.store.setState({ isConnected: false });
     await fakes.mediaProxy.close();
     database.close();
   });
