@@ -1,4 +1,5 @@
 import type { CoreContext } from '../context';
+import { recoverWith } from '../errors';
 import { getStreamingError, type Availability, type PlayableList } from '../items';
 import { countTracks, DEFAULT_LIST_QUERY, hasComposers, type Album } from '../library';
 import type { ReadonlyStore } from '../platform';
@@ -55,7 +56,7 @@ export function createHomeService(dependencies: HomeDependencies): HomeService {
     const albums = await selectRailAlbums(database, rail, getPlayableTracks(), dayNumber, limit);
     // After a failed write, a played album merely leaves the rail early. That needs no message.
     if (rail === 'rediscover')
-      saveRediscoverAlbums(database, albums, dayNumber).catch(() => undefined);
+      saveRediscoverAlbums(database, albums, dayNumber).catch(recoverWith(undefined));
     return albums;
   }
 

@@ -1,3 +1,4 @@
+import { recoverWith } from '../../errors';
 import { isListFileName } from '../../listFiles';
 import { forEachInChunks, mapInChunks } from '../../scheduling';
 import { isAudioFileName } from '../../text';
@@ -56,14 +57,12 @@ async function listFrontScans(
   source: LibrarySource,
   directories: readonly SourceEntry[],
 ): Promise<SourceEntry[]> {
-  const listings = await Promise.allSettled(
+  const listings = await Promise.all(
     directories
       .filter(({ name }) => isArtworkDirectoryName(name))
-      .map((directory) => source.listDirectory(directory)),
+      .map((directory) => source.listDirectory(directory).catch(recoverWith([]))),
   );
-  return listings.flatMap((listing) =>
-    listing.status === 'fulfilled' ? (findFrontScan(selectImages(listing.value)) ?? []) : [],
-  );
+  return listings.flatMap((entries) => findFrontScan(selectImages(entries)) ?? []);
 }
 
 /** Lists `directory` without its system entries. */
@@ -136,10 +135,10 @@ export async function addDiscCover(
   if (!firstFiles || !isDiscDirectory(firstFiles.directoryPath)) return trackFiles;
 
   const albumDirectory = source.getParentLocation(source.getParentLocation(firstFiles.audio));
-  const [listing] = await Promise.allSettled([listDirectoryContents(source, albumDirectory)]);
-  if (listing.status === 'rejected') return trackFiles;
+  const contents = await listDirectoryContents(source, albumDirectory).catch(recoverWith(null));
+  if (!contents) return trackFiles;
 
-  const albumImages = listing.value.images;
+  const albumImages = contents.images;
   const images = {
     coverGroups: [...firstFiles.images.coverGroups, ...albumImages.coverGroups],
     artistImage: firstFiles.images.artistImage ?? albumImages.artistImage,
