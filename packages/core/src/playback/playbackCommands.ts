@@ -34,6 +34,11 @@ export interface PlaybackCommands {
   playListFrom: (list: PlayableList, startIndex: number, startItem?: ItemReference) => void;
   /** Replaces the queue with `list`. Its shuffle ends with it, and in order it turns shuffle off. */
   playList: (list: PlayableList, options: { isShuffled: boolean }) => void;
+  /**
+   * For work that must read a list before it can start or extend the queue. The signal is aborted by
+   * the next call, and when the queue is replaced or cleared, so the user's latest choice wins.
+   */
+  beginListRequest: () => AbortSignal;
   playNext: (items: readonly ItemReference[]) => void;
   addToQueue: (items: readonly ItemReference[]) => void;
   /** Both arguments refer to `queueStore.entries`. */
@@ -71,6 +76,7 @@ export function createPlaybackCommands(
   dispatchEvent: DispatchEvent,
 ): PlaybackCommands {
   let lastRemovalId = 0;
+  let listRequest = new AbortController();
 
   function dispatchRemoval(
     event: { type: 'removeEntry'; entryId: number } | { type: 'clearOtherEntries' },
@@ -94,6 +100,7 @@ export function createPlaybackCommands(
     playListFrom(list, startIndex, startItem) {
       const shuffleSeed = createShuffleSeed(settings.store.getState().shuffle);
       const request = { list, startIndex, shuffleSeed, trigger: 'tap' } as const;
+      listRequest.abort();
       dispatchEvent({ type: 'playList', request, startItem: startItem ?? null });
     },
     playList(list, { isShuffled }) {
@@ -101,14 +108,23 @@ export function createPlaybackCommands(
       const startIndex = isShuffled ? Math.floor(Math.random() * list.itemCount) : 0;
       const shuffleSeed = createShuffleSeed(isShuffled);
       const request = { list, startIndex, shuffleSeed, trigger: 'listStart' } as const;
+      listRequest.abort();
       dispatchEvent({ type: 'playList', request, startItem: null });
+    },
+    beginListRequest() {
+      listRequest.abort();
+      listRequest = new AbortController();
+      return listRequest.signal;
     },
     playNext: (items) => dispatchEvent({ type: 'addItems', items, isPlayNext: true }),
     addToQueue: (items) => dispatchEvent({ type: 'addItems', items, isPlayNext: false }),
     moveEntry: (entry, toIndex) => dispatchEvent({ type: 'moveEntry', entry, toIndex }),
     removeEntry: (entryId) => dispatchRemoval({ type: 'removeEntry', entryId }),
     clearOtherEntries: () => dispatchRemoval({ type: 'clearOtherEntries' }),
-    clearQueue: () => dispatchEvent({ type: 'clearQueue' }),
+    clearQueue() {
+      listRequest.abort();
+      dispatchEvent({ type: 'clearQueue' });
+    },
     startSleepTimer(durationMinutes) {
       assertSleepDuration(durationMinutes);
       dispatchEvent({ type: 'startSleepTimer', durationMs: durationMinutes * MS_PER_MINUTE });

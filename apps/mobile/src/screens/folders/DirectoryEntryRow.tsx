@@ -15,7 +15,6 @@ import { ItemRow } from '../../components/items/ItemRow';
 import { ListItemRow } from '../../components/items/ListItemRow';
 import { ListRow } from '../../components/ui/ListRow';
 import { describeAudioFile } from '../../messages/describeAudioFile';
-import { beginPlayRequest } from '../../stores/beginPlayRequest';
 import { useCore } from '../../stores/useCore';
 import { usePalette } from '../../theme/ThemeContext';
 import { EntryArtwork } from '../servers/browser/EntryArtwork';
@@ -36,7 +35,7 @@ export function DirectoryEntryRow({ list, index, child }: DirectoryEntryRowProps
     (availability) => getSourceUnavailability(list.sourceId, availability) === null,
   );
   const { mutate: playEntry, isPending } = useMutation({
-    mutationFn: () => playDirectoryFrom(core, list, child.entry, beginPlayRequest()),
+    mutationFn: () => playDirectoryFrom(core, list, child.entry),
   });
 
   if (child.childType === 'unreadFile')

@@ -31,7 +31,6 @@ import { Text } from '../../components/ui/Text';
 import { formatCount } from '../../messages/formatValues';
 import { openScreen } from '../../navigation/openScreen';
 import type { RouteOf } from '../../navigation/routes';
-import { beginPlayRequest } from '../../stores/beginPlayRequest';
 import { useSelectionSource } from '../../stores/selectionStore';
 import { showErrorToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
@@ -111,7 +110,7 @@ function DirectoryContent({
   useSelectionSource(createDirectoryPlayableList(core, ownList));
 
   function playAll(options: { isShuffled: boolean }): void {
-    playDirectory(core, list, options, beginPlayRequest()).catch(showErrorToast);
+    playDirectory(core, list, options).catch(showErrorToast);
   }
 
   function renderChild(child: DirectoryChild, index: number): ReactNode {

@@ -45,7 +45,7 @@ it('queues every track of an image that is tapped in the server browser', async 
   const { trackFiles } = await core.remoteBrowser.listDirectory(serverId, createLocation(''));
   const list = { serverId, directoryPath: '', title: 'Harbor', trackFiles };
 
-  await playRemoteFiles(core, list, 0, new AbortController().signal);
+  await playRemoteFiles(core, list, 0);
 
   await expect.poll(() => core.playback.queueStore.getState().entries).toHaveLength(3);
 });

@@ -4,7 +4,8 @@ import { createListedServer } from '../../../../../test/harness/listedServer';
 import { FIRST_PAGE, getItemTitles } from '../../../../../test/harness/seededCore';
 import type { FileTree } from '../../../../../test/harness/testDirectory';
 import { buildNumberedFiles } from '../../../../../test/harness/testServer';
-import { loadAllItems } from '../../items';
+import { createTrackReference } from '../../context';
+import { createPlayableList, loadAllItems } from '../../items';
 import { createDirectoryPlayableList, playDirectory, playDirectoryFrom } from './playDirectory';
 
 const NUMBERS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '10', '11', '12', '13', '14'];
@@ -15,7 +16,6 @@ async function openDirectory(files: FileTree) {
   const { core, serverId, cancelScan } = listedServer;
   await cancelScan();
   const location = { sourceId: serverId, path: '' };
-  const { signal } = new AbortController();
   const getList = async () => ({
     ...(await core.directories.getDirectory(location)),
     title: 'NAS',
@@ -24,10 +24,9 @@ async function openDirectory(files: FileTree) {
     (await core.directories.listEntries(location, FIRST_PAGE))[index];
   return {
     ...listedServer,
-    playAll: async (isShuffled = false) =>
-      playDirectory(core, await getList(), { isShuffled }, signal),
+    playAll: async (isShuffled = false) => playDirectory(core, await getList(), { isShuffled }),
     playFrom: async (index: number) =>
-      playDirectoryFrom(core, await getList(), await getEntry(index), signal),
+      playDirectoryFrom(core, await getList(), await getEntry(index)),
     readEntry: async (index: number) =>
       core.scanner.resolveEntries(serverId, [await getEntry(index)]),
     loadItems: async () => loadAllItems(createDirectoryPlayableList(core, await getList())),
@@ -105,6 +104,19 @@ describe('playDirectoryFrom', () => {
     await expect
       .poll(() => fakes.audioPlayer.state)
       .toMatchObject({ isPlaying: true, currentItem: { metadata: { title: '2' } } });
+  });
+
+  it('does not replace a list that was started while the file was being read', async () => {
+    const { core, server, readEntry, playFrom } = await openDirectory(buildNumberedFiles(2));
+    const laterItems = (await readEntry(0)).map(createTrackReference);
+    const resumeReads = server.stallReplies({ path: '2.flac' });
+    const earlierTap = playFrom(1);
+    await expect.poll(() => server.requests.at(-1)?.path).toBe('2.flac');
+
+    core.playback.playListFrom(createPlayableList('Songs', laterItems), 0);
+    resumeReads();
+
+    await expect(earlierTap).rejects.toMatchObject({ code: 'cancelled' });
   });
 
   it('queues the earlier read files and all later files', async () => {

@@ -68,13 +68,12 @@ async function listPlayableEntries(
 
 function refillQueue(
   { playback, scanner }: Services,
-  { sourceId, title }: DirectoryList,
+  { sourceId }: DirectoryList,
   refill: { startTrackIds: string[]; remainingFiles: DirectoryEntry[] },
-  signal: AbortSignal,
 ): void {
   const readTrackIds = (entries: DirectoryEntry[]): Promise<string[]> =>
     scanner.resolveEntries(sourceId, entries);
-  startQueueRefill(playback, { ...refill, title, readTrackIds }, signal);
+  startQueueRefill(playback, { ...refill, readTrackIds });
 }
 
 /** Like `PlaybackCommands.playList`, and reads unread files shortly before their turn. */
@@ -82,13 +81,13 @@ export async function playDirectory(
   services: Services,
   list: DirectoryList,
   options: { isShuffled: boolean },
-  signal: AbortSignal,
 ): Promise<void> {
   const { playback, scanner } = services;
   if (list.unreadCount === 0) {
     playback.playList(createDirectoryPlayableList(services, list), options);
     return;
   }
+  const signal = playback.beginListRequest();
   const entries = await listPlayableEntries(services, list);
   const remainingFiles = options.isShuffled ? shuffleEntries(entries, Math.random()) : entries;
   const startFiles = remainingFiles.splice(0, REFILL_BATCH_SIZE);
@@ -98,7 +97,7 @@ export async function playDirectory(
     createPlayableList(list.title, startTrackIds.map(createTrackReference)),
     options,
   );
-  refillQueue(services, list, { startTrackIds, remainingFiles }, signal);
+  refillQueue(services, list, { startTrackIds, remainingFiles });
 }
 
 /** Like `PlaybackCommands.playListFrom`, for a list with unread files. It starts at `startEntry`. */
@@ -106,9 +105,9 @@ export async function playDirectoryFrom(
   services: Services,
   list: DirectoryList,
   startEntry: DirectoryEntry,
-  signal: AbortSignal,
 ): Promise<void> {
   const { playback, scanner, settings } = services;
+  const signal = playback.beginListRequest();
   const entries = await listPlayableEntries(services, list);
   const startTrackIds = await scanner.resolveEntries(list.sourceId, [startEntry]);
   throwIfAborted(signal);
@@ -126,5 +125,5 @@ export async function playDirectoryFrom(
 
   const items = [...earlierTrackIds, ...startTrackIds].map(createTrackReference);
   playback.playListFrom(createPlayableList(list.title, items), earlierTrackIds.length);
-  refillQueue(services, list, { startTrackIds, remainingFiles }, signal);
+  refillQueue(services, list, { startTrackIds, remainingFiles });
 }

@@ -24,14 +24,14 @@ interface RemoteFileList {
 
 /**
  * Streams the file at `startIndex` as soon as its own tags are read, and continues with the files
- * after it. No file joins the library. Abort `signal` before the next call.
+ * after it. No file joins the library. Rejects with `cancelled` after a later choice.
  */
 export async function playRemoteFiles(
   { library, playback, remoteBrowser }: Services,
   { serverId, directoryPath, title, trackFiles }: RemoteFileList,
   startIndex: number,
-  signal: AbortSignal,
 ): Promise<void> {
+  const signal = playback.beginListRequest();
   const readTrackIds = (files: TrackFileList): Promise<string[]> =>
     remoteBrowser.resolveTrackIds(serverId, {
       directoryPath,
@@ -52,5 +52,5 @@ export async function playRemoteFiles(
   const items = [...earlierTrackIds, ...startTrackIds].map(createTrackReference);
   playback.playListFrom(createPlayableList(title, items), earlierTrackIds.length);
   const remainingFiles = trackFiles.slice(startIndex + 1);
-  startQueueRefill(playback, { title, startTrackIds, remainingFiles, readTrackIds }, signal);
+  startQueueRefill(playback, { startTrackIds, remainingFiles, readTrackIds });
 }

@@ -8,8 +8,7 @@ const MAX_UPCOMING_COUNT = 48;
 export const REFILL_BATCH_SIZE = 6;
 
 interface Refill<File> {
-  /** The title of the queue that `startTrackIds` started. */
-  title: string;
+  /** The tracks with which the caller has just started the queue. */
   startTrackIds: readonly string[];
   remainingFiles: readonly File[];
   /** Omits an unreadable file, and rejects when that leaves none. */
@@ -19,21 +18,17 @@ interface Refill<File> {
 /** Appends the remaining files to the queue in batches, until the queue is replaced or cleared. */
 export function startQueueRefill<File>(
   playback: PlaybackService,
-  { title, startTrackIds, remainingFiles, readTrackIds }: Refill<File>,
-  signal: AbortSignal,
+  { startTrackIds, remainingFiles, readTrackIds }: Refill<File>,
 ): void {
   const { queueStore } = playback;
+  const signal = playback.beginListRequest();
   const batches = splitIntoChunks(remainingFiles, REFILL_BATCH_SIZE);
   let latestTrackIds = new Set(startTrackIds);
   let isReading = false;
 
   function isOwnQueue(): boolean {
-    const { contextTitle, entries } = queueStore.getState();
-    return (
-      !signal.aborted &&
-      contextTitle === title &&
-      entries.some(({ itemId }) => latestTrackIds.has(itemId))
-    );
+    const { entries } = queueStore.getState();
+    return !signal.aborted && entries.some(({ itemId }) => latestTrackIds.has(itemId));
   }
 
   function appendBatch(trackIds: string[]): void {

@@ -13,7 +13,6 @@ import { ITEM_COMMANDS } from '../../../components/items/itemCommands';
 import type { SheetAction } from '../../../components/ui/ActionSheet';
 import { requestConfirmation } from '../../../components/ui/requestConfirmation';
 import { formatBytes, formatCount } from '../../../messages/formatValues';
-import { beginPlayRequest } from '../../../stores/beginPlayRequest';
 import { showErrorToast, showToast } from '../../../stores/toasts';
 import { getDirectoryTitle } from '../serverLabels';
 import type { RemoteDirectory, RemoteFile } from './RemoteDirectory';
@@ -28,7 +27,7 @@ export function streamFile(
 ): Promise<void> {
   const title = getDirectoryTitle(server, location.path);
   const list = { serverId: server.id, directoryPath: location.path, title, trackFiles };
-  return playRemoteFiles(core, list, trackFiles.indexOf(file), beginPlayRequest());
+  return playRemoteFiles(core, list, trackFiles.indexOf(file));
 }
 
 function resolveTrackIds(
