@@ -6,6 +6,7 @@ import {
   IMPORTED_SOURCE_ID,
   type GetSource,
   type LibrarySource,
+  type RequestOptions,
   type SourceLocation,
 } from '../sources';
 import { resolveEntries } from './browser/resolveEntries';
@@ -51,7 +52,11 @@ export interface ScannerService {
    * Reads the unread files among `entries` at once, and resolves with the track ids of all entries.
    * It omits an unreadable file, and rejects when that leaves none.
    */
-  resolveEntries: (sourceId: string, entries: readonly DirectoryEntry[]) => Promise<string[]>;
+  resolveEntries: (
+    sourceId: string,
+    entries: readonly DirectoryEntry[],
+    options?: RequestOptions,
+  ) => Promise<string[]>;
   /** Scans read the files within `directory` first, until the returned function is called. */
   prioritizeDirectory: (directory: DirectoryLocation) => () => void;
   /** Looks for the files of a missing track again, and resolves with whether one is back. */
@@ -142,9 +147,9 @@ export function createScannerService(context: CoreContext, getSource: GetSource)
         addsToLibrary: selection.isInLibrary,
       }),
     recheckFiles: recheckSourceFiles,
-    resolveEntries: (sourceId, entries) =>
+    resolveEntries: (sourceId, entries, options) =>
       resolveEntries(database, sourceId, entries, (files) =>
-        recheckSourceFiles(getSource(sourceId), files),
+        recheckSourceFiles(getSource(sourceId, options), files),
       ),
     prioritizeDirectory(directory) {
       priorityDirectory = directory;

@@ -1,5 +1,6 @@
 import { groupByKey } from '../scheduling';
 import { getParentPath } from '../text';
+import type { RequestOptions } from './webdav/requests/RequestOptions';
 
 export type SourceType = 'imported' | 'folder' | 'webdav';
 
@@ -35,8 +36,11 @@ export interface LibrarySource {
   getPlaybackUri: (file: SourceLocation) => Promise<string>;
 }
 
-/** Null stands for the imported files. Throws `source_removed` for an unknown `sourceId`. */
-export type GetSource = (sourceId: string | null) => LibrarySource;
+/**
+ * Null stands for the imported files. Throws `source_removed` for an unknown `sourceId`. `options`
+ * apply to the requests to a server.
+ */
+export type GetSource = (sourceId: string | null, options?: RequestOptions) => LibrarySource;
 
 export function groupByParent<File extends SourceLocation>(
   source: LibrarySource,

@@ -49,7 +49,7 @@ export { decodePath } from './webdav/protocol/hrefs';
 export { createProxyError, HTTP_OK, HTTP_PARTIAL_CONTENT } from './webdav/protocol/httpStatus';
 export { getParentLocation } from './webdav/protocol/remoteLocations';
 export { createServerClient } from './webdav/protocol/webDavClient';
-export type { RequestPriority } from './webdav/requests/RequestOptions';
+export type { RequestOptions, RequestPriority } from './webdav/requests/RequestOptions';
 export { isCleartextUrl, isSameOrigin, parseServerAddress } from './webdav/servers/serverAddress';
 export {
   SERVER_STATUS_ERRORS,

@@ -10,9 +10,9 @@ export function createSourceLookup(
   servers: ServerService,
 ): GetSource {
   const importedSource = createImportedSource(fileStorage);
-  return (sourceId) => {
+  return (sourceId, options) => {
     if (sourceId === null || sourceId === IMPORTED_SOURCE_ID) return importedSource;
     const isFolder = folders.store.getState().folders.some(({ id }) => id === sourceId);
-    return isFolder ? folders.getSource(sourceId) : servers.getSource(sourceId);
+    return isFolder ? folders.getSource(sourceId) : servers.getSource(sourceId, options);
   };
 }

@@ -1,5 +1,7 @@
+import { setTimeout } from 'node:timers/promises';
 import { describe, expect, it } from 'vitest';
 import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
+import { bufferCurrentItem } from '../../../../../test/harness/bufferCurrentItem';
 import { createListedServer } from '../../../../../test/harness/listedServer';
 import { FIRST_PAGE, getItemTitles } from '../../../../../test/harness/seededCore';
 import type { FileTree } from '../../../../../test/harness/testDirectory';
@@ -8,6 +10,8 @@ import { createTrackReference } from '../../context';
 import { createPlayableList, loadAllItems } from '../../items';
 import { createDirectoryPlayableList, playDirectory, playDirectoryFrom } from './playDirectory';
 
+/** Long enough for a request to the fake server to arrive. */
+const QUIET_PERIOD_MS = 300;
 const NUMBERS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '10', '11', '12', '13', '14'];
 
 /** Opens the top directory of a server whose scan was cancelled before it read a file. */
@@ -36,12 +40,13 @@ async function openDirectory(files: FileTree) {
 
 describe('playDirectory', () => {
   it('queues the own files, then each subdirectory', async () => {
-    const { playAll, listQueuedTitles } = await openDirectory({
+    const { fakes, playAll, listQueuedTitles } = await openDirectory({
       ...buildNumberedFiles(7),
       'A/1.flac': buildFlacFile({ title: 'Anchor' }),
     });
 
     await playAll();
+    await bufferCurrentItem(fakes.audioPlayer);
 
     await expect.poll(listQueuedTitles).toEqual([...NUMBERS.slice(0, 7), 'Anchor']);
   });
@@ -58,17 +63,19 @@ describe('playDirectory', () => {
   });
 
   it('queues each file once in a shuffle', async () => {
-    const { playAll, listQueuedTitles } = await openDirectory(buildNumberedFiles(14));
+    const { fakes, playAll, listQueuedTitles } = await openDirectory(buildNumberedFiles(14));
 
     await playAll(true);
+    await bufferCurrentItem(fakes.audioPlayer);
 
     await expect.poll(async () => (await listQueuedTitles()).sort()).toEqual([...NUMBERS].sort());
   });
 
   it('shuffles the files beyond the first batch', async () => {
-    const { playAll, listQueuedTitles } = await openDirectory(buildNumberedFiles(14));
+    const { fakes, playAll, listQueuedTitles } = await openDirectory(buildNumberedFiles(14));
 
     await playAll(true);
+    await bufferCurrentItem(fakes.audioPlayer);
 
     await expect.poll(listQueuedTitles).toHaveLength(14);
     expect((await listQueuedTitles()).slice(6)).not.toEqual(NUMBERS.slice(6));
@@ -106,6 +113,28 @@ describe('playDirectoryFrom', () => {
       .toMatchObject({ isPlaying: true, currentItem: { metadata: { title: '2' } } });
   });
 
+  it('reads no other file while the tapped one has no audio buffered', async () => {
+    const { fakes, server, playFrom } = await openDirectory(buildNumberedFiles(3));
+    fakes.audioPlayer.state.loadOutcome = 'buffering';
+    server.requests.length = 0;
+
+    await playFrom(0);
+    await setTimeout(QUIET_PERIOD_MS);
+
+    const readPaths = server.requests.filter(({ method }) => method === 'GET');
+    expect(new Set(readPaths.map(({ path }) => path))).toEqual(new Set(['1.flac']));
+  });
+
+  it('reads only one batch ahead while the playing stream is starved', async () => {
+    const { playFrom, listQueuedTitles } = await openDirectory(buildNumberedFiles(14));
+
+    await playFrom(0);
+    await expect.poll(listQueuedTitles).toHaveLength(7);
+    await setTimeout(QUIET_PERIOD_MS);
+
+    expect(await listQueuedTitles()).toHaveLength(7);
+  });
+
   it('does not replace a list that was started while the file was being read', async () => {
     const { core, server, readEntry, playFrom } = await openDirectory(buildNumberedFiles(2));
     const laterItems = (await readEntry(0)).map(createTrackReference);
@@ -138,7 +167,7 @@ describe('playDirectoryFrom', () => {
   });
 
   it('continues after all tracks of a tapped CUE image', async () => {
-    const { playFrom, listQueuedTitles } = await openDirectory({
+    const { fakes, playFrom, listQueuedTitles } = await openDirectory({
       'a.flac': buildFlacFile({}, { durationMs: 120_000 }),
       'a.cue': `FILE "a.flac" WAVE
         TRACK 01 AUDIO\nTITLE "One"\nINDEX 01 00:00:00
@@ -147,6 +176,7 @@ describe('playDirectoryFrom', () => {
     });
 
     await playFrom(0);
+    await bufferCurrentItem(fakes.audioPlayer);
 
     await expect.poll(listQueuedTitles).toEqual(['One', 'Two', 'Buoy']);
   });

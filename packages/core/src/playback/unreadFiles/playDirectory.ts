@@ -10,6 +10,7 @@ import type { DirectoryEntry, DirectoryService, DirectorySummary } from '../../l
 import type { ReadonlyStore } from '../../platform';
 import type { ScannerService } from '../../scanner';
 import type { SettingsService } from '../../settings';
+import type { RequestOptions } from '../../sources';
 import type { PlaybackService } from '../playbackService';
 import { shuffleEntries } from '../queue/queueShuffle';
 import { REFILL_BATCH_SIZE, startQueueRefill } from './queueRefill';
@@ -71,8 +72,8 @@ function refillQueue(
   { sourceId }: DirectoryList,
   refill: { startTrackIds: string[]; remainingFiles: DirectoryEntry[] },
 ): void {
-  const readTrackIds = (entries: DirectoryEntry[]): Promise<string[]> =>
-    scanner.resolveEntries(sourceId, entries);
+  const readTrackIds = (entries: DirectoryEntry[], options: RequestOptions): Promise<string[]> =>
+    scanner.resolveEntries(sourceId, entries, options);
   startQueueRefill(playback, { ...refill, readTrackIds });
 }
 

@@ -3,6 +3,7 @@ import { throwIfAborted } from '../../errors';
 import { createPlayableList } from '../../items';
 import type { LibraryService } from '../../library';
 import type { FileSelection, RemoteBrowser } from '../../scanner';
+import type { RequestOptions } from '../../sources';
 import type { PlaybackService } from '../playbackService';
 import { startQueueRefill } from './queueRefill';
 
@@ -32,12 +33,16 @@ export async function playRemoteFiles(
   startIndex: number,
 ): Promise<void> {
   const signal = playback.beginListRequest();
-  const readTrackIds = (files: TrackFileList): Promise<string[]> =>
-    remoteBrowser.resolveTrackIds(serverId, {
-      directoryPath,
-      trackFiles: files,
-      isInLibrary: false,
-    });
+  const readTrackIds = (files: TrackFileList, options?: RequestOptions): Promise<string[]> =>
+    remoteBrowser.resolveTrackIds(
+      serverId,
+      {
+        directoryPath,
+        trackFiles: files,
+        isInLibrary: false,
+      },
+      options,
+    );
   const startTrackIds = await readTrackIds(trackFiles.slice(startIndex, startIndex + 1));
   const knownTracks = await library.getTracksByPath(serverId, directoryPath);
   throwIfAborted(signal);

@@ -1,6 +1,7 @@
 import { createTrackReference } from '../../context';
 import { splitIntoChunks } from '../../database';
 import { getErrorCode, getFailureKind } from '../../errors';
+import type { RequestOptions } from '../../sources';
 import type { PlaybackService } from '../playbackService';
 
 /** A directory can hold thousands of files, so tags are read only this far ahead of playback. */
@@ -12,7 +13,7 @@ interface Refill<File> {
   startTrackIds: readonly string[];
   remainingFiles: readonly File[];
   /** Omits an unreadable file, and rejects when that leaves none. */
-  readTrackIds: (files: File[]) => Promise<string[]>;
+  readTrackIds: (files: File[], options: RequestOptions) => Promise<string[]>;
 }
 
 /** Appends the remaining files to the queue in batches, until the queue is replaced or cleared. */
@@ -20,7 +21,7 @@ export function startQueueRefill<File>(
   playback: PlaybackService,
   { startTrackIds, remainingFiles, readTrackIds }: Refill<File>,
 ): void {
-  const { queueStore } = playback;
+  const { queueStore, store } = playback;
   const signal = playback.beginListRequest();
   const batches = splitIntoChunks(remainingFiles, REFILL_BATCH_SIZE);
   let latestTrackIds = new Set(startTrackIds);
@@ -47,17 +48,30 @@ export function startQueueRefill<File>(
     else isReading = false;
   }
 
+  function isCurrentEntryLoading(): boolean {
+    const { entries, currentIndex } = queueStore.getState();
+    const { currentItem, status } = store.getState();
+    return currentItem?.itemId !== entries[currentIndex]?.itemId || status === 'buffering';
+  }
+
+  /** `prefetch` requests pause while the stream is starved, which on a slow link can last a song. */
+  function readBatch(batch: File[], isUrgent: boolean): void {
+    isReading = true;
+    const priority = isUrgent ? 'browsing' : 'prefetch';
+    readTrackIds(batch, { priority, signal }).then(appendBatch, handleFailure);
+  }
+
   function refillQueue(): void {
     if (isReading) return;
     const [batch] = batches;
     const { entries, currentIndex } = queueStore.getState();
+    const upcomingCount = entries.length - currentIndex - 1;
     if (!batch || !isOwnQueue()) {
-      unsubscribe();
-    } else if (entries.length - currentIndex <= MAX_UPCOMING_COUNT) {
-      isReading = true;
-      readTrackIds(batch).then(appendBatch, handleFailure);
+      for (const unsubscribe of subscriptions) unsubscribe();
+    } else if (upcomingCount < MAX_UPCOMING_COUNT && !isCurrentEntryLoading()) {
+      readBatch(batch, upcomingCount === 0);
     }
   }
 
-  const unsubscribe = queueStore.subscribe(refillQueue);
+  const subscriptions = [queueStore.subscribe(refillQueue), store.subscribe(refillQueue)];
 }

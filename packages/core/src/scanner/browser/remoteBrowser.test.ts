@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
 import { buildImage } from '../../../../../test/builders/buildImage';
+import { bufferCurrentItem } from '../../../../../test/harness/bufferCurrentItem';
 import { listTitles, listTracks } from '../../../../../test/harness/testCore';
 import type { FileTree } from '../../../../../test/harness/testDirectory';
 import {
@@ -142,12 +143,13 @@ describe('the remote browser', () => {
   });
 
   it('queues the readable files that follow the started one', async () => {
-    const { playFile, listQueuedTitles } = await browseFiles({
+    const { fakes, playFile, listQueuedTitles } = await browseFiles({
       ...buildNumberedFiles(10),
       '4.flac': 'damaged',
     });
 
     await playFile(1);
+    await bufferCurrentItem(fakes.audioPlayer);
 
     await expect.poll(listQueuedTitles).toEqual(['2', '3', '5', '6', '7', '8', '9', '10']);
   });
@@ -162,11 +164,14 @@ describe('the remote browser', () => {
   });
 
   it('reads the rest of a large directory as playback advances', async () => {
-    const { core, playFile, listQueuedTitles } = await browseFiles(buildNumberedFiles(70));
+    const { fakes, core, playFile, listQueuedTitles } = await browseFiles(buildNumberedFiles(70));
     await playFile(0);
+    await bufferCurrentItem(fakes.audioPlayer);
     await expect.poll(listQueuedTitles).toHaveLength(49);
 
     core.playback.skipToNext();
+    await expect.poll(() => fakes.audioPlayer.state.currentItem?.metadata.title).toBe('2');
+    await bufferCurrentItem(fakes.audioPlayer);
 
     await expect.poll(listQueuedTitles).toHaveLength(55);
   });

@@ -8,6 +8,7 @@ import {
   listDirectoryContents,
   type DirectoryContents,
   type LibrarySource,
+  type RequestOptions,
   type SourceEntry,
   type SourceLocation,
   type TrackFiles,
@@ -33,7 +34,11 @@ export interface RemoteBrowser {
    * `selection`, whose files can also be in subdirectories. It omits an unreadable file, and rejects
    * when that leaves none.
    */
-  resolveTrackIds: (serverId: string, selection: FileSelection) => Promise<string[]>;
+  resolveTrackIds: (
+    serverId: string,
+    selection: FileSelection,
+    options?: RequestOptions,
+  ) => Promise<string[]>;
 }
 
 function sortByName<Entry>(entries: readonly Entry[], getName: (entry: Entry) => string): Entry[] {
@@ -55,7 +60,7 @@ function selectDiscs({ directories, trackFiles }: DirectoryContents): SourceEntr
 
 export function createRemoteBrowser(
   { database, scanner }: CoreContext & { scanner: ScannerService },
-  getSource: (serverId: string) => LibrarySource,
+  getSource: (serverId: string, options?: RequestOptions) => LibrarySource,
 ): RemoteBrowser {
   async function listDirectory(
     serverId: string,
@@ -105,8 +110,8 @@ export function createRemoteBrowser(
       return rows.length > 0;
     },
 
-    async resolveTrackIds(serverId, selection) {
-      const source = getSource(serverId);
+    async resolveTrackIds(serverId, selection, options) {
+      const source = getSource(serverId, options);
       const trackIds: string[] = [];
       let failureCode: ErrorCode | undefined;
       const filesByDirectory = groupByKey(selection.trackFiles, (files) => files.directoryPath);
