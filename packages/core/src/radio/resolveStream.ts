@@ -2,7 +2,6 @@ import { runInBackground, type CoreContext } from '../context';
 import { assertPremium } from '../premium';
 import { probeStream } from './probeStream';
 import { resolvePlaylist, type StationStream } from './resolvePlaylist';
-
 import type { Station } from './Station';
 import { readStationPassword } from './stationPasswords';
 import { selectIsPlaylist } from './stationRepository';

@@ -7,7 +7,6 @@ import { isSameOrigin } from '../sources';
 import { parseHttpUrl } from '../text';
 import { probeStream } from './probeStream';
 import { resolvePlaylist } from './resolvePlaylist';
-
 import type { Station, StationDraft, StreamFormat } from './Station';
 import { parseStationInput, type StationInput } from './stationDraft';
 import { deleteUnusedPasswords, readStationPassword, saveWithPasswords } from './stationPasswords';

@@ -26,7 +26,6 @@ export function buildNativeTrack({ loadId, url, isHls, metadata }: PlayerItem): 
     ...buildNativeMetadata(metadata),
     loadId,
     url,
-
     type: isHls ? TrackType.HLS : TrackType.Default,
   };
 }
