@@ -117,6 +117,20 @@ describe('Search', () => {
     expect(within(screen.getByLabelText('Best match')).getByText('Jazz')).toBeOnTheScreen();
   });
 
+  it('keeps the songs selected under an earlier text after Select all', async () => {
+    await launchApp();
+    await pressButton('Search');
+    await enterSearchText('tide');
+    const row = await screen.findByText('Shore');
+    await runAndSettle(() => fireEvent(row, 'longPress'));
+    await enterSearchText('lant');
+    await screen.findByRole('button', { name: 'Play Lantern' });
+
+    await pressButton('Select all');
+
+    expect(screen.getByText('2 selected')).toBeOnTheScreen();
+  });
+
   it('remembers a search whose result was played', async () => {
     await launchApp();
     await pressButton('Search');

@@ -32,7 +32,7 @@ const Sections = memo(function Sections({
   const paddingBottom = useContentBottomPadding();
   const scrollRef = useRef<ScrollView>(null);
   const items = listResultItems([bestMatch, ...previews.flatMap(({ results }) => results)]);
-  useSelectionSource(createPlayableList('Search', items));
+  useSelectionSource(createPlayableList('Search', items), [], searchText);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [searchText]);
