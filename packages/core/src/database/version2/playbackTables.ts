@@ -7,7 +7,7 @@ export const PLAYBACK_TABLES = [
   )`,
   'CREATE INDEX playEventsByTrack ON playEvents (trackId)',
   'CREATE INDEX playEventsByStation ON playEvents (stationId)',
-  // Each page is a JSON array, so that even a queue of the whole library fits one transaction.
+  // Each page is a JSON array, so that a queue of the whole library takes few rows.
   'CREATE TABLE queuePages (pageKey TEXT PRIMARY KEY NOT NULL, content TEXT NOT NULL)',
   // See `QueueCursor`. The last three columns are JSON arrays.
   `CREATE TABLE queueCursor (

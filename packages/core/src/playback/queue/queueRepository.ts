@@ -22,7 +22,11 @@ type CursorRow = Omit<QueueCursor, JsonField | 'hasEnded'> &
 const CURSOR_COLUMNS =
   'entryId, positionMs, contextTitle, hasEnded, nearbyEntries, pageKeys, originalPageKeys';
 
-export const DELETE_ALL_PAGES: SqlStatement = { sql: 'DELETE FROM queuePages' };
+/** Deletes the pages that the cursor does not name, including those of an interrupted save. */
+export const DELETE_UNUSED_PAGES: SqlStatement = {
+  sql: `DELETE FROM queuePages WHERE NOT EXISTS (
+    SELECT 1 FROM queueCursor WHERE instr(pageKeys || originalPageKeys, '"' || pageKey || '"'))`,
+};
 
 export async function selectQueueCursor(database: SqlDatabase): Promise<QueueCursor | null> {
   const [row] = await database.query<CursorRow>(`SELECT ${CURSOR_COLUMNS} FROM queueCursor`);
@@ -62,16 +66,12 @@ export function buildCursorUpsert(cursor: QueueCursor): SqlStatement {
   };
 }
 
-export function buildPageUpsert(
+export function buildPageInsert(
   pageKey: string,
   values: readonly (QueueEntry | number)[],
 ): SqlStatement {
   return {
-    sql: 'INSERT OR REPLACE INTO queuePages (pageKey, content) VALUES (?, ?)',
+    sql: 'INSERT INTO queuePages (pageKey, content) VALUES (?, ?)',
     parameters: [pageKey, JSON.stringify(values)],
   };
-}
-
-export function buildPageDeletion(pageKey: string): SqlStatement {
-  return { sql: 'DELETE FROM queuePages WHERE pageKey = ?', parameters: [pageKey] };
 }

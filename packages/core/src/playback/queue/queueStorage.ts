@@ -3,19 +3,25 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { SqlStatement } from '../../platform';
 import type { CoreContext } from '../../context';
 import { throwIfAborted } from '../../errors';
+import { yieldToEventLoop } from '../../scheduling';
 import type { QueueEntry, QueueState } from '../PlaybackState';
 import { EMPTY_QUEUE, getCurrentEntry } from './queueNavigation';
-import { buildPageChanges, type OrderName, type PageMap } from './queuePages';
+import { planPages, type PageMap } from './queuePages';
 import {
   buildCursorUpsert,
-  DELETE_ALL_PAGES,
+  buildPageInsert,
+  DELETE_UNUSED_PAGES,
   selectQueuePage,
   type QueueCursor,
 } from './queueRepository';
 
 /** More skips than a user can make while the pages are read. */
 const NEARBY_ENTRY_COUNT = 15;
-const ORDER_NAMES: OrderName[] = ['entries', 'originalEntries'];
+/** Serializing this many pages and passing them to SQLite takes less than a frame. */
+const PAGES_PER_BATCH = 3;
+const ORDER_NAMES = ['entries', 'originalEntries'] as const;
+
+type OrderName = (typeof ORDER_NAMES)[number];
 
 export type QueueOrders = Pick<QueueState, OrderName>;
 
@@ -33,7 +39,7 @@ interface Snapshot {
 export interface QueueStorage {
   /** The orders contain the very objects of `cursor.nearbyEntries`. */
   readOrders: (cursor: QueueCursor, signal: AbortSignal) => Promise<SavedOrders>;
-  /** Saves in the background, in one transaction. A later call supersedes one that still waits. */
+  /** Saves in the background, and atomically. A later call supersedes one that still waits. */
   saveQueue: (queue: QueueState, positionMs: number) => void;
 }
 
@@ -59,8 +65,7 @@ function buildCursor(queue: QueueState, positionMs: number, pages: Snapshot['pag
 
 export function createQueueStorage({ database, events }: CoreContext): QueueStorage {
   const runSerially = pLimit(1);
-  /** Null until the table has been read or written. */
-  let snapshot: Snapshot | null = null;
+  let snapshot = createEmptySnapshot();
   let savedCursorParameters: SqlStatement['parameters'];
   let hasLastSaveFailed = false;
 
@@ -95,17 +100,26 @@ export function createQueueStorage({ database, events }: CoreContext): QueueStor
     return { orders, lastEntryId };
   }
 
+  /** Writes new pages ahead, and then changes to them with the transaction of the cursor. */
   async function writeQueue(queue: QueueState, positionMs: number): Promise<void> {
-    const statements = snapshot ? [] : [DELETE_ALL_PAGES];
-    const saved = snapshot ?? createEmptySnapshot();
-    const pages = { ...saved.pages };
-    for (const orderName of ORDER_NAMES.filter((name) => queue[name] !== saved.orders[name])) {
-      const changes = await buildPageChanges(orderName, queue[orderName] ?? [], pages[orderName]);
-      pages[orderName] = changes.pages;
-      statements.push(...changes.statements);
+    const pages = { ...snapshot.pages };
+    const changedOrderNames = ORDER_NAMES.filter((name) => queue[name] !== snapshot.orders[name]);
+    const statements: SqlStatement[] = [];
+    for (const orderName of changedOrderNames) {
+      await yieldToEventLoop();
+      const savedPages = pages[orderName];
+      pages[orderName] = planPages(queue[orderName] ?? [], savedPages);
+      for (const [key, page] of pages[orderName]) {
+        if (savedPages.has(key)) continue;
+        if (statements.length === PAGES_PER_BATCH)
+          await database.executeBatch(statements.splice(0));
+        const values = orderName === 'entries' ? page : page.map((entry) => entry.entryId);
+        statements.push(buildPageInsert(key, values));
+      }
     }
     const cursorUpsert = buildCursorUpsert(buildCursor(queue, positionMs, pages));
     if (!shallow(cursorUpsert.parameters, savedCursorParameters)) statements.push(cursorUpsert);
+    if (changedOrderNames.length > 0) statements.push(DELETE_UNUSED_PAGES);
     await database.executeBatch(statements);
     savedCursorParameters = cursorUpsert.parameters;
     snapshot = { orders: queue, pages };
