@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { DeferredContent } from '../components/ui/DeferredContent';
 import { PremiumGate } from '../screens/premium/PremiumGate';
 import { getTabRouteName, type StackParams, type TabRoute } from './routes';
 import { STACK_ROUTES, TAB_ROUTES } from './routeTable';
@@ -9,9 +10,14 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator<StackParams>();
 
+/** A tap then commits only the navigation, and React renders the new screen in short slices. */
+function renderDeferred({ children }: { children: ReactElement }): ReactElement {
+  return <DeferredContent>{children}</DeferredContent>;
+}
+
 const TabStack = memo(function TabStack({ tab }: { tab: TabRoute }): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderDeferred}>
       <Stack.Screen name={tab.name} component={tab.component} />
       {STACK_ROUTES.map(({ name, component, isPremium }) => (
         <Stack.Screen
