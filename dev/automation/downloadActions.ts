@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import { openTab } from './phoneActions';
 
 /** Starts downloading the songs that match `searchText`, without the menus. */
-export function downloadSongs(page: Page, searchText: string): Promise<void> {
+export function downloadTracks(page: Page, searchText: string): Promise<void> {
   return page.evaluate(
     async (query) => {
       const { downloads, library } = await window.linnet.loadCore();

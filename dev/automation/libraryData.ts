@@ -46,7 +46,7 @@ export async function updateLibrary(page: Page, statements: string[]): Promise<v
 }
 
 /** Resolves with the songs that match `searchText`, in title order. */
-export function searchSongs(page: Page, searchText = ''): Promise<ItemReference[]> {
+export function searchTracks(page: Page, searchText = ''): Promise<ItemReference[]> {
   return page.evaluate(
     async (query) => {
       const { library } = await window.linnet.loadCore();

@@ -3,7 +3,7 @@ import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
 import type { Locator, Page } from 'playwright-core';
 import { tapButton } from './phoneActions';
 
-export function findSongsByTitle(page: Page, titles: string[]): Promise<ItemReference[]> {
+export function findTracksByTitle(page: Page, titles: string[]): Promise<ItemReference[]> {
   return page.evaluate(
     async ([songTitles, query]) => {
       const { library } = await window.linnet.loadCore();

@@ -43,7 +43,7 @@ export function createHeadlessPlayer({
     sendEvent({ type: newState, loadId: item.loadId });
   }
 
-  function hasRoom(): boolean {
+  function hasBufferSpace(): boolean {
     return (current?.bufferedMs ?? 0) - positionMs + (next?.bufferedMs ?? 0) < MAX_BUFFER_MS;
   }
 
@@ -71,7 +71,8 @@ export function createHeadlessPlayer({
     const elapsedMs = (nowMs - lastUpdateMs) * speed * playbackSpeed;
     lastUpdateMs = nowMs;
     if (!current) return;
-    if (current.state === 'complete' && next?.state === 'idle') next.startReading(0, hasRoom);
+    if (current.state === 'complete' && next?.state === 'idle')
+      next.startReading(0, hasBufferSpace);
     if (state === 'ready' && isPlaying) {
       playAudio(current, elapsedMs);
     } else if (state === 'buffering') {
@@ -85,7 +86,7 @@ export function createHeadlessPlayer({
     positionMs = newPositionMs;
     if (!current) return;
     setState(current, 'buffering');
-    current.startReading(positionMs, hasRoom);
+    current.startReading(positionMs, hasBufferSpace);
   }
 
   function setNextItem(item: PlayerItem | null): void {

@@ -13,8 +13,8 @@ export interface ItemBuffer {
   /** The position up to which audio has arrived. */
   bufferedMs: number;
   state: 'idle' | 'reading' | 'complete' | 'failed';
-  /** Discards what was buffered, and reads from `positionMs` while `hasRoom` returns true. */
-  startReading: (positionMs: number, hasRoom: () => boolean) => void;
+  /** Discards what was buffered, and reads from `positionMs` while `hasBufferSpace` returns true. */
+  startReading: (positionMs: number, hasBufferSpace: () => boolean) => void;
   close: () => void;
 }
 
@@ -34,7 +34,10 @@ export function createItemBuffer(item: PlayerItem, onChange: () => void): ItemBu
     return response;
   }
 
-  async function readRemainingBytes(hasRoom: () => boolean, signal: AbortSignal): Promise<void> {
+  async function readRemainingBytes(
+    hasBufferSpace: () => boolean,
+    signal: AbortSignal,
+  ): Promise<void> {
     if (item.url.startsWith('file:')) return access(new URL(item.url));
     // A real player also reads the start of the file before it can seek.
     if (buffer.bufferedMs > 0 && totalBytes === 0)
@@ -48,29 +51,30 @@ export function createItemBuffer(item: PlayerItem, onChange: () => void): ItemBu
       if (totalBytes > 0)
         buffer.bufferedMs = Math.max(buffer.bufferedMs, (offset / totalBytes) * durationMs);
       onChange();
-      while (offset < totalBytes && !hasRoom()) await delay(FULL_BUFFER_POLL_MS, null, { signal });
+      while (offset < totalBytes && !hasBufferSpace())
+        await delay(FULL_BUFFER_POLL_MS, null, { signal });
     }
   }
 
   async function readWithRetries(
-    hasRoom: () => boolean,
+    hasBufferSpace: () => boolean,
     signal: AbortSignal,
     failureCount = 0,
   ): Promise<void> {
     const startMs = buffer.bufferedMs;
     try {
-      await readRemainingBytes(hasRoom, signal);
+      await readRemainingBytes(hasBufferSpace, signal);
     } catch (error) {
       const retryIndex = buffer.bufferedMs > startMs ? 0 : failureCount;
       const delayMs = RETRY_DELAYS_MS[retryIndex];
       if (delayMs === undefined) throw error;
       await delay(delayMs, null, { signal });
-      await readWithRetries(hasRoom, signal, retryIndex + 1);
+      await readWithRetries(hasBufferSpace, signal, retryIndex + 1);
     }
   }
 
-  async function fillBuffer(hasRoom: () => boolean, signal: AbortSignal): Promise<void> {
-    const [{ status }] = await Promise.allSettled([readWithRetries(hasRoom, signal)]);
+  async function fillBuffer(hasBufferSpace: () => boolean, signal: AbortSignal): Promise<void> {
+    const [{ status }] = await Promise.allSettled([readWithRetries(hasBufferSpace, signal)]);
     if (signal.aborted) return;
     buffer.state = status === 'fulfilled' ? 'complete' : 'failed';
     if (buffer.state === 'complete') buffer.bufferedMs = durationMs;
@@ -82,12 +86,12 @@ export function createItemBuffer(item: PlayerItem, onChange: () => void): ItemBu
     durationMs,
     bufferedMs: 0,
     state: 'idle',
-    startReading(positionMs, hasRoom) {
+    startReading(positionMs, hasBufferSpace) {
       abortController.abort();
       abortController = new AbortController();
       buffer.bufferedMs = positionMs;
       buffer.state = 'reading';
-      void fillBuffer(hasRoom, abortController.signal);
+      void fillBuffer(hasBufferSpace, abortController.signal);
     },
     close: () => abortController.abort(),
   };

@@ -51,7 +51,7 @@ export async function startControllableServer({
     }
   }
 
-  async function answerRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
+  async function handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
     const { method = '', url = '', headers } = request;
     const reply = await buildReply({
       method,
@@ -85,7 +85,7 @@ export async function startControllableServer({
   // Closing an idle connection could race with a client that reuses it.
   server.keepAliveTimeout = 0;
   server.on('request', (request: IncomingMessage, response: ServerResponse) => {
-    answerRequest(request, response).catch(() => response.destroy());
+    handleRequest(request, response).catch(() => response.destroy());
   });
   server.on('connection', (socket: Socket) => {
     sockets.add(socket);

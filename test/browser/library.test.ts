@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { generateTags } from '../../bench/largeLibrary/generateTags';
-import { createPlaylist, searchSongs, seedTracks } from '../../dev/automation/libraryData';
+import { createPlaylist, searchTracks, seedTracks } from '../../dev/automation/libraryData';
 import {
   dragByTouch,
   longPressElement,
@@ -29,7 +29,7 @@ async function openLibrary(tags = THREE_TRACKS) {
 
 async function openPlaylist(tags = THREE_TRACKS) {
   const page = await openLibrary(tags);
-  const playlistId = await createPlaylist(page, 'Mix', await searchSongs(page));
+  const playlistId = await createPlaylist(page, 'Mix', await searchTracks(page));
   await openTab(page, 'Playlists');
   await tapRow(page, 'Mix');
   const listSavedEntryIds = () =>

@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { searchSongs, seedTracks } from '../../dev/automation/libraryData';
+import { searchTracks, seedTracks } from '../../dev/automation/libraryData';
 import { longPressElement, openTab, tapButton } from '../../dev/automation/phoneActions';
 import { openPhone } from './openPhone';
 
 /** More than Select all reads. */
 const SONGS = Array.from({ length: 210 }, (_, index) => ({ title: `Song ${index + 100}` }));
 
-async function selectAllSongs({ searchText = '' } = {}) {
+async function selectAllTracks({ searchText = '' } = {}) {
   const { page } = await openPhone({ initialTab: 'Home' });
   await seedTracks(page, [...SONGS, { title: 'Anchor' }]);
   await openTab(page, 'Songs');
@@ -19,7 +19,7 @@ async function selectAllSongs({ searchText = '' } = {}) {
 
 describe('Select all in a long list', () => {
   it('deletes every song but a deselected one', async () => {
-    const page = await selectAllSongs();
+    const page = await selectAllTracks();
     await page.getByText('211 selected').waitFor();
     await page.getByRole('checkbox', { name: /Anchor/ }).tap();
 
@@ -29,11 +29,11 @@ describe('Select all in a long list', () => {
     await tapButton(page, 'Delete');
     await page.getByText('210 songs deleted').waitFor();
 
-    expect(await searchSongs(page, 'anchor')).toHaveLength(1);
+    expect(await searchTracks(page, 'anchor')).toHaveLength(1);
   });
 
   it('does not grow when the search is cleared', async () => {
-    const page = await selectAllSongs({ searchText: 'song' });
+    const page = await selectAllTracks({ searchText: 'song' });
     await page.getByText('210 selected').waitFor();
 
     await page.getByLabel('Search songs').fill('');

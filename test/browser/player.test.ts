@@ -2,7 +2,7 @@ import type { Locator, Page } from 'playwright-core';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { dragByTouch, pickWithButton, tapButton, tapRow } from '../../dev/automation/phoneActions';
 import {
-  findSongsByTitle,
+  findTracksByTitle,
   openNowPlaying,
   openPlayerSheet,
   playItems,
@@ -22,7 +22,7 @@ async function startPlayback(options?: PhoneOptions) {
     initialTab: 'Home',
     ...options,
   });
-  await playItems(page, await findSongsByTitle(page, QUEUE_TITLES));
+  await playItems(page, await findTracksByTitle(page, QUEUE_TITLES));
   await waitUntilPlaying(page);
   return page;
 }
@@ -178,7 +178,7 @@ describe('timed lyrics', () => {
 
   it('fill a timed word while the song plays', async () => {
     const { page } = await openPhone({ demoDirectory: 'Vera Okafor/Velvet Room' });
-    await playItems(page, await findSongsByTitle(page, ['Two for the Last Tram']));
+    await playItems(page, await findTracksByTitle(page, ['Two for the Last Tram']));
     await tapButton(await openNowPlaying(page), 'Lyrics');
 
     // The bright copy of a word is hidden from screen readers, and slides in from its left.
@@ -197,13 +197,13 @@ describe('an audiobook that continues after a song', () => {
 
   beforeAll(async () => {
     ({ page } = await openPhone({ hasDemoMusic: true }));
-    const book = await findSongsByTitle(page, ['The Keeper of Gull Rock']);
+    const book = await findTracksByTitle(page, ['The Keeper of Gull Rock']);
     await playItems(page, book);
     const nowPlaying = await openNowPlaying(page);
     await tapButton(nowPlaying, 'Forward 30 seconds');
     await tapButton(nowPlaying, /^Speed/);
     await page.getByRole('radio', { name: '1.5×' }).tap();
-    await playItems(page, await findSongsByTitle(page, ['Low Tide']));
+    await playItems(page, await findTracksByTitle(page, ['Low Tide']));
     await page.getByRole('radio', { name: '1×', checked: true }).waitFor();
 
     await playItems(page, book);
@@ -262,7 +262,7 @@ describe('the queue sheet', () => {
 describe('a CUE track', () => {
   async function playSecondCueTrack() {
     const { page } = await openPhone({ hasDemoMusic: true });
-    await playItems(page, await findSongsByTitle(page, ['Waltz for the Ushers', 'Wren']));
+    await playItems(page, await findTracksByTitle(page, ['Waltz for the Ushers', 'Wren']));
     await waitUntilPlaying(page);
     return page;
   }

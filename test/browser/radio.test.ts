@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { tapButton, tapRow } from '../../dev/automation/phoneActions';
 import {
-  findSongsByTitle,
+  findTracksByTitle,
   openNowPlaying,
   playItems,
   playToEnd,
@@ -99,7 +99,7 @@ describe('acceptance check 11: mixed queue', () => {
     });
     await tapButton(page, /^Radio/);
     await saveStations(page, [server.hlsStation]);
-    await playItems(page, await findSongsByTitle(page, ['Blue Hour', 'Low Tide']));
+    await playItems(page, await findTracksByTitle(page, ['Blue Hour', 'Low Tide']));
     await tapButton(page, 'Options for Harbor FM');
     await tapButton(page, 'Play next');
     await playToEnd(page);

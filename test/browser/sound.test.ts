@@ -2,7 +2,7 @@ import type { Locator, Page } from 'playwright-core';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { dragByTouch } from '../../dev/automation/phoneActions';
 import {
-  findSongsByTitle,
+  findTracksByTitle,
   openNowPlaying,
   openPlayerSheet,
   playItems,
@@ -38,7 +38,7 @@ describe('a drag to the top of an equalizer slider', () => {
 
   beforeAll(async () => {
     const { page } = await openPhone({ demoDirectory: 'Ana Marlow/Low Tide' });
-    await playItems(page, await findSongsByTitle(page, ['Low Tide']));
+    await playItems(page, await findTracksByTitle(page, ['Low Tide']));
     await waitUntilPlaying(page);
     await openNowPlaying(page);
     slider = (await openPlayerSheet(page, 'Sound')).getByRole('slider', { name: '125 Hz' });

@@ -16,7 +16,7 @@ const RUN_COUNT = Number(process.env.LINNET_PROPERTY_RUNS ?? 1);
 const RUN_TIMEOUT_MS = 120_000;
 const POLL_OPTIONS = { timeout: RUN_TIMEOUT_MS, interval: 10 };
 /** Lets the requests that were sent before a network change arrive. */
-const HANDOVER_MS = 100;
+const NETWORK_SWITCH_MS = 100;
 
 const FILES = Object.fromEntries(
   Array.from({ length: SONG_COUNT }, (_, index) => [
@@ -57,7 +57,7 @@ async function createWorld() {
     homeServer.setReachable(false);
     awayServer.setReachable(false);
     world.phone.networkMonitor.store.setState({ isConnected: true });
-    await delay(HANDOVER_MS);
+    await delay(NETWORK_SWITCH_MS);
     world.isAtHome = !world.isAtHome;
     await (world.isAtHome ? awayServer.replaceCertificate() : awayServer.restoreCertificate());
     homeServer.setReachable(true);

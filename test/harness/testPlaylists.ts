@@ -5,7 +5,7 @@ import { FIRST_PAGE, getItemTitle } from './seededCore';
 import { createTestDirectory, type FileTree } from './testDirectory';
 
 /** A song by Ana on the album Tide, three minutes long unless `durationMs` is given. */
-export function buildSong(title: string, tags = {}, durationMs?: number) {
+export function buildTrackFile(title: string, tags = {}, durationMs?: number) {
   return buildFlacFile(
     { title, artist: 'Ana', album: 'Tide', ...tags },
     { audio: title, durationMs },
@@ -14,10 +14,10 @@ export function buildSong(title: string, tags = {}, durationMs?: number) {
 
 /** Two albums whose file names overlap. */
 export const TWO_ALBUMS: FileTree = {
-  'Ana/Tide/01.flac': buildSong('Ebb'),
-  'Ana/Tide/02.flac': buildSong('Flow'),
-  'Bo/Harbor/01.flac': buildSong('Dock', { artist: 'Bo', album: 'Harbor' }),
-  'Bo/Harbor/Café.flac': buildSong('Café', { artist: 'Bo', album: 'Harbor' }),
+  'Ana/Tide/01.flac': buildTrackFile('Ebb'),
+  'Ana/Tide/02.flac': buildTrackFile('Flow'),
+  'Bo/Harbor/01.flac': buildTrackFile('Dock', { artist: 'Bo', album: 'Harbor' }),
+  'Bo/Harbor/Café.flac': buildTrackFile('Café', { artist: 'Bo', album: 'Harbor' }),
 };
 
 export function listPlaylists({ playlists }: Core) {

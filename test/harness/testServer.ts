@@ -20,7 +20,7 @@ export function buildNumberedFiles(fileCount: number): FileTree {
 }
 
 /** Returns setup options whose prompts are mock functions that give `answer`. */
-export function answerPrompts(answer: boolean) {
+export function createMockPrompts(answer: boolean) {
   return {
     prompts: {
       confirmCertificate: vi.fn(async () => answer),
@@ -49,7 +49,7 @@ export async function createTestServer(
 export async function createConnectedServer(files?: FileTree, options?: TestServerOptions) {
   const testServer = await createTestServer(files, options);
   const { servers } = testServer.core;
-  const { id: serverId } = await servers.addServer(testServer.draft, answerPrompts(true));
+  const { id: serverId } = await servers.addServer(testServer.draft, createMockPrompts(true));
   await servers.startStatusChecks();
   testServer.server.requests.length = 0;
   return {
@@ -75,7 +75,7 @@ export async function createServerWithTwoAddresses(files: FileTree, options?: Te
   const { core, server, serverId } = connectedServer;
   const awayServer = await startFakeWebDavServer(files);
   const draft = { ...connectedServer.draft, fallbackUrls: [awayServer.url] };
-  await core.servers.editServer(serverId, draft, answerPrompts(true));
+  await core.servers.editServer(serverId, draft, createMockPrompts(true));
   await core.servers.checkStatus(serverId);
   server.requests.length = 0;
   awayServer.requests.length = 0;

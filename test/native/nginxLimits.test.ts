@@ -7,14 +7,14 @@ import { startInstalledServer, WORLD_READABLE_MODE } from '../../dev/webdav/star
 import { buildFlacFile } from '../builders/buildFlacFile';
 import { createTestCore, listTracks } from '../harness/testCore';
 import { createTestDirectory } from '../harness/testDirectory';
-import { answerPrompts } from '../harness/testServer';
+import { createMockPrompts } from '../harness/testServer';
 import { startNativeProxy } from './startNativeProxy';
 
 /** At 10 requests a second, 300 songs take a while. */
 const TIMEOUT_MS = 180_000;
 
-async function connectToNginx(programName, songCount: number) {
-  const songs = Array.from({ length: songCount }, (_, index) => [
+async function connectToNginx(programName, trackCount: number) {
+  const songs = Array.from({ length: trackCount }, (_, index) => [
     `${index}.flac`,
     buildFlacFile({ title: `Song ${index}` }, { audio: Buffer.alloc(30_000, `${index},`) }),
   ]);
@@ -26,7 +26,10 @@ async function connectToNginx(programName, songCount: number) {
     isPremium: true,
     services: { mediaProxy: startNativeProxy() },
   });
-  const { id } = await core.servers.addServer({ ...server, name: 'nginx' }, answerPrompts(true));
+  const { id } = await core.servers.addServer(
+    { ...server, name: 'nginx' },
+    createMockPrompts(true),
+  );
   return { core, directory, scanServer: () => core.roots.addServerDirectory(id, SOURCE_ROOT) };
 }
 

@@ -7,7 +7,7 @@ import { startInstalledServer, WORLD_READABLE_MODE } from '../../dev/webdav/star
 import { buildFlacFile } from '../builders/buildFlacFile';
 import { createTestCore, findTrack, listTracks } from '../harness/testCore';
 import { createTestDirectory } from '../harness/testDirectory';
-import { answerPrompts } from '../harness/testServer';
+import { createMockPrompts } from '../harness/testServer';
 import { startNativeProxy } from './startNativeProxy';
 
 const POLL_OPTIONS = { timeout: 60_000 };
@@ -64,7 +64,7 @@ describe.each(['apache', 'apacheWithDigest', 'nginx', 'lighttpd', 'rclone', 'sab
       const mediaProxy = startNativeProxy();
       const testCore = await createTestCore({ isPremium: true, services: { mediaProxy } });
       const draft = { ...server, name: programName, url: server.url.slice(0, -1) };
-      const savedServer = await testCore.core.servers.addServer(draft, answerPrompts(true));
+      const savedServer = await testCore.core.servers.addServer(draft, createMockPrompts(true));
       const scanServer = () => testCore.core.roots.addServerDirectory(savedServer.id, SOURCE_ROOT);
       return { ...testCore, directory, server, mediaProxy, draft, savedServer, scanServer };
     }
@@ -81,7 +81,7 @@ describe.each(['apache', 'apacheWithDigest', 'nginx', 'lighttpd', 'rclone', 'sab
       const edit = core.servers.editServer(
         savedServer.id,
         { ...draft, password: 'incorrect' },
-        answerPrompts(true),
+        createMockPrompts(true),
       );
 
       await expect(edit).rejects.toMatchObject({ code: 'auth_failed' });

@@ -4,7 +4,7 @@ import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import {
   createPlaylist,
-  searchSongs,
+  searchTracks,
   seedTracks,
   updateLibrary,
 } from '../../automation/libraryData';
@@ -74,7 +74,7 @@ export async function captureAlbum({ openPhone, captureScreen }: ScenarioTools):
 
 export async function captureCollectionStates(tools: ScenarioTools): Promise<void> {
   const { page } = await tools.openPhone({ hasDemoMusic: true, initialTab: 'Albums' });
-  await createPlaylist(page, 'Late jazz', await searchSongs(page, 'jazz'));
+  await createPlaylist(page, 'Late jazz', await searchTracks(page, 'jazz'));
   await page.getByRole('button', { name: 'Low Tide' }).waitFor();
   await captureLoadingAndError(tools, page, 'album', () => tapRow(page, 'Low Tide'));
   await captureLoadingAndError(tools, page, 'artist', () =>
@@ -151,7 +151,7 @@ export async function captureFavorites({ openPhone, captureScreen }: ScenarioToo
   await captureScreen(phone, 'favorites-empty');
   await page.evaluate(
     async (items) => (await window.linnet.loadCore()).items.setFavorite(items, true),
-    await searchSongs(page, 'ni'),
+    await searchTracks(page, 'ni'),
   );
   await captureScreen(phone, 'favorites-songs');
   await updateLibrary(page, [

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { DEFAULT_LIST_QUERY } from '@linnet/core/library';
 import type { NetworkState } from '@linnet/core/platform';
 import type { Page } from 'playwright-core';
-import { downloadSongs, openAlbumMenu } from '../../automation/downloadActions';
+import { downloadTracks, openAlbumMenu } from '../../automation/downloadActions';
 import {
   openFromHome,
   openTab,
@@ -62,11 +62,11 @@ export function captureDownloads(tools: ScenarioTools): Promise<void> {
     await capture('downloads-empty');
 
     await rm(join(rootDirectory, 'Ana Marlow/Low Tide/04 Blue Hour.mp3'));
-    await downloadSongs(page, 'low tide');
+    await downloadTracks(page, 'low tide');
     await page.getByRole('button', { name: 'Delete Salt and Cedar' }).waitFor();
     server.setBytesPerSecond(SLOW_BYTES_PER_SECOND);
-    await downloadSongs(page, 'paper geometry');
-    await downloadSongs(page, 'symphony');
+    await downloadTracks(page, 'paper geometry');
+    await downloadTracks(page, 'symphony');
     await page
       .getByText(/^\d\d kB \//)
       .first()
@@ -182,7 +182,7 @@ export function captureTrip(tools: ScenarioTools): Promise<void> {
 
 export function captureCacheSettings(tools: ScenarioTools): Promise<void> {
   return runWithServer(tools, async ({ page, capture }) => {
-    await downloadSongs(page, 'low tide');
+    await downloadTracks(page, 'low tide');
     await page.evaluate(async (query) => {
       const { cache, library } = await window.linnet.loadCore();
       cache.prefetchTracks(

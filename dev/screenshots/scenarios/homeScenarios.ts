@@ -1,7 +1,7 @@
 import { rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Page } from 'playwright-core';
-import { downloadSongs } from '../../automation/downloadActions';
+import { downloadTracks } from '../../automation/downloadActions';
 import { tapButton } from '../../automation/phoneActions';
 import { connectToServer } from '../../automation/serverActions';
 import { failServiceCalls, stallServiceCalls } from '../../automation/serviceFaults';
@@ -108,7 +108,7 @@ export async function captureHomeServerStates({
     await setConnected(page, true);
     await scan;
 
-    await downloadSongs(page, 'night ferry');
+    await downloadTracks(page, 'night ferry');
     await page.getByRole('button', { name: 'Downloads', exact: true }).waitFor();
     await setConnected(page, false);
     await captureScreen({ page }, 'home-offline');

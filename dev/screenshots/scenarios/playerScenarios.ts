@@ -4,7 +4,7 @@ import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import { pickWithButton, tapButton } from '../../automation/phoneActions';
 import {
-  findSongsByTitle,
+  findTracksByTitle,
   openNowPlaying,
   openPlayerSheet,
   playItems,
@@ -30,7 +30,7 @@ const MIX_TITLES = [
 ];
 
 async function playSongs(page: Page, titles: string[]): Promise<void> {
-  await playItems(page, await findSongsByTitle(page, titles));
+  await playItems(page, await findTracksByTitle(page, titles));
 }
 
 export async function captureNowPlaying({
@@ -65,11 +65,11 @@ export async function captureExtremeCovers({
   openPhone,
   captureScreen,
 }: ScenarioTools): Promise<void> {
-  const songPath = join(DEMO_MUSIC_DIRECTORY, 'Ana Marlow/Night Ferry/01 Night Ferry');
+  const trackPath = join(DEMO_MUSIC_DIRECTORY, 'Ana Marlow/Night Ferry/01 Night Ferry');
   for (const background of ['white', 'black', null]) {
     const phone = await openPhone();
     const files = await Promise.all(
-      [`${songPath}.opus`, `${songPath}.lrc`].map(async (path) => ({
+      [`${trackPath}.opus`, `${trackPath}.lrc`].map(async (path) => ({
         name: basename(path),
         buffer: await readFile(path),
       })),
@@ -140,7 +140,7 @@ export async function captureQueueAndRadio({
     const phone = await openPhone({ hasDemoMusic: true, isPremium: true });
     const { page } = phone;
     const station = await saveStation(page, server.icyStation);
-    const songs = await findSongsByTitle(page, MIX_TITLES);
+    const songs = await findTracksByTitle(page, MIX_TITLES);
     await playItems(page, [...songs.slice(0, 3), station, ...songs.slice(3)]);
     const nowPlaying = await openNowPlaying(page);
     await openPlayerSheet(page, 'Queue');

@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import { createPlaylist, searchSongs, updateLibrary } from '../../automation/libraryData';
+import { createPlaylist, searchTracks, updateLibrary } from '../../automation/libraryData';
 import { openTab, pickWithButton, tapButton, tapRow } from '../../automation/phoneActions';
 import type { ScenarioTools } from '../Scenario';
 
@@ -17,9 +17,9 @@ export async function capturePlaylists({ openPhone, captureScreen }: ScenarioToo
     .fill('雨の日に聴く曲 and other songs for a rainy afternoon');
   await tapButton(page, 'Create');
 
-  await createPlaylist(page, 'Sunday morning', await searchSongs(page, 'o'));
-  await createPlaylist(page, 'Ana on repeat', await searchSongs(page, 'marlow'));
-  await createPlaylist(page, 'Focus', await searchSongs(page, 'varga'));
+  await createPlaylist(page, 'Sunday morning', await searchTracks(page, 'o'));
+  await createPlaylist(page, 'Ana on repeat', await searchTracks(page, 'marlow'));
+  await createPlaylist(page, 'Focus', await searchTracks(page, 'varga'));
   await captureScreen(phone, 'playlists-grid');
 
   await tapButton(page, 'New playlist');
@@ -120,7 +120,7 @@ export async function captureSmartPlaylists({
 }: ScenarioTools): Promise<void> {
   const phone = await openPhone({ hasDemoMusic: true });
   const { page } = phone;
-  await createPlaylist(page, 'Sunday morning', await searchSongs(page, 'o'));
+  await createPlaylist(page, 'Sunday morning', await searchTracks(page, 'o'));
   await openTab(page, 'Playlists');
   await tapButton(page, 'Smart playlist');
   await captureScreen(phone, 'smart-new');

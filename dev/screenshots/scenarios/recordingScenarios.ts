@@ -9,7 +9,7 @@ import {
 } from '../../../test/builders/buildId3Tag';
 import { openTab, pickWithButton, tapButton } from '../../automation/phoneActions';
 import {
-  findSongsByTitle,
+  findTracksByTitle,
   openNowPlaying,
   openPlayerSheet,
   playItems,
@@ -27,7 +27,7 @@ const MIXED_LYRICS = `[00:01]v1:<00:01>Зима <00:02>пришла <00:03>оп�
 [00:15]v1:<00:15>Until <00:16>the <00:17>morning<00:18>`;
 
 async function pauseAt(page: Page, title: string, positionMs: number): Promise<void> {
-  await playItems(page, await findSongsByTitle(page, [title]));
+  await playItems(page, await findTracksByTitle(page, [title]));
   await waitUntilPlaying(page);
   await page.evaluate(async (timeMs) => {
     const { playback } = await window.linnet.loadCore();

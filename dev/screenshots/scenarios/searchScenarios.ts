@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import { createPlaylist, searchSongs } from '../../automation/libraryData';
+import { createPlaylist, searchTracks } from '../../automation/libraryData';
 import { openTab, tapButton } from '../../automation/phoneActions';
 import { openUsedPhone, visitSampleLibraries } from '../sampleLibraries';
 import type { ScenarioTools } from '../Scenario';
@@ -18,7 +18,7 @@ async function submitSearch(page: Page, searchText: string): Promise<void> {
 export async function captureSearchResults(tools: ScenarioTools): Promise<void> {
   const { captureScreen } = tools;
   const { page } = await openUsedPhone(tools);
-  await createPlaylist(page, 'Late jazz', await searchSongs(page, 'jazz'));
+  await createPlaylist(page, 'Late jazz', await searchTracks(page, 'jazz'));
   await tapButton(page, 'Search');
   await waitUntilLoaded(page);
   await captureLoadingAndError(tools, page, 'search', () => submitSearch(page, 'jazz'));

@@ -1,7 +1,7 @@
 import { updateLibrary } from '../../automation/libraryData';
 import { dragByTouch, openFromHome, tapButton } from '../../automation/phoneActions';
 import {
-  findSongsByTitle,
+  findTracksByTitle,
   openNowPlaying,
   openPlayerSheet,
   playItems,
@@ -49,14 +49,14 @@ export async function captureSoundInPlayer({
   await captureScreen(phone, 'sound-track-info');
   await page.keyboard.press('Escape');
 
-  await playItems(page, await findSongsByTitle(page, ['Low Tide']));
+  await playItems(page, await findTracksByTitle(page, ['Low Tide']));
   await openNowPlaying(page);
   await openPlayerSheet(page, 'Sound');
   await page.getByRole('radio', { name: 'More bass' }).tap();
   await captureScreen(phone, 'sound-preset');
 
   await failServiceCalls(page, 'mediaProxy/ensureListening', 'proxy_unavailable');
-  await playItems(page, await findSongsByTitle(page, ['Canopy']));
+  await playItems(page, await findTracksByTitle(page, ['Canopy']));
   await captureScreen(phone, 'sound-bypassed');
 
   const server = await startDemoRadioServer();

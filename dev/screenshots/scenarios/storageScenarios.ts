@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
-import { downloadSongs } from '../../automation/downloadActions';
+import { downloadTracks } from '../../automation/downloadActions';
 import { openFromHome, openTab, tapButton, tapRow } from '../../automation/phoneActions';
-import { findSongsByTitle } from '../../automation/playerActions';
+import { findTracksByTitle } from '../../automation/playerActions';
 import { connectToServer } from '../../automation/serverActions';
 import { runWithServer } from '../runWithServer';
 import type { ScenarioTools } from '../Scenario';
@@ -17,7 +17,7 @@ async function createCollections(page: Page): Promise<void> {
       await playlists.createPlaylist('Commute', songs);
       cache.prefetchTracks(songs.slice(0, 2).map(({ itemId }) => itemId));
     },
-    await findSongsByTitle(page, SONG_TITLES),
+    await findTracksByTitle(page, SONG_TITLES),
   );
 }
 
@@ -70,12 +70,12 @@ export function captureStorageStates(tools: ScenarioTools): Promise<void> {
 
     await tapButton(page, 'Back');
     await setFreeBytes(page, 80e6);
-    await downloadSongs(page, 'juniper');
+    await downloadTracks(page, 'juniper');
     await page.getByText('Not enough storage').waitFor();
     await capture('downloads-storage-full');
 
     server.setPasswordAccepted(false);
-    await downloadSongs(page, 'symphony');
+    await downloadTracks(page, 'symphony');
     await page.getByText('rejected your password').last().waitFor();
     await capture('downloads-sign-in');
   });

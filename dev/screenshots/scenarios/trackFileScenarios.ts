@@ -1,7 +1,7 @@
 import { cp, mkdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Page } from 'playwright-core';
-import { createPlaylist, searchSongs } from '../../automation/libraryData';
+import { createPlaylist, searchTracks } from '../../automation/libraryData';
 import {
   longPressElement,
   openFromHome,
@@ -22,7 +22,7 @@ async function rescanFolders(page: Page): Promise<void> {
 async function addFavorites(page: Page, searchText: string): Promise<void> {
   await page.evaluate(
     async (items) => (await window.linnet.loadCore()).items.setFavorite(items, true),
-    await searchSongs(page, searchText),
+    await searchTracks(page, searchText),
   );
 }
 
@@ -57,7 +57,7 @@ export async function captureCleanupLinks({
   const { page } = phone;
   const albumDirectory = join(phone.deviceDirectory, 'picked/Demo music/Ana Marlow/Low Tide');
   await addFavorites(page, 'blue hour');
-  await createPlaylist(page, 'Commute', await searchSongs(page, 'harbor lights'));
+  await createPlaylist(page, 'Commute', await searchTracks(page, 'harbor lights'));
   await cp(
     join(albumDirectory, '04 Blue Hour.mp3'),
     join(albumDirectory, '../Singles/Blue Hour.mp3'),

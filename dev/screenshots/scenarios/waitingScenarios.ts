@@ -1,8 +1,8 @@
 import type { Page } from 'playwright-core';
-import { downloadSongs } from '../../automation/downloadActions';
+import { downloadTracks } from '../../automation/downloadActions';
 import { tapButton } from '../../automation/phoneActions';
 import {
-  findSongsByTitle,
+  findTracksByTitle,
   openNowPlaying,
   openPlayerSheet,
   playItems,
@@ -36,10 +36,10 @@ export async function captureWaiting({ openPhone, captureScreen }: ScenarioTools
   try {
     await connectToServer(page, server, { scanPaths: [''] });
     await disableCache(page);
-    await downloadSongs(page, 'paper geometry');
+    await downloadTracks(page, 'paper geometry');
     await playItems(
       page,
-      await findSongsByTitle(page, ['Low Tide', ...DOWNLOADED_TITLES, ...STREAMED_TITLES]),
+      await findTracksByTitle(page, ['Low Tide', ...DOWNLOADED_TITLES, ...STREAMED_TITLES]),
     );
     const nowPlaying = await openNowPlaying(page);
     await tapButton(nowPlaying, 'Next');
@@ -51,7 +51,7 @@ export async function captureWaiting({ openPhone, captureScreen }: ScenarioTools
     await captureScreen(phone, 'player-queue-earlier');
     await page.keyboard.press('Escape');
 
-    await playItems(page, await findSongsByTitle(page, STREAMED_TITLES));
+    await playItems(page, await findTracksByTitle(page, STREAMED_TITLES));
     await nowPlaying.getByRole('heading', { name: 'Signal Bloom' }).waitFor();
     await waitUntilPlaying(page);
     await page.getByRole('slider').tap();
@@ -71,7 +71,7 @@ export async function captureWaiting({ openPhone, captureScreen }: ScenarioTools
     await page.keyboard.press('Escape');
     await captureScreen(phone, 'player-mini-waiting');
 
-    await playItems(page, await findSongsByTitle(page, ['Arcs', 'Wren', 'Compass Rose']));
+    await playItems(page, await findTracksByTitle(page, ['Arcs', 'Wren', 'Compass Rose']));
     await tapButton(page, 'Next');
     await page.getByRole('alert').waitFor();
     await captureScreen(phone, 'player-skipped');

@@ -40,7 +40,7 @@ async function playItem({ core, player }, reference) {
   await waitUntil(player.getAudibleTrack);
 }
 
-async function playSong(operatingSystem) {
+async function playTrack(operatingSystem) {
   const phone = await launchPhone(operatingSystem);
   await phone.core.roots.addFolder(createMusicDirectory(1));
   const [track] = await listTracks(phone.core);
@@ -96,7 +96,7 @@ describe('on Android with the screen locked', () => {
   });
 
   it('fades at the sleep deadline', async () => {
-    const { core, player } = await playSong('android');
+    const { core, player } = await playTrack('android');
     core.playback.startSleepTimer(1);
     androidProcess.isScreenLocked = true;
 
@@ -106,7 +106,7 @@ describe('on Android with the screen locked', () => {
   });
 
   it('releases the wake lock after the sleep timer has paused', async () => {
-    const { core } = await playSong('android');
+    const { core } = await playTrack('android');
     core.playback.startSleepTimer(1);
     androidProcess.isScreenLocked = true;
 

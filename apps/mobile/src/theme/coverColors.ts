@@ -1,7 +1,7 @@
 import { argbFromHex, Hct, hexFromArgb } from '@material/material-color-utilities';
 import { PALETTES, type Palettes } from './palettes';
 
-/** Strengthens a pale cover's color, and `MAX_CHROMA` tones down a garish one. */
+/** Strengthens a pale cover's color, and `MAX_CHROMA` limits a saturated one. */
 const CHROMA_FACTOR = 1.4;
 const MAX_CHROMA = 60;
 
@@ -21,8 +21,8 @@ export function createCoverPalettes(coverColor: string): Palettes {
   const accent = getTone(58);
   const buttonBackground = getTone(45);
   const brightAccent = getTone(82);
-  const paleWash = getTone(90, 26);
-  const deepWash = getTone(10, 28);
+  const lightTint = getTone(90, 26);
+  const darkTint = getTone(10, 28);
   return {
     light: {
       ...PALETTES.light,
@@ -31,8 +31,8 @@ export function createCoverPalettes(coverColor: string): Palettes {
       tint: `${accent}14`,
       tintStrong: `${accent}26`,
       buttonBackground,
-      heroOverlay: `${paleWash}a6`,
-      heroOverlayStrong: `${paleWash}d1`,
+      heroOverlay: `${lightTint}a6`,
+      heroOverlayStrong: `${lightTint}d1`,
       heroLink: getTone(29),
       playerSurface: getTone(98, 4),
       playerOutline: getTone(89, 7),
@@ -46,8 +46,8 @@ export function createCoverPalettes(coverColor: string): Palettes {
       tint: `${brightAccent}14`,
       tintStrong: `${brightAccent}26`,
       buttonBackground,
-      heroOverlay: `${deepWash}b3`,
-      heroOverlayStrong: `${deepWash}cc`,
+      heroOverlay: `${darkTint}b3`,
+      heroOverlayStrong: `${darkTint}cc`,
       heroLink: brightAccent,
       playerSurface: getTone(11, 9),
       playerOutline: getTone(21, 10),

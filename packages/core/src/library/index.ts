@@ -34,7 +34,7 @@ export { IS_AUDIOBOOK, selectAudiobookIds } from './recordings/audiobooks';
 export {
   findChapterIndex,
   getChapterEndMs,
-  ORDINARY_SONG,
+  DEFAULT_RECORDING,
   type Recording,
 } from './recordings/Recording';
 export {

@@ -42,10 +42,9 @@ export function resolvePlaylist(
       try {
         return await resolveEntry(request, depth);
       } catch (error) {
-        const isPasswordWithheld =
-          rootRequest.authorization !== undefined && !request.authorization;
+        const isPasswordOmitted = rootRequest.authorization !== undefined && !request.authorization;
         errors.push(
-          isPasswordWithheld && getErrorCode(error) === 'station_password_rejected'
+          isPasswordOmitted && getErrorCode(error) === 'station_password_rejected'
             ? new LinnetError(
                 'station_password_cross_origin',
                 'an entry on another origin gave 401',

@@ -2,7 +2,12 @@ export { EMPTY_TAGS, type AudioTags } from './AudioTags';
 export type { Chapter } from './chapters';
 export { computeContentHash, HEAD_BYTES } from './contentHash';
 export { MAX_CUE_SHEET_BYTES, type CueSheet } from './cue/CueSheet';
-export { findSheetFile, getImageKey, isCueSheetName, listNamesakeKeys } from './cue/findSheetFile';
+export {
+  findSheetFile,
+  getImageKey,
+  isCueSheetName,
+  listSheetImageKeys,
+} from './cue/findSheetFile';
 export { parseCueSheet } from './cue/parseCueSheet';
 export {
   isImageSheet,

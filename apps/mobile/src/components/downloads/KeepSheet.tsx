@@ -28,7 +28,7 @@ function KeepOptions({
   const core = useCore();
   const { close } = useOverlay();
   const { isKept, trackCount, downloadedCount, queuedCount, downloadedBytes } = status;
-  const lackingCount = trackCount - downloadedCount - queuedCount;
+  const remainingCount = trackCount - downloadedCount - queuedCount;
 
   function removeDownloads(): void {
     close();
@@ -46,11 +46,11 @@ function KeepOptions({
           isOn ? requestKeep(core, [collection]) : requestRelease(core, collection)
         }
       />
-      {isKept && lackingCount > 0 && (
+      {isKept && remainingCount > 0 && (
         <CardRow
           icon={Download}
           title="Download the rest"
-          subtitle={formatCount(lackingCount, 'song')}
+          subtitle={formatCount(remainingCount, 'song')}
           trailing={false}
           onPress={() => requestKeep(core, [collection])}
         />

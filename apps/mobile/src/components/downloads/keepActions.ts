@@ -8,7 +8,7 @@ import { requestConfirmation } from '../ui/requestConfirmation';
 import { describeDeletion, runPremiumAction } from './downloadActions';
 
 /** Resolves with whether the downloads may use mobile data. Declining makes them wait for Wi-Fi. */
-export async function askAboutMobileData({ network }: Core, byteCount: number): Promise<boolean> {
+export async function confirmMobileData({ network }: Core, byteCount: number): Promise<boolean> {
   if (!network.getState().isCellular || byteCount === 0) return false;
   return requestConfirmation({
     title: 'Use mobile data?',
@@ -35,7 +35,7 @@ async function keepCollections(
   const statuses = await Promise.all(collections.map(core.keepRules.getStatus));
   const byteCount = statuses.reduce((sum, status) => sum + status.remainingBytes, 0);
   if (!(await confirmStorageUse(core, byteCount))) return;
-  const isCellularAllowed = await askAboutMobileData(core, byteCount);
+  const isCellularAllowed = await confirmMobileData(core, byteCount);
   await core.keepRules.keepCollections(collections, { isCellularAllowed });
   showToast(
     joinDetails(['Kept on this phone', byteCount > 0 && `${formatBytes(byteCount)} to download`]),

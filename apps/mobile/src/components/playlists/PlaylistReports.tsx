@@ -20,7 +20,7 @@ interface PlaylistReportsProps {
   initialReports: Report[];
 }
 
-function describeFoundSongs({ foundCount, entryCount }: Report): string {
+function describeFoundTracks({ foundCount, entryCount }: Report): string {
   return `${formatInteger(foundCount)} of ${formatCount(entryCount, 'song')} found`;
 }
 
@@ -57,7 +57,7 @@ export function PlaylistReports({ initialReports }: PlaylistReportsProps): React
             key={report.playlistId}
             icon={ListMusic}
             title={report.name}
-            subtitle={describeFoundSongs(report)}
+            subtitle={describeFoundTracks(report)}
             onPress={() => openScreen('Playlist', { playlistId: report.playlistId })}
           />
         ))}

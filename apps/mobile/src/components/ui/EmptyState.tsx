@@ -69,9 +69,9 @@ interface EmptyStateProps extends Omit<IllustratedStateProps, 'illustration'> {
 /** An `IllustratedState` with an icon on a tinted disc. */
 export function EmptyState({ icon, tone, ...props }: EmptyStateProps): ReactNode {
   const isShortScreen = useIsShortScreen();
-  const hasRoomForIcon = !(isShortScreen && props.isInline);
+  const hasSpaceForIcon = !(isShortScreen && props.isInline);
   const iconTile = <IconTile icon={icon} size={isShortScreen ? 56 : 80} tone={tone} isRound />;
-  return <IllustratedState illustration={hasRoomForIcon && iconTile} {...props} />;
+  return <IllustratedState illustration={hasSpaceForIcon && iconTile} {...props} />;
 }
 
 const styles = StyleSheet.create({

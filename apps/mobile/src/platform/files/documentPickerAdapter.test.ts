@@ -132,7 +132,7 @@ describe('saveTextFile', () => {
 });
 
 describe('subscribeToOpenedFiles', () => {
-  function openSong() {
+  function openAudioFile() {
     const { name, uri } = createPickedDocument('a.flac', 'audio');
     nativeOpenedFiles.waitForFiles.mockResolvedValueOnce([{ name, uri }]);
     return createDocumentPickerAdapter(storage).subscribeToOpenedFiles;
@@ -141,13 +141,13 @@ describe('subscribeToOpenedFiles', () => {
   it("moves iOS's copy to the temporary directory", async () => {
     setOperatingSystem('ios');
 
-    const files = await new Promise(openSong());
+    const files = await new Promise(openAudioFile());
 
     expect(files).toMatchObject([{ uri: expect.stringContaining(storage.getUri('temporary')) }]);
   });
 
   it('keeps files for the next listener when the first has unsubscribed', async () => {
-    const subscribe = openSong();
+    const subscribe = openAudioFile();
     const unsubscribe = subscribe(jest.fn());
     unsubscribe();
 

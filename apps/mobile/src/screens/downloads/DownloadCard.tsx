@@ -135,14 +135,14 @@ function Buttons({ download }: DownloadProps): ReactNode {
 export function DownloadCard({ download }: DownloadProps): ReactNode {
   const core = useCore();
   const { albumTitle, artworkPath, state, trackId } = download;
-  const playSong = (): void => void playSingleSongsFrom(core, trackId).catch(showErrorToast);
+  const playTrack = (): void => void playSingleSongsFrom(core, trackId).catch(showErrorToast);
   return (
     <DownloadCardFrame
       title={getDownloadTitle(download)}
       artwork={<Artwork artworkPath={artworkPath} name={albumTitle} size={CARD_ARTWORK_SIZE} />}
       status={<Status download={download} />}
       buttons={<Buttons download={download} />}
-      onPress={state === 'done' ? playSong : undefined}
+      onPress={state === 'done' ? playTrack : undefined}
     />
   );
 }

@@ -84,12 +84,12 @@ function EmptyDirectoryState({ location }: { location: DirectoryLocation }): Rea
 
 function UnreadFilesNote({ directory }: { directory: DirectorySummary }): ReactNode {
   const isScanning = useIsScanningRoot((root) => root.sourceId === directory.sourceId);
-  const songCount = formatCount(directory.unreadCount, 'song');
+  const countLabel = formatCount(directory.unreadCount, 'song');
   return (
     <Text variant="secondary" color="textSecondary" isTabular style={styles.note}>
       {isScanning
-        ? `Ready to play. Still reading the details of ${songCount}.`
-        : `The next scan reads the details of ${songCount}.`}
+        ? `Ready to play. Still reading the details of ${countLabel}.`
+        : `The next scan reads the details of ${countLabel}.`}
     </Text>
   );
 }

@@ -14,7 +14,7 @@ import { createThemedStyles } from '../../theme/ThemeContext';
 import { fonts, radius, spacing } from '../../theme/tokens';
 import { NowPlaying } from '../player/nowPlaying/NowPlaying';
 import { PlayPauseButton } from '../player/PlayPauseButton';
-import { SongProgressBar } from '../player/SongProgressBar';
+import { TrackProgressBar } from '../player/TrackProgressBar';
 
 const COVER_SIZE = 56;
 
@@ -48,7 +48,7 @@ function QueueSummary({ item }: { item: LibraryItem }): ReactNode {
           <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.details}>
             {namesQueue ? joinDetails([queuePosition, getItemTitle(item)]) : getItemSubtitle(item)}
           </Text>
-          {item.itemType === 'track' && <SongProgressBar />}
+          {item.itemType === 'track' && <TrackProgressBar />}
         </View>
       </ScalePressable>
       <PlayPauseButton size={40} discColor="buttonBackground" iconColor="buttonText" />

@@ -25,19 +25,19 @@ async function renderWithOpenedFiles({ premium = false } = {}) {
   }
 
   /** Waits for the end of the import, because an unfinished one would block the next test's. */
-  async function importSong() {
+  async function importTrack() {
     await openFile('Tide.flac', SONG);
     await screen.findByText('Import summary', {}, WAIT_OPTIONS);
   }
 
   const getLoadedTitle = () => app.fakes.audioPlayer.state.currentItem?.metadata.title;
-  return { ...app, createFile, openFile, importSong, getLoadedTitle };
+  return { ...app, createFile, openFile, importTrack, getLoadedTitle };
 }
 
 it('plays an opened song', async () => {
   const app = await renderWithOpenedFiles();
 
-  await app.importSong();
+  await app.importTrack();
 
   await waitFor(() => expect(app.getLoadedTitle()).toBe('Tide'), WAIT_OPTIONS);
 });
@@ -54,7 +54,7 @@ it('plays an opened song that the library already has', async () => {
   const app = await renderWithOpenedFiles();
   await app.core.scanner.importFiles([await app.createFile('Earlier.flac', SONG)]);
 
-  await app.importSong();
+  await app.importTrack();
 
   await waitFor(() => expect(app.getLoadedTitle()).toBe('Tide'), WAIT_OPTIONS);
 });

@@ -112,7 +112,7 @@ describe('a song', () => {
 
 describe('pulling a list down', () => {
   /** The library has one server root, whose scan adds two songs. */
-  async function pullSongList({ isCellular }) {
+  async function refreshTrackList({ isCellular }) {
     const services = await createAppServices();
     const core = await createCore(services);
     await seedLibrary(await services.openDatabase(), TRACKS);
@@ -126,17 +126,17 @@ describe('pulling a list down', () => {
   }
 
   it('reports the new songs of a server on Wi-Fi', async () => {
-    await pullSongList({ isCellular: false });
+    await refreshTrackList({ isCellular: false });
 
     expect(screen.getByText('2 songs added')).toBeOnTheScreen();
   });
 
   it('scans no server on mobile data', async () => {
-    expect(await pullSongList({ isCellular: true })).not.toHaveBeenCalled();
+    expect(await refreshTrackList({ isCellular: true })).not.toHaveBeenCalled();
   });
 
   it('scans a server on mobile data after Check now', async () => {
-    const rescanRoot = await pullSongList({ isCellular: true });
+    const rescanRoot = await refreshTrackList({ isCellular: true });
 
     await pressButton('Check now');
 

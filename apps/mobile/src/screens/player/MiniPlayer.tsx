@@ -17,7 +17,7 @@ import { radius, shadows, sizes, spacing } from '../../theme/tokens';
 import { MiniPlayerStatus } from './MiniPlayerStatus';
 import { NowPlaying } from './nowPlaying/NowPlaying';
 import { PlayPauseButton } from './PlayPauseButton';
-import { SongProgressBar } from './SongProgressBar';
+import { TrackProgressBar } from './TrackProgressBar';
 
 const OPEN_SWIPE_DISTANCE = 20;
 const SKIP_ACTIONS = [
@@ -88,7 +88,7 @@ export function MiniPlayer(): ReactNode {
         />
         {item.itemType === 'track' && (
           <View style={styles.progress}>
-            <SongProgressBar />
+            <TrackProgressBar />
           </View>
         )}
       </View>

@@ -26,7 +26,7 @@ import {
   type PlaylistContents,
 } from '../../stores/usePlaylist';
 import { sizes, spacing } from '../../theme/tokens';
-import { AddSongsSheet } from './AddSongsSheet';
+import { AddTracksSheet } from './AddTracksSheet';
 import { createRemoveCommand } from './createRemoveCommand';
 import { UnresolvedRow } from './UnresolvedRow';
 
@@ -100,7 +100,7 @@ export function EntryList({ contents, list, hero, onScroll }: EntryListProps): R
             label="Add songs"
             icon={Plus}
             variant="filled"
-            onPress={() => openOverlay(<AddSongsSheet playlist={playlist} />)}
+            onPress={() => openOverlay(<AddTracksSheet playlist={playlist} />)}
           />
         </EmptyState>
       )}

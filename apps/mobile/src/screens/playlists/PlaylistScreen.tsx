@@ -18,7 +18,7 @@ import {
 import { createPlaylistCollection } from './createPlaylistCollection';
 import { createRemoveCommand } from './createRemoveCommand';
 import { EntryList } from './EntryList';
-import { SmartSongList } from './smart/SmartSongList';
+import { SmartTrackList } from './smart/SmartTrackList';
 
 function PlaylistContent(contents: PlaylistContents): ReactNode {
   const { playlist } = contents;
@@ -53,7 +53,7 @@ function PlaylistContent(contents: PlaylistContents): ReactNode {
         scrollOffset={scrollOffset}
       />
       {playlist.smartRules ? (
-        <SmartSongList {...listProps} playlist={playlist} rules={playlist.smartRules} />
+        <SmartTrackList {...listProps} playlist={playlist} rules={playlist.smartRules} />
       ) : (
         <EntryList {...listProps} contents={contents} />
       )}

@@ -16,7 +16,7 @@ import { useCore } from '../../stores/useCore';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, sizes } from '../../theme/tokens';
 import { removeEntries } from './createRemoveCommand';
-import { FindSongSheet } from './FindSongSheet';
+import { FindTrackSheet } from './FindTrackSheet';
 
 function UnresolvedArtwork(): ReactNode {
   const styles = useStyles();
@@ -38,13 +38,13 @@ export function UnresolvedRow({ playlistId, entry }: UnresolvedRowProps): ReactN
   const isSelecting = useSelectionStore(({ selectedItems }) => selectedItems !== null);
   const { artist, title } = splitEntryName(entry);
 
-  function openFindSong(): void {
-    openOverlay(<FindSongSheet playlistId={playlistId} entry={entry} />);
+  function openFindTrack(): void {
+    openOverlay(<FindTrackSheet playlistId={playlistId} entry={entry} />);
   }
 
   function openMenu(): void {
     const actions = [
-      { icon: Search, label: 'Find song', onPress: openFindSong },
+      { icon: Search, label: 'Find song', onPress: openFindTrack },
       {
         icon: ListMinus,
         label: 'Remove from playlist',
@@ -69,7 +69,7 @@ export function UnresolvedRow({ playlistId, entry }: UnresolvedRowProps): ReactN
       leading={<UnresolvedArtwork />}
       isDimmed
       disabled={isSelecting}
-      onPress={openFindSong}
+      onPress={openFindTrack}
       buttons={
         !isSelecting && (
           <>

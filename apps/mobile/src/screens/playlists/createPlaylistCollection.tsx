@@ -18,7 +18,7 @@ import { formatInteger } from '../../messages/formatValues';
 import { openScreen } from '../../navigation/openScreen';
 import { openOverlay } from '../../stores/overlayStore';
 import { showErrorToast, showToast } from '../../stores/toasts';
-import { AddSongsSheet } from './AddSongsSheet';
+import { AddTracksSheet } from './AddTracksSheet';
 
 /** Returns the actions that change which songs the playlist has. */
 function listContentActions({ playlists }: Core, playlist: PlaylistSummary): SheetAction[] {
@@ -28,7 +28,7 @@ function listContentActions({ playlists }: Core, playlist: PlaylistSummary): She
       {
         icon: Plus,
         label: 'Add songs',
-        onPress: () => openOverlay(<AddSongsSheet playlist={playlist} />),
+        onPress: () => openOverlay(<AddTracksSheet playlist={playlist} />),
       },
     ];
   }

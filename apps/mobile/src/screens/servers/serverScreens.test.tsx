@@ -12,13 +12,13 @@ import {
 const FIRST_PAGE = { offset: 0, limit: 3 };
 
 /** Builds a file of 10 kB. */
-const buildSong = (title: string) =>
+const buildTrackFile = (title: string) =>
   buildFlacFile({ title, album: 'Live', artist: 'Ana' }, { audio: Buffer.alloc(10_000, title) });
 
 const FILES = {
-  'Live/CD1/1.flac': buildSong('Alder'),
-  'Live/CD1/2.flac': buildSong('Birch'),
-  'Live/CD2/1.flac': buildSong('Cedar'),
+  'Live/CD1/1.flac': buildTrackFile('Alder'),
+  'Live/CD1/2.flac': buildTrackFile('Birch'),
+  'Live/CD2/1.flac': buildTrackFile('Cedar'),
 };
 
 const findText = (text: string | RegExp) => screen.findByText(text, {}, SERVER_WAIT);
@@ -35,9 +35,9 @@ async function createScannedApp() {
   const { downloads, library } = app.core;
   await app.scanServer();
   const songs = await library.listTrackReferences(DEFAULT_LIST_QUERY, FIRST_PAGE);
-  const downloadSongs = async (items: typeof songs) =>
+  const downloadTracks = async (items: typeof songs) =>
     downloads.startDownloads(await downloads.planDownloads(items.map(({ itemId }) => itemId)));
-  return { ...app, songs, downloadSongs };
+  return { ...app, songs, downloadTracks };
 }
 
 describe('a stream that lost the network', () => {
@@ -118,11 +118,11 @@ it('shares the log from About', async () => {
 
 describe('Downloads', () => {
   it('asks about mobile data with the size of the unfinished songs only', async () => {
-    const { core, fakes, songs, downloadSongs, renderScreen } = await createScannedApp();
-    await downloadSongs([songs[0]]);
+    const { core, fakes, songs, downloadTracks, renderScreen } = await createScannedApp();
+    await downloadTracks([songs[0]]);
     await waitForDownloadCount(core, 1);
     fakes.networkMonitor.store.setState({ isConnected: false });
-    await downloadSongs(songs);
+    await downloadTracks(songs);
     fakes.networkMonitor.store.setState({ isConnected: true, isCellular: true });
     await renderScreen('Downloads');
 
@@ -132,9 +132,9 @@ describe('Downloads', () => {
   });
 
   it('continues after Sign in with a changed password', async () => {
-    const { core, server, songs, downloadSongs, renderScreen } = await createScannedApp();
+    const { core, server, songs, downloadTracks, renderScreen } = await createScannedApp();
     server.account.password = 'second';
-    await downloadSongs(songs);
+    await downloadTracks(songs);
     await renderScreen('Downloads');
 
     await pressButtons(/^Sign in/);

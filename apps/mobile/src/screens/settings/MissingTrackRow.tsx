@@ -18,12 +18,12 @@ import { useCore } from '../../stores/useCore';
 import { useSettings } from '../../stores/useSettings';
 import { sizes, spacing } from '../../theme/tokens';
 
-interface MatchOfferProps {
+interface MatchSuggestionProps {
   track: MissingTrack;
   match: NonNullable<MissingTrack['match']>;
 }
 
-function MatchOffer({ track, match }: MatchOfferProps): ReactNode {
+function MatchSuggestion({ track, match }: MatchSuggestionProps): ReactNode {
   const { cleanup } = useCore();
   const move = useMutation({
     mutationFn: () => cleanup.moveLinks(track.id, match.trackId),
@@ -90,7 +90,7 @@ export function MissingTrackRow({ track }: { track: MissingTrack }): ReactNode {
           <Badge label="To remove" tone="error" />
         )}
       </View>
-      {track.match && <MatchOffer track={track} match={track.match} />}
+      {track.match && <MatchSuggestion track={track} match={track.match} />}
     </>
   );
 }

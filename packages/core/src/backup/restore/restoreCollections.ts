@@ -13,7 +13,7 @@ import { getElement } from './getElement';
 import type { GetItemId } from './restorePlaylist';
 import { reserveFilePlaylist } from './restorePlaylistFiles';
 
-/** Enough to outvote a stray track, and within a statement's parameter limit. */
+/** Enough for a majority despite a misgrouped track, and within a statement's parameter limit. */
 const MAX_COMPARED_TRACKS = 500;
 
 interface RestoredIds {

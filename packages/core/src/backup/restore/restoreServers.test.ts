@@ -11,7 +11,7 @@ import {
 } from '../../../../../test/harness/testBackup';
 import { createTestCore, findTrack, listTracks } from '../../../../../test/harness/testCore';
 import { createTestRadio } from '../../../../../test/harness/testRadio';
-import { answerPrompts, createRemoteLibrary } from '../../../../../test/harness/testServer';
+import { createMockPrompts, createRemoteLibrary } from '../../../../../test/harness/testServer';
 import { DEFAULT_LIST_QUERY } from '../../library';
 
 const FILES = {
@@ -30,7 +30,7 @@ async function restoreToNewPhone(oldPhone) {
   await transferBackup(oldPhone, newPhone);
   const getServer = () => newPhone.core.servers.store.getState().servers[0];
 
-  async function signIn(options = answerPrompts(true)) {
+  async function signIn(options = createMockPrompts(true)) {
     await newPhone.core.servers.editServer(getServer().id, oldPhone.draft, options);
     await expect
       .poll(() => newPhone.core.roots.store.getState().roots[0].lastScanAt)
@@ -89,7 +89,7 @@ describe('a restored server', () => {
 
   it('asks for trust again', async () => {
     const newPhone = await restoreToNewPhone(await createRemoteLibrary(FILES));
-    const options = answerPrompts(true);
+    const options = createMockPrompts(true);
 
     await newPhone.signIn(options);
 

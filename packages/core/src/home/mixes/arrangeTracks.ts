@@ -1,7 +1,7 @@
 import { getWork } from '../../library';
 import { groupByKey } from '../../scheduling';
 import type { MixMovement, MixTrack } from './mixRepository';
-import { spreadArtists } from './spreadArtists';
+import { interleaveArtists } from './interleaveArtists';
 
 /** Maps the id of each movement to all movements of its work. */
 export function groupMovements(tracks: readonly MixMovement[]): Map<string, MixTrack[]> {
@@ -20,5 +20,5 @@ export function arrangeTracks(
 ): MixTrack[] {
   const groups = new Set(tracks.map((track) => worksByTrackId.get(track.id) ?? [track]));
   const entries = [...groups].map((group) => ({ group, artistKey: group[0]?.artistKey ?? '' }));
-  return spreadArtists(entries, previousTrack?.artistKey).flatMap(({ group }) => group);
+  return interleaveArtists(entries, previousTrack?.artistKey).flatMap(({ group }) => group);
 }

@@ -1,6 +1,6 @@
 import type { Chapter } from '../../tags';
 
-const MAX_SONG_DURATION_MS = 20 * 60_000;
+const MAX_SHORT_TRACK_DURATION_MS = 20 * 60_000;
 
 /** What sets an audiobook, a podcast or a long mix apart from a song. */
 export interface Recording {
@@ -11,14 +11,14 @@ export interface Recording {
   chapters: readonly Chapter[];
 }
 
-export const ORDINARY_SONG: Recording = { isAudiobook: false, isLong: false, chapters: [] };
+export const DEFAULT_RECORDING: Recording = { isAudiobook: false, isLong: false, chapters: [] };
 
 export function createRecording(
   isAudiobook: boolean,
   durationMs: number,
   chapters: readonly Chapter[],
 ): Recording {
-  return { isAudiobook, isLong: isAudiobook || durationMs > MAX_SONG_DURATION_MS, chapters };
+  return { isAudiobook, isLong: isAudiobook || durationMs > MAX_SHORT_TRACK_DURATION_MS, chapters };
 }
 
 /** Returns -1 before the first chapter. */

@@ -32,7 +32,7 @@ function getStreamUnavailability(state: MachineState): ErrorCode | null {
  * Stops a stream, with its buffered audio, after a refund or a certificate change. The buffered
  * audio may outlast a transient failure, so that stops nothing.
  */
-function stopForbiddenStream(state: MachineState): MachineState {
+function stopUnauthorizedStream(state: MachineState): MachineState {
   const { availability } = state;
   const errorCode = getStreamUnavailability(state);
   if (errorCode === null || isTransientFailure(errorCode)) return state;
@@ -56,7 +56,7 @@ export const ENVIRONMENT_HANDLERS = {
     const item = getCurrentEntryItem(state);
     const hasBecomeAvailable =
       item && getUnavailability(item, state.availability) && !getUnavailability(item, availability);
-    return hasBecomeAvailable ? recoverAvailableItem(nextState) : stopForbiddenStream(nextState);
+    return hasBecomeAvailable ? recoverAvailableItem(nextState) : stopUnauthorizedStream(nextState);
   },
   serversChanged(state, { servers }) {
     function hasOldAddress(source: PlaybackSource | null): boolean {

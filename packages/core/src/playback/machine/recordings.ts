@@ -1,6 +1,6 @@
 // The speed, the chapters and the lock-screen buttons that follow from the kind of a recording.
 
-import { getChapterEndMs, ORDINARY_SONG, type Recording } from '../../library';
+import { getChapterEndMs, DEFAULT_RECORDING, type Recording } from '../../library';
 import type { JumpIntervalsMs } from '../../platform';
 import type { Chapter } from '../../tags';
 import type { PlaybackItem } from '../sources/PlaybackItem';
@@ -10,7 +10,7 @@ import { getCurrentEntryItem } from './transitions';
 export const JUMP_INTERVALS_MS: JumpIntervalsMs = { backward: 15_000, forward: 30_000 };
 
 export function getRecording(item: PlaybackItem | null): Recording {
-  return item?.itemType === 'track' ? item.recording : ORDINARY_SONG;
+  return item?.itemType === 'track' ? item.recording : DEFAULT_RECORDING;
 }
 
 /** A station is live, so it always plays at the normal speed. */

@@ -42,9 +42,9 @@ export function handleSystemEvent(state: MachineState, event: PlayerSystemEvent)
     case 'pausedBySystem':
       return isPlayRequested(state) ? pauseForSystem(state, false) : state;
     case 'interruptionBegan': {
-      const wasJustPaused =
+      const wasRecentlyPaused =
         systemPause !== null && timeMs - systemPause.timeMs < INTERRUPTION_REPORT_DELAY_MS;
-      return isPlayRequested(state) || wasJustPaused
+      return isPlayRequested(state) || wasRecentlyPaused
         ? pauseForSystem(state, true)
         : { ...state, systemPause: null };
     }

@@ -3,7 +3,7 @@ import { startFakeWebDavServer } from '../../../../../test/webdav.fake';
 import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
 import { createRemotePlayback } from '../../../../../test/harness/remotePlayback';
 import { addTestPlayback, advanceTime } from '../../../../../test/harness/testPlayback';
-import { answerPrompts, createRemoteLibrary } from '../../../../../test/harness/testServer';
+import { createMockPrompts, createRemoteLibrary } from '../../../../../test/harness/testServer';
 
 describe('a remote track', () => {
   it('streams undecoded through the proxy', async () => {
@@ -95,7 +95,7 @@ describe('a remote track', () => {
       { 'Tide.flac': buildFlacFile({ title: 'Tide' }) },
       { scheme: 'http' },
     );
-    await app.core.servers.editServer(app.serverId, { ...app.draft, url }, answerPrompts(true));
+    await app.core.servers.editServer(app.serverId, { ...app.draft, url }, createMockPrompts(true));
 
     app.playback.play();
 
@@ -120,7 +120,7 @@ describe('a remote track', () => {
     vi.useRealTimers();
     vi.mocked(app.fakes.mediaProxy.sendRequest).mockRestore();
 
-    await app.core.servers.editServer(app.serverId, app.draft, answerPrompts(true));
+    await app.core.servers.editServer(app.serverId, app.draft, createMockPrompts(true));
 
     expect([errorCode, app.getState().errorCode]).toEqual(['auth_failed', null]);
   });
@@ -137,7 +137,7 @@ describe('a remote track', () => {
     });
     const { errorCode } = app.getState();
 
-    await app.core.servers.reconnectServer(app.serverId, answerPrompts(true));
+    await app.core.servers.reconnectServer(app.serverId, createMockPrompts(true));
 
     expect([errorCode, app.getState().errorCode]).toEqual(['certificate_changed', null]);
   });

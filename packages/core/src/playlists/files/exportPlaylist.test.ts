@@ -8,7 +8,7 @@ import {
 } from '../../../../../test/harness/testCore';
 import { createTestDirectory } from '../../../../../test/harness/testDirectory';
 import {
-  buildSong,
+  buildTrackFile,
   listPlaylists,
   pickAndImport,
   readPlaylists,
@@ -60,14 +60,14 @@ describe('an exported playlist', () => {
 
   it('names a song by its file in the root that has the most of the playlist', async () => {
     const { core } = await createRemoteLibrary(TWO_ALBUMS);
-    await core.roots.addFolder(await createTestDirectory({ 'Ebb.flac': buildSong('Ebb') }));
+    await core.roots.addFolder(await createTestDirectory({ 'Ebb.flac': buildTrackFile('Ebb') }));
 
     expect(await exportTitles(core, ['Ebb', 'Dock'])).toContain('\nAna/Tide/01.flac\n');
   });
 
   it('keeps a name and a title with a line break on one line each', async () => {
     const { core } = await createTestLibrary({
-      'a.flac': buildSong('Ebb', { artist: 'Ana\nb.flac' }),
+      'a.flac': buildTrackFile('Ebb', { artist: 'Ana\nb.flac' }),
     });
 
     expect(await exportTitles(core, ['Ebb'], '#1\r\nc.flac')).toBe(
@@ -96,8 +96,8 @@ describe('an export imports back unchanged', () => {
     'C:/a.flac',
   ])('with the path %j', async (path) => {
     const { core } = await createTestLibrary({
-      [path]: buildSong('Ebb'),
-      'a.flac': buildSong('Ebb', { album: 'Other' }),
+      [path]: buildTrackFile('Ebb'),
+      'a.flac': buildTrackFile('Ebb', { album: 'Other' }),
     });
     const track = (await listTracks(core)).find((candidate) => candidate.path === path);
     await core.playlists.createPlaylist('Mix', [createTrackReference(track.id)]);
@@ -113,7 +113,7 @@ describe('an export imports back unchanged', () => {
   it('with its name, a repeated song, an imported song, an unresolved entry and a station', async () => {
     const { core } = await createTestLibrary(TWO_ALBUMS, { isPremium: true });
     const { playlists } = await pickAndImport(core, {
-      '01.flac': buildSong('Wren'),
+      '01.flac': buildTrackFile('Wren'),
       '#1 Mix.m3u': 'Tide/01.flac\nGone.flac\n01.flac\nTide/01.flac',
     });
     const station = await core.radio.addStation(

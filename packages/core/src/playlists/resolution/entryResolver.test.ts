@@ -1,7 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
 import { createTestLibrary } from '../../../../../test/harness/testCore';
-import { buildSong, readPlaylists, TWO_ALBUMS } from '../../../../../test/harness/testPlaylists';
+import {
+  buildTrackFile,
+  readPlaylists,
+  TWO_ALBUMS,
+} from '../../../../../test/harness/testPlaylists';
 import { listEntrySearchTexts } from './describeEntry';
 
 /** Returns the titles that the `lines` of a playlist file at `listPath` resolve to. */
@@ -32,13 +36,16 @@ describe('a path', () => {
   );
 
   it('can have no-break spaces and curly apostrophes', async () => {
-    const files = { "Don't Go.flac": buildSong('Stay') };
+    const files = { "Don't Go.flac": buildTrackFile('Stay') };
 
     expect(await resolveLines('Don’t\u00a0Go.flac', files)).toEqual(['Stay']);
   });
 
   it('is read literally before it is percent-decoded', async () => {
-    const files = { 'a%20b.flac': buildSong('Literal'), 'a b.flac': buildSong('Decoded') };
+    const files = {
+      'a%20b.flac': buildTrackFile('Literal'),
+      'a b.flac': buildTrackFile('Decoded'),
+    };
 
     expect(await resolveLines('a%20b.flac', files)).toEqual(['Literal']);
   });
@@ -48,13 +55,16 @@ describe('a path', () => {
   });
 
   it('from the library root is not confused with a deeper copy', async () => {
-    const files = { ...TWO_ALBUMS, 'Backup/Ana/Tide/01.flac': buildSong('Copy') };
+    const files = { ...TWO_ALBUMS, 'Backup/Ana/Tide/01.flac': buildTrackFile('Copy') };
 
     expect(await resolveLines('Ana/Tide/01.flac', files)).toEqual(['Ebb']);
   });
 
   it('chooses between files that differ only in case by its own spelling', async () => {
-    const files = { 'A/song.flac': buildSong('Lower'), 'A/Song.flac': buildSong('Upper') };
+    const files = {
+      'A/song.flac': buildTrackFile('Lower'),
+      'A/Song.flac': buildTrackFile('Upper'),
+    };
 
     expect(await resolveLines('../A/Song.flac', files)).toEqual(['Upper']);
   });
@@ -90,7 +100,7 @@ describe('an entry stays unresolved', () => {
   });
 
   it('when its title and duration fit two tracks', async () => {
-    const files = { ...TWO_ALBUMS, 'Best/Flow.flac': buildSong('Flow', { album: 'Best' }) };
+    const files = { ...TWO_ALBUMS, 'Best/Flow.flac': buildTrackFile('Flow', { album: 'Best' }) };
 
     expect(await resolveLines('#EXTINF:180,Ana - Flow\nunknown.mp3', files)).toEqual([null]);
   });

@@ -32,7 +32,7 @@ function fitsDuration({ durationMs }: ListEntry, candidate: Candidate): boolean 
 }
 
 /** True when `entry` gives another duration, and does not confirm the artist and title. */
-export function describesAnotherSong(entry: ListEntry, candidate: Candidate): boolean {
+export function describesAnotherTrack(entry: ListEntry, candidate: Candidate): boolean {
   return (
     !fitsDuration(entry, candidate) &&
     !listTitleKeys(candidate).includes(createTitleKey(entry.title))

@@ -3,7 +3,7 @@ import type { ListEntry } from '../../listFiles';
 import { getExtension, getFileName, joinPath, normalizeText } from '../../text';
 import type { Candidate } from './candidateRepository';
 import { isAbsolutePath, isNetworkUrl, listEntryPaths, splitPathKeys } from './entryPaths';
-import { describesAnotherSong, MAX_CANDIDATE_COUNT } from './matchByDescription';
+import { describesAnotherTrack, MAX_CANDIDATE_COUNT } from './matchByDescription';
 import {
   findLongestSuffix,
   findWholePath,
@@ -27,7 +27,7 @@ export interface PathIndex {
 }
 
 /** Tells apart the files whose paths differ only in extension or case, by how `path` spells them. */
-function narrowBySpelling(files: IndexedCandidate[], path: string): Candidate[] {
+function filterBySpelling(files: IndexedCandidate[], path: string): Candidate[] {
   const candidates = files.map(({ candidate }) => candidate);
   if (files.length < 2 || new Set(files.map(({ segments }) => segments.join('/'))).size > 1)
     return candidates;
@@ -46,7 +46,7 @@ function matchRelativePath(
   directory: ListDirectory,
 ): Candidate[] {
   const files = findWholePath(tree, splitPathKeys(joinPath(directory.path, path)));
-  return narrowBySpelling(
+  return filterBySpelling(
     files.filter(({ candidate }) => candidate.scopeId === directory.scopeId),
     path,
   );
@@ -63,9 +63,9 @@ function isInAnotherAlbum(file: IndexedCandidate, segments: string[], depth: num
 }
 
 /** A file name alone is weak evidence: a stream's "live.mp3", or another artist's "Intro.mp3". */
-function isNamesake(entry: ListEntry, candidate: Candidate): boolean {
+function isNameCollision(entry: ListEntry, candidate: Candidate): boolean {
   const isStream = entry.durationMs === null && isNetworkUrl(entry.location);
-  return isStream || describesAnotherSong(entry, candidate);
+  return isStream || describesAnotherTrack(entry, candidate);
 }
 
 function matchSuffix({ tree, rootPaths }: PathIndex, path: string, entry: ListEntry): Candidate[] {
@@ -78,9 +78,10 @@ function matchSuffix({ tree, rootPaths }: PathIndex, path: string, entry: ListEn
       : [];
   const files = rootFiles.length > 0 ? rootFiles : suffixFiles;
   if (files.length > MAX_CANDIDATE_COUNT) return [];
-  const isImplausible = (file: IndexedCandidate): boolean =>
-    isInAnotherAlbum(file, segments, depth) || (depth === 1 && isNamesake(entry, file.candidate));
-  return files.every(isImplausible) ? [] : narrowBySpelling(files, path);
+  const isFalseMatch = (file: IndexedCandidate): boolean =>
+    isInAnotherAlbum(file, segments, depth) ||
+    (depth === 1 && isNameCollision(entry, file.candidate));
+  return files.every(isFalseMatch) ? [] : filterBySpelling(files, path);
 }
 
 /**

@@ -5,7 +5,7 @@ import {
   getItemTitles,
 } from '../../../../../test/harness/seededCore';
 import { createTestLibrary } from '../../../../../test/harness/testCore';
-import { buildSong, TWO_ALBUMS } from '../../../../../test/harness/testPlaylists';
+import { buildTrackFile, TWO_ALBUMS } from '../../../../../test/harness/testPlaylists';
 import { buildKeptTrackQuery } from '../playlistRepository';
 
 const ALL_SONGS = { match: 'all', conditions: [], order: 'title', shuffleSeed: 1, limit: null };
@@ -115,8 +115,8 @@ describe('a condition', () => {
 describe('a directory condition', () => {
   const FILES = {
     ...TWO_ALBUMS,
-    'Anabel/a.flac': buildSong('Sibling'),
-    'Old/Ana/a.flac': buildSong('Nested'),
+    'Anabel/a.flac': buildTrackFile('Sibling'),
+    'Old/Ana/a.flac': buildTrackFile('Nested'),
   };
 
   function createRules(sourceId) {

@@ -12,7 +12,7 @@ import {
   type CueSheetFiles,
   type TrackFiles,
 } from '../../sources';
-import { getImageKey, isCueSheetName, listNamesakeKeys } from '../../tags';
+import { getImageKey, isCueSheetName, listSheetImageKeys } from '../../tags';
 import { selectFileVersions } from '../jobs/fileRepository';
 import type { ScanJob } from '../jobs/ScanJob';
 import type { ScannedFile } from '../reading/ScannedFile';
@@ -55,9 +55,11 @@ export function createPickedSidecars(
   const findCueSheets = createCueSheetLookup(audioFiles, sidecarFiles);
   const sheetFiles = sidecarFiles.filter(({ name }) => isCueSheetName(name));
   const sheetsByImageKey = new Map(
-    sheetFiles.flatMap((sheet) => listNamesakeKeys(sheet.name).map((key) => [key, sheet] as const)),
+    sheetFiles.flatMap((sheet) =>
+      listSheetImageKeys(sheet.name).map((key) => [key, sheet] as const),
+    ),
   );
-  const findNamesakeSheet = (audioName: string): PickedFile | null =>
+  const findSameNameSheet = (audioName: string): PickedFile | null =>
     sheetsByImageKey.get(getImageKey(audioName)) ?? null;
 
   async function copySheets(
@@ -126,7 +128,7 @@ export function createPickedSidecars(
       for (const { file, sidecar } of await pairWithEarlierImports(findLyrics))
         await attachSidecars(file, { lyrics: await copies.getCopy(sidecar) });
       if (sheetFiles.length === 0) return;
-      for (const { file, sidecar } of await pairWithEarlierImports(findNamesakeSheet)) {
+      for (const { file, sidecar } of await pairWithEarlierImports(findSameNameSheet)) {
         if (usedNames.has(sidecar.name)) continue;
         const imageKeys = new Set([getImageKey(file.path)]);
         await attachSidecars(file, {

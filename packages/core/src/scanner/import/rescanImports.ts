@@ -49,18 +49,18 @@ export async function rescanImports(job: ScanJob): Promise<void> {
 
   const knownPaths = new Set<string>();
   const returnedFiles: FileVersion[] = [];
-  const vanishedFiles: FileVersion[] = [];
+  const deletedFiles: FileVersion[] = [];
   const outdatedFiles: FileVersion[] = [];
   await forEachInChunks(storedFiles, (file) => {
     const storagePath = getStoragePath(file);
     const isListed = sizesByPath.has(storagePath);
     knownPaths.add(storagePath);
     if (isListed && file.isAbsent) returnedFiles.push(file);
-    if (!isListed && !file.isAbsent) vanishedFiles.push(file);
+    if (!isListed && !file.isAbsent) deletedFiles.push(file);
     if (isListed && file.parserVersion < PARSER_VERSION) outdatedFiles.push(file);
   });
   await markFilesPresent(database, returnedFiles, true);
-  job.result.missingCount = await markFilesAbsent(database, vanishedFiles);
+  job.result.missingCount = await markFilesAbsent(database, deletedFiles);
 
   const directoryPath = createUuid();
   const unknownFiles: ImportedLocation[] = [];

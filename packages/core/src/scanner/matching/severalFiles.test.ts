@@ -12,7 +12,7 @@ import {
 import { findTrack, listTracks } from '../../../../../test/harness/testCore';
 import { createTestDirectory } from '../../../../../test/harness/testDirectory';
 import {
-  answerPrompts,
+  createMockPrompts,
   createConnectedServer,
   createRemoteLibrary,
 } from '../../../../../test/harness/testServer';
@@ -114,7 +114,7 @@ describe('a downloaded favorite of a server that was removed and added again', (
     await linkTrack(library, await downloadRemoteFile(library, 'Harbor/1.flac'));
     const { id, localCopyPath } = await findTrack(core, 'Tide');
     await core.roots.removeServer(library.serverId);
-    const { id: serverId } = await core.servers.addServer(draft, answerPrompts(true));
+    const { id: serverId } = await core.servers.addServer(draft, createMockPrompts(true));
 
     await addFile({ core, serverId });
 
@@ -197,7 +197,7 @@ it('relinks a favorite of a server that was added again before its scan ends', a
   const { id } = await findTrack(core, 'Tide');
   await linkTrack(library, id);
   await core.roots.removeServer(library.serverId);
-  const { id: serverId } = await core.servers.addServer(draft, answerPrompts(true));
+  const { id: serverId } = await core.servers.addServer(draft, createMockPrompts(true));
   const resumeReplies = server.stallReplies({ path: 'B/2.flac' });
 
   const scan = core.roots.addServerDirectory(serverId, SOURCE_ROOT);

@@ -1,10 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { createTestLibrary } from '../../../../../test/harness/testCore';
-import { buildSong, listPlaylists, TWO_ALBUMS } from '../../../../../test/harness/testPlaylists';
+import {
+  buildTrackFile,
+  listPlaylists,
+  TWO_ALBUMS,
+} from '../../../../../test/harness/testPlaylists';
 
 const DISCS = {
-  'Suites/CD1/01.flac': buildSong('Prelude', { album: 'Suites' }),
-  'Suites/CD2/01.flac': buildSong('Gigue', { album: 'Suites' }),
+  'Suites/CD1/01.flac': buildTrackFile('Prelude', { album: 'Suites' }),
+  'Suites/CD2/01.flac': buildTrackFile('Gigue', { album: 'Suites' }),
 };
 
 describe('a list of exactly one album’s directory', () => {
@@ -23,7 +27,7 @@ describe('a list of exactly one album’s directory', () => {
       ...TWO_ALBUMS,
       'Ana/Tide/Tide.m3u': '01.flac\n02.flac\n03.flac',
     });
-    await directory.writeFile('Ana/Tide/03.flac', buildSong('Swell'));
+    await directory.writeFile('Ana/Tide/03.flac', buildTrackFile('Swell'));
 
     await rescanFolder();
 
@@ -37,8 +41,8 @@ it.each([
   [
     'a directory of several albums',
     {
-      'Mix/a.flac': buildSong('A', { album: 'First' }),
-      'Mix/b.flac': buildSong('B', { album: 'Second' }),
+      'Mix/a.flac': buildTrackFile('A', { album: 'First' }),
+      'Mix/b.flac': buildTrackFile('B', { album: 'Second' }),
       'Mix/Mix.m3u': 'a.flac\nb.flac',
     },
   ],

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { encodeText } from '../../../../../test/builders/encodeText';
 import { createTestCore, createTestLibrary } from '../../../../../test/harness/testCore';
 import {
-  buildSong,
+  buildTrackFile,
   pickAndImport,
   readPlaylists,
   TWO_ALBUMS,
@@ -29,9 +29,9 @@ it('reports how many of its songs were found', async () => {
 
 it('prefers the songs that were picked with the playlist', async () => {
   const { core } = await createTestCore();
-  await pickAndImport(core, { '01.flac': buildSong('Earlier') });
+  await pickAndImport(core, { '01.flac': buildTrackFile('Earlier') });
 
-  await pickAndImport(core, { 'Mix.m3u': '01.flac', '01.flac': buildSong('Picked') });
+  await pickAndImport(core, { 'Mix.m3u': '01.flac', '01.flac': buildTrackFile('Picked') });
 
   expect(await readPlaylists(core)).toEqual({ Mix: ['Picked'] });
 });
@@ -56,7 +56,7 @@ it('numbers a playlist whose name is in use', async () => {
 });
 
 it('replaces the playlist when the user chooses another language', async () => {
-  const { core } = await createTestLibrary({ 'Я.flac': buildSong('Winter') });
+  const { core } = await createTestLibrary({ 'Я.flac': buildTrackFile('Winter') });
   await core.settings.updateSettings({ legacyTagEncoding: 'latin1' });
   const result = await pickAndImport(core, { 'Mix.m3u': encodeText('Я.flac', 'windows-1251') });
 

@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createTestLibrary } from '../../../../../test/harness/testCore';
 import {
-  buildSong,
+  buildTrackFile,
   pickAndImport,
   readPlaylists,
   TWO_ALBUMS,
@@ -29,7 +29,7 @@ describe('while an entry is unresolved', () => {
     const { core, database } = await createTestLibrary(FILES);
     const countLibraryReads = spyOnLibraryReads(database);
 
-    await pickAndImport(core, { [fileName]: buildSong('Lark') });
+    await pickAndImport(core, { [fileName]: buildTrackFile('Lark') });
 
     expect(countLibraryReads()).toBe(expectedCount);
   });
@@ -37,14 +37,14 @@ describe('while an entry is unresolved', () => {
   it('a song that fits only its title and duration resolves it', async () => {
     const { core } = await createTestLibrary(FILES);
 
-    await pickAndImport(core, { 'Other.flac': buildSong('Wren') });
+    await pickAndImport(core, { 'Other.flac': buildTrackFile('Wren') });
 
     expect(await readPlaylists(core)).toEqual({ Mix: ['Café', 'Wren'] });
   });
 
   it('streaming a new file does not wait for a pending pass', async () => {
     const { core, database, serverId } = await createConnectedServer({
-      'Lark.flac': buildSong('Lark'),
+      'Lark.flac': buildTrackFile('Lark'),
     });
     await pickAndImport(core, FILES);
     await database.executeBatch([buildMissedFileCheck({ lastRowId: 0 })]);

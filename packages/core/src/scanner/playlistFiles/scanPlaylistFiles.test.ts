@@ -5,7 +5,7 @@ import { encodeText } from '../../../../../test/builders/encodeText';
 import { createTestCore, createTestLibrary, findTrack } from '../../../../../test/harness/testCore';
 import { createTestDirectory } from '../../../../../test/harness/testDirectory';
 import {
-  buildSong,
+  buildTrackFile,
   listPlaylists,
   pickAndImport,
   readPlaylists,
@@ -126,7 +126,7 @@ describe('a playlist that follows its file', () => {
 
   it('keeps the entry of a deleted track as unresolved', async () => {
     const { core } = await createLibraryWithMix(`Wren.flac\n${MIX}`);
-    await pickAndImport(core, { 'Wren.flac': buildSong('Wren') });
+    await pickAndImport(core, { 'Wren.flac': buildTrackFile('Wren') });
 
     await core.scanner.deleteTrackFiles([(await findTrack(core, 'Wren')).id], 'imported');
 
@@ -157,7 +157,7 @@ describe('a playlist that follows its file', () => {
 
   it('keeps its id when a folder that contains its folder is added', async () => {
     const directory = await createTestDirectory({
-      'Music/a.flac': buildSong('Ebb'),
+      'Music/a.flac': buildTrackFile('Ebb'),
       'Music/Mix.m3u': 'a.flac\na.flac',
     });
     const { core } = await createTestCore();
@@ -173,7 +173,7 @@ describe('a playlist that follows its file', () => {
 describe('an unresolved entry', () => {
   it('resolves when its song is scanned', async () => {
     const { core, directory, rescanFolder } = await createLibraryWithMix(`Cy/Wren.flac\n${MIX}`);
-    await directory.writeFile('Cy/Wren.flac', buildSong('Wren'));
+    await directory.writeFile('Cy/Wren.flac', buildTrackFile('Wren'));
 
     await rescanFolder();
 
@@ -184,7 +184,7 @@ describe('an unresolved entry', () => {
     const { core, playlistId } = await createLibraryWithMix(`Cy/Wren.flac\n${MIX}`);
     await core.playlists.renamePlaylist(playlistId, 'Mine');
 
-    await pickAndImport(core, { 'Wren.flac': buildSong('Wren') });
+    await pickAndImport(core, { 'Wren.flac': buildTrackFile('Wren') });
 
     expect(await readPlaylists(core)).toEqual({ Mine: ['Wren', ...MIX_TITLES] });
   });

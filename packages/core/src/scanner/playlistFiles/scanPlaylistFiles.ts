@@ -60,9 +60,9 @@ async function readFile(
     const code = getErrorCode(error);
     // Music folders often hold lists of streams, so a scan does not report them.
     if (code !== 'playlist_file_is_streams') recordEntryFailure(job.result, path, error);
-    const hasNoSongs = code === 'playlist_file_is_streams' || code === 'playlist_file_empty';
+    const hasNoTracks = code === 'playlist_file_is_streams' || code === 'playlist_file_empty';
     // A server lists a file that it cannot open with size 0, which must not delete the playlist.
-    return { ...version, checksum, content: hasNoSongs && file.size > 0 ? 'noSongs' : 'damaged' };
+    return { ...version, checksum, content: hasNoTracks && file.size > 0 ? 'noSongs' : 'damaged' };
   }
 }
 

@@ -4,7 +4,7 @@ import {
   findSheetFile,
   getImageKey,
   isImageSheet,
-  listNamesakeKeys,
+  listSheetImageKeys,
   MAX_CUE_SHEET_BYTES,
   parseCueSheet,
   splitImage,
@@ -40,19 +40,19 @@ type ReadFileTracks = (
   tags: AudioTags,
 ) => Promise<{ tracks: FileTrack[]; usedSheet?: SourceEntry; hasUnreadSheet: boolean }>;
 
-function isTaggedAsSong({ title, trackNo }: AudioTags): boolean {
+function isTaggedAsTrack({ title, trackNo }: AudioTags): boolean {
   return title !== null && trackNo !== null;
 }
 
 /** A damaged sheet that is left over beside an album's songs is not worth a report. */
 function canBeImageOf(sheetName: string, audio: SourceEntry, tags: AudioTags): boolean {
-  return !isTaggedAsSong(tags) || listNamesakeKeys(sheetName).includes(getImageKey(audio.name));
+  return !isTaggedAsTrack(tags) || listSheetImageKeys(sheetName).includes(getImageKey(audio.name));
 }
 
 function listEmbeddedCandidates(audio: SourceEntry, tags: AudioTags): SheetCandidate[] {
   const { text, block } = tags.embeddedSheets;
   // A tool that splits an image can copy its sheet into every song.
-  const reportedPath = isTaggedAsSong(tags) ? null : audio.path;
+  const reportedPath = isTaggedAsTrack(tags) ? null : audio.path;
 
   function applySheet(sheet: CueSheet | null): FileTrack[] | null {
     const file = sheet && findSheetFile(sheet, audio.name, audio.name, new Set());

@@ -6,7 +6,7 @@ import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
 import { createTestCore, listTitles } from '../../../../../test/harness/testCore';
 import { createTestDirectory } from '../../../../../test/harness/testDirectory';
 import {
-  answerPrompts,
+  createMockPrompts,
   createConnectedServer,
   createLocation,
   createRemoteLibrary,
@@ -114,7 +114,11 @@ describe('a scan finishes by itself', () => {
     server.account.password = 'renewed';
     await core.roots.addServerDirectory(serverId, SOURCE_ROOT);
 
-    await core.servers.editServer(serverId, { ...draft, password: 'renewed' }, answerPrompts(true));
+    await core.servers.editServer(
+      serverId,
+      { ...draft, password: 'renewed' },
+      createMockPrompts(true),
+    );
 
     await expect.poll(() => listTitles(core)).toHaveLength(3);
   });
@@ -219,7 +223,7 @@ describe('an unusual server', () => {
     const server = await startDemoWebDavServer({ rootDirectory: directory.rootPath });
     onTestFinished(server.close);
     const { core } = await createTestCore({ isPremium: true });
-    const { id } = await core.servers.addServer({ ...server, name: '' }, answerPrompts(true));
+    const { id } = await core.servers.addServer({ ...server, name: '' }, createMockPrompts(true));
 
     expect(await core.roots.addServerDirectory(id, SOURCE_ROOT)).toMatchObject(COMPLETE_RESULT);
   });

@@ -1,5 +1,5 @@
 import { groupByKey } from '../../scheduling';
-import { getImageKey, isCueSheetName, listNamesakeKeys } from '../../tags';
+import { getImageKey, isCueSheetName, listSheetImageKeys } from '../../tags';
 
 /** The sheet files that can describe one audio file. Only their content shows which does. */
 export interface CueSheetFiles<File> {
@@ -25,7 +25,7 @@ export function createCueSheetLookup<File extends { name: string }>(
   const imageKeys = new Set(audioFiles.map(({ name }) => getImageKey(name)));
   const sheetsByImageKey = groupByKey(
     sheets,
-    ({ name }) => listNamesakeKeys(name).find((key) => imageKeys.has(key)) ?? null,
+    ({ name }) => listSheetImageKeys(name).find((key) => imageKeys.has(key)) ?? null,
   );
   const otherSheets = sheetsByImageKey.get(null) ?? [];
   return (audioName) => {

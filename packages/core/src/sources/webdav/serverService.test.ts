@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { buildFlacFile } from '../../../../../test/builders/buildFlacFile';
 import { findTrack, listTitles, listTracks } from '../../../../../test/harness/testCore';
 import {
-  answerPrompts,
+  createMockPrompts,
   createConnectedServer,
   createRemoteLibrary,
   createTestServer,
@@ -24,7 +24,7 @@ describe('editing a server', () => {
     await core.servers.editServer(
       serverId,
       { ...draft, url: movedServer.url, password: null },
-      answerPrompts(true),
+      createMockPrompts(true),
     );
     await rescanRoot();
 
@@ -38,7 +38,7 @@ describe('editing a server', () => {
     await core.servers.editServer(
       serverId,
       { ...draft, url: movedServer.url, password: null },
-      answerPrompts(true),
+      createMockPrompts(true),
     );
 
     const uri = await core.servers
@@ -50,7 +50,7 @@ describe('editing a server', () => {
   it('sends the saved password to a new origin only after a confirmation', async () => {
     const { core, serverId, draft } = await createConnectedServer(FILES);
     const otherServer = await startFakeWebDavServer(FILES);
-    const options = answerPrompts(true);
+    const options = createMockPrompts(true);
     options.prompts.confirmSavedPassword.mockResolvedValue(false);
 
     const errorCode = await core.servers
@@ -69,7 +69,7 @@ describe('editing a server', () => {
       const { core, serverId, draft } = await createRemoteLibrary(FILES);
 
       const outcome = await core.servers
-        .editServer(serverId, { ...draft, url: `${draft.url}Tide` }, answerPrompts(answer))
+        .editServer(serverId, { ...draft, url: `${draft.url}Tide` }, createMockPrompts(answer))
         .then(() => 'saved', getErrorCode);
 
       expect(outcome).toBe(expected);
@@ -80,7 +80,11 @@ describe('editing a server', () => {
     const { core, serverId, draft } = await createRemoteLibrary(FILES);
     const fallbackUrls = [`${draft.url}Tide`];
 
-    const edit = core.servers.editServer(serverId, { ...draft, fallbackUrls }, answerPrompts(true));
+    const edit = core.servers.editServer(
+      serverId,
+      { ...draft, fallbackUrls },
+      createMockPrompts(true),
+    );
 
     await expect(edit).rejects.toMatchObject({ code: 'server_files_not_found' });
   });
@@ -92,7 +96,7 @@ describe('editing a server', () => {
     const { name } = await core.servers.editServer(
       serverId,
       { ...draft, name: 'Attic', password: null },
-      answerPrompts(true),
+      createMockPrompts(true),
     );
 
     expect(name).toBe('Attic');
@@ -102,7 +106,7 @@ describe('editing a server', () => {
     const { core, serverId, draft } = await createConnectedServer(FILES);
 
     await core.servers
-      .editServer(serverId, { ...draft, password: 'incorrect' }, answerPrompts(true))
+      .editServer(serverId, { ...draft, password: 'incorrect' }, createMockPrompts(true))
       .catch(getErrorCode);
 
     expect(
@@ -114,7 +118,11 @@ describe('editing a server', () => {
     const { core, fakes, server, serverId, draft } = await createConnectedServer();
     server.account.password = 'renewed';
 
-    await core.servers.editServer(serverId, { ...draft, password: 'renewed' }, answerPrompts(true));
+    await core.servers.editServer(
+      serverId,
+      { ...draft, password: 'renewed' },
+      createMockPrompts(true),
+    );
 
     expect([...fakes.secretStore.values.values()]).toEqual(['renewed']);
   });
@@ -126,7 +134,7 @@ describe('editing a server', () => {
     await core.servers.editServer(
       serverId,
       { ...draft, username: '', password: null },
-      answerPrompts(true),
+      createMockPrompts(true),
     );
 
     expect(fakes.secretStore.values.size).toBe(0);
@@ -171,7 +179,7 @@ describe('removing a server', () => {
     await core.items.setFavorite([createTrackReference(id)], true);
     await core.roots.removeServer(serverId);
 
-    const addedServer = await core.servers.addServer(draft, answerPrompts(true));
+    const addedServer = await core.servers.addServer(draft, createMockPrompts(true));
     await core.roots.addServerDirectory(addedServer.id, SOURCE_ROOT);
 
     expect(await listTracks(core)).toMatchObject([{ id, isFavorite: true, missing: false }]);
@@ -198,7 +206,7 @@ describe('removing a server', () => {
   it('does not duplicate a kept download when the server is added again', async () => {
     const { core, draft, trackId } = await removeServerWithDownload();
 
-    const addedServer = await core.servers.addServer(draft, answerPrompts(true));
+    const addedServer = await core.servers.addServer(draft, createMockPrompts(true));
     await core.roots.addServerDirectory(addedServer.id, SOURCE_ROOT);
 
     expect(await listTracks(core)).toMatchObject([
@@ -240,7 +248,7 @@ describe('a restored server', () => {
 
   it('gets no request until its certificate is trusted', async () => {
     const { core, server, serverId, draft } = await restoreTestServer();
-    const options = answerPrompts(false);
+    const options = createMockPrompts(false);
 
     await core.servers.editServer(serverId, draft, options).catch(getErrorCode);
 
@@ -253,7 +261,7 @@ describe('a restored server', () => {
   it('has its roots scanned after the sign-in', async () => {
     const { core, serverId, draft } = await restoreTestServer();
 
-    await core.servers.editServer(serverId, draft, answerPrompts(true));
+    await core.servers.editServer(serverId, draft, createMockPrompts(true));
 
     await expect.poll(() => listTitles(core)).toEqual(['Tide']);
   });

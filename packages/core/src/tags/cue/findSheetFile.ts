@@ -11,7 +11,7 @@ export function getImageKey(audioName: string): string {
 }
 
 /** Returns the keys of the images that "Tide.cue" or "Tide.flac.cue" can be named after. */
-export function listNamesakeKeys(sheetName: string): string[] {
+export function listSheetImageKeys(sheetName: string): string[] {
   const baseName = getBaseName(sheetName);
   return [sheetName, ...(isAudioFileName(baseName) ? [baseName] : [])].map(getImageKey);
 }
@@ -33,6 +33,6 @@ export function findSheetFile(
     files.find(({ name }) => getImageKey(name) === imageKey);
   const [onlyFile, secondFile] = files;
   if (!onlyFile || secondFile || imageKeys.has(getImageKey(onlyFile.name))) return namedFile;
-  const isRenamed = imageKeys.size === 1 || listNamesakeKeys(sheetName).includes(imageKey);
+  const isRenamed = imageKeys.size === 1 || listSheetImageKeys(sheetName).includes(imageKey);
   return isRenamed ? onlyFile : undefined;
 }

@@ -24,7 +24,7 @@ interface Command {
 }
 
 /** Quotes within a value are not escaped, and the closing one can be absent. */
-function unquote(argument: string): string {
+function removeQuotes(argument: string): string {
   return (argument.startsWith('"') ? argument.slice(1).replace(/"$/, '') : argument).trim();
 }
 
@@ -39,7 +39,7 @@ function splitSections(text: string): Command[][] {
     const name = (remark ? 'REM ' : '') + word.toUpperCase();
     const argument = rest.trim();
     if (name === 'FILE') {
-      const path = unquote(argument.replace(FILE_TYPE, '').trim()).replaceAll('\\', '/');
+      const path = removeQuotes(argument.replace(FILE_TYPE, '').trim()).replaceAll('\\', '/');
       file = filesByPath.get(path) ?? { name: getFileName(path), tracks: [] };
       filesByPath.set(path, file);
     }
@@ -53,7 +53,7 @@ function parseFields(commands: readonly Command[], gainScope: 'ALBUM' | 'TRACK')
   const findText = (...names: string[]): string | null =>
     commands
       .filter(({ name }) => names.includes(name))
-      .map(({ argument }) => unquote(argument))
+      .map(({ argument }) => removeQuotes(argument))
       .find(Boolean) ?? null;
   const findNumber = (name: string, pattern = /[+-]?\d{1,9}(?:[.,]\d+)?/): number | null => {
     const digits = pattern.exec(findText(name) ?? '')?.[0];

@@ -9,7 +9,7 @@ import {
   createDownloadLibrary,
   createLibraryWithDownload,
 } from '../../../../../test/harness/testDownloads';
-import { answerPrompts } from '../../../../../test/harness/testServer';
+import { createMockPrompts } from '../../../../../test/harness/testServer';
 import { SOURCE_ROOT } from '../../sources';
 
 const TIDE = buildDownloadFile('Tide');
@@ -106,7 +106,7 @@ describe('matching', () => {
     await waitForStates('done', 'done');
     await core.roots.removeServer(serverId);
     server.deletePath('Copy.flac');
-    const addedServer = await core.servers.addServer(draft, answerPrompts(true));
+    const addedServer = await core.servers.addServer(draft, createMockPrompts(true));
 
     await core.roots.addServerDirectory(addedServer.id, SOURCE_ROOT);
 

@@ -23,14 +23,14 @@ export async function verifyCopies(context: CoreContext): Promise<void> {
     if (!isOwned) await services.fileStorage.deleteFile(path);
   }
 
-  const lostCopies: LocalCopy[] = [];
+  const missingCopies: LocalCopy[] = [];
   // A transfer can have completed since the listing.
   for (const [path, copy] of unlistedCopies) {
-    if ((await services.fileStorage.getFileSize(path)) === null) lostCopies.push(copy);
+    if ((await services.fileStorage.getFileSize(path)) === null) missingCopies.push(copy);
   }
   await updateCopies(
     database,
-    lostCopies,
+    missingCopies,
     `path = NULL, bytesDone = 0, isCellularAllowed = 0,
     state = CASE WHEN ${IS_KEPT} THEN 'queued' ELSE 'failed' END,
     error = CASE WHEN NOT ${IS_KEPT} THEN 'local_copy_missing' END`,

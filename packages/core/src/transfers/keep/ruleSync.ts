@@ -14,7 +14,7 @@ import { deleteKeepRules, IS_OBSOLETE_RULE, selectKeepRules } from './keepRuleRe
 /** A scan changes the library with every batch, so its changes are collected for this long. */
 const SCAN_SYNC_DELAY_MS = 10_000;
 
-const IS_UNWANTED = `kind = 'download' AND state != 'cancelled' AND NOT isRequested AND NOT ${IS_KEPT}`;
+const IS_UNREFERENCED = `kind = 'download' AND state != 'cancelled' AND NOT isRequested AND NOT ${IS_KEPT}`;
 
 export interface KeepDependencies extends CoreContext {
   scheduler: TransferScheduler;
@@ -46,7 +46,7 @@ export async function stopUnwantedDownloads({
   database,
   scheduler,
 }: KeepDependencies): Promise<LocalCopy[]> {
-  const downloads = await scheduler.stopCopies({ sql: IS_UNWANTED });
+  const downloads = await scheduler.stopCopies({ sql: IS_UNREFERENCED });
   await updateCopies(database, downloads.filter(isOnlyCopy), 'isRequested = 1');
   return downloads.filter((download) => !isOnlyCopy(download));
 }

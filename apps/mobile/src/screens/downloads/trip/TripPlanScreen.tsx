@@ -14,7 +14,7 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Plane from 'lucide-react-native/icons/plane';
 import { useId, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { askAboutMobileData } from '../../../components/downloads/keepActions';
+import { confirmMobileData } from '../../../components/downloads/keepActions';
 import { joinDetails } from '../../../components/items/itemLabels';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
@@ -44,7 +44,7 @@ function PlanFooter({
   const { durationMs, byteCount } = sumTripAlbums(albums);
   const { mutate: fillTrip, isPending } = useMutation({
     async mutationFn() {
-      const isCellularAllowed = await askAboutMobileData(core, byteCount);
+      const isCellularAllowed = await confirmMobileData(core, byteCount);
       await core.trips.fillTrip(
         albums.map(({ id }) => id),
         { isCellularAllowed },

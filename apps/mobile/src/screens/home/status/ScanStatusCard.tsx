@@ -33,7 +33,7 @@ function ProgressCard({ progress, ...cardProps }: ProgressCardProps): ReactNode 
 }
 
 /** The check at each launch usually reads no file, and a card for it would only make Home jump. */
-function isNotableScan(root: LibraryRoot, progress: ScanProgress | undefined): boolean {
+function shouldShowScan(root: LibraryRoot, progress: ScanProgress | undefined): boolean {
   return progress !== undefined && (root.lastScanAt === null || progress.processedCount > 0);
 }
 
@@ -54,7 +54,7 @@ export function ScanStatusCard(): ReactNode {
       />
     );
 
-  const root = roots.find((candidate) => isNotableScan(candidate, progressByRootId[candidate.id]));
+  const root = roots.find((candidate) => shouldShowScan(candidate, progressByRootId[candidate.id]));
   const progress = root && progressByRootId[root.id];
   if (!progress) return null;
   const sourceName =

@@ -18,7 +18,7 @@ import { useCore } from '../../../stores/useCore';
 import { usePlaybackProgress } from '../../../stores/usePlayback';
 import { LyricsRow } from './LyricsRow';
 import { TIMED_ROW_HEIGHT, UNTIMED_ROW_HEIGHT } from './lyricsStyles';
-import { useFollowing } from './useFollowing';
+import { useAutoScroll } from './useAutoScroll';
 import { useLineLayouts } from './useLineLayouts';
 import { useSmoothPosition } from './useSmoothPosition';
 
@@ -43,7 +43,7 @@ export function LyricsList({
   const isMotionReduced = useReducedMotion();
   const scrollY = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y));
-  const { isFollowing, resumeFollowing, scrollHandlers } = useFollowing();
+  const { isAutoScrolling, resumeAutoScroll, scrollHandlers } = useAutoScroll();
 
   const cues = useMemo(() => buildCues(lines), [lines]);
   // The selector returns the same cue until the next one starts, so most updates render nothing.
@@ -68,17 +68,17 @@ export function LyricsList({
   const targetOffset = currentLine.offset + currentLine.length / 2 - anchorY;
 
   useEffect(() => {
-    if (!isTimed || !isFollowing) return;
+    if (!isTimed || !isAutoScrolling) return;
     const isNear = Math.abs(targetOffset - scrollY.get()) < viewportHeight;
     listRef.current?.scrollToOffset({ offset: targetOffset, animated: isNear && !isMotionReduced });
-  }, [isTimed, isFollowing, isMotionReduced, targetOffset, scrollY, viewportHeight]);
+  }, [isTimed, isAutoScrolling, isMotionReduced, targetOffset, scrollY, viewportHeight]);
 
   const seekToLine = useCallback(
     (timeMs: number) => {
       playback.seekTo(timeMs);
-      resumeFollowing();
+      resumeAutoScroll();
     },
-    [playback, resumeFollowing],
+    [playback, resumeAutoScroll],
   );
 
   return (

@@ -48,11 +48,11 @@ export const LyricsRow = memo(function LyricsRow({
   const rowHeight = isTimed ? TIMED_ROW_HEIGHT : UNTIMED_ROW_HEIGHT;
   const highlight = useDerivedValue<number>(() => withTiming(isCurrent ? 1 : 0));
   // Timed words dim themselves.
-  const restingOpacity = isTimed && !words ? DIMMED_OPACITY : 1;
+  const idleOpacity = isTimed && !words ? DIMMED_OPACITY : 1;
   const fadeStyle = useAnimatedStyle(() => {
     const top = offset - scrollY.get();
     const distanceToExit = Math.min(top + length, viewportHeight - top);
-    const maxOpacity = interpolate(highlight.get(), [0, 1], [restingOpacity, 1]);
+    const maxOpacity = interpolate(highlight.get(), [0, 1], [idleOpacity, 1]);
     const fadeRange = [rowHeight / 2, rowHeight * 2];
     return {
       opacity: interpolate(distanceToExit, fadeRange, [0, maxOpacity], Extrapolation.CLAMP),

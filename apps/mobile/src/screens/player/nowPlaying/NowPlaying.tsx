@@ -38,10 +38,7 @@ export function NowPlaying(): ReactNode {
   const { gesture: coverGesture, offsetY: coverOffsetY } = useDragToClose();
   const dragOffsetY = useDerivedValue(() => headerOffsetY.get() + coverOffsetY.get());
   const coverLayout = useCoverLayout();
-  const { screenStyle, restingCoverStyle, movingCoverStyle } = useExpansion(
-    coverLayout,
-    dragOffsetY,
-  );
+  const { screenStyle, idleCoverStyle, movingCoverStyle } = useExpansion(coverLayout, dragOffsetY);
   useBackButton(close);
   useCloseOnEmptyQueue();
 
@@ -69,7 +66,7 @@ export function NowPlaying(): ReactNode {
             <CoverLyricsPager
               item={item}
               layout={coverLayout}
-              coverStyle={restingCoverStyle}
+              coverStyle={idleCoverStyle}
               coverGesture={coverGesture}
               {...pager}
             />

@@ -21,7 +21,7 @@ export type AnimatedViewStyle = ReturnType<typeof useAnimatedStyle<ViewStyle>>;
 interface ExpansionStyles {
   screenStyle: AnimatedViewStyle;
   /** For the cover in the screen, which is hidden while its copy moves. */
-  restingCoverStyle: AnimatedViewStyle;
+  idleCoverStyle: AnimatedViewStyle;
   /** For a copy of the cover of `MOVING_COVER_SIZE` at the window's top left corner. */
   movingCoverStyle: AnimatedViewStyle;
 }
@@ -47,7 +47,7 @@ export function useExpansion(
         transform: [{ translateY }],
       };
     }),
-    restingCoverStyle: useAnimatedStyle<ViewStyle>(() => ({ opacity: progress.get() < 1 ? 0 : 1 })),
+    idleCoverStyle: useAnimatedStyle<ViewStyle>(() => ({ opacity: progress.get() < 1 ? 0 : 1 })),
     movingCoverStyle: useAnimatedStyle<ViewStyle>(() => {
       const blend = (start: number, end: number): number => start + (end - start) * progress.get();
       const scale = blend(sizes.miniPlayerArtwork, size) / MOVING_COVER_SIZE;

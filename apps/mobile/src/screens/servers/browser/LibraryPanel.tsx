@@ -42,7 +42,7 @@ export function LibraryPanel({ directory, tracksByPath }: LibraryPanelProps): Re
   });
   const hasNewFiles =
     tracksByPath && trackFiles.some(({ audio }) => !tracksByPath.get(audio.path)?.[0]?.isInLibrary);
-  const songCount = trackFiles.reduce(
+  const trackCount = trackFiles.reduce(
     (sum, { audio }) => sum + (tracksByPath?.get(audio.path)?.length ?? 1),
     0,
   );
@@ -59,7 +59,7 @@ export function LibraryPanel({ directory, tracksByPath }: LibraryPanelProps): Re
       <Text variant="secondary" color="textSecondary" style={styles.counts}>
         {joinDetails([
           directories.length > 0 && formatCount(directories.length, 'folder'),
-          songCount > 0 && formatCount(songCount, 'song'),
+          trackCount > 0 && formatCount(trackCount, 'song'),
         ])}
       </Text>
       {root?.lastScanAt && hasLibraryTracks && !hasNewFiles ? (

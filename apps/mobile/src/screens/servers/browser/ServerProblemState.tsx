@@ -24,8 +24,10 @@ export function ServerProblemState({
   const { recoverServer, isRecovering } = useServerRecovery(server);
 
   useEffect(() => {
-    const needsAnswer = ['auth_failed', 'certificate_changed'].includes(getErrorCode(listingError));
-    if (needsAnswer && navigation.isFocused()) recoverServer();
+    const needsUserAction = ['auth_failed', 'certificate_changed'].includes(
+      getErrorCode(listingError),
+    );
+    if (needsUserAction && navigation.isFocused()) recoverServer();
   }, [listingError, navigation, recoverServer]);
 
   return (

@@ -8,7 +8,7 @@ import { showToast } from '../../../stores/toasts';
 import { getDirectoryTitle } from '../serverLabels';
 
 /** Closing this dialog keeps the downloads, so Android's Back button deletes nothing. */
-async function offerDownloadDeletion(
+async function confirmDownloadDeletion(
   { downloads, library }: Core,
   serverId: string,
   path: string,
@@ -56,7 +56,7 @@ export async function requestServerRemoval(core: Core, server: WebDavServer): Pr
     isDestructive: true,
   });
   if (!isConfirmed) return false;
-  await offerDownloadDeletion(core, server.id, '');
+  await confirmDownloadDeletion(core, server.id, '');
   await core.roots.removeServer(server.id);
   showToast('Server removed');
   return true;
@@ -74,7 +74,7 @@ export async function requestRootRemoval(
     isDestructive: true,
   });
   if (!isConfirmed) return;
-  await offerDownloadDeletion(core, server.id, root.path);
+  await confirmDownloadDeletion(core, server.id, root.path);
   await core.roots.removeRoot(root.id);
   showToast('Folder removed');
 }

@@ -25,11 +25,11 @@ const MAX_BROWSING_ATTEMPTS: Partial<Record<ErrorCode, number>> = {
 const MAX_BROWSING_DELAY_MS = 15_000;
 /** After this many equal failures, each attempt is preceded by `isServerWorking`. */
 const REPEATS_BEFORE_SERVER_CHECK = 10;
-/** With `getBackoffMs`, a request is stuck after 90 s, which outlasts a NAS that wakes its disks. */
+/** With `getBackoffMs`, retries are exhausted after 90 s, which outlasts a NAS that wakes its disks. */
 const MAX_ISOLATED_FAILURES = 15;
-const FAIL_WHEN_STUCK_PRIORITIES: readonly RequestPriority[] = ['next', 'prefetch', 'scan'];
-/** A stuck download keeps its partial file, but each refusal slows the server's other requests. */
-const STUCK_DOWNLOAD_DELAY_MS = 5 * 60_000;
+const BOUNDED_RETRY_PRIORITIES: readonly RequestPriority[] = ['next', 'prefetch', 'scan'];
+/** A download that exhausts them keeps its partial file, but each refusal slows the server's other requests. */
+const EXHAUSTED_DOWNLOAD_DELAY_MS = 5 * 60_000;
 
 interface RetryDependencies {
   scheduler: RequestScheduler;
@@ -47,8 +47,12 @@ function shouldRetry(options: RequestOptions, code: ErrorCode, repeatCount: numb
   return repeatCount < (MAX_BROWSING_ATTEMPTS[code] ?? 1);
 }
 
-/** A transfer that loses its connection can have received bytes, so it is not stuck. */
-function mayBeStuck(options: RequestOptions, code: ErrorCode | null, repeatCount: number): boolean {
+/** A transfer that loses its connection can have received bytes, so its retries never run out. */
+function canExhaustRetries(
+  options: RequestOptions,
+  code: ErrorCode | null,
+  repeatCount: number,
+): boolean {
   const hasNoProgress = code === 'server_busy' || getPriority(options) === 'scan';
   return hasNoProgress && repeatCount >= REPEATS_BEFORE_SERVER_CHECK;
 }
@@ -78,15 +82,19 @@ export async function retryRequest<Result>(
       previousCode = code;
       if (!shouldRetry(options, code, repeatCount)) throw error;
     }
-    const isStuck = isolatedCount >= MAX_ISOLATED_FAILURES && repeatCount > isolatedCount;
+    const areRetriesExhausted =
+      isolatedCount >= MAX_ISOLATED_FAILURES && repeatCount > isolatedCount;
     // The rest of a scan or of the prefetch window waits for this request.
-    if (isStuck && FAIL_WHEN_STUCK_PRIORITIES.includes(getPriority(options)))
+    if (areRetriesExhausted && BOUNDED_RETRY_PRIORITIES.includes(getPriority(options)))
       throw new LinnetError('server_error', `only this request failed, ${repeatCount} times`);
 
-    await waitForDelay(isStuck ? STUCK_DOWNLOAD_DELAY_MS : getBackoffMs(repeatCount), signal);
+    await waitForDelay(
+      areRetriesExhausted ? EXHAUSTED_DOWNLOAD_DELAY_MS : getBackoffMs(repeatCount),
+      signal,
+    );
     if (!isBrowsing) await waitUntilReachable(signal);
     const isIsolated =
-      mayBeStuck(options, previousCode, repeatCount) && (await isServerWorking(options));
+      canExhaustRetries(options, previousCode, repeatCount) && (await isServerWorking(options));
     isolatedCount = isIsolated ? isolatedCount + 1 : 0;
   }
 }

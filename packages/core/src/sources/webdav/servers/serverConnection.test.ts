@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { connectToServer, DIGITS } from '../../../../../../test/harness/testConnection';
-import { answerPrompts } from '../../../../../../test/harness/testServer';
+import { createMockPrompts } from '../../../../../../test/harness/testServer';
 import { getErrorCode } from '../../../errors';
 import { SOURCE_ROOT } from '../../LibrarySource';
 
@@ -56,7 +56,7 @@ describe('a rejected password', () => {
     await core.servers.editServer(
       serverId,
       { ...draft, password: 'renewed' },
-      answerPrompts(false),
+      createMockPrompts(false),
     );
 
     expect([await browseServer(), getServerStatus()]).toEqual(['listed', 'ok']);

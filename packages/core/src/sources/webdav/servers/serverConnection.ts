@@ -183,8 +183,8 @@ export function createServerConnection(
   }
 
   async function handleNetworkChange(): Promise<void> {
-    const mustRevoke = authorization.isRegistered() && isCleartextUrl(getServer().baseUrl);
-    if (!mustRevoke) {
+    const shouldRevoke = authorization.isRegistered() && isCleartextUrl(getServer().baseUrl);
+    if (!shouldRevoke) {
       resetConnection();
       return checkStatus();
     }

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildFlacFile } from '../../../../../../test/builders/buildFlacFile';
 import {
-  answerPrompts,
+  createMockPrompts,
   createServerWithTwoAddresses,
   createTestServer,
 } from '../../../../../../test/harness/testServer';
@@ -108,7 +108,7 @@ describe('a server with a home and an away address', () => {
     await setup.core.servers.editServer(
       setup.serverId,
       { ...setup.draft, password: 'renewed' },
-      answerPrompts(false),
+      createMockPrompts(false),
     );
 
     expect(await listRoot(setup)).toBe('listed');
@@ -121,7 +121,7 @@ describe('a server with a home and an away address', () => {
     const savedServer = await core.servers.editServer(
       serverId,
       { ...draft, url: awayServer.url, fallbackUrls: [], password: null },
-      answerPrompts(false),
+      createMockPrompts(false),
     );
 
     expect(savedServer).toMatchObject({
@@ -140,7 +140,7 @@ describe('adding a server with two addresses', () => {
     await core.servers
       .addServer(
         { ...draft, fallbackUrls: [awayUrl] },
-        { ...answerPrompts(true), onAddressTested: (...result) => results.push(result) },
+        { ...createMockPrompts(true), onAddressTested: (...result) => results.push(result) },
       )
       .catch(getErrorCode);
 
@@ -157,7 +157,7 @@ describe('adding a server with two addresses', () => {
     await core.servers
       .addServer(
         { ...draft, password: 'incorrect', fallbackUrls: [awayServer.url] },
-        answerPrompts(true),
+        createMockPrompts(true),
       )
       .catch(getErrorCode);
 

@@ -3,7 +3,7 @@ import { createFakeMediaProxy } from '../../../../../../dev/mediaProxy/mediaProx
 import { createSelfSignedCertificate } from '../../../../../../dev/webdav/serverCertificate';
 import { buildFlacFile } from '../../../../../../test/builders/buildFlacFile';
 import {
-  answerPrompts,
+  createMockPrompts,
   createConnectedServer,
   createTestServer,
 } from '../../../../../../test/harness/testServer';
@@ -31,7 +31,7 @@ describe('a certificate that the system trusts', () => {
     await testServer.server.replaceCertificate(testServer.certificates[0]);
     const savedServer = await testServer.core.servers.addServer(
       testServer.draft,
-      answerPrompts(false),
+      createMockPrompts(false),
     );
     return { ...testServer, savedServer };
   }
@@ -54,14 +54,14 @@ describe('a certificate that the system trusts', () => {
     await core.servers.editServer(
       serverId,
       { ...draft, fallbackUrls: [untestedServer.url] },
-      answerPrompts(true),
+      createMockPrompts(true),
     );
     // Without a network, no probe follows the removal of the tested address.
     fakes.networkMonitor.store.setState({ isConnected: false });
     await core.servers.editServer(
       serverId,
       { ...draft, url: untestedServer.url, password: null },
-      answerPrompts(false),
+      createMockPrompts(false),
     );
     fakes.networkMonitor.store.setState({ isConnected: true });
 
@@ -88,7 +88,7 @@ describe('a certificate that the system trusts', () => {
 
   it('gives cert_changed when it replaces a pinned one', async () => {
     const { core, server, draft, certificates } = await createServerWithTrustedCertificates();
-    const { id } = await core.servers.addServer(draft, answerPrompts(true));
+    const { id } = await core.servers.addServer(draft, createMockPrompts(true));
 
     await server.replaceCertificate(certificates[0]);
 
@@ -97,10 +97,10 @@ describe('a certificate that the system trusts', () => {
 
   it('is not pinned when the user confirms it in place of a pinned one', async () => {
     const { core, server, draft, certificates } = await createServerWithTrustedCertificates();
-    const { id } = await core.servers.addServer(draft, answerPrompts(true));
+    const { id } = await core.servers.addServer(draft, createMockPrompts(true));
     await server.replaceCertificate(certificates[0]);
 
-    const { pinnedFingerprint } = await core.servers.reconnectServer(id, answerPrompts(true));
+    const { pinnedFingerprint } = await core.servers.reconnectServer(id, createMockPrompts(true));
 
     expect(pinnedFingerprint).toBeNull();
   });
@@ -118,7 +118,7 @@ describe('reviewing a changed certificate', () => {
   it('shows the old and the new fingerprint', async () => {
     const { core, server, serverId, previousFingerprint } =
       await createServerWithChangedCertificate();
-    const options = answerPrompts(true);
+    const options = createMockPrompts(true);
 
     await core.servers.reconnectServer(serverId, options);
 
@@ -132,7 +132,7 @@ describe('reviewing a changed certificate', () => {
   it('restores access after Trust', async () => {
     const { core, serverId } = await createServerWithChangedCertificate();
 
-    await core.servers.reconnectServer(serverId, answerPrompts(true));
+    await core.servers.reconnectServer(serverId, createMockPrompts(true));
 
     expect(await core.remoteBrowser.listDirectory(serverId, SOURCE_ROOT)).toMatchObject({
       directories: [{ name: 'Tide' }],
@@ -142,7 +142,7 @@ describe('reviewing a changed certificate', () => {
   it('keeps the trust when the password has changed too, and sends that password once', async () => {
     const { core, server, serverId, relaunchCore } = await createServerWithChangedCertificate();
     server.account.password = 'renewed';
-    await core.servers.reconnectServer(serverId, answerPrompts(true)).catch(getErrorCode);
+    await core.servers.reconnectServer(serverId, createMockPrompts(true)).catch(getErrorCode);
 
     const { remoteBrowser, servers } = await relaunchCore();
     await remoteBrowser.listDirectory(serverId, SOURCE_ROOT).catch(getErrorCode);
@@ -156,7 +156,7 @@ describe('reviewing a changed certificate', () => {
   it('keeps the old pin after Cancel', async () => {
     const { core, serverId, previousFingerprint } = await createServerWithChangedCertificate();
 
-    await core.servers.reconnectServer(serverId, answerPrompts(false)).catch(getErrorCode);
+    await core.servers.reconnectServer(serverId, createMockPrompts(false)).catch(getErrorCode);
 
     expect(core.servers.store.getState().servers).toMatchObject([
       { status: 'cert_changed', pinnedFingerprint: previousFingerprint },

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { buildFlacFile } from '../../../../../../test/builders/buildFlacFile';
 import { findTrack } from '../../../../../../test/harness/testCore';
 import {
-  answerPrompts,
+  createMockPrompts,
   createConnectedServer,
   createTestServer,
 } from '../../../../../../test/harness/testServer';
@@ -16,7 +16,7 @@ const FILES = { 'Tide/01.flac': buildFlacFile({ title: 'Tide' }) };
 describe('a password over http', () => {
   it('needs one confirmation, which a later sign-in does not repeat', async () => {
     const { core, draft } = await createTestServer({}, { scheme: 'http' });
-    const options = answerPrompts(true);
+    const options = createMockPrompts(true);
 
     const { id } = await core.servers.addServer(draft, options);
     await core.servers.editServer(id, draft, options);
@@ -27,7 +27,9 @@ describe('a password over http', () => {
   it('is not sent when the confirmation is declined', async () => {
     const { core, server, draft } = await createTestServer({}, { scheme: 'http' });
 
-    const errorCode = await core.servers.addServer(draft, answerPrompts(false)).catch(getErrorCode);
+    const errorCode = await core.servers
+      .addServer(draft, createMockPrompts(false))
+      .catch(getErrorCode);
 
     expect([errorCode, server.countCredentialRequests()]).toEqual(['cleartext_declined', 0]);
   });
@@ -37,7 +39,7 @@ describe('a password over http', () => {
     server.account.realm = 'Router';
 
     const errorCode = await core.servers
-      .editServer(serverId, draft, answerPrompts(false))
+      .editServer(serverId, draft, createMockPrompts(false))
       .catch(getErrorCode);
 
     expect([errorCode, server.countCredentialRequests()]).toEqual(['cleartext_declined', 0]);
@@ -47,7 +49,7 @@ describe('a password over http', () => {
     const { core, server, draft } = await createTestServer(FILES, { scheme: 'http' });
     server.allowAnonymousAccess();
 
-    const { id } = await core.servers.addServer(draft, answerPrompts(true));
+    const { id } = await core.servers.addServer(draft, createMockPrompts(true));
     await core.remoteBrowser.listDirectory(id, SOURCE_ROOT);
 
     expect(server.countCredentialRequests()).toBe(0);
@@ -58,7 +60,10 @@ describe('a server with Digest authentication', () => {
   async function addDigestServer(scheme: 'http' | 'https') {
     const testServer = await createTestServer(FILES, { scheme });
     testServer.server.account.usesDigest = true;
-    const { id } = await testServer.core.servers.addServer(testServer.draft, answerPrompts(true));
+    const { id } = await testServer.core.servers.addServer(
+      testServer.draft,
+      createMockPrompts(true),
+    );
     testServer.server.requests.length = 0;
     return { ...testServer, serverId: id };
   }
@@ -80,7 +85,8 @@ describe('a server with Digest authentication', () => {
     [
       'a new sign-in',
       'auth_downgraded',
-      ({ core, serverId, draft }) => core.servers.editServer(serverId, draft, answerPrompts(true)),
+      ({ core, serverId, draft }) =>
+        core.servers.editServer(serverId, draft, createMockPrompts(true)),
     ],
   ])('gets no Basic password over http from %s', async (_description, expectedCode, useServer) => {
     const testServer = await addDigestServer('http');
@@ -107,7 +113,7 @@ describe('the password', () => {
   async function addAndScanServer() {
     const testServer = await createServerWithPastedUrl();
     const { roots, servers } = testServer.core;
-    const { id } = await servers.addServer(testServer.draft, answerPrompts(true));
+    const { id } = await servers.addServer(testServer.draft, createMockPrompts(true));
     await roots.addServerDirectory(id, SOURCE_ROOT);
     return { ...testServer, source: servers.getSource(id) };
   }
@@ -167,7 +173,7 @@ describe('the password', () => {
     causeFailure(testServer);
 
     const error = await testServer.core.servers
-      .addServer(testServer.draft, answerPrompts(true))
+      .addServer(testServer.draft, createMockPrompts(true))
       .catch((error) => error);
 
     expect(error.code).toBe(expectedCode);

@@ -2,7 +2,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { DEV_DEVICE_INFO } from '../../../../../../dev/deviceInfo.fake';
 import { buildFlacFile } from '../../../../../../test/builders/buildFlacFile';
 import {
-  answerPrompts,
+  createMockPrompts,
   createConnectedServer,
   createTestServer,
 } from '../../../../../../test/harness/testServer';
@@ -58,7 +58,7 @@ describe('a server address', () => {
 describe('adding a server', () => {
   it('asks about an untrusted certificate with its host and fingerprint', async () => {
     const { core, server, draft } = await createTestServer();
-    const options = answerPrompts(true);
+    const options = createMockPrompts(true);
 
     await core.servers.addServer(draft, options);
 
@@ -86,14 +86,16 @@ describe('adding a server', () => {
   it('sends no request to a server whose certificate was declined', async () => {
     const { core, server, draft } = await createTestServer();
 
-    const errorCode = await core.servers.addServer(draft, answerPrompts(false)).catch(getErrorCode);
+    const errorCode = await core.servers
+      .addServer(draft, createMockPrompts(false))
+      .catch(getErrorCode);
 
     expect([errorCode, server.requests]).toEqual(['certificate_untrusted', []]);
   });
 
   it('sends no request when the certificate changes while the dialog is open', async () => {
     const { core, server, draft } = await createTestServer();
-    const options = answerPrompts(true);
+    const options = createMockPrompts(true);
     options.prompts.confirmCertificate.mockImplementation(() =>
       server.replaceCertificate().then(() => true),
     );
@@ -106,7 +108,10 @@ describe('adding a server', () => {
   it('requests a base URL without a trailing slash with one', async () => {
     const { core, server, draft } = await createTestServer();
 
-    await core.servers.addServer({ ...draft, url: server.url.slice(0, -1) }, answerPrompts(true));
+    await core.servers.addServer(
+      { ...draft, url: server.url.slice(0, -1) },
+      createMockPrompts(true),
+    );
 
     expect(new Set(server.requests.map(({ url }) => url))).toEqual(new Set(['/music/']));
   });
@@ -117,7 +122,7 @@ describe('adding a server', () => {
 
     const { baseUrl } = await core.servers.addServer(
       { ...draft, url: `${server.url}old` },
-      answerPrompts(true),
+      createMockPrompts(true),
     );
 
     expect(baseUrl).toBe(`${server.url}Tide/`);
@@ -126,7 +131,7 @@ describe('adding a server', () => {
   it('names a server after its host when the name is blank', async () => {
     const { core, draft } = await createTestServer();
 
-    const { name } = await core.servers.addServer({ ...draft, name: ' ' }, answerPrompts(true));
+    const { name } = await core.servers.addServer({ ...draft, name: ' ' }, createMockPrompts(true));
 
     expect(name).toBe('127.0.0.1');
   });
@@ -137,7 +142,7 @@ describe('adding a server', () => {
 
     const { id } = await core.servers.addServer(
       { ...draft, username: '', password: null },
-      answerPrompts(true),
+      createMockPrompts(true),
     );
     await core.remoteBrowser.listDirectory(id, SOURCE_ROOT);
 
@@ -147,7 +152,7 @@ describe('adding a server', () => {
   it('rejects an address and username that are already saved', async () => {
     const { core, draft } = await createConnectedServer();
 
-    await expect(core.servers.addServer(draft, answerPrompts(true))).rejects.toMatchObject({
+    await expect(core.servers.addServer(draft, createMockPrompts(true))).rejects.toMatchObject({
       code: 'server_already_added',
     });
   });
@@ -156,21 +161,21 @@ describe('adding a server', () => {
     const { core, draft } = await createTestServer();
 
     await expect(
-      core.servers.addServer({ ...draft, username: 'a:b' }, answerPrompts(true)),
+      core.servers.addServer({ ...draft, username: 'a:b' }, createMockPrompts(true)),
     ).rejects.toMatchObject({ code: 'server_username_invalid' });
   });
 
   it('requires premium', async () => {
     const { core, draft } = await createTestServer({}, { isPremium: false });
 
-    await expect(core.servers.addServer(draft, answerPrompts(true))).rejects.toMatchObject({
+    await expect(core.servers.addServer(draft, createMockPrompts(true))).rejects.toMatchObject({
       code: 'premium_required',
     });
   });
 
   it('asks nothing once the signal is aborted', async () => {
     const { core, draft } = await createTestServer();
-    const { prompts } = answerPrompts(true);
+    const { prompts } = createMockPrompts(true);
 
     const errorCode = await core.servers
       .addServer(draft, { prompts, signal: AbortSignal.abort() })
@@ -210,7 +215,9 @@ describe('the connection test', () => {
     const { core, server, draft } = await createTestServer();
     server.addFault({}, fault);
 
-    const errorCode = await core.servers.addServer(draft, answerPrompts(true)).catch(getErrorCode);
+    const errorCode = await core.servers
+      .addServer(draft, createMockPrompts(true))
+      .catch(getErrorCode);
 
     expect([errorCode, getFailedStep(errorCode)]).toEqual([expectedCode, expectedStep]);
   });
@@ -220,7 +227,9 @@ describe('the connection test', () => {
     const cleartextServer = await startFakeWebDavServer({}, { scheme: 'http' });
     server.addFault({}, replyWithStatus(301, { Location: cleartextServer.url }));
 
-    const errorCode = await core.servers.addServer(draft, answerPrompts(true)).catch(getErrorCode);
+    const errorCode = await core.servers
+      .addServer(draft, createMockPrompts(true))
+      .catch(getErrorCode);
 
     expect([errorCode, cleartextServer.requests]).toEqual(['redirect_refused', []]);
   });
@@ -229,7 +238,7 @@ describe('the connection test', () => {
     const { core, fakes, draft } = await createTestServer();
 
     await core.servers
-      .addServer({ ...draft, password: 'incorrect' }, answerPrompts(true))
+      .addServer({ ...draft, password: 'incorrect' }, createMockPrompts(true))
       .catch(getErrorCode);
 
     expect([core.servers.store.getState().servers, fakes.secretStore.values.size]).toEqual([[], 0]);
@@ -239,7 +248,7 @@ describe('the connection test', () => {
     const { core, server, draft } = await createTestServer();
 
     await core.servers
-      .addServer({ ...draft, password: 'incorrect' }, answerPrompts(true))
+      .addServer({ ...draft, password: 'incorrect' }, createMockPrompts(true))
       .catch(getErrorCode);
 
     expect(server.countCredentialRequests()).toBe(1);
@@ -251,7 +260,7 @@ describe('the connection test', () => {
     const sendRequest = vi.spyOn(fakes.mediaProxy, 'sendRequest');
     server.setReachable(false);
 
-    const addition = core.servers.addServer(draft, answerPrompts(true));
+    const addition = core.servers.addServer(draft, createMockPrompts(true));
     await expect.poll(() => sendRequest.mock.settledResults[0]?.type).toBe('rejected');
     server.setReachable(true);
     fakes.appLifecycle.setForeground(true);

@@ -15,9 +15,9 @@ import { useCore } from '../../stores/useCore';
 import { useCoreQuery } from '../../stores/useCoreQuery';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
-import { SongSearch } from './SongSearch';
+import { TrackSearch } from './TrackSearch';
 
-interface FindSongSheetProps {
+interface FindTrackSheetProps {
   playlistId: string;
   entry: UnresolvedEntry;
 }
@@ -31,7 +31,7 @@ async function suggestSearchText({ library }: Core, entry: UnresolvedEntry): Pro
 }
 
 /** Lets the user say which song an unresolved entry means. */
-export function FindSongSheet({ playlistId, entry }: FindSongSheetProps): ReactNode {
+export function FindTrackSheet({ playlistId, entry }: FindTrackSheetProps): ReactNode {
   const core = useCore();
   const { close } = useOverlay();
   const styles = useStyles();
@@ -65,7 +65,7 @@ export function FindSongSheet({ playlistId, entry }: FindSongSheetProps): ReactN
       )}
       <QueryView query={suggestion}>
         {(initialText) => (
-          <SongSearch
+          <TrackSearch
             initialText={initialText}
             getRowProps={(track) => ({
               trailing: (

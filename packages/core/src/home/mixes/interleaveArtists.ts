@@ -2,7 +2,7 @@
  * Reorders `entries` as little as needed so that neighbors have different artists. An artist repeats
  * only when it has more than half of the entries. `precedingKey` is the artist before the first entry.
  */
-export function spreadArtists<Entry extends { artistKey: string }>(
+export function interleaveArtists<Entry extends { artistKey: string }>(
   entries: readonly Entry[],
   precedingKey?: string,
 ): Entry[] {

@@ -2,7 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { createStore } from 'zustand';
 import { CoreInstanceContext } from '../../stores/useCore';
-import { SongProgressBar } from './SongProgressBar';
+import { TrackProgressBar } from './TrackProgressBar';
 
 function renderBar(durationMs: number) {
   const progressStore = createStore(() => ({ positionMs: 0, durationMs }));
@@ -10,7 +10,7 @@ function renderBar(durationMs: number) {
   render(
     <CoreInstanceContext value={{ playback: { progressStore } }}>
       <Profiler id="bar" onRender={onRender}>
-        <SongProgressBar />
+        <TrackProgressBar />
       </Profiler>
     </CoreInstanceContext>,
   );

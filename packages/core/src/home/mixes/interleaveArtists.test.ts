@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { spreadArtists } from './spreadArtists';
+import { interleaveArtists } from './interleaveArtists';
 
 it.each([
   ['abc', 'abc'],
@@ -12,14 +12,14 @@ it.each([
   const entries = [...artistKeys].map((artistKey) => ({ artistKey }));
 
   expect(
-    spreadArtists(entries)
+    interleaveArtists(entries)
       .map(({ artistKey }) => artistKey)
       .join(''),
   ).toBe(expectedKeys);
 });
 
 it('starts with another artist than the preceding one', () => {
-  expect(spreadArtists([{ artistKey: 'a' }, { artistKey: 'b' }], 'a')).toEqual([
+  expect(interleaveArtists([{ artistKey: 'a' }, { artistKey: 'b' }], 'a')).toEqual([
     { artistKey: 'b' },
     { artistKey: 'a' },
   ]);

@@ -16,7 +16,7 @@ import { usePagedRows } from '../../../stores/usePagedRows';
 import { PLAYLIST_TOPICS } from '../../../stores/usePlaylist';
 import { RuleSummary } from './RuleSummary';
 
-interface SmartSongListProps {
+interface SmartTrackListProps {
   playlist: PlaylistSummary;
   rules: SmartRules;
   list: PlayableList;
@@ -25,13 +25,13 @@ interface SmartSongListProps {
 }
 
 /** The rules of a smart playlist, and the songs that they choose now. */
-export function SmartSongList({
+export function SmartTrackList({
   playlist,
   rules,
   list,
   hero,
   onScroll,
-}: SmartSongListProps): ReactNode {
+}: SmartTrackListProps): ReactNode {
   const { items, playlists } = useCore();
   const songs = usePagedRows({
     key: ['smartSongs', rules],

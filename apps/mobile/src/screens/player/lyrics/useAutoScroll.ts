@@ -3,35 +3,35 @@ import type { ScrollViewProps } from 'react-native';
 
 const RESUME_DELAY_MS = 3000;
 
-interface Following {
+interface AutoScroll {
   /** False while the user scrolls, and for `RESUME_DELAY_MS` afterwards. */
-  isFollowing: boolean;
-  resumeFollowing: () => void;
+  isAutoScrolling: boolean;
+  resumeAutoScroll: () => void;
   scrollHandlers: Pick<ScrollViewProps, 'onScrollBeginDrag' | 'onScrollEndDrag' | 'onTouchMove'>;
 }
 
 /** Decides whether the lyrics scroll to the current line. */
-export function useFollowing(): Following {
-  const [isFollowing, setIsFollowing] = useState(true);
+export function useAutoScroll(): AutoScroll {
+  const [isAutoScrolling, setIsAutoScrolling] = useState(true);
   const resumeTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const resumeFollowing = useCallback(() => setIsFollowing(true), []);
+  const resumeAutoScroll = useCallback(() => setIsAutoScrolling(true), []);
   useEffect(() => () => clearTimeout(resumeTimer.current), []);
 
-  function suspendFollowing(): void {
+  function suspendAutoScroll(): void {
     clearTimeout(resumeTimer.current);
-    setIsFollowing(false);
+    setIsAutoScrolling(false);
   }
 
   function restartResumeDelay(): void {
-    suspendFollowing();
-    resumeTimer.current = setTimeout(resumeFollowing, RESUME_DELAY_MS);
+    suspendAutoScroll();
+    resumeTimer.current = setTimeout(resumeAutoScroll, RESUME_DELAY_MS);
   }
 
   return {
-    isFollowing,
-    resumeFollowing,
+    isAutoScrolling,
+    resumeAutoScroll,
     scrollHandlers: {
-      onScrollBeginDrag: suspendFollowing,
+      onScrollBeginDrag: suspendAutoScroll,
       onScrollEndDrag: restartResumeDelay,
       onTouchMove: restartResumeDelay,
     },

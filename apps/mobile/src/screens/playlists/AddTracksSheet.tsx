@@ -12,14 +12,14 @@ import { formatCount } from '../../messages/formatValues';
 import { showToast } from '../../stores/toasts';
 import { useCore } from '../../stores/useCore';
 import { spacing } from '../../theme/tokens';
-import { SongSearch } from './SongSearch';
+import { TrackSearch } from './TrackSearch';
 
-interface AddSongsSheetProps {
+interface AddTracksSheetProps {
   playlist: Playlist;
 }
 
 /** Lists the library's songs, and appends the checked ones to `playlist` in the order of checking. */
-export function AddSongsSheet({ playlist }: AddSongsSheetProps): ReactNode {
+export function AddTracksSheet({ playlist }: AddTracksSheetProps): ReactNode {
   const { playlists } = useCore();
   const { close } = useOverlay();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -40,7 +40,7 @@ export function AddSongsSheet({ playlist }: AddSongsSheetProps): ReactNode {
 
   return (
     <Sheet title="Add songs" isTall>
-      <SongSearch
+      <TrackSearch
         getRowProps={({ id }) => ({
           role: 'checkbox',
           'aria-checked': checkedIds.includes(id),

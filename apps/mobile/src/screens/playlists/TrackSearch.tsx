@@ -14,14 +14,14 @@ import { usePagedRows, type PagedRows } from '../../stores/usePagedRows';
 import { sizes, spacing } from '../../theme/tokens';
 import { NoMusicState } from '../library/NoMusicState';
 
-interface SongSearchProps {
+interface TrackSearchProps {
   initialText?: string;
   /** Returns what the row of `track` does and shows besides its artwork and labels. */
   getRowProps: (track: TrackSummary) => Partial<ComponentProps<typeof ListRow>>;
 }
 
 /** A search field over the library's songs. It fills a tall sheet. */
-export function SongSearch({ initialText = '', getRowProps }: SongSearchProps): ReactNode {
+export function TrackSearch({ initialText = '', getRowProps }: TrackSearchProps): ReactNode {
   const { library } = useCore();
   const [searchText, setSearchText] = useState(initialText);
   const query = { ...DEFAULT_LIST_QUERY, searchText: useDeferredValue(searchText) };
