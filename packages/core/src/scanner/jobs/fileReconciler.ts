@@ -15,7 +15,6 @@ import type { ScannedFile } from '../reading/ScannedFile';
 import { classifyReadFiles } from './classifyReadFiles';
 import { compareListing, type ListingChanges } from './compareListing';
 import {
-  isDirectoryUnchanged,
   markFilesAbsent,
   markFilesPresent,
   selectFileVersions,
@@ -39,10 +38,12 @@ export interface FileReconciler {
     trackFiles: readonly TrackFiles[],
     options: { isComplete: boolean; isInLibrary: boolean },
   ) => Promise<Pick<ListingChanges, 'filesToRead' | 'newFiles'>>;
+  /** Records a complete listing that is known to equal the directory's rows. */
+  addUnchangedListing: (directoryPath: string, trackFiles: readonly TrackFiles[]) => void;
   /** Reads the files. It saves each one at once, unless its match depends on other files. */
   readFiles: (trackFiles: readonly TrackFiles[], isInLibrary: boolean) => Promise<void>;
   /** Saves the remaining files, then marks the omitted ones as absent. */
-  finish: () => Promise<void>;
+  finishSaving: () => Promise<void>;
 }
 
 export function createFileReconciler(job: ScanJob): FileReconciler {
@@ -62,12 +63,6 @@ export function createFileReconciler(job: ScanJob): FileReconciler {
     trackFiles,
     { isComplete, isInLibrary },
   ) => {
-    const canSkip = isComplete && !job.verifiesContent;
-    if (canSkip && (await isDirectoryUnchanged(database, sourceId, directoryPath, trackFiles))) {
-      listedDirectories.add(directoryPath);
-      for (const { audio } of trackFiles) confirmedPaths.add(audio.path);
-      return { filesToRead: [], newFiles: [] };
-    }
     const storedFiles = await selectFileVersions(database, sourceId, directoryPath);
     for (const stored of storedFiles)
       if (stored.isUnread && stored.isInLibrary) unreadLibraryPaths.add(stored.path);
@@ -86,6 +81,11 @@ export function createFileReconciler(job: ScanJob): FileReconciler {
     }
     return changes;
   };
+
+  function addUnchangedListing(directoryPath: string, trackFiles: readonly TrackFiles[]): void {
+    listedDirectories.add(directoryPath);
+    for (const { audio } of trackFiles) confirmedPaths.add(audio.path);
+  }
 
   async function saveOrDefer(files: readonly ScannedFile[]): Promise<void> {
     const candidates = (await selectMatchCandidates(database, files)).filter(
@@ -160,7 +160,7 @@ export function createFileReconciler(job: ScanJob): FileReconciler {
     return deferredFilesByPath.size > deferredCount ? inspectCandidates() : candidates;
   }
 
-  async function finish(): Promise<void> {
+  async function finishSaving(): Promise<void> {
     throwIfAborted(job.signal);
     const candidates = await inspectCandidates();
     throwIfAborted(job.signal);
@@ -172,5 +172,5 @@ export function createFileReconciler(job: ScanJob): FileReconciler {
     result.missingCount = await markFilesAbsent(database, omittedFiles);
   }
 
-  return { addListing, readFiles, finish };
+  return { addListing, addUnchangedListing, readFiles, finishSaving };
 }

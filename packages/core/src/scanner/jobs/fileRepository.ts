@@ -2,10 +2,9 @@ import { buildForEachChunk, buildInserts, countRows, type SqlRow } from '../../d
 import { buildSubtreeCondition, FILES_WITH_TRACKS } from '../../library';
 import type { SqlDatabase } from '../../platform';
 import { selectAllPages } from '../../playlists';
-import { forEachInChunks, mapInChunks, processInChunks } from '../../scheduling';
+import { mapInChunks, processInChunks } from '../../scheduling';
 import type { SourceLocation, TrackFiles } from '../../sources';
 import { PARSER_VERSION } from '../reading/ScannedFile';
-import { getSidecarSignature } from '../reading/sidecarSignature';
 import { buildDirectoryInserts } from '../saving/writeStatements';
 
 /** What a listing is compared with. */
@@ -60,34 +59,6 @@ export async function selectFileVersions(
     isInLibrary: row.isInLibrary === 1,
     isUnread: row.isUnread === 1,
   }));
-}
-
-/**
- * Resolves with whether `trackFiles` are exactly the directory's library files, as they were last
- * read. Most of a rescan's time goes into passing values from SQLite, so it reads one per file.
- */
-export async function isDirectoryUnchanged(
-  database: SqlDatabase,
-  sourceId: string,
-  directoryPath: string,
-  trackFiles: readonly TrackFiles[],
-): Promise<boolean> {
-  const rows = await database.query<{ version: string | null }>(
-    `SELECT CASE WHEN isInLibrary AND parserVersion = ${PARSER_VERSION}
-      THEN substr(path, length(directoryPath) + 1)
-        || printf(' %s %d %s ', documentId, fileSize, modifiedAt) || sidecarSignature
-    END AS version FROM files WHERE sourceId = ? AND directoryPath = ? AND NOT isAbsent`,
-    [sourceId, directoryPath],
-  );
-  if (rows.length !== trackFiles.length) return false;
-
-  const versions = new Set(rows.map(({ version }) => version));
-  await forEachInChunks(trackFiles, (files) => {
-    const { path, documentId, size, modifiedAt } = files.audio;
-    const name = path.slice(directoryPath.length);
-    versions.delete([name, documentId, size, modifiedAt, getSidecarSignature(files)].join(' '));
-  });
-  return versions.size === 0;
 }
 
 export async function selectDirectoryPaths(

@@ -31,7 +31,7 @@ export async function scanSelectedFiles(
   );
   job.reportTotalCount(filesToRead.length);
   await reconciler.readFiles(filesToRead, isInLibrary);
-  await reconciler.finish();
+  await reconciler.finishSaving();
 }
 
 /** Looks for stored files at their paths again. It restores and rereads those that it finds. */

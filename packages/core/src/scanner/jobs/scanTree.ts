@@ -17,6 +17,7 @@ import { computeListingSignature, identifyBlockedFileTypes } from './listingChec
 import { createReadQueue } from './readQueue';
 import type { ScanJob } from './ScanJob';
 import { recordEntryFailure } from './ScanResult';
+import { isDirectoryUnchanged, selectVersionSnapshot } from './versionSnapshot';
 
 const MAX_DIRECTORY_DEPTH = 64;
 const LISTING_CONCURRENCY = 12;
@@ -33,6 +34,9 @@ type Ancestor = Pick<Listing, 'images' | 'signature'>;
 export async function scanTree(job: ScanJob, root: SourceLocation): Promise<void> {
   const { database, source, result } = job;
   const reconciler = createFileReconciler(job);
+  const snapshot = job.verifiesContent
+    ? null
+    : await selectVersionSnapshot(database, source.sourceId, root.path);
   const limitListings = pLimit(LISTING_CONCURRENCY);
   const readQueue = createReadQueue(job, (trackFiles) => reconciler.readFiles(trackFiles, true));
   const listedPaths = new Set<string>();
@@ -62,10 +66,14 @@ export async function scanTree(job: ScanJob, root: SourceLocation): Promise<void
     }
   }
 
-  async function startReading(directoryPath: string, trackFiles: TrackFiles[]): Promise<void> {
+  async function addListing(directoryPath: string, trackFiles: TrackFiles[]): Promise<void> {
     listedPaths.add(directoryPath);
     for (const extension of trackFiles.map(({ audio }) => getExtension(audio.name)))
       listedCountsByExtension.set(extension, (listedCountsByExtension.get(extension) ?? 0) + 1);
+    if (snapshot && (await isDirectoryUnchanged(snapshot, directoryPath, trackFiles))) {
+      reconciler.addUnchangedListing(directoryPath, trackFiles);
+      return;
+    }
     const { filesToRead, newFiles } = await reconciler.addListing(directoryPath, trackFiles, {
       isComplete: true,
       isInLibrary: true,
@@ -86,7 +94,7 @@ export async function scanTree(job: ScanJob, root: SourceLocation): Promise<void
     if (signature !== null && ancestors.some((ancestor) => ancestor.signature === signature))
       return null;
     const ancestorImages = ancestors.map(({ images }) => images);
-    await startReading(directory.path, inheritImages(contents.trackFiles, ancestorImages));
+    await addListing(directory.path, inheritImages(contents.trackFiles, ancestorImages));
     return { ...contents, signature };
   }
 
@@ -120,8 +128,8 @@ export async function scanTree(job: ScanJob, root: SourceLocation): Promise<void
 
   const storedPaths = await selectDirectoryPaths(database, source.sourceId);
   for (const path of storedPaths.filter((path) => isCoveredByScan(path) && !listedPaths.has(path)))
-    await reconciler.addListing(path, [], { isComplete: true, isInLibrary: true });
-  await reconciler.finish();
+    await addListing(path, []);
+  await reconciler.finishSaving();
   if (totalCount > 0) await unlistUnreadFiles(database, source.sourceId, root.path);
   await scanPlaylistFiles(job, playlistFiles, isCoveredByScan);
 }

@@ -31,10 +31,14 @@ export function createFolderSource(
     getParentLocation,
     async listDirectory(directory) {
       const entries = await directoryAccess.listDirectory(bookmark, await getDocumentId(directory));
-      return mapInChunks(entries, ({ modifiedAtMs, ...entry }) => ({
-        ...entry,
+      return mapInChunks(entries, (entry) => ({
+        name: entry.name,
         path: joinPath(directory.path, entry.name),
-        modifiedAt: new Date(modifiedAtMs).toISOString(),
+        documentId: entry.documentId,
+        isDirectory: entry.isDirectory,
+        isPlaceholder: entry.isPlaceholder,
+        size: entry.size,
+        modifiedAt: new Date(entry.modifiedAtMs).toISOString(),
       }));
     },
     readRange: async (file, start, end) =>
