@@ -51,6 +51,17 @@ describe('playDirectory', () => {
     await expect.poll(listQueuedTitles).toEqual([...NUMBERS.slice(0, 7), 'Anchor']);
   });
 
+  it('starts the first file before the second has been read', async () => {
+    const { fakes, server, playAll } = await openDirectory(buildNumberedFiles(2));
+    server.stallReplies({ path: '2.flac' });
+
+    await playAll();
+
+    await expect
+      .poll(() => fakes.audioPlayer.state)
+      .toMatchObject({ isPlaying: true, currentItem: { metadata: { title: '1' } } });
+  });
+
   it('skips an unreadable first file', async () => {
     const { playAll, listQueuedTitles } = await openDirectory({
       ...buildNumberedFiles(2),
@@ -71,14 +82,14 @@ describe('playDirectory', () => {
     await expect.poll(async () => (await listQueuedTitles()).sort()).toEqual([...NUMBERS].sort());
   });
 
-  it('shuffles the files beyond the first batch', async () => {
+  it('shuffles the files after the first', async () => {
     const { fakes, playAll, listQueuedTitles } = await openDirectory(buildNumberedFiles(14));
 
     await playAll(true);
     await bufferCurrentItem(fakes.audioPlayer);
 
     await expect.poll(listQueuedTitles).toHaveLength(14);
-    expect((await listQueuedTitles()).slice(6)).not.toEqual(NUMBERS.slice(6));
+    expect((await listQueuedTitles()).slice(-8)).not.toEqual(NUMBERS.slice(-8));
   });
 
   it('queues only the read files while offline', async () => {

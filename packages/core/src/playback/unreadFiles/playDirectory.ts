@@ -1,5 +1,5 @@
 import { createTrackReference } from '../../context';
-import { LinnetError, throwIfAborted } from '../../errors';
+import { getErrorCode, getFailureKind, LinnetError, throwIfAborted } from '../../errors';
 import {
   createPlayableList,
   getSourceUnavailability,
@@ -13,7 +13,7 @@ import type { SettingsService } from '../../settings';
 import type { RequestOptions } from '../../sources';
 import type { PlaybackService } from '../playbackService';
 import { shuffleEntries } from '../queue/queueShuffle';
-import { REFILL_BATCH_SIZE, startQueueRefill } from './queueRefill';
+import { startQueueRefill } from './queueRefill';
 
 /** A command such as Add to queue waits while these are read, which takes a few seconds. */
 const MAX_AWAITED_FILE_COUNT = 100;
@@ -77,6 +77,26 @@ function refillQueue(
   startQueueRefill(playback, { ...refill, readTrackIds });
 }
 
+/** Reads one file at a time, because each further one would delay the start on a slow link. */
+async function readFirstPlayableEntry(
+  scanner: ScannerService,
+  sourceId: string,
+  entries: DirectoryEntry[],
+  signal: AbortSignal,
+): Promise<{ startTrackIds: string[]; remainingFiles: DirectoryEntry[] }> {
+  const remainingFiles = entries.slice(1);
+  try {
+    const options = { priority: 'browsing', signal } as const;
+    const startTrackIds = await scanner.resolveEntries(sourceId, entries.slice(0, 1), options);
+    return { startTrackIds, remainingFiles };
+  } catch (error) {
+    if (getFailureKind(getErrorCode(error)) !== 'permanent' || remainingFiles.length === 0)
+      throw error;
+    throwIfAborted(signal);
+    return readFirstPlayableEntry(scanner, sourceId, remainingFiles, signal);
+  }
+}
+
 /** Like `PlaybackCommands.playList`, and reads unread files shortly before their turn. */
 export async function playDirectory(
   services: Services,
@@ -90,15 +110,12 @@ export async function playDirectory(
   }
   const signal = playback.beginListRequest();
   const entries = await listPlayableEntries(services, list);
-  const remainingFiles = options.isShuffled ? shuffleEntries(entries, Math.random()) : entries;
-  const startFiles = remainingFiles.splice(0, REFILL_BATCH_SIZE);
-  const startTrackIds = await scanner.resolveEntries(list.sourceId, startFiles);
+  const orderedEntries = options.isShuffled ? shuffleEntries(entries, Math.random()) : entries;
+  const refill = await readFirstPlayableEntry(scanner, list.sourceId, orderedEntries, signal);
   throwIfAborted(signal);
-  playback.playList(
-    createPlayableList(list.title, startTrackIds.map(createTrackReference)),
-    options,
-  );
-  refillQueue(services, list, { startTrackIds, remainingFiles });
+  const items = refill.startTrackIds.map(createTrackReference);
+  playback.playList(createPlayableList(list.title, items), options);
+  refillQueue(services, list, refill);
 }
 
 /** Like `PlaybackCommands.playListFrom`, for a list with unread files. It starts at `startEntry`. */

@@ -6,7 +6,7 @@ import type { PlaybackService } from '../playbackService';
 
 /** A directory can hold thousands of files, so tags are read only this far ahead of playback. */
 const MAX_UPCOMING_COUNT = 48;
-export const REFILL_BATCH_SIZE = 6;
+const REFILL_BATCH_SIZE = 6;
 
 interface Refill<File> {
   /** The tracks with which the caller has just started the queue. */
