@@ -154,17 +154,25 @@ describe('the suggested mixes', () => {
     expect((await core.home.getContent()).mixes).toEqual([]);
   });
 
-  it('lists the largest genre first, and no genre of audiobooks', async () => {
+  it('lists the largest genre first', async () => {
     const { core } = await createSeededCore([
       ...repeatTags(2, 'a', { genres: ['Folk'] }),
       ...repeatTags(3, 'b', { genres: ['Jazz'] }),
-      ...repeatTags(4, 'c', { genres: ['Audiobook', 'Crime'] }),
     ]);
 
     expect(await listSuggestions(core, 'genre')).toMatchObject([
       { name: 'Jazz' },
       { name: 'Folk' },
     ]);
+  });
+
+  it('lists no genre of audiobooks', async () => {
+    const { core } = await createSeededCore([
+      ...repeatTags(3, 'b', { genres: ['Jazz'] }),
+      ...repeatTags(4, 'c', { genres: ['Audiobook', 'Crime'] }),
+    ]);
+
+    expect(await listSuggestions(core, 'genre')).toMatchObject([{ name: 'Jazz' }]);
   });
 
   it('lists the largest decade first', async () => {

@@ -165,16 +165,22 @@ describe('a running scan', () => {
     expect(await scan).toMatchObject({ interruption: 'cancelled' });
   });
 
-  it('keeps its saved tracks after Cancel, and stays incomplete', async () => {
+  it('keeps its saved tracks after Cancel', async () => {
     const { core, scan } = await startStalledScan();
 
     core.roots.cancelScan(listRoots(core)[0].id);
     await scan;
 
-    expect([await listTitles(core), listRoots(core)[0].lastScanAt]).toEqual([
-      ['Ebb', 'Flow'],
-      null,
-    ]);
+    expect(await listTitles(core)).toEqual(['Ebb', 'Flow']);
+  });
+
+  it('stays incomplete after Cancel', async () => {
+    const { core, scan } = await startStalledScan();
+
+    core.roots.cancelScan(listRoots(core)[0].id);
+    await scan;
+
+    expect(listRoots(core)[0].lastScanAt).toBeNull();
   });
 });
 

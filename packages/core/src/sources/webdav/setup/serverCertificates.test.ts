@@ -139,18 +139,29 @@ describe('reviewing a changed certificate', () => {
     });
   });
 
-  it('keeps the trust when the password has changed too, and sends that password once', async () => {
-    const { core, server, serverId, relaunchCore } = await createServerWithChangedCertificate();
-    server.account.password = 'renewed';
-    await core.servers.reconnectServer(serverId, createMockPrompts(true)).catch(getErrorCode);
+  describe('when the password has changed too', () => {
+    async function browseAfterRelaunch() {
+      const { core, server, serverId, relaunchCore } = await createServerWithChangedCertificate();
+      server.account.password = 'renewed';
+      await core.servers.reconnectServer(serverId, createMockPrompts(true)).catch(getErrorCode);
+      const { remoteBrowser, servers } = await relaunchCore();
+      await remoteBrowser.listDirectory(serverId, SOURCE_ROOT).catch(getErrorCode);
+      return { server, servers };
+    }
 
-    const { remoteBrowser, servers } = await relaunchCore();
-    await remoteBrowser.listDirectory(serverId, SOURCE_ROOT).catch(getErrorCode);
+    it('keeps the trust', async () => {
+      const { server, servers } = await browseAfterRelaunch();
 
-    expect(servers.store.getState().servers).toMatchObject([
-      { status: 'auth_failed', pinnedFingerprint: server.getFingerprint() },
-    ]);
-    expect(server.countCredentialRequests()).toBe(1);
+      expect(servers.store.getState().servers).toMatchObject([
+        { status: 'auth_failed', pinnedFingerprint: server.getFingerprint() },
+      ]);
+    });
+
+    it('sends the old password once', async () => {
+      const { server } = await browseAfterRelaunch();
+
+      expect(server.countCredentialRequests()).toBe(1);
+    });
   });
 
   it('keeps the old pin after Cancel', async () => {
