@@ -3,8 +3,8 @@
 namespace linnet {
 namespace {
 
-// Twelve scan requests, three downloads, and the current and next track.
-constexpr size_t kMaxIdleHandles = 17;
+// Twenty scan requests, three downloads, and the current and next track.
+constexpr size_t kMaxIdleHandles = 25;
 
 }  // namespace
 

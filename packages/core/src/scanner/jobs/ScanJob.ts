@@ -18,10 +18,10 @@ import {
   type ScanResult,
 } from './ScanResult';
 
-/** The number of range requests that a scan has in flight. */
-export const SCAN_CONCURRENCY = 12;
+/** A scan's range requests in flight. Fewer leave 100 Mbit/s with a 30 ms round trip partly idle. */
+export const SCAN_CONCURRENCY = 20;
 /** While an album's tracks wait for their shared cover, the next album's keep the connections busy. */
-const FILE_READ_CONCURRENCY = 2 * SCAN_CONCURRENCY;
+const FILE_READ_CONCURRENCY = 3 * SCAN_CONCURRENCY;
 /** Small enough that tracks appear while a scan runs, and that no step blocks the UI. */
 export const SAVE_BATCH_SIZE = 48;
 

@@ -6,7 +6,7 @@ import { SAVE_BATCH_SIZE, type ScanJob } from './ScanJob';
 
 /** Songs appear from the start, while most of the link is left to the listings. */
 const BATCH_CONCURRENCY_WHILE_LISTING = 1;
-const BATCH_CONCURRENCY = 6;
+const BATCH_CONCURRENCY = 10;
 
 interface Batch {
   directoryPath: string;

@@ -111,7 +111,7 @@ describe('an unread file', () => {
 
 describe('prioritizeDirectory', () => {
   it('has a scan read that directory before those that were listed earlier', async () => {
-    const paths = [...'abcdefghijklmnopqrst'].map((name) => `${name}/1.flac`).concat('z/z/1.flac');
+    const paths = Array.from({ length: 50 }, (_, index) => `${index}/1.flac`).concat('z/z/1.flac');
     const { core, server, serverId, finishScan } = await createListedServer(
       Object.fromEntries(paths.map((path) => [path, buildFlacFile({ title: path })])),
     );

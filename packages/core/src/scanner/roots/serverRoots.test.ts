@@ -89,8 +89,8 @@ describe('adding a server directory', () => {
     expect(Buffer.from(await response.arrayBuffer())).toEqual(file);
   });
 
-  it('reads with at most 12 requests in flight', async () => {
-    const { core, fakes, serverId } = await createConnectedServer(buildNumberedFiles(20));
+  it('reads with at most 20 requests in flight', async () => {
+    const { core, fakes, serverId } = await createConnectedServer(buildNumberedFiles(30));
     const { sendRequest } = fakes.mediaProxy;
     const inFlightCounts: number[] = [];
     let inFlightCount = 0;
@@ -101,7 +101,7 @@ describe('adding a server directory', () => {
 
     await core.roots.addServerDirectory(serverId, SOURCE_ROOT);
 
-    expect(Math.max(...inFlightCounts)).toBe(12);
+    expect(Math.max(...inFlightCounts)).toBe(20);
   });
 
   it.each([

@@ -1,5 +1,5 @@
-/** Twelve scan requests, three downloads, a prefetch and a listing. A refusal lowers it. */
-const MAX_CONCURRENCY = 17;
+/** Twenty scan requests, three downloads, a prefetch and a listing. A refusal lowers it. */
+const MAX_CONCURRENCY = 25;
 /** One more connection is tried after this many consecutive successes per connection. */
 const SUCCESSES_PER_CONNECTION = 20;
 const FIRST_BACKOFF_MS = 100;
