@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { runInBackground, type CoreContext } from '../context';
 import { buildInsert } from '../database';
 import { recoverWith } from '../errors';
@@ -8,6 +9,8 @@ import { findDominantColor } from './findDominantColor';
 /** Native code shrinks the cover to this size, which leaves JavaScript a few milliseconds of work. */
 const SAMPLE_SIZE_PX = 20;
 const MAX_SAMPLE_BYTES = 64 * 1024;
+/** A grid asks for dozens of colors in the commit that mounts it. */
+const LOOKUP_CONCURRENCY = 4;
 
 export interface CoverService {
   /**
@@ -27,6 +30,7 @@ export function createCoverService({
   services: { fileStorage },
 }: CoreContext): CoverService {
   const unsavedColors = new Map<string, string | null>();
+  const limitLookups = pLimit(LOOKUP_CONCURRENCY);
   let sampleCount = 0;
 
   async function selectColor(artworkPath: string): Promise<ColorRow | undefined> {
@@ -57,7 +61,7 @@ export function createCoverService({
   async function getColor(artworkPath: string): Promise<string | null> {
     const unsavedColor = unsavedColors.get(artworkPath);
     if (unsavedColor !== undefined) return unsavedColor;
-    const row = await selectColor(artworkPath);
+    const row = await limitLookups(selectColor, artworkPath);
     if (row) return row.color;
     const color = await computeColor(artworkPath);
     saveColor(artworkPath, color);

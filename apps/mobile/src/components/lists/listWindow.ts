@@ -3,8 +3,8 @@ import { sizes } from '../../theme/tokens';
 
 /** Fills the screen of a phone. */
 const INITIAL_HEIGHT = 14 * sizes.row;
-/** Rows mount in batches of this height. More delays a touch, and half of it falls behind a fling. */
-const BATCH_HEIGHT = 8 * sizes.row;
+/** Rows mount in batches of this height. More delays a touch, and less falls behind a fling. */
+const BATCH_HEIGHT = 6 * sizes.row;
 
 /** One scroll event per frame. */
 export const SCROLL_THROTTLE_MS = 16;

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { CoreContext } from '../../context';
 import { countRows } from '../../database';
 import { rankName, selectRankedRows } from '../../library';
@@ -17,6 +18,8 @@ import {
 } from './SearchResult';
 import { SECTION_QUERIES } from './sectionQueries';
 
+/** Keeps SQLite busy, without building and sending every section's queries in one step. */
+const SECTION_CONCURRENCY = 3;
 const PREVIEW_LENGTH = 4;
 /** One more row can be the best match, and one more shows that the section continues. */
 const PREVIEW_RANGE = { offset: 0, limit: PREVIEW_LENGTH + 2 };
@@ -65,8 +68,8 @@ export function createSearchService({ database }: CoreContext): SearchService {
   return {
     async searchEverything(searchText) {
       const sections = splitSearchTerms(searchText).length > 0 ? SEARCH_SECTIONS : [];
-      const pages = await Promise.all(
-        sections.map((section) => listResults(section, searchText, PREVIEW_RANGE)),
+      const pages = await pLimit(SECTION_CONCURRENCY).map(sections, (section) =>
+        listResults(section, searchText, PREVIEW_RANGE),
       );
       return createOverview(pages.flat(), searchText);
     },

@@ -18,7 +18,7 @@ import {
 /** More skips than a user can make while the pages are read. */
 const NEARBY_ENTRY_COUNT = 15;
 /** Serializing this many pages and passing them to SQLite takes less than a frame. */
-const PAGES_PER_BATCH = 3;
+const PAGES_PER_BATCH = 2;
 const ORDER_NAMES = ['entries', 'originalEntries'] as const;
 
 type OrderName = (typeof ORDER_NAMES)[number];
