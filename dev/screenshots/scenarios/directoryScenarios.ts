@@ -99,7 +99,7 @@ export async function captureDirectoryStates(tools: ScenarioTools): Promise<void
   await cp(join(artistDirectory, 'Low Tide/04 Blue Hour.mp3'), join(artistDirectory, 'Single.mp3'));
   await page.evaluate(async () => (await window.linnet.loadCore()).roots.rescanFolders());
   await tapButton(page, 'Folders');
-  await waitUntilLoaded(page);
+  await page.getByRole('group', { name: 'Demo music' }).waitFor();
   await captureLoadingAndError(tools, page, 'directory', () => tapRow(page, 'Demo music'));
   await captureScreen({ page }, 'directory');
   await tapRow(page, 'Ana Marlow');

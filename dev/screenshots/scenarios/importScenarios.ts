@@ -42,7 +42,10 @@ export async function captureImportProgress({
   const phone = await openPhone();
   const resumeReads = await stallServiceCalls(phone.page, 'directoryAccess/readRange', 24);
   await pickWithButton(phone.page, 'Add folder', DEMO_MUSIC_DIRECTORY);
-  await phone.page.getByText(/of \d+ songs/).waitFor();
+  await phone.page
+    .getByRole('dialog')
+    .getByText(/of \d+ songs/)
+    .waitFor();
   await captureScreen(phone, 'import-progress');
   await tapButton(phone.page, 'Cancel');
   resumeReads();
@@ -72,6 +75,9 @@ export async function captureUnknownScanTotal({
   const phone = await openPhone();
   await stallServiceCalls(phone.page, 'directoryAccess/listDirectory', 14);
   await pickWithButton(phone.page, 'Add folder', DEMO_MUSIC_DIRECTORY);
-  await phone.page.getByText(/songs so far|Looking for music/).waitFor();
+  await phone.page
+    .getByRole('dialog')
+    .getByText(/songs so far|Looking for music/)
+    .waitFor();
   await captureScreen(phone, 'import-progress-unknown-total');
 }

@@ -77,7 +77,10 @@ export async function captureServerScans(tools: ScenarioTools): Promise<void> {
     await tapButton(page, 'Back');
     server.setReachable(false);
     await tapButton(page, 'Use mobile data');
-    await page.getByText('Waiting for the server').waitFor();
+    await page
+      .getByRole('group', { name: 'Home NAS' })
+      .getByText('Waiting for the server')
+      .waitFor();
     await capture('scan-waiting-for-server');
     server.setReachable(true);
     await page.getByText('4 songs added').waitFor();

@@ -53,7 +53,7 @@ export function captureRemoteBrowser(tools: ScenarioTools): Promise<void> {
     await tapButton(page, 'Browse files');
     await capture('browser-loading');
     server.setBytesPerSecond(null);
-    await page.getByText('7 folders').waitFor();
+    await page.getByText('11 folders').waitFor();
     await capture('browser-folders');
 
     await tapRow(page, 'Ana Marlow');
@@ -71,7 +71,10 @@ export function captureRemoteBrowser(tools: ScenarioTools): Promise<void> {
     await page.getByRole('link', { name: 'Home NAS' }).tap();
     server.setBytesPerSecond(20_000);
     await tapButton(page, 'Add to library');
-    await page.getByText(/^[1-9]\d* of \d+ songs/).waitFor();
+    await page
+      .getByText(/^[1-9]\d* of \d+ songs/)
+      .last()
+      .waitFor();
     await capture('browser-scanning');
   });
 }
