@@ -52,6 +52,8 @@ export async function captureSoundInPlayer({
   await playItems(page, await findTracksByTitle(page, ['Low Tide']));
   await openNowPlaying(page);
   await openPlayerSheet(page, 'Sound');
+  // A tap that is retried while the sheet opens would scroll its chip to the edge.
+  await page.getByRole('switch', { name: 'Equalizer' }).tap({ trial: true });
   await page.getByRole('radio', { name: 'More bass' }).tap();
   await captureScreen(phone, 'sound-preset');
 
