@@ -11,7 +11,6 @@ const FLOW_PACKAGES = [
   '@d11',
   'react-native',
   'react-native-blob-util',
-
   'react-native-linear-gradient',
   'react-native-sqlite-storage',
 ];
