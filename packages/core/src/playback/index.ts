@@ -15,6 +15,7 @@ export {
 } from './PlaybackState';
 export type { OfflineCoverage } from './queue/offlineCoverage';
 export { getCurrentEntry, listUpcomingEntries } from './queue/queueNavigation';
+export { shuffleEntries } from './queue/queueShuffle';
 export { SkippedItemError } from './SkippedItemError';
 export {
   areEqualizerGainsValid,

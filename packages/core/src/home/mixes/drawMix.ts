@@ -2,6 +2,7 @@ import { createTrackReference } from '../../context';
 import type { SqlCondition } from '../../database';
 import { createPlayableList, type PlayableList } from '../../items';
 import { buildGenreCondition, buildListedTrackCondition, selectAudiobookIds } from '../../library';
+import { shuffleEntries } from '../../playback';
 import type { SqlDatabase } from '../../platform';
 import { mapInChunks, yieldToEventLoop } from '../../scheduling';
 import { getDayNumber, getUnplayedCutoff } from '../calendarDay';
@@ -63,13 +64,6 @@ async function drawLeadingTracks(source: MixSource): Promise<MixTrack[]> {
   return arrangeTracks(tracks, groupMovements(movements));
 }
 
-function shuffleTracks(tracks: readonly MixTrack[]): MixTrack[] {
-  return tracks
-    .map((track) => ({ track, sortKey: Math.random() }))
-    .sort((first, second) => first.sortKey - second.sortKey)
-    .map(({ track }) => track);
-}
-
 /** Resolves with `leadingTracks`, followed by every other track of the mix. */
 async function drawAllTracks(source: MixSource, leadingTracks: MixTrack[]): Promise<MixTrack[]> {
   const worksByTrackId = groupMovements(await selectAllPossibleMovements(source));
@@ -79,7 +73,8 @@ async function drawAllTracks(source: MixSource, leadingTracks: MixTrack[]): Prom
   for (const { id } of leadingTracks) skippedIds.add(id);
 
   for (const group of await selectRandomTrackGroups(source, TRACKS_PER_STEP)) {
-    const tracks = shuffleTracks(parseTrackGroup(group).filter(({ id }) => !skippedIds.has(id)));
+    const groupTracks = parseTrackGroup(group).filter(({ id }) => !skippedIds.has(id));
+    const tracks = shuffleEntries(groupTracks, Math.random());
     for (const track of arrangeTracks(tracks, worksByTrackId, allTracks.at(-1))) {
       if (worksByTrackId.has(track.id)) skippedIds.add(track.id);
       allTracks.push(track);
